@@ -1,0 +1,87 @@
+import js from '@eslint/js';
+import i18next from 'eslint-plugin-i18next';
+import jest from 'eslint-plugin-jest';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const PLAYWRIGHT_FILES = ['**/*.spec.ts'];
+
+/** Matches a workspace by package name, and `dev` and `test` by relative path as well. */
+function matchWorkspaces(...workspaceNames) {
+  return {
+    regex: `^@armrest/(${['dev', 'test', ...workspaceNames].join('|')})|^(\\.\\./)+(dev|test)/|/(agent|mobile|shared)/src/`,
+    message: 'mobile and agent import @armrest/shared, never each other, dev or test.',
+  };
+}
+
+function matchLayers(...directoryNames) {
+  return {
+    regex: `^(\\.\\./)+(${directoryNames.join('|')})/`,
+    message: 'Imports go one way: screens → hooks and store → services → platform interfaces.',
+  };
+}
+
+function restrictImports(files, patterns) {
+  return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+const OUTSIDE_MOBILE = matchWorkspaces('agent');
+const REACT = { regex: '^(react|react-native)$', message: 'This layer is plain TypeScript.' };
+const UI_LAYERS = ['screens', 'navigation', 'components', 'platform/native'];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'output', 'mobile/android', 'mobile/ios']),
+  js.configs.recommended,
+  {
+    files: ['**/*.js'],
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [tseslint.configs.strictTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+    },
+  },
+  {
+    files: [...TEST_FILES, ...PLAYWRIGHT_FILES],
+    extends: [tseslint.configs.disableTypeChecked],
+  },
+  { files: TEST_FILES, extends: [jest.configs['flat/recommended']] },
+  { files: ['{mobile,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['mobile/src/**/*.tsx'],
+    ignores: TEST_FILES,
+    extends: [i18next.configs['flat/recommended']],
+  },
+  restrictImports(['shared/**'], [matchWorkspaces('agent', 'mobile')]),
+  restrictImports(['agent/**'], [matchWorkspaces('mobile')]),
+  restrictImports(['mobile/**'], [OUTSIDE_MOBILE]),
+  restrictImports(
+    ['mobile/src/{screens,navigation}/**'],
+    [OUTSIDE_MOBILE, matchLayers('database', 'platform/native')],
+  ),
+  restrictImports(
+    ['mobile/src/components/**'],
+    [OUTSIDE_MOBILE, matchLayers('screens', 'database', 'platform/native')],
+  ),
+  restrictImports(['mobile/src/hooks/**'], [OUTSIDE_MOBILE, matchLayers(...UI_LAYERS)]),
+  restrictImports(['mobile/src/store/**'], [OUTSIDE_MOBILE, matchLayers(...UI_LAYERS, 'hooks')]),
+  restrictImports(
+    ['mobile/src/{services,database}/**'],
+    [OUTSIDE_MOBILE, REACT, matchLayers(...UI_LAYERS, 'hooks', 'store')],
+  ),
+  restrictImports(
+    ['mobile/src/platform/**'],
+    [
+      OUTSIDE_MOBILE,
+      matchLayers('screens', 'navigation', 'components', 'hooks', 'store', 'services', 'database'),
+    ],
+  ),
+);

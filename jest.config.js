@@ -1,0 +1,55 @@
+// Packages that ship ES modules or untranspiled React Native source.
+const ES_MODULE_PACKAGES = ['@noble', 'lgtv2', 'pbf', 'uqr', 'uuid'];
+const REACT_NATIVE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  'react-error-boundary',
+];
+
+function matchOtherPackages(packagePatterns) {
+  return [`/node_modules/(?!${packagePatterns.join('|')})`];
+}
+
+const nodeProject = {
+  displayName: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '/test/linux/', '/mobile/src/platform/native/'],
+  transform: {
+    '\\.(ts|m?js)$': [
+      'babel-jest',
+      {
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: matchOtherPackages(ES_MODULE_PACKAGES),
+};
+
+function createPhoneProject(platformName) {
+  return {
+    displayName: platformName,
+    preset: `jest-expo/${platformName}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/mobile/src/platform/native/**/*.test.ts'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    // Metro uses this entry; the package's CommonJS build throws on import.
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],
+    transformIgnorePatterns: matchOtherPackages([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+};
