@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { PROTOCOL_VERSION } from './protocol';
+
+export const PIN_LENGTH = 6;
+export const MAX_DEVICE_NAME_LENGTH = 64;
+
+/** SHA-256 of the public key's SPKI DER, in lowercase hex. */
+export const fingerprintSchema = z.string().regex(/^[0-9a-f]{64}$/);
+const pinSchema = z.string().length(PIN_LENGTH).regex(/^\d+$/);
+/** An uncompressed P-256 point in hex. */
+const publicShareSchema = z.string().regex(/^04[0-9a-f]{128}$/i);
+const confirmationMacSchema = z.string().regex(/^[0-9a-f]{64}$/i);
+
+export const qrPayloadSchema = z.object({
+  v: z.literal(PROTOCOL_VERSION),
+  host: z.string(),
+  ip: z.ipv4(),
+  port: z.int().min(1).max(65_535),
+  fp: fingerprintSchema,
+  code: pinSchema,
+});
+export type QrPayload = z.infer<typeof qrPayloadSchema>;
+
+export const showPinResponseSchema = z.object({
+  expiresAt: z.iso.datetime(),
+  isShownOnScreen: z.boolean(),
+});
+export type ShowPinResponse = z.infer<typeof showPinResponseSchema>;
+
+export const startPairingRequestSchema = z.object({ publicShare: publicShareSchema });
+export const startPairingResponseSchema = z.object({
+  pairingId: z.string(),
+  publicShare: publicShareSchema,
+});
+export type StartPairingResponse = z.infer<typeof startPairingResponseSchema>;
+
+export const finishPairingRequestSchema = z.object({
+  pairingId: z.string(),
+  confirmationMac: confirmationMacSchema,
+  deviceName: z.string().trim().min(1).max(MAX_DEVICE_NAME_LENGTH),
+});
+export type FinishPairingRequest = z.infer<typeof finishPairingRequestSchema>;
+
+export const finishPairingResponseSchema = z.object({
+  confirmationMac: confirmationMacSchema,
+  // The app writes the token into a header, so it holds no space or control character.
+  token: z.string().regex(/^[\w-]{32,256}$/),
+});
+export type FinishPairingResponse = z.infer<typeof finishPairingResponseSchema>;

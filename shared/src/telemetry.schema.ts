@@ -1,0 +1,43 @@
+import * as z from 'zod';
+import { unitStateSchema } from './services.schema';
+
+export const displaySessionSchema = z.enum(['game', 'desktop', 'unknown']).catch('unknown');
+export type DisplaySession = z.infer<typeof displaySessionSchema>;
+
+const diskUsageSchema = z.object({
+  mount: z.string(),
+  role: z.enum(['home', 'sd-card', 'library']).catch('library'),
+  /** In units of 10^9 bytes. `totalGb` excludes the blocks reserved for root. */
+  usedGb: z.number(),
+  totalGb: z.number(),
+});
+export type DiskUsage = z.infer<typeof diskUsageSchema>;
+
+const nowPlayingSchema = z.object({
+  title: z.string(),
+  appId: z.int().nullable(),
+  coverUrl: z.string().nullable(),
+  startedAt: z.iso.datetime(),
+});
+export type NowPlaying = z.infer<typeof nowPlayingSchema>;
+
+/** A field is null when its source is missing or did not answer before its timeout. */
+export const telemetrySchema = z.object({
+  cpuTempC: z.number().nullable(),
+  gpuTempC: z.number().nullable(),
+  gpuBusyPct: z.number().nullable(),
+  load: z.tuple([z.number(), z.number(), z.number()]).nullable(),
+  /** In MiB. */
+  memUsedMb: z.int().nullable(),
+  memTotalMb: z.int().nullable(),
+  disks: z.array(diskUsageSchema).nullable(),
+  uptimeS: z.int().nullable(),
+  batteryPct: z.int().nullable(),
+  isCharging: z.boolean().nullable(),
+  powerProfile: z.string().nullable(),
+  services: z.array(unitStateSchema).nullable(),
+  nowPlaying: nowPlayingSchema.nullable(),
+  session: displaySessionSchema,
+  at: z.iso.datetime(),
+});
+export type Telemetry = z.infer<typeof telemetrySchema>;
