@@ -1,0 +1,27 @@
+import { EventEmitter } from 'node:events';
+import type { LinuxHost } from './host/linuxHost.types';
+import { ProcessTable } from './processes/processTable';
+import { SteamLibrary } from './steam/steamLibrary';
+
+interface AgentEvents {
+  deviceRevoked: [deviceId: string];
+  /** Listeners release their timers, watchers and devices. */
+  stopping: [];
+}
+
+/** What the capabilities of one running agent share. */
+export interface AgentContext {
+  host: LinuxHost;
+  events: EventEmitter<AgentEvents>;
+  processTable: ProcessTable;
+  steamLibrary: SteamLibrary;
+}
+
+export function createAgentContext(host: LinuxHost): AgentContext {
+  return {
+    host,
+    events: new EventEmitter<AgentEvents>(),
+    processTable: new ProcessTable(host),
+    steamLibrary: new SteamLibrary(host),
+  };
+}

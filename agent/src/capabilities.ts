@@ -1,0 +1,33 @@
+import type { Hono } from 'hono';
+import { createActionsRoutes } from './actions/actions.routes';
+import { createAudioRoutes } from './audio/audio.routes';
+import { createDisplayRoutes } from './display/display.routes';
+import { createInputRoutes } from './input/input.routes';
+import { createLaunchersRoutes } from './launchers/launchers.routes';
+import { createLogsRoutes } from './logs/logs.routes';
+import { createMediaRoutes } from './media/media.routes';
+import { createRemotePlayRoutes } from './remotePlay/remotePlay.routes';
+import { createServicesRoutes } from './services/services.routes';
+import { createGamesRoutes } from './steam/games.routes';
+import { createTelemetryRoutes } from './telemetry/telemetry.routes';
+import { createWakeOnLanRoutes } from './wakeOnLan/wakeOnLan.routes';
+import type { AgentContext } from './agentContext';
+import type { RouteEnvironment } from './http/http.types';
+
+type RouteFactory = (context: AgentContext) => Hono<RouteEnvironment>;
+
+/** The authenticated routes below `/v1`, by the capability name that `GET /v1/info` lists. */
+export const CAPABILITIES: Record<string, RouteFactory> = {
+  actions: createActionsRoutes,
+  audio: createAudioRoutes,
+  display: createDisplayRoutes,
+  input: createInputRoutes,
+  launchers: createLaunchersRoutes,
+  logs: createLogsRoutes,
+  media: createMediaRoutes,
+  'remote-play': createRemotePlayRoutes,
+  services: createServicesRoutes,
+  games: createGamesRoutes,
+  telemetry: createTelemetryRoutes,
+  'wake-on-lan': createWakeOnLanRoutes,
+};

@@ -1,0 +1,3 @@
+import type { CommandGroup } from './command.types';
+
+export const ACTION_COMMANDS = {} satisfies CommandGroup;

@@ -1,0 +1,57 @@
+import type { LinuxHost, ProgramResult } from '../host/linuxHost.types';
+import { logEvent } from '../host/logEvent';
+import { ApiError } from '../http/apiError';
+import type { Requester } from '../http/http.types';
+import { buildArgv } from './buildArgv';
+import type { CommandDefinition, PlaceholderValues } from './command.types';
+import { COMMAND_TABLE, type CommandId } from './commandTable';
+
+const DEFAULT_MAX_OUTPUT_BYTES = 1024 * 1024;
+
+export interface CommandOptions {
+  values?: PlaceholderValues;
+  /** Omitted when the agent or its CLI runs the command for itself. */
+  requester?: Requester;
+}
+
+/** Resolves on any exit code. Throws `command_failed` when the program is missing or times out. */
+export async function runCommand(
+  host: LinuxHost,
+  commandId: CommandId,
+  { values = {}, requester }: CommandOptions = {},
+): Promise<ProgramResult> {
+  const definition: CommandDefinition = COMMAND_TABLE[commandId];
+  const { timeoutMs, maxOutputBytes = DEFAULT_MAX_OUTPUT_BYTES } = definition;
+  const argv = buildArgv(definition.argv, values);
+  if (!definition.isReadOnly) {
+    logEvent(host, 'Running command', {
+      argv,
+      deviceId: requester?.id ?? null,
+      deviceName: requester?.name ?? null,
+    });
+  }
+  try {
+    return await host.runProgram({ argv, timeoutMs, maxOutputBytes });
+  } catch (error) {
+    throw new ApiError(
+      'command_failed',
+      `Command did not finish: commandId=${commandId} cause=${String(error)}`,
+    );
+  }
+}
+
+/** Resolves to the standard output. Throws `command_failed` on a non-zero exit code too. */
+export async function runCheckedCommand(
+  host: LinuxHost,
+  commandId: CommandId,
+  options?: CommandOptions,
+): Promise<string> {
+  const { exitCode, stdout, stderr } = await runCommand(host, commandId, options);
+  if (exitCode !== 0) {
+    throw new ApiError(
+      'command_failed',
+      `Command failed: commandId=${commandId} exitCode=${exitCode} stderr=${stderr.trim()}`,
+    );
+  }
+  return stdout;
+}

@@ -1,0 +1,3 @@
+import type { CommandGroup } from './command.types';
+
+export const STEAM_COMMANDS = {} satisfies CommandGroup;

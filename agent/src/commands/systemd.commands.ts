@@ -1,0 +1,3 @@
+import type { CommandGroup } from './command.types';
+
+export const SYSTEMD_COMMANDS = {} satisfies CommandGroup;

@@ -1,0 +1,70 @@
+import type { InputHost } from './inputHost.types';
+
+export interface ProgramRequest {
+  argv: readonly string[];
+  timeoutMs: number;
+  maxOutputBytes: number;
+}
+
+export interface ProgramResult {
+  exitCode: number;
+  stdout: string;
+  stderr: string;
+}
+
+export interface FilesystemUsage {
+  usedBytes: number;
+  /** Excludes the blocks reserved for root. */
+  availableBytes: number;
+}
+
+/** One address of a network interface. */
+export interface InterfaceAddress {
+  interfaceName: string;
+  macAddress: string;
+  family: 'IPv4' | 'IPv6';
+  address: string;
+  prefixLength: number;
+}
+
+export interface ServiceAdvertisement {
+  name: string;
+  type: string;
+  port: number;
+  txt: Record<string, string>;
+}
+
+/**
+ * What the agent needs from the operating system. Every path is absolute as the box sees it;
+ * `resolveHostPath` maps it below `rootDirectory`.
+ */
+export interface LinuxHost extends InputHost {
+  rootDirectory: string;
+  hostname: string;
+  userName: string;
+  homeDirectory: string;
+  /** `$XDG_CONFIG_HOME`. */
+  configDirectory: string;
+  /** `$XDG_RUNTIME_DIR`. */
+  runtimeDirectory: string;
+  /** The directories of `$PATH`. */
+  programDirectories: readonly string[];
+  executablePath: string;
+
+  getTimeMs: () => number;
+  generatePin: () => string;
+  writeLogLine: (line: string) => void;
+  /**
+   * Runs `argv` without a shell and resolves on any exit code. Rejects when the program is missing
+   * or exceeds `timeoutMs` or `maxOutputBytes`.
+   */
+  runProgram: (request: ProgramRequest) => Promise<ProgramResult>;
+  /** Does nothing when `processId` has exited. */
+  signalProcess: (processId: number, signal: 'SIGTERM' | 'SIGKILL') => void;
+  readFilesystemUsage: (mountPoint: string) => Promise<FilesystemUsage>;
+  /** Excludes the loopback interface. */
+  listInterfaceAddresses: () => InterfaceAddress[];
+  sendBroadcast: (payload: Uint8Array, broadcastAddress: string, port: number) => Promise<void>;
+  /** Returns the function that withdraws the advertisement. */
+  advertiseService: (advertisement: ServiceAdvertisement) => () => Promise<void>;
+}

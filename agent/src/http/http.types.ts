@@ -1,0 +1,13 @@
+import type { HttpBindings } from '@hono/node-server';
+
+/** Who asked for an operation, as the log records it. */
+export interface Requester {
+  id: string;
+  name: string;
+}
+
+/** The Hono environment of an authenticated route: `device` is the phone that owns the token. */
+export interface RouteEnvironment {
+  Bindings: HttpBindings;
+  Variables: { device: Requester };
+}

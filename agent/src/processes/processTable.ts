@@ -1,0 +1,5 @@
+import type { LinuxHost } from '../host/linuxHost.types';
+
+export class ProcessTable {
+  constructor(readonly host: LinuxHost) {}
+}

@@ -1,0 +1,6 @@
+import { Hono } from 'hono';
+import type { RouteEnvironment } from '../http/http.types';
+
+export function createServicesRoutes(): Hono<RouteEnvironment> {
+  return new Hono<RouteEnvironment>();
+}

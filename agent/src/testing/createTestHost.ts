@@ -1,0 +1,54 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { resolveHostPath } from '../host/hostFiles';
+import type { LinuxHost } from '../host/linuxHost.types';
+
+/** File contents by absolute path on the box. */
+type FileTree = Record<string, string | Uint8Array>;
+
+const rootDirectories: string[] = [];
+
+afterAll(() => {
+  for (const directory of rootDirectories) rmSync(directory, { recursive: true, force: true });
+});
+
+export function writeHostFiles(host: LinuxHost, files: FileTree): void {
+  for (const [path, content] of Object.entries(files)) {
+    mkdirSync(resolveHostPath(host, dirname(path)), { recursive: true });
+    writeFileSync(resolveHostPath(host, path), content);
+  }
+}
+
+/** A `LinuxHost` for unit tests: a temporary root that holds `files`, and mock functions. */
+export function createTestHost(
+  files: FileTree = {},
+  overrides: Partial<LinuxHost> = {},
+): LinuxHost {
+  const rootDirectory = mkdtempSync(join(tmpdir(), 'armrest-'));
+  rootDirectories.push(rootDirectory);
+  const host: LinuxHost = {
+    rootDirectory,
+    hostname: 'testbox',
+    userName: 'deck',
+    homeDirectory: '/home/deck',
+    configDirectory: '/home/deck/.config',
+    runtimeDirectory: '/run/user/1000',
+    programDirectories: ['/usr/bin'],
+    executablePath: '/home/deck/.local/bin/armrest-agent',
+    getTimeMs: () => Date.now(),
+    generatePin: () => '135790',
+    writeLogLine: jest.fn(),
+    runProgram: jest.fn().mockResolvedValue({ exitCode: 0, stdout: '', stderr: '' }),
+    signalProcess: jest.fn(),
+    readFilesystemUsage: jest.fn(),
+    listInterfaceAddresses: () => [],
+    sendBroadcast: jest.fn().mockResolvedValue(undefined),
+    advertiseService: jest.fn(() => () => Promise.resolve()),
+    createInputDevice: jest.fn(),
+    loadKeymap: jest.fn(),
+    ...overrides,
+  };
+  writeHostFiles(host, files);
+  return host;
+}
