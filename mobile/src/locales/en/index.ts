@@ -1,0 +1,51 @@
+import actions from './actions.json';
+import blackScreen from './blackScreen.json';
+import box from './box.json';
+import common from './common.json';
+import controller from './controller.json';
+import dashboard from './dashboard.json';
+import diagnostics from './diagnostics.json';
+import errors from './errors.json';
+import fleet from './fleet.json';
+import games from './games.json';
+import launchers from './launchers.json';
+import logs from './logs.json';
+import pairing from './pairing.json';
+import play from './play.json';
+import purchase from './purchase.json';
+import recovery from './recovery.json';
+import remote from './remote.json';
+import remotePlay from './remotePlay.json';
+import services from './services.json';
+import settings from './settings.json';
+import tabs from './tabs.json';
+import tv from './tv.json';
+import wake from './wake.json';
+import welcome from './welcome.json';
+
+export const ENGLISH_STRINGS = {
+  actions,
+  blackScreen,
+  box,
+  common,
+  controller,
+  dashboard,
+  diagnostics,
+  errors,
+  fleet,
+  games,
+  launchers,
+  logs,
+  pairing,
+  play,
+  purchase,
+  recovery,
+  remote,
+  remotePlay,
+  services,
+  settings,
+  tabs,
+  tv,
+  wake,
+  welcome,
+};

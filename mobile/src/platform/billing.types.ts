@@ -1,0 +1,13 @@
+export type PurchaseResult =
+  | { outcome: 'unlocked'; purchaseToken: string }
+  | { outcome: 'cancelled' | 'pending' | 'nothing-to-restore' | 'store-unavailable' };
+
+/** The one-time unlock. A publisher implements this for an app store. */
+export interface Billing {
+  /** `source` builds are always unlocked and never mention a trial. */
+  distribution: 'store' | 'source';
+  buyUnlock: () => Promise<PurchaseResult>;
+  restorePurchase: () => Promise<PurchaseResult>;
+  /** Answers without a prompt. Rejects when the store cannot be reached. */
+  isUnlocked: () => Promise<boolean>;
+}

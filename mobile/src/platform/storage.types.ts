@@ -1,0 +1,30 @@
+export type SqlValue = string | number | null;
+
+export interface SqlStatement {
+  sql: string;
+  parameters?: SqlValue[];
+}
+
+export interface SqlDatabase {
+  /** Runs statements that take no parameters and are separated by semicolons. */
+  executeScript: (sql: string) => Promise<void>;
+  runStatement: (sql: string, parameters?: SqlValue[]) => Promise<void>;
+  /** Applies all of `statements` or none. No other statement runs between them. */
+  runTransaction: (statements: SqlStatement[]) => Promise<void>;
+  selectRows: (sql: string, parameters?: SqlValue[]) => Promise<unknown[]>;
+}
+
+/** A `key` holds only letters, digits, `.`, `-` and `_`. */
+export interface Keychain {
+  getSecret: (key: string) => Promise<string | null>;
+  setSecret: (key: string, value: string) => Promise<void>;
+  deleteSecret: (key: string) => Promise<void>;
+}
+
+/** Files that the operating system can evict. A returned URI is valid as an image source. */
+export interface FileCache {
+  findFileUri: (directoryName: string, fileName: string) => Promise<string | null>;
+  writeFile: (directoryName: string, fileName: string, bytes: Uint8Array) => Promise<string>;
+  /** Does nothing when the directory is missing. */
+  deleteDirectory: (directoryName: string) => Promise<void>;
+}

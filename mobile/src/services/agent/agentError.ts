@@ -1,0 +1,28 @@
+import type { ErrorCode } from '@armrest/shared';
+
+/**
+ * - `unreachable`: no connection was opened, so the request was not sent.
+ * - `no_response`: the request was sent, then it timed out or the connection closed.
+ * - `invalid_response`: the response is oversized or does not match its schema.
+ */
+type TransportErrorCode =
+  'unreachable' | 'no_response' | 'fingerprint_mismatch' | 'invalid_response';
+
+export type AgentErrorCode = ErrorCode | TransportErrorCode;
+
+/** Every failure of a request to an agent. The UI chooses its wording from `errorCode`. */
+export class AgentError extends Error {
+  override readonly name = 'AgentError';
+
+  constructor(
+    readonly errorCode: AgentErrorCode,
+    message: string,
+    readonly retryAfterS?: number,
+  ) {
+    super(message);
+  }
+}
+
+export function hasErrorCode(error: unknown, errorCode: AgentErrorCode): error is AgentError {
+  return error instanceof AgentError && error.errorCode === errorCode;
+}

@@ -1,0 +1,42 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type BoxTabRoutes = {
+  Dashboard: undefined;
+  Actions: undefined;
+  Games: undefined;
+  Controller: undefined;
+  Remote: undefined;
+  Logs: { unit: string; showsErrorsOnly?: boolean } | undefined;
+};
+
+export type RootRoutes = {
+  Welcome: undefined;
+  /** `boxId` preselects a saved box that is paired again. */
+  Pairing: { method: 'qr' | 'pin'; boxId?: string };
+  BoxTabs: NavigatorScreenParams<BoxTabRoutes> | undefined;
+  Fleet: undefined;
+  WatchedServices: undefined;
+  LargePad: undefined;
+  Diagnostics: undefined;
+  LauncherEditor: { launcherId: string } | undefined;
+  RemotePlayHost: { hostId: string };
+  TvList: undefined;
+  TvDetails: { tvId: string };
+  /** `tvId` names a saved TV that is paired again. */
+  AddTv: { tvId: string } | undefined;
+  BlackScreenCheck: undefined;
+  AppSettings: undefined;
+  About: undefined;
+};
+
+export type RootScreenProps<RouteName extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  RouteName
+>;
+
+export type BoxTabScreenProps<RouteName extends keyof BoxTabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<BoxTabRoutes, RouteName>,
+  RootScreenProps<'BoxTabs'>
+>;
