@@ -6,4 +6,9 @@ export const SESSION_COMMANDS = {
     argv: ['systemd-run', '--user', '--collect', '--setenv={environment}', '--', '{command}'],
     timeoutMs: 5000,
   },
+  openUrlOnDesktop: {
+    purpose: "Open the pairing page in the desktop's browser",
+    argv: ['xdg-open', '{url}'],
+    timeoutMs: 5000,
+  },
 } satisfies CommandGroup;

@@ -1,5 +1,90 @@
+import { statSync } from 'node:fs';
+import { listHostDirectorySync, readHostFileSync, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { parseAssignments } from './parseAssignments';
+import { parseProcessStat, type ProcessInfo } from './processStat';
 
+export type { ProcessInfo };
+
+const PROCESS_STARTUP_MS = 5000;
+const FULL_SCAN_INTERVAL_MS = 5000;
+
+/**
+ * The running processes, from /proc. Reading each one takes several milliseconds in total, so a
+ * lookup reads only those that are new, that match, or that are younger than `PROCESS_STARTUP_MS`,
+ * which is when nearly every exec and rename happens. An older process is found under its new name
+ * after at most `FULL_SCAN_INTERVAL_MS`.
+ */
 export class ProcessTable {
-  constructor(readonly host: LinuxHost) {}
+  private processes = new Map<string, ProcessInfo>();
+  private bootedAtMs = 0;
+  private fullScanAtMs = -Infinity;
+
+  constructor(private readonly host: LinuxHost) {}
+
+  /** Returns the processes of the agent's user that have one of `names`, oldest first. */
+  findProcesses(...names: string[]): ProcessInfo[] {
+    return this.scanProcesses(({ name }) => names.includes(name))
+      .filter(({ name, processId }) => names.includes(name) && this.isOwnedByUser(processId))
+      .sort((a, b) => a.startedAtMs - b.startedAtMs || a.processId - b.processId);
+  }
+
+  /** Lists each parent before its children. */
+  listDescendants(processId: number): ProcessInfo[] {
+    // An orphan gets a new parent at any age, so no cached entry is reliable here.
+    const processes = this.scanProcesses(() => true);
+    const listSubtree = (rootId: number): ProcessInfo[] =>
+      processes
+        .filter(({ parentProcessId }) => parentProcessId === rootId)
+        .flatMap((child) => [child, ...listSubtree(child.processId)]);
+    return listSubtree(processId);
+  }
+
+  /** Returns an empty array when the process has exited. */
+  readArguments(processId: number): string[] {
+    const commandLine = readHostFileSync(this.host, `/proc/${processId}/cmdline`);
+    return commandLine ? commandLine.replace(/\0$/, '').split('\0') : [];
+  }
+
+  /** Returns an empty object when the process has exited or its environment is unreadable. */
+  readEnvironment(processId: number): Record<string, string> {
+    return parseAssignments(readHostFileSync(this.host, `/proc/${processId}/environ`) ?? '', '\0');
+  }
+
+  private scanProcesses(mustReread: (cached: ProcessInfo) => boolean): ProcessInfo[] {
+    const nowMs = this.host.getTimeMs();
+    // The absolute value covers a clock that was set back.
+    if (Math.abs(nowMs - this.fullScanAtMs) >= FULL_SCAN_INTERVAL_MS) this.resetCache(nowMs);
+
+    const cachedProcesses = this.processes;
+    this.processes = new Map();
+    for (const entryName of listHostDirectorySync(this.host, '/proc')) {
+      const cached = cachedProcesses.get(entryName);
+      const isReusable =
+        cached && nowMs - cached.startedAtMs > PROCESS_STARTUP_MS && !mustReread(cached);
+      const processInfo = isReusable ? cached : this.readProcess(entryName);
+      if (processInfo) this.processes.set(entryName, processInfo);
+    }
+    return [...this.processes.values()];
+  }
+
+  private resetCache(nowMs: number): void {
+    // The boot time moves when the clock is set, as it is after the first NTP response.
+    const bootedAtS = /^btime (\d+)$/m.exec(readHostFileSync(this.host, '/proc/stat') ?? '')?.[1];
+    this.bootedAtMs = Number(bootedAtS ?? 0) * 1000;
+    this.fullScanAtMs = nowMs;
+    this.processes.clear();
+  }
+
+  private readProcess(entryName: string): ProcessInfo | null {
+    if (!/^\d+$/.test(entryName)) return null;
+    const statText = readHostFileSync(this.host, `/proc/${entryName}/stat`);
+    return parseProcessStat(statText ?? '', this.bootedAtMs);
+  }
+
+  /** The login screen runs a compositor too, and another user can run Steam. */
+  private isOwnedByUser(processId: number): boolean {
+    const directory = resolveHostPath(this.host, `/proc/${processId}`);
+    return statSync(directory, { throwIfNoEntry: false })?.uid === process.getuid?.();
+  }
 }

@@ -1,0 +1,47 @@
+import type { AgentContext } from '../agentContext';
+import { readHostFileSync } from '../host/hostFiles';
+import { parseAssignments } from '../processes/parseAssignments';
+import { readDisplaySession } from './displaySession';
+
+type SessionContext = Pick<AgentContext, 'host' | 'processTable'>;
+
+const DISPLAY_VARIABLE_NAMES = [
+  'DISPLAY',
+  'WAYLAND_DISPLAY',
+  'GAMESCOPE_WAYLAND_DISPLAY',
+  'XAUTHORITY',
+  'XKB_DEFAULT_LAYOUT',
+  'XKB_DEFAULT_VARIANT',
+];
+// A compositor's own environment predates its display, so the variables come from a client.
+const DISPLAY_CLIENT_NAMES = ['plasmashell', 'steam'];
+// A path with this segment exists only inside Steam's container.
+const CONTAINER_PATH_SEGMENT = '/pressure-vessel/';
+
+/** Returns the variables that a program needs to open a window in the current display session. */
+export function readDisplayEnvironment(context: SessionContext): Record<string, string> {
+  const variables = Object.entries(
+    readGamescopeEnvironment(context) ?? readClientEnvironment(context),
+  );
+  return Object.fromEntries(
+    variables.filter(
+      ([name, value]) =>
+        DISPLAY_VARIABLE_NAMES.includes(name) && !value.includes(CONTAINER_PATH_SEGMENT),
+    ),
+  );
+}
+
+function readGamescopeEnvironment(context: SessionContext): Record<string, string> | null {
+  const { host } = context;
+  const text = readHostFileSync(host, `${host.runtimeDirectory}/gamescope-environment`);
+  // The file outlives the session that wrote it.
+  if (!text || readDisplaySession(context) !== 'game') return null;
+  return parseAssignments(text, '\n');
+}
+
+function readClientEnvironment({ processTable }: SessionContext): Record<string, string> {
+  const environments = processTable
+    .findProcesses(...DISPLAY_CLIENT_NAMES)
+    .map(({ processId }) => processTable.readEnvironment(processId));
+  return environments.find(({ DISPLAY, WAYLAND_DISPLAY }) => DISPLAY ?? WAYLAND_DISPLAY) ?? {};
+}

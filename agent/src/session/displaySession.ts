@@ -1,0 +1,34 @@
+import type { DisplaySession } from '@armrest/shared';
+import type { AgentContext } from '../agentContext';
+
+const GAMESCOPE_PROCESS_NAMES = ['gamescope-wl', 'gamescope'];
+const DESKTOP_PROCESS_NAMES = [
+  'kwin_wayland',
+  'kwin_x11',
+  'plasmashell',
+  'gnome-shell',
+  'cinnamon',
+  'cosmic-comp',
+  'budgie-panel',
+  'lxqt-session',
+  'mate-session',
+  'xfce4-session',
+  'Hyprland',
+  'i3',
+  'labwc',
+  'niri',
+  'openbox',
+  'sway',
+];
+
+/**
+ * Starts no child process. The oldest compositor owns the display: gamescope can run nested on a
+ * desktop, and a desktop can run nested in Game Mode.
+ */
+export function readDisplaySession({
+  processTable,
+}: Pick<AgentContext, 'processTable'>): DisplaySession {
+  const [oldest] = processTable.findProcesses(...GAMESCOPE_PROCESS_NAMES, ...DESKTOP_PROCESS_NAMES);
+  if (!oldest) return 'unknown';
+  return GAMESCOPE_PROCESS_NAMES.includes(oldest.name) ? 'game' : 'desktop';
+}

@@ -1,0 +1,30 @@
+import type { AgentContext } from '../agentContext';
+import { buildArgv } from '../commands/buildArgv';
+import { COMMAND_TABLE, type CommandId } from '../commands/commandTable';
+import { runCheckedCommand, type CommandOptions } from '../commands/runCommand';
+import { readDisplayEnvironment } from './displayEnvironment';
+
+/**
+ * Starts the table entry `commandId` as a transient unit, so that it outlives the agent. Resolves
+ * when the unit has started, not when the program exits.
+ */
+export async function launchInDisplaySession(
+  context: Pick<AgentContext, 'host' | 'processTable'>,
+  commandId: CommandId,
+  { values = {}, requester }: CommandOptions = {},
+): Promise<void> {
+  const [program = '', ...programArguments] = buildArgv(COMMAND_TABLE[commandId].argv, values);
+  const variables = Object.entries(readDisplayEnvironment(context));
+  await runCheckedCommand(context.host, 'startTransientUnit', {
+    values: {
+      environment: variables.map(([name, value]) => `${name}=${value}`),
+      command: [program, ...programArguments.map(escapeVariableExpansion)],
+    },
+    requester,
+  });
+}
+
+/** systemd expands `$NAME` in a unit's arguments, though not in its program; `$$` is a literal `$`. */
+function escapeVariableExpansion(argument: string): string {
+  return argument.replaceAll('$', () => '$$');
+}
