@@ -1,0 +1,136 @@
+import type { ProgramResult } from '@armrest/agent/src/host/linuxHost.types';
+import type { ActionId, DisplaySession } from '@armrest/shared';
+import type { ProgramHandler, SimulatedMachine } from '../simulatedMachine';
+import { PRIORITY } from './journalFixtures';
+import { getMessageBuses } from './messageBus';
+import { findRecordedActions } from './recordedActions';
+import { installSessionPrograms, startSessionProcesses } from './sessionPrograms';
+import { SimulatedJournal } from './simulatedJournal';
+import { formatLoadedUnits, formatUnitFiles, formatUnitProperties } from './systemctlOutput';
+import {
+  createUnitCatalog,
+  DISPLAY_MANAGER_UNIT,
+  GAME_MODE_UNIT,
+  type UnitCondition,
+} from './unitCatalog';
+
+type SystemdProgram = 'systemctl' | 'journalctl';
+
+/** The service manager, journal, logind and display session of a box. It starts in Game Mode. */
+export class SystemdSimulator {
+  private readonly units = createUnitCatalog();
+  private readonly journal = new SimulatedJournal();
+  private readonly isHung = { systemctl: false, journalctl: false };
+  private session: DisplaySession = 'unknown';
+  private sessionProcessIds: number[] = [];
+  private isPolkitRefusing = false;
+
+  constructor(private readonly machine: SimulatedMachine) {
+    this.installSystemdProgram('systemctl', (args) => this.runSystemctl(args));
+    this.installSystemdProgram('journalctl', (args) => this.journal.runJournalctl(args));
+    installSessionPrograms(machine, (session) => this.setSession(session));
+    getMessageBuses(machine).system.set('org.freedesktop.login1', () => ({
+      type: 's',
+      data: [this.isPolkitRefusing ? 'challenge' : 'yes'],
+    }));
+    this.setSession('game');
+  }
+
+  getSession(): DisplaySession {
+    return this.session;
+  }
+
+  /** Replaces the display session, also by one of the same kind. `unknown` leaves none running. */
+  setSession(session: DisplaySession): void {
+    for (const processId of this.sessionProcessIds) this.machine.endProcess(processId);
+    this.session = session;
+    this.sessionProcessIds = startSessionProcesses(this.machine, session);
+    if (session !== 'unknown') this.updateUnit(DISPLAY_MANAGER_UNIT, 'running');
+    this.updateUnit(GAME_MODE_UNIT, session === 'game' ? 'running' : 'stopped');
+    this.machine.emit('sessionChanged', session);
+  }
+
+  /** The actions whose command the agent ran, oldest first. Refused ones are included. */
+  getRecordedActions(): ActionId[] {
+    return findRecordedActions(this.machine.recordedCommands);
+  }
+
+  /** The display session ends when a unit that it depends on stops running. */
+  setUnitState(unit: string, condition: UnitCondition): void {
+    const isSessionUnit =
+      unit === DISPLAY_MANAGER_UNIT || (unit === GAME_MODE_UNIT && this.session === 'game');
+    if (isSessionUnit && condition !== 'running') this.setSession('unknown');
+    this.updateUnit(unit, condition);
+  }
+
+  /** Adds running system units named `worker-<number>.service`. */
+  addUnits(unitCount: number): void {
+    for (let index = 0; index < unitCount; index++) {
+      this.updateUnit(`system/worker-${this.units.size}.service`, 'running');
+    }
+  }
+
+  /** `messages` are given oldest first. */
+  appendJournalLines(unit: string, messages: string[], priority = PRIORITY.info): void {
+    for (const message of messages) {
+      this.journal.appendEntry({ unit, timeMs: Date.now(), priority, message });
+    }
+  }
+
+  /** Hides the logs of system units. As on a real box, those of user units stay readable. */
+  setJournalAccessDenied(isDenied: boolean): void {
+    this.journal.isSystemJournalReadable = !isDenied;
+  }
+
+  setPolkitRefusal(isRefusing: boolean): void {
+    this.isPolkitRefusing = isRefusing;
+  }
+
+  /** A run that starts while `program` is hung ends only by its timeout. */
+  setProgramHung(program: SystemdProgram, isHung: boolean): void {
+    this.isHung[program] = isHung;
+  }
+
+  private updateUnit(unit: string, condition: UnitCondition): void {
+    const description = this.units.get(unit)?.description ?? 'Background worker';
+    this.units.set(unit, { description, condition });
+  }
+
+  private installSystemdProgram(program: SystemdProgram, handler: ProgramHandler): void {
+    this.machine.installProgram(program, (args) =>
+      this.isHung[program] ? new Promise(() => undefined) : handler(args),
+    );
+  }
+
+  private runSystemctl(args: string[]): Partial<ProgramResult> {
+    const scope = args.includes('--user') ? 'user' : 'system';
+    const [verb = '', ...unitNames] = args.filter((arg) => !arg.startsWith('--'));
+    switch (verb) {
+      case 'show':
+        return { stdout: formatUnitProperties(this.units, scope, unitNames) };
+      case 'list-units':
+        return { stdout: formatLoadedUnits(this.units, scope) };
+      case 'list-unit-files':
+        return { stdout: formatUnitFiles(this.units, scope) };
+      case 'restart':
+        return this.runPrivileged(`restart ${unitNames.join(' ')}`, () => this.setSession('game'));
+      case 'reboot':
+      case 'poweroff':
+      case 'suspend':
+        return this.runPrivileged(`${verb} system via logind`, () => {
+          this.machine.emit('powerRequested', verb);
+        });
+      default:
+        return { exitCode: 1, stderr: `Unknown command verb '${verb}'.\n` };
+    }
+  }
+
+  private runPrivileged(operationName: string, operation: () => void): Partial<ProgramResult> {
+    if (this.isPolkitRefusing) {
+      const stderr = `Failed to ${operationName}: Interactive authentication required.\n`;
+      return { exitCode: 1, stderr };
+    }
+    operation();
+    return {};
+  }
+}
