@@ -5,22 +5,28 @@ export const MAX_INPUT_TEXT_LENGTH = 2000;
 export const HEARTBEAT_INTERVAL_MS = 2000;
 export const HEARTBEAT_TIMEOUT_MS = 4000;
 
+const MAX_RELATIVE_DISTANCE = 100_000;
+
 // prettier-ignore
-const gamepadButtonSchema = z.enum([
+export const gamepadButtonSchema = z.enum([
   'A', 'B', 'X', 'Y', 'LB', 'RB', 'BACK', 'START', 'GUIDE', 'L3', 'R3',
   'UP', 'DOWN', 'LEFT', 'RIGHT',
 ]);
 export type GamepadButton = z.infer<typeof gamepadButtonSchema>;
 
 /** Sticks range from -1 to 1 with up negative; the triggers `LT` and `RT` from 0 to 1. */
-const gamepadAxisSchema = z.enum(['LX', 'LY', 'RX', 'RY', 'LT', 'RT']);
+export const gamepadAxisSchema = z.enum(['LX', 'LY', 'RX', 'RY', 'LT', 'RT']);
 export type GamepadAxis = z.infer<typeof gamepadAxisSchema>;
 
-const mouseButtonSchema = z.enum(['left', 'right', 'middle']);
+export function isTriggerAxis(axis: GamepadAxis): boolean {
+  return axis === 'LT' || axis === 'RT';
+}
+
+export const mouseButtonSchema = z.enum(['left', 'right', 'middle']);
 export type MouseButton = z.infer<typeof mouseButtonSchema>;
 
 // prettier-ignore
-const specialKeySchema = z.enum([
+export const specialKeySchema = z.enum([
   'Enter', 'Backspace', 'Esc', 'Tab', 'Home', 'ArrowUp', 'ArrowDown', 'ArrowLeft', 'ArrowRight',
 ]);
 export type SpecialKey = z.infer<typeof specialKeySchema>;
@@ -28,15 +34,23 @@ export type SpecialKey = z.infer<typeof specialKeySchema>;
 /** 1 is pressed and 0 is released. */
 const buttonStateSchema = z.literal([0, 1]);
 
+/** Bounded, because an evdev value is a 32-bit integer. */
+const distanceSchema = z.number().min(-MAX_RELATIVE_DISTANCE).max(MAX_RELATIVE_DISTANCE);
+
 /** A message from the app to the agent. */
 export const inputMessageSchema = z.discriminatedUnion('t', [
   z.object({ t: z.literal('btn'), b: gamepadButtonSchema, d: buttonStateSchema }),
-  z.object({ t: z.literal('axis'), a: gamepadAxisSchema, v: z.number().min(-1).max(1) }),
-  z.object({ t: z.literal('rel'), dx: z.number(), dy: z.number() }),
+  z
+    .object({ t: z.literal('axis'), a: gamepadAxisSchema, v: z.number().min(-1).max(1) })
+    .refine(({ a, v }) => v >= 0 || !isTriggerAxis(a), {
+      path: ['v'],
+      error: 'Too small: expected a trigger value >=0',
+    }),
+  z.object({ t: z.literal('rel'), dx: distanceSchema, dy: distanceSchema }),
   z.object({ t: z.literal('click'), b: mouseButtonSchema }),
   z.object({ t: z.literal('mouse_button'), b: mouseButtonSchema, d: buttonStateSchema }),
   // `dy` is in wheel detents and can be fractional. Positive scrolls up, as REL_WHEEL does.
-  z.object({ t: z.literal('scroll'), dy: z.number() }),
+  z.object({ t: z.literal('scroll'), dy: distanceSchema }),
   z.object({ t: z.literal('text'), s: z.string().max(MAX_INPUT_TEXT_LENGTH) }),
   z.object({ t: z.literal('key'), k: specialKeySchema }),
   z.object({ t: z.literal('ping'), id: z.number() }),
@@ -46,7 +60,14 @@ export const inputMessageSchema = z.discriminatedUnion('t', [
 export type InputMessage = z.infer<typeof inputMessageSchema>;
 
 const inputErrorCodeSchema = z
-  .enum(['invalid_request', 'untypable_character', 'permission_denied', 'internal_error'])
+  .enum([
+    'invalid_request',
+    'payload_too_large',
+    'rate_limited',
+    'untypable_character',
+    'permission_denied',
+    'internal_error',
+  ])
   .catch('internal_error');
 export type InputErrorCode = z.infer<typeof inputErrorCodeSchema>;
 
@@ -64,3 +85,4 @@ export const channelEventSchema = z.discriminatedUnion('t', [
   }),
 ]);
 export type ChannelEvent = z.infer<typeof channelEventSchema>;
+export type ChannelErrorEvent = Extract<ChannelEvent, { t: 'error' }>;

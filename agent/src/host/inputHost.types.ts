@@ -15,6 +15,8 @@ export interface AbsoluteAxisRange {
 
 export interface InputDeviceDescriptor {
   name: string;
+  /** The `Phys` line of /proc/bus/input/devices, which tells identical devices apart. */
+  physicalPath: string;
   identity: { busType: number; vendor: number; product: number; version: number };
   keyCodes: readonly number[];
   relativeAxisCodes: readonly number[];
@@ -27,16 +29,22 @@ export interface InputDevice {
   destroyDevice: () => void;
 }
 
+/** XKB names, such as `de`, `nodeadkeys` and `compose:ralt`. An unset name is empty. */
 export interface KeyboardLayout {
   layout: string;
   variant: string;
+  options: string;
 }
 
-/** Maps a character to the evdev codes of the keys that type it, modifiers first. */
-export type Keymap = ReadonlyMap<string, readonly number[]>;
+/** The evdev codes of keys that are held together, modifiers first. */
+export type Keystroke = readonly number[];
+
+/** Maps a character to the keystrokes that type it: one, or two when the first is a dead key. */
+export type Keymap = ReadonlyMap<string, readonly Keystroke[]>;
 
 export interface InputHost {
   /** Resolves when the device delivers events. Rejects without access to /dev/uinput. */
   createInputDevice: (descriptor: InputDeviceDescriptor) => Promise<InputDevice>;
-  loadKeymap: (layout: KeyboardLayout) => Promise<Keymap>;
+  /** Throws when the layout is unknown or libxkbcommon is missing. */
+  loadKeymap: (layout: KeyboardLayout) => Keymap;
 }

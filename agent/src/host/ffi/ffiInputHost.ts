@@ -1,0 +1,28 @@
+import type { InputHost, KeyboardLayout, Keymap } from '../inputHost.types';
+import { openLibc, openXkbCommon, type Libc, type XkbCommon } from './nativeLibraries';
+import { createUinputDevice, type Ioctl } from './uinputDevice';
+import { compileKeymap } from './xkbKeymap';
+
+const UINPUT_PATH = '/dev/uinput';
+
+/** Runs only under Bun. Each library is bound on first use, so the agent starts without them. */
+export function createFfiInputHost(): InputHost {
+  let libc: Libc | undefined;
+  let xkbCommon: XkbCommon | undefined;
+
+  const callIoctl: Ioctl = (fileDescriptor, request, argument) => {
+    libc ??= openLibc();
+    const nativeArgument = typeof argument === 'number' ? BigInt(argument) : argument;
+    return libc.symbols.ioctl(fileDescriptor, request, nativeArgument);
+  };
+
+  function loadKeymap(layout: KeyboardLayout): Keymap {
+    xkbCommon ??= openXkbCommon();
+    return compileKeymap(xkbCommon.symbols, layout);
+  }
+
+  return {
+    createInputDevice: (descriptor) => createUinputDevice(UINPUT_PATH, descriptor, callIoctl),
+    loadKeymap,
+  };
+}

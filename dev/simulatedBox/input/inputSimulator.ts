@@ -1,0 +1,137 @@
+import { KEY_LEFTSHIFT, KEY_RIGHTALT } from '@armrest/agent/src/host/evdevCodes';
+import { buildKeymap } from '@armrest/agent/src/host/ffi/buildKeymap';
+import type { InputEvent, InputHost } from '@armrest/agent/src/host/inputHost.types';
+import {
+  formatPhysicalPath,
+  GAMEPAD_MODEL,
+  KEYBOARD_MODEL,
+  MOUSE_MODEL,
+} from '@armrest/agent/src/input/deviceDescriptors';
+import type { GamepadButton, MouseButton, SpecialKey } from '@armrest/shared';
+import type { SimulatedMachine } from '../simulatedMachine';
+import { DeviceState, type MouseState, type PadState } from './deviceState';
+import { createLayoutTranslator } from './simulatedLayouts';
+import { SimulatedTextField } from './simulatedTextField';
+
+const MAX_RECORDED_EDGE_COUNT = 1000;
+const MODIFIER_KEY_CODES = [KEY_LEFTSHIFT, KEY_RIGHTALT];
+
+interface ButtonEdge {
+  button: GamepadButton | MouseButton;
+  isPressed: boolean;
+}
+
+/** Stands in for /dev/uinput, libxkbcommon and `localectl`, and records what the agent writes. */
+export class InputSimulator implements InputHost {
+  /** When false, creating a device fails as it does before `armrest-agent setup`. */
+  hasUinputAccess = true;
+
+  private readonly devices = new Set<DeviceState>();
+  private readonly edgesByPhysicalPath = new Map<string, ButtonEdge[]>();
+  private readonly textField = new SimulatedTextField();
+  private createdCount = 0;
+
+  constructor(machine: SimulatedMachine) {
+    machine.installProgram('localectl', () => ({
+      stdout: `System Locale: LANG=en_US.UTF-8\n   X11 Layout: ${this.textField.layoutName}\n`,
+    }));
+  }
+
+  readonly createInputDevice: InputHost['createInputDevice'] = (descriptor) => {
+    if (!this.hasUinputAccess) {
+      return Promise.reject(new Error("EACCES: permission denied, open '/dev/uinput'"));
+    }
+    const device = new DeviceState(descriptor);
+    this.devices.add(device);
+    this.createdCount += 1;
+    return Promise.resolve({
+      writeEvents: (events) => {
+        if (!this.devices.has(device)) {
+          throw new Error(`Write to a destroyed device: name=${descriptor.name}`);
+        }
+        for (const event of events) this.recordEvent(device, event);
+      },
+      destroyDevice: () => {
+        this.devices.delete(device);
+      },
+    });
+  };
+
+  readonly loadKeymap: InputHost['loadKeymap'] = ({ layout }) =>
+    buildKeymap(createLayoutTranslator(layout));
+
+  setKeyboardLayout(layoutName: 'us' | 'de' | 'fr'): void {
+    this.textField.layoutName = layoutName;
+  }
+
+  /** Returns null while the player has no pad. */
+  getPadState(playerNumber = 1): PadState | null {
+    return this.findDevice(GAMEPAD_MODEL.name, playerNumber)?.getPadState() ?? null;
+  }
+
+  /** Returns null while the player has no mouse. */
+  getMouseState(playerNumber = 1): MouseState | null {
+    return this.findDevice(MOUSE_MODEL.name, playerNumber)?.getMouseState() ?? null;
+  }
+
+  getPressedKeyCodes(playerNumber = 1): number[] {
+    return this.findDevice(KEYBOARD_MODEL.name, playerNumber)?.listPressedKeyCodes() ?? [];
+  }
+
+  /** The latest pad and mouse button edges, oldest first, including those of destroyed devices. */
+  getButtonEdges(playerNumber = 1): ButtonEdge[] {
+    return [...(this.edgesByPhysicalPath.get(formatPhysicalPath(playerNumber)) ?? [])];
+  }
+
+  getTypedText(): string {
+    return this.textField.text;
+  }
+
+  /** Every special key that was pressed, oldest first. */
+  getSpecialKeys(): SpecialKey[] {
+    return [...this.textField.specialKeys];
+  }
+
+  /** Each player has three devices: a pad, a mouse and a keyboard. */
+  getDeviceCounts(): { createdCount: number; destroyedCount: number } {
+    const { createdCount } = this;
+    return { createdCount, destroyedCount: createdCount - this.devices.size };
+  }
+
+  private findDevice(name: string, playerNumber: number): DeviceState | undefined {
+    const physicalPath = formatPhysicalPath(playerNumber);
+    return [...this.devices].find(
+      ({ descriptor }) => descriptor.name === name && descriptor.physicalPath === physicalPath,
+    );
+  }
+
+  private recordEvent(device: DeviceState, event: InputEvent): void {
+    if (device.descriptor.name === KEYBOARD_MODEL.name) this.recordKeyboardEvent(device, event);
+    else this.recordPadOrMouseEvent(device, event);
+  }
+
+  private recordKeyboardEvent(device: DeviceState, event: InputEvent): void {
+    if (event.value === 1 && !MODIFIER_KEY_CODES.includes(event.code)) {
+      this.textField.applyKeystroke([...device.listPressedKeyCodes(), event.code]);
+    }
+    device.applyEvent(event);
+  }
+
+  private recordPadOrMouseEvent(device: DeviceState, event: InputEvent): void {
+    const previousButtons = listPressedButtons(device);
+    device.applyEvent(event);
+    const pressedButtons = listPressedButtons(device);
+
+    const edges = this.edgesByPhysicalPath.get(device.descriptor.physicalPath) ?? [];
+    for (const button of new Set([...previousButtons, ...pressedButtons])) {
+      const isPressed = pressedButtons.includes(button);
+      if (isPressed !== previousButtons.includes(button)) edges.push({ button, isPressed });
+    }
+    edges.splice(0, edges.length - MAX_RECORDED_EDGE_COUNT);
+    this.edgesByPhysicalPath.set(device.descriptor.physicalPath, edges);
+  }
+}
+
+function listPressedButtons(device: DeviceState): ButtonEdge['button'][] {
+  return [...device.listPressedPadButtons(), ...device.listPressedMouseButtons()];
+}
