@@ -24,6 +24,7 @@ export interface AgentClientOptions {
 }
 
 export interface RequestOptions {
+  /** Runs from the call, so it covers the wait for a connection and up to 1.5 s of mDNS. */
   timeoutMs?: number;
   headers?: Record<string, string>;
 }

@@ -1,0 +1,125 @@
+import {
+  finishPairingResponseSchema,
+  MAX_DEVICE_NAME_LENGTH,
+  showPinResponseSchema,
+  startPairingResponseSchema,
+  startSpake2,
+  type AgentInfo,
+  type FinishPairingRequest,
+  type ShowPinResponse,
+  type Spake2Confirmation,
+} from '@armrest/shared';
+import type { PlatformServices } from '../../platform/platform.types';
+import type { PairedAgent } from '../../types/box.types';
+import type { AgentClient } from '../agent/agentClient.types';
+import { AgentError } from '../agent/agentError';
+import {
+  buildAuthorizationHeader,
+  parseJsonResponse,
+  sendAgentRequest,
+} from '../agent/agentRequest';
+import { connectToTarget, type AgentTarget } from '../agent/agentSocket';
+import { fetchAgentInfo } from '../agent/api/info.api';
+import { formatMdnsHostname } from '../network/hostAddress';
+import { HttpConnection } from '../network/httpConnection';
+
+interface PairingConnection extends Pick<AgentClient, 'requestJson'> {
+  /** The fingerprint that this connection observed. */
+  fingerprint: string;
+}
+
+async function runWithConnection<T>(
+  platform: Pick<PlatformServices, 'sockets'>,
+  target: AgentTarget,
+  operation: (connection: PairingConnection) => Promise<T>,
+): Promise<T> {
+  const { socket, host, fingerprint } = await connectToTarget(platform.sockets, target);
+  const httpConnection = new HttpConnection(socket, host);
+  try {
+    return await operation({
+      fingerprint,
+      requestJson: async (request, responseSchema) =>
+        parseJsonResponse(await sendAgentRequest(httpConnection, request), responseSchema),
+    });
+  } finally {
+    httpConnection.close();
+  }
+}
+
+function deriveConfirmation(
+  party: ReturnType<typeof startSpake2>,
+  agentShare: string,
+): Spake2Confirmation {
+  try {
+    return party.deriveConfirmation(agentShare);
+  } catch (error) {
+    throw new AgentError('invalid_response', `Invalid publicShare: cause=${String(error)}`);
+  }
+}
+
+/** Runs SPAKE2, and returns the token only when the agent has proved that it knows `pin`. */
+async function exchangePinForToken(
+  connection: PairingConnection,
+  pin: string,
+  deviceName: string,
+): Promise<string> {
+  const party = startSpake2('app', pin, connection.fingerprint);
+  const { pairingId, publicShare } = await connection.requestJson(
+    { method: 'POST', path: '/v1/pairing/start', body: { publicShare: party.publicShare } },
+    startPairingResponseSchema,
+  );
+
+  const { confirmationMac, verifyPeerMac } = deriveConfirmation(party, publicShare);
+  const body: FinishPairingRequest = {
+    pairingId,
+    confirmationMac,
+    deviceName: deviceName.trim().slice(0, MAX_DEVICE_NAME_LENGTH),
+  };
+  const response = await connection.requestJson(
+    { method: 'POST', path: '/v1/pairing/finish', body },
+    finishPairingResponseSchema,
+  );
+  if (!verifyPeerMac(response.confirmationMac)) {
+    const message = `Agent's confirmationMac does not verify: fingerprint=${connection.fingerprint}`;
+    throw new AgentError('fingerprint_mismatch', message);
+  }
+  return response.token;
+}
+
+/** Asks the agent to show its PIN and QR code on the box's screen. Rejects with an `AgentError`. */
+export function requestPinDisplay(
+  platform: Pick<PlatformServices, 'sockets'>,
+  target: AgentTarget,
+): Promise<ShowPinResponse> {
+  return runWithConnection(platform, target, (connection) =>
+    connection.requestJson({ method: 'POST', path: '/v1/pairing/pin' }, showPinResponseSchema),
+  );
+}
+
+/** `pin` is six ASCII digits. Rejects with an `AgentError`. */
+export function pairWithAgent(
+  platform: Pick<PlatformServices, 'sockets' | 'deviceName'>,
+  target: AgentTarget,
+  pin: string,
+): Promise<PairedAgent> {
+  return runWithConnection(platform, target, async (connection) => {
+    const { fingerprint } = connection;
+    const token = await exchangePinForToken(connection, pin, platform.deviceName);
+
+    const fetchInfo = (client: PairingConnection): Promise<AgentInfo> =>
+      fetchAgentInfo(client, { headers: buildAuthorizationHeader(token) });
+    // The PIN pairs once, so a connection that drops here must not cost the token.
+    const info = await fetchInfo(connection).catch(() =>
+      runWithConnection(platform, { ...target, expectedFingerprint: fingerprint }, fetchInfo),
+    );
+
+    return {
+      ...info,
+      hostname: formatMdnsHostname(info.hostname),
+      lastIp: target.ip,
+      port: target.port,
+      certFingerprint: fingerprint,
+      token,
+    };
+  });
+}
