@@ -1,1 +1,33 @@
-export {};
+import * as z from 'zod';
+import { unitStateSchema } from './services.schema';
+import { displaySessionSchema } from './telemetry.schema';
+
+const displayConnectorSchema = z.object({
+  /** As the kernel names it, such as `HDMI-A-1`. */
+  name: z.string(),
+  /** Null when the driver cannot detect a display on this connector. */
+  isConnected: z.boolean().nullable(),
+  /** Whether the box sends a picture through it. */
+  isEnabled: z.boolean(),
+});
+export type DisplayConnector = z.infer<typeof displayConnectorSchema>;
+
+const displayUnitSchema = unitStateSchema.extend({
+  /** False on a box without a display manager, or without Game Mode. */
+  isInstalled: z.boolean(),
+  isCrashLooping: z.boolean(),
+});
+export type DisplayUnit = z.infer<typeof displayUnitSchema>;
+
+/** A field is null when it could not be read. */
+export const displayStatusSchema = z.object({
+  /** Excludes a built-in panel. */
+  connectors: z.array(displayConnectorSchema).nullable(),
+  displayManager: displayUnitSchema.nullable(),
+  /** Inactive while `session` is `desktop`. */
+  gameModeSession: displayUnitSchema.nullable(),
+  session: displaySessionSchema,
+  /** In units of 10^9 bytes. */
+  homeFreeGb: z.number().nullable(),
+});
+export type DisplayStatus = z.infer<typeof displayStatusSchema>;
