@@ -1,3 +1,21 @@
 import type { CommandGroup } from './command.types';
 
-export const STEAM_COMMANDS = {} satisfies CommandGroup;
+const STEAM_TIMEOUT_MS = 5000;
+
+export const STEAM_COMMANDS = {
+  runNativeSteam: {
+    purpose: 'Pass Steam a steam:// address, or start it in Big Picture',
+    argv: ['steam', '{argument}'],
+    timeoutMs: STEAM_TIMEOUT_MS,
+  },
+  runFlatpakSteam: {
+    purpose: 'Pass the Steam Flatpak a steam:// address, or start it in Big Picture',
+    argv: ['flatpak', 'run', 'com.valvesoftware.Steam', '{argument}'],
+    timeoutMs: STEAM_TIMEOUT_MS,
+  },
+  runSnapSteam: {
+    purpose: 'Pass the Steam snap a steam:// address, or start it in Big Picture',
+    argv: ['snap', 'run', 'steam', '{argument}'],
+    timeoutMs: STEAM_TIMEOUT_MS,
+  },
+} satisfies CommandGroup;

@@ -1,0 +1,61 @@
+import { listHostDirectory } from '../host/hostFiles';
+import type { LinuxHost } from '../host/linuxHost.types';
+import { readImageDirectory, type ImageDirectory } from './covers';
+import { ParsedFileCache, type ChangeTracker } from './fileVersions';
+import { parseLastPlayedTimes } from './formats/localConfig';
+import { parseActiveAccountId } from './formats/loginUsers';
+import { parseShortcuts, type Shortcut } from './formats/shortcuts';
+import type { SteamRoot } from './steamRoots';
+
+export interface AccountScan {
+  shortcuts: Shortcut[];
+  /** Unix time by app id. */
+  lastPlayedTimes: ReadonlyMap<number, number>;
+  customArt: ImageDirectory;
+}
+
+/** Reads what Steam stores per account, below `userdata`. */
+export class AccountScanner {
+  private readonly activeAccountIds: ParsedFileCache<string | null>;
+  private readonly shortcuts: ParsedFileCache<Shortcut[]>;
+  private readonly lastPlayedTimes: ParsedFileCache<Map<number, number>>;
+
+  constructor(private readonly host: LinuxHost) {
+    this.activeAccountIds = new ParsedFileCache(host, parseActiveAccountId);
+    this.shortcuts = new ParsedFileCache(host, parseShortcuts);
+    this.lastPlayedTimes = new ParsedFileCache(host, parseLastPlayedTimes);
+  }
+
+  /**
+   * Reads the account that is signed in, since Steam launches no other account's shortcuts. Reads
+   * every account when Steam has no record of a sign-in.
+   */
+  async scanAccounts({ directory }: SteamRoot, tracker: ChangeTracker): Promise<AccountScan[]> {
+    const loginUsersPath = `${directory}/config/loginusers.vdf`;
+    const userDataDirectory = `${directory}/userdata`;
+    await tracker.trackPath(loginUsersPath);
+    await tracker.trackPath(userDataDirectory);
+    const activeAccountId = await this.activeAccountIds.readContent(loginUsersPath);
+    const accountIds = await listHostDirectory(this.host, userDataDirectory);
+    const isActiveKnown = activeAccountId !== null && accountIds.includes(activeAccountId);
+    return Promise.all(
+      (isActiveKnown ? [activeAccountId] : accountIds).map((accountId) =>
+        this.scanAccount(`${userDataDirectory}/${accountId}/config`, tracker),
+      ),
+    );
+  }
+
+  private async scanAccount(configDirectory: string, tracker: ChangeTracker): Promise<AccountScan> {
+    const shortcutsPath = `${configDirectory}/shortcuts.vdf`;
+    const localConfigPath = `${configDirectory}/localconfig.vdf`;
+    const gridDirectory = `${configDirectory}/grid`;
+    for (const path of [shortcutsPath, localConfigPath, gridDirectory]) {
+      await tracker.trackPath(path);
+    }
+    return {
+      shortcuts: (await this.shortcuts.readContent(shortcutsPath)) ?? [],
+      lastPlayedTimes: (await this.lastPlayedTimes.readContent(localConfigPath)) ?? new Map(),
+      customArt: await readImageDirectory(this.host, gridDirectory),
+    };
+  }
+}

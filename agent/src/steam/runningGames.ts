@@ -1,0 +1,34 @@
+import type { ProcessTable } from '../processes/processTable';
+import { parseGameId } from './gameId';
+
+const APP_ID_ARGUMENT_PATTERN = /^AppId=(\d+)$/;
+
+interface RunningGame {
+  appId: number;
+  reaperProcessId: number;
+  startedAtMs: number;
+}
+
+/** Steam runs each game as `reaper SteamLaunch AppId=<id> -- <command>`. Newest first. */
+export function listRunningGames(processTable: ProcessTable): RunningGame[] {
+  return processTable
+    .findProcesses('reaper')
+    .flatMap(({ processId, startedAtMs }) => {
+      const appId = parseReaperArguments(processTable.readArguments(processId));
+      return appId === null ? [] : [{ appId, reaperProcessId: processId, startedAtMs }];
+    })
+    .sort((first, second) => second.startedAtMs - first.startedAtMs);
+}
+
+export function isGameRunning(processTable: ProcessTable, appId: number): boolean {
+  return listRunningGames(processTable).some((game) => game.appId === appId);
+}
+
+function parseReaperArguments(argv: readonly string[]): number | null {
+  const options = argv.includes('--') ? argv.slice(0, argv.indexOf('--')) : argv;
+  // `Install=1` marks the install script that Steam runs before a game's first start.
+  if (!options.includes('SteamLaunch') || options.includes('Install=1')) return null;
+
+  const digits = options.map((option) => APP_ID_ARGUMENT_PATTERN.exec(option)?.[1]).find(Boolean);
+  return digits === undefined ? null : parseGameId(digits);
+}
