@@ -1,5 +1,5 @@
 // Packages that ship ES modules or untranspiled React Native source.
-const ES_MODULE_PACKAGES = ['@noble', 'lgtv2', 'pbf', 'uqr', 'uuid'];
+const ES_MODULE_PACKAGES = ['@noble', 'pbf', 'uqr', 'uuid'];
 const REACT_NATIVE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

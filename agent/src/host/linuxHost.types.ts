@@ -59,6 +59,8 @@ export interface LinuxHost extends InputHost {
    * or exceeds `timeoutMs` or `maxOutputBytes`.
    */
   runProgram: (request: ProgramRequest) => Promise<ProgramResult>;
+  /** Runs `argv` on this process's standard streams, with no timeout. Resolves to the exit code. */
+  runForegroundProgram: (argv: readonly string[]) => Promise<number>;
   /** Does nothing when `processId` has exited. */
   signalProcess: (processId: number, signal: 'SIGTERM' | 'SIGKILL') => void;
   readFilesystemUsage: (mountPoint: string) => Promise<FilesystemUsage>;

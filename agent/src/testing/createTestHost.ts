@@ -40,6 +40,7 @@ export function createTestHost(
     generatePin: () => '135790',
     writeLogLine: jest.fn(),
     runProgram: jest.fn().mockResolvedValue({ exitCode: 0, stdout: '', stderr: '' }),
+    runForegroundProgram: jest.fn().mockResolvedValue(0),
     signalProcess: jest.fn(),
     readFilesystemUsage: jest.fn(),
     listInterfaceAddresses: () => [],
