@@ -29,14 +29,14 @@ interface PartyParameters {
   secretScalar: bigint;
 }
 
-export interface Spake2Confirmation {
+interface Spake2Confirmation {
   /** This party's confirmation, in hex. */
   confirmationMac: string;
   /** True when the peer used the same PIN and fingerprint. `peerMac` is hex. */
   verifyPeerMac: (peerMac: string) => boolean;
 }
 
-interface Spake2Party {
+export interface Spake2Party {
   /** An uncompressed point, in hex. */
   publicShare: string;
   /** Throws when `peerShare` is not a point of the curve or yields the identity element. */
@@ -55,6 +55,10 @@ export function startSpake2(role: Role, pin: string, fingerprint: string): Spake
     passwordScalar: Point.Fn.create(bytesToNumberBE(pinHash)),
     secretScalar: bytesToNumberBE(p256.utils.randomSecretKey()),
   });
+}
+
+export function isCurvePoint(publicShare: string): boolean {
+  return p256.utils.isValidPublicKey(hexToBytes(publicShare), false);
 }
 
 /** The deterministic part of `startSpake2`, which the RFC's test vector exercises. */

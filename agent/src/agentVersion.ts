@@ -1,0 +1,3 @@
+import packageManifest from '../package.json';
+
+export const AGENT_VERSION = packageManifest.version;

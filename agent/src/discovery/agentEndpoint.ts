@@ -1,0 +1,49 @@
+import { isIPv4, type AddressInfo } from 'node:net';
+import { AGENT_SERVICE_TYPE, PROTOCOL_VERSION, type QrPayload } from '@armrest/shared';
+import type { LinuxHost, ServiceAdvertisement } from '../host/linuxHost.types';
+import { LOOPBACK_IP } from '../http/peerAddress';
+import { listLanAddresses } from './lanAddresses';
+
+export const WILDCARD_IP = '0.0.0.0';
+
+const MAX_DNS_LABEL_LENGTH = 63;
+const FINGERPRINT_PREFIX_LENGTH = 6;
+
+/** Where the agent listens, and the fingerprint of the key that it presents there. */
+export interface AgentEndpoint extends Pick<AddressInfo, 'address' | 'port'> {
+  fingerprint: string;
+}
+
+/** The fingerprint's first digits tell apart two boxes with one hostname. */
+export function buildServiceName(hostname: string, fingerprint: string): string {
+  const suffix = `-${fingerprint.slice(0, FINGERPRINT_PREFIX_LENGTH)}`;
+  return hostname.slice(0, MAX_DNS_LABEL_LENGTH - suffix.length) + suffix;
+}
+
+export function buildAdvertisement(
+  { hostname }: LinuxHost,
+  { port, fingerprint }: AgentEndpoint,
+): ServiceAdvertisement {
+  return {
+    name: buildServiceName(hostname, fingerprint),
+    type: AGENT_SERVICE_TYPE,
+    port,
+    txt: { v: String(PROTOCOL_VERSION), fp: fingerprint, host: `${hostname}.local` },
+  };
+}
+
+export function buildQrPayload(host: LinuxHost, endpoint: AgentEndpoint, pin: string): QrPayload {
+  return {
+    v: PROTOCOL_VERSION,
+    host: `${host.hostname}.local`,
+    ip: selectReachableIp(host, endpoint.address),
+    port: endpoint.port,
+    fp: endpoint.fingerprint,
+    code: pin,
+  };
+}
+
+function selectReachableIp(host: LinuxHost, boundAddress: string): string {
+  if (isIPv4(boundAddress) && boundAddress !== WILDCARD_IP) return boundAddress;
+  return listLanAddresses(host)[0]?.address ?? LOOPBACK_IP;
+}

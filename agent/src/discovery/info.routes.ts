@@ -1,0 +1,20 @@
+import type { AgentInfo } from '@armrest/shared';
+import { Hono } from 'hono';
+import { AGENT_VERSION } from '../agentVersion';
+import { CAPABILITIES } from '../capabilities';
+import type { LinuxHost } from '../host/linuxHost.types';
+import type { RouteEnvironment } from '../http/http.types';
+import { buildServiceName } from './agentEndpoint';
+import { listLanAddresses } from './lanAddresses';
+
+export function createInfoRoutes(host: LinuxHost, fingerprint: string): Hono<RouteEnvironment> {
+  return new Hono<RouteEnvironment>().get('/info', (c) =>
+    c.json({
+      hostname: host.hostname,
+      serviceName: buildServiceName(host.hostname, fingerprint),
+      agentVersion: AGENT_VERSION,
+      capabilities: Object.keys(CAPABILITIES),
+      macAddresses: [...new Set(listLanAddresses(host).map(({ macAddress }) => macAddress))],
+    } satisfies AgentInfo),
+  );
+}

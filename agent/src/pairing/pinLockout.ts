@@ -1,0 +1,58 @@
+import type { LinuxHost } from '../host/linuxHost.types';
+import { logEvent } from '../host/logEvent';
+import { ApiError } from '../http/apiError';
+import type { StateStore } from '../state/stateStore';
+
+const FAILURES_PER_LOCK = 5;
+const LOCK_DURATION_MS = 60_000;
+// With the 60 s lock alone, a device on the LAN would have 7,200 guesses a day.
+const MAX_FAILURES = 15;
+
+/** Counts wrong PINs, across PINs and restarts. */
+export class PinLockout {
+  constructor(
+    private readonly host: LinuxHost,
+    private readonly store: StateStore,
+  ) {}
+
+  get isDisabled(): boolean {
+    return this.failureCount >= MAX_FAILURES;
+  }
+
+  private get failureCount(): number {
+    return this.store.state.pinFailures?.count ?? 0;
+  }
+
+  assertEnabled(): void {
+    if (!this.isDisabled) return;
+    throw new ApiError(
+      'pairing_disabled',
+      `Pairing is disabled until "armrest-agent pair" runs: failureCount=${this.failureCount}`,
+    );
+  }
+
+  assertUnlocked(): void {
+    this.assertEnabled();
+    const { pinFailures } = this.store.state;
+    if (!pinFailures || pinFailures.count % FAILURES_PER_LOCK !== 0) return;
+
+    // A negative value means that the clock was set back, which must not extend the lock.
+    const elapsedMs = this.host.getTimeMs() - pinFailures.lastFailedAtMs;
+    if (elapsedMs < 0 || elapsedMs >= LOCK_DURATION_MS) return;
+    throw new ApiError(
+      'pairing_locked',
+      `Pairing is locked: failureCount=${pinFailures.count}`,
+      Math.ceil((LOCK_DURATION_MS - elapsedMs) / 1000),
+    );
+  }
+
+  recordFailure(): void {
+    const count = this.failureCount + 1;
+    this.store.applyChanges({ pinFailures: { count, lastFailedAtMs: this.host.getTimeMs() } });
+    logEvent(this.host, 'Refused an incorrect PIN', { failureCount: count });
+  }
+
+  clearFailures(): void {
+    if (this.failureCount > 0) this.store.applyChanges({ pinFailures: null });
+  }
+}

@@ -1,0 +1,86 @@
+import { createAgentContext } from './agentContext';
+import { CAPABILITIES } from './capabilities';
+import { isAgentRunning } from './cli/controlClient';
+import { startControlServer } from './cli/controlServer';
+import { buildAdvertisement, buildQrPayload, type AgentEndpoint } from './discovery/agentEndpoint';
+import { createInfoRoutes } from './discovery/info.routes';
+import type { LinuxHost, ServiceAdvertisement } from './host/linuxHost.types';
+import { ConnectionTable } from './http/connectionTable';
+import { createApiApp } from './http/createApiApp';
+import { startHttpsServer, type ListenOptions } from './http/httpsServer';
+import { isLoopbackAddress } from './http/peerAddress';
+import { DeviceRegistry } from './pairing/deviceRegistry';
+import { createPairingRoutes, createRevocationRoutes } from './pairing/pairing.routes';
+import { PairingService } from './pairing/pairing.service';
+import type { PairedDevice, PairingCode } from './pairing/pairing.types';
+import { PinLockout } from './pairing/pinLockout';
+import { PinScreen } from './pairing/pinScreen';
+import { loadStateStore } from './state/stateStore';
+import { computeFingerprint } from './state/tlsIdentity';
+
+export interface RunningAgent {
+  port: number;
+  fingerprint: string;
+  /** Also set on loopback, where the agent does not advertise. */
+  advertisement: ServiceAdvertisement;
+  routes: { method: string; path: string }[];
+  /** Opens a new PIN, as `armrest-agent pair` does. */
+  openPairing: () => Promise<PairingCode>;
+  listDevices: () => PairedDevice[];
+  revokeDevice: (deviceId: string) => void;
+  stop: () => Promise<void>;
+}
+
+/** Rejects when another agent runs for this user, the state is damaged or the port is taken. */
+export async function startAgent(host: LinuxHost, options: ListenOptions): Promise<RunningAgent> {
+  // Two agents would overwrite each other's state file.
+  if (await isAgentRunning(host)) {
+    throw new Error(`armrest-agent is already running for the user ${host.userName}.`);
+  }
+  const store = await loadStateStore(host);
+  const { tlsIdentity } = store.state;
+  const fingerprint = computeFingerprint(tlsIdentity);
+
+  const context = createAgentContext(host);
+  const connections = new ConnectionTable();
+  const devices = new DeviceRegistry(context, store);
+  const pairing = new PairingService(host, devices, new PinLockout(host, store), (pin) =>
+    buildQrPayload(host, endpoint, pin),
+  );
+  const app = createApiApp(host, {
+    devices,
+    connections,
+    publicRoutes: createPairingRoutes(pairing, new PinScreen(context)),
+    authenticatedRoutes: [
+      createRevocationRoutes(devices),
+      createInfoRoutes(host, fingerprint),
+      ...Object.values(CAPABILITIES).map((createRoutes) => createRoutes(context)),
+    ],
+  });
+
+  const httpsServer = await startHttpsServer(host, { ...options, app, tlsIdentity, connections });
+  const endpoint: AgentEndpoint = { ...httpsServer.boundAddress, fingerprint };
+  const stopControlServer = await startControlServer(host, pairing, devices);
+  const advertisement = buildAdvertisement(host, endpoint);
+  const withdrawService = isLoopbackAddress(endpoint.address)
+    ? null
+    : host.advertiseService(advertisement);
+
+  return {
+    port: endpoint.port,
+    fingerprint,
+    advertisement,
+    // Hono lists middleware as routes with the method ALL.
+    routes: app.routes
+      .filter(({ method }) => method !== 'ALL')
+      .map(({ method, path }) => ({ method, path })),
+    openPairing: () => Promise.resolve(pairing.openPairing()),
+    listDevices: () => devices.listDevices(),
+    revokeDevice: (deviceId) => devices.revokeDevice(deviceId),
+    async stop() {
+      context.events.emit('stopping');
+      pairing.cancelPin();
+      await Promise.all([withdrawService?.(), stopControlServer(), httpsServer.stopServer()]);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import * as z from 'zod';
+import type { LinuxHost } from '../host/linuxHost.types';
+import { logEvent } from '../host/logEvent';
+import { pairedDeviceSchema } from '../pairing/pairing.types';
+import { readStateFile, writeStateFile } from './stateFile';
+import { createTlsIdentity, tlsIdentitySchema } from './tlsIdentity';
+
+const STATE_FILE_NAME = 'state.json';
+
+// One file, so that a phone's token is never saved without the key that the phone pins.
+const agentStateSchema = z.object({
+  tlsIdentity: tlsIdentitySchema,
+  devices: z.array(pairedDeviceSchema.extend({ tokenHash: z.string() })),
+  pinFailures: z.object({ count: z.int().positive(), lastFailedAtMs: z.number() }).nullable(),
+});
+type AgentState = z.infer<typeof agentStateSchema>;
+
+/** What the agent keeps across restarts. */
+export class StateStore {
+  constructor(
+    private readonly host: LinuxHost,
+    private currentState: AgentState,
+  ) {}
+
+  get state(): Readonly<AgentState> {
+    return this.currentState;
+  }
+
+  /** Throws and changes nothing when the write fails. */
+  commitChanges(changes: Partial<AgentState>): void {
+    const nextState = { ...this.currentState, ...changes };
+    writeStateFile(this.host, STATE_FILE_NAME, nextState);
+    this.currentState = nextState;
+  }
+
+  /** When the write fails, `changes` hold in memory and the next successful write saves them. */
+  applyChanges(changes: Partial<AgentState>): void {
+    this.currentState = { ...this.currentState, ...changes };
+    try {
+      writeStateFile(this.host, STATE_FILE_NAME, this.currentState);
+    } catch (error) {
+      logEvent(this.host, 'State is kept in memory only', { cause: String(error) });
+    }
+  }
+}
+
+/** Creates the key and certificate on the first start. Rejects when the state file is damaged. */
+export async function loadStateStore(host: LinuxHost): Promise<StateStore> {
+  const savedState = readStateFile(host, STATE_FILE_NAME, agentStateSchema);
+  if (savedState) return new StateStore(host, savedState);
+
+  const initialState = { tlsIdentity: await createTlsIdentity(), devices: [], pinFailures: null };
+  const store = new StateStore(host, initialState);
+  store.applyChanges(initialState);
+  return store;
+}
