@@ -1,11 +1,23 @@
 import { DEFAULT_AGENT_PORT, fingerprintSchema } from '@armrest/shared';
 import type { DiscoveredService } from '../../platform/network.types';
 import type { AgentTarget } from '../agent/agentSocket';
-import { parseHostAddress, type HostAddressErrorReason } from '../network/hostAddress';
+import {
+  formatMdnsHostname,
+  parseHostAddress,
+  type HostAddressErrorReason,
+} from '../network/hostAddress';
 
 type PairingTargetResult =
   | { isValid: true; target: AgentTarget }
   | { isValid: false; reason: HostAddressErrorReason | 'unknown_hostname' | 'ambiguous_hostname' };
+
+/**
+ * Before Android 16, `service.hostname` is a reverse lookup such as `bazzite.lan` or the bare IP.
+ * The instance name, which is the hostname with a fingerprint suffix, is reliable everywhere.
+ */
+function listHostnames(service: DiscoveredService): string[] {
+  return [service.hostname, service.name.replace(/-[0-9a-f]+$/, '')].map(formatMdnsHostname);
+}
 
 /** The target for an entry of the discovery list. */
 export function buildPairingTarget({ ip, port, txt }: DiscoveredService): AgentTarget {
@@ -31,8 +43,8 @@ export function resolvePairingTarget(
     return { isValid: true, target: { ip: address.ip, port } };
   }
 
-  const [service, ...otherServices] = services.filter(
-    ({ hostname }) => hostname.toLowerCase() === address.hostname,
+  const [service, ...otherServices] = services.filter((candidate) =>
+    listHostnames(candidate).includes(address.hostname),
   );
   if (!service) return { isValid: false, reason: 'unknown_hostname' };
   if (otherServices.length > 0) return { isValid: false, reason: 'ambiguous_hostname' };
