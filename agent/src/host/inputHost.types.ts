@@ -39,8 +39,11 @@ export interface KeyboardLayout {
 /** The evdev codes of keys that are held together, modifiers first. */
 export type Keystroke = readonly number[];
 
-/** Maps a character to the keystrokes that type it: one, or two when the first is a dead key. */
-export type Keymap = ReadonlyMap<string, readonly Keystroke[]>;
+/** The keystrokes that type one character: one, or two when the first is a dead key. */
+export type KeySequence = readonly Keystroke[];
+
+/** Key sequences by character. */
+export type Keymap = ReadonlyMap<string, KeySequence>;
 
 export interface InputHost {
   /** Resolves when the device delivers events. Rejects without access to /dev/uinput. */

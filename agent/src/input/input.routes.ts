@@ -1,6 +1,33 @@
+import { upgradeWebSocket } from '@hono/node-server';
 import { Hono } from 'hono';
+import type { WebSocket } from 'ws';
+import type { AgentContext } from '../agentContext';
+import { ApiError } from '../http/apiError';
 import type { RouteEnvironment } from '../http/http.types';
+import type { PhoneChannel } from './phoneChannel';
+import { MAX_PLAYER_COUNT, PlayerRegistry } from './playerRegistry';
 
-export function createInputRoutes(): Hono<RouteEnvironment> {
-  return new Hono<RouteEnvironment>();
+export function createInputRoutes(context: AgentContext): Hono<RouteEnvironment> {
+  const registry = new PlayerRegistry(context);
+
+  return new Hono<RouteEnvironment>().get('/input', (c) => {
+    if (c.req.header('Upgrade')?.toLowerCase() !== 'websocket') {
+      throw new ApiError('invalid_request', 'Missing header: Upgrade=websocket');
+    }
+    const deviceId = c.var.device.id;
+    if (!registry.canOpenChannel(deviceId)) {
+      throw new ApiError('rate_limited', `Too many input channels: maxCount=${MAX_PLAYER_COUNT}`);
+    }
+
+    let channel: PhoneChannel | null = null;
+    return upgradeWebSocket(c, {
+      onOpen: (_event, { raw }) => {
+        channel = registry.openChannel(deviceId, raw as WebSocket);
+      },
+      onMessage: ({ data }) => channel?.receivePayload(data),
+      // After a protocol error, `ws` waits up to 30 s for the peer before it reports the close.
+      onError: () => channel?.closeChannel(),
+      onClose: () => channel?.closeChannel(),
+    });
+  });
 }

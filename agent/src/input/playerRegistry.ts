@@ -1,0 +1,82 @@
+import type { AgentContext } from '../agentContext';
+import { readDisplaySession } from '../session/displaySession';
+import { createKeymapReader, type KeymapReader } from './keyboardLayout';
+import type { ChannelSocket, PhoneChannel } from './phoneChannel';
+import { Player } from './player';
+
+export const MAX_PLAYER_COUNT = 4;
+const SESSION_POLL_INTERVAL_MS = 1000;
+
+/** Assigns player numbers to paired phones, and watches the display session while any has one. */
+export class PlayerRegistry {
+  private readonly playersByDeviceId = new Map<string, Player>();
+  private readonly readKeymap: KeymapReader;
+  private sessionTimer: NodeJS.Timeout | undefined;
+
+  constructor(private readonly context: AgentContext) {
+    this.readKeymap = createKeymapReader(context);
+    context.events.on('deviceRevoked', (deviceId) =>
+      this.playersByDeviceId.get(deviceId)?.dispose(),
+    );
+    context.events.on('stopping', () => {
+      for (const player of this.listPlayers()) player.dispose();
+    });
+  }
+
+  canOpenChannel(deviceId: string): boolean {
+    const channelCount = this.listPlayers().filter((player) => player.hasChannel()).length;
+    return this.playersByDeviceId.has(deviceId) || channelCount < MAX_PLAYER_COUNT;
+  }
+
+  /** Terminates `socket` and returns null when `MAX_PLAYER_COUNT` other phones have a channel. */
+  openChannel(deviceId: string, socket: ChannelSocket): PhoneChannel | null {
+    if (!this.canOpenChannel(deviceId)) {
+      socket.terminate();
+      return null;
+    }
+    const player = this.playersByDeviceId.get(deviceId) ?? this.addPlayer(deviceId);
+    return player.openChannel(socket);
+  }
+
+  private addPlayer(deviceId: string): Player {
+    const player = new Player(this.allocatePlayerNumber(), {
+      host: this.context.host,
+      readKeymap: this.readKeymap,
+      onDispose: () => this.removePlayer(deviceId),
+    });
+    if (this.playersByDeviceId.size === 0) this.watchDisplaySession();
+    this.playersByDeviceId.set(deviceId, player);
+    return player;
+  }
+
+  private removePlayer(deviceId: string): void {
+    this.playersByDeviceId.delete(deviceId);
+    if (this.playersByDeviceId.size === 0) clearInterval(this.sessionTimer);
+  }
+
+  /** Returns the lowest free number. When none is free, a disconnected player loses its own. */
+  private allocatePlayerNumber(): number {
+    if (this.playersByDeviceId.size === MAX_PLAYER_COUNT) {
+      const disconnectedPlayer = this.listPlayers().find((player) => !player.hasChannel());
+      disconnectedPlayer?.dispose();
+    }
+    const usedNumbers = this.listPlayers().map((player) => player.playerNumber);
+    let playerNumber = 1;
+    while (usedNumbers.includes(playerNumber)) playerNumber += 1;
+    return playerNumber;
+  }
+
+  private watchDisplaySession(): void {
+    let previousSession = readDisplaySession(this.context);
+    this.sessionTimer = setInterval(() => {
+      const session = readDisplaySession(this.context);
+      if (session === previousSession) return;
+      previousSession = session;
+      for (const player of this.listPlayers()) void player.handleSessionChange(session);
+    }, SESSION_POLL_INTERVAL_MS);
+  }
+
+  private listPlayers(): Player[] {
+    return [...this.playersByDeviceId.values()];
+  }
+}

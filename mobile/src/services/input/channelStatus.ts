@@ -1,0 +1,35 @@
+import type { ChannelErrorEvent } from '@armrest/shared';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AgentError } from '../agent/agentError';
+
+/**
+ * Input is sent only while `connected`. In `unavailable` the agent answers but cannot create its
+ * devices; `armrest-agent setup` grants the access.
+ */
+type ChannelState = 'closed' | 'connecting' | 'connected' | 'reconnecting' | 'unavailable';
+
+export interface ChannelStatus {
+  state: ChannelState;
+  playerNumber: number | null;
+  /** The round-trip times of the latest pings, oldest first. */
+  latencyHistoryMs: number[];
+  /** The connections that were opened to replace another. */
+  reconnectCount: number;
+  /** Why the channel last failed. It remains after a recovery. */
+  lastError: AgentError | null;
+  /** The agent's latest refusal of an input, such as untypable characters. */
+  inputError: ChannelErrorEvent | null;
+}
+
+export type ChannelStatusStore = StoreApi<ChannelStatus>;
+
+export function createChannelStatusStore(): ChannelStatusStore {
+  return createStore<ChannelStatus>(() => ({
+    state: 'closed',
+    playerNumber: null,
+    latencyHistoryMs: [],
+    reconnectCount: 0,
+    lastError: null,
+    inputError: null,
+  }));
+}

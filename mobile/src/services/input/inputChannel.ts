@@ -1,0 +1,119 @@
+import {
+  MAX_INPUT_TEXT_LENGTH,
+  type GamepadButton,
+  type InputMessage,
+  type MouseButton,
+  type SpecialKey,
+} from '@armrest/shared';
+import { ButtonSequencer, createTapSteps, QUICK_ACCESS_STEPS } from './buttonSequencer';
+import { createChannelStatusStore } from './channelStatus';
+import { InputCoalescer, type AxisPositions } from './inputCoalescer';
+import { InputConnection, type InputClient } from './inputConnection';
+
+/** The phone's pad, mouse and keyboard on one box. Input is dropped unless it is connected. */
+export class InputChannel {
+  /** Observe it with zustand's `useStore`. Sending input never changes it. */
+  readonly statusStore = createChannelStatusStore();
+
+  private readonly connection: InputConnection;
+  private readonly coalescer: InputCoalescer;
+  private readonly sequencer: ButtonSequencer;
+
+  constructor(client: InputClient) {
+    this.connection = new InputConnection(client, this.statusStore);
+    this.coalescer = new InputCoalescer((messages) => this.connection.sendMessages(messages));
+    this.sequencer = new ButtonSequencer((button, isPressed) => this.setButton(button, isPressed));
+    this.statusStore.subscribe(() => {
+      if (!this.isConnected()) this.discardPendingInput();
+    });
+  }
+
+  /** Reconnects after every failure, until `closeChannel` is called or the token is revoked. */
+  openChannel(): void {
+    this.connection.openConnection();
+  }
+
+  /** The agent releases every input when the channel closes. */
+  closeChannel(): void {
+    this.connection.closeConnection();
+  }
+
+  /**
+   * Closes the box's sockets, resolves its address again and has the agent recreate the devices. A
+   * closed channel stays closed, and requests the new devices when it opens.
+   */
+  performDeepReset(): void {
+    this.connection.performDeepReset();
+  }
+
+  /** Returns the pad and the mouse to their neutral state. */
+  releaseInputs(): void {
+    this.discardPendingInput();
+    this.sendMessage({ t: 'release_inputs' });
+  }
+
+  setButton(button: GamepadButton, isPressed: boolean): void {
+    this.sendMessage({ t: 'btn', b: button, d: isPressed ? 1 : 0 });
+  }
+
+  /** Presses `button`, and releases it after long enough for a game to see it. */
+  tapButton(button: GamepadButton): void {
+    if (this.isConnected()) this.sequencer.enqueueSteps(createTapSteps(button));
+  }
+
+  /** Presses the chord that opens Steam's Quick Access menu. */
+  openQuickAccess(): void {
+    if (this.isConnected()) this.sequencer.enqueueSteps(QUICK_ACCESS_STEPS);
+  }
+
+  /** Pass both axes of a stick in one call, so that they are sent together. */
+  setAxes(positions: AxisPositions): void {
+    if (this.isConnected()) this.coalescer.setAxes(positions);
+  }
+
+  movePointer(deltaX: number, deltaY: number): void {
+    if (this.isConnected()) this.coalescer.addPointerMotion(deltaX, deltaY);
+  }
+
+  /** `detents` can be fractional. Positive scrolls up. */
+  scrollWheel(detents: number): void {
+    if (this.isConnected()) this.coalescer.addScroll(detents);
+  }
+
+  clickMouseButton(button: MouseButton): void {
+    this.sendMessage({ t: 'click', b: button });
+  }
+
+  setMouseButton(button: MouseButton, isPressed: boolean): void {
+    this.sendMessage({ t: 'mouse_button', b: button, d: isPressed ? 1 : 0 });
+  }
+
+  /** The caller keeps a text that was not sent. Untypable characters arrive as `inputError`. */
+  typeText(text: string): 'sent' | 'too_long' | 'disconnected' {
+    if (text.length > MAX_INPUT_TEXT_LENGTH) return 'too_long';
+    if (!this.isConnected()) return 'disconnected';
+    this.sendMessage({ t: 'text', s: text });
+    return 'sent';
+  }
+
+  pressKey(key: SpecialKey): void {
+    this.sendMessage({ t: 'key', k: key });
+  }
+
+  clearInputError(): void {
+    this.statusStore.setState({ inputError: null });
+  }
+
+  private isConnected(): boolean {
+    return this.statusStore.getState().state === 'connected';
+  }
+
+  private sendMessage(message: InputMessage): void {
+    if (this.isConnected()) this.coalescer.sendImmediately(message);
+  }
+
+  private discardPendingInput(): void {
+    this.sequencer.discardSteps();
+    this.coalescer.discardFrame();
+  }
+}

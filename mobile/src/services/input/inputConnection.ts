@@ -1,0 +1,137 @@
+import type { ChannelErrorEvent, InputMessage } from '@armrest/shared';
+import type { AgentClient } from '../agent/agentClient.types';
+import { AgentError } from '../agent/agentError';
+import type { WebSocketConnection } from '../network/webSocket.types';
+import type { ChannelStatusStore } from './channelStatus';
+import { InputSocket, type AgentEvent } from './inputSocket';
+
+const INPUT_PATH = '/v1/input';
+const INITIAL_BACKOFF_MS = 500;
+const MAX_BACKOFF_MS = 4000;
+const LATENCY_HISTORY_LENGTH = 30;
+
+export type InputClient = Pick<AgentClient, 'openWebSocket' | 'closeConnections'>;
+
+/** Keeps one socket to the agent open, replaces it when it fails, and publishes the status. */
+export class InputConnection {
+  private socket: InputSocket | null = null;
+  private pendingAttempt: Promise<WebSocketConnection> | null = null;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private backoffMs = INITIAL_BACKOFF_MS;
+  private hasConnected = false;
+  private mustRecreateDevices = false;
+
+  constructor(
+    private readonly client: InputClient,
+    private readonly statusStore: ChannelStatusStore,
+  ) {}
+
+  openConnection(): void {
+    if (this.statusStore.getState().state === 'closed') this.replaceSocket('connecting');
+  }
+
+  closeConnection(): void {
+    this.discardSocket();
+    this.hasConnected = false;
+    this.mustRecreateDevices = false;
+    this.statusStore.setState({ state: 'closed', playerNumber: null, inputError: null });
+  }
+
+  performDeepReset(): void {
+    this.client.closeConnections();
+    this.mustRecreateDevices = true;
+    if (this.statusStore.getState().state !== 'closed') this.replaceSocket('reconnecting');
+  }
+
+  sendMessages(messages: InputMessage[]): void {
+    this.socket?.sendMessages(messages);
+  }
+
+  private replaceSocket(state: 'connecting' | 'reconnecting'): void {
+    this.discardSocket();
+    this.backoffMs = INITIAL_BACKOFF_MS;
+    void this.connectSocket();
+    this.statusStore.setState({ state });
+  }
+
+  private discardSocket(): void {
+    clearTimeout(this.retryTimer);
+    this.pendingAttempt = null;
+    this.socket?.closeSocket();
+    this.socket = null;
+  }
+
+  private async connectSocket(): Promise<void> {
+    const attempt = this.client.openWebSocket(INPUT_PATH);
+    this.pendingAttempt = attempt;
+    try {
+      const webSocket = await attempt;
+      if (this.pendingAttempt === attempt) this.attachSocket(webSocket);
+      else webSocket.close();
+    } catch (error) {
+      if (this.pendingAttempt !== attempt) return;
+      this.handleFailure(
+        error instanceof AgentError ? error : new AgentError('unreachable', String(error)),
+      );
+    }
+  }
+
+  private attachSocket(webSocket: WebSocketConnection): void {
+    if (this.hasConnected) {
+      this.statusStore.setState(({ reconnectCount }) => ({ reconnectCount: reconnectCount + 1 }));
+    }
+    this.hasConnected = true;
+    this.socket = new InputSocket(webSocket, {
+      onEvent: (event) => this.handleEvent(event),
+      onLatency: (latencyMs) => this.recordLatency(latencyMs),
+      onFailure: (error) => this.handleFailure(error),
+    });
+    this.socket.sendMessages([{ t: 'release_inputs' }]);
+    this.socket.startListening();
+  }
+
+  private handleFailure(error: AgentError): void {
+    // A revoked token stays revoked, so it is the only failure that is not retried.
+    if (error.errorCode === 'unauthorized') {
+      this.statusStore.setState({ lastError: error });
+      this.closeConnection();
+      return;
+    }
+    this.discardSocket();
+    this.retryTimer = setTimeout(() => void this.connectSocket(), this.backoffMs);
+    this.backoffMs = Math.min(this.backoffMs * 2, MAX_BACKOFF_MS);
+    this.statusStore.setState({ state: 'reconnecting', lastError: error });
+  }
+
+  private handleEvent(event: AgentEvent): void {
+    this.backoffMs = INITIAL_BACKOFF_MS;
+    if (event.t === 'ready') this.handleReady(event.playerNumber);
+    else if (event.t === 'session') this.replaceSocket('reconnecting');
+    else this.handleAgentError(event);
+  }
+
+  private handleReady(playerNumber: number): void {
+    if (!this.mustRecreateDevices) {
+      this.statusStore.setState({ state: 'connected', playerNumber });
+      return;
+    }
+    // Sent after the first `ready`, so that the next one can only announce the new devices.
+    this.mustRecreateDevices = false;
+    this.sendMessages([{ t: 'recreate_devices' }]);
+  }
+
+  private handleAgentError(event: ChannelErrorEvent): void {
+    if (event.errorCode !== 'permission_denied') {
+      this.statusStore.setState({ inputError: event });
+      return;
+    }
+    const lastError = new AgentError(event.errorCode, event.message);
+    this.statusStore.setState({ state: 'unavailable', playerNumber: null, lastError });
+  }
+
+  private recordLatency(latencyMs: number): void {
+    this.statusStore.setState(({ latencyHistoryMs }) => ({
+      latencyHistoryMs: [...latencyHistoryMs, latencyMs].slice(-LATENCY_HISTORY_LENGTH),
+    }));
+  }
+}

@@ -1,0 +1,88 @@
+import {
+  channelEventSchema,
+  HEARTBEAT_INTERVAL_MS,
+  HEARTBEAT_TIMEOUT_MS,
+  type ChannelEvent,
+  type InputMessage,
+} from '@armrest/shared';
+import { AgentError } from '../agent/agentError';
+import type { WebSocketConnection } from '../network/webSocket.types';
+
+export type AgentEvent = Exclude<ChannelEvent, { t: 'pong' }>;
+
+interface InputSocketListener {
+  onEvent: (event: AgentEvent) => void;
+  onLatency: (latencyMs: number) => void;
+  /** The listener must close the socket. */
+  onFailure: (error: AgentError) => void;
+}
+
+/** One WebSocket to the agent, with its message encoding and its heartbeat. */
+export class InputSocket {
+  private pingTimer: ReturnType<typeof setInterval> | undefined;
+  private pongTimer: ReturnType<typeof setTimeout> | undefined;
+  private isClosed = false;
+
+  constructor(
+    private readonly webSocket: WebSocketConnection,
+    private readonly listener: InputSocketListener,
+  ) {}
+
+  startListening(): void {
+    this.sendPing();
+    this.pingTimer = setInterval(() => this.sendPing(), HEARTBEAT_INTERVAL_MS);
+    this.restartPongTimer();
+    this.webSocket.setListener({
+      onText: (text) => this.handleText(text),
+      onClose: (error) =>
+        this.reportFailure(`Input channel closed: cause=${error?.message ?? 'peer'}`),
+    });
+  }
+
+  sendMessages(messages: InputMessage[]): void {
+    this.webSocket.sendText(...messages.map((message) => JSON.stringify(message)));
+  }
+
+  closeSocket(): void {
+    this.isClosed = true;
+    clearInterval(this.pingTimer);
+    clearTimeout(this.pongTimer);
+    this.webSocket.close();
+  }
+
+  /** The id is the send time, so a pong yields the latency without a table of pending pings. */
+  private sendPing(): void {
+    this.sendMessages([{ t: 'ping', id: Math.floor(performance.now()) }]);
+  }
+
+  private restartPongTimer(): void {
+    clearTimeout(this.pongTimer);
+    this.pongTimer = setTimeout(() => {
+      this.reportFailure(`No pong received: timeoutMs=${HEARTBEAT_TIMEOUT_MS}`);
+    }, HEARTBEAT_TIMEOUT_MS);
+  }
+
+  private handleText(text: string): void {
+    const event = parseChannelEvent(text);
+    if (!event || this.isClosed) return;
+    if (event.t !== 'pong') {
+      this.listener.onEvent(event);
+      return;
+    }
+    this.restartPongTimer();
+    this.listener.onLatency(Math.floor(performance.now()) - event.id);
+  }
+
+  private reportFailure(message: string): void {
+    if (!this.isClosed) this.listener.onFailure(new AgentError('no_response', message));
+  }
+}
+
+/** Returns null for a message that this version does not define; a newer agent can send one. */
+function parseChannelEvent(text: string): ChannelEvent | null {
+  try {
+    return channelEventSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
