@@ -1,1 +1,36 @@
-export {};
+import * as z from 'zod';
+
+export const boxVolumeSchema = z.object({
+  /** Above 100 only when another program amplified it. */
+  volumePct: z.int().min(0),
+  isMuted: z.boolean(),
+});
+export type BoxVolume = z.infer<typeof boxVolumeSchema>;
+
+const audioOutputSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  kind: z.enum(['hdmi', 'bluetooth', 'usb', 'other']).catch('other'),
+  isActive: z.boolean(),
+});
+export type AudioOutput = z.infer<typeof audioOutputSchema>;
+
+export const audioStateSchema = z.object({
+  /** Null while no output is active. */
+  volume: boxVolumeSchema.nullable(),
+  outputs: z.array(audioOutputSchema),
+});
+export type AudioState = z.infer<typeof audioStateSchema>;
+
+export const volumeRequestSchema = z.union(
+  [
+    z.strictObject({ volumePct: z.int().min(0).max(100) }),
+    z.strictObject({ stepPct: z.int().min(-100).max(100) }),
+  ],
+  { error: 'Expected either volumePct (0 to 100) or stepPct (-100 to 100), as an integer' },
+);
+export type VolumeRequest = z.infer<typeof volumeRequestSchema>;
+
+export const muteRequestSchema = z.object({ isMuted: z.boolean() });
+
+export const audioOutputRequestSchema = z.object({ outputId: z.string() });

@@ -37,6 +37,6 @@ const serviceSummarySchema = unitStateSchema.extend({
 });
 export type ServiceSummary = z.infer<typeof serviceSummarySchema>;
 
-/** Failed units come first, then relevant ones, then the rest; each group is sorted by name. */
+/** Ordered: failed, watched by default, relevant, the rest. Each group is sorted by name. */
 export const serviceListSchema = z.object({ services: z.array(serviceSummarySchema) });
 export type ServiceList = z.infer<typeof serviceListSchema>;

@@ -1,6 +1,56 @@
+import { finished } from 'node:stream';
+import {
+  actionIdSchema,
+  type ActionId,
+  type ActionList,
+  type ActionResult,
+  type BoxAction,
+} from '@armrest/shared';
 import { Hono } from 'hono';
+import type { AgentContext } from '../agentContext';
+import { logEvent } from '../host/logEvent';
+import { ApiError } from '../http/apiError';
 import type { RouteEnvironment } from '../http/http.types';
+import { createActionCatalog } from './actionCatalog';
 
-export function createActionsRoutes(): Hono<RouteEnvironment> {
-  return new Hono<RouteEnvironment>();
+export function createActionsRoutes(context: AgentContext): Hono<RouteEnvironment> {
+  const { host } = context;
+  const catalog = createActionCatalog(context);
+
+  async function describeAction(id: ActionId): Promise<BoxAction> {
+    const { danger, findUnsupportedReason } = catalog[id];
+    try {
+      const unsupportedReason = (await findUnsupportedReason?.()) ?? null;
+      return { id, danger, isSupported: unsupportedReason === null, unsupportedReason };
+    } catch (error) {
+      // A check fails when the box is unhealthy, which is when its actions are needed.
+      logEvent(host, 'Support check failed', { actionId: id, cause: String(error) });
+      return { id, danger, isSupported: true, unsupportedReason: null };
+    }
+  }
+
+  return new Hono<RouteEnvironment>()
+    .get('/actions', async (c) => {
+      const actions = await Promise.all(actionIdSchema.options.map(describeAction));
+      return c.json({ actions } satisfies ActionList);
+    })
+    .post('/actions/:id', async (c) => {
+      const actionId = actionIdSchema.safeParse(c.req.param('id')).data;
+      if (!actionId) throw new ApiError('not_found', `Unknown action: id=${c.req.param('id')}`);
+
+      const requester = c.get('device');
+      const { id: deviceId, name: deviceName } = requester;
+      logEvent(host, 'Action requested', { actionId, deviceId, deviceName });
+
+      const { unsupportedReason } = await describeAction(actionId);
+      if (unsupportedReason) {
+        const message = `Unsupported action: id=${actionId} reason=${unsupportedReason}`;
+        throw new ApiError('unsupported', message);
+      }
+      const outcome = await catalog[actionId].runAction({
+        requester,
+        runAfterResponse: (task) => finished(c.env.outgoing, task),
+      });
+      return c.json({ outcome } satisfies ActionResult);
+    });
 }

@@ -1,6 +1,39 @@
+import { audioOutputRequestSchema, muteRequestSchema, volumeRequestSchema } from '@armrest/shared';
 import { Hono } from 'hono';
+import type { AgentContext } from '../agentContext';
+import { isProgramInstalled } from '../host/hostFiles';
+import type { LinuxHost } from '../host/linuxHost.types';
+import { ApiError } from '../http/apiError';
 import type { RouteEnvironment } from '../http/http.types';
+import { parseRequestBody } from '../http/parseRequest';
+import { readAudioState, selectAudioOutput } from './audioOutputs';
+import { changeVolume, setMute } from './volume';
 
-export function createAudioRoutes(): Hono<RouteEnvironment> {
-  return new Hono<RouteEnvironment>();
+export function createAudioRoutes({ host }: AgentContext): Hono<RouteEnvironment> {
+  return new Hono<RouteEnvironment>()
+    .get('/audio', async (c) => {
+      assertAudioSupported(host);
+      return c.json(await readAudioState(host));
+    })
+    .post('/audio/volume', async (c) => {
+      assertAudioSupported(host);
+      const request = await parseRequestBody(c.req, volumeRequestSchema);
+      return c.json(await changeVolume(host, request, c.get('device')));
+    })
+    .post('/audio/mute', async (c) => {
+      assertAudioSupported(host);
+      const { isMuted } = await parseRequestBody(c.req, muteRequestSchema);
+      return c.json(await setMute(host, isMuted, c.get('device')));
+    })
+    .post('/audio/output', async (c) => {
+      assertAudioSupported(host);
+      const { outputId } = await parseRequestBody(c.req, audioOutputRequestSchema);
+      await selectAudioOutput(host, outputId, c.get('device'));
+      return c.json(await readAudioState(host));
+    });
+}
+
+function assertAudioSupported(host: LinuxHost): void {
+  if (isProgramInstalled(host, 'wpctl')) return;
+  throw new ApiError('unsupported', 'Audio control needs PipeWire: missingProgram=wpctl');
 }

@@ -1,6 +1,20 @@
+import { mediaCommandSchema, mediaRequestSchema } from '@armrest/shared';
 import { Hono } from 'hono';
+import type { AgentContext } from '../agentContext';
 import type { RouteEnvironment } from '../http/http.types';
+import { parseRequestBody, parseRequestValue } from '../http/parseRequest';
+import { readMediaState, sendMediaCommand } from './mediaPlayers';
 
-export function createMediaRoutes(): Hono<RouteEnvironment> {
-  return new Hono<RouteEnvironment>();
+export function createMediaRoutes({ host }: AgentContext): Hono<RouteEnvironment> {
+  let lastControlledId: string | undefined;
+
+  return new Hono<RouteEnvironment>()
+    .get('/media', async (c) => c.json(await readMediaState(host, lastControlledId)))
+    .post('/media/:command', async (c) => {
+      const command = parseRequestValue('command', c.req.param('command'), mediaCommandSchema);
+      const { playerId } = await parseRequestBody(c.req, mediaRequestSchema);
+      await sendMediaCommand(host, playerId, command, c.get('device'));
+      lastControlledId = playerId;
+      return c.json(await readMediaState(host, lastControlledId));
+    });
 }

@@ -1,5 +1,6 @@
 import { splitScopedUnit, type UnitState } from '@armrest/shared';
 import { ApiError } from '../http/apiError';
+import { parseAssignments } from '../processes/parseAssignments';
 
 export interface UnitProperties extends UnitState {
   /** The scoped `Id`: `system/sddm.service` when `unit` is the alias `display-manager.service`. */
@@ -15,8 +16,9 @@ export interface UnitProperties extends UnitState {
 export function parseUnitProperties(stdout: string, scopedUnits: string[]): UnitProperties[] {
   const blocks = stdout.split('\n\n');
   return scopedUnits.map((unit, index) => {
+    const properties = parseAssignments(blocks[index] ?? '', '\n');
     const readProperty = (propertyName: string): string => {
-      const value = new RegExp(`^${propertyName}=(.*)$`, 'm').exec(blocks[index] ?? '')?.[1];
+      const value = properties[propertyName];
       if (value !== undefined) return value;
       throw new ApiError(
         'command_failed',

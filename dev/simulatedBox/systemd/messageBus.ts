@@ -1,7 +1,7 @@
 import type { ProgramResult } from '@armrest/agent/src/host/linuxHost.types';
 import type { SimulatedMachine } from '../simulatedMachine';
 
-interface BusReply {
+export interface BusReply {
   type: string;
   data: unknown[];
 }

@@ -4,7 +4,10 @@ import { DISPLAY_MANAGER_UNIT, UNIT_CONDITIONS, type SimulatedUnit } from './uni
 type Units = ReadonlyMap<string, SimulatedUnit>;
 
 const DISPLAY_MANAGER_ALIAS = 'system/display-manager.service';
-const UNIT_COLUMN_WIDTH = 40;
+const ALIAS_AND_TEMPLATE_ROWS = [
+  { unit_file: 'display-manager.service', state: 'alias', preset: null },
+  { unit_file: 'getty@.service', state: 'enabled', preset: 'enabled' },
+];
 
 /** The output of `systemctl show`. */
 export function formatUnitProperties(units: Units, scope: string, unitNames: string[]): string {
@@ -24,35 +27,29 @@ export function formatUnitProperties(units: Units, scope: string, unitNames: str
   return blocks.join('\n');
 }
 
-/** The output of `systemctl list-units`. systemd unloads a stopped unit that nothing references. */
+/** The JSON of `systemctl list-units`. systemd unloads a stopped unit that nothing references. */
 export function formatLoadedUnits(units: Units, scope: string): string {
-  return listScope(units, scope)
+  const rows = listScope(units, scope)
     .filter(({ condition }) => condition !== 'stopped')
     .map(({ unitName, condition, description }) => {
       const { activeState, subState } = UNIT_CONDITIONS[condition];
-      return formatRow(unitName, `loaded ${activeState} ${subState} ${description}`);
-    })
-    .join('');
+      return { unit: unitName, load: 'loaded', active: activeState, sub: subState, description };
+    });
+  return JSON.stringify(rows);
 }
 
-/** The output of `systemctl list-unit-files`, which also lists aliases and templates. */
+/** The JSON of `systemctl list-unit-files`, which also lists aliases and templates. */
 export function formatUnitFiles(units: Units, scope: string): string {
-  const rows = listScope(units, scope).map(({ unitName, condition }) =>
-    formatRow(unitName, condition === 'stopped' ? 'disabled disabled' : 'enabled  disabled'),
-  );
-  if (scope === 'system') {
-    rows.push(formatRow('display-manager.service', 'alias    -'));
-    rows.push(formatRow('getty@.service', 'enabled  enabled'));
-  }
-  return rows.join('');
+  const rows = listScope(units, scope).map(({ unitName, condition }) => ({
+    unit_file: unitName,
+    state: condition === 'stopped' ? 'disabled' : 'enabled',
+    preset: 'disabled',
+  }));
+  return JSON.stringify(scope === 'system' ? [...rows, ...ALIAS_AND_TEMPLATE_ROWS] : rows);
 }
 
 function listScope(units: Units, scope: string): (SimulatedUnit & { unitName: string })[] {
   return [...units]
     .map(([unit, simulatedUnit]) => ({ ...splitScopedUnit(unit), ...simulatedUnit }))
     .filter((unit) => unit.scope === scope);
-}
-
-function formatRow(unitName: string, columns: string): string {
-  return `${unitName.padEnd(UNIT_COLUMN_WIDTH)} ${columns}\n`;
 }

@@ -1,5 +1,5 @@
 import type { ProgramResult } from '@armrest/agent/src/host/linuxHost.types';
-import type { ActionId, DisplaySession } from '@armrest/shared';
+import { splitScopedUnit, type ActionId, type DisplaySession } from '@armrest/shared';
 import type { ProgramHandler, SimulatedMachine } from '../simulatedMachine';
 import { PRIORITY } from './journalFixtures';
 import { getMessageBuses } from './messageBus';
@@ -11,6 +11,7 @@ import {
   createUnitCatalog,
   DISPLAY_MANAGER_UNIT,
   GAME_MODE_UNIT,
+  UNIT_CONDITIONS,
   type UnitCondition,
 } from './unitCatalog';
 
@@ -27,7 +28,7 @@ export class SystemdSimulator {
 
   constructor(private readonly machine: SimulatedMachine) {
     this.installSystemdProgram('systemctl', (args) => this.runSystemctl(args));
-    this.installSystemdProgram('journalctl', (args) => this.journal.runJournalctl(args));
+    this.installSystemdProgram('journalctl', (args) => this.runJournalctl(args));
     installSessionPrograms(machine, (session) => this.setSession(session));
     getMessageBuses(machine).system.set('org.freedesktop.login1', () => ({
       type: 's',
@@ -61,6 +62,9 @@ export class SystemdSimulator {
       unit === DISPLAY_MANAGER_UNIT || (unit === GAME_MODE_UNIT && this.session === 'game');
     if (isSessionUnit && condition !== 'running') this.setSession('unknown');
     this.updateUnit(unit, condition);
+    if (UNIT_CONDITIONS[condition].result !== 'success') {
+      this.appendJournalLines(unit, [formatFailureMessage(unit)], PRIORITY.error);
+    }
   }
 
   /** Adds running system units named `worker-<number>.service`. */
@@ -102,6 +106,15 @@ export class SystemdSimulator {
     );
   }
 
+  private runJournalctl(args: string[]): Partial<ProgramResult> {
+    const isFailureQuery = args.some((arg) => arg.startsWith('MESSAGE_ID='));
+    if (!isFailureQuery) return this.journal.runJournalctl(args);
+
+    const unit = (args.at(-1) ?? '').replace(/^USER_UNIT=/, 'user/').replace(/^UNIT=/, 'system/');
+    const { restartCount } = UNIT_CONDITIONS[this.units.get(unit)?.condition ?? 'stopped'];
+    return { stdout: `${formatFailureMessage(unit)}\n`.repeat(restartCount) };
+  }
+
   private runSystemctl(args: string[]): Partial<ProgramResult> {
     const scope = args.includes('--user') ? 'user' : 'system';
     const [verb = '', ...unitNames] = args.filter((arg) => !arg.startsWith('--'));
@@ -133,4 +146,8 @@ export class SystemdSimulator {
     operation();
     return {};
   }
+}
+
+function formatFailureMessage(unit: string): string {
+  return `${splitScopedUnit(unit).unitName}: Failed with result 'exit-code'.`;
 }

@@ -1,0 +1,78 @@
+import type { ActionId, UnsupportedReason } from '@armrest/shared';
+import type { AgentContext } from '../agentContext';
+import type { LinuxHost } from '../host/linuxHost.types';
+import { readUnitProperties } from '../services/unitStates';
+import { DISPLAY_MANAGER_UNIT } from '../services/wellKnownUnits';
+import { readDisplaySession } from '../session/displaySession';
+import { isSteamInstalled } from '../steam/steamClient';
+import type { ActionDefinition } from './action.types';
+import { closeBigPicture, openBigPicture } from './bigPicture';
+import { DisplaySessionController } from './displaySessionController';
+import { isSleepSupported, runPowerCommand } from './power';
+import { detectSessionSwitcher } from './sessionSwitcher';
+
+export function createActionCatalog(context: AgentContext): Record<ActionId, ActionDefinition> {
+  const { host } = context;
+  const sessionController = new DisplaySessionController(context);
+  return {
+    'open-big-picture': {
+      danger: 'safe',
+      findUnsupportedReason: () => checkSteam(host),
+      runAction: ({ requester }) => openBigPicture(context, requester),
+    },
+    'close-big-picture': {
+      danger: 'safe',
+      findUnsupportedReason: () => checkSteam(host) ?? checkOutsideGameMode(context),
+      runAction: ({ requester }) => closeBigPicture(context, requester),
+    },
+    'switch-to-game-mode': {
+      danger: 'safe',
+      findUnsupportedReason: () => checkSessionSwitcher(host),
+      runAction: ({ requester }) => sessionController.switchSession('game', requester),
+    },
+    'restart-display-session': {
+      danger: 'disruptive',
+      findUnsupportedReason: () => checkDisplayManager(host),
+      runAction: ({ requester }) => sessionController.restartSession(requester),
+    },
+    'switch-to-desktop': {
+      danger: 'disruptive',
+      findUnsupportedReason: () => checkSessionSwitcher(host),
+      runAction: ({ requester }) => sessionController.switchSession('desktop', requester),
+    },
+    suspend: {
+      danger: 'disruptive',
+      findUnsupportedReason: () => checkSleep(host),
+      runAction: (request) => runPowerCommand(host, 'suspend', request),
+    },
+    reboot: {
+      danger: 'destructive',
+      runAction: (request) => runPowerCommand(host, 'reboot', request),
+    },
+    'power-off': {
+      danger: 'destructive',
+      runAction: (request) => runPowerCommand(host, 'powerOff', request),
+    },
+  };
+}
+
+function checkSteam(host: LinuxHost): UnsupportedReason | null {
+  return isSteamInstalled(host) ? null : 'steam_not_installed';
+}
+
+function checkOutsideGameMode(context: AgentContext): UnsupportedReason | null {
+  return readDisplaySession(context) === 'game' ? 'game_mode_active' : null;
+}
+
+async function checkSessionSwitcher(host: LinuxHost): Promise<UnsupportedReason | null> {
+  return (await detectSessionSwitcher(host)) ? null : 'no_game_mode';
+}
+
+async function checkDisplayManager(host: LinuxHost): Promise<UnsupportedReason | null> {
+  const [displayManager] = await readUnitProperties(host, [DISPLAY_MANAGER_UNIT]);
+  return displayManager?.isInstalled ? null : 'no_display_manager';
+}
+
+async function checkSleep(host: LinuxHost): Promise<UnsupportedReason | null> {
+  return (await isSleepSupported(host)) ? null : 'no_sleep_support';
+}

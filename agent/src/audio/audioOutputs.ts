@@ -1,0 +1,28 @@
+import type { AudioState } from '@armrest/shared';
+import { runCheckedCommand } from '../commands/runCommand';
+import type { LinuxHost } from '../host/linuxHost.types';
+import { ApiError } from '../http/apiError';
+import type { Requester } from '../http/http.types';
+import { parseAudioSinks, type AudioSink } from './parseAudioSinks';
+import { readVolume } from './volume';
+
+export async function readAudioState(host: LinuxHost): Promise<AudioState> {
+  const [volume, sinks] = await Promise.all([readVolume(host), listSinks(host)]);
+  return { volume, outputs: sinks.map(({ output }) => output) };
+}
+
+export async function selectAudioOutput(
+  host: LinuxHost,
+  outputId: string,
+  requester: Requester,
+): Promise<void> {
+  const sink = (await listSinks(host)).find(({ output }) => output.id === outputId);
+  if (!sink) throw new ApiError('not_found', `Unknown audio output: outputId=${outputId}`);
+
+  const values = { nodeId: String(sink.nodeId) };
+  await runCheckedCommand(host, 'selectAudioOutput', { values, requester });
+}
+
+async function listSinks(host: LinuxHost): Promise<AudioSink[]> {
+  return parseAudioSinks(await runCheckedCommand(host, 'listAudioOutputs'));
+}

@@ -1,0 +1,25 @@
+import type { LinuxHost } from '../host/linuxHost.types';
+import { ApiError } from '../http/apiError';
+import type { CommandId } from './commandTable';
+import { runCheckedCommand, type CommandOptions } from './runCommand';
+
+// systemctl, pkexec and journalctl have no exit code that means only a refusal.
+const REFUSAL_PATTERN =
+  /access denied|interactive authentication|not authorized|authentication agent|insufficient permissions/i;
+// logind words a program's inhibitor lock as a denial too, but no permission overrides it.
+const INHIBITOR_PATTERN = /block inhibitor/;
+
+/** As `runCheckedCommand`, but a refusal by polkit or the journal is `permission_denied`. */
+export async function runPrivilegedCommand(
+  host: LinuxHost,
+  commandId: CommandId,
+  options?: CommandOptions,
+): Promise<string> {
+  try {
+    return await runCheckedCommand(host, commandId, options);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    const isRefusal = REFUSAL_PATTERN.test(error.message) && !INHIBITOR_PATTERN.test(error.message);
+    throw isRefusal ? new ApiError('permission_denied', error.message) : error;
+  }
+}

@@ -1,0 +1,53 @@
+import { stripVTControlCharacters } from 'node:util';
+import type { LogLine } from '@armrest/shared';
+import * as z from 'zod';
+import { parseJsonOutput } from '../commands/parseJsonOutput';
+
+const INFO_PRIORITY = 6;
+const MAX_MESSAGE_LENGTH = 4000;
+
+/** journalctl prints a value with control characters or invalid UTF-8 as an array of bytes. */
+const valueSchema = z.union([
+  z.string(),
+  z.array(z.number()).transform((bytes) => Buffer.from(bytes).toString()),
+  z.null().transform(() => ''),
+]);
+
+/** A field that an entry holds several times is an array of values. */
+const fieldSchema = z
+  .union([valueSchema.transform((value) => [value]), z.array(valueSchema)])
+  .default([]);
+
+const entrySchema = z.object({
+  __CURSOR: z.string(),
+  /** In microseconds. */
+  __REALTIME_TIMESTAMP: z.string().regex(/^\d{1,17}$/),
+  PRIORITY: fieldSchema,
+  MESSAGE: fieldSchema,
+});
+
+/** Parses one line of `journalctl --output=json`. */
+export function parseJournalEntry(jsonLine: string, unit: string): LogLine {
+  const entry = parseJsonOutput('journalctl', jsonLine, entrySchema);
+  return {
+    ts: new Date(Number(entry.__REALTIME_TIMESTAMP) / 1000).toISOString(),
+    // The journal does not validate PRIORITY, so it holds whatever the program sent.
+    priority: Number(entry.PRIORITY.find((value) => /^[0-7]$/.test(value)) ?? INFO_PRIORITY),
+    unit,
+    message: truncateMessage(toPlainText(entry.MESSAGE.join('\n'))),
+    cursor: entry.__CURSOR,
+  };
+}
+
+function toPlainText(message: string): string {
+  return stripVTControlCharacters(message)
+    .replaceAll(/\r\n?/g, '\n')
+    .replaceAll(/(?![\n\t])\p{Control}/gu, '')
+    .trimEnd();
+}
+
+function truncateMessage(message: string): string {
+  if (message.length <= MAX_MESSAGE_LENGTH) return message;
+  // The cut can leave the first half of a surrogate pair.
+  return `${message.slice(0, MAX_MESSAGE_LENGTH).replace(/\p{Surrogate}$/u, '')}…`;
+}
