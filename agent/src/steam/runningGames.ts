@@ -15,9 +15,9 @@ export function listRunningGames(processTable: ProcessTable): RunningGame[] {
     .findProcesses('reaper')
     .flatMap(({ processId, startedAtMs }) => {
       const appId = parseReaperArguments(processTable.readArguments(processId));
-      return appId === null ? [] : [{ appId, reaperProcessId: processId, startedAtMs }];
+      return appId ? [{ appId, reaperProcessId: processId, startedAtMs }] : [];
     })
-    .sort((first, second) => second.startedAtMs - first.startedAtMs);
+    .reverse();
 }
 
 export function isGameRunning(processTable: ProcessTable, appId: number): boolean {

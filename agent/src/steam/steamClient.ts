@@ -1,6 +1,7 @@
+import { existsSync } from 'node:fs';
 import type { AgentContext } from '../agentContext';
 import type { CommandId } from '../commands/commandTable';
-import { isProgramInstalled } from '../host/hostFiles';
+import { isProgramInstalled, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
@@ -11,7 +12,7 @@ import type { SteamPackaging } from './steamRoots';
 
 const STEAM_PROCESS_NAME = 'steam';
 const STEAM_FLATPAK_ID = 'com.valvesoftware.Steam';
-const SNAP_PROGRAM_DIRECTORY = '/snap/bin';
+const STEAM_SNAP_PATH = '/snap/bin/steam';
 
 const COMMAND_IDS: Record<SteamPackaging, CommandId> = {
   native: 'runNativeSteam',
@@ -29,8 +30,7 @@ export function isSteamRunning(context: AgentContext): boolean {
 
 /** Returns null when Steam is not running. */
 export function readSteamStartTimeMs({ processTable }: AgentContext): number | null {
-  const startTimes = processTable.findProcesses(STEAM_PROCESS_NAME).map((info) => info.startedAtMs);
-  return startTimes.length > 0 ? Math.min(...startTimes) : null;
+  return processTable.findProcesses(STEAM_PROCESS_NAME)[0]?.startedAtMs ?? null;
 }
 
 /** Starts Steam if it is not running. Throws `unsupported` when it is not installed. */
@@ -77,9 +77,7 @@ function listInstalledPackagings(host: LinuxHost): SteamPackaging[] {
   const packagings: SteamPackaging[] = [];
   if (isProgramInstalled(host, 'steam')) packagings.push('native');
   if (isFlatpakInstalled(host, STEAM_FLATPAK_ID)) packagings.push('flatpak');
-  if (isProgramInstalled({ ...host, programDirectories: [SNAP_PROGRAM_DIRECTORY] }, 'steam')) {
-    packagings.push('snap');
-  }
+  if (existsSync(resolveHostPath(host, STEAM_SNAP_PATH))) packagings.push('snap');
   return packagings;
 }
 

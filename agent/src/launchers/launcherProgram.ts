@@ -1,0 +1,28 @@
+import { basename, isAbsolute } from 'node:path';
+import { MAX_LAUNCHER_LABEL_LENGTH } from '@armrest/shared';
+import { isProgramInstalled } from '../host/hostFiles';
+import type { LinuxHost } from '../host/linuxHost.types';
+import { readFileStats } from '../steam/fileVersions';
+import { isFlatpakInstalled } from '../steam/flatpak';
+
+export async function isLauncherInstalled(host: LinuxHost, argv: string[]): Promise<boolean> {
+  const [program = ''] = argv;
+  const flatpakId = findFlatpakId(argv);
+  if (flatpakId && !isFlatpakInstalled(host, flatpakId)) return false;
+  if (!isAbsolute(program)) return isProgramInstalled(host, program);
+  return (await readFileStats(host, program))?.isFile() ?? false;
+}
+
+/** Names a launcher after its program: `Dolphin` for `flatpak run org.DolphinEmu.Dolphin`. */
+export function deriveLauncherLabel(argv: string[]): string {
+  const [program = ''] = argv;
+  const name = findFlatpakId(argv)?.split('.').at(-1) ?? basename(program);
+  return (name.trim() || program).slice(0, MAX_LAUNCHER_LABEL_LENGTH);
+}
+
+function findFlatpakId([program = '', ...programArguments]: string[]): string | undefined {
+  const [subcommand, reference] = programArguments.filter((word) => !word.startsWith('-'));
+  if (basename(program) !== 'flatpak' || subcommand !== 'run') return undefined;
+  // A reference is `[app/]<id>[/<architecture>/<branch>]`.
+  return reference?.replace(/^app\//, '').split('/')[0];
+}

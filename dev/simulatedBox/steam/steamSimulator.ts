@@ -1,0 +1,167 @@
+import { readFileSync } from 'node:fs';
+import type { ProgramResult } from '@armrest/agent/src/host/linuxHost.types';
+import { parseAssignments } from '@armrest/agent/src/processes/parseAssignments';
+import { parseGameId } from '@armrest/agent/src/steam/gameId';
+import type { DisplaySession } from '@armrest/shared';
+import type { SimulatedMachine } from '../simulatedMachine';
+import { renderCover } from './covers/renderCover';
+import {
+  ALL_GAMES,
+  REMOTE_HOSTS,
+  SHORTCUT_GAME,
+  type CoverLayout,
+  type SimulatedGame,
+} from './simulatedGames';
+import { SteamTree } from './steamTree';
+
+const CACHE_LAYOUTS: CoverLayout[] = ['hashed', 'directory', 'flat'];
+const FIRST_GENERATED_APP_ID = 9_200_000;
+const GENERATED_COVER_BYTES = 40_000;
+const INSTALLED_FLATPAK_IDS = ['tv.kodi.Kodi', 'com.moonlight_stream.Moonlight'];
+const GAME_MODE_ENVIRONMENT = { DISPLAY: ':0', GAMESCOPE_WAYLAND_DISPLAY: 'gamescope-0' };
+const DESKTOP_ENVIRONMENT = { DISPLAY: ':1', WAYLAND_DISPLAY: 'wayland-0' };
+
+interface RunningGame {
+  reaperProcessId: number;
+  descendantIds: Set<number>;
+}
+
+/** The Steam client of a box, and the programs that launchers start. Steam runs; no game does. */
+export class SteamSimulator {
+  private readonly tree: SteamTree;
+  /** By app id, oldest first. */
+  private readonly runningGames = new Map<number, RunningGame>();
+  private steamProcessId: number | null = null;
+  private session: DisplaySession = 'game';
+  private nextGeneratedAppId = FIRST_GENERATED_APP_ID;
+
+  constructor(private readonly machine: SimulatedMachine) {
+    this.tree = new SteamTree(machine);
+    machine.installProgram('steam', (steamArguments) => this.runSteam(steamArguments));
+    machine.installProgram('steamos-add-to-steam', ([path = '']) => this.addDesktopEntry(path));
+    machine.installProgram('retroarch', () => ({}));
+    machine.installProgram('flatpak', () => ({}));
+    for (const id of INSTALLED_FLATPAK_IDS) {
+      machine.writeFile(`/var/lib/flatpak/app/${id}/current`, '');
+    }
+    machine.on('processEnded', (processId) => this.reapProcess(processId));
+    machine.on('sessionChanged', (session) => {
+      this.stopSteam();
+      this.session = session;
+      if (session !== 'unknown') this.startSteam();
+    });
+    this.startSteam();
+  }
+
+  /** Until this resolves, no game has a cover. The first call in a process takes about a second. */
+  async writeCovers(): Promise<void> {
+    await Promise.all(
+      ALL_GAMES.map(async ({ appId, name, art }, index) => {
+        if (!art) return;
+        const layout = appId === SHORTCUT_GAME.appId ? 'custom' : getCacheLayout(index);
+        this.tree.writeCover(appId, layout, await renderCover(name, art));
+      }),
+    );
+  }
+
+  startSteam(): void {
+    if (this.steamProcessId !== null) return;
+    const environment = this.session === 'game' ? GAME_MODE_ENVIRONMENT : DESKTOP_ENVIRONMENT;
+    this.steamProcessId = this.machine.startProcess({ argv: ['steam'], environment });
+    for (const remoteHost of REMOTE_HOSTS) this.tree.logConnection(remoteHost, remoteHost.isOnline);
+  }
+
+  /** Ends the running games too. */
+  stopSteam(): void {
+    for (const appId of [...this.runningGames.keys()]) this.stopGame(appId);
+    if (this.steamProcessId !== null) this.machine.endProcess(this.steamProcessId);
+  }
+
+  /** Starts Steam first if it is not running. */
+  startGame(appId: number, startedAtMs = Date.now()): void {
+    if (this.runningGames.has(appId)) return;
+    this.startSteam();
+    const shortcut = this.tree.shortcuts.find((candidate) => candidate.appId === appId);
+    const argv = shortcut?.argv ?? [`game-${appId}.exe`];
+    const startChild = (childArgv: string[], parentProcessId: number) =>
+      this.machine.startProcess({ argv: childArgv, parentProcessId, startedAtMs });
+    const reaperArgv = ['reaper', 'SteamLaunch', `AppId=${appId}`, '--', ...argv];
+    const reaperProcessId = startChild(reaperArgv, this.steamProcessId ?? 1);
+    const containerProcessId = startChild(['pv-adverb'], reaperProcessId);
+    const descendantIds = new Set([containerProcessId, startChild(argv, containerProcessId)]);
+    this.runningGames.set(appId, { reaperProcessId, descendantIds });
+  }
+
+  stopGame(appId: number): void {
+    for (const processId of [...(this.runningGames.get(appId)?.descendantIds ?? [])]) {
+      this.machine.endProcess(processId);
+    }
+  }
+
+  /** The most recently started game that still runs. */
+  getRunningAppId(): number | null {
+    return [...this.runningGames.keys()].at(-1) ?? null;
+  }
+
+  /** Installing `DOWNLOADING_GAME` completes its download. */
+  installGame(game: SimulatedGame, libraryDirectory?: string): void {
+    this.tree.installGames([game], libraryDirectory);
+  }
+
+  removeGame(appId: number): void {
+    this.tree.removeGame(appId);
+  }
+
+  addLibrary(directory: string): void {
+    this.tree.addLibrary(directory);
+  }
+
+  /** For benchmarks. Each cover has a realistic size, but is not a decodable image. */
+  generateGames(gameCount: number): void {
+    const cover = Buffer.alloc(GENERATED_COVER_BYTES);
+    const games = Array.from({ length: gameCount }, (_value, index) => ({
+      appId: this.nextGeneratedAppId++,
+      name: `${ALL_GAMES[index % ALL_GAMES.length]?.name ?? ''} ${index + 1}`,
+      hoursSincePlayed: 24 + index,
+    }));
+    this.tree.installGames(games);
+    games.forEach(({ appId }, index) => this.tree.writeCover(appId, getCacheLayout(index), cover));
+  }
+
+  /** Holds until Steam restarts. */
+  setRemoteHostOnline(name: string, isOnline: boolean): void {
+    const remoteHost = REMOTE_HOSTS.find((candidate) => candidate.name === name);
+    if (!remoteHost) throw new Error(`No Remote Play host has that name: name=${name}`);
+    this.tree.logConnection(remoteHost, isOnline);
+  }
+
+  private runSteam(steamArguments: string[]): Partial<ProgramResult> {
+    if (this.steamProcessId === null && steamArguments.includes('-ifrunning')) return {};
+    this.startSteam();
+    const gameId = /^steam:\/\/rungameid\/(\d+)$/.exec(steamArguments.at(-1) ?? '')?.[1];
+    if (gameId) this.startGame(parseGameId(gameId));
+    return {};
+  }
+
+  private addDesktopEntry(path: string): Partial<ProgramResult> {
+    const desktopEntry = readFileSync(this.machine.resolvePath(path), 'utf8');
+    const { Name: name = '', Exec: commandLine = '' } = parseAssignments(desktopEntry, '\n');
+    const appId = SHORTCUT_GAME.appId + this.tree.shortcuts.length;
+    this.tree.addShortcut({ appId, name, argv: commandLine.replaceAll('"', '').split(' ') });
+    return {};
+  }
+
+  /** As on a real box, a reaper exits after its last descendant, and its own end stops no game. */
+  private reapProcess(processId: number): void {
+    if (processId === this.steamProcessId) this.steamProcessId = null;
+    for (const [appId, { reaperProcessId, descendantIds }] of this.runningGames) {
+      if (!descendantIds.delete(processId) || descendantIds.size > 0) continue;
+      this.runningGames.delete(appId);
+      this.machine.endProcess(reaperProcessId);
+    }
+  }
+}
+
+function getCacheLayout(index: number): CoverLayout {
+  return CACHE_LAYOUTS[index % CACHE_LAYOUTS.length] ?? 'flat';
+}

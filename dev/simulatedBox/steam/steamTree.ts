@@ -1,0 +1,152 @@
+import { createHash } from 'node:crypto';
+import {
+  encodeAppInfo,
+  encodeShortcuts,
+  formatAppManifest,
+  formatConnectionLogLine,
+  formatLibraryFolders,
+  formatLocalConfig,
+  formatRemoteClients,
+  formatTextVdf,
+  type VdfTree,
+} from '@armrest/agent/src/testing/steamFiles';
+import type { SimulatedMachine } from '../simulatedMachine';
+import {
+  DOWNLOADING_GAME,
+  listInstalledGames,
+  PROTON_TOOL,
+  REMOTE_GAMES,
+  REMOTE_HOSTS,
+  SHORTCUT_GAME,
+  type CoverLayout,
+  type SimulatedGame,
+} from './simulatedGames';
+
+const ACCOUNT_ID = '52079950';
+const STEAM_ID = '76561198012345678';
+const SECOND_LIBRARIES = { 'desktop-pc': '/var/mnt/games', handheld: '/run/media/deck/SD512' };
+const SECONDS_PER_HOUR = 3600;
+const DOWNLOAD_FIELDS = { StateFlags: 1026, BytesToDownload: 31e9, BytesDownloaded: 12.4e9 };
+/** The agent ignores these. They give a manifest its real size, which benchmarks depend on. */
+const UNUSED_MANIFEST_FIELDS: VdfTree = {
+  LastUpdated: 1_790_000_000,
+  SizeOnDisk: 18_400_000_000,
+  StagingSize: 0,
+  buildid: 20_481_337,
+  LastOwner: STEAM_ID,
+  UpdateResult: 0,
+  BytesToDownload: 0,
+  BytesDownloaded: 0,
+  BytesToStage: 0,
+  BytesStaged: 0,
+  TargetBuildID: 20_481_337,
+  AutoUpdateBehavior: 0,
+  AllowOtherDownloadsWhileRunning: 0,
+  ScheduledAutoUpdate: 0,
+  InstalledDepots: {
+    1: { manifest: '7301148825530964417', size: 18_000_000_000 },
+    2: { manifest: '1864402957713380652', size: 400_000_000 },
+  },
+  UserConfig: { language: 'english' },
+  MountedConfig: { language: 'english' },
+};
+
+interface SimulatedShortcut {
+  appId: number;
+  name: string;
+  argv: string[];
+}
+
+/** The files of a simulated Steam installation. */
+export class SteamTree {
+  readonly shortcuts: SimulatedShortcut[] = [];
+  private readonly rootDirectory: string;
+  private readonly accountDirectory: string;
+  private readonly libraryDirectories: string[];
+  private readonly manifestPaths = new Map<number, string>();
+  private readonly appSettings: VdfTree = {};
+  private connectionLog = '';
+
+  constructor(private readonly machine: SimulatedMachine) {
+    const root = `${machine.profile.homeDirectory}/.local/share/Steam`;
+    const secondLibrary = SECOND_LIBRARIES[machine.profile.kind];
+    this.rootDirectory = root;
+    this.accountDirectory = `${root}/userdata/${ACCOUNT_ID}/config`;
+    this.libraryDirectories = [root];
+    this.addLibrary(secondLibrary);
+
+    const games = listInstalledGames(machine.profile);
+    const homeGameCount = Math.ceil(games.length / 2);
+    this.installGames([...games.slice(0, homeGameCount), PROTON_TOOL]);
+    this.installGames(games.slice(homeGameCount), secondLibrary);
+    this.writeManifest(DOWNLOADING_GAME, root, DOWNLOAD_FIELDS);
+    this.addShortcut({ ...SHORTCUT_GAME, argv: ['/usr/bin/pixel-arcade', '--fullscreen'] });
+
+    const files = {
+      [`steamapps/common/${PROTON_TOOL.name}/toolmanifest.vdf`]: formatTextVdf({ manifest: {} }),
+      [`steamapps/downloading/${DOWNLOADING_GAME.appId}/content.pak`]: '',
+      'config/loginusers.vdf': formatTextVdf({ users: { [STEAM_ID]: { MostRecent: 1 } } }),
+      'config/remoteclients.vdf': formatRemoteClients(REMOTE_HOSTS),
+      'appcache/appinfo.vdf': encodeAppInfo(REMOTE_GAMES),
+    };
+    for (const [path, content] of Object.entries(files)) {
+      machine.writeFile(`${root}/${path}`, content);
+    }
+  }
+
+  addLibrary(directory: string): void {
+    this.libraryDirectories.push(directory);
+    this.machine.writeFile(`${directory}/libraryfolder.vdf`, formatTextVdf({ libraryfolder: {} }));
+    this.machine.writeFile(
+      `${this.rootDirectory}/steamapps/libraryfolders.vdf`,
+      formatLibraryFolders(this.libraryDirectories),
+    );
+  }
+
+  installGames(games: SimulatedGame[], libraryDirectory = this.rootDirectory): void {
+    const nowS = Math.floor(Date.now() / 1000);
+    for (const game of games) {
+      this.writeManifest(game, libraryDirectory);
+      if (game.hoursSincePlayed === undefined) continue;
+      this.appSettings[game.appId] = {
+        LastPlayed: nowS - game.hoursSincePlayed * SECONDS_PER_HOUR,
+      };
+    }
+    const localConfig = formatLocalConfig(this.appSettings);
+    this.machine.writeFile(`${this.accountDirectory}/localconfig.vdf`, localConfig);
+  }
+
+  removeGame(appId: number): void {
+    const manifestPath = this.manifestPaths.get(appId);
+    if (!manifestPath) throw new Error(`Game is not installed: appId=${appId}`);
+    this.machine.removePath(manifestPath);
+    this.manifestPaths.delete(appId);
+  }
+
+  addShortcut(shortcut: SimulatedShortcut): void {
+    this.shortcuts.push(shortcut);
+    const entries = this.shortcuts.map(({ appId, name, argv }) => {
+      const [executable = '', ...options] = argv.map((argument) => `"${argument}"`);
+      return { appid: appId, AppName: name, Exe: executable, LaunchOptions: options.join(' ') };
+    });
+    this.machine.writeFile(`${this.accountDirectory}/shortcuts.vdf`, encodeShortcuts(entries));
+  }
+
+  /** resvg writes only PNG. Image decoders go by content, so Steam's `.jpg` names work for it. */
+  writeCover(appId: number, layout: CoverLayout, image: Uint8Array): void {
+    const cachePath = `${this.rootDirectory}/appcache/librarycache/${appId}`;
+    const digest = createHash('sha1').update(image).digest('hex');
+    const paths = {
+      flat: `${cachePath}_library_600x900.jpg`,
+      directory: `${cachePath}/library_600x900.jpg`,
+      hashed: `${cachePath}/${digest}/library_capsule.jpg`,
+      custom: `${this.accountDirectory}/grid/${appId}p.png`,
+    };
+    this.machine.writeFile(paths[layout], image);
+  }
+
+  logConnection(remoteHost: { id: string; name: string }, isConnected: boolean): void {
+    this.connectionLog += formatConnectionLogLine(remoteHost, isConnected, Date.now());
+    this.machine.writeFile(`${this.rootDirectory}/logs/remote_connections.txt`, this.connectionLog);
+  }
+}
