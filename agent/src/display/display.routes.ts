@@ -1,6 +1,31 @@
+import type { DisplayStatus } from '@armrest/shared';
 import { Hono } from 'hono';
+import type { AgentContext } from '../agentContext';
 import type { RouteEnvironment } from '../http/http.types';
+import { readDisplaySession } from '../session/displaySession';
+import { createDiskReader } from '../telemetry/disks';
+import { createGuardedReader } from '../telemetry/guardedReader';
+import { readConnectors } from './connectors';
+import { readDisplayManagerUnit, readGameModeUnit } from './displayUnits';
 
-export function createDisplayRoutes(): Hono<RouteEnvironment> {
-  return new Hono<RouteEnvironment>();
+export function createDisplayRoutes(context: AgentContext): Hono<RouteEnvironment> {
+  const { host } = context;
+  const readGuardedConnectors = createGuardedReader(() => readConnectors(host));
+  const readDisks = createDiskReader(host);
+
+  return new Hono<RouteEnvironment>().get('/display', async (c) => {
+    const [connectors, displayManager, gameModeSession, [homeDisk]] = await Promise.all([
+      readGuardedConnectors(),
+      readDisplayManagerUnit(host),
+      readGameModeUnit(host),
+      readDisks([]),
+    ]);
+    return c.json({
+      connectors,
+      displayManager,
+      gameModeSession,
+      session: readDisplaySession(context),
+      homeFreeGb: homeDisk ? homeDisk.totalGb - homeDisk.usedGb : null,
+    } satisfies DisplayStatus);
+  });
 }

@@ -4,8 +4,6 @@ import type { LinuxHost } from '../host/linuxHost.types';
 import { parseAssignments } from './parseAssignments';
 import { parseProcessStat, type ProcessInfo } from './processStat';
 
-export type { ProcessInfo };
-
 const PROCESS_STARTUP_MS = 5000;
 const FULL_SCAN_INTERVAL_MS = 5000;
 
@@ -16,7 +14,8 @@ const FULL_SCAN_INTERVAL_MS = 5000;
  * after at most `FULL_SCAN_INTERVAL_MS`.
  */
 export class ProcessTable {
-  private processes = new Map<string, ProcessInfo>();
+  private readonly processes = new Map<number, ProcessInfo>();
+  private lastAssignedId: string | null = null;
   private bootedAtMs = 0;
   private fullScanAtMs = -Infinity;
 
@@ -56,16 +55,24 @@ export class ProcessTable {
     // The absolute value covers a clock that was set back.
     if (Math.abs(nowMs - this.fullScanAtMs) >= FULL_SCAN_INTERVAL_MS) this.resetCache(nowMs);
 
-    const cachedProcesses = this.processes;
-    this.processes = new Map();
-    for (const entryName of listHostDirectorySync(this.host, '/proc')) {
-      const cached = cachedProcesses.get(entryName);
-      const isReusable =
-        cached && nowMs - cached.startedAtMs > PROCESS_STARTUP_MS && !mustReread(cached);
-      const processInfo = isReusable ? cached : this.readProcess(entryName);
-      if (processInfo) this.processes.set(entryName, processInfo);
+    for (const cached of this.processes.values()) {
+      const isStarting = nowMs - cached.startedAtMs <= PROCESS_STARTUP_MS;
+      if (isStarting || mustReread(cached)) this.updateProcess(cached.processId);
     }
+    this.addNewProcesses();
     return [...this.processes.values()];
+  }
+
+  private addNewProcesses(): void {
+    // Listing /proc is most of a lookup's cost, and finds nothing until the kernel assigns an id.
+    const lastAssignedId = readHostFileSync(this.host, '/proc/sys/kernel/ns_last_pid');
+    if (lastAssignedId !== null && lastAssignedId === this.lastAssignedId) return;
+    this.lastAssignedId = lastAssignedId;
+
+    for (const entryName of listHostDirectorySync(this.host, '/proc')) {
+      const processId = Number(entryName);
+      if (processId > 0 && !this.processes.has(processId)) this.updateProcess(processId);
+    }
   }
 
   private resetCache(nowMs: number): void {
@@ -73,13 +80,15 @@ export class ProcessTable {
     const bootedAtS = /^btime (\d+)$/m.exec(readHostFileSync(this.host, '/proc/stat') ?? '')?.[1];
     this.bootedAtMs = Number(bootedAtS ?? 0) * 1000;
     this.fullScanAtMs = nowMs;
+    this.lastAssignedId = null;
     this.processes.clear();
   }
 
-  private readProcess(entryName: string): ProcessInfo | null {
-    if (!/^\d+$/.test(entryName)) return null;
-    const statText = readHostFileSync(this.host, `/proc/${entryName}/stat`);
-    return parseProcessStat(statText ?? '', this.bootedAtMs);
+  private updateProcess(processId: number): void {
+    const statText = readHostFileSync(this.host, `/proc/${processId}/stat`);
+    const processInfo = parseProcessStat(statText ?? '', this.bootedAtMs);
+    if (processInfo) this.processes.set(processId, processInfo);
+    else this.processes.delete(processId);
   }
 
   /** The login screen runs a compositor too, and another user can run Steam. */

@@ -12,6 +12,7 @@ const DISPLAY_VARIABLE_NAMES = [
   'XAUTHORITY',
   'XKB_DEFAULT_LAYOUT',
   'XKB_DEFAULT_VARIANT',
+  'XKB_DEFAULT_OPTIONS',
 ];
 // A compositor's own environment predates its display, so the variables come from a client.
 const DISPLAY_CLIENT_NAMES = ['plasmashell', 'steam'];

@@ -1,0 +1,31 @@
+import { displayStatusSchema } from '@armrest/shared';
+import { createAgentContext } from '../agentContext';
+import type { LinuxHost } from '../host/linuxHost.types';
+import { createTestHost } from '../testing/createTestHost';
+import { createDisplayRoutes } from './display.routes';
+
+async function requestDisplayStatus(host: LinuxHost) {
+  const response = await createDisplayRoutes(createAgentContext(host)).request('/display');
+  return displayStatusSchema.parse(await response.json());
+}
+
+test('gives null for every part that cannot be read', async () => {
+  const host = createTestHost({}, { runProgram: () => Promise.reject(new Error('ENOENT')) });
+
+  expect(await requestDisplayStatus(host)).toEqual({
+    connectors: null,
+    displayManager: null,
+    gameModeSession: null,
+    session: 'unknown',
+    homeFreeGb: null,
+  });
+});
+
+test.each([412, 0])('reports %d GB free on home', async (homeFreeGb) => {
+  const host = createTestHost(
+    { '/proc/self/mountinfo': '9 1 8:1 / / rw - ext4 /dev/sda1 rw\n', '/home/deck/file': '' },
+    { readFilesystemUsage: async () => ({ usedBytes: 588e9, availableBytes: homeFreeGb * 1e9 }) },
+  );
+
+  expect(await requestDisplayStatus(host)).toMatchObject({ homeFreeGb });
+});

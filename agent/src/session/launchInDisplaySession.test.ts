@@ -1,0 +1,30 @@
+import { createAgentContext } from '../agentContext';
+import { createTestHost } from '../testing/createTestHost';
+import { buildProcessFiles } from '../testing/processFiles';
+import { launchInDisplaySession } from './launchInDisplaySession';
+
+async function recordLaunchArgv(url: string) {
+  const host = createTestHost(
+    buildProcessFiles({ processId: 10, name: 'plasmashell', environment: { DISPLAY: ':0' } }),
+  );
+  await launchInDisplaySession(createAgentContext(host), 'openUrlOnDesktop', { values: { url } });
+  return jest.mocked(host.runProgram).mock.lastCall?.[0].argv;
+}
+
+test('runs the table entry as a transient unit with the display variables', async () => {
+  expect(await recordLaunchArgv('http://127.0.0.1/a b')).toEqual([
+    'systemd-run',
+    '--user',
+    '--collect',
+    '--setenv=DISPLAY=:0',
+    '--',
+    'xdg-open',
+    'http://127.0.0.1/a b',
+  ]);
+});
+
+test('escapes dollar signs, which systemd would expand', async () => {
+  expect(await recordLaunchArgv('http://127.0.0.1/${HOME}$$')).toContain(
+    'http://127.0.0.1/$${HOME}$$$$',
+  );
+});
