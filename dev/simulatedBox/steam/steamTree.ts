@@ -149,4 +149,15 @@ export class SteamTree {
     this.connectionLog += formatConnectionLogLine(remoteHost, isConnected, Date.now());
     this.machine.writeFile(`${this.rootDirectory}/logs/remote_connections.txt`, this.connectionLog);
   }
+
+  private writeManifest(
+    { appId, name }: SimulatedGame,
+    libraryDirectory: string,
+    fields: VdfTree = {},
+  ): void {
+    const path = `${libraryDirectory}/steamapps/appmanifest_${appId}.acf`;
+    const manifest = formatAppManifest(appId, name, { ...UNUSED_MANIFEST_FIELDS, ...fields });
+    this.machine.writeFile(path, manifest);
+    this.manifestPaths.set(appId, path);
+  }
 }
