@@ -6,7 +6,6 @@ import { LAUNCHER_COMMANDS } from './launcher.commands';
 import { SESSION_COMMANDS } from './session.commands';
 import { STEAM_COMMANDS } from './steam.commands';
 import { SYSTEMD_COMMANDS } from './systemd.commands';
-import { TELEMETRY_COMMANDS } from './telemetry.commands';
 import { WAKE_ON_LAN_COMMANDS } from './wakeOnLan.commands';
 
 /** Every program that the agent can run. `runCommand` accepts only these entries. */
@@ -19,7 +18,6 @@ export const COMMAND_TABLE = {
   ...SESSION_COMMANDS,
   ...STEAM_COMMANDS,
   ...SYSTEMD_COMMANDS,
-  ...TELEMETRY_COMMANDS,
   ...WAKE_ON_LAN_COMMANDS,
 };
 
