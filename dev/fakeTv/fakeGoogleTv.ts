@@ -1,0 +1,143 @@
+import tls from 'node:tls';
+import type { SimulatedNetwork } from '../network/simulatedNetwork';
+import { FakeTv, type FakeTvState } from './fakeTv';
+import type { Unregister } from './fakeTvNetworkInterface';
+import { createCertificateFilter } from './googleTv/certificateFilter';
+import { FrameWriter, readFrames, type FrameMode } from './googleTv/frameStream';
+import { runPairingExchange } from './googleTv/pairingExchange';
+import { RemotePeer } from './googleTv/remotePeer';
+import { getTlsIdentity } from './tlsIdentities';
+
+const REMOTE_PORT = 6466;
+const PAIRING_PORT = 6467;
+const MAC_ADDRESS = '02:00:00:00:15:0a';
+const INPUT_KEY_PREFIX = 'TV_INPUT_';
+
+/** The names in android.view.KeyEvent, without `KEYCODE_`. */
+const KEY_NAMES: Record<number, string> = {
+  3: 'HOME',
+  4: 'BACK',
+  19: 'DPAD_UP',
+  20: 'DPAD_DOWN',
+  21: 'DPAD_LEFT',
+  22: 'DPAD_RIGHT',
+  23: 'DPAD_CENTER',
+  24: 'VOLUME_UP',
+  25: 'VOLUME_DOWN',
+  26: 'POWER',
+  164: 'VOLUME_MUTE',
+  243: 'TV_INPUT_HDMI_1',
+  244: 'TV_INPUT_HDMI_2',
+  245: 'TV_INPUT_HDMI_3',
+  246: 'TV_INPUT_HDMI_4',
+};
+
+/** The socket closes when `serveClient` settles, so a malformed frame ends only its connection. */
+function createMutualTlsServer(serveClient: (socket: tls.TLSSocket) => Promise<void>): tls.Server {
+  const { certificatePem: cert, privateKeyPem: key } = getTlsIdentity('tv');
+  return tls.createServer(
+    { cert, key, requestCert: true, rejectUnauthorized: false, maxVersion: 'TLSv1.2' },
+    (socket) => {
+      const closeSocket = () => socket.destroy();
+      socket.on('error', closeSocket);
+      serveClient(socket).then(closeSocket, closeSocket);
+    },
+  );
+}
+
+/** A Google TV that speaks the Android TV Remote v2 protocol. */
+export class FakeGoogleTv extends FakeTv {
+  readonly kind = 'googletv';
+  override hasNetworkStandby = true;
+  frameMode: FrameMode = 'separate';
+  /** Many real models do. An ignored key is still recorded. */
+  ignoresInputKeys = false;
+  answeredPingCount = 0;
+  private codeDialog: { code: string; socket: tls.TLSSocket } | null = null;
+  private pairedCertificates: Buffer[] = [];
+  private readonly peers = new Set<RemotePeer>();
+
+  constructor(network: SimulatedNetwork) {
+    super(network, { name: 'Bedroom TV', ip: '127.0.1.21', macAddresses: [MAC_ADDRESS] });
+  }
+
+  /** The code on the screen, or null when no pairing is open. */
+  get pairingCode(): string | null {
+    return this.codeDialog && !this.codeDialog.socket.destroyed ? this.codeDialog.code : null;
+  }
+
+  /** Acts as Cancel in the code dialog does. */
+  cancelPairing(): void {
+    this.codeDialog?.socket.destroy();
+  }
+
+  forgetPairings(): void {
+    this.pairedCertificates = [];
+    this.restartNetworking();
+  }
+
+  protected async bindServers(): Promise<void> {
+    const pairingServer = createMutualTlsServer((socket) => this.servePairing(socket));
+    const remoteServer = createCertificateFilter(
+      createMutualTlsServer((socket) => this.serveRemote(socket)),
+      () => this.pairedCertificates,
+    );
+    await Promise.all([
+      this.networkInterface.bindServer(pairingServer, PAIRING_PORT),
+      this.networkInterface.bindServer(remoteServer, REMOTE_PORT),
+    ]);
+  }
+
+  protected joinNetwork(): Unregister[] {
+    return [
+      this.networkInterface.registerPort(PAIRING_PORT),
+      this.networkInterface.registerPort(REMOTE_PORT),
+      this.network.advertiseService('androidtvremote2', {
+        name: this.name,
+        hostname: 'bedroom-tv.local',
+        ip: this.ip,
+        port: REMOTE_PORT,
+        txt: { bt: MAC_ADDRESS.toUpperCase() },
+      }),
+    ];
+  }
+
+  protected reportState(previousState: FakeTvState): void {
+    const { power, volume, isMuted } = this.getState();
+    for (const peer of this.peers) {
+      if (power !== previousState.power) peer.sendPower();
+      if (volume !== previousState.volume || isMuted !== previousState.isMuted) peer.sendVolume();
+    }
+  }
+
+  private servePairing(socket: tls.TLSSocket): Promise<void> {
+    return runPairingExchange(socket, new FrameWriter(socket, this), {
+      onCode: (code) => (this.codeDialog = { code, socket }),
+      onPaired: (certificate) => this.pairedCertificates.push(certificate.raw),
+    });
+  }
+
+  private serveRemote(socket: tls.TLSSocket): Promise<void> {
+    const peer = new RemotePeer({
+      tv: this,
+      frameWriter: new FrameWriter(socket, this),
+      onKeyCode: (keyCode) => this.handleKey(KEY_NAMES[keyCode] ?? String(keyCode)),
+      onPingResponse: () => (this.answeredPingCount += 1),
+      onPingTimeout: () => socket.destroy(),
+    });
+    this.peers.add(peer);
+    return peer.serveClient(readFrames(socket)).finally(() => this.peers.delete(peer));
+  }
+
+  private handleKey(keyName: string): void {
+    this.recordedKeys.push(keyName);
+    if (keyName === 'POWER') this.togglePower();
+    if (this.getState().power !== 'on') return;
+    if (keyName === 'VOLUME_UP') this.stepVolume(1);
+    if (keyName === 'VOLUME_DOWN') this.stepVolume(-1);
+    if (keyName === 'VOLUME_MUTE') this.setState({ isMuted: !this.getState().isMuted });
+    if (keyName.startsWith(INPUT_KEY_PREFIX) && !this.ignoresInputKeys) {
+      this.setState({ inputId: keyName.slice(INPUT_KEY_PREFIX.length) });
+    }
+  }
+}

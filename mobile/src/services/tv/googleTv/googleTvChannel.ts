@@ -1,0 +1,85 @@
+import { raceWithTimeout } from '@armrest/shared';
+import type { ByteSocket, ClientIdentity, RsaPublicKey } from '../../../platform/network.types';
+import { createCancelledError, watchAbort } from '../cancellation';
+import { TvError, wrapTransportError } from '../tvError';
+import type { TvContext } from '../tvProtocol.types';
+import { CONNECT_TIMEOUT_MS } from '../tvTimeouts';
+import { encodeFrame, FrameDecoder, type ProtobufFields, type ProtobufMessage } from './protobuf';
+
+export const REMOTE_PORT = 6466;
+export const PAIRING_PORT = 6467;
+
+/** Protobuf messages over one mutual TLS connection, for one reader. */
+export class GoogleTvChannel {
+  private readonly decoder = new FrameDecoder();
+  private readonly unreadMessages: ProtobufMessage[] = [];
+  private closeError: TvError | null = null;
+  private notifyReader: (() => void) | null = null;
+
+  constructor(
+    private readonly socket: ByteSocket,
+    readonly serverPublicKey: RsaPublicKey,
+    { endpoint, signal }: TvContext,
+  ) {
+    watchAbort(signal, () => this.close(createCancelledError()));
+    socket.setListener({
+      onData: (chunk) => this.handleChunk(chunk),
+      onClose: (error) => this.close(wrapTransportError(error, endpoint.ip)),
+    });
+  }
+
+  writeMessage(fields: ProtobufFields): void {
+    this.socket.write(encodeFrame(fields));
+  }
+
+  /** Rejects with a `TvError` once closed, or with a `TimeoutError`. */
+  async readMessage(timeoutMs: number): Promise<ProtobufMessage> {
+    const message = this.unreadMessages.shift();
+    if (message) return message;
+    if (this.closeError) throw this.closeError;
+    const notification = new Promise<void>((resolve) => (this.notifyReader = resolve));
+    await raceWithTimeout(notification, timeoutMs, 'Google TV message');
+    return this.readMessage(timeoutMs);
+  }
+
+  private handleChunk(chunk: Uint8Array): void {
+    try {
+      this.unreadMessages.push(...this.decoder.decodeChunk(chunk));
+      if (this.unreadMessages.length > 0) this.notifyReader?.();
+    } catch (error) {
+      this.close(new TvError('rejected', 'Google TV sent an invalid frame', error));
+    }
+  }
+
+  private close(error: TvError): void {
+    this.closeError ??= error;
+    this.socket.close();
+    this.notifyReader?.();
+  }
+}
+
+export async function openGoogleTvChannel(
+  context: TvContext,
+  port: number,
+  clientIdentity: ClientIdentity,
+): Promise<GoogleTvChannel> {
+  const host = context.endpoint.ip;
+  try {
+    const options = { host, port, clientIdentity, timeoutMs: CONNECT_TIMEOUT_MS };
+    const { socket, peerPublicKey } = await context.platform.sockets.connectTls(options);
+    return new GoogleTvChannel(socket, peerPublicKey, context);
+  } catch (error) {
+    throw wrapTransportError(error, host);
+  }
+}
+
+/** Stops at TCP, because the TLS handshake needs a client identity that may not exist yet. */
+export async function probeGoogleTv({ platform, endpoint }: TvContext): Promise<void> {
+  try {
+    const options = { host: endpoint.ip, port: REMOTE_PORT, timeoutMs: CONNECT_TIMEOUT_MS };
+    const socket = await platform.sockets.connectTcp(options);
+    socket.close();
+  } catch (error) {
+    throw wrapTransportError(error, endpoint.ip);
+  }
+}

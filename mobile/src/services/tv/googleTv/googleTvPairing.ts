@@ -1,0 +1,77 @@
+import { TimeoutError } from '@armrest/shared';
+import type { TvEndpointChanges, TvPairingOptions } from '../tv.types';
+import { hasTvErrorCode, TvError, wrapTransportError } from '../tvError';
+import type { TvContext } from '../tvProtocol.types';
+import { PAIRING_TIMEOUT_MS, REPLY_TIMEOUT_MS } from '../tvTimeouts';
+import { ensureClientIdentity, readClientPublicKey } from './clientIdentity';
+import { openGoogleTvChannel, PAIRING_PORT, type GoogleTvChannel } from './googleTvChannel';
+import {
+  buildRequestMessage,
+  buildSecretMessage,
+  CONFIGURATION_MESSAGE,
+  OPTIONS_MESSAGE,
+  PAIRING_FIELD,
+  STATUS_BAD_SECRET,
+  STATUS_OK,
+} from './pairingMessages';
+import { computePairingSecret } from './pairingSecret';
+
+async function readReply(
+  channel: GoogleTvChannel,
+  expectedField: number,
+  timeoutMs = REPLY_TIMEOUT_MS,
+): Promise<void> {
+  const reply = await channel.readMessage(timeoutMs);
+  const status = reply.getVarint(PAIRING_FIELD.status);
+  if (status === STATUS_OK && reply.getMessage(expectedField)) return;
+  throw new TvError(
+    status === STATUS_BAD_SECRET ? 'wrong_code' : 'rejected',
+    `Google TV rejected a pairing message: status=${status} expectedField=${expectedField}`,
+  );
+}
+
+async function requestCodeDialog(channel: GoogleTvChannel, context: TvContext): Promise<void> {
+  try {
+    channel.writeMessage(buildRequestMessage(context.platform.deviceName));
+    await readReply(channel, PAIRING_FIELD.requestAck);
+    channel.writeMessage(OPTIONS_MESSAGE);
+    await readReply(channel, PAIRING_FIELD.options);
+    channel.writeMessage(CONFIGURATION_MESSAGE);
+    await readReply(channel, PAIRING_FIELD.configurationAck);
+  } catch (error) {
+    throw wrapTransportError(error, context.endpoint.ip);
+  }
+}
+
+async function waitForSecretAck(channel: GoogleTvChannel): Promise<void> {
+  try {
+    await readReply(channel, PAIRING_FIELD.secretAck, PAIRING_TIMEOUT_MS);
+  } catch (error) {
+    if (error instanceof TimeoutError) throw new TvError('timed_out', error.message);
+    // Cancel on the TV sends no message: it closes the socket.
+    if (hasTvErrorCode(error, 'unreachable')) throw new TvError('denied', error.message);
+    throw error;
+  }
+}
+
+export async function pairGoogleTv(
+  context: TvContext,
+  onStep: TvPairingOptions['onStep'],
+): Promise<TvEndpointChanges> {
+  const identity = await ensureClientIdentity(context.platform.keychain, {
+    signal: context.signal,
+    onProgress: (progress) => onStep({ name: 'generating_key', progress }),
+  });
+  const clientPublicKey = readClientPublicKey(identity);
+  const channel = await openGoogleTvChannel(context, PAIRING_PORT, identity);
+  await requestCodeDialog(channel, context);
+  onStep({
+    name: 'awaiting_code',
+    submitCode(code) {
+      const secret = computePairingSecret(clientPublicKey, channel.serverPublicKey, code);
+      channel.writeMessage(buildSecretMessage(secret));
+    },
+  });
+  await waitForSecretAck(channel);
+  return {};
+}

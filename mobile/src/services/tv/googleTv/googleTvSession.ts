@@ -1,0 +1,136 @@
+import { TimeoutError } from '@armrest/shared';
+import type { TvKey, TvReadings, VolumeDirection } from '../tv.types';
+import { hasTvErrorCode, TvError } from '../tvError';
+import type { TvContext, TvSession, TvSessionListener } from '../tvProtocol.types';
+import { REPLY_TIMEOUT_MS } from '../tvTimeouts';
+import { loadClientIdentity } from './clientIdentity';
+import { openGoogleTvChannel, REMOTE_PORT, type GoogleTvChannel } from './googleTvChannel';
+import {
+  buildConfigureMessage,
+  buildKeyMessage,
+  buildPingResponseMessage,
+  buildSetActiveMessage,
+  parseRemoteMessage,
+  REQUESTED_FEATURES,
+} from './remoteMessages';
+
+/** The TV pings every 5 s, so this is three missed pings. */
+const IDLE_TIMEOUT_MS = 16_000;
+
+/** TLS alert 46 as OpenSSL, BoringSSL and iOS (errSSLPeerCertUnknown) word it. */
+const UNKNOWN_CERTIFICATE_PATTERN = /certificate[ _]unknown|-9829/i;
+
+// Values of android.view.KeyEvent.
+const KEYCODE_POWER = 26;
+// KEYCODE_MUTE (91) is the microphone's.
+const KEYCODE_VOLUME_MUTE = 164;
+const KEYCODE_TV_INPUT_HDMI_1 = 243;
+const VOLUME_KEY_CODES: Record<VolumeDirection, number> = { up: 24, down: 25 };
+const NAVIGATION_KEY_CODES: Record<TvKey, number> = {
+  up: 19,
+  down: 20,
+  left: 21,
+  right: 22,
+  ok: 23,
+  back: 4,
+  home: 3,
+};
+
+const HDMI_INPUTS = [1, 2, 3, 4].map((port) => ({ id: `HDMI_${port}`, label: `HDMI ${port}` }));
+
+class GoogleTvSession implements TvSession {
+  readonly endpointChanges = {};
+  private features = REQUESTED_FEATURES;
+  private readings: Partial<TvReadings> = { inputs: HDMI_INPUTS };
+
+  constructor(
+    private readonly channel: GoogleTvChannel,
+    private readonly listener: TvSessionListener,
+  ) {}
+
+  /** The TV accepts keys only after its first power report. */
+  async completeHandshake(): Promise<void> {
+    await this.handleNextMessage(REPLY_TIMEOUT_MS).catch((error: unknown) => {
+      // A TV that accepts the certificate sends at once. The socket library on Android drops an
+      // alert that follows a TLS 1.3 handshake, so there the rejection appears only as a timeout.
+      throw error instanceof TimeoutError ? new TvError('pairing_required', error.message) : error;
+    });
+    while (!this.readings.power) await this.handleNextMessage(REPLY_TIMEOUT_MS);
+    this.handleMessagesUntilClosed().catch(this.listener.onClose);
+  }
+
+  async setPower(isOn: boolean): Promise<boolean> {
+    if ((this.readings.power === 'on') === isOn) return false;
+    await this.sendKeyCode(KEYCODE_POWER);
+    return true;
+  }
+
+  stepVolume(direction: VolumeDirection): Promise<void> {
+    return this.sendKeyCode(VOLUME_KEY_CODES[direction]);
+  }
+
+  async setMute(isMuted: boolean): Promise<void> {
+    if (this.readings.isMuted !== isMuted) await this.sendKeyCode(KEYCODE_VOLUME_MUTE);
+  }
+
+  async setInput(inputId: string): Promise<void> {
+    const inputIndex = HDMI_INPUTS.findIndex(({ id }) => id === inputId);
+    if (inputIndex < 0) throw new TvError('rejected', `Input has no key code: inputId=${inputId}`);
+    await this.sendKeyCode(KEYCODE_TV_INPUT_HDMI_1 + inputIndex);
+  }
+
+  pressKey(key: TvKey): Promise<void> {
+    return this.sendKeyCode(NAVIGATION_KEY_CODES[key]);
+  }
+
+  private sendKeyCode(keyCode: number): Promise<void> {
+    this.channel.writeMessage(buildKeyMessage(keyCode));
+    return Promise.resolve();
+  }
+
+  private async handleMessagesUntilClosed(): Promise<never> {
+    for (;;) await this.handleNextMessage(IDLE_TIMEOUT_MS);
+  }
+
+  private async handleNextMessage(timeoutMs: number): Promise<void> {
+    const event = parseRemoteMessage(await this.channel.readMessage(timeoutMs));
+    switch (event.type) {
+      case 'configure':
+        this.features = REQUESTED_FEATURES & event.features;
+        this.channel.writeMessage(buildConfigureMessage(this.features));
+        break;
+      case 'set_active':
+        this.channel.writeMessage(buildSetActiveMessage(this.features));
+        break;
+      case 'ping':
+        this.channel.writeMessage(buildPingResponseMessage(event.value));
+        break;
+      case 'readings':
+        this.readings = { ...this.readings, ...event.readings };
+        this.listener.onReadings(this.readings);
+        break;
+      case 'unsupported':
+        break;
+    }
+  }
+}
+
+export async function openGoogleTvSession(
+  context: TvContext,
+  listener: TvSessionListener,
+): Promise<TvSession> {
+  const identity = await loadClientIdentity(context.platform.keychain);
+  if (!identity) throw new TvError('pairing_required', 'Keychain holds no Google TV identity');
+  try {
+    const channel = await openGoogleTvChannel(context, REMOTE_PORT, identity);
+    const session = new GoogleTvSession(channel, listener);
+    await session.completeHandshake();
+    return session;
+  } catch (error) {
+    // A reset without the alert stays `unreachable`: a TV that is shutting down resets too.
+    if (hasTvErrorCode(error, 'unreachable') && UNKNOWN_CERTIFICATE_PATTERN.test(error.message)) {
+      throw new TvError('pairing_required', error.message);
+    }
+    throw error;
+  }
+}

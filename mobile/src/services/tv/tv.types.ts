@@ -1,0 +1,113 @@
+import type { PlatformServices } from '../../platform/platform.types';
+
+export type TvKind = 'webos' | 'googletv';
+
+/** What a `TvClient` needs to reach a TV. */
+export interface TvEndpoint {
+  kind: TvKind;
+  ip: string;
+  /**
+   * The keychain key of this TV's client key; delete it with the TV. It stays empty for Google TV,
+   * because all Google TVs share the phone's client identity.
+   */
+  clientKeyRef: string;
+  /** The targets of Wake-on-LAN. */
+  macAddresses: string[];
+  /** True once an LG TV has registered on port 3001. Its key is then never sent to port 3000. */
+  requiresTls: boolean;
+}
+
+/** The saved profile of a TV. */
+export interface Tv extends TvEndpoint {
+  id: string;
+  name: string;
+  linkedBoxId: string | null;
+  /** The `TvInput.id` that the linked box is connected to. */
+  linkedInputId: string | null;
+}
+
+/** The fields of a `TvEndpoint` that are learned from the TV. */
+export type TvEndpointChanges = Partial<Pick<TvEndpoint, 'macAddresses' | 'requiresTls'>>;
+
+export interface TvInput {
+  /** Such as `HDMI_2`. */
+  id: string;
+  label: string;
+}
+
+/** Holds only what the TV has reported. */
+export interface TvReadings {
+  power: 'on' | 'off' | 'unknown';
+  /** Null when a soundbar or receiver owns the volume. */
+  volume: number | null;
+  isMuted: boolean | null;
+  /** Google TV lists no inputs, so it gets the four that have a key code. */
+  inputs: TvInput[];
+  /** Null when the TV shows one of its own apps, or when `isInputKnown` is false. */
+  currentInputId: string | null;
+  /** Always false for Google TV. */
+  isInputKnown: boolean;
+}
+
+export interface TvState extends TvReadings {
+  /** It stays `unreachable` during the reconnection attempts that follow a failure. */
+  connection: 'closed' | 'connecting' | 'connected' | 'unreachable' | 'pairing_required';
+}
+
+/** `confirmed`: the TV reported the requested state. `sent`: the effect is unknown. */
+export type TvCommandResult = 'confirmed' | 'sent';
+
+export type TvKey = 'up' | 'down' | 'left' | 'right' | 'ok' | 'back' | 'home';
+
+export type VolumeDirection = 'up' | 'down';
+
+export type TvPairingStep =
+  | { name: 'connecting' }
+  /** Google TV, once per phone. `progress` is an estimate that rises from 0 toward 1. */
+  | { name: 'generating_key'; progress: number }
+  /** The LG TV shows its prompt. */
+  | { name: 'awaiting_acceptance' }
+  /**
+   * The Google TV shows its code. `submitCode` throws `malformed_code` or `wrong_code` for a typing
+   * error; the pairing then stays open, and `submitCode` can be called again.
+   */
+  | { name: 'awaiting_code'; submitCode: (code: string) => void };
+
+export interface TvPairingOptions {
+  onStep: (step: TvPairingStep) => void;
+  signal?: AbortSignal;
+}
+
+export type TvPlatform = Pick<PlatformServices, 'sockets' | 'keychain' | 'deviceName'>;
+
+export interface TvClientOptions {
+  platform: TvPlatform;
+  endpoint: TvEndpoint;
+  /** Sends Wake-on-LAN by every available route. It is called each second until the TV answers. */
+  sendWakePackets: (target: { macAddresses: string[]; targetIp: string }) => Promise<unknown>;
+  /** Receives the values to save when a connection finds that they have changed. */
+  onEndpointChange?: (changes: TvEndpointChanges) => void;
+}
+
+/** Every rejection that the TV or the network causes is a `TvError`. */
+export interface TvClient {
+  /** Returns the same object until the state changes. */
+  getState: () => TvState;
+  subscribe: (onChange: (state: TvState) => void) => () => void;
+  /** Stores the key in the keychain, and resolves to the endpoint to save. */
+  pairTv: (options: TvPairingOptions) => Promise<TvEndpoint>;
+  /**
+   * Connects now, then reconnects with backoff until `close`. Resolves to the state after the
+   * attempt, or at once when already connected. Never rejects.
+   */
+  connect: () => Promise<TvState>;
+  /** `connect` can be called again afterwards. */
+  close: () => void;
+  /** Turning on also connects and wakes the TV, and resolves only when the TV reports on. */
+  setPower: (isOn: boolean, signal?: AbortSignal) => Promise<TvCommandResult>;
+  stepVolume: (direction: VolumeDirection) => Promise<TvCommandResult>;
+  setMute: (isMuted: boolean) => Promise<TvCommandResult>;
+  setInput: (inputId: string) => Promise<TvCommandResult>;
+  /** Neither protocol acknowledges a key. */
+  pressKey: (key: TvKey) => Promise<void>;
+}

@@ -1,0 +1,54 @@
+/**
+ * Any call:
+ * - `unreachable`: the TV did not answer, or the connection closed.
+ * - `rejected`: the TV answered with an error, or with a message outside its protocol.
+ * - `pairing_required`: the TV no longer accepts this phone, or the phone has no key.
+ * - `cancelled`: the caller aborted, or closed the client.
+ *
+ * Pairing:
+ * - `denied`: the prompt or the code dialog was dismissed on the TV.
+ * - `timed_out`: nobody answered within `PAIRING_TIMEOUT_MS`.
+ * - `malformed_code`: the code is not six hexadecimal characters.
+ * - `wrong_code`: the code differs from the one on the TV.
+ * - `wrong_kind`: a TV of the other kind answers at the address.
+ *
+ * Turning on:
+ * - `wake_unavailable`: the TV is unreachable and no MAC address is known.
+ * - `power_on_failed`: the TV did not report on within `POWER_ON_TIMEOUT_MS`.
+ */
+export type TvErrorCode =
+  | 'unreachable'
+  | 'rejected'
+  | 'pairing_required'
+  | 'cancelled'
+  | 'denied'
+  | 'timed_out'
+  | 'malformed_code'
+  | 'wrong_code'
+  | 'wrong_kind'
+  | 'wake_unavailable'
+  | 'power_on_failed';
+
+/** Every failure of a call to a TV. The UI chooses its wording from `errorCode`. */
+export class TvError extends Error {
+  override readonly name = 'TvError';
+
+  constructor(
+    readonly errorCode: TvErrorCode,
+    message: string,
+    cause?: unknown,
+  ) {
+    super(message, { cause });
+  }
+}
+
+export function hasTvErrorCode(error: unknown, errorCode: TvErrorCode): error is TvError {
+  return error instanceof TvError && error.errorCode === errorCode;
+}
+
+/** Keeps a `TvError`, and reports a socket error or timeout as `unreachable`. */
+export function wrapTransportError(error: unknown, ip: string): TvError {
+  if (error instanceof TvError) return error;
+  const reason = error instanceof Error ? error.message : 'closed by the TV';
+  return new TvError('unreachable', `TV connection failed: ip=${ip} reason=${reason}`, error);
+}

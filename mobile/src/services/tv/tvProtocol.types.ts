@@ -1,0 +1,42 @@
+import type {
+  TvEndpoint,
+  TvEndpointChanges,
+  TvKey,
+  TvPairingOptions,
+  TvPlatform,
+  TvReadings,
+  VolumeDirection,
+} from './tv.types';
+
+export interface TvContext {
+  platform: TvPlatform;
+  endpoint: TvEndpoint;
+  /** Aborting closes every socket and timer that was opened with this context. */
+  signal: AbortSignal;
+}
+
+export interface TvSessionListener {
+  onReadings: (readings: Partial<TvReadings>) => void;
+  onClose: (error: unknown) => void;
+}
+
+/** One authenticated connection. Each method resolves once its command is sent. */
+export interface TvSession {
+  endpointChanges: TvEndpointChanges;
+  /** Resolves to false when no command applies in the TV's current power state. */
+  setPower: (isOn: boolean) => Promise<boolean>;
+  stepVolume: (direction: VolumeDirection) => Promise<unknown>;
+  setMute: (isMuted: boolean) => Promise<unknown>;
+  setInput: (inputId: string) => Promise<unknown>;
+  pressKey: (key: TvKey) => Promise<void>;
+}
+
+/** The part of a `TvClient` that differs by `TvKind`. */
+export interface TvProtocol {
+  /** False where each attempt with a forgotten key makes the TV show a prompt. */
+  canRetryUnpaired: boolean;
+  /** Rejects unless a TV of this kind answers. Nothing appears on the TV. */
+  probeTv: (context: TvContext) => Promise<void>;
+  pairTv: (context: TvContext, onStep: TvPairingOptions['onStep']) => Promise<TvEndpointChanges>;
+  openSession: (context: TvContext, listener: TvSessionListener) => Promise<TvSession>;
+}

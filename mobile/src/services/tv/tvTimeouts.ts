@@ -1,0 +1,5 @@
+export const CONNECT_TIMEOUT_MS = 3000;
+export const REPLY_TIMEOUT_MS = 5000;
+/** Shorter than the 120 s of LG's prompt, so that an expired prompt is not reported as denied. */
+export const PAIRING_TIMEOUT_MS = 115_000;
+export const POWER_ON_TIMEOUT_MS = 30_000;

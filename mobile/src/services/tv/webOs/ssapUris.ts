@@ -1,0 +1,15 @@
+export const SSAP_URI = {
+  turnOff: 'ssap://system/turnOff',
+  getPowerState: 'ssap://com.webos.service.tvpower/power/getPowerState',
+  turnOnScreen: 'ssap://com.webos.service.tvpower/power/turnOnScreen',
+  volumeUp: 'ssap://audio/volumeUp',
+  volumeDown: 'ssap://audio/volumeDown',
+  getVolume: 'ssap://audio/getVolume',
+  getAudioStatus: 'ssap://audio/getStatus',
+  setMute: 'ssap://audio/setMute',
+  getInputList: 'ssap://tv/getExternalInputList',
+  switchInput: 'ssap://tv/switchInput',
+  getForegroundApp: 'ssap://com.webos.applicationManager/getForegroundAppInfo',
+  getNetworkInfo: 'ssap://com.webos.service.connectionmanager/getinfo',
+  getPointerSocket: 'ssap://com.webos.service.networkinput/getPointerInputSocket',
+};

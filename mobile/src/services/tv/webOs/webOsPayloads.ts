@@ -1,0 +1,120 @@
+import { macAddressSchema } from '@armrest/shared';
+import * as z from 'zod';
+import type { TvInput, TvReadings } from '../tv.types';
+
+const UNASSIGNED_MAC_ADDRESS = '00:00:00:00:00:00';
+
+/** In `standby` the TV accepts a power command. In `off` only Wake-on-LAN turns it on. */
+export type WebOsPowerState = 'on' | 'screen_off' | 'standby' | 'in_transition' | 'off';
+
+/** The latest values of the subscriptions. A field is absent until the TV reports it. */
+export interface WebOsStatus {
+  powerState?: WebOsPowerState;
+  volume?: number | null;
+  isMuted?: boolean;
+  inputs?: TvInput[];
+  inputIdsByAppId?: Map<string | undefined, string>;
+  foregroundAppId?: string;
+}
+
+const powerSchema = z.object({ state: z.string(), processing: z.string().catch('') });
+
+const audioSchema = z.object({
+  volumeStatus: z.object({ volume: z.number(), muteStatus: z.boolean() }).partial().optional(),
+  // Older firmware: `muted` from getVolume, `mute` from getStatus.
+  volume: z.number().optional(),
+  muted: z.boolean().optional(),
+  mute: z.boolean().optional(),
+});
+
+const inputListSchema = z.object({
+  devices: z.array(
+    z.object({ id: z.string(), label: z.string().trim().catch(''), appId: z.string().optional() }),
+  ),
+});
+
+const foregroundAppSchema = z.object({ appId: z.string() });
+
+const interfaceSchema = z.object({ macAddress: macAddressSchema }).nullable().catch(null);
+const networkInfoSchema = z.object({ wiredInfo: interfaceSchema, wifiInfo: interfaceSchema });
+
+const pointerSocketSchema = z.object({ socketPath: z.string() });
+
+export function parsePowerPayload(payload: unknown): WebOsStatus {
+  const power = powerSchema.safeParse(payload).data;
+  switch (power?.state) {
+    case 'Active':
+    case 'Screen Saver': {
+      const isShuttingDown = /Power Off|Active Standby|Suspend/.test(power.processing);
+      return { powerState: isShuttingDown ? 'in_transition' : 'on' };
+    }
+    case 'Screen Off':
+      return { powerState: 'screen_off' };
+    case 'Active Standby':
+      return { powerState: power.processing ? 'in_transition' : 'standby' };
+    case 'Suspend':
+    case 'Power Off':
+      return { powerState: 'off' };
+    default:
+      return {};
+  }
+}
+
+export function parseAudioPayload(payload: unknown): WebOsStatus {
+  const audio = audioSchema.safeParse(payload).data;
+  const volume = audio?.volumeStatus?.volume ?? audio?.volume;
+  const isMuted = audio?.volumeStatus?.muteStatus ?? audio?.muted ?? audio?.mute;
+  const status: WebOsStatus = {};
+  // The TV reports -1 for a soundbar on ARC.
+  if (volume !== undefined) status.volume = volume < 0 ? null : volume;
+  if (isMuted !== undefined) status.isMuted = isMuted;
+  return status;
+}
+
+export function parseInputListPayload(payload: unknown): WebOsStatus {
+  const devices = inputListSchema.safeParse(payload).data?.devices;
+  if (!devices) return {};
+  return {
+    inputs: devices.map(({ id, label }) => ({ id, label: label || id })),
+    inputIdsByAppId: new Map(devices.map(({ id, appId }) => [appId, id])),
+  };
+}
+
+export function parseForegroundAppPayload(payload: unknown): WebOsStatus {
+  const foregroundApp = foregroundAppSchema.safeParse(payload).data;
+  return foregroundApp ? { foregroundAppId: foregroundApp.appId } : {};
+}
+
+export function parseMacAddresses(payload: unknown): string[] {
+  const networkInfo = networkInfoSchema.safeParse(payload).data;
+  return [networkInfo?.wiredInfo, networkInfo?.wifiInfo]
+    .flatMap((networkInterface) => networkInterface?.macAddress ?? [])
+    .filter((macAddress) => macAddress !== UNASSIGNED_MAC_ADDRESS);
+}
+
+/** Returns only the path, so that a reply cannot direct the phone to another host. */
+export function parsePointerSocketPath(payload: unknown): string | null {
+  const url = pointerSocketSchema.safeParse(payload).data?.socketPath;
+  return url?.match(/^wss?:\/\/[^/]+(\/[!-~]*)$/)?.[1] ?? null;
+}
+
+/** Firmware without the power service reports an empty foreground app while it is off. */
+export function derivePowerState(status: WebOsStatus): WebOsPowerState | undefined {
+  if (status.powerState || status.foregroundAppId === undefined) return status.powerState;
+  return status.foregroundAppId === '' ? 'off' : 'on';
+}
+
+export function deriveReadings(status: WebOsStatus): TvReadings {
+  const { volume = null, isMuted = null, inputs = [], inputIdsByAppId, foregroundAppId } = status;
+  const powerState = derivePowerState(status);
+  const reportedPower = powerState === 'on' ? 'on' : 'off';
+  const isInputKnown = inputIdsByAppId !== undefined && Boolean(foregroundAppId);
+  return {
+    power: powerState ? reportedPower : 'unknown',
+    volume,
+    isMuted,
+    inputs,
+    currentInputId: isInputKnown ? (inputIdsByAppId.get(foregroundAppId) ?? null) : null,
+    isInputKnown,
+  };
+}

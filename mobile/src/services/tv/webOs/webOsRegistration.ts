@@ -1,0 +1,101 @@
+import { raceWithTimeout, TimeoutError } from '@armrest/shared';
+import { createCancelledError } from '../cancellation';
+import type { TvEndpointChanges, TvPairingOptions } from '../tv.types';
+import { TvError, type TvErrorCode } from '../tvError';
+import type { TvContext } from '../tvProtocol.types';
+import { PAIRING_TIMEOUT_MS, REPLY_TIMEOUT_MS } from '../tvTimeouts';
+import { openSsapConnection, type SsapConnection } from './ssapConnection';
+import { SSAP_URI } from './ssapUris';
+import { parseMacAddresses } from './webOsPayloads';
+
+/** Unsigned, because webOS 26 rejects the signed test manifest that older clients send. */
+const MANIFEST = {
+  manifestVersion: 1,
+  permissions: [
+    'LAUNCH',
+    'CONTROL_AUDIO',
+    'CONTROL_DISPLAY',
+    'CONTROL_POWER',
+    'CONTROL_TV_SCREEN',
+    'CONTROL_INPUT_TV',
+    'CONTROL_INPUT_JOYSTICK',
+    'READ_APP_STATUS',
+    'READ_RUNNING_APPS',
+    'READ_INPUT_DEVICE_LIST',
+    'READ_NETWORK_STATE',
+    'READ_POWER_STATE',
+    // The pointer socket, which carries the D-pad keys, needs both of these.
+    'CONTROL_INPUT_TEXT',
+    'CONTROL_MOUSE_AND_KEYBOARD',
+  ],
+};
+
+function classifyRegistrationError(errorText: string): TvErrorCode {
+  if (/^403 .*(denied|cancel)/i.test(errorText)) return 'denied';
+  // A booting TV answers 400, and accepts the same key a few seconds later.
+  return errorText.startsWith('400') ? 'unreachable' : 'rejected';
+}
+
+/** Resolves to the client key. `onPrompt` is called when the TV asks its user instead. */
+function registerClient(
+  connection: SsapConnection,
+  storedKey: string | undefined,
+  onPrompt: () => void,
+): Promise<string> {
+  const payload = {
+    forcePairing: false,
+    pairingType: 'PROMPT',
+    manifest: MANIFEST,
+    'client-key': storedKey,
+  };
+  return new Promise((resolve, reject) => {
+    connection.sendMessage(
+      { type: 'register', payload },
+      {
+        onReply({ errorText, payload: { 'client-key': clientKey, pairingType } }) {
+          if (errorText !== null) {
+            const errorCode = classifyRegistrationError(errorText);
+            reject(new TvError(errorCode, `Registration failed: error=${errorText}`));
+          } else if (typeof clientKey === 'string') resolve(clientKey);
+          else if (pairingType === 'PROMPT') onPrompt();
+        },
+        onClose: reject,
+      },
+    );
+  });
+}
+
+/** Throws `pairing_required` as soon as the TV prompts, which means that it lost `storedKey`. */
+export function registerStoredKey(connection: SsapConnection, storedKey: string): Promise<string> {
+  const registration = new Promise<string>((resolve, reject) => {
+    const onPrompt = () => reject(new TvError('pairing_required', 'TV rejected the client key'));
+    registerClient(connection, storedKey, onPrompt).then(resolve, reject);
+  });
+  return raceWithTimeout(registration, REPLY_TIMEOUT_MS, 'Registration');
+}
+
+export async function readEndpointChanges(connection: SsapConnection): Promise<TvEndpointChanges> {
+  const requiresTls = connection.usesTls;
+  // Some firmware lacks this service. The TV is usable without Wake-on-LAN.
+  const networkInfo = await connection.sendRequest(SSAP_URI.getNetworkInfo).catch(() => null);
+  const macAddresses = parseMacAddresses(networkInfo);
+  return macAddresses.length > 0 ? { requiresTls, macAddresses } : { requiresTls };
+}
+
+export async function pairWebOsTv(
+  context: TvContext,
+  onStep: TvPairingOptions['onStep'],
+): Promise<TvEndpointChanges> {
+  const connection = await openSsapConnection(context);
+  const onPrompt = () => onStep({ name: 'awaiting_acceptance' });
+  try {
+    const registration = registerClient(connection, undefined, onPrompt);
+    const clientKey = await raceWithTimeout(registration, PAIRING_TIMEOUT_MS, 'Pairing prompt');
+    const changes = await readEndpointChanges(connection);
+    if (context.signal.aborted) throw createCancelledError();
+    await context.platform.keychain.setSecret(context.endpoint.clientKeyRef, clientKey);
+    return changes;
+  } catch (error) {
+    throw error instanceof TimeoutError ? new TvError('timed_out', error.message) : error;
+  }
+}
