@@ -1,3 +1,4 @@
+import { appendFileSync } from 'node:fs';
 import { KEY_LEFTSHIFT, KEY_RIGHTALT } from '@armrest/agent/src/host/evdevCodes';
 import { buildKeymap } from '@armrest/agent/src/host/ffi/buildKeymap';
 import type { InputEvent, InputHost } from '@armrest/agent/src/host/inputHost.types';
@@ -31,10 +32,11 @@ export class InputSimulator implements InputHost {
   private readonly textField = new SimulatedTextField();
   private createdCount = 0;
 
-  constructor(machine: SimulatedMachine) {
+  constructor(private readonly machine: SimulatedMachine) {
     machine.installProgram('localectl', () => ({
       stdout: `System Locale: LANG=en_US.UTF-8\n   X11 Layout: ${this.textField.layoutName}\n`,
     }));
+    machine.on('sessionChanged', () => this.exportLayoutVariable());
   }
 
   readonly createInputDevice: InputHost['createInputDevice'] = (descriptor) => {
@@ -60,8 +62,10 @@ export class InputSimulator implements InputHost {
   readonly loadKeymap: InputHost['loadKeymap'] = ({ layout }) =>
     buildKeymap(createLayoutTranslator(layout));
 
+  /** Sets the layout of Game Mode and of the desktop. */
   setKeyboardLayout(layoutName: 'us' | 'de' | 'fr'): void {
     this.textField.layoutName = layoutName;
+    this.exportLayoutVariable();
   }
 
   /** Returns null while the player has no pad. */
@@ -96,6 +100,11 @@ export class InputSimulator implements InputHost {
   getDeviceCounts(): { createdCount: number; destroyedCount: number } {
     const { createdCount } = this;
     return { createdCount, destroyedCount: createdCount - this.devices.size };
+  }
+
+  private exportLayoutVariable(): void {
+    const path = this.machine.resolvePath(`${this.machine.runtimeDirectory}/gamescope-environment`);
+    appendFileSync(path, `XKB_DEFAULT_LAYOUT=${this.textField.layoutName}\n`);
   }
 
   private findDevice(name: string, playerNumber: number): DeviceState | undefined {

@@ -6,6 +6,7 @@ import {
   type InputMessage,
 } from '@armrest/shared';
 import { AgentError } from '../agent/agentError';
+import { parseJsonText } from '../network/jsonText';
 import type { WebSocketConnection } from '../network/webSocket.types';
 
 export type AgentEvent = Exclude<ChannelEvent, { t: 'pong' }>;
@@ -63,7 +64,8 @@ export class InputSocket {
   }
 
   private handleText(text: string): void {
-    const event = parseChannelEvent(text);
+    const { data: event } = channelEventSchema.safeParse(parseJsonText(text));
+    // A newer agent can send a message that this version does not define.
     if (!event || this.isClosed) return;
     if (event.t !== 'pong') {
       this.listener.onEvent(event);
@@ -75,14 +77,5 @@ export class InputSocket {
 
   private reportFailure(message: string): void {
     if (!this.isClosed) this.listener.onFailure(new AgentError('no_response', message));
-  }
-}
-
-/** Returns null for a message that this version does not define; a newer agent can send one. */
-function parseChannelEvent(text: string): ChannelEvent | null {
-  try {
-    return channelEventSchema.parse(JSON.parse(text));
-  } catch {
-    return null;
   }
 }
