@@ -1,0 +1,75 @@
+import { raceWithTimeout } from '@armrest/shared';
+import Zeroconf, { type Service } from 'react-native-zeroconf';
+import type { DiscoveredService, MdnsBrowser } from '../network.types';
+
+// iOS advertises this type during the access check. With the agent's type, other phones would list
+// this phone as a box. app.config.ts declares it in NSBonjourServices.
+const ACCESS_PROBE_SERVICE_TYPE = 'armrest-probe';
+const BROWSE_RESTART_DELAY_MS = 2000;
+const MS_PER_SECOND = 1000;
+
+function convertService({ name, host, ipv4, port, txt }: Service): DiscoveredService | null {
+  const [ip] = ipv4;
+  if (!ip) return null;
+  // An agent's SRV target is its instance name, so it advertises the box's hostname in TXT. For
+  // other services, `host` comes from a reverse lookup before Android 16 and can be an IP address.
+  const hostname = (txt.host ?? host).replace(/\.$/, '');
+  return { name, hostname, ip, port, txt };
+}
+
+function browseServices(
+  serviceType: string,
+  onChange: (services: DiscoveredService[]) => void,
+): () => void {
+  // An instance runs one scan, so concurrent browses cannot share one.
+  const zeroconf = new Zeroconf();
+  const startScan = () => zeroconf.scan({ type: serviceType });
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
+
+  zeroconf.on('update', () => {
+    // A service has only its name until it is resolved.
+    const resolvedServices = Object.values(zeroconf.getServices()).filter(
+      (service) => 'ipv4' in service,
+    );
+    onChange(resolvedServices.flatMap((service) => convertService(service) ?? []));
+  });
+  zeroconf.on('error', ({ serviceName }) => {
+    if (serviceName) return;
+    // An error that names no service ends the scan, as it does while local network access is denied.
+    clearTimeout(restartTimer);
+    restartTimer = setTimeout(startScan, BROWSE_RESTART_DELAY_MS);
+  });
+  startScan();
+
+  return () => {
+    clearTimeout(restartTimer);
+    zeroconf.removeDeviceListeners();
+    zeroconf.stop();
+  };
+}
+
+export function createMdnsBrowser(): MdnsBrowser {
+  const zeroconf = new Zeroconf();
+  // An instance that has not scanned would collect the results of every other instance.
+  zeroconf.removeDeviceListeners();
+
+  return {
+    browseServices,
+
+    resolveService(serviceType, serviceName, timeoutMs) {
+      const resolution = zeroconf.resolveService({
+        type: serviceType,
+        name: serviceName,
+        timeout: timeoutMs / MS_PER_SECOND,
+      });
+      // Before Android 14, resolutions are queued, and the native timeout excludes the queued time.
+      return raceWithTimeout(resolution, timeoutMs, 'mDNS resolution').then(
+        convertService,
+        () => null,
+      );
+    },
+
+    checkLocalNetworkAccess: () =>
+      zeroconf.checkLocalNetworkAccess({ type: ACCESS_PROBE_SERVICE_TYPE }),
+  };
+}
