@@ -6,7 +6,7 @@ import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
-const NOT_RUNNING_ERROR_CODES = ['ENOENT', 'ECONNREFUSED'];
+const NOT_RUNNING_ERROR_CODES = ['ENOENT', 'ECONNREFUSED', 'ENOTSOCK'];
 
 interface ControlRequest {
   method: 'GET' | 'POST' | 'DELETE';

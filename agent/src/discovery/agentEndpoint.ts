@@ -1,5 +1,10 @@
 import { isIPv4, type AddressInfo } from 'node:net';
-import { AGENT_SERVICE_TYPE, PROTOCOL_VERSION, type QrPayload } from '@armrest/shared';
+import {
+  AGENT_SERVICE_TYPE,
+  DEFAULT_AGENT_PORT,
+  PROTOCOL_VERSION,
+  type QrPayload,
+} from '@armrest/shared';
 import type { LinuxHost, ServiceAdvertisement } from '../host/linuxHost.types';
 import { LOOPBACK_IP } from '../http/peerAddress';
 import { listLanAddresses } from './lanAddresses';
@@ -41,6 +46,11 @@ export function buildQrPayload(host: LinuxHost, endpoint: AgentEndpoint, pin: st
     fp: endpoint.fingerprint,
     code: pin,
   };
+}
+
+/** The address as a person types it into the app. */
+export function formatTypedAddress({ ip, port }: QrPayload): string {
+  return port === DEFAULT_AGENT_PORT ? ip : `${ip}:${port}`;
 }
 
 function selectReachableIp(host: LinuxHost, boundAddress: string): string {

@@ -1,6 +1,7 @@
-import { DEFAULT_AGENT_PORT, type QrPayload } from '@armrest/shared';
+import type { QrPayload } from '@armrest/shared';
 import { html, raw } from 'hono/html';
 import { renderSVG } from 'uqr';
+import { formatTypedAddress } from '../discovery/agentEndpoint';
 import { PIN_PAGE_STYLES } from './pinPageStyles';
 
 const QR_QUIET_ZONE_MODULES = 4;
@@ -57,7 +58,7 @@ export function renderPinPage(qrPayload: QrPayload, remainingMs: number) {
 }
 
 function renderOpenPin(qrPayload: QrPayload) {
-  const { host, ip, port, code } = qrPayload;
+  const { host, code } = qrPayload;
   const qrCode = renderSVG(JSON.stringify(qrPayload), { border: QR_QUIET_ZONE_MODULES });
   return html`<section class="pairing" data-statuses="open">
     <div>
@@ -68,7 +69,7 @@ function renderOpenPin(qrPayload: QrPayload) {
         <div class="details">
           <div class="address">
             <strong>${host}</strong>
-            ${port === DEFAULT_AGENT_PORT ? ip : `${ip}:${port}`}
+            ${formatTypedAddress(qrPayload)}
           </div>
           <div class="expiry" role="timer">Expires in <span id="countdown"></span></div>
         </div>

@@ -10,7 +10,7 @@ import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 import type { PairingCode, PinOutcome } from './pairing.types';
 
-const PIN_LIFETIME_MS = 5 * 60_000;
+export const PIN_LIFETIME_MS = 5 * 60_000;
 const EXCHANGE_LIFETIME_MS = 30_000;
 // An exchange blocks the event loop for milliseconds and needs no token. Finished ones are bounded
 // by the lockout, and unfinished ones by this limit.

@@ -1,0 +1,46 @@
+import { execFile, spawn } from 'node:child_process';
+import { raceWithTimeout } from '@armrest/shared';
+import type { ProgramRequest, ProgramResult } from './linuxHost.types';
+
+const SIGNAL_EXIT_CODE = 1;
+
+export function runProgram(
+  { argv, timeoutMs, maxOutputBytes }: ProgramRequest,
+  environment: NodeJS.ProcessEnv,
+): Promise<ProgramResult> {
+  const [program = '', ...programArguments] = argv;
+  const result = new Promise<ProgramResult>((resolve, reject) => {
+    const child = execFile(
+      program,
+      programArguments,
+      { env: environment, maxBuffer: maxOutputBytes, timeout: timeoutMs, killSignal: 'SIGKILL' },
+      (error, stdout, stderr) => {
+        if (!error) resolve({ exitCode: 0, stdout, stderr });
+        else if (typeof error.code === 'number') resolve({ exitCode: error.code, stdout, stderr });
+        else reject(new Error(`${program} failed: cause=${String(error.code ?? error.signal)}`));
+      },
+    );
+    child.stdin?.end();
+  });
+  // `execFile` waits for the exit, and a process that is blocked on a hung mount outlives SIGKILL.
+  return raceWithTimeout(result, timeoutMs, program);
+}
+
+export function runForegroundProgram(
+  [program = '', ...programArguments]: readonly string[],
+  environment: NodeJS.ProcessEnv,
+): Promise<number> {
+  return new Promise((resolve, reject) => {
+    spawn(program, programArguments, { env: environment, stdio: 'inherit' })
+      .once('error', reject)
+      .once('exit', (exitCode) => resolve(exitCode ?? SIGNAL_EXIT_CODE));
+  });
+}
+
+export function signalProcess(processId: number, signal: NodeJS.Signals): void {
+  try {
+    process.kill(processId, signal);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ESRCH') throw error;
+  }
+}

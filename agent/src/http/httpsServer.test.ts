@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { connect as connectTcp, type Socket } from 'node:net';
+import { connect as connectTls } from 'node:tls';
+import { pairDevice, sendRequest, startTestAgent } from '../testing/startTestAgent';
+import * as peerAddress from './peerAddress';
+
+async function openSilentConnection(port: number): Promise<Socket> {
+  const socket = connectTcp(port, '127.0.0.1');
+  await once(socket, 'connect');
+  return socket.resume();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('keeps a connection alive for 60 s', async () => {
+  const { port } = await startTestAgent();
+  const socket = connectTls(port, '127.0.0.1', { rejectUnauthorized: false });
+
+  socket.write('GET /v1/info HTTP/1.1\r\nHost: testbox.local\r\n\r\n');
+  const [response] = await once(socket.setEncoding('utf8'), 'data');
+  socket.destroy();
+
+  expect(response).toContain('Keep-Alive: timeout=60');
+});
+
+test('serves a paired phone while 128 silent connections are open', async () => {
+  const agent = await startTestAgent();
+  const token = await pairDevice(agent);
+  const oldestClosed = once(await openSilentConnection(agent.port), 'close');
+  await Promise.all(Array.from({ length: 127 }, () => openSilentConnection(agent.port)));
+
+  const response = await sendRequest(agent, 'GET /v1/info', { token });
+
+  expect(response.status).toBe(200);
+  await oldestClosed;
+});
+
+test('closes the connection of a peer outside the LAN before the TLS handshake', async () => {
+  const agent = await startTestAgent();
+  jest.spyOn(peerAddress, 'isLanPeer').mockReturnValue(false);
+
+  const response = sendRequest(agent, 'POST /v1/pairing/pin');
+
+  await expect(response).rejects.toMatchObject({ code: 'ECONNRESET' });
+});

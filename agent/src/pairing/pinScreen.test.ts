@@ -1,0 +1,80 @@
+import type { LinuxHost } from '../host/linuxHost.types';
+import { createTestHost } from '../testing/createTestHost';
+import { buildProcessFiles } from '../testing/processFiles';
+import { sendRequest, startTestAgent } from '../testing/startTestAgent';
+
+const GAMESCOPE = { processId: 100, name: 'gamescope-wl' };
+const PLASMA = { processId: 100, name: 'plasmashell' };
+const GAME = { processId: 200, name: 'reaper', argv: ['reaper', 'SteamLaunch', 'AppId=70', '--'] };
+const URL_PATTERN = String.raw`http://127\.0\.0\.1:\d+/[0-9a-f]{32}$`;
+
+async function startAgentWithProcesses(...processes: Parameters<typeof buildProcessFiles>) {
+  const clock = { nowMs: Date.parse('2027-01-10T20:00:00Z') };
+  const files = { '/usr/bin/steam': '', ...buildProcessFiles(...processes) };
+  const host = createTestHost(files, { getTimeMs: () => clock.nowMs });
+  const agent = await startTestAgent(host);
+  const requestPin = async () =>
+    (await sendRequest(agent, 'POST /v1/pairing/pin')).body.isShownOnScreen;
+  return { clock, host, agent, requestPin };
+}
+
+function listCommandLines(host: LinuxHost): string[] {
+  return jest.mocked(host.runProgram).mock.calls.map(([{ argv }]) => argv.join(' '));
+}
+
+test.each([
+  ['steam steam://openurl/', GAMESCOPE],
+  ['xdg-open ', PLASMA],
+])('opens the page with "%s" under %j', async (commandPrefix, compositor) => {
+  const { host, requestPin } = await startAgentWithProcesses(compositor);
+
+  expect(await requestPin()).toBe(true);
+  expect(listCommandLines(host)).toEqual([expect.stringMatching(commandPrefix + URL_PATTERN)]);
+});
+
+test.each([
+  ['over a running game', [GAMESCOPE, GAME]],
+  ['without a display session', []],
+])('opens nothing %s', async (_situation, processes) => {
+  const { host, requestPin } = await startAgentWithProcesses(...processes);
+
+  expect(await requestPin()).toBe(false);
+  expect(listCommandLines(host)).toEqual([]);
+});
+
+test.each([
+  [59_999, 1],
+  [60_000, 2],
+])('with a second request after %i ms, opens %i in total', async (elapsedMs, expectedCount) => {
+  const { clock, host, requestPin } = await startAgentWithProcesses(PLASMA);
+  await requestPin();
+
+  clock.nowMs += elapsedMs;
+
+  expect(await requestPin()).toBe(true);
+  expect(listCommandLines(host)).toHaveLength(expectedCount);
+});
+
+test('opens one page for simultaneous requests', async () => {
+  const { host, requestPin } = await startAgentWithProcesses(PLASMA);
+
+  await Promise.all([requestPin(), requestPin(), requestPin()]);
+
+  expect(listCommandLines(host)).toHaveLength(1);
+});
+
+test('reports a newer PIN as not shown within the minute', async () => {
+  const { agent, requestPin } = await startAgentWithProcesses(PLASMA);
+  await requestPin();
+
+  await agent.openPairing();
+
+  expect(await requestPin()).toBe(false);
+});
+
+test('reports the PIN as not shown when the browser does not start', async () => {
+  const { host, requestPin } = await startAgentWithProcesses(PLASMA);
+  jest.mocked(host.runProgram).mockResolvedValue({ exitCode: 1, stdout: '', stderr: 'failed' });
+
+  expect(await requestPin()).toBe(false);
+});
