@@ -12,8 +12,9 @@ export function createDisplayRoutes(context: AgentContext): Hono<RouteEnvironmen
   const { host } = context;
   const readGuardedConnectors = createGuardedReader(() => readConnectors(host));
   const readDisks = createDiskReader(host);
+  const routes = new Hono<RouteEnvironment>();
 
-  return new Hono<RouteEnvironment>().get('/display', async (c) => {
+  routes.get('/display', async (c) => {
     const [connectors, displayManager, gameModeSession, [homeDisk]] = await Promise.all([
       readGuardedConnectors(),
       readDisplayManagerUnit(host),
@@ -28,4 +29,6 @@ export function createDisplayRoutes(context: AgentContext): Hono<RouteEnvironmen
       homeFreeGb: homeDisk ? homeDisk.totalGb - homeDisk.usedGb : null,
     } satisfies DisplayStatus);
   });
+
+  return routes;
 }

@@ -3,8 +3,8 @@ import { runCheckedCommand } from '../commands/runCommand';
 import type { LinuxHost } from '../host/linuxHost.types';
 import type { UnitProperties } from '../services/parseUnitProperties';
 import { readUnitProperties } from '../services/unitStates';
+import { DISPLAY_MANAGER_UNIT } from '../services/wellKnownUnits';
 
-const DISPLAY_MANAGER_UNIT = 'system/display-manager.service';
 const GAME_MODE_UNITS = [
   'user/gamescope-session.service',
   'user/gamescope-session-plus@steam.service',

@@ -10,9 +10,12 @@ const watchedUnitsSchema = z.array(scopedUnitSchema).max(MAX_WATCHED_UNITS).defa
 
 export function createTelemetryRoutes(context: AgentContext): Hono<RouteEnvironment> {
   const readTelemetry = createTelemetryReader(context);
+  const routes = new Hono<RouteEnvironment>();
 
-  return new Hono<RouteEnvironment>().get('/telemetry', async (c) => {
+  routes.get('/telemetry', async (c) => {
     const scopedUnits = parseRequestValue('unit', c.req.queries('unit'), watchedUnitsSchema);
     return c.json(await readTelemetry(scopedUnits));
   });
+
+  return routes;
 }

@@ -1,9 +1,10 @@
 import { buildMagicPacket, WAKE_ON_LAN_PORT } from '@armrest/shared';
 import { IPv4 } from 'ipaddr.js';
+import { listLanAddresses } from '../discovery/lanAddresses';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 
-/** A longer prefix, as a VPN has, leaves no broadcast address. */
+/** A longer prefix leaves no broadcast address. */
 const MAX_BROADCAST_PREFIX_LENGTH = 30;
 
 /** Sends to each of the box's own IPv4 subnets, and resolves when one send has succeeded. */
@@ -23,12 +24,8 @@ export async function broadcastMagicPacket(host: LinuxHost, macAddress: string):
 }
 
 function listBroadcastAddresses(host: LinuxHost): string[] {
-  const addresses = host
-    .listInterfaceAddresses()
-    .filter(
-      ({ family, prefixLength }) =>
-        family === 'IPv4' && prefixLength <= MAX_BROADCAST_PREFIX_LENGTH,
-    )
+  const addresses = listLanAddresses(host)
+    .filter(({ prefixLength }) => prefixLength <= MAX_BROADCAST_PREFIX_LENGTH)
     .map(({ address, prefixLength }) =>
       IPv4.broadcastAddressFromCIDR(`${address}/${prefixLength}`).toString(),
     );

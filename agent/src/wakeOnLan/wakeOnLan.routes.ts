@@ -30,15 +30,18 @@ export function createWakeOnLanRoutes({ host }: AgentContext): Hono<RouteEnviron
       Math.ceil((windowStartMs + RATE_LIMIT_WINDOW_MS - nowMs) / 1000),
     );
   }
+  const routes = new Hono<RouteEnvironment>();
 
-  return new Hono<RouteEnvironment>()
-    .get('/wake-on-lan', async (c) => c.json(await readWakeOnLanStatus(host)))
-    .post('/wake-on-lan', async (c) => {
-      const { macAddress } = await parseRequestBody(c.req, wakeOnLanRequestSchema);
-      enforceRateLimit();
-      const { id: deviceId, name: deviceName } = c.var.device;
-      logEvent(host, 'Sending magic packet', { macAddress, deviceId, deviceName });
-      await broadcastMagicPacket(host, macAddress);
-      return c.body(null, 204);
-    });
+  routes.get('/wake-on-lan', async (c) => c.json(await readWakeOnLanStatus(host)));
+
+  routes.post('/wake-on-lan', async (c) => {
+    const { macAddress } = await parseRequestBody(c.req, wakeOnLanRequestSchema);
+    enforceRateLimit();
+    const { id: deviceId, name: deviceName } = c.var.device;
+    logEvent(host, 'Sending magic packet', { macAddress, deviceId, deviceName });
+    await broadcastMagicPacket(host, macAddress);
+    return c.body(null, 204);
+  });
+
+  return routes;
 }

@@ -3,6 +3,7 @@ import { readFile, realpath } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import type { WakeOnLanStatus } from '@armrest/shared';
 import { runCommand } from '../commands/runCommand';
+import { listLanAddresses } from '../discovery/lanAddresses';
 import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { readAttribute } from '../telemetry/sysfs';
@@ -19,7 +20,7 @@ const STATE_RANKS: Record<WakeState, number> = {
 
 /** Of the connected physical interfaces, reports the one with the best state, preferring a wired one. */
 export async function readWakeOnLanStatus(host: LinuxHost): Promise<WakeOnLanStatus> {
-  const interfaceNames = host.listInterfaceAddresses().map(({ interfaceName }) => interfaceName);
+  const interfaceNames = listLanAddresses(host).map(({ interfaceName }) => interfaceName);
   const statuses = await Promise.all(
     [...new Set(interfaceNames)]
       .filter((name) => existsSync(resolveHostPath(host, NETWORK_DIRECTORY, name, 'device')))
