@@ -9,8 +9,9 @@ import { MAX_PLAYER_COUNT, PlayerRegistry } from './playerRegistry';
 
 export function createInputRoutes(context: AgentContext): Hono<RouteEnvironment> {
   const registry = new PlayerRegistry(context);
+  const routes = new Hono<RouteEnvironment>();
 
-  return new Hono<RouteEnvironment>().get('/input', (c) => {
+  routes.get('/input', (c) => {
     if (c.req.header('Upgrade')?.toLowerCase() !== 'websocket') {
       throw new ApiError('invalid_request', 'Missing header: Upgrade=websocket');
     }
@@ -30,4 +31,6 @@ export function createInputRoutes(context: AgentContext): Hono<RouteEnvironment>
       onClose: () => channel?.closeChannel(),
     });
   });
+
+  return routes;
 }
