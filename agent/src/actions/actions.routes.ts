@@ -29,28 +29,32 @@ export function createActionsRoutes(context: AgentContext): Hono<RouteEnvironmen
     }
   }
 
-  return new Hono<RouteEnvironment>()
-    .get('/actions', async (c) => {
-      const actions = await Promise.all(actionIdSchema.options.map(describeAction));
-      return c.json({ actions } satisfies ActionList);
-    })
-    .post('/actions/:id', async (c) => {
-      const actionId = actionIdSchema.safeParse(c.req.param('id')).data;
-      if (!actionId) throw new ApiError('not_found', `Unknown action: id=${c.req.param('id')}`);
+  const routes = new Hono<RouteEnvironment>();
 
-      const requester = c.get('device');
-      const { id: deviceId, name: deviceName } = requester;
-      logEvent(host, 'Action requested', { actionId, deviceId, deviceName });
+  routes.get('/actions', async (c) => {
+    const actions = await Promise.all(actionIdSchema.options.map(describeAction));
+    return c.json({ actions } satisfies ActionList);
+  });
 
-      const { unsupportedReason } = await describeAction(actionId);
-      if (unsupportedReason) {
-        const message = `Unsupported action: id=${actionId} reason=${unsupportedReason}`;
-        throw new ApiError('unsupported', message);
-      }
-      const outcome = await catalog[actionId].runAction({
-        requester,
-        runAfterResponse: (task) => finished(c.env.outgoing, task),
-      });
-      return c.json({ outcome } satisfies ActionResult);
+  routes.post('/actions/:id', async (c) => {
+    const actionId = actionIdSchema.safeParse(c.req.param('id')).data;
+    if (!actionId) throw new ApiError('not_found', `Unknown action: id=${c.req.param('id')}`);
+
+    const requester = c.get('device');
+    const { id: deviceId, name: deviceName } = requester;
+    logEvent(host, 'Action requested', { actionId, deviceId, deviceName });
+
+    const { unsupportedReason } = await describeAction(actionId);
+    if (unsupportedReason) {
+      const message = `Unsupported action: id=${actionId} reason=${unsupportedReason}`;
+      throw new ApiError('unsupported', message);
+    }
+    const outcome = await catalog[actionId].runAction({
+      requester,
+      runAfterResponse: (task) => finished(c.env.outgoing, task),
     });
+    return c.json({ outcome } satisfies ActionResult);
+  });
+
+  return routes;
 }

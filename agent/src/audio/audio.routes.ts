@@ -10,27 +10,33 @@ import { readAudioState, selectAudioOutput } from './audioOutputs';
 import { changeVolume, setMute } from './volume';
 
 export function createAudioRoutes({ host }: AgentContext): Hono<RouteEnvironment> {
-  return new Hono<RouteEnvironment>()
-    .get('/audio', async (c) => {
-      assertAudioSupported(host);
-      return c.json(await readAudioState(host));
-    })
-    .post('/audio/volume', async (c) => {
-      assertAudioSupported(host);
-      const request = await parseRequestBody(c.req, volumeRequestSchema);
-      return c.json(await changeVolume(host, request, c.get('device')));
-    })
-    .post('/audio/mute', async (c) => {
-      assertAudioSupported(host);
-      const { isMuted } = await parseRequestBody(c.req, muteRequestSchema);
-      return c.json(await setMute(host, isMuted, c.get('device')));
-    })
-    .post('/audio/output', async (c) => {
-      assertAudioSupported(host);
-      const { outputId } = await parseRequestBody(c.req, audioOutputRequestSchema);
-      await selectAudioOutput(host, outputId, c.get('device'));
-      return c.json(await readAudioState(host));
-    });
+  const routes = new Hono<RouteEnvironment>();
+
+  routes.get('/audio', async (c) => {
+    assertAudioSupported(host);
+    return c.json(await readAudioState(host));
+  });
+
+  routes.post('/audio/volume', async (c) => {
+    assertAudioSupported(host);
+    const request = await parseRequestBody(c.req, volumeRequestSchema);
+    return c.json(await changeVolume(host, request, c.get('device')));
+  });
+
+  routes.post('/audio/mute', async (c) => {
+    assertAudioSupported(host);
+    const { isMuted } = await parseRequestBody(c.req, muteRequestSchema);
+    return c.json(await setMute(host, isMuted, c.get('device')));
+  });
+
+  routes.post('/audio/output', async (c) => {
+    assertAudioSupported(host);
+    const { outputId } = await parseRequestBody(c.req, audioOutputRequestSchema);
+    await selectAudioOutput(host, outputId, c.get('device'));
+    return c.json(await readAudioState(host));
+  });
+
+  return routes;
 }
 
 function assertAudioSupported(host: LinuxHost): void {

@@ -12,8 +12,9 @@ const RETRY_AFTER_S = 2;
 
 export function createLogsRoutes({ host }: AgentContext): Hono<RouteEnvironment> {
   let activeReadCount = 0;
+  const routes = new Hono<RouteEnvironment>();
 
-  return new Hono<RouteEnvironment>().get('/logs', async (c) => {
+  routes.get('/logs', async (c) => {
     const query = parseRequestValue('query', c.req.query(), logQuerySchema);
     if (activeReadCount >= MAX_CONCURRENT_READS) {
       const message = `Too many log reads are in progress: activeReadCount=${activeReadCount}`;
@@ -26,4 +27,6 @@ export function createLogsRoutes({ host }: AgentContext): Hono<RouteEnvironment>
       activeReadCount--;
     }
   });
+
+  return routes;
 }

@@ -7,14 +7,17 @@ import { readMediaState, sendMediaCommand } from './mediaPlayers';
 
 export function createMediaRoutes({ host }: AgentContext): Hono<RouteEnvironment> {
   let lastControlledId: string | undefined;
+  const routes = new Hono<RouteEnvironment>();
 
-  return new Hono<RouteEnvironment>()
-    .get('/media', async (c) => c.json(await readMediaState(host, lastControlledId)))
-    .post('/media/:command', async (c) => {
-      const command = parseRequestValue('command', c.req.param('command'), mediaCommandSchema);
-      const { playerId } = await parseRequestBody(c.req, mediaRequestSchema);
-      await sendMediaCommand(host, playerId, command, c.get('device'));
-      lastControlledId = playerId;
-      return c.json(await readMediaState(host, lastControlledId));
-    });
+  routes.get('/media', async (c) => c.json(await readMediaState(host, lastControlledId)));
+
+  routes.post('/media/:command', async (c) => {
+    const command = parseRequestValue('command', c.req.param('command'), mediaCommandSchema);
+    const { playerId } = await parseRequestBody(c.req, mediaRequestSchema);
+    await sendMediaCommand(host, playerId, command, c.get('device'));
+    lastControlledId = playerId;
+    return c.json(await readMediaState(host, lastControlledId));
+  });
+
+  return routes;
 }

@@ -1,7 +1,7 @@
 import { serviceListSchema } from '@armrest/shared';
 import { createRouteClient } from '../testing/createRouteClient';
 import { createTestHost } from '../testing/createTestHost';
-import { stubPrograms } from '../testing/stubPrograms';
+import { listExecutedCommands, stubPrograms } from '../testing/stubPrograms';
 import { formatUnitBlock } from '../testing/unitBlock';
 import { createServicesRoutes } from './services.routes';
 
@@ -111,4 +111,16 @@ test.each([
   const { body } = await createRouteClient(createServicesRoutes, host).get('/services');
 
   expect(body).toMatchObject({ errorCode: 'command_failed' });
+});
+
+test('shares one listing between concurrent requests, but not with a later one', async () => {
+  const host = createTestHost();
+  stubPrograms(host, { show: formatUnitBlock(), systemctl: '[]' });
+  const client = createRouteClient(createServicesRoutes, host);
+
+  await Promise.all([client.get('/services'), client.get('/services'), client.get('/services')]);
+  await client.get('/services');
+
+  const commandLines = listExecutedCommands(host).map((argv) => argv.join(' '));
+  expect(commandLines.filter((line) => line.includes('--system list-units'))).toHaveLength(2);
 });

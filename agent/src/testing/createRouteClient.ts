@@ -23,7 +23,7 @@ export function createRouteClient(
   createRoutes: (context: AgentContext) => Hono<RouteEnvironment>,
   host: LinuxHost,
 ): RouteClient {
-  const app = new Hono<RouteEnvironment>()
+  const app = new Hono<Pick<RouteEnvironment, 'Variables'>>()
     .onError(createErrorHandler(host))
     .use((c, next) => {
       c.set('device', { id: 'phone-1', name: 'Test phone' });
