@@ -60,6 +60,15 @@ export default defineConfig(
     ignores: TEST_FILES,
     extends: [i18next.configs['flat/recommended']],
   },
+  {
+    files: ['{mobile,shared}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks toSorted: use [...items].sort().' },
+      ],
+    },
+  },
   restrictImports(['shared/**'], [matchWorkspaces('agent', 'mobile')]),
   restrictImports(['agent/**'], [matchWorkspaces('mobile')]),
   restrictImports(['mobile/**'], [OUTSIDE_MOBILE]),

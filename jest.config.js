@@ -38,6 +38,15 @@ function createPhoneProject(platformName) {
     displayName: platformName,
     preset: `jest-expo/${platformName}`,
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/mobile/src/platform/native/**/*.test.ts'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          presets: ['babel-preset-expo'],
+          caller: { name: 'metro', bundler: 'jest', platform: platformName },
+        },
+      ],
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     // Metro uses this entry; the package's CommonJS build throws on import.
     moduleNameMapper: {

@@ -1,0 +1,69 @@
+import { buildMagicPacket, WAKE_ON_LAN_PORT } from '@armrest/shared';
+import type { SimulatedNetwork } from '../network/simulatedNetwork';
+import type { SimulatedBox } from './simulatedBox';
+
+type PowerState = 'on' | 'asleep' | 'off' | 'starting';
+
+/** Sleep, power-off, reboot and Wake-on-LAN. The agent runs only while the box is on. */
+export class PowerSimulator {
+  /** How long the box takes from a reboot or a magic packet until its agent answers. */
+  startupDelayMs = 0;
+
+  private powerState: PowerState = 'on';
+  private startupTimer: NodeJS.Timeout | undefined;
+  private lastTransition = Promise.resolve();
+  private readonly closeWakePort: () => void;
+
+  constructor(
+    private readonly box: SimulatedBox,
+    network: SimulatedNetwork,
+  ) {
+    box.machine.on('powerRequested', (request) => {
+      void this.shutDownTo(request === 'suspend' ? 'asleep' : 'off');
+      if (request === 'reboot') this.pressPowerButton();
+    });
+
+    const magicPacket = Buffer.from(buildMagicPacket(box.profile.macAddress));
+    this.closeWakePort = network.registerUdpPort(box.ip, WAKE_ON_LAN_PORT, (bytes) => {
+      if (box.hardware.isWakeOnLanEnabled && magicPacket.equals(bytes)) this.pressPowerButton();
+    });
+  }
+
+  get state(): PowerState {
+    return this.powerState;
+  }
+
+  shutDownTo(powerState: 'asleep' | 'off'): Promise<void> {
+    clearTimeout(this.startupTimer);
+    this.powerState = powerState;
+    return this.queueTransition(() => this.box.stopAgent());
+  }
+
+  /** Does nothing while the box is on or starting. */
+  pressPowerButton(): void {
+    if (this.powerState === 'on' || this.powerState === 'starting') return;
+    if (this.powerState === 'off') {
+      this.box.machine.bootedAtMs = Date.now();
+      this.box.hardware.advanceReadings();
+      this.box.systemd.setSession('game');
+    }
+    this.powerState = 'starting';
+    this.startupTimer = setTimeout(() => {
+      this.powerState = 'on';
+      void this.queueTransition(() => this.box.startAgent());
+    }, this.startupDelayMs);
+  }
+
+  /** Stops reacting to requests and packets, and resolves when no transition is under way. */
+  disconnectPower(): Promise<void> {
+    clearTimeout(this.startupTimer);
+    this.closeWakePort();
+    this.box.machine.removeAllListeners('powerRequested');
+    return this.lastTransition;
+  }
+
+  private queueTransition(runTransition: () => Promise<void>): Promise<void> {
+    this.lastTransition = this.lastTransition.then(runTransition);
+    return this.lastTransition;
+  }
+}

@@ -1,0 +1,44 @@
+import type { LinuxHost } from '@armrest/agent/src/host/linuxHost.types';
+import type { SimulatedNetwork } from '../network/simulatedNetwork';
+import { SIMULATED_PIN } from './boxProfiles';
+import type { SimulatedBox } from './simulatedBox';
+
+const FOREGROUND_TIMEOUT_MS = 60_000;
+
+export function createSimulatedHost(box: SimulatedBox, network: SimulatedNetwork): LinuxHost {
+  const { machine, hardware, input, systemd } = box;
+  const { hostname, userName, homeDirectory, interfaceName, macAddress } = machine.profile;
+  return {
+    rootDirectory: machine.rootDirectory,
+    hostname,
+    userName,
+    homeDirectory,
+    configDirectory: `${homeDirectory}/.config`,
+    runtimeDirectory: machine.runtimeDirectory,
+    programDirectories: ['/usr/bin'],
+    executablePath: machine.executablePath,
+
+    getTimeMs: () => Date.now() + box.clockOffsetMs,
+    generatePin: () => SIMULATED_PIN,
+    writeLogLine: (line) => systemd.appendJournalLines('user/armrest-agent.service', [line]),
+    runProgram: (request) => machine.runProgram(request),
+    async runForegroundProgram(argv) {
+      const { exitCode } = await machine.runProgram({ argv, timeoutMs: FOREGROUND_TIMEOUT_MS });
+      return exitCode;
+    },
+    signalProcess: (processId) => machine.endProcess(processId),
+    readFilesystemUsage: (mountPoint) => hardware.readFilesystemUsage(mountPoint),
+    listInterfaceAddresses: () => [
+      { interfaceName, macAddress, family: 'IPv4', address: box.ip, prefixLength: 24 },
+    ],
+    sendBroadcast(payload, broadcastAddress, port) {
+      network.sendDatagram(payload, broadcastAddress, port);
+      return Promise.resolve();
+    },
+    advertiseService({ name }) {
+      throw new Error(`An agent on loopback must not advertise: name=${name}`);
+    },
+    createInputDevice: input.createInputDevice,
+    loadKeymap: input.loadKeymap,
+  };
+}
