@@ -1,9 +1,12 @@
 import { IPv4, IPv6 } from 'ipaddr.js';
+import { normalizeTypedText } from './typedText';
 
 const HOME_NETWORK_RANGES = ['private', 'linkLocal', 'loopback'];
 const MDNS_SUFFIX = '.local';
 const MAX_PORT = 65_535;
 const HOSTNAME_LABEL_PATTERN = /^\w[\w-]{0,62}$/;
+// What the period key types on decimal-comma, Arabic and CJK keyboards.
+const PERIOD_VARIANTS = /[,\u066b\u3002]/g;
 
 /** `port` is null when the text names none. */
 export type HostAddress =
@@ -33,21 +36,6 @@ export function formatMdnsHostname(hostname: string): string {
   return lowercaseName.endsWith(MDNS_SUFFIX) ? lowercaseName : lowercaseName + MDNS_SUFFIX;
 }
 
-function normalizeTypedText(text: string): string {
-  return (
-    text
-      .normalize('NFKC')
-      // Zero-width and direction marks, which come with pasted text.
-      .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
-      // NFKC keeps Arabic and Persian digits. Each of the two blocks starts at a multiple of 16.
-      .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-      // What the period key types on decimal-comma, Arabic and CJK keyboards.
-      .replace(/[,\u066b\u3002]/g, '.')
-      .trim()
-      .toLowerCase()
-  );
-}
-
 function isValidPort(portText: string): boolean {
   return /^\d+$/.test(portText) && Number(portText) >= 1 && Number(portText) <= MAX_PORT;
 }
@@ -73,7 +61,7 @@ function parseHostname(host: string, port: number | null): HostAddressResult {
 
 /** Parses a typed or pasted IPv4 address, hostname or URL. A hostname becomes its `.local` form. */
 export function parseHostAddress(text: string): HostAddressResult {
-  const normalizedText = normalizeTypedText(text);
+  const normalizedText = normalizeTypedText(text).toLowerCase().replace(PERIOD_VARIANTS, '.');
   if (normalizedText === '') return { isValid: false, reason: 'empty' };
 
   const [authority = ''] = normalizedText.replace(/^[a-z]+:\/\//, '').split(/[/?#]/);
