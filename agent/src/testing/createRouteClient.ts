@@ -36,7 +36,7 @@ export function createRouteClient(
     const response = await app.request(path, init, { outgoing });
     return {
       status: response.status,
-      body: await response.json(),
+      body: response.body ? await response.json() : null,
       finishResponse: () => finished(outgoing.end()),
     };
   }
