@@ -3,6 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
+import { runInTimeSlice } from './timeSlicing';
 
 const VERSION_RADIX = 36;
 const MICROSECONDS_PER_MS = 1000;
@@ -84,7 +85,8 @@ export class ParsedFileCache<T> {
 
   private async parseFile(path: string): Promise<T | null> {
     try {
-      return await this.parseBytes(await readFile(resolveHostPath(this.host, path)));
+      const bytes = await readFile(resolveHostPath(this.host, path));
+      return await runInTimeSlice(() => this.parseBytes(bytes));
     } catch (error) {
       logEvent(this.host, 'Skipped a Steam file', { path, cause: String(error) });
       return null;

@@ -13,7 +13,7 @@ import {
 } from './covers';
 import type { Shortcut } from './formats/shortcuts';
 import type { LibraryScan } from './libraryScanner';
-import { mapInBatches } from './mapInBatches';
+import { mapInBatches } from './timeSlicing';
 import type { SteamPackaging, SteamRoot } from './steamRoots';
 
 const MS_PER_SECOND = 1000;

@@ -4,7 +4,7 @@ import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
 import { ChangeTracker, ParsedFileCache, readFileStats, type ParsedFile } from './fileVersions';
 import { parseAppManifest, type AppManifest } from './formats/appManifest';
-import { mapInBatches } from './mapInBatches';
+import { mapInBatches } from './timeSlicing';
 import { TOOL_APP_IDS } from './steamTools';
 
 const MANIFEST_NAME_PATTERN = /^appmanifest_\d+\.acf$/;

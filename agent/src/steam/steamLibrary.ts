@@ -8,7 +8,7 @@ import type { AppInfo } from './formats/appInfo';
 import { parseLibraryFolders } from './formats/libraryFolders';
 import { buildGameCatalog, type GameCatalog, type RootScan } from './gameCatalog';
 import { LibraryScanner } from './libraryScanner';
-import { mapInBatches } from './mapInBatches';
+import { mapInBatches } from './timeSlicing';
 import { findSteamRoots, listRootCandidates, type SteamRoot } from './steamRoots';
 import { TOOL_APP_IDS } from './steamTools';
 

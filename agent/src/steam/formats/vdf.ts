@@ -45,5 +45,8 @@ export function listNumericKeys(parent: VdfObject): string[] {
 function getVdfValue(parent: VdfObject, key: string): string | VdfObject | undefined {
   if (Object.hasOwn(parent, key)) return parent[key];
   const lowercaseKey = key.toLowerCase();
-  return Object.entries(parent).find(([name]) => name.toLowerCase() === lowercaseKey)?.[1];
+  const actualKey = Object.keys(parent).find(
+    (name) => name.length === key.length && name.toLowerCase() === lowercaseKey,
+  );
+  return actualKey === undefined ? undefined : parent[actualKey];
 }

@@ -28,7 +28,7 @@ function drawCover(title: string, art: CoverArt): string {
     ${defineGradient('sky', defineStop(0, zenith), defineStop(0.32, sky), defineStop(0.62, horizon))}
     ${defineGradient('sphere', defineStop(0, light), defineStop(0.55, horizon), defineStop(1, sky))}
     ${defineGradient('curtain', defineStop(0, horizon, 0), defineStop(0.9, horizon, 0.7), defineStop(1, light, 0.2))}
-    ${defineGradient('scrim', defineStop(0.62, shadow, 0), defineStop(0.86, shadow, 0.9))}
+    ${defineGradient('scrim', defineStop(0.6, shadow, 0), defineStop(0.81, shadow, 0.92))}
     <radialGradient id="glow">${defineStop(0.2, horizon, 0.7)}${defineStop(1, horizon, 0)}</radialGradient>
     <rect width="100%" height="100%" fill="url(#sky)"/>
     ${SCENES[art.scene](palette, createSampler(title))}

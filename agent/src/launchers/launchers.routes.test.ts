@@ -1,0 +1,201 @@
+import { readHostFile } from '../host/hostFiles';
+import { createRouteClient } from '../testing/createRouteClient';
+import { writeHostFiles } from '../testing/createTestHost';
+import { buildProcessFiles } from '../testing/processFiles';
+import { encodeShortcuts } from '../testing/steamFiles';
+import {
+  ACCOUNT_CONFIG,
+  buildReaperProcess,
+  createSteamHost,
+  listLaunchedCommands,
+} from '../testing/steamFixtures';
+import { stubPrograms } from '../testing/stubPrograms';
+import { setCommandAllowed } from './launcherAllowlist';
+import { computeLauncherId } from './launcherId';
+import { createLaunchersRoutes } from './launchers.routes';
+
+// Polling counts its attempts, so without the delay a timeout is reached at once.
+jest.mock('@armrest/shared', () => ({
+  ...jest.requireActual('@armrest/shared'),
+  waitForDelay: () => Promise.resolve(),
+}));
+
+function createClient(files: Parameters<typeof createSteamHost>[0] = {}) {
+  const host = createSteamHost({
+    '/usr/bin/retroarch': '',
+    '/usr/bin/flatpak': '',
+    '/tmp/retroarch': '',
+    '/var/lib/flatpak/app/tv.kodi.Kodi/current': '',
+    ...files,
+  });
+  const { get, post } = createRouteClient(createLaunchersRoutes, host);
+  return { host, get, runLauncher: (command: string) => post('/launchers/run', { command }) };
+}
+
+test('suggests the allowed commands whose program is installed', async () => {
+  const { host, get } = createClient({ '/opt/My Games/mame': '' });
+  setCommandAllowed(host, ['/opt/My Games/mame', '--video=gl'], true);
+
+  expect((await get('/launchers')).body).toEqual({
+    launchers: [
+      { label: 'RetroArch', command: 'retroarch' },
+      { label: 'Kodi', command: 'flatpak run tv.kodi.Kodi' },
+      { label: 'mame', command: "'/opt/My Games/mame' --video=gl" },
+    ],
+  });
+});
+
+describe('on the desktop', () => {
+  test.each(['retroarch', ' retroarch\n', '"retroarch"'])(
+    'starts %j as a unit',
+    async (command) => {
+      const { host, runLauncher } = createClient();
+
+      expect((await runLauncher(command)).status).toBe(204);
+      expect(listLaunchedCommands(host)).toEqual([['retroarch']]);
+    },
+  );
+
+  test('runs a refused command once it is allowed, without a restart', async () => {
+    const { host, runLauncher } = createClient();
+    await runLauncher('retroarch -f');
+
+    setCommandAllowed(host, ['retroarch', '-f'], true);
+    await runLauncher('retroarch -f');
+
+    expect(listLaunchedCommands(host)).toEqual([['retroarch', '-f']]);
+  });
+
+  test.each([
+    'retroarch; id',
+    'retroarch $(id)',
+    'retroarch $UNSET',
+    'sh -c retroarch',
+    'retroarch --libretro /tmp/core.so',
+    "retroarch ''",
+    'flatpak run --command=sh tv.kodi.Kodi',
+    'flatpak run',
+    '"flatpak run tv.kodi.Kodi"',
+    '/tmp/retroarch',
+    '/usr/bin/retroarch',
+    '/usr/bin/../../tmp/retroarch',
+    './retroarch',
+    'RetroArch',
+    'retro\u0430rch',
+  ])('refuses %j with 403', async (command) => {
+    const { host, runLauncher } = createClient();
+
+    expect(await runLauncher(command)).toMatchObject({
+      status: 403,
+      body: { errorCode: 'not_allowed' },
+    });
+    expect(host.runProgram).not.toHaveBeenCalled();
+  });
+
+  test.each(['lutris', 'flatpak run net.lutris.Lutris', '~/Applications/ES-DE.AppImage'])(
+    'says that %j is not installed',
+    async (command) => {
+      expect((await createClient().runLauncher(command)).body).toEqual({
+        errorCode: 'not_found',
+        message: `Program is not installed: command=${command}`,
+      });
+    },
+  );
+
+  test.each([0, 501])('rejects a command of %i characters', async (length) => {
+    expect((await createClient().runLauncher('a'.repeat(length))).status).toBe(400);
+  });
+});
+
+describe('in Game Mode', () => {
+  const LAUNCHER_ID = computeLauncherId(['retroarch']);
+  const ENTRY_PATH = `/home/deck/.config/armrest/shortcuts/${LAUNCHER_ID}.desktop`;
+  const ADD_COMMAND = ['steamos-add-to-steam', ENTRY_PATH];
+  const LAUNCH_COMMAND = ['steam', `steam://rungameid/${String(0x80000001_02000000n)}`];
+  const SHORTCUT_FILE = {
+    [`${ACCOUNT_CONFIG}/shortcuts.vdf`]: encodeShortcuts([
+      {
+        appid: 0x80000001,
+        AppName: 'RetroArch',
+        Exe: '"/home/deck/.local/bin/armrest-agent"',
+        LaunchOptions: `"run-launcher" "${LAUNCHER_ID}"`,
+      },
+    ]),
+  };
+
+  function createGameModeClient(
+    files: Parameters<typeof createClient>[0] = { '/usr/bin/steamos-add-to-steam': '' },
+  ) {
+    const client = createClient({
+      '/usr/bin/steam': '',
+      [`${ACCOUNT_CONFIG}/shortcuts.vdf`]: encodeShortcuts([]),
+      ...buildProcessFiles({ processId: 4, name: 'gamescope-wl' }),
+      ...files,
+    });
+    const createWritingReply = (writtenFiles: typeof files) => async () => {
+      writeHostFiles(client.host, writtenFiles);
+      return {};
+    };
+    const replies = {
+      '.desktop': createWritingReply(SHORTCUT_FILE),
+      rungameid: createWritingReply(buildProcessFiles(buildReaperProcess(50, 0x80000001))),
+    };
+    stubPrograms(client.host, replies);
+    return { ...client, replies };
+  }
+
+  test('adds and launches one shortcut for two taps at once', async () => {
+    const { host, runLauncher } = createGameModeClient();
+
+    await Promise.all([runLauncher('retroarch'), runLauncher('retroarch')]);
+
+    expect(listLaunchedCommands(host)).toEqual([ADD_COMMAND, LAUNCH_COMMAND]);
+  });
+
+  test("gives Steam the launcher's id and not its command", async () => {
+    const { host, runLauncher } = createGameModeClient();
+
+    await runLauncher('retroarch');
+
+    expect(await readHostFile(host, ENTRY_PATH)).toBe(
+      '[Desktop Entry]\nType=Application\nName=RetroArch\n' +
+        `Exec="/home/deck/.local/bin/armrest-agent" run-launcher ${LAUNCHER_ID}\n`,
+    );
+  });
+
+  test('reuses an existing shortcut', async () => {
+    const { host, runLauncher } = createGameModeClient(SHORTCUT_FILE);
+
+    await runLauncher('retroarch');
+
+    expect(listLaunchedCommands(host)).toEqual([LAUNCH_COMMAND]);
+  });
+
+  test('launches a new shortcut again when nothing started', async () => {
+    const { host, replies, runLauncher } = createGameModeClient();
+    stubPrograms(host, { ...replies, rungameid: '' });
+
+    await runLauncher('retroarch');
+
+    expect(listLaunchedCommands(host)).toEqual([ADD_COMMAND, LAUNCH_COMMAND, LAUNCH_COMMAND]);
+  });
+
+  test('adds the shortcut by URL on a box without steamos-add-to-steam', async () => {
+    const { host, runLauncher } = createGameModeClient({});
+
+    await runLauncher('retroarch');
+
+    expect(await readHostFile(host, '/tmp/addnonsteamgamefile')).toBe('');
+    expect(listLaunchedCommands(host)).toEqual([
+      ['steam', `steam://addnonsteamgame/${encodeURIComponent(ENTRY_PATH)}`],
+      LAUNCH_COMMAND,
+    ]);
+  });
+
+  test('fails when Steam does not add the shortcut', async () => {
+    const { host, runLauncher } = createGameModeClient();
+    stubPrograms(host, {});
+
+    expect((await runLauncher('retroarch')).body).toMatchObject({ errorCode: 'command_failed' });
+  });
+});

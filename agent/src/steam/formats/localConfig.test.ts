@@ -1,0 +1,38 @@
+import fc from 'fast-check';
+import { formatLocalConfig, formatTextVdf } from '../../testing/steamFiles';
+import { parseLastPlayedTimes } from './localConfig';
+
+const parseText = async (text: string) => [...(await parseLastPlayedTimes(Buffer.from(text)))];
+
+test('finds the time after any launch options and nested settings', async () => {
+  const optionsArbitrary = fc.string({
+    unit: fc.constantFrom('"', '\\', '{', '}', '\n', ' ', 'é'),
+  });
+  const property = fc.asyncProperty(optionsArbitrary, async (LaunchOptions) => {
+    const settings = { LaunchOptions, cloud: { LastPlayed: 1 }, LastPlayed: 500 };
+    expect(await parseText(formatLocalConfig({ 70: settings }))).toEqual([[70, 500]]);
+  });
+
+  await fc.assert(property, { seed: 8747 });
+});
+
+test('returns only complete entries from a file that is cut at any character', async () => {
+  const text = formatLocalConfig({ 70: { LastPlayed: 500 } });
+  const property = fc.asyncProperty(fc.nat(text.length), async (length) => {
+    expect([[], [[70, 500]]]).toContainEqual(await parseText(text.slice(0, length)));
+  });
+
+  await fc.assert(property, { seed: 8747 });
+});
+
+test('reads keys in any case', async () => {
+  const text = formatLocalConfig({ 70: { LastPlayed: 500 } }).toLowerCase();
+
+  expect(await parseText(text)).toEqual([[70, 500]]);
+});
+
+test('ignores a section with the same keys at another path', async () => {
+  const text = formatTextVdf({ UserLocalConfigStore: { apps: { 70: { LastPlayed: 500 } } } });
+
+  expect(await parseText(text)).toEqual([]);
+});
