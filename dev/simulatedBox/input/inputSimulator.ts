@@ -78,10 +78,6 @@ export class InputSimulator implements InputHost {
     return this.findDevice(MOUSE_MODEL.name, playerNumber)?.getMouseState() ?? null;
   }
 
-  getPressedKeyCodes(playerNumber = 1): number[] {
-    return this.findDevice(KEYBOARD_MODEL.name, playerNumber)?.listPressedKeyCodes() ?? [];
-  }
-
   /** The latest pad and mouse button edges, oldest first, including those of destroyed devices. */
   getButtonEdges(playerNumber = 1): ButtonEdge[] {
     return [...(this.edgesByPhysicalPath.get(formatPhysicalPath(playerNumber)) ?? [])];
