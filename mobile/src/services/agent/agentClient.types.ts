@@ -4,7 +4,7 @@ import type { Box } from '../../types/box.types';
 import type { HttpResponse } from '../network/http.types';
 import type { WebSocketConnection } from '../network/webSocket.types';
 
-export type AgentEndpoint = Pick<Box, 'serviceName' | 'lastIp' | 'port' | 'certFingerprint'>;
+type AgentEndpoint = Pick<Box, 'serviceName' | 'lastIp' | 'port' | 'certFingerprint'>;
 
 export interface ResolvedAddress {
   ip: string;

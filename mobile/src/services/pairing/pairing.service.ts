@@ -7,7 +7,6 @@ import {
   type AgentInfo,
   type FinishPairingRequest,
   type ShowPinResponse,
-  type Spake2Confirmation,
 } from '@armrest/shared';
 import type { PlatformServices } from '../../platform/platform.types';
 import type { PairedAgent } from '../../types/box.types';
@@ -46,10 +45,7 @@ async function runWithConnection<T>(
   }
 }
 
-function deriveConfirmation(
-  party: ReturnType<typeof startSpake2>,
-  agentShare: string,
-): Spake2Confirmation {
+function deriveConfirmation(party: ReturnType<typeof startSpake2>, agentShare: string) {
   try {
     return party.deriveConfirmation(agentShare);
   } catch (error) {
