@@ -1,0 +1,87 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Button, type ButtonVariant } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Sheet } from './Sheet';
+
+// Longer than the 300 ms within which both platforms recognize a double tap.
+const FINAL_STEP_LOCK_MS = 600;
+
+interface ConfirmationStep {
+  title: string;
+  message: string;
+  confirmLabel: string;
+}
+
+interface Props extends ConfirmationStep {
+  icon: IconName;
+  color: string;
+  isDestructive?: boolean;
+  /** A second confirmation, shown after the first. */
+  finalStep?: ConfirmationStep;
+  /** Called at most once, after `onClose`. */
+  onConfirm: () => void;
+  onClose: () => void;
+  /** Shown above the buttons. */
+  children?: ReactNode;
+}
+
+export function ConfirmSheet(props: Props) {
+  const { icon, color, isDestructive = false, finalStep, onConfirm, onClose, children } = props;
+  const { t } = useTranslation();
+  const [stage, setStage] = useState<'first' | 'finalLocked' | 'final'>('first');
+  // The buttons stay on screen during the exit animation.
+  const isAnsweredRef = useRef(false);
+
+  useEffect(() => {
+    if (stage !== 'finalLocked') return;
+    const timer = setTimeout(() => setStage('final'), FINAL_STEP_LOCK_MS);
+    return () => clearTimeout(timer);
+  }, [stage]);
+
+  const step = finalStep && stage !== 'first' ? finalStep : props;
+  const hasNextStep = finalStep !== undefined && stage === 'first';
+  const destructiveVariant: ButtonVariant = hasNextStep ? 'dangerTinted' : 'danger';
+
+  function submitAnswer(isConfirmed: boolean) {
+    if (isAnsweredRef.current) return;
+    isAnsweredRef.current = true;
+    onClose();
+    if (isConfirmed) onConfirm();
+  }
+
+  return (
+    <Sheet onClose={() => submitAnswer(false)}>
+      <View style={styles.summary}>
+        <IconTile icon={icon} color={color} shape="large" />
+        {finalStep && (
+          <AppText variant="secondary">
+            {t('common.confirmationStep', { stepNumber: hasNextStep ? 1 : 2 })}
+          </AppText>
+        )}
+        <AppText role="heading" aria-live="polite" variant="heading" isCentered>
+          {step.title}
+        </AppText>
+        <AppText color={colors.textSecondary} isCentered>
+          {step.message}
+        </AppText>
+      </View>
+      {children}
+      <Button
+        label={step.confirmLabel}
+        variant={isDestructive ? destructiveVariant : 'primary'}
+        isDisabled={stage === 'finalLocked'}
+        onPress={() => (hasNextStep ? setStage('finalLocked') : submitAnswer(true))}
+      />
+      <Button label={t('common.cancel')} variant="secondary" onPress={() => submitAnswer(false)} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.gap, paddingBottom: spacing.xs },
+});

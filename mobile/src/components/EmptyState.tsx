@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import type { LabeledAction } from './TextButton';
+
+interface Props {
+  icon: IconName;
+  color?: string;
+  title: string;
+  message: string;
+  action?: LabeledAction;
+  /** Shown at full width between the message and the action. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, color, title, message, action, children }: Props) {
+  return (
+    <View style={styles.container}>
+      <IconTile icon={icon} color={color} shape="large" />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading" isCentered>
+          {title}
+        </AppText>
+        <AppText color={colors.textSecondary} isCentered>
+          {message}
+        </AppText>
+      </View>
+      {children ? <View style={styles.texts}>{children}</View> : null}
+      {action && <Button {...action} isCompact style={styles.button} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xxl,
+  },
+  texts: { alignSelf: 'stretch', gap: spacing.sm },
+  button: { paddingHorizontal: spacing.xl },
+});

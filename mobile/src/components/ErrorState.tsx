@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { colors } from '../theme';
+import { describeError } from '../utils/describeError';
+import { EmptyState } from './EmptyState';
+
+interface Props {
+  title: string;
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorState({ title, error, onRetry }: Props) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="alert-triangle"
+      color={colors.caution}
+      title={title}
+      message={describeError(error)}
+      action={{ label: t('common.tryAgain'), onPress: onRetry }}
+    />
+  );
+}

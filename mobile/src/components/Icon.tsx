@@ -1,0 +1,40 @@
+import Feather from '@expo/vector-icons/Feather';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { colors } from '../theme';
+
+// Glyphs that Feather lacks, drawn on its 24-unit grid.
+const DRAWN_GLYPH_PATHS = {
+  gamepad:
+    'M7.5 6h9a4.5 4.5 0 0 1 4.4 3.6l1.1 5.8a3 3 0 0 1-5.2 2.5L15 16H9l-1.8 1.9A3 3 0 0 1 2 15.4l1.1-5.8A4.5 4.5 0 0 1 7.5 6zM8 9.5v3M6.5 11h3M15 12h.01M17.5 10h.01',
+  keyboard:
+    'M4 5h16a2 2 0 0 1 2 2v10a2 2 0 0 1-2 2H4a2 2 0 0 1-2-2V7a2 2 0 0 1 2-2zM6 9h.01M10 9h.01M14 9h.01M18 9h.01M8 12h.01M12 12h.01M16 12h.01M8 15.5h8',
+};
+
+export type IconName = keyof typeof Feather.glyphMap | keyof typeof DRAWN_GLYPH_PATHS;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+export function Icon({ name, size = 20, color = colors.text }: Props) {
+  if (name !== 'gamepad' && name !== 'keyboard') {
+    return <Feather aria-hidden name={name} size={size} color={color} />;
+  }
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path
+          d={DRAWN_GLYPH_PATHS[name]}
+          fill="none"
+          stroke={color}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}

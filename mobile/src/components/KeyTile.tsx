@@ -1,0 +1,52 @@
+import { StyleSheet, type PressableProps } from 'react-native';
+import { applyOpacity, colors, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { PressableScale } from './PressableScale';
+
+interface Props extends Pick<
+  PressableProps,
+  'aria-label' | 'onPress' | 'onPressIn' | 'onPressOut' | 'onLongPress'
+> {
+  icon: IconName;
+  label: string;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+}
+
+/** A flat remote-control key with an icon above its label. */
+export function KeyTile({ icon, label, isSelected, isDisabled = false, ...pressableProps }: Props) {
+  const color = isSelected ? colors.brand : colors.text;
+  return (
+    <PressableScale
+      aria-label={label}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      style={[styles.key, isSelected && styles.selectedKey, isDisabled && styles.disabledKey]}
+      {...pressableProps}
+    >
+      <Icon name={icon} size={19} color={color} />
+      <AppText variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </AppText>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.divider,
+  },
+  selectedKey: {
+    borderColor: applyOpacity(colors.brand, 0.4),
+    backgroundColor: applyOpacity(colors.brand, 0.12),
+  },
+  disabledKey: { opacity: 0.4 },
+});

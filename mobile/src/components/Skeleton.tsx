@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radii, spacing } from '../theme';
+import { ListGroup } from './ListGroup';
+
+/** A block that stands in for content while it loads. `style` gives its size. */
+export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
+  return <View style={[styles.block, style]} />;
+}
+
+export function SkeletonList({ rowCount }: { rowCount: number }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-busy aria-label={t('common.loading')}>
+      <ListGroup>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <View key={index} style={styles.row}>
+            <Skeleton style={styles.tile} />
+            <View style={styles.lines}>
+              <Skeleton style={styles.title} />
+              <Skeleton style={styles.subtitle} />
+            </View>
+          </View>
+        ))}
+      </ListGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { borderRadius: 6, backgroundColor: colors.fill },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: spacing.gutter },
+  tile: { width: 38, height: 38, borderRadius: radii.tile },
+  lines: { flex: 1, gap: spacing.sm },
+  title: { width: '45%', height: 13 },
+  subtitle: { width: '70%', height: 10 },
+});

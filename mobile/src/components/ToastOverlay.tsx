@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useToastStore } from '../hooks/useStores';
+import { useTabBarClearance } from '../hooks/useTabBarLayout';
+import { colors, radii, shadows, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+// An error names a cause and a next step, which takes longer to read.
+const TOAST_KINDS = {
+  success: { icon: 'check', color: colors.positive, durationMs: 2400 },
+  launch: { icon: 'play', color: colors.positive, durationMs: 2400 },
+  info: { icon: 'info', color: colors.brand, durationMs: 2400 },
+  error: { icon: 'alert-triangle', color: colors.caution, durationMs: 5000 },
+} as const;
+
+export function ToastOverlay() {
+  const toast = useToastStore((state) => state.toast);
+  const hideToast = useToastStore((state) => state.hideToast);
+  const bottom = useTabBarClearance();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, TOAST_KINDS[toast.kind].durationMs);
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+
+  if (!toast) return null;
+  const { icon, color } = TOAST_KINDS[toast.kind];
+  return (
+    <View style={[styles.overlay, { bottom }]}>
+      <Animated.View key={toast.message} role="status" entering={FadeInDown} style={styles.toast}>
+        <Icon name={icon} size={18} color={color} />
+        <AppText variant="label" style={styles.message}>
+          {toast.message}
+        </AppText>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: sizes.formMaxWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.gap,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.floating,
+  },
+  message: { flexShrink: 1 },
+});

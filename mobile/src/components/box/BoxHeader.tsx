@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useActiveBox } from '../../hooks/useActiveBox';
+import { useBoxStatus } from '../../hooks/useBoxStatus';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { colors, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { PressableScale } from '../PressableScale';
+import { StateIndicator } from '../StateIndicator';
+import { BOX_STATUS_COLORS } from './boxStatusColors';
+import { GlobalNavigationButtons } from './GlobalNavigationButtons';
+
+interface Props {
+  title: string;
+  /** Replaces the active box's name. */
+  subtitle?: ReactNode;
+  /** Replaces the colour of the box's status. */
+  indicatorColor?: string;
+  /** Replaces the Fleet and Settings buttons. */
+  children?: ReactNode;
+}
+
+/** The header of a box tab. A press on its title opens Fleet. */
+export function BoxHeader({ title, subtitle, indicatorColor, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const box = useActiveBox();
+  const status = useBoxStatus(box.id);
+
+  return (
+    <View style={styles.header}>
+      <PressableScale
+        accessibilityHint={t('box.switchHint')}
+        onPress={() => navigation.navigate('Fleet')}
+        style={styles.texts}
+      >
+        <AppText role="heading" variant="title" numberOfLines={1}>
+          {title}
+        </AppText>
+        <View style={styles.statusLine}>
+          <StateIndicator color={indicatorColor ?? BOX_STATUS_COLORS[status]} />
+          <AppText variant="secondary" numberOfLines={1} style={styles.subtitle}>
+            {subtitle ?? box.name}
+          </AppText>
+          {subtitle === undefined && (
+            <Icon name="chevron-down" size={15} color={colors.textSecondary} />
+          )}
+        </View>
+      </PressableScale>
+      {children ?? <GlobalNavigationButtons />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.gap,
+  },
+  texts: { flex: 1 },
+  statusLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  subtitle: { flexShrink: 1 },
+});

@@ -1,0 +1,25 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../../theme';
+
+interface Props {
+  /** Each child is one cell; a fragment keeps its elements together. */
+  children: ReactNode;
+}
+
+/** One column on a phone and two on a tablet. */
+export function ResponsiveColumns({ children }: Props) {
+  const hasTwoColumns = useWindowDimensions().width >= sizes.twoColumnMinWidth;
+  const cellStyle = [styles.cell, hasTwoColumns && styles.halfCell];
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (child) => (child ? <View style={cellStyle}>{child}</View> : null))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.gap / 2 },
+  cell: { width: '100%', gap: spacing.gap, padding: spacing.gap / 2 },
+  halfCell: { width: '50%' },
+});

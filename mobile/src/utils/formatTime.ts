@@ -1,0 +1,28 @@
+import dayjs from 'dayjs';
+import { t } from 'i18next';
+
+function splitDuration(totalSeconds: number) {
+  const totalMinutes = Math.max(0, Math.floor(totalSeconds / 60));
+  return {
+    days: Math.floor(totalMinutes / (24 * 60)),
+    hours: Math.floor(totalMinutes / 60) % 24,
+    minutes: totalMinutes % 60,
+  };
+}
+
+/** The two largest units: `3d 4h`, `2h 5m` or `42 min`. */
+export function formatElapsedTime(totalSeconds: number): string {
+  const { days, hours, minutes } = splitDuration(totalSeconds);
+  if (days > 0) return t('common.duration.days', { days, hours });
+  if (hours > 0) return t('common.duration.hours', { hours, minutes });
+  return t('common.duration.minutes', { minutes });
+}
+
+/** `time` is an ISO 8601 string or milliseconds. A time in the future reads as "just now". */
+export function formatTimeAgo(time: string | number, currentTimeMs: number): string {
+  const { days, hours, minutes } = splitDuration(dayjs(currentTimeMs).diff(time, 'second'));
+  if (days > 0) return t('common.timeAgo.days', { count: days });
+  if (hours > 0) return t('common.timeAgo.hours', { hours });
+  if (minutes > 0) return t('common.timeAgo.minutes', { minutes });
+  return t('common.timeAgo.now');
+}
