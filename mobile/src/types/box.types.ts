@@ -1,6 +1,5 @@
-export const MAX_BOX_NAME_LENGTH = 40;
-
-export type BoxStatus = 'online' | 'unreachable' | 'revoked';
+/** `connecting` lasts from the app's start until polling has a result. */
+export type BoxStatus = 'connecting' | 'online' | 'unreachable' | 'revoked';
 
 /** The saved profile of a box. Its live status and readings are in the telemetry store. */
 export interface Box {
@@ -21,7 +20,16 @@ export interface Box {
   createdAt: string;
 }
 
+/** The fields of a box that come from its agent. */
+export type AgentProfile = Omit<Box, 'id' | 'name' | 'tokenRef' | 'createdAt'>;
+
 /** The result of a successful pairing. */
-export interface PairedAgent extends Omit<Box, 'id' | 'name' | 'tokenRef' | 'createdAt'> {
+export interface PairedAgent extends AgentProfile {
   token: string;
+}
+
+/** The part of a box's live status that outlasts a restart of the app. */
+export interface BoxPresence {
+  isRevoked: boolean;
+  lastSeenAt: string | null;
 }

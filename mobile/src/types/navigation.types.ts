@@ -15,6 +15,8 @@ export type RootRoutes = {
   Welcome: undefined;
   /** `boxId` preselects a saved box that is paired again. */
   Pairing: { method: 'qr' | 'pin'; boxId?: string };
+  /** The naming step for the box that pairing has just made active. */
+  NameBox: undefined;
   BoxTabs: NavigatorScreenParams<BoxTabRoutes> | undefined;
   Fleet: undefined;
   WatchedServices: undefined;

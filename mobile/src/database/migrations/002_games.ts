@@ -1,0 +1,1 @@
+export const CREATE_GAME_TABLES = [];

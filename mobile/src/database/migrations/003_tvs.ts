@@ -1,0 +1,1 @@
+export const CREATE_TV_TABLES = [];

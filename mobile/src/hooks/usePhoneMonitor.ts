@@ -1,0 +1,38 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useAppRuntime } from './useAppRuntime';
+import { usePhoneStore } from './useStores';
+
+/** True while the app is in the foreground on a local network. Sockets are open only then. */
+export function useCanConnect(): boolean {
+  return usePhoneStore((state) => state.isInForeground && state.isOnLocalNetwork);
+}
+
+/** Writes the network status and the app's lifecycle state to the phone store. */
+export function usePhoneMonitor(): void {
+  const { platform, phoneStore, boxesStore } = useAppRuntime();
+  const canConnect = useCanConnect();
+
+  useEffect(() => {
+    return platform.watchNetworkStatus((status) => phoneStore.setState(status));
+  }, [platform, phoneStore]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      phoneStore.setState({ isInForeground: appState !== 'background' });
+      focusManager.setFocused(appState === 'active');
+    });
+    return () => subscription.remove();
+  }, [phoneStore]);
+
+  useEffect(() => {
+    if (!canConnect) return;
+    // iOS leaves a socket that died in the background looking open, so none is kept.
+    return () => {
+      for (const client of Object.values(boxesStore.getState().agentClients)) {
+        client.closeConnections();
+      }
+    };
+  }, [canConnect, boxesStore]);
+}

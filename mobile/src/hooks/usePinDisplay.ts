@@ -1,0 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { AgentTarget } from '../services/agent/agentSocket';
+import { requestPinDisplay } from '../services/pairing/pairing.service';
+import { usePlatform } from './useAppRuntime';
+import { useToast } from './useToast';
+
+/** Asks a box to show its PIN and QR code on the TV. */
+export function usePinDisplay() {
+  const { t } = useTranslation();
+  const platform = usePlatform();
+  const { showToast, showErrorToast } = useToast();
+  const { mutate, reset, data } = useMutation({
+    mutationFn: (target: AgentTarget) => requestPinDisplay(platform, target),
+    onSuccess({ isShownOnScreen }) {
+      if (isShownOnScreen) showToast('success', t('pairing.showCode.shown'));
+    },
+    onError: showErrorToast,
+  });
+  return {
+    requestDisplay: mutate,
+    isDisplayUnavailable: data?.isShownOnScreen === false,
+    clearResult: reset,
+  };
+}

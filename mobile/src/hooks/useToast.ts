@@ -1,0 +1,10 @@
+import { describeError } from '../utils/describeError';
+import { useToastStore } from './useStores';
+
+export function useToast() {
+  const showToast = useToastStore((state) => state.showToast);
+  return {
+    showToast,
+    showErrorToast: (error: unknown) => showToast('error', describeError(error)),
+  };
+}

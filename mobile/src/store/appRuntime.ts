@@ -1,0 +1,20 @@
+import type { PlatformServices } from '../platform/platform.types';
+import { createCoreRuntime } from './coreRuntime';
+import { createCoverStore } from './coverStore';
+import { createEntitlementStore } from './entitlementStore';
+import { createInputStore } from './inputStore';
+import { createTvsStore } from './tvsStore';
+
+export type AppRuntime = Awaited<ReturnType<typeof createAppRuntime>>;
+
+/** Loads everything that the user has stored. Rejects when the database or keychain fails. */
+export async function createAppRuntime(platform: PlatformServices) {
+  const core = await createCoreRuntime(platform);
+  return {
+    ...core,
+    coverStore: createCoverStore(core),
+    entitlementStore: await createEntitlementStore(core),
+    inputStore: createInputStore(core),
+    tvsStore: await createTvsStore(core),
+  };
+}

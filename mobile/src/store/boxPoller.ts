@@ -1,0 +1,80 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand';
+import type { PlatformServices } from '../platform/platform.types';
+import type { AgentClient } from '../services/agent/agentClient.types';
+import { fetchAgentInfo } from '../services/agent/api/info.api';
+import { fetchServices } from '../services/agent/api/services.api';
+import { fetchTelemetry } from '../services/agent/api/telemetry.api';
+import { formatMdnsHostname } from '../services/network/hostAddress';
+import { applyPollFailure, applyPollSuccess } from '../services/polling/liveState';
+import { runBestEffort } from '../utils/runBestEffort';
+import type { BoxesState } from './boxesStore';
+import type { TelemetryState } from './telemetryStore';
+
+/** Polls a box once and never rejects. A call during a poll of that box joins it. */
+export type BoxPoller = (boxId: string) => Promise<void>;
+
+interface Dependencies {
+  platform: PlatformServices;
+  boxesStore: StoreApi<BoxesState>;
+  telemetryStore: StoreApi<TelemetryState>;
+}
+
+/** The only writer of telemetry, and of the online and unreachable statuses. */
+export function createBoxPoller({ platform, boxesStore, telemetryStore }: Dependencies): BoxPoller {
+  const { updateLiveState } = telemetryStore.getState();
+  const { updateAgentProfile, setWatchedUnits } = boxesStore.getState();
+  const activePolls = new Map<AgentClient, Promise<void>>();
+
+  /** An agent that has come online can have a new version, hostname or network card. */
+  async function refreshAgentProfile(boxId: string, client: AgentClient): Promise<void> {
+    const info = await fetchAgentInfo(client);
+    await updateAgentProfile(boxId, { ...info, hostname: formatMdnsHostname(info.hostname) });
+  }
+
+  async function watchDefaultUnits(boxId: string, client: AgentClient): Promise<void> {
+    const hasChosenUnits = () => boxId in boxesStore.getState().watchedUnits;
+    if (hasChosenUnits()) return;
+    const services = await fetchServices(client);
+    const units = services.filter((service) => service.isWatchedByDefault).map(({ unit }) => unit);
+    if (!hasChosenUnits()) await setWatchedUnits(boxId, units);
+  }
+
+  async function runPoll(boxId: string, client: AgentClient): Promise<void> {
+    const wasOnline = telemetryStore.getState().liveStates[boxId]?.status === 'online';
+    const startedAtMs = performance.now();
+    try {
+      const reading = await fetchTelemetry(client, boxesStore.getState().watchedUnits[boxId] ?? []);
+      const latencyMs = Math.ceil(performance.now() - startedAtMs);
+      updateLiveState(boxId, (state) => {
+        // Unchanged fields keep their identity, so their subscribers do not render.
+        const telemetry = replaceEqualDeep(state.telemetry, reading);
+        return applyPollSuccess(state, {
+          telemetry,
+          latencyMs,
+          receivedAtMs: platform.getTimeMs(),
+        });
+      });
+    } catch (error) {
+      updateLiveState(boxId, (state) => applyPollFailure(state, error, platform.getTimeMs()));
+      return;
+    }
+    if (!wasOnline) {
+      runBestEffort(
+        refreshAgentProfile(boxId, client).then(() => watchDefaultUnits(boxId, client)),
+      );
+    }
+  }
+
+  return async function pollBox(boxId) {
+    const client = boxesStore.getState().agentClients[boxId];
+    if (!client || telemetryStore.getState().liveStates[boxId]?.status === 'revoked') return;
+    if (!activePolls.has(client)) {
+      activePolls.set(
+        client,
+        runPoll(boxId, client).finally(() => activePolls.delete(client)),
+      );
+    }
+    await activePolls.get(client);
+  };
+}

@@ -1,0 +1,159 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand';
+import {
+  deleteBoxRow,
+  selectBoxes,
+  updateActiveBox,
+  updateBoxName,
+  updateBoxPresence,
+  upsertBox,
+} from '../database/boxes.repository';
+import { replaceWatchedUnits, selectWatchedUnits } from '../database/watchedServices.repository';
+import type { PlatformServices } from '../platform/platform.types';
+import type { SqlDatabase } from '../platform/storage.types';
+import { createAgentClient } from '../services/agent/agentClient';
+import type { AgentClient } from '../services/agent/agentClient.types';
+import { revokePairing } from '../services/agent/api/pairing.api';
+import { createBox } from '../services/boxes/createBox';
+import type { AgentProfile, Box, BoxPresence, PairedAgent } from '../types/box.types';
+import { omitKey } from '../utils/omitKey';
+import { runBestEffort } from '../utils/runBestEffort';
+import type { TelemetryState } from './telemetryStore';
+
+export interface BoxesState {
+  boxes: Box[];
+  activeBoxId: string | null;
+  agentClients: Record<string, AgentClient>;
+  /** Scoped units by box id. A box has no entry until its default units are known. */
+  watchedUnits: Record<string, string[]>;
+  /** Activates the box. A known fingerprint updates that box and keeps its name and data. */
+  savePairedAgent: (pairedAgent: PairedAgent) => Promise<{ box: Box; isNewBox: boolean }>;
+  updateAgentProfile: (boxId: string, changes: Partial<AgentProfile>) => Promise<void>;
+  renameBox: (boxId: string, name: string) => Promise<void>;
+  activateBox: (boxId: string) => void;
+  /** Applies `units` at once. Rejects when they could not be saved. */
+  setWatchedUnits: (boxId: string, units: string[]) => Promise<void>;
+  deleteBox: (box: Box) => Promise<void>;
+}
+
+interface Dependencies {
+  platform: PlatformServices;
+  database: SqlDatabase;
+  queryClient: QueryClient;
+  telemetryStore: StoreApi<TelemetryState>;
+}
+
+export function findBox({ boxes }: BoxesState, boxId: string | null | undefined): Box | undefined {
+  return boxes.find(({ id }) => id === boxId);
+}
+
+export async function createBoxesStore({
+  platform,
+  database,
+  queryClient,
+  telemetryStore,
+}: Dependencies): Promise<StoreApi<BoxesState>> {
+  const { resetLiveState, updateLiveState, removeLiveState } = telemetryStore.getState();
+  const storedBoxes = await selectBoxes(database);
+  const watchedUnits = await selectWatchedUnits(database);
+
+  const store = createStore<BoxesState>((set, get) => ({
+    boxes: storedBoxes.map(({ box }) => box),
+    activeBoxId: (storedBoxes.find(({ isActive }) => isActive) ?? storedBoxes[0])?.box.id ?? null,
+    agentClients: {},
+    watchedUnits,
+
+    async savePairedAgent({ token, ...profile }) {
+      const now = new Date(platform.getTimeMs()).toISOString();
+      const knownBox = get().boxes.find((box) => box.certFingerprint === profile.certFingerprint);
+      const box = knownBox ? { ...knownBox, ...profile } : createBox(profile, now);
+      const presence = { isRevoked: false, lastSeenAt: now };
+      await platform.keychain.setSecret(box.tokenRef, token);
+      await upsertBox(database, box);
+      await updateBoxPresence(database, box.id, presence);
+
+      attachAgentClient(box, token, presence);
+      if (knownBox) mergeIntoBox(box.id, profile);
+      else set({ boxes: [...get().boxes, box] });
+      get().activateBox(box.id);
+      return { box, isNewBox: !knownBox };
+    },
+
+    async updateAgentProfile(boxId, changes) {
+      const box = findBox(get(), boxId);
+      if (!box || JSON.stringify(box) === JSON.stringify({ ...box, ...changes })) return;
+      mergeIntoBox(boxId, changes);
+      await upsertBox(database, { ...box, ...changes });
+    },
+
+    async renameBox(boxId, name) {
+      await updateBoxName(database, boxId, name);
+      mergeIntoBox(boxId, { name });
+    },
+
+    activateBox(boxId) {
+      set({ activeBoxId: boxId });
+      runBestEffort(updateActiveBox(database, boxId));
+    },
+
+    setWatchedUnits(boxId, units) {
+      set({ watchedUnits: { ...get().watchedUnits, [boxId]: units } });
+      return replaceWatchedUnits(database, boxId, units);
+    },
+
+    async deleteBox({ id: boxId, tokenRef }) {
+      await platform.keychain.deleteSecret(tokenRef);
+      await deleteBoxRow(database, boxId);
+
+      const { activeBoxId, agentClients } = get();
+      const client = agentClients[boxId];
+      if (client) runBestEffort(revokePairing(client).finally(() => client.closeConnections()));
+      runBestEffort(platform.fileCache.deleteDirectory(boxId));
+
+      const boxes = get().boxes.filter(({ id }) => id !== boxId);
+      set({
+        boxes,
+        activeBoxId: activeBoxId === boxId ? (boxes[0]?.id ?? null) : activeBoxId,
+        agentClients: omitKey(agentClients, boxId),
+        watchedUnits: omitKey(get().watchedUnits, boxId),
+      });
+      removeLiveState(boxId);
+      queryClient.removeQueries({ queryKey: [boxId] });
+    },
+  }));
+
+  function mergeIntoBox(boxId: string, changes: Partial<Box>): void {
+    store.setState(({ boxes }) => ({
+      boxes: boxes.map((box) => (box.id === boxId ? { ...box, ...changes } : box)),
+    }));
+  }
+
+  function attachAgentClient(box: Box, token: string | null, presence: BoxPresence): void {
+    const client = createAgentClient({
+      platform,
+      token,
+      getEndpoint: () => findBox(store.getState(), box.id) ?? box,
+      onConnected(address) {
+        updateLiveState(box.id, (state) => ({ ...state, address }));
+        const changes = { lastIp: address.ip, port: address.port };
+        runBestEffort(store.getState().updateAgentProfile(box.id, changes));
+      },
+      onUnauthorized() {
+        // The client of a replaced token must not mark the new pairing as revoked.
+        if (store.getState().agentClients[box.id] !== client) return;
+        updateLiveState(box.id, (state) => ({ ...state, status: 'revoked' }));
+      },
+    });
+    const { agentClients } = store.getState();
+    agentClients[box.id]?.closeConnections();
+    store.setState({ agentClients: { ...agentClients, [box.id]: client } });
+    resetLiveState(box.id, { ...presence, isRevoked: presence.isRevoked || token === null });
+  }
+
+  await Promise.all(
+    storedBoxes.map(async ({ box, presence }) => {
+      attachAgentClient(box, await platform.keychain.getSecret(box.tokenRef), presence);
+    }),
+  );
+  return store;
+}

@@ -1,0 +1,5 @@
+import type { CoreRuntime } from './coreRuntime';
+
+export function createCoverStore(core: CoreRuntime) {
+  return core;
+}

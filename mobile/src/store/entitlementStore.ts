@@ -1,0 +1,5 @@
+import type { CoreRuntime } from './coreRuntime';
+
+export function createEntitlementStore(core: CoreRuntime) {
+  return Promise.resolve(core);
+}

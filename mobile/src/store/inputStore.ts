@@ -1,0 +1,5 @@
+import type { CoreRuntime } from './coreRuntime';
+
+export function createInputStore(core: CoreRuntime) {
+  return core;
+}

@@ -1,0 +1,47 @@
+import dayjs from 'dayjs';
+import { createStore, type StoreApi } from 'zustand';
+import { updateBoxPresence } from '../database/boxes.repository';
+import type { SqlDatabase } from '../platform/storage.types';
+import { createLiveState, type LiveState } from '../services/polling/liveState';
+import type { BoxPresence } from '../types/box.types';
+import { omitKey } from '../utils/omitKey';
+import { runBestEffort } from '../utils/runBestEffort';
+
+export interface TelemetryState {
+  liveStates: Record<string, LiveState>;
+  resetLiveState: (boxId: string, presence: BoxPresence) => void;
+  /** Does nothing for a deleted box. */
+  updateLiveState: (boxId: string, applyChange: (state: LiveState) => LiveState) => void;
+  removeLiveState: (boxId: string) => void;
+}
+
+/** "Last seen" shows whole minutes, so an online box is saved once a minute, not at each poll. */
+function hasPresenceChanged(previous: LiveState, next: LiveState): boolean {
+  if (previous.status !== next.status) return true;
+  return next.status === 'online' && !dayjs(previous.lastSeenAt).isSame(next.lastSeenAt, 'minute');
+}
+
+export function createTelemetryStore(database: SqlDatabase): StoreApi<TelemetryState> {
+  return createStore<TelemetryState>((set, get) => ({
+    liveStates: {},
+
+    resetLiveState(boxId, presence) {
+      set({ liveStates: { ...get().liveStates, [boxId]: createLiveState(presence) } });
+    },
+
+    updateLiveState(boxId, applyChange) {
+      const previous = get().liveStates[boxId];
+      if (!previous) return;
+      const next = applyChange(previous);
+      set({ liveStates: { ...get().liveStates, [boxId]: next } });
+      if (hasPresenceChanged(previous, next)) {
+        const presence = { isRevoked: next.status === 'revoked', lastSeenAt: next.lastSeenAt };
+        runBestEffort(updateBoxPresence(database, boxId, presence));
+      }
+    },
+
+    removeLiveState(boxId) {
+      set({ liveStates: omitKey(get().liveStates, boxId) });
+    },
+  }));
+}

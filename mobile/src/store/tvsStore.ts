@@ -1,0 +1,5 @@
+import type { CoreRuntime } from './coreRuntime';
+
+export function createTvsStore(core: CoreRuntime) {
+  return Promise.resolve(core);
+}

@@ -1,0 +1,14 @@
+import * as z from 'zod';
+
+export const MIN_POLL_SECONDS = 1;
+export const MAX_POLL_SECONDS = 10;
+
+/** A preference that has never been set takes its default. */
+export const preferencesSchema = z.object({
+  haptics: z.boolean().default(true),
+  pollSeconds: z.int().min(MIN_POLL_SECONDS).max(MAX_POLL_SECONDS).default(2),
+  controllerMode: z.enum(['gamepad', 'swipe', 'trackpad']).default('gamepad'),
+  largePad: z.boolean().default(false),
+  gameOrder: z.enum(['recent', 'name']).default('recent'),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
