@@ -1,0 +1,59 @@
+import './locales/i18n';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastOverlay } from './components/ToastOverlay';
+import { AppRuntimeContext } from './hooks/useAppRuntime';
+import { useAppStartup } from './hooks/useAppStartup';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { PlatformServices } from './platform/platform.types';
+import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
+import { colors } from './theme';
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.screen },
+};
+
+interface Props {
+  platform: PlatformServices;
+}
+
+export function App({ platform }: Props) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StatusBar style="light" />
+        <ErrorBoundary FallbackComponent={RecoveryScreen}>
+          <AppContent platform={platform} />
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function AppContent({ platform }: Props) {
+  const runtime = useAppStartup(platform);
+  if (!runtime) return null;
+  return (
+    <AppRuntimeContext value={runtime}>
+      <QueryClientProvider client={runtime.queryClient}>
+        <NavigationContainer theme={NAVIGATION_THEME}>
+          <BottomSheetModalProvider>
+            <RootNavigator />
+          </BottomSheetModalProvider>
+        </NavigationContainer>
+        <ToastOverlay />
+      </QueryClientProvider>
+    </AppRuntimeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.screen },
+});

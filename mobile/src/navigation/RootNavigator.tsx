@@ -1,0 +1,80 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useEntitlementMonitor } from '../hooks/useEntitlement';
+import { useDefaultOrientation } from '../hooks/useOrientation';
+import { usePhoneMonitor } from '../hooks/usePhoneMonitor';
+import { useBoxesStore } from '../hooks/useStores';
+import { useTelemetryPolling } from '../hooks/useTelemetryPolling';
+import { BlackScreenCheckScreen } from '../screens/blackScreen/BlackScreenCheckScreen';
+import { LargePadScreen } from '../screens/controller/LargePadScreen';
+import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
+import { FleetScreen } from '../screens/fleet/FleetScreen';
+import { LauncherEditorScreen } from '../screens/launchers/LauncherEditorScreen';
+import { NameBoxScreen } from '../screens/pairing/NameBoxScreen';
+import { PairingScreen } from '../screens/pairing/PairingScreen';
+import { PaywallGate } from '../screens/paywall/PaywallGate';
+import { RemotePlayHostScreen } from '../screens/remotePlay/RemotePlayHostScreen';
+import { WatchedServicesScreen } from '../screens/services/WatchedServicesScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { AppSettingsScreen } from '../screens/settings/AppSettingsScreen';
+import { AddTvScreen } from '../screens/tvs/AddTvScreen';
+import { TvDetailsScreen } from '../screens/tvs/TvDetailsScreen';
+import { TvListScreen } from '../screens/tvs/TvListScreen';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import type { RootRoutes } from '../types/navigation.types';
+import { BoxTabsNavigator } from './BoxTabsNavigator';
+import { getPollingScope, hasPaywall } from './routeRules';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+export function RootNavigator() {
+  const hasBoxes = useBoxesStore((state) => state.boxes.length > 0);
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ state, children }) => (
+        <AppMonitors routeName={state.routes[state.index]?.name}>{children}</AppMonitors>
+      )}
+      screenLayout={({ route, children }) =>
+        hasPaywall(route.name) ? <PaywallGate>{children}</PaywallGate> : children
+      }
+    >
+      {hasBoxes ? (
+        <Stack.Group>
+          <Stack.Screen name="BoxTabs" component={BoxTabsNavigator} />
+          <Stack.Screen name="Fleet" component={FleetScreen} />
+          <Stack.Screen name="WatchedServices" component={WatchedServicesScreen} />
+          <Stack.Screen
+            name="LargePad"
+            component={LargePadScreen}
+            options={{ animation: 'fade', gestureEnabled: false }}
+          />
+          <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+          <Stack.Screen name="LauncherEditor" component={LauncherEditorScreen} />
+          <Stack.Screen name="RemotePlayHost" component={RemotePlayHostScreen} />
+          <Stack.Screen name="BlackScreenCheck" component={BlackScreenCheckScreen} />
+        </Stack.Group>
+      ) : (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
+      <Stack.Screen name="Pairing" component={PairingScreen} />
+      <Stack.Screen name="NameBox" component={NameBoxScreen} />
+      {/* A changed key closes these screens, so deleting the last box ends on Welcome. */}
+      <Stack.Group navigationKey={hasBoxes ? 'paired' : 'unpaired'}>
+        <Stack.Screen name="TvList" component={TvListScreen} />
+        <Stack.Screen name="TvDetails" component={TvDetailsScreen} />
+        <Stack.Screen name="AddTv" component={AddTvScreen} />
+        <Stack.Screen name="AppSettings" component={AppSettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
+
+function AppMonitors({ routeName, children }: { routeName?: string; children: ReactNode }) {
+  usePhoneMonitor();
+  useEntitlementMonitor();
+  useDefaultOrientation();
+  useTelemetryPolling(getPollingScope(routeName));
+  return children;
+}

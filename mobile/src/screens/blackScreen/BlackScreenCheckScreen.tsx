@@ -1,0 +1,3 @@
+export function BlackScreenCheckScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BlackScreenLink() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ControllerScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LargePadScreen() {
+  return null;
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { useBoxStatus } from '../../hooks/useBoxStatus';
+import { useLiveState } from '../../hooks/useLiveState';
+import { DETAIL_SEPARATOR, joinDetails } from '../../utils/joinDetails';
+
+interface Props {
+  boxId: string;
+}
+
+/** Inline text such as "Online · Game Mode · 4 ms". */
+export function ConnectionSummary({ boxId }: Props) {
+  const { t } = useTranslation();
+  const status = useBoxStatus(boxId);
+  const session = useLiveState(boxId, (state) => state.telemetry?.session ?? 'unknown');
+  const latencyMs = useLiveState(boxId, (state) => state.history.at(-1)?.latencyMs);
+
+  if (status !== 'online') return t(`box.status.${status}`);
+  return (
+    <>
+      {joinDetails([t('box.status.online'), session !== 'unknown' && t(`box.session.${session}`)])}
+      {DETAIL_SEPARATOR}
+      <AppText variant="mono">{t('common.milliseconds', { value: latencyMs })}</AppText>
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { DiskUsage } from '@armrest/shared';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonList } from '../../components/Skeleton';
+import { UsageMeter } from '../../components/UsageMeter';
+import { useLiveState } from '../../hooks/useLiveState';
+import { colors, spacing } from '../../theme';
+import { formatGigabytes } from '../../utils/formatSize';
+
+const NEARLY_FULL_FRACTION = 0.9;
+
+interface Props {
+  boxId: string;
+  isStale: boolean;
+}
+
+export function DiskList({ boxId, isStale }: Props) {
+  const { t } = useTranslation();
+  // Undefined before the first poll, and null when the box could not read its disks.
+  const disks = useLiveState(boxId, (state) => state.telemetry?.disks);
+
+  if (disks === undefined && isStale) return null;
+  return (
+    <>
+      <SectionHeader title={t('dashboard.disks.title')} />
+      {disks === undefined ? (
+        <SkeletonList rowCount={2} />
+      ) : (
+        <ListGroup>
+          {disks?.map((disk) => (
+            <DiskRow key={disk.mount} disk={disk} isStale={isStale} />
+          ))}
+          {!disks?.length && <ListRow title={t('dashboard.noReading')} isDisabled />}
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+function DiskRow({ disk, isStale }: { disk: DiskUsage; isStale: boolean }) {
+  const { t } = useTranslation();
+  const { mount, role, usedGb, totalGb } = disk;
+  const directoryName = mount.slice(mount.lastIndexOf('/') + 1) || mount;
+  const name = role === 'library' ? directoryName : t(`dashboard.disks.${role}`);
+  const fraction = totalGb > 0 ? usedGb / totalGb : 0;
+  const liveColor = fraction >= NEARLY_FULL_FRACTION ? colors.caution : colors.brand;
+
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.summary}>
+        <Icon name="hard-drive" size={16} color={colors.textSecondary} />
+        <AppText variant="row" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        <AppText variant="secondary">
+          {t('dashboard.disks.free', {
+            free: formatGigabytes(totalGb - usedGb),
+            total: formatGigabytes(totalGb),
+          })}
+        </AppText>
+      </View>
+      <UsageMeter
+        fraction={fraction}
+        label={name}
+        color={isStale ? colors.textSecondary : liveColor}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: 14 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+});

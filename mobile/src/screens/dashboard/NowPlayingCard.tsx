@@ -1,0 +1,3 @@
+export function NowPlayingCard() {
+  return null;
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useLiveState } from '../../hooks/useLiveState';
+import { sizes, spacing } from '../../theme';
+import { ReadingTile, ReadingTileSkeleton } from './ReadingTile';
+import { buildReadingTiles } from './readingTiles';
+
+const SKELETON_TILE_COUNT = 4;
+
+interface Props {
+  boxId: string;
+  isStale: boolean;
+}
+
+export function ReadingGrid({ boxId, isStale }: Props) {
+  const { t } = useTranslation();
+  const telemetry = useLiveState(boxId, (state) => state.telemetry);
+  const history = useLiveState(boxId, (state) => state.history);
+  const isWide = useWindowDimensions().width >= sizes.twoColumnMinWidth;
+  const tileStyle = isWide ? styles.quarterTile : styles.halfTile;
+
+  if (telemetry === null && isStale) return null;
+  if (telemetry === null) {
+    return (
+      <View
+        accessible
+        role="progressbar"
+        aria-busy
+        aria-label={t('common.loading')}
+        style={styles.grid}
+      >
+        {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
+          <ReadingTileSkeleton key={index} style={tileStyle} />
+        ))}
+      </View>
+    );
+  }
+
+  const samples = history.map((poll) => poll.telemetry);
+  return (
+    <>
+      {isStale && <SectionHeader title={t('dashboard.lastReadings')} />}
+      <View style={styles.grid}>
+        {buildReadingTiles(telemetry, samples).map((tile) => (
+          <ReadingTile key={tile.title} tile={tile} isStale={isStale} style={tileStyle} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  halfTile: { flexBasis: '40%', flexGrow: 1 },
+  quarterTile: { flexBasis: '22%', flexGrow: 1 },
+});

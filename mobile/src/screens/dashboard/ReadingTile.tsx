@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Skeleton } from '../../components/Skeleton';
+import { Sparkline } from '../../components/Sparkline';
+import { UsageMeter } from '../../components/UsageMeter';
+import { colors, spacing } from '../../theme';
+import type { ReadingTileModel } from './readingTiles';
+
+interface Props {
+  tile: ReadingTileModel;
+  isStale: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function ReadingTile({ tile, isStale, style }: Props) {
+  const { t } = useTranslation();
+  const { title, icon, value, detail, sparkline, meterFraction } = tile;
+  const color = isStale || value === undefined ? colors.textSecondary : tile.color;
+
+  return (
+    <Card accessible style={[styles.tile, style]}>
+      <View style={styles.titleLine}>
+        <Icon name={icon} size={16} color={color} />
+        <AppText variant="secondary" numberOfLines={1} style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      {value === undefined ? (
+        <AppText variant="row" color={colors.textSecondary}>
+          {t('dashboard.noReading')}
+        </AppText>
+      ) : (
+        <View style={styles.valueLine}>
+          <AppText variant="reading" numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </AppText>
+          <AppText variant="secondary" style={styles.detail}>
+            {detail}
+          </AppText>
+        </View>
+      )}
+      {(sparkline ?? meterFraction) !== undefined && (
+        <View style={styles.chart}>
+          {sparkline && <Sparkline {...sparkline} color={color} />}
+          {meterFraction !== undefined && (
+            <UsageMeter fraction={meterFraction} label={title} color={color} />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export function ReadingTileSkeleton({ style }: Pick<Props, 'style'>) {
+  return (
+    <Card style={[styles.tile, style]}>
+      <Skeleton style={styles.titleSkeleton} />
+      <Skeleton style={styles.valueSkeleton} />
+      <Skeleton style={styles.chartSkeleton} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { gap: 6, paddingVertical: 14, paddingHorizontal: 14 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+  valueLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
+  detail: { fontWeight: '500', fontVariant: ['tabular-nums'] },
+  chart: { marginTop: 'auto' },
+  titleSkeleton: { width: '45%', height: 14 },
+  valueSkeleton: { width: '65%', height: 30, marginTop: spacing.xs },
+  chartSkeleton: { height: 6, marginTop: spacing.gutter },
+});

@@ -1,0 +1,3 @@
+export function WatchedServiceList() {
+  return null;
+}

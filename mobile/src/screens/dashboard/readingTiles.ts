@@ -1,0 +1,115 @@
+import type { Telemetry } from '@armrest/shared';
+import { t } from 'i18next';
+import type { IconName } from '../../components/Icon';
+import { colors } from '../../theme';
+import { roundToTenth } from '../../utils/formatSize';
+import { formatElapsedTime } from '../../utils/formatTime';
+import { joinDetails } from '../../utils/joinDetails';
+
+const HOT_TEMPERATURE_C = 90;
+const LOW_BATTERY_PERCENT = 20;
+const TEMPERATURE_MIN_RANGE_C = 8;
+
+export interface ReadingTileModel {
+  title: string;
+  icon: IconName;
+  color: string;
+  /** Omitted when the box has no such reading. */
+  value?: string;
+  detail?: string;
+  sparkline?: { values: number[]; minRange: number };
+  meterFraction?: number;
+}
+
+/** Telemetry of the last two minutes, oldest first. */
+type History = readonly Telemetry[];
+
+function selectSeries(history: History, selectValue: (sample: Telemetry) => number | null) {
+  return history.map(selectValue).filter((value) => value !== null);
+}
+
+function buildCpuTile({ cpuTempC }: Telemetry, history: History): ReadingTileModel {
+  const tile = { title: t('dashboard.cpu'), icon: 'thermometer', color: colors.orange } as const;
+  if (cpuTempC === null) return tile;
+  return {
+    ...tile,
+    color: cpuTempC >= HOT_TEMPERATURE_C ? colors.danger : tile.color,
+    value: cpuTempC.toFixed(0),
+    detail: t('dashboard.celsiusUnit'),
+    sparkline: {
+      values: selectSeries(history, (sample) => sample.cpuTempC),
+      minRange: TEMPERATURE_MIN_RANGE_C,
+    },
+  };
+}
+
+function buildLoadTile({ load }: Telemetry, history: History): ReadingTileModel {
+  const tile = { title: t('dashboard.load'), icon: 'activity', color: colors.brand } as const;
+  if (load === null) return tile;
+  const [oneMinuteLoad, ...longerLoads] = load.map((average) => average.toFixed(2));
+  return {
+    ...tile,
+    value: oneMinuteLoad,
+    detail: joinDetails(longerLoads),
+    sparkline: { values: selectSeries(history, (sample) => sample.load?.[0] ?? null), minRange: 1 },
+  };
+}
+
+function buildMemoryTile({ memUsedMb, memTotalMb }: Telemetry): ReadingTileModel {
+  const tile = { title: t('dashboard.memory'), icon: 'layers', color: colors.violet } as const;
+  if (memUsedMb === null || memTotalMb === null) return tile;
+  return {
+    ...tile,
+    value: (memUsedMb / 1024).toFixed(1),
+    detail: t('dashboard.memoryTotal', { total: roundToTenth(memTotalMb / 1024) }),
+    meterFraction: memUsedMb / memTotalMb,
+  };
+}
+
+function buildGpuTile({ gpuTempC, gpuBusyPct }: Telemetry): ReadingTileModel | null {
+  if (gpuTempC === null && gpuBusyPct === null) return null;
+  const tile = { title: t('dashboard.gpu'), icon: 'cpu', color: colors.orange } as const;
+  const meterFraction = gpuBusyPct === null ? undefined : gpuBusyPct / 100;
+  if (gpuTempC === null)
+    return { ...tile, value: t('common.percent', { value: gpuBusyPct }), meterFraction };
+  const busyText = gpuBusyPct !== null && t('dashboard.gpuBusy', { percent: gpuBusyPct });
+  const detail = joinDetails([t('dashboard.celsiusUnit'), busyText]);
+  return { ...tile, value: gpuTempC.toFixed(0), detail, meterFraction };
+}
+
+function buildBatteryTile({ batteryPct, isCharging }: Telemetry): ReadingTileModel | null {
+  if (batteryPct === null) return null;
+  return {
+    title: t('dashboard.battery'),
+    icon: isCharging ? 'battery-charging' : 'battery',
+    color: batteryPct <= LOW_BATTERY_PERCENT ? colors.caution : colors.positive,
+    value: t('common.percent', { value: batteryPct }),
+    detail: isCharging ? t('dashboard.charging') : undefined,
+    meterFraction: batteryPct / 100,
+  };
+}
+
+function buildUptimeTile({ uptimeS }: Telemetry): ReadingTileModel {
+  const tile = { title: t('dashboard.uptime'), icon: 'clock', color: colors.positive } as const;
+  return uptimeS === null ? tile : { ...tile, value: formatElapsedTime(uptimeS) };
+}
+
+function buildPowerProfileTile({ powerProfile }: Telemetry): ReadingTileModel | null {
+  if (powerProfile === null) return null;
+  // The kernel's names, such as `low-power`, are an open set.
+  const value = powerProfile.charAt(0).toUpperCase() + powerProfile.slice(1).replaceAll('-', ' ');
+  return { title: t('dashboard.powerProfile'), icon: 'sliders', color: colors.brand, value };
+}
+
+/** GPU, battery and power profile have a tile only on a box that reports them. */
+export function buildReadingTiles(telemetry: Telemetry, history: History): ReadingTileModel[] {
+  return [
+    buildCpuTile(telemetry, history),
+    buildLoadTile(telemetry, history),
+    buildMemoryTile(telemetry),
+    buildGpuTile(telemetry),
+    buildBatteryTile(telemetry),
+    buildUptimeTile(telemetry),
+    buildPowerProfileTile(telemetry),
+  ].filter((tile) => tile !== null);
+}

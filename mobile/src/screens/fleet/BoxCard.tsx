@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { BOX_STATUS_COLORS } from '../../components/box/boxStatusColors';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { IconTile } from '../../components/IconTile';
+import { PressableScale } from '../../components/PressableScale';
+import { useBoxStatus } from '../../hooks/useBoxStatus';
+import { useLiveState } from '../../hooks/useLiveState';
+import { useBoxesStore } from '../../hooks/useStores';
+import { colors, spacing } from '../../theme';
+import type { Box } from '../../types/box.types';
+import { BoxActivity } from './BoxActivity';
+import { RevokedBoxFooter, UnreachableBoxFooter } from './BoxCardFooters';
+
+interface Props {
+  box: Box;
+  onOpen: () => void;
+  onRename: () => void;
+  onDelete: () => void;
+}
+
+export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
+  const { t } = useTranslation();
+  const status = useBoxStatus(box.id);
+  const isActive = useBoxesStore((state) => state.activeBoxId === box.id);
+  const isHandheld = useLiveState(
+    box.id,
+    (state) => typeof state.telemetry?.batteryPct === 'number',
+  );
+  const onlineColor = isHandheld ? colors.violet : colors.brand;
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+    if (nativeEvent.actionName === 'rename') onRename();
+    if (nativeEvent.actionName === 'delete') onDelete();
+  }
+
+  return (
+    <Card style={styles.card}>
+      <PressableScale
+        aria-selected={isActive}
+        accessibilityActions={[
+          { name: 'rename', label: t('common.rename') },
+          { name: 'delete', label: t('common.delete') },
+        ]}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={onOpen}
+        style={styles.body}
+      >
+        <View style={styles.identity}>
+          <IconTile
+            icon={isHandheld ? 'gamepad' : 'monitor'}
+            color={status === 'online' ? onlineColor : colors.textSecondary}
+            shape="ring"
+          />
+          <View style={styles.names}>
+            <AppText variant="subheading" numberOfLines={2}>
+              {box.name}
+            </AppText>
+            <AppText variant="mono" numberOfLines={1}>
+              {box.hostname}
+            </AppText>
+          </View>
+          {isActive && status === 'online' ? (
+            <Chip label={t('fleet.active')} color={colors.brand} />
+          ) : (
+            <Chip label={t(`box.status.${status}`)} color={BOX_STATUS_COLORS[status]} />
+          )}
+        </View>
+        {(status === 'online' || status === 'connecting') && <BoxActivity boxId={box.id} />}
+      </PressableScale>
+      {status === 'unreachable' && <UnreachableBoxFooter box={box} />}
+      {status === 'revoked' && <RevokedBoxFooter box={box} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  body: { gap: spacing.gap, padding: spacing.gutter },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  names: { flex: 1, gap: 1 },
+});

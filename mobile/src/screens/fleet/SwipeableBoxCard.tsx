@@ -1,0 +1,76 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText } from '../../components/AppText';
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { PressableScale } from '../../components/PressableScale';
+import { colors, spacing } from '../../theme';
+import { BoxCard } from './BoxCard';
+
+export function SwipeableBoxCard(cardProps: ComponentProps<typeof BoxCard>) {
+  const { t } = useTranslation();
+  const { box, onRename, onDelete } = cardProps;
+
+  function renderActions(swipeable: SwipeableMethods) {
+    function closeAndRun(runAction: () => void) {
+      swipeable.close();
+      runAction();
+    }
+    return (
+      <View style={styles.actions}>
+        <SwipeAction
+          icon="edit-2"
+          color={colors.brand}
+          caption={t('common.rename')}
+          label={t('common.renameItem', { name: box.name })}
+          onPress={() => closeAndRun(onRename)}
+        />
+        <SwipeAction
+          icon="trash-2"
+          color={colors.danger}
+          caption={t('common.delete')}
+          label={t('common.deleteItem', { name: box.name })}
+          onPress={() => closeAndRun(onDelete)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      overshootRight={false}
+      containerStyle={styles.container}
+      renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
+    >
+      <BoxCard {...cardProps} />
+    </Swipeable>
+  );
+}
+
+interface ActionProps {
+  icon: IconName;
+  color: string;
+  caption: string;
+  label: string;
+  onPress: () => void;
+}
+
+function SwipeAction({ icon, color, caption, label, onPress }: ActionProps) {
+  return (
+    <PressableScale aria-label={label} onPress={onPress} style={styles.action}>
+      <IconTile icon={icon} color={color} shape="ring" />
+      <AppText variant="caption" color={color}>
+        {caption}
+      </AppText>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The library's default would clip the card's shadow.
+  container: { overflow: 'visible' },
+  actions: { flexDirection: 'row', paddingLeft: spacing.sm },
+  action: { minWidth: 68, alignItems: 'center', justifyContent: 'center', gap: 6 },
+});

@@ -1,0 +1,3 @@
+export function LauncherEditorScreen() {
+  return null;
+}

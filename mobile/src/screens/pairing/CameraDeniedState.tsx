@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { usePlatform } from '../../hooks/useAppRuntime';
+import { colors } from '../../theme';
+
+interface Props {
+  onEnterPin: () => void;
+}
+
+export function CameraDeniedState({ onEnterPin }: Props) {
+  const { t } = useTranslation();
+  const { openSystemSettings } = usePlatform();
+  return (
+    <EmptyState
+      icon="camera-off"
+      color={colors.caution}
+      title={t('pairing.qr.deniedTitle')}
+      message={t('pairing.qr.deniedMessage')}
+    >
+      <Button label={t('pairing.qr.enterPinInstead')} icon="hash" onPress={onEnterPin} />
+      <Button
+        label={t('common.openSystemSettings')}
+        variant="secondary"
+        onPress={() => void openSystemSettings()}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { CopyableCommand } from '../../components/CopyableCommand';
+import { Sheet } from '../../components/Sheet';
+import { PAIR_COMMAND } from '../../services/boxes/agentCommands';
+import { colors } from '../../theme';
+
+interface Props {
+  onClose: () => void;
+}
+
+export function PairCommandSheet({ onClose }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Sheet onClose={onClose}>
+      <AppText role="heading" variant="heading">
+        {t('pairing.showCode.fallbackTitle')}
+      </AppText>
+      <AppText color={colors.textSecondary}>{t('pairing.showCode.fallbackMessage')}</AppText>
+      <CopyableCommand command={PAIR_COMMAND} />
+      <Button label={t('common.done')} variant="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { LocalNetworkDeniedNotice } from '../../components/box/LocalNetworkDeniedNotice';
+import { OfflineNotice } from '../../components/box/OfflineNotice';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useIsLocalNetworkDenied } from '../../hooks/useIsLocalNetworkDenied';
+import { usePhoneStore } from '../../hooks/useStores';
+import type { RootScreenProps } from '../../types/navigation.types';
+import { PinPairingPanel } from './PinPairingPanel';
+import { QrPairingPanel } from './QrPairingPanel';
+
+const PAIRING_METHODS = ['qr', 'pin'] as const;
+
+export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>) {
+  const { t } = useTranslation();
+  const { method, boxId } = route.params;
+  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
+  const isLocalNetworkDenied = useIsLocalNetworkDenied();
+
+  return (
+    <ScreenFrame isNarrow>
+      <StackHeader title={t('pairing.title')} />
+      <ScreenScrollView>
+        <SegmentedControl
+          segments={PAIRING_METHODS.map((value) => ({
+            value,
+            label: t(`pairing.method.${value}`),
+          }))}
+          selectedValue={method}
+          onSelect={(value) => navigation.setParams({ method: value })}
+        />
+        {!isOnLocalNetwork && <OfflineNotice />}
+        {isOnLocalNetwork && isLocalNetworkDenied && <LocalNetworkDeniedNotice />}
+        {method === 'pin' ? (
+          <PinPairingPanel boxId={boxId} />
+        ) : (
+          <QrPairingPanel onEnterPin={() => navigation.setParams({ method: 'pin' })} />
+        )}
+      </ScreenScrollView>
+    </ScreenFrame>
+  );
+}

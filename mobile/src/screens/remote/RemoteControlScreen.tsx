@@ -1,0 +1,3 @@
+export function RemoteControlScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RemotePlayHostScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WatchedServicesScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AppSettingsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AddTvScreen() {
+  return null;
+}

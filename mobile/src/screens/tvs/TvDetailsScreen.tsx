@@ -1,0 +1,3 @@
+export function TvDetailsScreen() {
+  return null;
+}

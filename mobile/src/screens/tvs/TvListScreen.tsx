@@ -1,0 +1,3 @@
+export function TvListScreen() {
+  return null;
+}
