@@ -1,0 +1,59 @@
+import { SIMULATED_PIN } from '../simulatedBox/boxProfiles';
+import type { SimulatedBox } from '../simulatedBox/simulatedBox';
+import type { Control, ControlSection } from './control.types';
+
+function buildControls(box: SimulatedBox): Control[] {
+  const { power, systemd, hardware, audio, input } = box;
+  if (power.state !== 'on')
+    return [{ label: 'Power on', runControl: () => power.pressPowerButton() }];
+  if (!box.isAgentRunning) return [{ label: 'Start agent', runControl: () => box.startAgent() }];
+
+  function setPermissionsDenied(areDenied: boolean) {
+    systemd.setJournalAccessDenied(areDenied);
+    systemd.setPolkitRefusal(areDenied);
+    input.hasUinputAccess = !areDenied;
+  }
+
+  return [
+    { label: 'Stop agent', runControl: () => box.stopAgent() },
+    { label: 'Revoke phones', runControl: () => box.revokeAllDevices() },
+    { label: 'Sleep', runControl: () => power.shutDownTo('asleep') },
+    { label: 'Start Game Mode', runControl: () => systemd.setSession('game') },
+    { label: 'Start Desktop', runControl: () => systemd.setSession('desktop') },
+    {
+      label: 'Fail display manager',
+      runControl: () => systemd.setUnitState('system/sddm.service', 'failed'),
+    },
+    { label: 'Unplug HDMI', runControl: () => hardware.setCableUnplugged(true) },
+    { label: 'Plug in HDMI', runControl: () => hardware.setCableUnplugged(false) },
+    { label: 'Fill home disk', runControl: () => hardware.setHomeNearlyFull(true) },
+    { label: 'Free home disk', runControl: () => hardware.setHomeNearlyFull(false) },
+    { label: 'Start media player', runControl: () => audio.startMediaPlayer() },
+    { label: 'Stop media player', runControl: () => audio.stopMediaPlayer() },
+    {
+      label: input.hasUinputAccess ? 'Deny agent permissions' : 'Grant agent permissions',
+      runControl: () => setPermissionsDenied(input.hasUinputAccess),
+    },
+    {
+      label: hardware.isWakeOnLanEnabled ? 'Disable Wake-on-LAN' : 'Enable Wake-on-LAN',
+      runControl: () => hardware.setWakeOnLanEnabled(!hardware.isWakeOnLanEnabled),
+    },
+  ];
+}
+
+export function buildBoxSection(box: SimulatedBox): ControlSection {
+  return {
+    title: box.profile.hostname,
+    facts: {
+      Address: box.ip,
+      PIN: SIMULATED_PIN,
+      Power: box.power.state,
+      Session: box.systemd.getSession(),
+      'Recorded actions': JSON.stringify(box.systemd.getRecordedActions()),
+      Pad: JSON.stringify(box.input.getPadState()),
+      Mouse: JSON.stringify(box.input.getMouseState()),
+      'Typed text': JSON.stringify(box.input.getTypedText()),
+    },
+    controls: buildControls(box),
+  };
+}

@@ -1,0 +1,11 @@
+export interface Control {
+  label: string;
+  runControl: () => unknown;
+}
+
+/** One device on the control page. It is built again for each request. */
+export interface ControlSection {
+  title: string;
+  facts: Record<string, string>;
+  controls: Control[];
+}

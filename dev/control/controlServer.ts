@@ -1,0 +1,76 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import { Hono } from 'hono';
+import { csrf } from 'hono/csrf';
+import { WebSocketServer } from 'ws';
+import { serveBridgeConnection } from '../preview/bridgeServer';
+import { PREVIEW_PORT } from '../preview/previewPorts';
+import type { SimulatedHome } from '../simulatedHome';
+import { buildBoxSection } from './boxSection';
+import type { ControlSection } from './control.types';
+import { renderControlPage } from './controlPage';
+import { buildPhoneSection } from './phoneSection';
+import { buildTvSections } from './tvSections';
+
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1'];
+const PREVIEW_ORIGINS = LOOPBACK_HOSTNAMES.map((hostname) => `http://${hostname}:${PREVIEW_PORT}`);
+
+interface ControlServer {
+  port: number;
+  stopServer: () => void;
+}
+
+function buildSections(home: SimulatedHome): ControlSection[] {
+  return [
+    buildBoxSection(home.pc),
+    buildBoxSection(home.handheld),
+    buildPhoneSection(home),
+    ...buildTvSections(home),
+  ];
+}
+
+function createControlApp(home: SimulatedHome): Hono {
+  const app = new Hono();
+  // A DNS-rebinding page reaches this port under its own host name.
+  app.use(async (context, next) => {
+    const { hostname } = new URL(context.req.url);
+    if (LOOPBACK_HOSTNAMES.includes(hostname)) return next();
+    return context.text(`Host is not loopback: hostname=${hostname}`, 403);
+  });
+  app.use(csrf());
+  app.get('/', (context) => context.html(renderControlPage(buildSections(home))));
+  app.post('/', async (context) => {
+    const form = await context.req.parseBody();
+    const section = buildSections(home).find(({ title }) => title === form.title);
+    await section?.controls.find(({ label }) => label === form.label)?.runControl();
+    return context.redirect('/', 303);
+  });
+  return app;
+}
+
+/** Serves the control page and the preview's socket bridge on loopback. */
+export async function startControlServer(
+  home: SimulatedHome,
+  port: number,
+): Promise<ControlServer> {
+  const handleRequest = getRequestListener(createControlApp(home).fetch);
+  const server = createServer((request, response) => void handleRequest(request, response));
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+
+  const bridge = new WebSocketServer({
+    server,
+    path: '/bridge',
+    verifyClient: ({ origin }: { origin: string }) => PREVIEW_ORIGINS.includes(origin),
+  });
+  bridge.on('connection', (webSocket) => serveBridgeConnection(webSocket, home));
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    stopServer() {
+      for (const webSocket of bridge.clients) webSocket.terminate();
+      server.close().closeAllConnections();
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { App } from '@armrest/mobile/src/App';
+import { registerRootComponent } from 'expo';
+import { Suspense, use } from 'react';
+import { createPhoneConditions } from './phone/phoneConditions';
+import { createSimulatedPlatform } from './phone/simulatedPlatform';
+import { createSimulatedQrScanner } from './phone/simulatedQrScanner';
+import { BRIDGED_NETWORK_SERVICES, mirrorPhoneConditions } from './preview/bridgeClient';
+import { installBrowserShims } from './preview/browserShims';
+
+const conditions = createPhoneConditions();
+const initialConditions = mirrorPhoneConditions(conditions);
+const platform = createSimulatedPlatform({
+  networkServices: BRIDGED_NETWORK_SERVICES,
+  conditions,
+  storage: localStorage,
+  qrScanner: createSimulatedQrScanner(conditions),
+});
+
+function PreviewApp() {
+  use(initialConditions);
+  return <App platform={platform} />;
+}
+
+installBrowserShims();
+registerRootComponent(() => (
+  <Suspense>
+    <PreviewApp />
+  </Suspense>
+));

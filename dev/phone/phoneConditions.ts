@@ -1,0 +1,33 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+/** What the control page and the tests can change about the simulated phone. */
+export interface PhoneConditions {
+  isOffline: boolean;
+  isCameraDenied: boolean;
+  isLocalNetworkDenied: boolean;
+  isDatabaseFailing: boolean;
+  isKeychainFailing: boolean;
+  clockOffsetMs: number;
+  /** The scanner shows one button per code; a press scans it. */
+  visibleQrCodes: { label: string; text: string }[];
+  isStoreUnavailable: boolean;
+  hasPriorPurchase: boolean;
+  nextPurchaseOutcome: 'unlocked' | 'cancelled' | 'pending';
+}
+
+export type PhoneConditionsStore = StoreApi<PhoneConditions>;
+
+export function createPhoneConditions(): PhoneConditionsStore {
+  return createStore<PhoneConditions>(() => ({
+    isOffline: false,
+    isCameraDenied: false,
+    isLocalNetworkDenied: false,
+    isDatabaseFailing: false,
+    isKeychainFailing: false,
+    clockOffsetMs: 0,
+    visibleQrCodes: [],
+    isStoreUnavailable: false,
+    hasPriorPurchase: false,
+    nextPurchaseOutcome: 'unlocked',
+  }));
+}

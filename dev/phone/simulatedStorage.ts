@@ -1,0 +1,57 @@
+import type { FileCache, Keychain } from '@armrest/mobile/src/platform/storage.types';
+import { Buffer } from 'buffer';
+import type { PhoneConditionsStore } from './phoneConditions';
+
+/** The phone's flash memory: `localStorage` in the preview, a map in tests. */
+export type PhoneStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
+
+export function createMapStorage(entries = new Map<string, string>()): PhoneStorage {
+  return {
+    getItem: (key) => entries.get(key) ?? null,
+    setItem: (key, value) => entries.set(key, value),
+    removeItem: (key) => entries.delete(key),
+  };
+}
+
+/** Runs `operation` as an asynchronous call that rejects while `conditionName` is set. */
+export async function runUnlessFailing<T>(
+  conditions: PhoneConditionsStore,
+  conditionName: 'isDatabaseFailing' | 'isKeychainFailing',
+  operation: () => T,
+): Promise<T> {
+  if (conditions.getState()[conditionName])
+    throw new Error(`Storage failed: ${conditionName}=true`);
+  return Promise.resolve(operation());
+}
+
+export function createSimulatedKeychain(
+  storage: PhoneStorage,
+  conditions: PhoneConditionsStore,
+): Keychain {
+  const runOperation = <T>(operation: () => T) =>
+    runUnlessFailing(conditions, 'isKeychainFailing', operation);
+  return {
+    getSecret: (key) => runOperation(() => storage.getItem(`keychain.${key}`)),
+    setSecret: (key, value) => runOperation(() => storage.setItem(`keychain.${key}`, value)),
+    deleteSecret: (key) => runOperation(() => storage.removeItem(`keychain.${key}`)),
+  };
+}
+
+/** Holds each file as a data URI, until the preview reloads. */
+export function createSimulatedFileCache(): FileCache {
+  const directories = new Map<string, Map<string, string>>();
+  return {
+    findFileUri: (directoryName, fileName) =>
+      Promise.resolve(directories.get(directoryName)?.get(fileName) ?? null),
+    writeFile(directoryName, fileName, bytes) {
+      const uri = `data:image/png;base64,${Buffer.from(bytes).toString('base64')}`;
+      const files = directories.get(directoryName) ?? new Map<string, string>();
+      directories.set(directoryName, files.set(fileName, uri));
+      return Promise.resolve(uri);
+    },
+    deleteDirectory(directoryName) {
+      directories.delete(directoryName);
+      return Promise.resolve();
+    },
+  };
+}

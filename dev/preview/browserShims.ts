@@ -1,0 +1,14 @@
+import { BackHandler, TextInput } from 'react-native';
+
+/** Fills the gaps of react-native-web that the phone's code would otherwise reach. */
+export function installBrowserShims(): void {
+  // The bottom sheet calls this on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // A browser has no hardware back button, and react-native-web logs an error for each listener.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
+
+  const style = document.createElement('style');
+  style.textContent =
+    'body { background: #1a1d22; color-scheme: dark } input, textarea { outline: none }';
+  document.head.append(style);
+}

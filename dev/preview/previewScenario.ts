@@ -1,0 +1,47 @@
+import { mkdirSync, symlinkSync } from 'node:fs';
+import { join } from 'node:path';
+import type { SimulatedBox } from '../simulatedBox/simulatedBox';
+import { getSimulatedAppId } from '../simulatedBox/steam/simulatedGames';
+import type { SimulatedHome } from '../simulatedHome';
+
+const STATE_DIRECTORY = join(__dirname, '../../output/agent-state');
+const TICK_INTERVAL_MS = 1000;
+const PIN_RENEWAL_MS = 4 * 60 * 1000;
+const STARTUP_DELAY_MS = 8000;
+const INITIAL_PLAY_TIME_MS = 42 * 60 * 1000;
+
+/** Keeps the agent's key and pairings, so a box in the preview stays paired across restarts. */
+function persistAgentState({ machine, profile }: SimulatedBox): void {
+  const stateDirectory = join(STATE_DIRECTORY, profile.hostname);
+  const configDirectory = machine.resolvePath(`${profile.homeDirectory}/.config`);
+  mkdirSync(stateDirectory, { recursive: true });
+  mkdirSync(configDirectory, { recursive: true });
+  symlinkSync(stateDirectory, join(configDirectory, 'armrest'));
+}
+
+/** A PIN pairs once and lasts five minutes; the printed one has to work at any time. */
+function keepPinOpen(box: SimulatedBox): void {
+  let lastOpening = { port: 0, deviceCount: 0, timeMs: 0 };
+  setInterval(() => {
+    if (!box.isAgentRunning) return;
+    const { port } = box.agent;
+    const deviceCount = box.agent.listDevices().length;
+    const isUnchanged = port === lastOpening.port && deviceCount === lastOpening.deviceCount;
+    if (isUnchanged && Date.now() - lastOpening.timeMs < PIN_RENEWAL_MS) return;
+    lastOpening = { port, deviceCount, timeMs: Date.now() };
+    void box.openPairing();
+  }, TICK_INTERVAL_MS);
+}
+
+/** Starts `home` as a person sees it in the preview: covers, moving readings and a running game. */
+export async function startPreviewScenario(home: SimulatedHome): Promise<void> {
+  for (const box of home.boxes) {
+    persistAgentState(box);
+    keepPinOpen(box);
+    box.power.startupDelayMs = STARTUP_DELAY_MS;
+    setInterval(() => box.hardware.advanceReadings(), TICK_INTERVAL_MS);
+    await box.steam.writeCovers();
+  }
+  home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'), Date.now() - INITIAL_PLAY_TIME_MS);
+  await home.startDevices();
+}

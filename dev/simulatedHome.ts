@@ -1,0 +1,42 @@
+import { FakeGoogleTv } from './fakeTv/fakeGoogleTv';
+import { FakeWebOsTv } from './fakeTv/fakeWebOsTv';
+import { SimulatedNetwork } from './network/simulatedNetwork';
+import { createPhoneConditions } from './phone/phoneConditions';
+import { BAZZITE_PC, DOCKED_HANDHELD } from './simulatedBox/boxProfiles';
+import { SimulatedBox } from './simulatedBox/simulatedBox';
+
+/** Two boxes, two TVs and the phone's conditions on one network. No device runs until it is started. */
+export class SimulatedHome {
+  readonly network = new SimulatedNetwork();
+  readonly conditions = createPhoneConditions();
+  readonly pc = new SimulatedBox(this.network, BAZZITE_PC);
+  readonly handheld = new SimulatedBox(this.network, DOCKED_HANDHELD);
+  readonly boxes = [this.pc, this.handheld];
+  readonly webOsTv = new FakeWebOsTv(this.network);
+  readonly googleTv = new FakeGoogleTv(this.network);
+
+  /** Starts the agent with an open PIN, and puts its QR code in front of the phone's camera. */
+  async startBox(box: SimulatedBox): Promise<void> {
+    await box.startAgent();
+    const qrCode = {
+      label: `Scan ${box.profile.hostname}`,
+      text: JSON.stringify(await box.openPairing()),
+    };
+    this.conditions.setState(({ visibleQrCodes }) => ({
+      visibleQrCodes: [...visibleQrCodes, qrCode],
+    }));
+  }
+
+  async startDevices(): Promise<void> {
+    for (const box of this.boxes) await this.startBox(box);
+    await Promise.all([this.webOsTv.start(), this.googleTv.start()]);
+  }
+
+  async destroyDevices(): Promise<void> {
+    await Promise.all([
+      ...this.boxes.map((box) => box.destroyBox()),
+      this.webOsTv.stop(),
+      this.googleTv.stop(),
+    ]);
+  }
+}
