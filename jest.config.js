@@ -43,6 +43,8 @@ function createPhoneProject(platformName) {
         'babel-jest',
         {
           presets: ['babel-preset-expo'],
+          // Metro handles `import()` itself; the agent, which these tests run too, needs this.
+          plugins: ['@babel/plugin-transform-dynamic-import'],
           caller: { name: 'metro', bundler: 'jest', platform: platformName },
         },
       ],

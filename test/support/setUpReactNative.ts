@@ -1,1 +1,44 @@
-export {};
+import { timeoutManager } from '@tanstack/react-query';
+// The app runs on real sockets and timers, so its updates happen outside `act`. This import leaves
+// React's act environment off; `renderApp` unmounts the app itself.
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+import { installAppStateMock } from './appLifecycle';
+import type * as MeasuredViewModule from './MeasuredView';
+
+jest.mock('react-native/Libraries/Components/View/View', () => ({
+  __esModule: true,
+  default: jest.requireActual<typeof MeasuredViewModule>('./MeasuredView').MeasuredView,
+}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () =>
+    jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
+);
+
+// Without these measurements FlashList renders every row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const { MEASURED_LAYOUT } = jest.requireActual<typeof MeasuredViewModule>('./MeasuredView');
+  return {
+    ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => MEASURED_LAYOUT,
+    measureFirstChildLayout: () => MEASURED_LAYOUT,
+    measureItemLayout: () => ({ ...MEASURED_LAYOUT, height: 60 }),
+  };
+});
+
+setUpTests();
+installAppStateMock();
+
+// Three failed polls take 6 s, and a busy machine adds to that.
+configure({ asyncUtilTimeout: 20_000 });
+
+// The query cache's five-minute eviction timers must not keep a Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});

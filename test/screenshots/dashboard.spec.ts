@@ -1,0 +1,85 @@
+import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
+import { expect } from '@playwright/test';
+import { seedPairedBox } from '../support/seedPhone';
+import { test } from './screenshotFixture';
+
+const LONGEST_NAME = 'The big gaming PC under the bedroom TV 2';
+
+test('Dashboard', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'), Date.now() - 42 * 60_000);
+  await openPairedApp();
+  // Each return to the network polls at once, which fills the sparklines without a long wait.
+  for (let sampleIndex = 0; sampleIndex < 14; sampleIndex++) {
+    home.conditions.setState({ isOffline: true });
+    await expect(page.getByText('Last readings')).toBeVisible();
+    for (let second = 0; second < 4; second++) home.pc.hardware.advanceReadings();
+    home.conditions.setState({ isOffline: false });
+    await expect(page.getByText('Last readings')).toBeHidden();
+  }
+  await saveScreenshot('dashboard');
+
+  await page.getByText('Disks').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(page.getByText('Home', { exact: true })).toBeInViewport();
+  await saveScreenshot('dashboard-scrolled');
+});
+
+test('Dashboard of an unavailable box', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await home.pc.stopAgent();
+  home.conditions.setState({ clockOffsetMs: 4 * 60_000 });
+  await expect(page.getByText('Last seen 4 min ago')).toBeVisible();
+  await saveScreenshot('dashboard-unreachable');
+
+  home.conditions.setState({ isOffline: true });
+  await expect(page.getByText('Connect to your home network')).toBeVisible();
+  await saveScreenshot('dashboard-offline');
+
+  await home.pc.startAgent();
+  home.pc.revokeAllDevices();
+  home.conditions.setState({ isOffline: false });
+  await expect(page.getByText('This phone is no longer paired')).toBeVisible();
+  await saveScreenshot('dashboard-revoked');
+});
+
+test('Dashboard while loading', async ({ page, home, phone, openApp, saveScreenshot }) => {
+  await seedPairedBox(phone, home.pc, 'Living room');
+  await home.pc.stopAgent();
+  await openApp();
+  await expect(page.getByText('Connecting')).toBeVisible();
+  await saveScreenshot('dashboard-loading');
+});
+
+test(
+  'Dashboard of a handheld with a long name',
+  { tag: '@main' },
+  async ({ page, home, phone, openApp, saveScreenshot }) => {
+    await seedPairedBox(phone, home.handheld, LONGEST_NAME);
+    await openApp();
+    await expect(page.getByText('Battery')).toBeVisible();
+    await saveScreenshot('dashboard-handheld');
+  },
+);
+
+test('Dashboard with no sensors and eight disks', async ({
+  page,
+  home,
+  openPairedApp,
+  saveScreenshot,
+}) => {
+  home.pc.hardware.setSensorsMissing(true);
+  for (const name of [
+    'nvme',
+    'archive',
+    'emulation',
+    'Seagate Expansion Portable 5TB',
+    'vr',
+    'mods',
+  ]) {
+    home.pc.hardware.addDisk(`/var/mnt/${name}`);
+    home.pc.steam.addLibrary(`/var/mnt/${name}`);
+  }
+  await openPairedApp();
+  await expect(page.getByText('archive')).toBeVisible();
+  await saveScreenshot('dashboard-no-sensors');
+});

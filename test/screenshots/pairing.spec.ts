@@ -1,0 +1,55 @@
+import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
+import { expect } from '@playwright/test';
+import { pressButton, typePin } from '../support/pageActions';
+import { test } from './screenshotFixture';
+
+test('Welcome and pairing by PIN', { tag: '@main' }, async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await expect(page.getByText('Set up your box')).toBeVisible();
+  await saveScreenshot('welcome');
+
+  await pressButton(page, 'Enter PIN');
+  await typePin(page, '705');
+  await saveScreenshot('pairing-pin');
+
+  await typePin(page, '111');
+  await expect(page.getByText('Incorrect PIN')).toBeVisible();
+  await saveScreenshot('pairing-incorrect-pin');
+
+  await typePin(page, SIMULATED_PIN);
+  await expect(page.getByText('Box paired')).toBeVisible();
+  await saveScreenshot('pairing-name');
+});
+
+test('pairing by address', async ({ page, home, openApp, saveScreenshot }) => {
+  home.network.setMdnsBlocked(true);
+  await openApp();
+  await pressButton(page, 'Enter PIN');
+  await expect(page.getByText(/No box found yet/)).toBeVisible();
+  await saveScreenshot('pairing-address');
+
+  await page.getByRole('textbox').fill('127.0.1.99');
+  await typePin(page, SIMULATED_PIN);
+  await expect(page.getByText(/Can't reach the box/)).toBeVisible();
+  await saveScreenshot('pairing-unreachable');
+});
+
+test('pairing by QR code', async ({ page, home, openApp, saveScreenshot }) => {
+  home.pc.systemd.setSession('unknown');
+  await openApp();
+  await pressButton(page, 'Scan QR');
+  await expect(page.getByText('On your network')).toBeVisible();
+  await saveScreenshot('pairing-qr');
+
+  await page.getByRole('button', { name: /bazzite.*Show on TV/ }).click();
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
+  await saveScreenshot('pairing-command');
+});
+
+test('pairing without permissions', async ({ page, home, openApp, saveScreenshot }) => {
+  home.conditions.setState({ isCameraDenied: true, isLocalNetworkDenied: true });
+  await openApp();
+  await pressButton(page, 'Scan QR');
+  await expect(page.getByText('Local network access is off')).toBeVisible();
+  await saveScreenshot('pairing-permissions-denied');
+});

@@ -1,0 +1,41 @@
+import { join } from 'node:path';
+import { PROJECT_DIRECTORY } from '../support/browserConfig';
+import { test as previewTest } from '../support/previewFixture';
+
+const SAFE_AREA_INSETS: Record<string, { top: number; bottom: number }> = {
+  phone: { top: 54, bottom: 26 },
+  small: { top: 20, bottom: 0 },
+  tablet: { top: 24, bottom: 20 },
+};
+
+/** Runs in the page. Resolves after 300 ms without a change, which is when animations have ended. */
+async function waitForStablePage(): Promise<void> {
+  await document.fonts.ready;
+  await new Promise<void>((resolve) => {
+    let timer = setTimeout(resolve, 300);
+    new MutationObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, 300);
+    }).observe(document.body, { attributes: true, childList: true, subtree: true });
+  });
+}
+
+interface ScreenshotFixtures {
+  /** Writes `output/screenshots/<size>/<name>.png`. */
+  saveScreenshot: (name: string) => Promise<void>;
+}
+
+export const test = previewTest.extend<ScreenshotFixtures>({
+  async saveScreenshot({ page, context }, provideFixture, { project }) {
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: { ...SAFE_AREA_INSETS[project.name] },
+    });
+
+    await provideFixture(async (name) => {
+      await page.evaluate(waitForStablePage);
+      const path = join(PROJECT_DIRECTORY, 'output/screenshots', project.name, `${name}.png`);
+      await page.screenshot({ path, animations: 'disabled' });
+    });
+  },
+});

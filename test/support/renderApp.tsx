@@ -1,0 +1,49 @@
+import { createSimulatedQrScanner } from '@armrest/dev/phone/simulatedQrScanner';
+import { SimulatedHome } from '@armrest/dev/simulatedHome';
+import { App } from '@armrest/mobile/src/App';
+import type { BoxTabRoutes } from '@armrest/mobile/src/types/navigation.types';
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { registerCleanup } from './cleanup';
+import { createTestPhone, seedPairedBox, type TestPhone } from './seedPhone';
+
+interface RenderOptions {
+  /** Runs before the app starts. Only the Bazzite PC, `home.pc`, is running. */
+  prepareHome?: (home: SimulatedHome, phone: TestPhone) => unknown;
+}
+
+interface PairedRenderOptions extends RenderOptions {
+  initialTab?: keyof BoxTabRoutes;
+}
+
+/** Renders the real app on a phone with no data, beside a simulated box with an open PIN. */
+export async function renderApp({ prepareHome }: RenderOptions = {}) {
+  const home = new SimulatedHome();
+  registerCleanup(() => home.destroyDevices());
+  await home.startBox(home.pc);
+  const phone = createTestPhone(home, createSimulatedQrScanner(home.conditions));
+  await prepareHome?.(home, phone);
+
+  let renderedApp = render(<App platform={phone.platform} />);
+  registerCleanup(() => renderedApp.unmount());
+
+  /** Keeps the database, the keychain and the file cache. */
+  function restartApp() {
+    renderedApp.unmount();
+    renderedApp = render(<App platform={phone.platform} />);
+  }
+
+  return { home, phone, simulatedBox: home.pc, user: userEvent.setup(), restartApp };
+}
+
+/** Renders the app with the PC paired as "Living room", and waits until the active box is online. */
+export async function renderPairedApp({ initialTab, prepareHome }: PairedRenderOptions = {}) {
+  const app = await renderApp({
+    async prepareHome(home, phone) {
+      await seedPairedBox(phone, home.pc, 'Living room');
+      await prepareHome?.(home, phone);
+    },
+  });
+  await screen.findByText(/^Online/);
+  if (initialTab) await app.user.press(screen.getByRole('tab', { name: initialTab }));
+  return app;
+}

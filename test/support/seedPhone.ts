@@ -1,0 +1,46 @@
+import { createNodeNetworkServices } from '@armrest/dev/network/nodeNetworkServices';
+import { createSimulatedPlatform } from '@armrest/dev/phone/simulatedPlatform';
+import { createMapStorage } from '@armrest/dev/phone/simulatedStorage';
+import type { SimulatedBox } from '@armrest/dev/simulatedBox/simulatedBox';
+import type { SimulatedHome } from '@armrest/dev/simulatedHome';
+import type { PlatformServices, QrScanner } from '@armrest/mobile/src/platform/platform.types';
+import { pairWithAgent } from '@armrest/mobile/src/services/pairing/pairing.service';
+import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
+
+const NO_CAMERA: QrScanner = {
+  requestCameraPermission: () => Promise.resolve(false),
+  ScannerView: () => null,
+};
+
+export interface TestPhone {
+  platform: PlatformServices;
+  /** The database file and the keychain items. */
+  storageEntries: Map<string, string>;
+}
+
+export function createTestPhone(
+  { network, conditions }: SimulatedHome,
+  qrScanner = NO_CAMERA,
+): TestPhone {
+  const storageEntries = new Map<string, string>();
+  const platform = createSimulatedPlatform({
+    networkServices: createNodeNetworkServices(network),
+    conditions,
+    storage: createMapStorage(storageEntries),
+    qrScanner,
+  });
+  return { platform, storageEntries };
+}
+
+/** Pairs a running box and stores it as the active one, before the app starts. Returns its id. */
+export async function seedPairedBox(
+  { platform }: TestPhone,
+  simulatedBox: SimulatedBox,
+  name: string,
+): Promise<string> {
+  const { ip, port, code } = await simulatedBox.openPairing();
+  const { savePairedAgent, renameBox } = (await createCoreRuntime(platform)).boxesStore.getState();
+  const { box } = await savePairedAgent(await pairWithAgent(platform, { ip, port }, code));
+  await renameBox(box.id, name);
+  return box.id;
+}
