@@ -1,5 +1,5 @@
-import { basename } from 'node:path';
 import { readdir } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { listHostDirectory, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { formatFileVersion, readFileStats } from './fileVersions';

@@ -9,8 +9,8 @@ import { TOOL_APP_IDS } from './steamTools';
 
 const MANIFEST_NAME_PATTERN = /^appmanifest_\d+\.acf$/;
 const FILESYSTEM_TIMEOUT_MS = 1500;
-// Each tracked file costs a system call per listing. The periodic rescan covers the rest.
-const MAX_TRACKED_MANIFESTS = 50;
+// Tracking a file costs a system call per listing. The background rescan checks the others.
+const MAX_TRACKED_MANIFESTS = 16;
 
 export interface LibraryScan {
   installedGames: AppManifest[];

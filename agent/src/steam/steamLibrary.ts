@@ -13,8 +13,8 @@ import { findSteamRoots, listRootCandidates, type SteamRoot } from './steamRoots
 import { TOOL_APP_IDS } from './steamTools';
 
 const LIBRARY_FOLDERS_PATH = 'steamapps/libraryfolders.vdf';
-// Each tracked file costs a system call per listing. The periodic rescan covers the rest.
-const MAX_TRACKED_COVERS = 50;
+// Tracking a file costs a system call per listing, so it is limited to the most recent games.
+const MAX_TRACKED_COVERS = 12;
 const RESCAN_INTERVAL_MS = 30_000;
 
 interface AppDescription {

@@ -1,0 +1,164 @@
+import { BAZZITE_PC, DOCKED_HANDHELD } from '@armrest/dev/simulatedBox/boxProfiles';
+import {
+  DOWNLOADING_GAME,
+  getSimulatedAppId,
+} from '@armrest/dev/simulatedBox/steam/simulatedGames';
+import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
+import { fetchTelemetry } from '@armrest/mobile/src/services/agent/api/telemetry.api';
+import {
+  downloadListSchema,
+  gameListSchema,
+  launcherListSchema,
+  remotePlayHostListSchema,
+  steamStatusSchema,
+} from '@armrest/shared';
+import { startPairedClient } from '../support/startPairedClient';
+
+async function fetchGames(client: AgentClient) {
+  return (await client.requestJson({ method: 'GET', path: '/v1/games' }, gameListSchema)).games;
+}
+
+async function fetchRemoteHosts(client: AgentClient) {
+  const path = '/v1/remote-play/hosts';
+  return (await client.requestJson({ method: 'GET', path }, remotePlayHostListSchema)).hosts;
+}
+
+async function fetchNowPlaying(client: AgentClient) {
+  return (await fetchTelemetry(client, [])).nowPlaying;
+}
+
+test.each([
+  [30, BAZZITE_PC],
+  [13, DOCKED_HANDHELD],
+])('lists %i games from both libraries and the shortcuts', async (gameCount, profile) => {
+  const { client } = await startPairedClient(profile);
+
+  expect(await fetchGames(client)).toHaveLength(gameCount);
+});
+
+test('finds a cover for all but two games', async () => {
+  const { client, simulatedBox } = await startPairedClient();
+  await simulatedBox.steam.writeCovers();
+
+  const games = await fetchGames(client);
+
+  expect(games.filter(({ coverUrl }) => coverUrl === null)).toHaveLength(2);
+});
+
+test('serves the image at coverUrl over the pinned connection', async () => {
+  const { client, simulatedBox } = await startPairedClient();
+  await simulatedBox.steam.writeCovers();
+  const [game] = await fetchGames(client);
+
+  const { body } = await client.sendRequest({ method: 'GET', path: String(game?.coverUrl) });
+
+  expect(Buffer.from(body).toString('latin1')).toMatch(/^\x89PNG.*IEND.{4}$/s);
+});
+
+test('follows an installation and a removal', async () => {
+  const { client, simulatedBox } = await startPairedClient();
+  await fetchGames(client);
+
+  simulatedBox.steam.installGame(DOWNLOADING_GAME);
+  simulatedBox.steam.removeGame(getSimulatedAppId('Mosswood'));
+
+  const names = (await fetchGames(client)).map(({ name }) => name);
+  expect(names).toContain('Low Orbit');
+  expect(names).not.toContain('Mosswood');
+});
+
+test('lists 2,000 more games with their covers', async () => {
+  const { client, simulatedBox } = await startPairedClient();
+  simulatedBox.steam.generateGames(2000);
+
+  const games = await fetchGames(client);
+
+  expect(games.filter(({ coverUrl }) => coverUrl !== null)).toHaveLength(2000);
+});
+
+test('reports the active download', async () => {
+  const { client } = await startPairedClient();
+
+  const list = await client.requestJson(
+    { method: 'GET', path: '/v1/downloads' },
+    downloadListSchema,
+  );
+
+  expect(list.downloads).toMatchObject([
+    { name: 'Low Orbit', state: 'downloading', downloadedBytes: 12.4e9, totalBytes: 31e9 },
+  ]);
+});
+
+test.each(['Tidewalker', 'Pixel Arcade'])('shows %s as playing after its launch', async (title) => {
+  const { client } = await startPairedClient();
+
+  await client.sendRequest({
+    method: 'POST',
+    path: `/v1/games/${getSimulatedAppId(title)}/launch`,
+  });
+
+  expect(await fetchNowPlaying(client)).toMatchObject({ title });
+});
+
+test('quits a game and leaves Steam running', async () => {
+  const { client, simulatedBox } = await startPairedClient();
+  const appId = getSimulatedAppId('Tidewalker');
+  simulatedBox.steam.startGame(appId);
+
+  await client.sendRequest({ method: 'POST', path: `/v1/games/${appId}/quit` });
+
+  const status = await client.requestJson({ method: 'GET', path: '/v1/steam' }, steamStatusSchema);
+  expect(simulatedBox.steam.getRunningAppId()).toBeNull();
+  expect(status.isRunning).toBe(true);
+});
+
+test('shows no game after the session changes', async () => {
+  const { client, simulatedBox } = await startPairedClient();
+  simulatedBox.steam.startGame(getSimulatedAppId('Tidewalker'));
+
+  simulatedBox.systemd.setSession('desktop');
+
+  expect(await fetchNowPlaying(client)).toBeNull();
+});
+
+test('suggests the installed launchers', async () => {
+  const { client } = await startPairedClient();
+
+  const list = await client.requestJson(
+    { method: 'GET', path: '/v1/launchers' },
+    launcherListSchema,
+  );
+
+  expect(list.launchers.map(({ label }) => label)).toEqual(['RetroArch', 'Kodi', 'Moonlight']);
+});
+
+test('shows a launcher as playing in Game Mode', async () => {
+  const { client } = await startPairedClient();
+  const body = { command: 'retroarch' };
+
+  await client.sendRequest({ method: 'POST', path: '/v1/launchers/run', body });
+
+  expect(await fetchNowPlaying(client)).toMatchObject({ title: 'RetroArch' });
+});
+
+test('lists the online Remote Play host first', async () => {
+  const { client, simulatedBox } = await startPairedClient();
+
+  simulatedBox.steam.setRemoteHostOnline('study-pc', false);
+  simulatedBox.steam.setRemoteHostOnline('work-laptop', true);
+
+  expect(await fetchRemoteHosts(client)).toMatchObject([
+    { name: 'work-laptop', online: true },
+    { name: 'study-pc', online: false },
+  ]);
+});
+
+test("streams an online host's game", async () => {
+  const { client } = await startPairedClient();
+  const [host] = await fetchRemoteHosts(client);
+  const path = `/v1/remote-play/hosts/${host?.id}/stream`;
+
+  await client.sendRequest({ method: 'POST', path, body: { appId: host?.games[0]?.appId } });
+
+  expect(await fetchNowPlaying(client)).toMatchObject({ title: 'Iron Monsoon' });
+});
