@@ -19,17 +19,19 @@ interface ChannelListener {
 
 /** One WebSocket from a phone. It answers pings and invalid messages, and closes when idle. */
 export class PhoneChannel {
-  private readonly idleTimer = setTimeout(() => this.closeChannel(), HEARTBEAT_TIMEOUT_MS);
+  private idleTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
 
   constructor(
     private readonly socket: ChannelSocket,
     private readonly listener: ChannelListener,
-  ) {}
+  ) {
+    this.restartIdleTimer();
+  }
 
   receivePayload(payload: unknown): void {
     if (this.isClosed) return;
-    this.idleTimer.refresh();
+    this.restartIdleTimer();
     const message = parseInputMessage(payload);
     if (message.t === 'error') this.sendEvent(message);
     else if (message.t === 'ping') this.sendEvent({ t: 'pong', id: message.id });
@@ -49,5 +51,10 @@ export class PhoneChannel {
     this.listener.onClose();
     // The peer of a half-open connection never answers a close frame.
     this.socket.terminate();
+  }
+
+  private restartIdleTimer(): void {
+    clearTimeout(this.idleTimer);
+    this.idleTimer = setTimeout(() => this.closeChannel(), HEARTBEAT_TIMEOUT_MS);
   }
 }

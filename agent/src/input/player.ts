@@ -19,7 +19,7 @@ export class Player {
   private channel: PhoneChannel | null = null;
   private devices: VirtualDevices | null = null;
   private deviceCreation: Promise<void> | null = null;
-  private retentionTimer: NodeJS.Timeout | undefined;
+  private retentionTimer: ReturnType<typeof setTimeout> | undefined;
   private isDisposed = false;
 
   constructor(

@@ -11,7 +11,7 @@ const SESSION_POLL_INTERVAL_MS = 1000;
 export class PlayerRegistry {
   private readonly playersByDeviceId = new Map<string, Player>();
   private readonly readKeymap: KeymapReader;
-  private sessionTimer: NodeJS.Timeout | undefined;
+  private sessionTimer: ReturnType<typeof setInterval> | undefined;
 
   constructor(private readonly context: AgentContext) {
     this.readKeymap = createKeymapReader(context);
