@@ -1,5 +1,8 @@
+import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { BROWSER_CONFIG } from '../support/browserConfig';
+
+process.env.FONTCONFIG_FILE = join(__dirname, 'fonts.conf');
 
 // Every test runs at phone size. The tag @main adds the other sizes.
 export default defineConfig(BROWSER_CONFIG, {

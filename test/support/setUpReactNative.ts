@@ -1,6 +1,4 @@
 import { timeoutManager } from '@tanstack/react-query';
-// The app runs on real sockets and timers, so its updates happen outside `act`. This import leaves
-// React's act environment off; `renderApp` unmounts the app itself.
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -28,6 +26,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...MEASURED_LAYOUT, height: 60 }),
   };
 });
+
+// The test renderer has no native views, and the bottom sheet warns about a null handle.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual<object>('react-native/Libraries/ReactNative/RendererImplementation'),
+  findNodeHandle: () => 1,
+}));
+
+// The app runs on real sockets and timers, so its updates happen outside `act`.
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
 setUpTests();
 installAppStateMock();

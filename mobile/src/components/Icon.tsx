@@ -21,7 +21,9 @@ interface Props {
 
 export function Icon({ name, size = 20, color = colors.text }: Props) {
   if (name !== 'gamepad' && name !== 'keyboard') {
-    return <Feather aria-hidden name={name} size={size} color={color} />;
+    return (
+      <Feather aria-hidden name={name} size={size} color={color} style={{ lineHeight: size }} />
+    );
   }
   return (
     <View aria-hidden>
