@@ -1,0 +1,23 @@
+import { normalizeSearchText } from './searchText';
+
+test.each([
+  ['case', 'EMBER Ridge', 'ember ridge'],
+  ['precomposed accents', 'Café Étoile', 'cafe etoile'],
+  ['combining accents', 'Cafe\u0301', 'cafe'],
+  ['letters without a decomposition', 'Straße Øst Łódź', 'strasse ost lodz'],
+  ['Turkish dotted and dotless I', 'İzmir Kapı', 'izmir kapi'],
+  ['Greek final sigma', 'ΟΔΌΣ', 'οδοσ'],
+  ['surrounding and repeated spaces', ' low \u00a0\t orbit\n', 'low orbit'],
+  ['curly quotes', '“Baker’s”', '"baker\'s"'],
+  ['trademark signs', 'Rally™ Cross ® 2', 'rally cross 2'],
+  ['full-width letters', 'ＯＲＢＩＴ　２', 'orbit 2'],
+])('normalizes %s', (_description, text, expectedText) => {
+  expect(normalizeSearchText(text)).toBe(expectedText);
+});
+
+test.each(['ゲーム', '星の旅', '별의 여행', 'खेल', 'لعبة', 'игра', '[1.2] *'])(
+  'leaves %s unchanged',
+  (text) => {
+    expect(normalizeSearchText(text)).toBe(text);
+  },
+);
