@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { request, type IncomingMessage } from 'node:http';
 import { json, text } from 'node:stream/consumers';
 import { raceWithTimeout } from '@armrest/shared';
@@ -19,6 +20,7 @@ export function resolveControlSocketPath(host: LinuxHost): string {
 }
 
 export async function isAgentRunning(host: LinuxHost): Promise<boolean> {
+  if (!existsSync(resolveControlSocketPath(host))) return false;
   const response = await requestResponse(host, { method: 'GET', path: '/devices' });
   response?.resume();
   return response !== null;

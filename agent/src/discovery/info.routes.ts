@@ -8,7 +8,8 @@ import { buildServiceName } from './agentEndpoint';
 import { listLanAddresses } from './lanAddresses';
 
 export function createInfoRoutes(host: LinuxHost, fingerprint: string): Hono<RouteEnvironment> {
-  return new Hono<RouteEnvironment>().get('/info', (c) =>
+  const routes = new Hono<RouteEnvironment>();
+  routes.get('/info', (c) =>
     c.json({
       hostname: host.hostname,
       serviceName: buildServiceName(host.hostname, fingerprint),
@@ -17,4 +18,5 @@ export function createInfoRoutes(host: LinuxHost, fingerprint: string): Hono<Rou
       macAddresses: [...new Set(listLanAddresses(host).map(({ macAddress }) => macAddress))],
     } satisfies AgentInfo),
   );
+  return routes;
 }

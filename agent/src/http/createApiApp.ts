@@ -11,7 +11,7 @@ const BASE_PATH = '/v1';
 const MAX_BODY_BYTES = 64 * 1024;
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
-type Middleware = MiddlewareHandler<RouteEnvironment, string>;
+type Middleware = MiddlewareHandler<RouteEnvironment>;
 
 interface ApiAppOptions {
   devices: DeviceRegistry;

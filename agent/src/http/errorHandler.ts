@@ -27,9 +27,12 @@ export function createErrorHandler(host: LinuxHost): (error: Error, c: Context) 
   return (error, c) => {
     if (error instanceof ApiError) return buildErrorResponse(c, error);
 
-    // The cause can name paths on the box, and the caller may have no token.
     const { method, path } = c.req;
-    logEvent(host, 'Request failed', { method, path, cause: String(error) });
+    // A client that disconnects in the middle of a body must not be able to fill the journal.
+    if ((error as NodeJS.ErrnoException).code !== 'ECONNRESET') {
+      logEvent(host, 'Request failed', { method, path, cause: String(error) });
+    }
+    // The cause can name paths on the box, and the caller may have no token.
     return buildErrorResponse(c, {
       errorCode: 'internal_error',
       message: `Request failed, and the agent's log has the cause: method=${method} path=${path}`,

@@ -12,26 +12,29 @@ import type { PinScreen } from './pinScreen';
 
 /** The only routes that need no token. */
 export function createPairingRoutes(pairing: PairingService, pinScreen: PinScreen): Hono {
-  return new Hono()
-    .post('/pairing/pin', async (c) => {
-      const session = pairing.requestPin();
-      const isShownOnScreen = await pinScreen.showPin(session);
-      const { expiresAt } = session.pairingCode;
-      return c.json({ expiresAt, isShownOnScreen } satisfies ShowPinResponse);
-    })
-    .post('/pairing/start', async (c) => {
-      const { publicShare } = await parseRequestBody(c.req, startPairingRequestSchema);
-      return c.json(pairing.startPairing(publicShare));
-    })
-    .post('/pairing/finish', async (c) => {
-      const request = await parseRequestBody(c.req, finishPairingRequestSchema);
-      return c.json(pairing.finishPairing(request));
-    });
+  const routes = new Hono();
+  routes.post('/pairing/pin', async (c) => {
+    const session = pairing.requestPin();
+    const isShownOnScreen = await pinScreen.showPin(session);
+    const { expiresAt } = session.pairingCode;
+    return c.json({ expiresAt, isShownOnScreen } satisfies ShowPinResponse);
+  });
+  routes.post('/pairing/start', async (c) => {
+    const { publicShare } = await parseRequestBody(c.req, startPairingRequestSchema);
+    return c.json(pairing.startPairing(publicShare));
+  });
+  routes.post('/pairing/finish', async (c) => {
+    const request = await parseRequestBody(c.req, finishPairingRequestSchema);
+    return c.json(pairing.finishPairing(request));
+  });
+  return routes;
 }
 
 export function createRevocationRoutes(devices: DeviceRegistry): Hono<RouteEnvironment> {
-  return new Hono<RouteEnvironment>().delete('/pairing', (c) => {
+  const routes = new Hono<RouteEnvironment>();
+  routes.delete('/pairing', (c) => {
     devices.revokeDevice(c.get('device').id);
     return c.body(null, 204);
   });
+  return routes;
 }

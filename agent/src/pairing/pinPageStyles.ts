@@ -3,8 +3,8 @@ export const PIN_PAGE_STYLES = `
   * { box-sizing: border-box; margin: 0; }
   html { font-size: min(1vw, 1.78vh); color-scheme: dark; }
   body {
-    min-height: 100vh; display: grid; grid-template: auto 40rem / 88rem; place-content: center;
-    gap: 1rem; color: #f0f2f6; font: 2.3rem/1.35 system-ui, sans-serif;
+    min-height: 100vh; display: grid; grid-template: auto minmax(38rem, auto) / 90rem; gap: 2.5rem;
+    place-content: center; color: #f0f2f6; font: 2.3rem/1.35 system-ui, sans-serif;
     background:
       radial-gradient(60% 70% at 0 0, #8ab8ff26, transparent),
       radial-gradient(45% 60% at 100% 35%, #ff9f6a14, transparent),
@@ -12,7 +12,7 @@ export const PIN_PAGE_STYLES = `
   }
   section[hidden] { display: none; }
   h1 { font-size: 5rem; line-height: 1.15; letter-spacing: -0.02em; overflow-wrap: anywhere; }
-  p { margin-top: 1.2rem; color: #aeb3bc; }
+  p { margin: 1.2rem 0 2rem; color: #aeb3bc; }
   code, .pin, .address { font-family: ui-monospace, monospace; }
   code { color: #f0f2f6; }
 
@@ -33,7 +33,7 @@ export const PIN_PAGE_STYLES = `
   }
 
   .pairing {
-    height: 100%; display: grid; grid-template-columns: 49rem 35rem; gap: 4rem;
+    height: 100%; display: grid; grid-template-columns: 48rem 38rem; gap: 4rem;
     align-content: center;
   }
   .pairing > :first-child { display: grid; grid-template-rows: auto 1fr auto; }

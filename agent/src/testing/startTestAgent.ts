@@ -6,7 +6,6 @@ import {
   startPairingResponseSchema,
   startSpake2,
 } from '@armrest/shared';
-import type { LinuxHost } from '../host/linuxHost.types';
 import { LOOPBACK_IP } from '../http/peerAddress';
 import { startAgent, type RunningAgent } from '../startAgent';
 import { createTestHost } from './createTestHost';
@@ -27,7 +26,7 @@ const runningAgents: RunningAgent[] = [];
 afterEach(() => Promise.all(runningAgents.splice(0).map((agent) => agent.stop())));
 
 /** Starts the agent on an ephemeral loopback port, and stops it after the test. */
-export async function startTestAgent(host: LinuxHost = createTestHost()): Promise<RunningAgent> {
+export async function startTestAgent(host = createTestHost()): Promise<RunningAgent> {
   const agent = await startAgent(host, { bindAddress: LOOPBACK_IP, port: 0 });
   runningAgents.push(agent);
   return agent;
