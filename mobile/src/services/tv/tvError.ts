@@ -49,6 +49,6 @@ export function hasTvErrorCode(error: unknown, errorCode: TvErrorCode): error is
 /** Keeps a `TvError`, and reports a socket error or timeout as `unreachable`. */
 export function wrapTransportError(error: unknown, ip: string): TvError {
   if (error instanceof TvError) return error;
-  const reason = error instanceof Error ? error.message : 'closed by the TV';
-  return new TvError('unreachable', `TV connection failed: ip=${ip} reason=${reason}`, error);
+  const message = `TV connection failed or closed: ip=${ip} cause=${String(error)}`;
+  return new TvError('unreachable', message, error);
 }

@@ -1,0 +1,143 @@
+import { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
+import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
+import { loadClientIdentity } from '@armrest/mobile/src/services/tv/googleTv/clientIdentity';
+import type { TvPairingStep } from '@armrest/mobile/src/services/tv/tv.types';
+import { PAIRING_TIMEOUT_MS } from '@armrest/mobile/src/services/tv/tvTimeouts';
+import { waitUntil } from '../../support/waitUntil';
+import { startTvAndPhone, type TvTestPhone } from './tvTestPhone';
+
+let tv: FakeGoogleTv;
+let phone: TvTestPhone;
+
+beforeEach(async () => {
+  ({ tv, phone } = await startTvAndPhone(FakeGoogleTv));
+});
+
+/** `outcome` resolves to the endpoint or to the error. */
+async function openCodeDialog(signal?: AbortSignal) {
+  await seedGoogleTvIdentity(phone.platform.keychain);
+  const onStep = jest.fn();
+  const client = phone.createClient({ kind: 'googletv', ip: tv.ip });
+  const outcome = client.pairTv({ onStep, signal }).catch((error: unknown) => error);
+  await waitUntil(() => onStep.mock.lastCall[0].name === 'awaiting_code');
+  const submitCode: (code: string) => void = onStep.mock.lastCall[0].submitCode;
+  return { outcome, submitCode, code: tv.pairingCode ?? '' };
+}
+
+function changeFirstDigit(hex: string): string {
+  return (hex.startsWith('0') ? '1' : '0') + hex.slice(1);
+}
+
+/** Submits the one code with `nonce` whose checksum passes on the phone. */
+function submitCodeWithNonce(submitCode: (code: string) => void, nonce: string) {
+  const checksums = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
+  return Promise.allSettled(checksums.map(async (checksum) => submitCode(checksum + nonce)));
+}
+
+describe('the code dialog', () => {
+  test('accepts the code in lowercase', async () => {
+    const { outcome, submitCode, code } = await openCodeDialog();
+
+    submitCode(code.toLowerCase());
+
+    await expect(outcome).resolves.toMatchObject({ kind: 'googletv', ip: tv.ip });
+  });
+
+  test('stays open after a mistyped code', async () => {
+    const { outcome, submitCode, code } = await openCodeDialog();
+
+    expect(() => submitCode(changeFirstDigit(code))).toThrow(
+      expect.objectContaining({ errorCode: 'wrong_code' }),
+    );
+    submitCode(code);
+
+    await expect(outcome).resolves.toMatchObject({ kind: 'googletv' });
+  });
+
+  test('reports a wrong code that only the TV can detect', async () => {
+    const { outcome, submitCode, code } = await openCodeDialog();
+
+    await submitCodeWithNonce(submitCode, changeFirstDigit(code.slice(2)));
+
+    await expect(outcome).resolves.toMatchObject({ errorCode: 'wrong_code' });
+  });
+
+  test('is reported as denied when cancelled on the TV', async () => {
+    const { outcome } = await openCodeDialog();
+
+    tv.cancelPairing();
+
+    await expect(outcome).resolves.toMatchObject({ errorCode: 'denied' });
+  });
+
+  test('times out when no code is typed', async () => {
+    const { outcome } = await openCodeDialog();
+
+    jest.advanceTimersByTime(PAIRING_TIMEOUT_MS);
+
+    await expect(outcome).resolves.toMatchObject({ errorCode: 'timed_out' });
+  });
+
+  test('closes when cancelled on the phone', async () => {
+    const abortController = new AbortController();
+    const { outcome } = await openCodeDialog(abortController.signal);
+
+    abortController.abort();
+    await waitUntil(() => tv.pairingCode === null);
+
+    await expect(outcome).resolves.toMatchObject({ errorCode: 'cancelled' });
+  });
+});
+
+test('stores no identity when key generation is cancelled', async () => {
+  const abortController = new AbortController();
+  const onStep = jest
+    .fn<undefined, [TvPairingStep]>()
+    .mockReturnValueOnce(undefined)
+    .mockImplementation(() => void abortController.abort());
+  const client = phone.createClient({ kind: 'googletv', ip: tv.ip });
+
+  const pairing = client.pairTv({ onStep, signal: abortController.signal });
+  await expect(pairing).rejects.toMatchObject({ errorCode: 'cancelled' });
+  await jest.runAllTimersAsync();
+
+  expect(onStep).toHaveBeenLastCalledWith({ name: 'generating_key', progress: 0 });
+  await expect(loadClientIdentity(phone.platform.keychain)).resolves.toBeNull();
+});
+
+test.each(['split', 'joined'] as const)('pairs and controls with %s frames', async (frameMode) => {
+  tv.frameMode = frameMode;
+  const client = await phone.connectTv(tv);
+
+  await client.stepVolume('up');
+  await waitUntil(() => client.getState().volume === 19);
+
+  expect(client.getState()).toMatchObject({ connection: 'connected', power: 'on' });
+});
+
+test('answers each ping', async () => {
+  const client = await phone.connectTv(tv);
+  await waitUntil(() => tv.answeredPingCount >= 1);
+
+  jest.advanceTimersByTime(5000);
+  await waitUntil(() => tv.answeredPingCount >= 2);
+
+  expect(client.getState().connection).toBe('connected');
+});
+
+test.each([
+  ['obeys', false, 'HDMI_3'],
+  ['ignores', true, 'HDMI_2'],
+])(
+  'never confirms an input key that the TV %s',
+  async (_verb, ignoresInputKeys, expectedInputId) => {
+    tv.ignoresInputKeys = ignoresInputKeys;
+    const client = await phone.connectTv(tv);
+
+    await expect(client.setInput('HDMI_3')).resolves.toBe('sent');
+    await waitUntil(() => tv.recordedKeys.includes('TV_INPUT_HDMI_3'));
+
+    expect(tv.getState().inputId).toBe(expectedInputId);
+    expect(client.getState()).toMatchObject({ currentInputId: null, isInputKnown: false });
+  },
+);

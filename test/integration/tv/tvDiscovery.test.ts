@@ -1,0 +1,137 @@
+import { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
+import { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
+import {
+  createNodeNetworkServices,
+  type NetworkServices,
+} from '@armrest/dev/network/nodeNetworkServices';
+import { SimulatedNetwork } from '@armrest/dev/network/simulatedNetwork';
+import {
+  discoverTvs,
+  findDiscoveredTv,
+  type DiscoveredTv,
+} from '@armrest/mobile/src/services/tv/discovery/tvDiscovery';
+import { waitUntil } from '../../support/waitUntil';
+import { installSkippableTimers } from './tvTestPhone';
+
+let network: SimulatedNetwork;
+let platform: NetworkServices;
+let webOsTv: FakeWebOsTv;
+let googleTv: FakeGoogleTv;
+let discoveredTvs: DiscoveredTv[];
+let stopDiscovery: () => void;
+
+async function discoverTvCount(expectedCount: number): Promise<void> {
+  stopDiscovery = discoverTvs(platform, (tvs) => (discoveredTvs = tvs));
+  await waitUntil(() => discoveredTvs.length === expectedCount);
+}
+
+beforeEach(async () => {
+  installSkippableTimers();
+  network = new SimulatedNetwork();
+  platform = createNodeNetworkServices(network);
+  webOsTv = await new FakeWebOsTv(network).start();
+  googleTv = await new FakeGoogleTv(network).start();
+});
+
+afterEach(async () => {
+  stopDiscovery();
+  await Promise.all([webOsTv.stop(), googleTv.stop()]);
+});
+
+test('lists both kinds of TV', async () => {
+  await discoverTvCount(2);
+
+  expect(discoveredTvs).toMatchObject([
+    { kind: 'webos', name: 'LG OLED', ip: '127.0.1.20' },
+    { kind: 'googletv', name: 'Bedroom TV', ip: '127.0.1.21', macAddresses: googleTv.macAddresses },
+  ]);
+});
+
+test('finds an LG TV by SSDP alone', async () => {
+  network.setMdnsBlocked(true);
+
+  await discoverTvCount(1);
+
+  expect(discoveredTvs).toMatchObject([{ kind: 'webos', name: 'LG OLED', hostname: null }]);
+});
+
+test('lists a TV once when it answers both SSDP and mDNS', async () => {
+  network.setMdnsBlocked(true);
+  await discoverTvCount(1);
+
+  network.setMdnsBlocked(false);
+
+  expect(discoveredTvs.map(({ ip }) => ip)).toEqual([webOsTv.ip, googleTv.ip]);
+});
+
+test('continues by mDNS when the phone refuses multicast', async () => {
+  const close = jest.fn();
+  const sendDatagram = jest.fn().mockRejectedValue(new Error('No route to host'));
+  platform.openUdpSocket = async () => ({ sendDatagram, close });
+  webOsTv.setState({ power: 'off' });
+  await discoverTvCount(1);
+  await waitUntil(() => close.mock.calls.length > 0);
+
+  webOsTv.setState({ power: 'on' });
+
+  expect(discoveredTvs).toHaveLength(2);
+});
+
+test('repeats the SSDP search for a TV that is turned on later', async () => {
+  network.setMdnsBlocked(true);
+  webOsTv.setState({ power: 'off' });
+  await discoverTvCount(0);
+
+  webOsTv.setState({ power: 'on' });
+  jest.advanceTimersByTime(3000);
+  await waitUntil(() => discoveredTvs.length > 0);
+
+  expect(discoveredTvs).toMatchObject([{ name: 'LG OLED' }]);
+});
+
+test('fetches no LOCATION on an address other than the one that answered', async () => {
+  network.setMdnsBlocked(true);
+  webOsTv.setState({ power: 'off' });
+  const connectTcp = jest.spyOn(platform.sockets, 'connectTcp');
+  const response = `HTTP/1.1 200 OK\r\nST: urn:lge-com:service:webos-second-screen:1\r\nLOCATION: http://${googleTv.ip}:6466/\r\n\r\n`;
+  network.registerUdpPort('127.0.1.30', 1900, (_bytes, sendReply) =>
+    sendReply(Buffer.from(response)),
+  );
+
+  await discoverTvCount(1);
+
+  expect(discoveredTvs).toMatchObject([{ ip: '127.0.1.30', name: null }]);
+  expect(connectTcp).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['Kitchen speaker', { manufacturer: 'Sonos' }, false],
+  ['[LG] webOS TV', {}, true],
+  ['Den', { manufacturer: 'LG Electronics' }, true],
+])('classifies the AirPlay service %s with TXT %j: isListed=%s', async (name, txt, isListed) => {
+  const ip = '127.0.1.30';
+  await discoverTvCount(2);
+
+  network.advertiseService('airplay', { name, txt, ip, hostname: ip, port: 7000 });
+
+  expect(discoveredTvs.some((tv) => tv.ip === ip)).toBe(isListed);
+});
+
+test.each([
+  [{ kind: 'hostname', hostname: 'lgwebostv.local', port: null }, 'LG OLED'],
+  [{ kind: 'ip', ip: '127.0.1.21', port: null }, 'Bedroom TV'],
+  [{ kind: 'ip', ip: '127.0.1.99', port: null }, undefined],
+] as const)('matches the typed address %j to %s', async (address, expectedName) => {
+  await discoverTvCount(2);
+
+  expect(findDiscoveredTv(discoveredTvs, address)?.name).toBe(expectedName);
+});
+
+test('reports nothing after it stops', async () => {
+  await discoverTvCount(2);
+
+  stopDiscovery();
+  googleTv.setState({ power: 'off' });
+
+  expect(discoveredTvs).toHaveLength(2);
+});

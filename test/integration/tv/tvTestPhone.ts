@@ -1,0 +1,78 @@
+import type { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
+import type { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
+import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
+import { createNodeNetworkServices } from '@armrest/dev/network/nodeNetworkServices';
+import { SimulatedNetwork } from '@armrest/dev/network/simulatedNetwork';
+import { createPhoneConditions } from '@armrest/dev/phone/phoneConditions';
+import { createMapStorage, createSimulatedKeychain } from '@armrest/dev/phone/simulatedStorage';
+import { sendWakePackets } from '@armrest/mobile/src/services/network/wakeOnLan';
+import type { TvClient, TvEndpoint, TvPairingStep } from '@armrest/mobile/src/services/tv/tv.types';
+import { createTvClient } from '@armrest/mobile/src/services/tv/tvClient';
+import { createTvEndpoint } from '@armrest/mobile/src/services/tv/tvPairing';
+import { registerCleanup } from '../../support/cleanup';
+import { waitUntil } from '../../support/waitUntil';
+
+/** Fake timers that also follow real time, so a test can skip a timeout while sockets keep working. */
+export function installSkippableTimers(): void {
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+  registerCleanup(() => jest.useRealTimers());
+}
+
+/** The app's TV services on a simulated network. */
+export class TvTestPhone {
+  readonly platform;
+  readonly onEndpointChange = jest.fn();
+
+  constructor(network: SimulatedNetwork) {
+    this.platform = {
+      ...createNodeNetworkServices(network),
+      keychain: createSimulatedKeychain(createMapStorage(), createPhoneConditions()),
+      deviceName: 'Test phone',
+    };
+  }
+
+  createClient(fields: Pick<TvEndpoint, 'kind' | 'ip'> & Partial<TvEndpoint>): TvClient {
+    const client = createTvClient({
+      platform: this.platform,
+      endpoint: { ...createTvEndpoint({ macAddresses: [], ...fields }), ...fields },
+      sendWakePackets: (target) => sendWakePackets(this.platform, { ...target, subnet: null }),
+      onEndpointChange: this.onEndpointChange,
+    });
+    registerCleanup(client.close);
+    return client;
+  }
+
+  /** Pairs as a user does who types the code correctly. Pass `client` to pair it again. */
+  async pairTv(
+    tv: FakeWebOsTv | FakeGoogleTv,
+    client = this.createClient({ kind: tv.kind, ip: tv.ip, macAddresses: tv.macAddresses }),
+  ): Promise<{ client: TvClient; endpoint: TvEndpoint }> {
+    if (tv.kind === 'googletv') await seedGoogleTvIdentity(this.platform.keychain);
+    const onStep = (step: TvPairingStep) => {
+      if (step.name === 'awaiting_code' && tv.kind === 'googletv') {
+        step.submitCode(tv.pairingCode ?? '');
+      }
+    };
+    return { client, endpoint: await client.pairTv({ onStep }) };
+  }
+
+  async connectTv(tv: FakeWebOsTv | FakeGoogleTv): Promise<TvClient> {
+    const { client } = await this.pairTv(tv);
+    await client.connect();
+    // Google TV reports its volume just after the handshake.
+    await waitUntil(() => client.getState().volume !== null);
+    return client;
+  }
+}
+
+/** Starts one fake TV and a phone on a new network, with skippable timers, for the current test. */
+export async function startTvAndPhone<T extends FakeWebOsTv | FakeGoogleTv>(
+  FakeTv: new (network: SimulatedNetwork) => T,
+): Promise<{ tv: T; phone: TvTestPhone }> {
+  installSkippableTimers();
+  const network = new SimulatedNetwork();
+  const tv = new FakeTv(network);
+  await tv.start();
+  registerCleanup(() => tv.stop());
+  return { tv, phone: new TvTestPhone(network) };
+}
