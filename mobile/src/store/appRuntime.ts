@@ -14,7 +14,7 @@ export async function createAppRuntime(platform: PlatformServices) {
     ...core,
     coverStore: createCoverStore(core),
     entitlementStore: await createEntitlementStore(core),
-    inputStore: createInputStore(core),
+    inputStore: createInputStore(),
     tvsStore: await createTvsStore(core),
   };
 }

@@ -1,5 +1,38 @@
-import type { CoreRuntime } from './coreRuntime';
+import { InputChannel } from '../services/input/inputChannel';
+import type { InputClient } from '../services/input/inputConnection';
 
-export function createInputStore(core: CoreRuntime) {
-  return core;
+interface InputStore {
+  /** One channel per client: the agent ends a channel when another opens with the same token. */
+  getChannel: (client: InputClient) => InputChannel;
+  /** Keeps `channel` open until the returned function, which also releases its inputs, is called. */
+  retainChannel: (channel: InputChannel) => () => void;
+}
+
+export function createInputStore(): InputStore {
+  const channels = new WeakMap<InputClient, InputChannel>();
+  const leases = new Set<{ channel: InputChannel }>();
+
+  function closeIfUnused(channel: InputChannel): void {
+    if (![...leases].some((lease) => lease.channel === channel)) channel.closeChannel();
+  }
+
+  return {
+    getChannel(client) {
+      const channel = channels.get(client) ?? new InputChannel(client);
+      channels.set(client, channel);
+      return channel;
+    },
+
+    retainChannel(channel) {
+      const lease = { channel };
+      leases.add(lease);
+      channel.openChannel();
+      return () => {
+        leases.delete(lease);
+        channel.releaseInputs();
+        // React runs the blurred screen's cleanup just before the focused screen's effect.
+        queueMicrotask(() => closeIfUnused(channel));
+      };
+    },
+  };
 }

@@ -15,6 +15,8 @@ export interface ChannelStatus {
   latencyHistoryMs: number[];
   /** The connections that were opened to replace another. */
   reconnectCount: number;
+  /** True from a failure until the agent answers again or the user resets the channel. */
+  isRetrying: boolean;
   /** Why the channel last failed. It remains after a recovery. */
   lastError: AgentError | null;
   /** The agent's latest refusal of an input, such as untypable characters. */
@@ -29,7 +31,19 @@ export function createChannelStatusStore(): ChannelStatusStore {
     playerNumber: null,
     latencyHistoryMs: [],
     reconnectCount: 0,
+    isRetrying: false,
     lastError: null,
     inputError: null,
   }));
+}
+
+/** Why the channel takes no input. Null also while it connects or follows a session change. */
+export function getChannelFault({
+  state,
+  isRetrying,
+  lastError,
+}: ChannelStatus): 'noAccess' | 'playerLimit' | 'noResponse' | null {
+  if (state === 'unavailable') return 'noAccess';
+  if (!isRetrying) return null;
+  return lastError?.errorCode === 'rate_limited' ? 'playerLimit' : 'noResponse';
 }

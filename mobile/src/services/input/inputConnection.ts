@@ -34,7 +34,12 @@ export class InputConnection {
     this.discardSocket();
     this.hasConnected = false;
     this.mustRecreateDevices = false;
-    this.statusStore.setState({ state: 'closed', playerNumber: null, inputError: null });
+    this.statusStore.setState({
+      state: 'closed',
+      isRetrying: false,
+      playerNumber: null,
+      inputError: null,
+    });
   }
 
   performDeepReset(): void {
@@ -51,7 +56,7 @@ export class InputConnection {
     this.discardSocket();
     this.backoffMs = INITIAL_BACKOFF_MS;
     void this.connectSocket();
-    this.statusStore.setState({ state });
+    this.statusStore.setState({ state, isRetrying: false });
   }
 
   private discardSocket(): void {
@@ -100,7 +105,7 @@ export class InputConnection {
     this.discardSocket();
     this.retryTimer = setTimeout(() => void this.connectSocket(), this.backoffMs);
     this.backoffMs = Math.min(this.backoffMs * 2, MAX_BACKOFF_MS);
-    this.statusStore.setState({ state: 'reconnecting', lastError: error });
+    this.statusStore.setState({ state: 'reconnecting', isRetrying: true, lastError: error });
   }
 
   private handleEvent(event: AgentEvent): void {
@@ -112,7 +117,7 @@ export class InputConnection {
 
   private handleReady(playerNumber: number): void {
     if (!this.mustRecreateDevices) {
-      this.statusStore.setState({ state: 'connected', playerNumber });
+      this.statusStore.setState({ state: 'connected', isRetrying: false, playerNumber });
       return;
     }
     // Sent after the first `ready`, so that the next one can only announce the new devices.
@@ -126,7 +131,12 @@ export class InputConnection {
       return;
     }
     const lastError = new AgentError(event.errorCode, event.message);
-    this.statusStore.setState({ state: 'unavailable', playerNumber: null, lastError });
+    this.statusStore.setState({
+      state: 'unavailable',
+      isRetrying: false,
+      playerNumber: null,
+      lastError,
+    });
   }
 
   private recordLatency(latencyMs: number): void {

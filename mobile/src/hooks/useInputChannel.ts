@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import type { ChannelStatus } from '../services/input/channelStatus';
+import type { InputChannel } from '../services/input/inputChannel';
+import { useActiveBox, useAgentClient } from './useActiveBox';
+import { useAppRuntime } from './useAppRuntime';
+import { useCanConnect } from './usePhoneMonitor';
+
+function useActiveChannel(): InputChannel {
+  return useAppRuntime().inputStore.getChannel(useAgentClient());
+}
+
+/**
+ * The active box's channel, open while the calling screen is focused and the phone can connect.
+ * Every input is released on blur, unmount, box switch and backgrounding.
+ */
+export function useInputChannel(): InputChannel {
+  const { inputStore } = useAppRuntime();
+  const channel = useActiveChannel();
+  const isFocused = useIsFocused();
+  const canConnect = useCanConnect();
+
+  useEffect(() => {
+    if (isFocused && canConnect) return inputStore.retainChannel(channel);
+  }, [canConnect, channel, inputStore, isFocused]);
+
+  return channel;
+}
+
+/** Selects from the status of the active box's channel, without opening it. */
+export function useChannelStatus<T>(selector: (status: ChannelStatus) => T): T {
+  return useStore(useActiveChannel().statusStore, selector);
+}
+
+/** Closes the box's sockets, resolves its address again, recreates the devices and polls it. */
+export function useDeepReset() {
+  const { pollBox } = useAppRuntime();
+  const boxId = useActiveBox().id;
+  const channel = useActiveChannel();
+  return useMutation({
+    mutationFn() {
+      channel.performDeepReset();
+      return pollBox(boxId);
+    },
+  });
+}
