@@ -56,7 +56,7 @@ function waitForConnection(
 }
 
 /** The library's `connectTimeout` excludes the handshake, and iOS truncates it to whole seconds. */
-async function destroyUnlessConnected<T>(
+async function destroySocketOnFailure<T>(
   librarySocket: LibrarySocket,
   connection: Promise<T>,
   { host, port, timeoutMs }: ConnectOptions,
@@ -75,7 +75,7 @@ export const tcpSockets: SocketFactory = {
     const librarySocket = new TcpSocket.Socket().connect({ host, port });
     const socket = new NativeByteSocket(librarySocket);
     const connection = waitForConnection(librarySocket, 'connect', options);
-    await destroyUnlessConnected(librarySocket, connection, options);
+    await destroySocketOnFailure(librarySocket, connection, options);
     socket.setNoDelay();
     return socket;
   },
@@ -87,7 +87,7 @@ export const tcpSockets: SocketFactory = {
     const handshake = waitForConnection(librarySocket, 'secureConnect', options).then(() =>
       readPeerPublicKey(librarySocket),
     );
-    const peerPublicKey = await destroyUnlessConnected(librarySocket, handshake, options);
+    const peerPublicKey = await destroySocketOnFailure(librarySocket, handshake, options);
     socket.setNoDelay();
     return { socket, peerPublicKey };
   },

@@ -5,7 +5,8 @@ import type { DatagramListener, UdpSocket } from '../network.types';
 type LibrarySocket = InstanceType<typeof dgram.Socket>;
 
 const EPHEMERAL_PORT = 0;
-// Android never reports the result of a datagram that is still queued when the socket closes.
+// No callback runs for a datagram whose socket closes first. iOS closes the socket itself when the
+// system refuses a send, such as a broadcast without the multicast entitlement.
 const SEND_TIMEOUT_MS = 2000;
 
 function bindSocket(librarySocket: LibrarySocket): Promise<void> {
