@@ -9,7 +9,7 @@ interface Props {
   message: string;
 }
 
-/** The centred opening of a screen that has no header. */
+/** The centred opening of a screen that has no title bar. */
 export function HeroHeading({ graphic, title, message }: Props) {
   return (
     <View style={styles.container}>
@@ -28,8 +28,7 @@ const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
     gap: spacing.gap,
-    paddingTop: 48,
-    paddingBottom: spacing.gutter,
+    paddingVertical: spacing.gutter,
   },
   title: { marginTop: spacing.gap },
 });

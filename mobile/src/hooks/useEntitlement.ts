@@ -1,1 +1,55 @@
-export function useEntitlementMonitor(): void {}
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { EntitlementState, PurchaseRequest } from '../store/entitlementStore';
+import { runBestEffort } from '../utils/runBestEffort';
+import { useAppRuntime } from './useAppRuntime';
+import { useSaveMutation } from './useSaveMutation';
+import { usePhoneStore } from './useStores';
+import { useToast } from './useToast';
+
+// A timer set for the end of the trial would miss a change of the phone's clock.
+const TRIAL_CHECK_INTERVAL_MS = 1000;
+
+const OUTCOME_TOAST_KINDS = {
+  unlocked: 'success',
+  cancelled: 'info',
+  pending: 'info',
+  'nothing-to-restore': 'error',
+  'store-unavailable': 'error',
+} as const;
+
+export function useEntitlementStore<T>(selector: (state: EntitlementState) => T): T {
+  return useStore(useAppRuntime().entitlementStore, selector);
+}
+
+export function useHasTrialEnded(): boolean {
+  return useEntitlementStore((state) => !state.isUnlocked && state.remainingTrialDays === 0);
+}
+
+/** Notices the end of the trial, and a purchase that was completed outside the app. */
+export function useEntitlementMonitor(): void {
+  const { entitlementStore } = useAppRuntime();
+  const isUnlocked = useEntitlementStore((state) => state.isUnlocked);
+  const isInForeground = usePhoneStore((state) => state.isInForeground);
+
+  useEffect(() => {
+    if (isUnlocked || !isInForeground) return;
+    const { refreshTrial, syncWithStore } = entitlementStore.getState();
+    runBestEffort(syncWithStore());
+    refreshTrial();
+    const timer = setInterval(refreshTrial, TRIAL_CHECK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [entitlementStore, isInForeground, isUnlocked]);
+}
+
+export function usePurchase() {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const requestPurchase = useEntitlementStore((state) => state.requestPurchase);
+  const { mutate, isPending, variables } = useSaveMutation(async (request: PurchaseRequest) => {
+    const outcome = await requestPurchase(request);
+    showToast(OUTCOME_TOAST_KINDS[outcome], t(`purchase.outcome.${outcome}`));
+  });
+  return { requestPurchase: mutate, pendingRequest: isPending ? variables : null };
+}

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
+import { BackButton } from './BackButton';
 
 interface Props {
   title: string;
@@ -13,15 +11,9 @@ interface Props {
 }
 
 export function StackHeader({ title, children }: Props) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton
-        icon="chevron-left"
-        label={t('common.goBack')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
         {title}
       </AppText>

@@ -17,8 +17,8 @@ export function ReadingGrid({ boxId, isStale }: Props) {
   const { t } = useTranslation();
   const telemetry = useLiveState(boxId, (state) => state.telemetry);
   const history = useLiveState(boxId, (state) => state.history);
-  const isWide = useWindowDimensions().width >= sizes.twoColumnMinWidth;
-  const tileStyle = isWide ? styles.quarterTile : styles.halfTile;
+  const columnCount = useWindowDimensions().width >= sizes.twoColumnMinWidth ? 4 : 2;
+  const tileStyle = columnCount === 4 ? styles.quarterTile : styles.halfTile;
 
   if (telemetry === null && isStale) return null;
   if (telemetry === null) {
@@ -38,12 +38,20 @@ export function ReadingGrid({ boxId, isStale }: Props) {
   }
 
   const samples = history.map((poll) => poll.telemetry);
+  const tiles = buildReadingTiles(telemetry, samples);
+  const spanningTile = tiles.length % columnCount === 1 ? tiles.at(-1) : undefined;
   return (
     <>
       {isStale && <SectionHeader title={t('dashboard.lastReadings')} />}
       <View style={styles.grid}>
-        {buildReadingTiles(telemetry, samples).map((tile) => (
-          <ReadingTile key={tile.title} tile={tile} isStale={isStale} style={tileStyle} />
+        {tiles.map((tile) => (
+          <ReadingTile
+            key={tile.title}
+            tile={tile}
+            isStale={isStale}
+            isInline={tile === spanningTile}
+            style={tileStyle}
+          />
         ))}
       </View>
     </>

@@ -6,22 +6,24 @@ import { Icon } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
 import { Sparkline } from '../../components/Sparkline';
 import { UsageMeter } from '../../components/UsageMeter';
-import { colors, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import type { ReadingTileModel } from './readingTiles';
 
 interface Props {
   tile: ReadingTileModel;
   isStale: boolean;
+  /** Puts the value beside the title, for a tile that spans the grid. */
+  isInline: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function ReadingTile({ tile, isStale, style }: Props) {
+export function ReadingTile({ tile, isStale, isInline, style }: Props) {
   const { t } = useTranslation();
   const { title, icon, value, detail, sparkline, meterFraction } = tile;
   const color = isStale || value === undefined ? colors.textSecondary : tile.color;
 
   return (
-    <Card accessible style={[styles.tile, style]}>
+    <Card accessible style={[styles.tile, isInline && styles.inlineTile, style]}>
       <View style={styles.titleLine}>
         <Icon name={icon} size={16} color={color} />
         <AppText variant="secondary" numberOfLines={1} style={styles.title}>
@@ -34,7 +36,11 @@ export function ReadingTile({ tile, isStale, style }: Props) {
         </AppText>
       ) : (
         <View style={styles.valueLine}>
-          <AppText variant="reading" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant={isInline ? 'heading' : 'reading'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {value}
           </AppText>
           <AppText variant="secondary" style={styles.detail}>
@@ -66,6 +72,12 @@ export function ReadingTileSkeleton({ style }: Pick<Props, 'style'>) {
 
 const styles = StyleSheet.create({
   tile: { gap: 6, paddingVertical: 14, paddingHorizontal: 14 },
+  inlineTile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    borderRadius: radii.list,
+  },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
   valueLine: {

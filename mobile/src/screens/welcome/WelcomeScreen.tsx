@@ -4,7 +4,7 @@ import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { HeroHeading } from '../../components/HeroHeading';
-import { IconButton } from '../../components/IconButton';
+import { NavigationHeader } from '../../components/layout/NavigationHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { usePlatform } from '../../hooks/useAppRuntime';
@@ -18,6 +18,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
 
   return (
     <ScreenFrame isNarrow>
+      <NavigationHeader />
       <ScreenScrollView>
         <HeroHeading
           graphic={<AppLogo size={96} />}
@@ -43,13 +44,6 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
             </AppText>
           )}
         </View>
-        <View style={styles.settingsButton}>
-          <IconButton
-            icon="settings"
-            label={t('common.settings')}
-            onPress={() => navigation.navigate('AppSettings')}
-          />
-        </View>
       </ScreenScrollView>
     </ScreenFrame>
   );
@@ -57,5 +51,4 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
 
 const styles = StyleSheet.create({
   buttons: { marginTop: 'auto', gap: spacing.gap },
-  settingsButton: { position: 'absolute', top: spacing.xs, right: spacing.gutter },
 });

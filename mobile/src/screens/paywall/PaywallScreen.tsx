@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppLogo } from '../../components/AppLogo';
+import { HeroHeading } from '../../components/HeroHeading';
+import { IconTile } from '../../components/IconTile';
+import { NavigationHeader } from '../../components/layout/NavigationHeader';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { PurchaseButton } from '../../components/PurchaseButton';
+import { usePurchase } from '../../hooks/useEntitlement';
+import { colors } from '../../theme';
+
+const FEATURES = [
+  { name: 'controller', icon: 'gamepad', color: colors.brand },
+  { name: 'library', icon: 'grid', color: colors.violet },
+  { name: 'rescue', icon: 'activity', color: colors.positive },
+  { name: 'remote', icon: 'tv', color: colors.orange },
+] as const;
+
+export function PaywallScreen() {
+  const { t } = useTranslation();
+  const purchase = usePurchase();
+
+  return (
+    <ScreenFrame isNarrow>
+      <NavigationHeader />
+      <ScreenScrollView>
+        <HeroHeading
+          graphic={<AppLogo size={84} />}
+          title={t('purchase.trialEnded')}
+          message={t('purchase.paywallMessage')}
+        />
+        <ListGroup>
+          {FEATURES.map(({ name, icon, color }) => (
+            <ListRow
+              key={name}
+              leading={<IconTile icon={icon} color={color} />}
+              title={t(`purchase.features.${name}.title`)}
+              subtitle={t(`purchase.features.${name}.summary`)}
+            />
+          ))}
+        </ListGroup>
+        <View style={styles.spacer} />
+        <PurchaseButton label={t('purchase.buyUnlock')} request="buyUnlock" purchase={purchase} />
+        <PurchaseButton
+          label={t('purchase.restorePurchase')}
+          request="restorePurchase"
+          purchase={purchase}
+        />
+      </ScreenScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  spacer: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { useAllBoxStatuses, useBoxStatus } from '../../hooks/useBoxStatus';
+import { useLiveState } from '../../hooks/useLiveState';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useBoxesStore } from '../../hooks/useStores';
+import { colors } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
+
+export function DeviceSettings() {
+  const activeBoxId = useBoxesStore((state) => state.activeBoxId);
+  return (
+    <ListGroup>
+      <FleetRow />
+      <TvsRow />
+      {activeBoxId !== null && <DiagnosticsRow boxId={activeBoxId} />}
+    </ListGroup>
+  );
+}
+
+function FleetRow() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const statuses = useAllBoxStatuses();
+  const boxCount = statuses.length;
+  const onlineCount = statuses.filter((status) => status === 'online').length;
+
+  function openFleet() {
+    if (boxCount > 0) navigation.navigate('Fleet');
+    else navigation.navigate('Pairing', { method: 'pin' });
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon="server" />}
+      title={t('fleet.title')}
+      subtitle={
+        boxCount > 0 ? t('settings.fleetSummary', { onlineCount, boxCount }) : t('settings.noBoxes')
+      }
+      onPress={openFleet}
+    />
+  );
+}
+
+function TvsRow() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <ListRow
+      leading={<IconTile icon="tv" color={colors.orange} />}
+      title={t('settings.tvs')}
+      onPress={() => navigation.navigate('TvList')}
+    />
+  );
+}
+
+function DiagnosticsRow({ boxId }: { boxId: string }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const status = useBoxStatus(boxId);
+  const latencyMs = useLiveState(boxId, (state) => state.history.at(-1)?.latencyMs);
+  const connectedText = joinDetails([
+    t('settings.connected'),
+    t('common.milliseconds', { value: latencyMs }),
+  ]);
+  return (
+    <ListRow
+      leading={<IconTile icon="wifi" color={colors.caution} />}
+      title={t('settings.diagnostics')}
+      subtitle={status === 'online' ? connectedText : t(`box.status.${status}`)}
+      onPress={() => navigation.navigate('Diagnostics')}
+    />
+  );
+}
