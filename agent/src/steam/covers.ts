@@ -64,9 +64,13 @@ export async function findCover(
 }
 
 function findEntries(directories: ImageDirectory[], names: string[]): string[] {
-  return directories.flatMap(({ path, entryNames }) =>
-    names.filter((name) => entryNames.has(name)).map((name) => `${path}/${name}`),
-  );
+  const paths: string[] = [];
+  for (const { path, entryNames } of directories) {
+    for (const name of names) {
+      if (entryNames.has(name)) paths.push(`${path}/${name}`);
+    }
+  }
+  return paths;
 }
 
 async function listNestedPaths(host: LinuxHost, directories: string[]): Promise<string[]> {

@@ -11,6 +11,7 @@ test.each([
   ['as Steam writes it', MANIFEST],
   ['with CRLF line ends', MANIFEST.replaceAll('\n', '\r\n')],
   ['with a byte order mark', `\uFEFF${MANIFEST}`],
+  ['with a comment', MANIFEST.replace('\t"name"', '// "name" "Old"\n\t"name"')],
   ['without a final line end', MANIFEST.trimEnd()],
   ['with keys in another case', MANIFEST.replace('appid', 'appID').replace('LastP', 'lastp')],
 ])('reads a manifest %s', (_description, text) => {
@@ -45,7 +46,7 @@ test('names a game after its directory when the name is empty', () => {
 
 test('rejects a manifest that is cut at any character', () => {
   const property = fc.property(fc.nat(MANIFEST.lastIndexOf('}')), (length) => {
-    expect(() => parseText(MANIFEST.slice(0, length))).toThrow('Unexpected end of input');
+    expect(() => parseText(MANIFEST.slice(0, length))).toThrow('truncated');
   });
 
   fc.assert(property, { seed: 8747 });

@@ -1,4 +1,5 @@
-import { getVdfInteger, getVdfString, parseTextVdf, parseUint32 } from './vdf';
+import { getVdfInteger, getVdfString, parseUint32, type VdfObject } from './vdf';
+import { iterateVdfEntries } from './vdfEntries';
 
 const STATE_INSTALLED = 4;
 const STATE_UPDATE_RUNNING = 256;
@@ -37,7 +38,10 @@ export interface AppManifest {
 
 /** Parses `steamapps/appmanifest_<id>.acf`. */
 export function parseAppManifest(bytes: Buffer): AppManifest {
-  const appState = parseTextVdf(bytes);
+  const appState: VdfObject = {};
+  for (const { keyPath, key, value } of iterateVdfEntries(bytes)) {
+    if (keyPath.length === 1) appState[key] = value;
+  }
   const appIdText = getVdfString(appState, 'appid');
   const appId = parseUint32(appIdText);
   if (appId === 0) throw new Error(`App manifest has no valid id: appid=${appIdText}`);
