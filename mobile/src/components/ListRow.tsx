@@ -9,6 +9,7 @@ interface Props extends AccessibilityProps {
   title: string;
   subtitle?: string;
   subtitleVariant?: 'secondary' | 'mono';
+  subtitleLineLimit?: number;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
@@ -21,6 +22,7 @@ export function ListRow({
   title,
   subtitle,
   subtitleVariant = 'secondary',
+  subtitleLineLimit,
   leading,
   trailing,
   onPress,
@@ -40,7 +42,11 @@ export function ListRow({
         >
           {title}
         </AppText>
-        {subtitle ? <AppText variant={subtitleVariant}>{subtitle}</AppText> : null}
+        {subtitle ? (
+          <AppText variant={subtitleVariant} numberOfLines={subtitleLineLimit}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </View>
       {trailing}
       {hasChevron && <Icon name="chevron-right" color={colors.textSecondary} />}

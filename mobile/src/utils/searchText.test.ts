@@ -1,4 +1,4 @@
-import { normalizeSearchText } from './searchText';
+import { createSearchFilter, normalizeSearchText } from './searchText';
 
 test.each([
   ['case', 'EMBER Ridge', 'ember ridge'],
@@ -21,3 +21,15 @@ test.each(['ゲーム', '星の旅', '별의 여행', 'खेल', 'لعبة', '
     expect(normalizeSearchText(text)).toBe(text);
   },
 );
+
+const TITLES = ['Ember Ridge', 'Café Étoile', 'C++ (Deluxe)'];
+
+test.each([
+  ['  ', TITLES],
+  ['ETOI', ['Café Étoile']],
+  ['ridge emb', ['Ember Ridge']],
+  ['++ (', ['C++ (Deluxe)']],
+  ['ember café', []],
+])('the query "%s" selects %j', (query, expectedTitles) => {
+  expect(createSearchFilter(TITLES, String)(query)).toEqual(expectedTitles);
+});

@@ -16,18 +16,31 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
 };
 
-/** Replaces the curly quotes that a phone's keyboard inserts with ASCII quotes. */
-export function normalizeQuotes(text: string): string {
-  return text.replace(/[‘’‚]/g, "'").replace(/[“”„]/g, '"');
-}
-
 /** The form in which a query and the searched text are compared. */
 export function normalizeSearchText(text: string): string {
-  return normalizeQuotes(normalizeTypedText(text.replace(TRADEMARK_SIGNS, '')))
+  return normalizeTypedText(text.replace(TRADEMARK_SIGNS, ''))
+    .replace(/[‘’‚]/g, "'")
+    .replace(/[“”„]/g, '"')
     .toLowerCase()
     .normalize('NFD')
     .replace(COMBINING_ACCENTS, '')
     .normalize('NFC')
     .replace(/[^ -~]/g, (character) => LETTER_REPLACEMENTS[character] ?? character)
     .replace(/\s+/g, ' ');
+}
+
+/** Returns a function that selects the items whose text contains every word of a query. */
+export function createSearchFilter<Item>(
+  items: readonly Item[],
+  getText: (item: Item) => string,
+): (query: string) => readonly Item[] {
+  let normalizedTexts: string[] | undefined;
+  return function filterItems(query) {
+    const words = normalizeSearchText(query).split(' ').filter(Boolean);
+    if (words.length === 0) return items;
+    // Built at the first search, so a long list appears without this cost.
+    normalizedTexts ??= items.map((item) => normalizeSearchText(getText(item)));
+    const matches = normalizedTexts.map((text) => words.every((word) => text.includes(word)));
+    return items.filter((_item, index) => matches[index]);
+  };
 }

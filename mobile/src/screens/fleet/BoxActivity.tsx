@@ -24,7 +24,7 @@ export function BoxActivity({ boxId }: Props) {
     <View style={styles.row}>
       {nowPlaying ? (
         <>
-          <GameCover boxId={boxId} {...nowPlaying} style={styles.cover} />
+          <GameCover boxId={boxId} {...nowPlaying} isThumbnail style={styles.cover} />
           <View style={styles.texts}>
             <AppText variant="label" numberOfLines={1}>
               {nowPlaying.title}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { colors } from '../theme';
+import { EmptyState } from './EmptyState';
+
+export interface SearchProps {
+  searchText: string;
+  onClearSearch: () => void;
+}
+
+export function NoSearchResults({ searchText, onClearSearch }: SearchProps) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search"
+      color={colors.textSecondary}
+      title={t('games.search.noResultsTitle')}
+      message={t('games.search.noResultsMessage', { query: searchText.trim() })}
+      action={{ label: t('games.search.showAll'), onPress: onClearSearch }}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { replaceGameLibrary, selectGameLibrary } from '../database/gameLibraries.repository';
+import type { AgentClient } from '../services/agent/agentClient.types';
+import {
+  fetchDownloads,
+  fetchGameLibrary,
+  fetchSteamStatus,
+  quitGame,
+} from '../services/agent/api/games.api';
+import { runBestEffort } from '../utils/runBestEffort';
+import { useActiveBox, useAgentClient } from './useActiveBox';
+import { useAgentQuery } from './useAgentQuery';
+import { useAppRuntime } from './useAppRuntime';
+import { useToast } from './useToast';
+
+// Shared by the library and the downloads, so a finished download moves into the grid.
+const REFETCH_OPTIONS = { refetchIntervalMs: 5000 };
+
+export type GameLibraryState = ReturnType<typeof useGameLibrary>;
+
+/** `games` are the cached ones until the box answers, and undefined when there are neither. */
+export function useGameLibrary() {
+  const { database, queryClient } = useAppRuntime();
+  const boxId = useActiveBox().id;
+  const cacheOptions = queryOptions({
+    queryKey: [boxId, 'cachedGames'],
+    queryFn: () => selectGameLibrary(database, boxId),
+    staleTime: Infinity,
+  });
+
+  async function refreshLibrary(client: AgentClient) {
+    // An unreadable cache is replaced like a missing one.
+    const cachedLibrary = await queryClient.ensureQueryData(cacheOptions).catch(() => null);
+    const library = await fetchGameLibrary(client, cachedLibrary);
+    if (library !== cachedLibrary) {
+      queryClient.setQueryData(cacheOptions.queryKey, library);
+      runBestEffort(replaceGameLibrary(database, boxId, library));
+    }
+    return library;
+  }
+
+  const cacheQuery = useQuery(cacheOptions);
+  const { error, refetch } = useAgentQuery('games', refreshLibrary, REFETCH_OPTIONS);
+  return { games: cacheQuery.data?.games, isReadingCache: cacheQuery.isPending, error, refetch };
+}
+
+export function useDownloads() {
+  return useAgentQuery('downloads', fetchDownloads, REFETCH_OPTIONS);
+}
+
+export function useSteamStatus() {
+  return useAgentQuery('steam', fetchSteamStatus);
+}
+
+export function useQuitGame(title: string) {
+  const { t } = useTranslation();
+  const { pollBox } = useAppRuntime();
+  const boxId = useActiveBox().id;
+  const client = useAgentClient();
+  const { showToast, showErrorToast } = useToast();
+  return useMutation({
+    mutationFn: (appId: number) => quitGame(client, appId),
+    async onSuccess() {
+      showToast('success', t('games.quit.done', { title }));
+      await pollBox(boxId);
+    },
+    onError: showErrorToast,
+  });
+}

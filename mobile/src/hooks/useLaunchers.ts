@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import {
+  deleteCustomLauncher,
+  selectCustomLaunchers,
+  upsertCustomLauncher,
+} from '../database/customLaunchers.repository';
+import { fetchAllowedLaunchers } from '../services/agent/api/launchers.api';
+import type { CustomLauncher } from '../types/game.types';
+import { useActiveBox } from './useActiveBox';
+import { useAgentQuery } from './useAgentQuery';
+import { useAppRuntime } from './useAppRuntime';
+import { useSaveMutation } from './useSaveMutation';
+
+const RESOURCE_NAME = 'customLaunchers';
+
+export function useCustomLaunchers() {
+  const { database } = useAppRuntime();
+  const boxId = useActiveBox().id;
+  return useQuery({
+    queryKey: [boxId, RESOURCE_NAME],
+    queryFn: () => selectCustomLaunchers(database, boxId),
+  });
+}
+
+export function useLauncherMutations() {
+  const { database, queryClient } = useAppRuntime();
+  const boxId = useActiveBox().id;
+  const reloadLaunchers = () => queryClient.invalidateQueries({ queryKey: [boxId, RESOURCE_NAME] });
+
+  const saveMutation = useSaveMutation((launcher: CustomLauncher) =>
+    upsertCustomLauncher(database, boxId, launcher).then(reloadLaunchers),
+  );
+  const deleteMutation = useSaveMutation((launcherId: string) =>
+    deleteCustomLauncher(database, launcherId).then(reloadLaunchers),
+  );
+  return { saveMutation, deleteMutation };
+}
+
+export function useAllowedLaunchers() {
+  return useAgentQuery('allowedLaunchers', fetchAllowedLaunchers);
+}

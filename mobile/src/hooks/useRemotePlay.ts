@@ -1,0 +1,10 @@
+import { fetchRemotePlayHosts } from '../services/agent/api/remotePlay.api';
+import { useAgentQuery } from './useAgentQuery';
+
+const REFETCH_INTERVAL_MS = 10_000;
+
+export function useRemotePlayHosts() {
+  return useAgentQuery('remotePlayHosts', fetchRemotePlayHosts, {
+    refetchIntervalMs: REFETCH_INTERVAL_MS,
+  });
+}

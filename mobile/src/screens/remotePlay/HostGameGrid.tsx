@@ -1,0 +1,78 @@
+import type { RemotePlayHost } from '@armrest/shared';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CoverGrid } from '../../components/CoverGrid';
+import type { TileGame } from '../../components/CoverTile';
+import { NoSearchResults } from '../../components/NoSearchResults';
+import { SearchField } from '../../components/SearchField';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useActiveBox } from '../../hooks/useActiveBox';
+import { useLaunch } from '../../hooks/useLaunch';
+import { useNameSearch } from '../../hooks/useNameSearch';
+import { sortByName } from '../../services/games/gameOrder';
+import { spacing } from '../../theme';
+
+interface Props {
+  host: RemotePlayHost;
+}
+
+/** Steam starts the box's own copy of such a game instead of a stream. */
+function isInstalledOnBox({ games }: RemotePlayHost, appId: number): boolean {
+  return games.some((game) => game.appId === appId && game.isInstalledOnBox);
+}
+
+export function HostGameGrid({ host }: Props) {
+  const { t } = useTranslation();
+  const box = useActiveBox();
+  const launchTarget = useLaunch();
+  const [searchText, setSearchText] = useState('');
+
+  const games = useMemo(() => {
+    const namedGames = host.games.map(({ appId, name, coverUrl }) => ({
+      appId,
+      name: name ?? t('remotePlay.unnamedGame', { appId }),
+      coverUrl,
+    }));
+    return sortByName(namedGames);
+  }, [host.games, t]);
+  const matchingGames = useNameSearch(games, searchText);
+
+  const startGame = useCallback(
+    ({ appId, name }: TileGame) => {
+      if (isInstalledOnBox(host, appId)) launchTarget({ kind: 'game', name, appId });
+      else launchTarget({ kind: 'stream', name, appId, hostId: host.id, hostName: host.name });
+    },
+    [host, launchTarget],
+  );
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          placeholder={t('games.search.gameCount', { count: games.length })}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <CoverGrid
+        games={matchingGames}
+        searchText={searchText}
+        getBadge={({ appId }) =>
+          isInstalledOnBox(host, appId) ? t('remotePlay.installedOnBox') : undefined
+        }
+        onPressGame={startGame}
+      >
+        {matchingGames.length === 0 ? (
+          <NoSearchResults searchText={searchText} onClearSearch={() => setSearchText('')} />
+        ) : (
+          <SectionHeader title={t('remotePlay.streamTo', { name: box.name })} />
+        )}
+      </CoverGrid>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
+});

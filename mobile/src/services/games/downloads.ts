@@ -1,0 +1,29 @@
+import type { Download } from '@armrest/shared';
+import { t } from 'i18next';
+import { roundToTenth } from '../../utils/formatSize';
+
+const BYTES_PER_MB = 1e6;
+const BYTES_PER_GB = 1e9;
+const STATE_PRIORITIES = { downloading: 0, paused: 1, queued: 2 };
+
+export function sortDownloads(downloads: readonly Download[]): Download[] {
+  return [...downloads].sort(
+    (first, second) => STATE_PRIORITIES[first.state] - STATE_PRIORITIES[second.state],
+  );
+}
+
+/** `12.4 of 31 GB` while Steam transfers, and the state otherwise. */
+export function describeDownload({ state, downloadedBytes, totalBytes }: Download): string {
+  if (state !== 'downloading') return t(`games.downloads.${state}`);
+  if (totalBytes === 0) return t('games.downloads.starting');
+  if (totalBytes < BYTES_PER_GB) {
+    return t('games.downloads.megabytes', {
+      downloaded: Math.round(downloadedBytes / BYTES_PER_MB),
+      total: Math.ceil(totalBytes / BYTES_PER_MB),
+    });
+  }
+  return t('games.downloads.gigabytes', {
+    downloaded: roundToTenth(downloadedBytes / BYTES_PER_GB),
+    total: roundToTenth(totalBytes / BYTES_PER_GB),
+  });
+}

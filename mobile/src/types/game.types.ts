@@ -1,0 +1,23 @@
+import type { Game, Launcher } from '@armrest/shared';
+
+export interface GameLibrary {
+  /** Most recently played first. */
+  games: Game[];
+  etag: string | null;
+}
+
+export interface CustomLauncher extends Launcher {
+  id: string;
+}
+
+export interface LauncherTarget {
+  kind: 'launcher';
+  name: string;
+  command: string;
+}
+
+/** What a box can start. `name` is for messages. */
+export type LaunchTarget =
+  | { kind: 'game'; name: string; appId: number }
+  | LauncherTarget
+  | { kind: 'stream'; name: string; appId: number; hostId: string; hostName: string };
