@@ -38,7 +38,7 @@ export async function runPowerCommand(
 }
 
 /** Resolves to an answer such as `yes`, `challenge` or `na`, or to null when logind gives none. */
-async function readLogindAnswer(
+export async function readLogindAnswer(
   host: LinuxHost,
   commandId: PowerCommandId,
 ): Promise<string | null> {

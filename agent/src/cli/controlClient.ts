@@ -36,7 +36,7 @@ export async function sendControlRequest<T>(
   if (!response) {
     throw new Error(
       `armrest-agent is not running for the user ${host.userName}. ` +
-        'Start it with "armrest-agent run", then try again.',
+        'Start it with "armrest-agent setup", then try again.',
     );
   }
   if (response.statusCode !== 200) throw new Error(await text(response));

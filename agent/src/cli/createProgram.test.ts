@@ -78,7 +78,7 @@ describe('pair', () => {
   });
 
   test('fails with the next step when the agent is not running', async () => {
-    await expect(runCli('pair')).rejects.toThrow(/not running.*"armrest-agent run"/);
+    await expect(runCli('pair')).rejects.toThrow(/not running.*"armrest-agent setup"/);
   });
 });
 

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { AGENT_VERSION } from '../agentVersion';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { registerLauncherCommands } from '../launchers/launchers.cli';
+import { registerSetupCommands } from '../setup/setup.cli';
 import { registerAllowlistCommand } from './allowlist.cli';
 import { registerPairingCommands } from './pairing.cli';
 import { registerRunCommand } from './run.cli';
@@ -12,6 +13,7 @@ export function createProgram(host: LinuxHost): Command {
     .version(AGENT_VERSION)
     .enablePositionalOptions()
     .showHelpAfterError('Run "armrest-agent --help" for usage.');
+  registerSetupCommands(program, host);
   registerRunCommand(program, host);
   registerPairingCommands(program, host);
   registerAllowlistCommand(program, host);

@@ -1,7 +1,12 @@
 import type { Command } from 'commander';
 import * as z from 'zod';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { pairedDeviceSchema, pairingCodeSchema, pinOutcomeSchema } from '../pairing/pairing.types';
+import {
+  pairedDeviceSchema,
+  pairingCodeSchema,
+  pinOutcomeSchema,
+  type PairingCode,
+} from '../pairing/pairing.types';
 import { PIN_LIFETIME_MS } from '../pairing/pinSession';
 import { sendControlRequest } from './controlClient';
 import { formatPairingCode } from './formatPairingCode';
@@ -18,11 +23,7 @@ export function registerPairingCommands(program: Command, host: LinuxHost): void
     .description('show a new PIN and QR code, and wait for a phone')
     .option('--json', "print the QR code's payload and exit")
     .action(async (options: { json?: boolean }) => {
-      const pairingCode = await sendControlRequest(
-        host,
-        { method: 'POST', path: '/pairing' },
-        pairingCodeSchema,
-      );
+      const pairingCode = await requestPairingCode(host);
       if (options.json) {
         console.log(JSON.stringify(pairingCode.qrPayload));
         return;
@@ -41,6 +42,11 @@ export function registerPairingCommands(program: Command, host: LinuxHost): void
     .description("end a phone's access to this box")
     .argument('<id>', 'an id from list-devices')
     .action((deviceId: string) => revokeDevice(host, deviceId.trim().toLowerCase()));
+}
+
+/** Opens a new PIN on the running agent. */
+export function requestPairingCode(host: LinuxHost): Promise<PairingCode> {
+  return sendControlRequest(host, { method: 'POST', path: '/pairing' }, pairingCodeSchema);
 }
 
 async function waitForPairedDevice(host: LinuxHost): Promise<void> {

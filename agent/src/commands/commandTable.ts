@@ -4,6 +4,7 @@ import { DISPLAY_COMMANDS } from './display.commands';
 import { INPUT_COMMANDS } from './input.commands';
 import { LAUNCHER_COMMANDS } from './launcher.commands';
 import { SESSION_COMMANDS } from './session.commands';
+import { SETUP_COMMANDS } from './setup.commands';
 import { STEAM_COMMANDS } from './steam.commands';
 import { SYSTEMD_COMMANDS } from './systemd.commands';
 import { WAKE_ON_LAN_COMMANDS } from './wakeOnLan.commands';
@@ -19,6 +20,7 @@ export const COMMAND_TABLE = {
   ...STEAM_COMMANDS,
   ...SYSTEMD_COMMANDS,
   ...WAKE_ON_LAN_COMMANDS,
+  ...SETUP_COMMANDS,
 };
 
 export type CommandId = keyof typeof COMMAND_TABLE;

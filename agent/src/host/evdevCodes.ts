@@ -1,3 +1,5 @@
+export const UINPUT_PATH = '/dev/uinput';
+
 // Names and values of linux/input.h and linux/input-event-codes.h.
 export const BUS_USB = 0x03;
 export const BUS_VIRTUAL = 0x06;

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { accessSync, constants, existsSync, readdirSync, readFileSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { LinuxHost } from './linuxHost.types';
@@ -34,6 +34,15 @@ export function listHostDirectorySync(host: HostRoot, path: string): string[] {
     return readdirSync(resolveHostPath(host, path));
   } catch {
     return [];
+  }
+}
+
+export function isHostPathWritable(host: HostRoot, path: string): boolean {
+  try {
+    accessSync(resolveHostPath(host, path), constants.W_OK);
+    return true;
+  } catch {
+    return false;
   }
 }
 

@@ -1,13 +1,15 @@
-import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import * as z from 'zod';
 import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { replaceFile } from '../host/replaceFile';
 
 const FORMAT_VERSION = 1;
 const envelopeSchema = z.looseObject({ formatVersion: z.int() });
 
-function resolveStatePath(host: LinuxHost, fileName: string): string {
+/** Without `fileName`, resolves the state directory. */
+export function resolveStatePath(host: LinuxHost, fileName = ''): string {
   return resolveHostPath(host, host.configDirectory, 'armrest', fileName);
 }
 
@@ -30,20 +32,14 @@ export function readStateFile<T>(
   return validateContent(path, content, schema);
 }
 
-/**
- * Replaces the file atomically, or throws and leaves it as it was. write-file-atomic does not fit:
- * it ignores a short write, so on a nearly full disk it would install a truncated file.
- */
+/** Replaces the file atomically, or throws and leaves it as it was. */
 export function writeStateFile(host: LinuxHost, fileName: string, content: object): void {
   const path = resolveStatePath(host, fileName);
-  const temporaryPath = `${path}.${process.pid}.tmp`;
   const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...content }, null, 2);
   try {
     mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-    writeFileSync(temporaryPath, `${text}\n`, { mode: 0o600, flush: true });
-    renameSync(temporaryPath, path);
+    replaceFile(path, `${text}\n`, 0o600);
   } catch (error) {
-    rmSync(temporaryPath, { force: true });
     throw new Error(`State file was not saved: path=${path} cause=${String(error)}`, {
       cause: error,
     });

@@ -44,9 +44,14 @@ export class StateStore {
   }
 }
 
+/** Returns null before the first start. Throws when the state file is damaged. */
+export function readSavedState(host: LinuxHost): AgentState | null {
+  return readStateFile(host, STATE_FILE_NAME, agentStateSchema);
+}
+
 /** Creates the key and certificate on the first start. Rejects when the state file is damaged. */
 export async function loadStateStore(host: LinuxHost): Promise<StateStore> {
-  const savedState = readStateFile(host, STATE_FILE_NAME, agentStateSchema);
+  const savedState = readSavedState(host);
   if (savedState) return new StateStore(host, savedState);
 
   const initialState = { tlsIdentity: await createTlsIdentity(), devices: [], pinFailures: null };

@@ -1,9 +1,8 @@
+import { UINPUT_PATH } from '../evdevCodes';
 import type { InputHost, KeyboardLayout, Keymap } from '../inputHost.types';
 import { openLibc, openXkbCommon, type Libc, type XkbCommon } from './nativeLibraries';
 import { createUinputDevice, type Ioctl } from './uinputDevice';
 import { compileKeymap } from './xkbKeymap';
-
-const UINPUT_PATH = '/dev/uinput';
 
 /** Runs only under Bun. Each library is bound on first use, so the agent starts without them. */
 export function createFfiInputHost(): InputHost {

@@ -1,0 +1,74 @@
+import { DEFAULT_AGENT_PORT } from '@armrest/shared';
+import { isAgentRunning } from '../../cli/controlClient';
+import { listLanAddresses } from '../../discovery/lanAddresses';
+import { readHostFileSync } from '../../host/hostFiles';
+import type { LinuxHost } from '../../host/linuxHost.types';
+import { listAllowedLaunchers } from '../../launchers/launcherAllowlist';
+import { readUnitProperties } from '../../services/unitStates';
+import { AGENT_UNIT } from '../../services/wellKnownUnits';
+import { readSavedState } from '../../state/stateStore';
+import { isLingerEnabled } from '../linger';
+import { SERVICE_LOG_COMMAND } from '../userService';
+import type { CheckResult } from './check.types';
+
+const SOCKET_TABLE_PATHS = ['/proc/net/tcp', '/proc/net/tcp6'];
+// A row holds the local address, the remote address and the state in hex. 0A is TCP_LISTEN.
+const LISTENER_PATTERN = new RegExp(`:${DEFAULT_AGENT_PORT.toString(16)} \\S+ 0A `, 'i');
+
+export async function checkService(host: LinuxHost): Promise<CheckResult> {
+  const [service] = await readUnitProperties(host, [AGENT_UNIT]);
+  if (!service?.isInstalled) {
+    return { status: 'failed', summary: 'Not installed', fix: 'armrest-agent setup' };
+  }
+  if (service.activeState === 'inactive') {
+    const fix = 'systemctl --user enable --now armrest-agent';
+    return { status: 'failed', summary: 'Stopped', fix };
+  }
+  if (service.activeState !== 'active' || !(await isAgentRunning(host))) {
+    const fix = `See why with: ${SERVICE_LOG_COMMAND}`;
+    return { status: 'failed', summary: 'The agent has not started', fix };
+  }
+  if (!isLingerEnabled(host)) {
+    return {
+      status: 'failed',
+      summary: `Runs only while ${host.userName} is logged in`,
+      fix: `sudo loginctl enable-linger ${host.userName}`,
+    };
+  }
+  return { status: 'passed', summary: 'Running, also while nobody is logged in' };
+}
+
+export function checkSavedState(host: LinuxHost): CheckResult {
+  try {
+    listAllowedLaunchers(host);
+    const deviceCount = readSavedState(host)?.devices.length ?? 0;
+    const summary = `${deviceCount} paired ${deviceCount === 1 ? 'phone' : 'phones'}`;
+    return { status: 'passed', summary };
+  } catch (error) {
+    const [summary = ''] = (error as Error).message.split('\n');
+    return { status: 'failed', summary, fix: 'Restore that file, or delete it to start over.' };
+  }
+}
+
+export async function checkPort(host: LinuxHost): Promise<CheckResult> {
+  const isPortBound = SOCKET_TABLE_PATHS.some((path) =>
+    LISTENER_PATTERN.test(readHostFileSync(host, path) ?? ''),
+  );
+  if (!isPortBound) {
+    const summary = `Nothing listens on port ${DEFAULT_AGENT_PORT}`;
+    return { status: 'failed', summary, fix: 'Start the service.' };
+  }
+  if (!(await isAgentRunning(host))) {
+    return {
+      status: 'failed',
+      summary: `Another program uses port ${DEFAULT_AGENT_PORT}`,
+      fix: `Stop the program that this names: sudo ss -ltnp sport = ${DEFAULT_AGENT_PORT}`,
+    };
+  }
+  const [lanAddress] = listLanAddresses(host);
+  if (!lanAddress) {
+    const fix = 'Connect the box to your home network.';
+    return { status: 'failed', summary: 'The box has no network address', fix };
+  }
+  return { status: 'passed', summary: `Listening on ${lanAddress.address}:${DEFAULT_AGENT_PORT}` };
+}

@@ -1,0 +1,41 @@
+import { readLogindAnswer } from '../../actions/power';
+import { runCommand } from '../../commands/runCommand';
+import { UINPUT_PATH } from '../../host/evdevCodes';
+import { isHostPathWritable } from '../../host/hostFiles';
+import type { LinuxHost } from '../../host/linuxHost.types';
+import { hasPermissionFiles } from '../permissions';
+import type { CheckResult } from './check.types';
+
+const GRANT_FIX = 'Run "armrest-agent setup" and allow its sudo step.';
+
+export function checkUinput(host: LinuxHost): CheckResult {
+  if (!isHostPathWritable(host, UINPUT_PATH)) {
+    const summary = `The controller, trackpad and keyboard need access to ${UINPUT_PATH}`;
+    return { status: 'failed', summary, fix: GRANT_FIX };
+  }
+  return checkPermanence(host, 'Can create a controller, trackpad and keyboard');
+}
+
+export async function checkJournal(host: LinuxHost): Promise<CheckResult> {
+  const { exitCode } = await runCommand(host, 'checkJournalAccess');
+  if (exitCode === 0) return { status: 'passed', summary: 'Can read the system logs' };
+  return { status: 'failed', summary: 'Cannot read the system logs', fix: GRANT_FIX };
+}
+
+/** polkit lets only root ask about a named unit, so the answer for a reboot stands for the rule. */
+export async function checkPolkit(host: LinuxHost): Promise<CheckResult> {
+  const answer = await readLogindAnswer(host, 'reboot');
+  if (answer === null) throw new Error('logind did not answer: method=CanReboot');
+  if (answer !== 'yes') {
+    const summary = 'Cannot sleep, reboot, power off or restart the display';
+    return { status: 'failed', summary, fix: GRANT_FIX };
+  }
+  return checkPermanence(host, 'Can sleep, reboot, power off and restart the display');
+}
+
+/** The user at the screen has some access without `setup`, and loses it when the session fails. */
+function checkPermanence(host: LinuxHost, passedSummary: string): CheckResult {
+  if (hasPermissionFiles(host)) return { status: 'passed', summary: passedSummary };
+  const summary = 'Allowed for now, but maybe not when the display session has failed';
+  return { status: 'failed', summary, fix: GRANT_FIX };
+}

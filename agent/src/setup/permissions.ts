@@ -1,0 +1,86 @@
+import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+import type { PlaceholderValues } from '../commands/command.types';
+import type { CommandId } from '../commands/commandTable';
+import { runCommand } from '../commands/runCommand';
+import { UINPUT_PATH } from '../host/evdevCodes';
+import { listHostDirectory, resolveHostPath } from '../host/hostFiles';
+import type { LinuxHost } from '../host/linuxHost.types';
+import { readAccount } from './account';
+import { getSystemPaths, JOURNAL_DIRECTORIES, type SystemFile } from './systemFiles';
+
+export interface SudoCall {
+  commandId: CommandId;
+  values: PlaceholderValues;
+}
+
+/** Only root can see the polkit rule, so the file that is written before it stands for both. */
+export function hasPermissionFiles(host: LinuxHost): boolean {
+  return existsSync(resolveHostPath(host, getSystemPaths(host).accessLists));
+}
+
+/** Stops at the first call that fails, and resolves to its error output; otherwise to null. */
+export async function runSudoCalls(host: LinuxHost, calls: SudoCall[]): Promise<string | null> {
+  for (const { commandId, values } of calls) {
+    // sudo reads the password from the terminal itself, not from its standard input.
+    const { exitCode, stderr } = await runCommand(host, commandId, { values });
+    if (exitCode !== 0) return stderr.trim() || `sudo exited with code ${exitCode}.`;
+  }
+  return null;
+}
+
+/** Resolves as `runSudoCalls` does. */
+export async function grantPermissions(
+  host: LinuxHost,
+  files: SystemFile[],
+  wakeInterfaceName: string | null,
+): Promise<string | null> {
+  // Only this user can write to the runtime directory, so nobody else can alter a staged file.
+  const stagingDirectory = join(host.runtimeDirectory, 'armrest-setup');
+  const calls: SudoCall[] = [];
+  try {
+    for (const { path, content } of files) {
+      const stagedPath = join(stagingDirectory, path);
+      mkdirSync(resolveHostPath(host, dirname(stagedPath)), { recursive: true, mode: 0o700 });
+      writeFileSync(resolveHostPath(host, stagedPath), content);
+      calls.push({ commandId: 'installSystemFile', values: { stagedPath, path } });
+    }
+    const { accessLists } = getSystemPaths(host);
+    calls.push({ commandId: 'applyAccessLists', values: { path: accessLists } });
+    if (wakeInterfaceName) {
+      calls.push(
+        { commandId: 'reloadLinkSettings', values: {} },
+        { commandId: 'applyLinkSettings', values: { name: wakeInterfaceName } },
+      );
+    }
+    return await runSudoCalls(host, calls);
+  } finally {
+    rmSync(resolveHostPath(host, stagingDirectory), { recursive: true, force: true });
+  }
+}
+
+/** The calls that undo `grantPermissions`. The files go first, since a box can lack setfacl. */
+export async function listRevocationCalls(host: LinuxHost): Promise<SudoCall[]> {
+  const { userId, uinputAclSubject } = await readAccount(host);
+  const isPresent = (path: string) => existsSync(resolveHostPath(host, path));
+  const directories = JOURNAL_DIRECTORIES.filter(isPresent);
+
+  const paths = await listWrittenPaths(host);
+  const calls: SudoCall[] = [{ commandId: 'removeSystemFiles', values: { paths } }];
+  if (isPresent(UINPUT_PATH)) {
+    calls.push({ commandId: 'revokeUinputAccess', values: { aclSubject: uinputAclSubject } });
+  }
+  if (directories.length > 0) {
+    calls.push({ commandId: 'revokeJournalAccess', values: { directories, userId } });
+  }
+  return calls;
+}
+
+async function listWrittenPaths(host: LinuxHost): Promise<string[]> {
+  const systemPaths = getSystemPaths(host);
+  const dropInDirectory = dirname(systemPaths.wakeOnLan);
+  const dropInNames = await listHostDirectory(host, dropInDirectory);
+  const isOnlyDropIn = isDeepStrictEqual(dropInNames, [basename(systemPaths.wakeOnLan)]);
+  return [...Object.values(systemPaths), ...(isOnlyDropIn ? [dropInDirectory] : [])];
+}

@@ -1,0 +1,75 @@
+import { AGENT_VERSION } from '../agentVersion';
+import { formatPairingCode } from '../cli/formatPairingCode';
+import { requestPairingCode } from '../cli/pairing.cli';
+import type { LinuxHost } from '../host/linuxHost.types';
+import { readSavedState } from '../state/stateStore';
+import { readWakeOnLanStatus } from '../wakeOnLan/wakeOnLanStatus';
+import { findSudoProblem } from './account';
+import type { AskConfirmation } from './askConfirmation';
+import { grantPermissions } from './permissions';
+import { addPathLine, isInstallDirectoryOnPath } from './shellPath';
+import { printStatusReport } from './statusReport';
+import { buildSystemFiles, type SystemFile } from './systemFiles';
+import { getInstallPaths, INSTALL_DIRECTORY, installService } from './userService';
+
+export async function runSetup(host: LinuxHost, askConfirmation: AskConfirmation): Promise<void> {
+  // Throws for a state file that this version cannot read, before a running agent is replaced.
+  readSavedState(host);
+
+  console.log(`Setting up armrest-agent ${AGENT_VERSION} for ${host.userName}.\n`);
+  await installService(host);
+  console.log(`Installed ${getInstallPaths(host).executablePath} and started its service.`);
+  if (!isInstallDirectoryOnPath(host, process.env.PATH ?? '')) extendSearchPath(host);
+  console.log();
+
+  const problem = (await findSudoProblem(host)) ?? (await runSudoStep(host, askConfirmation));
+  if (problem) {
+    console.log(
+      `${problem}\nThe agent is running. Run "armrest-agent setup" again to add permissions.`,
+    );
+  }
+  console.log();
+  await printStatusReport(host);
+  console.log(formatPairingCode(await requestPairingCode(host)));
+}
+
+/** The app's messages name `armrest-agent` without a directory. */
+function extendSearchPath(host: LinuxHost): void {
+  const startupFiles = addPathLine(host);
+  const command = `~/${INSTALL_DIRECTORY}/armrest-agent`;
+  if (startupFiles.length === 0) {
+    console.log(`Its directory is not on your PATH, so type ${command} to run it.`);
+    return;
+  }
+  console.log(`Added its directory to PATH in ${startupFiles.join(' and ')}.`);
+  console.log(`Until you open a new terminal, type ${command} to run it.`);
+}
+
+/** Resolves to the reason why the permissions were not granted, or to null. */
+async function runSudoStep(
+  host: LinuxHost,
+  askConfirmation: AskConfirmation,
+): Promise<string | null> {
+  const { state, isWired, interfaceName } = await readWakeOnLanStatus(host);
+  const enablesWakeOnLan =
+    state === 'disabled' &&
+    isWired === true &&
+    (await askConfirmation('Turn on Wake-on-LAN, so that your phone can wake this box?', true));
+
+  const files = await buildSystemFiles(host, { enablesWakeOnLan });
+  console.log(describeSudoStep(host, files));
+  if (!(await askConfirmation('Continue with sudo?', true))) return 'Skipped the sudo step.';
+  return grantPermissions(host, files, enablesWakeOnLan ? interfaceName : null);
+}
+
+function describeSudoStep({ userName }: LinuxHost, files: SystemFile[]): string {
+  return [
+    `One step needs sudo. It allows ${userName} to:`,
+    '  • create a virtual controller, mouse and keyboard',
+    '  • read the system logs',
+    '  • suspend, reboot and power off the box, and restart its display manager',
+    'It installs no package, and writes these files:',
+    ...files.map(({ path }) => `  ${path}`),
+    '',
+  ].join('\n');
+}

@@ -1,0 +1,100 @@
+import { splitScopedUnit } from '@armrest/shared';
+import { UINPUT_PATH } from '../host/evdevCodes';
+import { readHostFile } from '../host/hostFiles';
+import type { LinuxHost } from '../host/linuxHost.types';
+import { readUnitProperties } from '../services/unitStates';
+import { DISPLAY_MANAGER_UNIT } from '../services/wellKnownUnits';
+import { readAccount, type Account } from './account';
+
+/** The persistent and the volatile journal. A box can lack either. */
+export const JOURNAL_DIRECTORIES = ['/var/log/journal', '/run/log/journal'];
+
+const HEADER = 'Written by "armrest-agent setup". "armrest-agent uninstall" removes it.';
+const STEAMOS_PATTERN = /^ID="?steamos"?$/m;
+// logind checks the second action of each pair while another user is logged in.
+const POWER_ACTION_IDS = ['suspend', 'reboot', 'power-off'].flatMap((actionName) => [
+  `org.freedesktop.login1.${actionName}`,
+  `org.freedesktop.login1.${actionName}-multiple-sessions`,
+]);
+
+export interface SystemFile {
+  path: string;
+  content: string;
+}
+
+/** Each account has its own files, so one account's `uninstall` leaves another's permissions. */
+export function getSystemPaths({ userName }: LinuxHost) {
+  const baseName = `armrest-agent-${userName}`;
+  return {
+    accessLists: `/etc/tmpfiles.d/${baseName}.conf`,
+    polkitRule: `/etc/polkit-1/rules.d/40-${baseName}.rules`,
+    wakeOnLan: `/etc/systemd/network/99-default.link.d/${baseName}.conf`,
+    keepList: `/etc/atomic-update.conf.d/${baseName}.conf`,
+  };
+}
+
+export async function buildSystemFiles(
+  host: LinuxHost,
+  { enablesWakeOnLan }: { enablesWakeOnLan: boolean },
+): Promise<SystemFile[]> {
+  const { accessLists, polkitRule, wakeOnLan, keepList } = getSystemPaths(host);
+  const files = [
+    { path: accessLists, content: formatAccessLists(await readAccount(host)) },
+    { path: polkitRule, content: formatPolkitRule(host, await listDisplayManagerNames(host)) },
+  ];
+  if (enablesWakeOnLan) {
+    files.push({ path: wakeOnLan, content: formatConfigFile(['[Link]', 'WakeOnLan=magic']) });
+  }
+  // A SteamOS update drops each file under /etc that no keep-list names.
+  if (STEAMOS_PATTERN.test((await readHostFile(host, '/etc/os-release')) ?? '')) {
+    files.push({ path: keepList, content: formatConfigFile([accessLists, polkitRule, wakeOnLan]) });
+  }
+  return files;
+}
+
+function formatConfigFile(lines: string[]): string {
+  return [`# ${HEADER}`, ...lines, ''].join('\n');
+}
+
+/**
+ * systemd-tmpfiles applies these ACLs again at each boot. A new group would apply only after a
+ * logout, and udev 258 ignores an `OWNER=` that is not a system user.
+ */
+function formatAccessLists({ userId, uinputAclSubject }: Account): string {
+  // The default entry is inherited by the files that a journal rotation creates.
+  const directoryAcl = `user:${userId}:r-x,default:user:${userId}:r-x`;
+  return formatConfigFile([
+    // `a+` keeps an existing mask, and logind leaves an empty one while no session is active.
+    `a+ ${UINPUT_PATH} - - - - ${uinputAclSubject}:rw-,mask::rw-`,
+    ...JOURNAL_DIRECTORIES.flatMap((directory) => [
+      `a+ ${directory} - - - - ${directoryAcl}`,
+      `a+ ${directory}/%m - - - - ${directoryAcl}`,
+      `a+ ${directory}/%m/*.journal* - - - - user:${userId}:r--`,
+    ]),
+  ]);
+}
+
+/** systemd gives polkit the unit's real name, such as `sddm.service`, not its alias. */
+async function listDisplayManagerNames(host: LinuxHost): Promise<string[]> {
+  const units = await readUnitProperties(host, [DISPLAY_MANAGER_UNIT]);
+  return units.map(({ resolvedUnit }) => splitScopedUnit(resolvedUnit).unitName);
+}
+
+/** polkit's interpreter supports only ECMAScript 5. */
+function formatPolkitRule({ userName }: LinuxHost, displayManagerNames: string[]): string {
+  return `// ${HEADER}
+polkit.addRule(function (action, subject) {
+  var powerActionIds = [
+    ${POWER_ACTION_IDS.map((actionId) => JSON.stringify(actionId)).join(',\n    ')}
+  ];
+  var isPowerAction = powerActionIds.indexOf(action.id) !== -1;
+  var isDisplayRestart =
+    action.id === "org.freedesktop.systemd1.manage-units" &&
+    action.lookup("verb") === "restart" &&
+    ${JSON.stringify(displayManagerNames)}.indexOf(action.lookup("unit")) !== -1;
+  if (subject.user === ${JSON.stringify(userName)} && (isPowerAction || isDisplayRestart)) {
+    return polkit.Result.YES;
+  }
+});
+`;
+}
