@@ -4,17 +4,20 @@ import { createCoverStore } from './coverStore';
 import { createEntitlementStore } from './entitlementStore';
 import { createInputStore } from './inputStore';
 import { createTvsStore } from './tvsStore';
+import { createWakeSender } from './wakeSender';
 
 export type AppRuntime = Awaited<ReturnType<typeof createAppRuntime>>;
 
 /** Loads everything that the user has stored. Rejects when the database or keychain fails. */
 export async function createAppRuntime(platform: PlatformServices) {
   const core = await createCoreRuntime(platform);
+  const sendWakeOnLan = createWakeSender(core);
   return {
     ...core,
+    sendWakeOnLan,
     coverStore: createCoverStore(core),
     entitlementStore: await createEntitlementStore(core),
     inputStore: createInputStore(),
-    tvsStore: await createTvsStore(core),
+    tvsStore: await createTvsStore(core, sendWakeOnLan),
   };
 }

@@ -1,5 +1,158 @@
+import { createStore, type StoreApi } from 'zustand';
+import {
+  deleteTvRow,
+  insertTv,
+  replaceTvLink,
+  selectTvs,
+  updateTvEndpoint,
+  updateTvName,
+} from '../database/tvs.repository';
+import { createTv, findSavedTv, getDefaultTvName, NO_TV_LINK } from '../services/tv/savedTvs';
+import type {
+  Tv,
+  TvClient,
+  TvEndpoint,
+  TvLink,
+  TvPairingOptions,
+  TvPairingTarget,
+} from '../services/tv/tv.types';
+import { createTvClient } from '../services/tv/tvClient';
+import { createTvEndpoint } from '../services/tv/tvPairing';
+import { omitKey } from '../utils/omitKey';
+import { runBestEffort } from '../utils/runBestEffort';
+import { findBox } from './boxesStore';
 import type { CoreRuntime } from './coreRuntime';
+import { createLeaseRegistry } from './leaseRegistry';
+import type { WakeSender } from './wakeSender';
 
-export function createTvsStore(core: CoreRuntime) {
-  return Promise.resolve(core);
+export interface TvsState {
+  tvs: Tv[];
+  tvClients: Record<string, TvClient>;
+  /** Keeps `client` connected until the returned function is called. */
+  retainClient: (client: TvClient) => () => void;
+  /** A saved TV, recognized by its address or named by `tvId`, keeps its name and its link. */
+  pairTv: (
+    target: TvPairingTarget,
+    options: TvPairingOptions & { tvId?: string },
+  ) => Promise<{ tv: Tv; isNewTv: boolean }>;
+  renameTv: (tvId: string, name: string) => Promise<void>;
+  /** A box has one TV, so this unlinks the box's previous one. */
+  linkTv: (tvId: string, link: TvLink) => Promise<void>;
+  deleteTv: (tv: Tv) => Promise<void>;
+}
+
+export function findTv({ tvs }: TvsState, tvId: string | undefined): Tv | undefined {
+  return tvs.find(({ id }) => id === tvId);
+}
+
+export function findLinkedTv({ tvs }: TvsState, boxId: string | null): Tv | undefined {
+  return boxId === null ? undefined : tvs.find(({ linkedBoxId }) => linkedBoxId === boxId);
+}
+
+export async function createTvsStore(
+  { platform, database, boxesStore }: CoreRuntime,
+  sendWakePackets: WakeSender,
+): Promise<StoreApi<TvsState>> {
+  const storedTvs = await selectTvs(database);
+  const acquireLease = createLeaseRegistry((client: TvClient) => client.close());
+
+  const store = createStore<TvsState>((set, get) => ({
+    tvs: storedTvs,
+    tvClients: {},
+
+    retainClient(client) {
+      void client.connect();
+      return acquireLease(client);
+    },
+
+    async pairTv(target, { tvId, ...pairingOptions }) {
+      const expectedTv = findTv(get(), tvId) ?? findSavedTv(get().tvs, target);
+      const requiresTls = expectedTv?.requiresTls ?? false;
+      // The new key has its own keychain entry, so a failure leaves a saved TV as it was.
+      const endpoint = await createTvClient({
+        platform,
+        endpoint: { ...createTvEndpoint(target), requiresTls },
+        sendWakePackets,
+      }).pairTv(pairingOptions);
+      // An LG TV reports its MAC addresses only after pairing.
+      const savedTv = findSavedTv(get().tvs, endpoint) ?? findTv(get(), tvId);
+      try {
+        if (savedTv) return { tv: await replaceEndpoint(savedTv, endpoint), isNewTv: false };
+        return { tv: await addTv(endpoint, getDefaultTvName(target)), isNewTv: true };
+      } catch (error) {
+        runBestEffort(platform.keychain.deleteSecret(endpoint.clientKeyRef));
+        throw error;
+      }
+    },
+
+    async renameTv(tvId, name) {
+      await updateTvName(database, tvId, name);
+      mergeIntoTv(tvId, { name });
+    },
+
+    async linkTv(tvId, link) {
+      await replaceTvLink(database, tvId, link);
+      const previousTv = findLinkedTv(get(), link.linkedBoxId);
+      if (previousTv) mergeIntoTv(previousTv.id, NO_TV_LINK);
+      mergeIntoTv(tvId, link);
+    },
+
+    async deleteTv({ id: tvId, clientKeyRef }) {
+      await platform.keychain.deleteSecret(clientKeyRef);
+      await deleteTvRow(database, tvId);
+      const { tvs, tvClients } = get();
+      tvClients[tvId]?.close();
+      set({ tvs: tvs.filter(({ id }) => id !== tvId), tvClients: omitKey(tvClients, tvId) });
+    },
+  }));
+
+  function mergeIntoTv(tvId: string, changes: Partial<Tv>): void {
+    store.setState(({ tvs }) => ({
+      tvs: tvs.map((tv) => (tv.id === tvId ? { ...tv, ...changes } : tv)),
+    }));
+  }
+
+  function attachTvClient(tv: Tv): void {
+    const client = createTvClient({
+      platform,
+      endpoint: tv,
+      sendWakePackets,
+      onEndpointChange(changes) {
+        mergeIntoTv(tv.id, changes);
+        const changedTv = findTv(store.getState(), tv.id);
+        if (changedTv) runBestEffort(updateTvEndpoint(database, tv.id, changedTv));
+      },
+    });
+    const { tvClients } = store.getState();
+    tvClients[tv.id]?.close();
+    store.setState({ tvClients: { ...tvClients, [tv.id]: client } });
+  }
+
+  async function addTv(endpoint: TvEndpoint, name: string): Promise<Tv> {
+    const tv = createTv(endpoint, name);
+    await insertTv(database, tv);
+    attachTvClient(tv);
+    store.setState(({ tvs }) => ({ tvs: [...tvs, tv] }));
+    return tv;
+  }
+
+  async function replaceEndpoint(savedTv: Tv, endpoint: TvEndpoint): Promise<Tv> {
+    // A Google TV that discovery missed comes without its MAC address.
+    const { macAddresses } = endpoint.macAddresses.length > 0 ? endpoint : savedTv;
+    const tv = { ...savedTv, ...endpoint, macAddresses };
+    await updateTvEndpoint(database, tv.id, tv);
+    attachTvClient(tv);
+    mergeIntoTv(tv.id, tv);
+    runBestEffort(platform.keychain.deleteSecret(savedTv.clientKeyRef));
+    return tv;
+  }
+
+  for (const tv of storedTvs) attachTvClient(tv);
+  // In the database, a foreign key deletes the link with its box.
+  boxesStore.subscribe((boxesState) => {
+    for (const { id, linkedBoxId } of store.getState().tvs) {
+      if (linkedBoxId !== null && !findBox(boxesState, linkedBoxId)) mergeIntoTv(id, NO_TV_LINK);
+    }
+  });
+  return store;
 }

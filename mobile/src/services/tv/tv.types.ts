@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../../platform/platform.types';
 
-export type TvKind = 'webos' | 'googletv';
+export const TV_KINDS = ['webos', 'googletv'] as const;
+export type TvKind = (typeof TV_KINDS)[number];
 
 /** What a `TvClient` needs to reach a TV. */
 export interface TvEndpoint {
@@ -17,13 +18,21 @@ export interface TvEndpoint {
   requiresTls: boolean;
 }
 
-/** The saved profile of a TV. */
-export interface Tv extends TvEndpoint {
-  id: string;
-  name: string;
+export interface TvLink {
   linkedBoxId: string | null;
   /** The `TvInput.id` that the linked box is connected to. */
   linkedInputId: string | null;
+}
+
+/** The saved profile of a TV. */
+export interface Tv extends TvEndpoint, TvLink {
+  id: string;
+  name: string;
+}
+
+/** A discovered or typed TV that is about to be paired. */
+export interface TvPairingTarget extends Pick<TvEndpoint, 'kind' | 'ip' | 'macAddresses'> {
+  name: string | null;
 }
 
 /** The fields of a `TvEndpoint` that are learned from the TV. */

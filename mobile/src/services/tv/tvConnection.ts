@@ -21,6 +21,8 @@ const UNKNOWN_READINGS: Omit<TvReadings, 'inputs'> = {
   isInputKnown: false,
 };
 
+export const CLOSED_TV_STATE: TvState = { ...UNKNOWN_READINGS, inputs: [], connection: 'closed' };
+
 interface TvConnectionOptions {
   canRetryUnpaired: boolean;
   openSession: (signal: AbortSignal, listener: TvSessionListener) => Promise<TvSession>;
@@ -28,11 +30,7 @@ interface TvConnectionOptions {
 
 /** Keeps one session open between `connect` and `close`, and publishes its state. */
 export class TvConnection {
-  private readonly store = createStore<TvState>(() => ({
-    ...UNKNOWN_READINGS,
-    inputs: [],
-    connection: 'closed',
-  }));
+  private readonly store = createStore(() => CLOSED_TV_STATE);
   private attempt: { abortController: AbortController; completion: Promise<void> } | null = null;
   private session: TvSession | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;

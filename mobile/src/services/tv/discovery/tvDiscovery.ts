@@ -2,15 +2,14 @@ import { macAddressSchema } from '@armrest/shared';
 import type { DiscoveredService } from '../../../platform/network.types';
 import type { PlatformServices } from '../../../platform/platform.types';
 import type { HostAddress } from '../../network/hostAddress';
-import type { TvEndpoint } from '../tv.types';
+import type { TvPairingTarget } from '../tv.types';
 import { searchWebOsTvs } from './ssdpSearch';
 
 const GOOGLE_TV_SERVICE_TYPE = 'androidtvremote2';
 /** Some LG TVs ignore SSDP but advertise AirPlay. */
 const AIRPLAY_SERVICE_TYPE = 'airplay';
 
-export interface DiscoveredTv extends Pick<TvEndpoint, 'kind' | 'ip' | 'macAddresses'> {
-  name: string | null;
+export interface DiscoveredTv extends TvPairingTarget {
   /** In lowercase. Null for a TV that answered only SSDP. */
   hostname: string | null;
 }

@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { createStore, useStore } from 'zustand';
+import type { Tv, TvClient, TvState } from '../services/tv/tv.types';
+import { CLOSED_TV_STATE } from '../services/tv/tvConnection';
+import { findLinkedTv, findTv, type TvsState } from '../store/tvsStore';
+import { useAppRuntime } from './useAppRuntime';
+import { useCanConnect } from './usePhoneMonitor';
+import { useBoxesStore } from './useStores';
+
+const NO_CLIENT_STORE = createStore(() => CLOSED_TV_STATE);
+
+export function useTvsStore<T>(selector: (state: TvsState) => T): T {
+  return useStore(useAppRuntime().tvsStore, selector);
+}
+
+export function useSavedTvs(): Tv[] {
+  return useTvsStore((state) => state.tvs);
+}
+
+export function useSavedTv(tvId: string | undefined): Tv | undefined {
+  return useTvsStore((state) => findTv(state, tvId));
+}
+
+/** The TV that the active box is connected to. */
+export function useLinkedTv(): Tv | undefined {
+  const activeBoxId = useBoxesStore((state) => state.activeBoxId);
+  return useTvsStore((state) => findLinkedTv(state, activeBoxId));
+}
+
+/** The TV's client, connected while the calling screen is focused and the phone can connect. */
+export function useTvClient(tvId: string | undefined): TvClient | undefined {
+  const client = useTvsStore(({ tvClients }) => (tvId === undefined ? undefined : tvClients[tvId]));
+  const retainClient = useTvsStore((state) => state.retainClient);
+  const isFocused = useIsFocused();
+  const canConnect = useCanConnect();
+
+  useEffect(() => {
+    if (client && isFocused && canConnect) return retainClient(client);
+  }, [canConnect, client, isFocused, retainClient]);
+
+  return client;
+}
+
+/** Selects from the live state of `client`, without connecting it. No client reads as closed. */
+export function useTvState<T>(client: TvClient | undefined, selector: (state: TvState) => T): T {
+  const { subscribe, getState } = client ?? NO_CLIENT_STORE;
+  return useSyncExternalStore(subscribe, () => selector(getState()));
+}

@@ -1,0 +1,41 @@
+import type { AgentClient } from '../services/agent/agentClient.types';
+import { requestWakePacket } from '../services/agent/api/wakeOnLan.api';
+import { sendWakePackets } from '../services/network/wakeOnLan';
+import type { CoreRuntime } from './coreRuntime';
+
+/**
+ * Sends Wake-on-LAN from the phone and through every paired agent, since iOS can refuse the phone's
+ * broadcasts. Resolves when one route has sent, and rejects when all have failed.
+ */
+export type WakeSender = (target: { macAddresses: string[]; targetIp: string }) => Promise<void>;
+
+export function createWakeSender({ platform, boxesStore, phoneStore }: CoreRuntime): WakeSender {
+  const pendingRequests = new Map<string, Promise<void>>();
+
+  /** Joins a pending request: repeats to a sleeping box would queue ahead of its polls. */
+  function relayPacket(boxId: string, client: AgentClient, macAddress: string): Promise<void> {
+    const key = `${boxId} ${macAddress}`;
+    const request =
+      pendingRequests.get(key) ??
+      requestWakePacket(client, macAddress).finally(() => pendingRequests.delete(key));
+    pendingRequests.set(key, request);
+    return request;
+  }
+
+  return function sendWakeOnLan({ macAddresses, targetIp }) {
+    const { boxes, agentClients } = boxesStore.getState();
+    const { subnet } = phoneStore.getState();
+    // No status is checked: only the active box is polled, so another's can be stale.
+    const relayedRequests = boxes.flatMap((box) => {
+      const client = agentClients[box.id];
+      if (!client) return [];
+      return macAddresses
+        .filter((macAddress) => !box.macAddresses.includes(macAddress))
+        .map((macAddress) => relayPacket(box.id, client, macAddress));
+    });
+    return Promise.any([
+      sendWakePackets(platform, { macAddresses, targetIp, subnet }),
+      ...relayedRequests,
+    ]);
+  };
+}

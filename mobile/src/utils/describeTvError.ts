@@ -1,0 +1,17 @@
+import { t } from 'i18next';
+import type { TvKind } from '../services/tv/tv.types';
+import { TvError } from '../services/tv/tvError';
+
+/** The cause and the next step, with the names that a TV of `kind` uses in its own menus. */
+export function describeTvError(error: unknown, kind: TvKind): string {
+  if (!(error instanceof TvError)) return t('errors.unexpected');
+  switch (error.errorCode) {
+    case 'denied':
+    case 'timed_out':
+    case 'wrong_kind':
+    case 'power_on_failed':
+      return t(`tv.errors.${error.errorCode}.${kind}`);
+    default:
+      return t(`tv.errors.${error.errorCode}`);
+  }
+}

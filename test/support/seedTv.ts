@@ -1,0 +1,34 @@
+import type { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
+import type { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
+import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
+import type { Tv, TvPairingStep } from '@armrest/mobile/src/services/tv/tv.types';
+import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
+import { createTvsStore } from '@armrest/mobile/src/store/tvsStore';
+import { createWakeSender } from '@armrest/mobile/src/store/wakeSender';
+import type { TestPhone } from './seedPhone';
+
+/** Types the code that a Google TV shows. The fake LG TV accepts its own prompt. */
+export function answerPairingStep(fakeTv: FakeWebOsTv | FakeGoogleTv, step: TvPairingStep): void {
+  if (step.name === 'awaiting_code' && fakeTv.kind === 'googletv') {
+    step.submitCode(fakeTv.pairingCode ?? '');
+  }
+}
+
+/**
+ * Pairs a running TV and stores it, before the app starts. With `linkedInputId`, which can be null,
+ * the TV is linked to the active box.
+ */
+export async function seedPairedTv(
+  { platform }: TestPhone,
+  fakeTv: FakeWebOsTv | FakeGoogleTv,
+  linkedInputId?: string | null,
+): Promise<Pick<Tv, 'id' | 'clientKeyRef'>> {
+  if (fakeTv.kind === 'googletv') await seedGoogleTvIdentity(platform.keychain);
+  const core = await createCoreRuntime(platform);
+  const { pairTv, linkTv } = (await createTvsStore(core, createWakeSender(core))).getState();
+  const { tv } = await pairTv(fakeTv, { onStep: (step) => answerPairingStep(fakeTv, step) });
+  if (linkedInputId !== undefined) {
+    await linkTv(tv.id, { linkedBoxId: core.boxesStore.getState().activeBoxId, linkedInputId });
+  }
+  return tv;
+}
