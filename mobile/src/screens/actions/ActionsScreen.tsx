@@ -1,3 +1,56 @@
+import type { BoxAction } from '@armrest/shared';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BoxHeader } from '../../components/box/BoxHeader';
+import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { SkeletonList } from '../../components/Skeleton';
+import { useActions } from '../../hooks/useActions';
+import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
+import { colors } from '../../theme';
+import { BlackScreenLink } from '../blackScreen/BlackScreenLink';
+import { ActionGroups } from './ActionGroups';
+import { RunActionSheet } from './RunActionSheet';
+
 export function ActionsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const isAvailable = useIsBoxAvailable();
+  const { data: actions, error, refetch } = useActions();
+  const [selectedAction, setSelectedAction] = useState<BoxAction | null>(null);
+
+  function renderActions() {
+    if (actions) return <ActionGroups actions={actions} onSelect={setSelectedAction} />;
+    if (!isAvailable) {
+      return (
+        <EmptyState
+          icon="zap"
+          color={colors.textSecondary}
+          title={t('actions.unavailable.title')}
+          message={t('actions.unavailable.message')}
+        />
+      );
+    }
+    if (!error) return <SkeletonList rowCount={7} />;
+    return (
+      <ErrorState title={t('actions.loadFailed')} error={error} onRetry={() => void refetch()} />
+    );
+  }
+
+  return (
+    <ScreenFrame>
+      <BoxHeader title={t('tabs.Actions')} />
+      <ScreenScrollView>
+        <BoxStatusBanner />
+        {!isAvailable && <BlackScreenLink />}
+        {renderActions()}
+        {isAvailable && <BlackScreenLink />}
+      </ScreenScrollView>
+      {selectedAction && (
+        <RunActionSheet action={selectedAction} onClose={() => setSelectedAction(null)} />
+      )}
+    </ScreenFrame>
+  );
 }

@@ -1,0 +1,20 @@
+import type { ActionId, DangerLevel } from '@armrest/shared';
+import type { IconName } from '../../components/Icon';
+import { colors } from '../../theme';
+
+export const ACTION_ICONS: Record<ActionId, IconName> = {
+  'open-big-picture': 'airplay',
+  'close-big-picture': 'monitor',
+  'switch-to-game-mode': 'gamepad',
+  'restart-display-session': 'refresh-cw',
+  'switch-to-desktop': 'monitor',
+  suspend: 'moon',
+  reboot: 'rotate-cw',
+  'power-off': 'power',
+};
+
+export const DANGER_COLORS: Record<DangerLevel, string> = {
+  safe: colors.positive,
+  disruptive: colors.caution,
+  destructive: colors.danger,
+};
