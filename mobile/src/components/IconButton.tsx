@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, sizes } from '../theme';
+import { applyOpacity, colors, radii, sizes } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 
@@ -8,17 +8,21 @@ interface Props {
   label: string;
   onPress: () => void;
   isDisabled?: boolean;
+  /** Makes the button a switch with this state. */
+  isOn?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, isDisabled = false }: Props) {
+export function IconButton({ icon, label, onPress, isDisabled = false, isOn }: Props) {
   return (
     <PressableScale
+      role={isOn === undefined ? 'button' : 'switch'}
       aria-label={label}
+      aria-checked={isOn}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, isDisabled && styles.disabledButton]}
+      style={[styles.button, isOn && styles.activeButton, isDisabled && styles.disabledButton]}
     >
-      <Icon name={icon} />
+      <Icon name={icon} color={isOn ? colors.brand : colors.text} />
     </PressableScale>
   );
 }
@@ -34,5 +38,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.divider,
   },
+  activeButton: { borderColor: colors.brand, backgroundColor: applyOpacity(colors.brand, 0.17) },
   disabledButton: { opacity: 0.4 },
 });
