@@ -40,9 +40,11 @@ export function useDeepReset() {
   const boxId = useActiveBox().id;
   const channel = useActiveChannel();
   return useMutation({
-    mutationFn() {
+    async mutationFn() {
       channel.performDeepReset();
-      return pollBox(boxId);
+      // The first call can join a poll that the reset has just interrupted.
+      await pollBox(boxId);
+      await pollBox(boxId);
     },
   });
 }

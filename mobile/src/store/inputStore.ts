@@ -1,7 +1,10 @@
+import { createStore, type StoreApi } from 'zustand';
 import { InputChannel } from '../services/input/inputChannel';
 import type { InputClient } from '../services/input/inputConnection';
 
 interface InputStore {
+  /** The keyboard sheet's unsent text. It can be a password, so it stays in memory. */
+  draftStore: StoreApi<{ text: string }>;
   /** One channel per client: the agent ends a channel when another opens with the same token. */
   getChannel: (client: InputClient) => InputChannel;
   /** Keeps `channel` open until the returned function, which also releases its inputs, is called. */
@@ -17,6 +20,8 @@ export function createInputStore(): InputStore {
   }
 
   return {
+    draftStore: createStore(() => ({ text: '' })),
+
     getChannel(client) {
       const channel = channels.get(client) ?? new InputChannel(client);
       channels.set(client, channel);

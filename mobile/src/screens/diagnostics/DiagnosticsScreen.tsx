@@ -1,3 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
+import { InputChannelNotice } from '../../components/box/InputChannelNotice';
+import { Button } from '../../components/Button';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useActiveBox } from '../../hooks/useActiveBox';
+import { useBoxStatus } from '../../hooks/useBoxStatus';
+import { useDeepReset, useInputChannel } from '../../hooks/useInputChannel';
+import { useCanConnect } from '../../hooks/usePhoneMonitor';
+import { useToast } from '../../hooks/useToast';
+import { BoxDiagnostics } from './BoxDiagnostics';
+import { ChannelDiagnostics } from './ChannelDiagnostics';
+import { LatencyCard } from './LatencyCard';
+
 export function DiagnosticsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const box = useActiveBox();
+  const isRevoked = useBoxStatus(box.id) === 'revoked';
+  const canConnect = useCanConnect();
+  const deepReset = useDeepReset();
+  const { showToast } = useToast();
+  // The channel is open only to be measured: this screen has no paywall, and sends no input.
+  useInputChannel();
+
+  function startDeepReset() {
+    showToast('info', t('diagnostics.deepResetStarted'));
+    deepReset.mutate();
+  }
+
+  return (
+    <ScreenFrame isNarrow>
+      <StackHeader title={t('diagnostics.title')} />
+      <ScreenScrollView>
+        <BoxStatusBanner />
+        <InputChannelNotice />
+        <LatencyCard boxId={box.id} />
+        <BoxDiagnostics box={box} />
+        <ChannelDiagnostics />
+        <Button
+          label={t('diagnostics.deepReset')}
+          icon="refresh-cw"
+          variant="secondary"
+          isDisabled={isRevoked || !canConnect}
+          isLoading={deepReset.isPending}
+          onPress={startDeepReset}
+        />
+        <AppText variant="secondary" isCentered>
+          {t('diagnostics.deepResetHint')}
+        </AppText>
+      </ScreenScrollView>
+    </ScreenFrame>
+  );
 }

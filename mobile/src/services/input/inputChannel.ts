@@ -100,10 +100,6 @@ export class InputChannel {
     this.sendMessage({ t: 'key', k: key });
   }
 
-  clearInputError(): void {
-    this.statusStore.setState({ inputError: null });
-  }
-
   private isConnected(): boolean {
     return this.statusStore.getState().state === 'connected';
   }

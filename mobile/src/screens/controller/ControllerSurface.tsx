@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
+import { InputChannelNotice } from '../../components/box/InputChannelNotice';
+import { useChannelStatus } from '../../hooks/useInputChannel';
+import { useWakeLock } from '../../hooks/useWakeLock';
+import { usePreferencesStore } from '../../hooks/useStores';
+import type { Size } from '../../services/input/gestures/gamepadLayout';
+import type { InputChannel } from '../../services/input/inputChannel';
+import { sizes, spacing } from '../../theme';
+import { GamepadSurface } from './gamepad/GamepadSurface';
+import { MenuKeys } from './MenuKeys';
+import { SwipeSurface } from './SwipeSurface';
+import { TrackpadSurface } from './TrackpadSurface';
+
+interface Props {
+  channel: InputChannel;
+}
+
+/** The controls of the selected mode. A notice covers them, so that they never shift in a game. */
+export function ControllerSurface({ channel }: Props) {
+  const mode = usePreferencesStore((state) => state.controllerMode);
+  const isConnected = useChannelStatus(({ state }) => state === 'connected');
+  const isActive = useIsFocused() && isConnected;
+  const [size, setSize] = useState<Size | null>(null);
+  useWakeLock(isActive);
+
+  // A change remounts the controls, so a finger that is still down has no effect until it lifts.
+  const resetKey = [mode, isActive, size?.width, size?.height].join();
+  useEffect(() => {
+    if (isActive) return () => channel.releaseInputs();
+  }, [channel, isActive, resetKey]);
+
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: layout.width, height: layout.height })
+      }
+      style={styles.surface}
+    >
+      <View
+        key={resetKey}
+        aria-disabled={!isConnected}
+        style={[styles.controls, !isConnected && styles.disabledControls]}
+      >
+        {mode === 'gamepad' && size && <GamepadSurface channel={channel} size={size} />}
+        {mode === 'swipe' && <SwipeSurface channel={channel} />}
+        {mode === 'trackpad' && <TrackpadSurface channel={channel} />}
+        {mode !== 'gamepad' && <MenuKeys channel={channel} />}
+      </View>
+      {!isConnected && (
+        <View style={styles.notices}>
+          <BoxStatusBanner />
+          <InputChannelNotice />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  controls: { ...StyleSheet.absoluteFill, gap: spacing.gap },
+  disabledControls: { opacity: 0.4, pointerEvents: 'none' },
+  notices: { width: '100%', maxWidth: sizes.formMaxWidth },
+});

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { CHANNEL_STATE_COLORS } from '../../components/box/channelStateColors';
+import { IconButton } from '../../components/IconButton';
+import { PressableScale } from '../../components/PressableScale';
+import { StateIndicator } from '../../components/StateIndicator';
+import { useChannelStatus } from '../../hooks/useInputChannel';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { InputChannel } from '../../services/input/inputChannel';
+import { colors, radii, spacing } from '../../theme';
+import { ChannelSummary } from './ChannelSummary';
+import { KeyboardButton } from './KeyboardButton';
+
+interface Props {
+  channel: InputChannel;
+  /** Lays the toolbar over the gap between the landscape gamepad's bumpers. */
+  isOverlay: boolean;
+  onExit: () => void;
+}
+
+export function LargePadToolbar({ channel, isOverlay, onExit }: Props) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const state = useChannelStatus((status) => status.state);
+  return (
+    <View style={[styles.toolbar, isOverlay && styles.overlay]}>
+      <PressableScale
+        aria-label={t('diagnostics.title')}
+        aria-valuetext={t(`controller.states.${state}`)}
+        onPress={() => navigation.navigate('Diagnostics')}
+        style={styles.statusButton}
+      >
+        <StateIndicator color={CHANNEL_STATE_COLORS[state]} />
+        <AppText variant="secondary" numberOfLines={1} adjustsFontSizeToFit style={styles.status}>
+          <ChannelSummary isAbbreviated />
+        </AppText>
+      </PressableScale>
+      <KeyboardButton channel={channel} />
+      <IconButton icon="minimize" label={t('controller.exitLargePad')} onPress={onExit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { width: 224, flexDirection: 'row', alignSelf: 'center', gap: spacing.sm },
+  overlay: { position: 'absolute', zIndex: 1 },
+  statusButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.divider,
+  },
+  status: { flexShrink: 1 },
+});

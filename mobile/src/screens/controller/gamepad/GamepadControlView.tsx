@@ -1,0 +1,83 @@
+import type { GamepadButton } from '@armrest/shared';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import type { ControlId, GamepadControl } from '../../../services/input/gestures/gamepadLayout';
+import { STICKS, type GamepadInput } from '../../../services/input/gestures/gamepadRules';
+import type { InputChannel } from '../../../services/input/inputChannel';
+import { buildDirectionActions } from '../directions';
+import { Dpad } from './Dpad';
+import { FaceButton } from './FaceButton';
+import { FlatButton } from './FlatButton';
+import { Stick } from './Stick';
+import { Trigger } from './Trigger';
+
+/** A screen reader takes the touches, so each control also responds to its actions. */
+function buildAccessibilityActions(id: ControlId, channel: InputChannel): AccessibilityProps {
+  if (id === 'dpad') return buildDirectionActions(channel);
+  if (id === 'LT' || id === 'RT') {
+    return {
+      role: 'slider',
+      accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+      onAccessibilityAction: ({ nativeEvent }) =>
+        channel.setAxes({ [id]: nativeEvent.actionName === 'increment' ? 1 : 0 }),
+    };
+  }
+  const button = id === 'leftStick' || id === 'rightStick' ? STICKS[id].button : id;
+  return {
+    accessibilityActions: [{ name: 'activate' }],
+    onAccessibilityAction: () => channel.tapButton(button),
+  };
+}
+
+interface Props {
+  control: GamepadControl;
+  channel: InputChannel;
+  pressedButtons: SharedValue<GamepadButton[]>;
+  axes: SharedValue<GamepadInput['axes']>;
+}
+
+export function GamepadControlView({ control, channel, pressedButtons, axes }: Props) {
+  const { t } = useTranslation();
+  const { id, center, width, height } = control;
+  const label = t(`controller.controls.${id}`);
+
+  function renderControl() {
+    switch (id) {
+      case 'leftStick':
+      case 'rightStick':
+        return <Stick stickId={id} size={width} axes={axes} />;
+      case 'LT':
+      case 'RT':
+        return <Trigger axis={id} label={label} axes={axes} />;
+      case 'dpad':
+        return <Dpad pressedButtons={pressedButtons} />;
+      case 'A':
+      case 'B':
+      case 'X':
+      case 'Y':
+        return <FaceButton button={id} label={label} pressedButtons={pressedButtons} />;
+      default:
+        return <FlatButton button={id} label={label} pressedButtons={pressedButtons} />;
+    }
+  }
+
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={label}
+      {...buildAccessibilityActions(id, channel)}
+      style={[
+        styles.frame,
+        { left: center.x - width / 2, top: center.y - height / 2, width, height },
+      ]}
+    >
+      {renderControl()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute' },
+});

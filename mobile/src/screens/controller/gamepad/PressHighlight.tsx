@@ -1,0 +1,20 @@
+import type { GamepadButton } from '@armrest/shared';
+import type { ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+interface Props extends ViewProps {
+  button: GamepadButton;
+  pressedButtons: SharedValue<GamepadButton[]>;
+}
+
+/** A layer that is visible while `button` is pressed. */
+export function PressHighlight({ button, pressedButtons, style, children }: Props) {
+  const opacityStyle = useAnimatedStyle(() => ({
+    opacity: pressedButtons.get().includes(button) ? 1 : 0,
+  }));
+  return (
+    <Animated.View aria-hidden style={[style, opacityStyle]}>
+      {children}
+    </Animated.View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { MouseButton } from '@armrest/shared';
+import { countTapFingers, findActiveTouch, type TouchSequence } from './touchSequence';
+import {
+  moveTouch,
+  subtractPoints,
+  TAP_MAX_DISTANCE_PT,
+  TAP_MAX_DURATION_MS,
+  type TouchUpdate,
+} from './touchTracking';
+
+const POINTER_SENSITIVITY = 1.5;
+const SCROLL_DETENT_DISTANCE_PT = 30;
+
+type TrackpadAction =
+  | { kind: 'move'; deltaX: number; deltaY: number }
+  | { kind: 'scroll'; detents: number }
+  | { kind: 'click'; button: MouseButton };
+
+/** What `update` does to the mouse, if anything. `sequence` is the state before `update`. */
+export function getTrackpadAction(
+  sequence: TouchSequence,
+  update: TouchUpdate,
+): TrackpadAction | null {
+  const tapFingerCount = countTapFingers(sequence, update, TAP_MAX_DURATION_MS);
+  if (tapFingerCount === 1) return { kind: 'click', button: 'left' };
+  if (tapFingerCount === 2) return { kind: 'click', button: 'right' };
+
+  const touch = findActiveTouch(sequence, update.id);
+  if (!touch || update.phase !== 'move') return null;
+
+  const { x, y } = subtractPoints(update.position, touch.position);
+  if (sequence.length === 1) {
+    return { kind: 'move', deltaX: x * POINTER_SENSITIVITY, deltaY: y * POINTER_SENSITIVITY };
+  }
+  if (moveTouch(touch, update.position).maxDistancePt < TAP_MAX_DISTANCE_PT) return null;
+  // Each of the two fingers contributes half. The content follows them, as it does on the phone.
+  return { kind: 'scroll', detents: y / 2 / SCROLL_DETENT_DISTANCE_PT };
+}

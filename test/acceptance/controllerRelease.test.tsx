@@ -1,0 +1,94 @@
+import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
+import { screen, waitFor } from '@testing-library/react-native';
+import { setAppState } from '../support/appLifecycle';
+import { renderController } from '../support/renderController';
+import { seedPairedBox } from '../support/seedPhone';
+import { touchControl, waitForController } from '../support/touches';
+import { waitUntil } from '../support/waitUntil';
+
+async function renderWithHeldInputs(options = {}) {
+  const app = await renderController(options);
+  const stickTouch = touchControl('Left stick');
+  stickTouch.moveBy(80, 0);
+  const buttonTouch = touchControl('A');
+  await waitUntil(() => app.input.getPadState().pressedButtons.includes('A'));
+  return { ...app, stickTouch, buttonTouch };
+}
+
+test('acceptance 8: a session change releases a held A, and new input works', async () => {
+  const { input, simulatedBox } = await renderWithHeldInputs();
+  const previousButton = screen.getByLabelText('A');
+
+  simulatedBox.systemd.setSession('desktop');
+  await waitFor(() => expect(previousButton).not.toBeOnTheScreen());
+  await waitForController();
+  expect(input.getPadState()).toEqual(NEUTRAL_PAD_STATE);
+  touchControl('B');
+
+  await waitFor(() => expect(input.getPadState().pressedButtons).toEqual(['B']));
+});
+
+test.each([
+  {
+    occasion: 'the system cancels the touches',
+    applyChange({ stickTouch, buttonTouch }) {
+      stickTouch.cancelTouch();
+      buttonTouch.cancelTouch();
+    },
+  },
+  { occasion: 'the mode changes', applyChange: ({ pressTab }) => pressTab('Trackpad') },
+  { occasion: 'the user leaves the tab', applyChange: ({ pressTab }) => pressTab('Dashboard') },
+  { occasion: 'the large pad opens', applyChange: ({ pressButton }) => pressButton('Large pad') },
+  { occasion: 'Diagnostics opens', applyChange: ({ pressButton }) => pressButton('Diagnostics') },
+])('held input is released when $occasion', async ({ applyChange }) => {
+  const app = await renderWithHeldInputs();
+
+  await applyChange(app);
+
+  await waitFor(() => expect(app.input.getPadState()).toEqual(NEUTRAL_PAD_STATE));
+});
+
+test.each([
+  {
+    interruption: 'backgrounding',
+    setInterrupted: (_home, isInterrupted) => setAppState(isInterrupted ? 'background' : 'active'),
+  },
+  {
+    interruption: 'losing Wi-Fi',
+    setInterrupted: (home, isOffline) => home.conditions.setState({ isOffline }),
+  },
+])('$interruption releases held input, and nothing is replayed', async ({ setInterrupted }) => {
+  const { home, input, stickTouch } = await renderWithHeldInputs();
+
+  setInterrupted(home, true);
+  await screen.findByText(/^Not connected/);
+  await waitFor(() => expect(input.getPadState()).toEqual(NEUTRAL_PAD_STATE));
+  touchControl('X');
+  setInterrupted(home, false);
+  await waitForController();
+  stickTouch.moveBy(0, 40);
+  touchControl('B');
+
+  await waitFor(() =>
+    expect(input.getPadState()).toEqual({ ...NEUTRAL_PAD_STATE, pressedButtons: ['B'] }),
+  );
+});
+
+test('switching box releases held input and sends new input to the other box', async () => {
+  const { home, input, user, pressTab } = await renderWithHeldInputs({
+    async prepareHome(home, phone) {
+      await home.startBox(home.handheld);
+      await seedPairedBox(phone, home.handheld, 'Steam Deck');
+      await seedPairedBox(phone, home.pc, 'Living room');
+    },
+  });
+
+  await user.press(screen.getByHintText('Opens Fleet to switch boxes'));
+  await user.press(await screen.findByText('Steam Deck'));
+  await pressTab('Controller');
+  await waitForController();
+  touchControl('Y');
+
+  await waitFor(() => expect(home.handheld.input.getPadState().pressedButtons).toEqual(['Y']));
+  expect(input.getPadState()).toEqual(NEUTRAL_PAD_STATE);
+});

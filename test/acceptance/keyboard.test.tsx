@@ -1,0 +1,95 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+import { renderController } from '../support/renderController';
+
+jest.mock('expo-clipboard');
+
+const FIELD_LABEL = 'Text to type on the box';
+
+async function renderKeyboard(text, options = {}) {
+  const app = await renderController(options);
+  await app.pressButton('Keyboard');
+  await app.user.paste(await screen.findByLabelText(FIELD_LABEL), text);
+  return app;
+}
+
+test('Send types the entered and the pasted text, and empties the field', async () => {
+  const { input, pressButton } = await renderKeyboard('Ember ');
+  getStringAsync.mockResolvedValue('Ridge 2!');
+
+  await pressButton('Paste');
+  await screen.findByDisplayValue('Ember Ridge 2!');
+  await pressButton('Send');
+
+  await waitFor(() => expect(input.getTypedText()).toBe('Ember Ridge 2!'));
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('');
+});
+
+test('Enter sends the unsent text too', async () => {
+  const { input, pressButton } = await renderKeyboard('ember');
+
+  await pressButton('Enter');
+
+  await waitFor(() => expect(input.getSpecialKeys()).toEqual(['Enter']));
+  expect(input.getTypedText()).toMatch(/^ember/);
+});
+
+test('the other keys reach the box and leave the text unsent', async () => {
+  const { input, pressButton } = await renderKeyboard('ember');
+
+  await pressButton('Esc');
+  await pressButton('Backspace');
+  await pressButton('Left');
+
+  await waitFor(() => expect(input.getSpecialKeys()).toEqual(['Esc', 'Backspace', 'ArrowLeft']));
+  expect(input.getTypedText()).toBe('');
+});
+
+test('an untypable character is named', async () => {
+  const { pressButton } = await renderKeyboard('a火');
+
+  await pressButton('Send');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/can't type 火/);
+});
+
+test('a text above the limit is refused and kept', async () => {
+  const text = 'a'.repeat(2001);
+  const { pressButton } = await renderKeyboard(text);
+
+  await pressButton('Send');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Send at most 2000 characters at a time.');
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue(text);
+});
+
+test('a text that the agent fails to type returns to the field', async () => {
+  const { input, pressButton } = await renderKeyboard('ember');
+  jest.spyOn(input, 'loadKeymap').mockImplementation(() => {
+    throw new Error('libxkbcommon.so.0: cannot open shared object file');
+  });
+
+  await pressButton('Send');
+  await screen.findByRole('alert');
+
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('ember');
+});
+
+test('Send is disabled while the box is disconnected', async () => {
+  const { simulatedBox } = await renderKeyboard('ember');
+
+  await simulatedBox.stopAgent();
+  await screen.findByText(/Your text is kept here/);
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('unsent text is still there when the sheet opens again', async () => {
+  const { pressButton } = await renderKeyboard('ember');
+
+  await pressButton('Done');
+  await waitFor(() => expect(screen.queryByLabelText(FIELD_LABEL)).not.toBeOnTheScreen());
+  await pressButton('Keyboard');
+
+  expect(await screen.findByLabelText(FIELD_LABEL)).toHaveDisplayValue('ember');
+});

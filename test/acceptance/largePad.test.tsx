@@ -1,0 +1,110 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { BackHandler, Dimensions } from 'react-native';
+import { renderController } from '../support/renderController';
+import { touchControl } from '../support/touches';
+
+jest.mock('expo-keep-awake');
+jest.mock('expo-screen-orientation');
+
+const backListeners = new Set();
+
+/** As on Android, the newest listener runs first and can consume the event. */
+function pressHardwareBack() {
+  [...backListeners].reverse().some((listener) => listener());
+}
+
+function setScreenSize(width, height) {
+  const size = { ...Dimensions.get('screen'), width, height };
+  Dimensions.set({ screen: size, window: size });
+}
+
+async function renderLargePad() {
+  const app = await renderController();
+  await app.pressButton('Large pad');
+  await screen.findByRole('button', { name: 'Exit large pad' });
+  return app;
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  setScreenSize(393, 852);
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+    backListeners.add(listener);
+    return { remove: () => backListeners.delete(listener) };
+  });
+});
+
+test('the large gamepad sends input', async () => {
+  const { input } = await renderLargePad();
+
+  touchControl('RB');
+
+  await waitFor(() => expect(input.getPadState().pressedButtons).toEqual(['RB']));
+});
+
+test.each([
+  { device: 'phone', width: 393, height: 852, defaultLock: OrientationLock.PORTRAIT_UP },
+  { device: 'tablet', width: 834, height: 1112, defaultLock: OrientationLock.DEFAULT },
+])(
+  'a $device is locked to landscape only while the large gamepad is focused',
+  async ({ width, height, defaultLock }) => {
+    setScreenSize(width, height);
+    const { pressButton } = await renderLargePad();
+
+    await pressButton('Diagnostics');
+    await pressButton('Go back');
+
+    await waitFor(() =>
+      expect(lockAsync.mock.calls.flat()).toEqual([
+        defaultLock,
+        OrientationLock.LANDSCAPE,
+        defaultLock,
+        OrientationLock.LANDSCAPE,
+      ]),
+    );
+  },
+);
+
+test('the large pad opens again after a restart, and its exit button leaves it', async () => {
+  const { pressButton, pressTab, restartApp } = await renderLargePad();
+
+  restartApp();
+  await pressTab('Controller');
+  await pressButton('Exit large pad');
+
+  expect(await screen.findByRole('tab', { name: 'Gamepad' })).toBeOnTheScreen();
+});
+
+test('the large pad can be left when the preference cannot be saved', async () => {
+  const { home, pressButton } = await renderLargePad();
+  home.conditions.setState({ isDatabaseFailing: true });
+
+  await pressButton('Exit large pad');
+
+  expect(await screen.findByRole('tab', { name: 'Gamepad' })).toBeOnTheScreen();
+});
+
+test('only a second Back leaves the large pad', async () => {
+  await renderLargePad();
+
+  pressHardwareBack();
+  await screen.findByText('Go back again to leave the controller');
+  expect(screen.getByLabelText('Exit large pad')).toBeOnTheScreen();
+  pressHardwareBack();
+
+  expect(await screen.findByRole('tab', { name: 'Gamepad' })).toBeOnTheScreen();
+});
+
+test('the screen stays awake until the user leaves the controller', async () => {
+  const { pressButton, pressTab } = await renderLargePad();
+  const countWakeLocks = () =>
+    activateKeepAwakeAsync.mock.calls.length - deactivateKeepAwake.mock.calls.length;
+  expect(countWakeLocks()).toBe(1);
+
+  await pressButton('Exit large pad');
+  await pressTab('Dashboard');
+
+  expect(countWakeLocks()).toBe(0);
+});
