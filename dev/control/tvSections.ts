@@ -1,6 +1,67 @@
+import type { FakeGoogleTv } from '../fakeTv/fakeGoogleTv';
+import type { FakeTv } from '../fakeTv/fakeTv';
+import type { FakeWebOsTv } from '../fakeTv/fakeWebOsTv';
 import type { SimulatedHome } from '../simulatedHome';
-import type { ControlSection } from './control.types';
+import type { Control, ControlSection } from './control.types';
 
-export function buildTvSections(home: SimulatedHome): ControlSection[] {
-  return home ? [] : [];
+const RECENT_KEY_COUNT = 10;
+const PROMPT_ANSWERS = ['accept', 'deny', 'ignore'] as const;
+
+/** `facts` and `controls` are those of the TV's own protocol. */
+function buildTvSection(
+  tv: FakeTv,
+  facts: ControlSection['facts'],
+  controls: Control[],
+): ControlSection {
+  const isOn = tv.getState().power === 'on';
+  return {
+    title: tv.name,
+    facts: {
+      Address: tv.ip,
+      ...facts,
+      State: JSON.stringify(tv.getState()),
+      'Recent keys': JSON.stringify(tv.recordedKeys.slice(-RECENT_KEY_COUNT)),
+    },
+    controls: [
+      {
+        label: isOn ? 'Power off' : 'Power on',
+        runControl: () => tv.setState({ power: isOn ? 'off' : 'on' }),
+      },
+      { label: 'Select HDMI 1', runControl: () => tv.setState({ inputId: 'HDMI_1' }) },
+      { label: 'Forget phones', runControl: () => tv.forgetPairings() },
+      {
+        label: tv.wakesOnMagicPacket ? 'Disable Wake-on-LAN' : 'Enable Wake-on-LAN',
+        runControl: () => (tv.wakesOnMagicPacket = !tv.wakesOnMagicPacket),
+      },
+      ...controls,
+    ],
+  };
+}
+
+function buildWebOsSection(tv: FakeWebOsTv): ControlSection {
+  const { prompt } = tv;
+  const answerControls = [
+    { label: 'Accept prompt', runControl: () => prompt.accept() },
+    { label: 'Deny prompt', runControl: () => prompt.deny() },
+  ];
+  const policyControls = PROMPT_ANSWERS.map((answer) => ({
+    label: `Always ${answer} prompts`,
+    runControl: () => (prompt.automaticAnswer = answer),
+  }));
+  const facts = { 'Answer to prompts': prompt.automaticAnswer };
+  return buildTvSection(tv, facts, prompt.isVisible ? answerControls : policyControls);
+}
+
+function buildGoogleTvSection(tv: FakeGoogleTv): ControlSection {
+  return buildTvSection(tv, { 'Pairing code': tv.pairingCode ?? 'none' }, [
+    { label: 'Cancel pairing', runControl: () => tv.cancelPairing() },
+    {
+      label: tv.ignoresInputKeys ? 'Accept input keys' : 'Ignore input keys',
+      runControl: () => (tv.ignoresInputKeys = !tv.ignoresInputKeys),
+    },
+  ]);
+}
+
+export function buildTvSections({ webOsTv, googleTv }: SimulatedHome): ControlSection[] {
+  return [buildWebOsSection(webOsTv), buildGoogleTvSection(googleTv)];
 }

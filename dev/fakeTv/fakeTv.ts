@@ -24,7 +24,6 @@ interface FakeTvProfile {
 /** The hardware that both fake TVs share. A subclass adds the protocol. */
 export abstract class FakeTv {
   readonly name: string;
-  readonly ip: string;
   readonly macAddresses: string[];
   /** The protocol's own names: `ENTER` on LG, `DPAD_CENTER` on Google TV. */
   readonly recordedKeys: string[] = [];
@@ -46,9 +45,12 @@ export abstract class FakeTv {
     profile: FakeTvProfile,
   ) {
     this.name = profile.name;
-    this.ip = profile.ip;
     this.macAddresses = profile.macAddresses;
     this.networkInterface = new FakeTvNetworkInterface(network, profile.ip);
+  }
+
+  get ip(): string {
+    return this.networkInterface.ip;
   }
 
   get openSocketCount(): number {
@@ -99,6 +101,12 @@ export abstract class FakeTv {
 
   stepVolume(delta: number): void {
     this.setState({ volume: Math.max(0, Math.min(MAX_VOLUME, this.state.volume + delta)) });
+  }
+
+  /** Acts as a new DHCP lease does. Only broadcast magic packets follow the TV. */
+  setIp(ip: string): void {
+    this.networkInterface.ip = ip;
+    this.restartNetworking();
   }
 
   /** Also drops the current connections. */

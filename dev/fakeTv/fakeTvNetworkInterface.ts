@@ -15,7 +15,7 @@ export class FakeTvNetworkInterface {
 
   constructor(
     private readonly network: SimulatedNetwork,
-    private readonly ip: string,
+    public ip: string,
   ) {}
 
   get openSocketCount(): number {

@@ -66,8 +66,8 @@ export async function createTvsStore(
     },
 
     async pairTv(target, { tvId, ...pairingOptions }) {
-      const expectedTv = findTv(get(), tvId) ?? findSavedTv(get().tvs, target);
-      const requiresTls = expectedTv?.requiresTls ?? false;
+      const expectedTv = get().tvs.find(({ id, kind }) => id === tvId && kind === target.kind);
+      const requiresTls = (expectedTv ?? findSavedTv(get().tvs, target))?.requiresTls ?? false;
       // The new key has its own keychain entry, so a failure leaves a saved TV as it was.
       const endpoint = await createTvClient({
         platform,
@@ -75,7 +75,7 @@ export async function createTvsStore(
         sendWakePackets,
       }).pairTv(pairingOptions);
       // An LG TV reports its MAC addresses only after pairing.
-      const savedTv = findSavedTv(get().tvs, endpoint) ?? findTv(get(), tvId);
+      const savedTv = findSavedTv(get().tvs, endpoint) ?? expectedTv;
       try {
         if (savedTv) return { tv: await replaceEndpoint(savedTv, endpoint), isNewTv: false };
         return { tv: await addTv(endpoint, getDefaultTvName(target)), isNewTv: true };

@@ -1,3 +1,71 @@
-export function AddTvScreen() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { LocalNetworkDeniedNotice } from '../../components/box/LocalNetworkDeniedNotice';
+import { OfflineNotice } from '../../components/box/OfflineNotice';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useDiscoveredTvs } from '../../hooks/useDiscoveredTvs';
+import { useIsLocalNetworkDenied } from '../../hooks/useIsLocalNetworkDenied';
+import { usePhoneStore } from '../../hooks/useStores';
+import { useTvPairing } from '../../hooks/useTvPairing';
+import { useSavedTv } from '../../hooks/useTvs';
+import type { TypedTvAddress } from '../../services/tv/typedTvAddress';
+import { colors } from '../../theme';
+import type { RootScreenProps } from '../../types/navigation.types';
+import { DiscoveredTvList } from './DiscoveredTvList';
+import { TvAddressForm } from './TvAddressForm';
+import { TvPairingErrorNotice } from './TvPairingErrorNotice';
+import { TvPairingProgress } from './TvPairingProgress';
+
+export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
+  const { t } = useTranslation();
+  const savedTv = useSavedTv(route.params?.tvId);
+  const discoveredTvs = useDiscoveredTvs();
+  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
+  const isLocalNetworkDenied = useIsLocalNetworkDenied();
+  const { target, step, error, startPairing, cancelPairing } = useTvPairing(savedTv?.id);
+  // The form unmounts during a pairing, and must keep its text when that fails.
+  const [address, setAddress] = useState<TypedTvAddress>({
+    kind: savedTv?.kind ?? 'webos',
+    text: savedTv?.ip ?? '',
+  });
+
+  return (
+    <ScreenFrame isNarrow>
+      <StackHeader title={t(savedTv ? 'tv.pairAgain' : 'tv.addTv')} />
+      {target && step ? (
+        <ScreenScrollView key="progress">
+          <TvPairingProgress target={target} step={step} onCancel={cancelPairing} />
+        </ScreenScrollView>
+      ) : (
+        <ScreenScrollView key="selection">
+          {!isOnLocalNetwork && <OfflineNotice />}
+          {isOnLocalNetwork && isLocalNetworkDenied && <LocalNetworkDeniedNotice />}
+          {target && error && (
+            <TvPairingErrorNotice error={error} target={target} onRetry={startPairing} />
+          )}
+          {savedTv && (
+            <AppText color={colors.textSecondary}>
+              {t('tv.pairing.againHint', { name: savedTv.name })}
+            </AppText>
+          )}
+          {isOnLocalNetwork && (
+            <DiscoveredTvList
+              tvs={discoveredTvs.filter(({ kind }) => !savedTv || kind === savedTv.kind)}
+              onSelect={startPairing}
+            />
+          )}
+          <TvAddressForm
+            address={address}
+            canChangeKind={!savedTv}
+            discoveredTvs={discoveredTvs}
+            onChange={setAddress}
+            onSubmit={startPairing}
+          />
+        </ScreenScrollView>
+      )}
+    </ScreenFrame>
+  );
 }

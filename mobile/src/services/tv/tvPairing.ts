@@ -1,6 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { createCancelledError, raceWithAbort } from './cancellation';
-import type { TvEndpoint, TvEndpointChanges, TvPairingOptions, TvPlatform } from './tv.types';
+import type {
+  TvEndpoint,
+  TvEndpointChanges,
+  TvKind,
+  TvPairingOptions,
+  TvPlatform,
+} from './tv.types';
 import { TvError } from './tvError';
 import type { TvContext } from './tvProtocol.types';
 import { TV_PROTOCOLS } from './tvProtocols';
@@ -14,12 +20,16 @@ export function createTvEndpoint({
   return { kind, ip, macAddresses, clientKeyRef: `tvKey.${createUuid()}`, requiresTls: false };
 }
 
+export function getOtherTvKind(kind: TvKind): TvKind {
+  return kind === 'webos' ? 'googletv' : 'webos';
+}
+
 async function verifyTvKind(context: TvContext): Promise<void> {
   const { kind, ip } = context.endpoint;
   try {
     await TV_PROTOCOLS[kind].probeTv(context);
   } catch (error) {
-    const otherKind = kind === 'webos' ? 'googletv' : 'webos';
+    const otherKind = getOtherTvKind(kind);
     const [otherProbe] = await Promise.allSettled([TV_PROTOCOLS[otherKind].probeTv(context)]);
     if (otherProbe.status === 'rejected') throw error;
     throw new TvError('wrong_kind', `Wrong TV kind: ip=${ip} expected=${kind} actual=${otherKind}`);

@@ -1,0 +1,38 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { AgentClient } from '../services/agent/agentClient.types';
+import { useActiveBox, useAgentClient } from './useActiveBox';
+import { useAgentQuery } from './useAgentQuery';
+import { usePreferencesStore } from './useStores';
+import { useToast } from './useToast';
+
+/** Polls a resource of the active box. `applyChange` merges the response to a request into it. */
+export function usePolledResource<T extends object>(
+  resourceName: string,
+  fetchResource: (client: AgentClient) => Promise<T | null>,
+) {
+  const client = useAgentClient();
+  const queryClient = useQueryClient();
+  const queryKey = [useActiveBox().id, resourceName];
+  const { showErrorToast } = useToast();
+  const refetchIntervalMs = usePreferencesStore((state) => state.pollSeconds * 1000);
+  const { data, isFetched } = useAgentQuery(resourceName, fetchResource, { refetchIntervalMs });
+
+  const { mutate: applyChange } = useMutation({
+    mutationKey: queryKey,
+    mutationFn: (sendChange: (client: AgentClient) => Promise<Partial<T>>) => sendChange(client),
+    async onSuccess(changes) {
+      // A poll that started before the change would restore the old value.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData<T>(queryKey, (state) => state && { ...state, ...changes });
+    },
+    onError: showErrorToast,
+  });
+
+  return {
+    data,
+    // The query's own `error` is cleared at the start of each poll, so it would flicker.
+    hasLoadFailed: isFetched && data === undefined,
+    applyChange,
+    countPendingChanges: () => queryClient.isMutating({ mutationKey: queryKey }),
+  };
+}

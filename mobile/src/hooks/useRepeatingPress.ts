@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useHaptics } from './useHaptics';
+import { useCanConnect } from './usePhoneMonitor';
+
+const REPEAT_DELAY_MS = 350;
+const REPEAT_INTERVAL_MS = 160;
+
+/**
+ * The props of a pressable that calls `onStep` once for a tap and repeatedly while it is held. A
+ * tap counts on release, so a scroll that starts on the key sends nothing.
+ */
+export function useRepeatingPress(onStep: () => void, isDisabled: boolean) {
+  const playHaptic = useHaptics();
+  const isFocused = useIsFocused();
+  const canRepeat = useCanConnect() && isFocused && !isDisabled;
+  const timerRef = useRef<ReturnType<typeof setInterval>>(undefined);
+
+  // No release event is certain after a blur, a move to the background or an unmount.
+  useEffect(() => () => clearInterval(timerRef.current), [canRepeat]);
+
+  function stopRepeating() {
+    clearInterval(timerRef.current);
+  }
+
+  function startRepeating() {
+    stopRepeating();
+    if (!canRepeat) return;
+    playHaptic();
+    onStep();
+    timerRef.current = setInterval(onStep, REPEAT_INTERVAL_MS);
+  }
+
+  return {
+    delayLongPress: REPEAT_DELAY_MS,
+    onPress: onStep,
+    onLongPress: startRepeating,
+    onPressOut: stopRepeating,
+  };
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useTvPowerOn } from '../../hooks/useTvCommands';
+import { useTvState } from '../../hooks/useTvs';
+import type { Tv, TvClient } from '../../services/tv/tv.types';
+import { colors, spacing } from '../../theme';
+import { TvInputSheet } from './TvInputSheet';
+import { TvPanelHeader } from './TvPanelHeader';
+import { TvPanelKeys } from './TvPanelKeys';
+
+interface Props {
+  tv: Tv;
+  client: TvClient;
+  onSwitchTv: () => void;
+  onUseDirectionKeys: () => void;
+}
+
+export function TvPanel({ tv, client, onSwitchTv, onUseDirectionKeys }: Props) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const needsPairing = useTvState(client, ({ connection }) => connection === 'pairing_required');
+  const { turnOn, isTurningOn, errorMessage } = useTvPowerOn(client, tv.kind);
+  const [isInputSheetOpen, setIsInputSheetOpen] = useState(false);
+  const warning = needsPairing ? t('tv.errors.pairing_required') : errorMessage;
+
+  return (
+    <Card style={styles.card}>
+      <TvPanelHeader
+        tv={tv}
+        client={client}
+        isTurningOn={isTurningOn}
+        onTurnOn={turnOn}
+        onSwitchTv={onSwitchTv}
+      />
+      {warning !== null && (
+        <AppText role="alert" variant="secondary" color={colors.caution}>
+          {warning}
+        </AppText>
+      )}
+      {needsPairing ? (
+        <Button
+          label={t('tv.pairAgain')}
+          isCompact
+          onPress={() => navigation.navigate('AddTv', { tvId: tv.id })}
+        />
+      ) : (
+        <TvPanelKeys tv={tv} client={client} onChooseInput={() => setIsInputSheetOpen(true)} />
+      )}
+      {isInputSheetOpen && (
+        <TvInputSheet
+          tv={tv}
+          client={client}
+          onUseDirectionKeys={onUseDirectionKeys}
+          onClose={() => setIsInputSheetOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.gap },
+});

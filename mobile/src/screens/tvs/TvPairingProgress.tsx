@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Button } from '../../components/Button';
+import { HeroHeading } from '../../components/HeroHeading';
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { UsageMeter } from '../../components/UsageMeter';
+import { getDefaultTvName } from '../../services/tv/savedTvs';
+import type { TvPairingStep, TvPairingTarget } from '../../services/tv/tv.types';
+import { colors } from '../../theme';
+import { TvCodeForm } from './TvCodeForm';
+
+const STEP_ICONS: Record<TvPairingStep['name'], IconName> = {
+  connecting: 'wifi',
+  generating_key: 'key',
+  awaiting_acceptance: 'tv',
+  awaiting_code: 'tv',
+};
+
+interface Props {
+  target: TvPairingTarget;
+  step: TvPairingStep;
+  onCancel: () => void;
+}
+
+export function TvPairingProgress({ target, step, onCancel }: Props) {
+  const { t } = useTranslation();
+  const title = t(`tv.pairing.${step.name}.title`);
+  const name = getDefaultTvName(target);
+  return (
+    <>
+      <HeroHeading
+        graphic={<IconTile icon={STEP_ICONS[step.name]} color={colors.violet} shape="large" />}
+        title={title}
+        message={t(`tv.pairing.${step.name}.message`, { name, ip: target.ip })}
+      />
+      {step.name === 'connecting' && <ActivityIndicator color={colors.brand} />}
+      {step.name === 'generating_key' && <UsageMeter fraction={step.progress} label={title} />}
+      {step.name === 'awaiting_code' && <TvCodeForm submitCode={step.submitCode} />}
+      <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
+    </>
+  );
+}

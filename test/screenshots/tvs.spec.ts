@@ -1,0 +1,82 @@
+import { expect, type Page } from '@playwright/test';
+import { pressButton } from '../support/pageActions';
+import { seedPairedTv } from '../support/seedTv';
+import { test } from './screenshotFixture';
+
+const LONGEST_NAME = 'Television in the upstairs guest bedroom';
+
+function pressRow(page: Page, title: string) {
+  return page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+}
+
+async function openTvList(page: Page) {
+  await pressButton(page, 'Settings');
+  await pressRow(page, 'TVs');
+}
+
+test('adding an LG TV', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.webOsTv.prompt.automaticAnswer = 'ignore';
+  await openPairedApp();
+  await openTvList(page);
+  await saveScreenshot('tvs-empty');
+
+  await pressButton(page, 'Add TV');
+  await expect(page.getByText('Bedroom TV')).toBeVisible();
+  await saveScreenshot('tv-add');
+
+  await pressRow(page, 'LG OLED');
+  await expect(page.getByText('Accept on your TV')).toBeVisible();
+  await saveScreenshot('tv-add-accept');
+
+  home.webOsTv.prompt.deny();
+  await expect(page.getByText(/declined/)).toBeVisible();
+  await saveScreenshot('tv-add-denied');
+
+  home.webOsTv.prompt.automaticAnswer = 'accept';
+  await pressButton(page, 'Try again');
+  await page.getByRole('radio', { name: 'Living room' }).click();
+  await page.getByRole('radio', { name: 'HDMI 2' }).click();
+  await expect(page.getByRole('status')).toHaveCount(0);
+  await saveScreenshot('tv-details');
+});
+
+test('adding a Google TV without a box', async ({ page, home, openApp, saveScreenshot }) => {
+  await openApp();
+  await openTvList(page);
+  await pressButton(page, 'Add TV');
+  await pressRow(page, 'Bedroom TV');
+  const codeField = page.getByLabel('Code shown on your TV');
+  await codeField.fill('4F7K2A', { timeout: 120_000 });
+  await pressButton(page, 'Pair');
+  await saveScreenshot('tv-add-code');
+
+  await codeField.fill(home.googleTv.pairingCode);
+  await pressButton(page, 'Pair');
+  await expect(page.getByText('On · Volume 18')).toBeVisible();
+  await saveScreenshot('tv-details-no-box');
+});
+
+test('managing saved TVs', async ({ page, home, phone, openPairedApp, saveScreenshot }) => {
+  await seedPairedTv(phone, home.webOsTv);
+  await seedPairedTv(phone, home.googleTv);
+  home.webOsTv.setState({ power: 'off' });
+  await openPairedApp();
+  await openTvList(page);
+  await saveScreenshot('tvs');
+
+  await pressRow(page, 'LG OLED');
+  await page.getByRole('radio', { name: 'Living room' }).click();
+  await pressButton(page, 'Rename');
+  await page.getByLabel('Name', { exact: true }).fill(LONGEST_NAME);
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await saveScreenshot('tv-details-unreachable');
+
+  await pressRow(page, 'Pair again');
+  await saveScreenshot('tv-pair-again');
+
+  await pressButton(page, 'Go back');
+  await pressButton(page, 'Delete');
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+  await saveScreenshot('tv-delete');
+});
