@@ -50,9 +50,12 @@ function createPhoneProject(platformName) {
       ],
     },
     resolver: 'react-native-worklets/jest/resolver.js',
-    // Metro uses this entry; the package's CommonJS build throws on import.
+    // Metro uses these entries. The worklets of the CommonJS builds do not compile.
     moduleNameMapper: {
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],

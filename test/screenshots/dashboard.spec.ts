@@ -78,6 +78,7 @@ test('Dashboard with no sensors and eight disks', async ({
   ]) {
     home.pc.hardware.addDisk(`/var/mnt/${name}`);
     home.pc.steam.addLibrary(`/var/mnt/${name}`);
+    home.pc.machine.writeFile(`/var/mnt/${name}/steamapps/.keep`, '');
   }
   await openPairedApp();
   await expect(page.getByText('archive')).toBeVisible();

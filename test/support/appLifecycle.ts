@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, type AppStateStatus } from 'react-native';
 
 const EVENT_NAME = 'testAppStateChanged';
@@ -9,5 +10,5 @@ export function installAppStateMock(): void {
 }
 
 export function setAppState(appState: AppStateStatus): void {
-  DeviceEventEmitter.emit(`${EVENT_NAME}.change`, appState);
+  act(() => DeviceEventEmitter.emit(`${EVENT_NAME}.change`, appState));
 }

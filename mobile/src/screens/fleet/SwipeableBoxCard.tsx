@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -11,7 +11,13 @@ import { BoxCard } from './BoxCard';
 
 export function SwipeableBoxCard(cardProps: ComponentProps<typeof BoxCard>) {
   const { t } = useTranslation();
-  const { box, onRename, onDelete } = cardProps;
+  const { box, onOpen, onRename, onDelete } = cardProps;
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  // A press on a swiped card only slides it back.
+  function openUnlessSwiped() {
+    if (!isSwiped) onOpen();
+  }
 
   function renderActions(swipeable: SwipeableMethods) {
     function closeAndRun(runAction: () => void) {
@@ -41,10 +47,12 @@ export function SwipeableBoxCard(cardProps: ComponentProps<typeof BoxCard>) {
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       containerStyle={styles.container}
       renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
     >
-      <BoxCard {...cardProps} />
+      <BoxCard {...cardProps} onOpen={openUnlessSwiped} />
     </Swipeable>
   );
 }

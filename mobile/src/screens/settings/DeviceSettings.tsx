@@ -6,6 +6,7 @@ import { useAllBoxStatuses, useBoxStatus } from '../../hooks/useBoxStatus';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useBoxesStore } from '../../hooks/useStores';
+import { useSavedTvs } from '../../hooks/useTvs';
 import { colors } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
 
@@ -46,11 +47,13 @@ function FleetRow() {
 
 function TvsRow() {
   const { t } = useTranslation();
+  const tvNames = useSavedTvs().map(({ name }) => name);
   const navigation = useRootNavigation();
   return (
     <ListRow
       leading={<IconTile icon="tv" color={colors.orange} />}
       title={t('settings.tvs')}
+      subtitle={tvNames.length > 0 ? joinDetails(tvNames) : t('settings.noTvs')}
       onPress={() => navigation.navigate('TvList')}
     />
   );

@@ -1,0 +1,23 @@
+import '../locales/i18n';
+import { formatElapsedTime, formatTimeAgo } from './formatTime';
+
+test.each([
+  [59, '0 min'],
+  [42 * 60, '42 min'],
+  [125 * 60, '2h 5m'],
+  [76 * 3600, '3d 4h'],
+  [400 * 86_400, '400d 0h'],
+])('%i elapsed seconds read "%s"', (seconds, expectedText) => {
+  expect(formatElapsedTime(seconds)).toBe(expectedText);
+});
+
+test.each([
+  [-3600, 'just now'],
+  [59, 'just now'],
+  [240, '4 min ago'],
+  [7200, '2 h ago'],
+  [86_400, '1 day ago'],
+  [3 * 86_400, '3 days ago'],
+])('%i seconds ago reads "%s"', (seconds, expectedText) => {
+  expect(formatTimeAgo(0, seconds * 1000)).toBe(expectedText);
+});

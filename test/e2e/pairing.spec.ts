@@ -1,0 +1,42 @@
+import { totalmem } from 'node:os';
+import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
+import { expect } from '@playwright/test';
+import { startCompiledAgent } from '../support/compiledAgent';
+import { pressButton, typePin } from '../support/pageActions';
+import { test } from '../support/previewFixture';
+
+test.describe('with the compiled agent', () => {
+  let agent;
+  test.beforeEach(async () => (agent = await startCompiledAgent()));
+  test.afterEach(() => agent.stopAgent());
+
+  test("pairing leads to a Dashboard with this machine's memory total", async ({
+    page,
+    home,
+    openApp,
+  }) => {
+    const { ip, port, code } = await agent.openPairing();
+    home.network.registerTcpPort(ip, port, port);
+    await openApp();
+
+    await pressButton(page, 'Enter PIN');
+    await pressButton(page, 'Enter address');
+    await page.getByRole('textbox').fill(`${ip}:${port}`);
+    await typePin(page, code);
+    await pressButton(page, 'Open Dashboard');
+
+    const totalGibibytes = Number((totalmem() / 2 ** 30).toFixed(1));
+    await expect(page.getByText(`of ${totalGibibytes} GB`, { exact: true })).toBeVisible();
+  });
+});
+
+test('the preview keeps a paired box across a reload', async ({ page, openApp }) => {
+  await openApp();
+  await pressButton(page, 'Enter PIN');
+  await typePin(page, SIMULATED_PIN);
+  await pressButton(page, 'Open Dashboard');
+
+  await page.reload();
+
+  await expect(page.getByText(/^Online · Game Mode/)).toBeVisible();
+});

@@ -1,0 +1,89 @@
+import { SimulatedHome } from '@armrest/dev/simulatedHome';
+import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
+import { registerCleanup } from '../support/cleanup';
+import { createTestPhone, seedPairedBox } from '../support/seedPhone';
+import { waitUntil } from '../support/waitUntil';
+
+async function startRuntime() {
+  const home = new SimulatedHome();
+  registerCleanup(() => home.destroyDevices());
+  await Promise.all(home.boxes.map((box) => home.startBox(box)));
+  const phone = createTestPhone(home);
+  const handheldId = await seedPairedBox(phone, home.handheld, 'Steam Deck');
+  const pcId = await seedPairedBox(phone, home.pc, 'Living room');
+  const runtime = await createCoreRuntime(phone.platform);
+  const getLiveState = (boxId) => runtime.telemetryStore.getState().liveStates[boxId];
+  return { ...runtime, home, pcId, handheldId, getLiveState };
+}
+
+test('a poll that starts during another joins it', async () => {
+  const { pollBox, pcId, getLiveState } = await startRuntime();
+
+  await Promise.all([pollBox(pcId), pollBox(pcId)]);
+
+  expect(getLiveState(pcId).history).toHaveLength(1);
+});
+
+test('later polls open no connection', async () => {
+  const { pollBox, pcId, platform, boxesStore } = await startRuntime();
+  await pollBox(pcId);
+  await waitUntil(() => pcId in boxesStore.getState().watchedUnits);
+  const connectTls = jest.spyOn(platform.sockets, 'connectTls');
+
+  await pollBox(pcId);
+  await pollBox(pcId);
+
+  expect(connectTls).not.toHaveBeenCalled();
+});
+
+test('a box whose connection hangs delays no other', async () => {
+  const { pollBox, pcId, handheldId, platform, boxesStore, getLiveState } = await startRuntime();
+  const connectTls = jest
+    .spyOn(platform.sockets, 'connectTls')
+    .mockReturnValueOnce(new Promise(() => {}));
+  registerCleanup(() => boxesStore.getState().agentClients[handheldId].closeConnections());
+  void pollBox(handheldId);
+  await waitUntil(() => connectTls.mock.calls.length === 1);
+
+  await pollBox(pcId);
+
+  expect(getLiveState(pcId).status).toBe('online');
+  expect(getLiveState(handheldId)).toMatchObject({
+    status: 'connecting',
+    consecutiveFailureCount: 0,
+  });
+});
+
+test('a new box watches its display manager, Game Mode session and agent', async () => {
+  const { pollBox, pcId, boxesStore } = await startRuntime();
+
+  await pollBox(pcId);
+
+  await waitUntil(() => pcId in boxesStore.getState().watchedUnits);
+  expect([...boxesStore.getState().watchedUnits[pcId]].sort()).toEqual([
+    'system/sddm.service',
+    'user/armrest-agent.service',
+    'user/gamescope-session.service',
+  ]);
+});
+
+test('an emptied list of watched units stays chosen after a restart', async () => {
+  const { pcId, boxesStore, platform } = await startRuntime();
+  await boxesStore.getState().setWatchedUnits(pcId, []);
+
+  const restartedRuntime = await createCoreRuntime(platform);
+
+  expect(restartedRuntime.boxesStore.getState().watchedUnits).toEqual({ [pcId]: [] });
+});
+
+test('the last-seen time outlasts a restart', async () => {
+  const { pollBox, pcId, platform, home, getLiveState } = await startRuntime();
+  home.conditions.setState({ clockOffsetMs: 3_600_000 });
+  await pollBox(pcId);
+
+  const restartedRuntime = await createCoreRuntime(platform);
+
+  expect(restartedRuntime.telemetryStore.getState().liveStates[pcId].lastSeenAt).toBe(
+    getLiveState(pcId).lastSeenAt,
+  );
+});
