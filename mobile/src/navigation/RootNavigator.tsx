@@ -47,7 +47,12 @@ export function RootNavigator() {
           <Stack.Screen
             name="LargePad"
             component={LargePadScreen}
-            options={{ animation: 'fade', gestureEnabled: false }}
+            options={{
+              animation: 'fade',
+              gestureEnabled: false,
+              navigationBarHidden: true,
+              autoHideHomeIndicator: true,
+            }}
           />
           <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
           <Stack.Screen name="LauncherEditor" component={LauncherEditorScreen} />

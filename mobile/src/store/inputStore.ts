@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { InputChannel } from '../services/input/inputChannel';
 import type { InputClient } from '../services/input/inputConnection';
+import { createLeaseRegistry } from './leaseRegistry';
 
 interface InputStore {
   /** The keyboard sheet's unsent text. It can be a password, so it stays in memory. */
@@ -13,11 +14,7 @@ interface InputStore {
 
 export function createInputStore(): InputStore {
   const channels = new WeakMap<InputClient, InputChannel>();
-  const leases = new Set<{ channel: InputChannel }>();
-
-  function closeIfUnused(channel: InputChannel): void {
-    if (![...leases].some((lease) => lease.channel === channel)) channel.closeChannel();
-  }
+  const acquireLease = createLeaseRegistry((channel: InputChannel) => channel.closeChannel());
 
   return {
     draftStore: createStore(() => ({ text: '' })),
@@ -29,14 +26,11 @@ export function createInputStore(): InputStore {
     },
 
     retainChannel(channel) {
-      const lease = { channel };
-      leases.add(lease);
+      const releaseLease = acquireLease(channel);
       channel.openChannel();
       return () => {
-        leases.delete(lease);
         channel.releaseInputs();
-        // React runs the blurred screen's cleanup just before the focused screen's effect.
-        queueMicrotask(() => closeIfUnused(channel));
+        releaseLease();
       };
     },
   };

@@ -1,6 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useDeepReset } from '../../hooks/useInputChannel';
 import { useLastSeenText } from '../../hooks/useLastSeenText';
 import type { Box } from '../../types/box.types';
 import { Button } from '../Button';
@@ -13,9 +12,8 @@ interface Props {
 
 export function UnreachableNotice({ box }: Props) {
   const { t } = useTranslation();
-  const { pollBox } = useAppRuntime();
   const lastSeenText = useLastSeenText(box.id);
-  const retry = useMutation({ mutationFn: () => pollBox(box.id) });
+  const retry = useDeepReset();
 
   return (
     <NoticeCard
