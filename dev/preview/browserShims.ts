@@ -3,7 +3,17 @@ import { BackHandler, TextInput } from 'react-native';
 /** Fills the gaps of react-native-web that the phone's code would otherwise reach. */
 export function installBrowserShims(): void {
   // The bottom sheet calls this on blur.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+  });
+  // The bottom sheet's web build looks up a text field as if it scrolled, and warns otherwise.
+  for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, {
+      getNativeScrollRef() {
+        return this;
+      },
+    });
+  }
   // A browser has no hardware back button, and react-native-web logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove: () => undefined });
 
