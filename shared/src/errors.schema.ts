@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const errorCodeSchema = z.enum([
+const errorCodeSchema = z.enum([
   'invalid_request',
   'unauthorized',
   'not_allowed',

@@ -19,7 +19,7 @@ export interface RsaPublicKey {
   exponentHex: string;
 }
 
-export interface TlsConnection {
+interface TlsConnection {
   socket: ByteSocket;
   peerPublicKey: RsaPublicKey;
 }
@@ -67,7 +67,7 @@ export interface DiscoveredService {
   txt: Record<string, string>;
 }
 
-export type LocalNetworkAccess = 'granted' | 'denied' | 'unknown';
+type LocalNetworkAccess = 'granted' | 'denied' | 'unknown';
 
 /** A `serviceType` is the short form of a TCP service type: `armrest` for `_armrest._tcp`. */
 export interface MdnsBrowser {

@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-export interface SqlStatement {
+interface SqlStatement {
   sql: string;
   parameters?: SqlValue[];
 }
