@@ -1,12 +1,12 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { canPhoneConnect } from '../store/phoneStore';
 import { useAppRuntime } from './useAppRuntime';
 import { usePhoneStore } from './useStores';
 
-/** True while the app is in the foreground on a local network. Sockets are open only then. */
 export function useCanConnect(): boolean {
-  return usePhoneStore((state) => state.isInForeground && state.isOnLocalNetwork);
+  return usePhoneStore(canPhoneConnect);
 }
 
 /** Writes the network status and the app's lifecycle state to the phone store. */

@@ -3,8 +3,10 @@ import { createCoreRuntime } from './coreRuntime';
 import { createCoverStore } from './coverStore';
 import { createEntitlementStore } from './entitlementStore';
 import { createInputStore } from './inputStore';
+import { createPlayStore } from './playStore';
 import { createTvsStore } from './tvsStore';
 import { createWakeSender } from './wakeSender';
+import { createWakeStore } from './wakeStore';
 
 export type AppRuntime = Awaited<ReturnType<typeof createAppRuntime>>;
 
@@ -12,12 +14,15 @@ export type AppRuntime = Awaited<ReturnType<typeof createAppRuntime>>;
 export async function createAppRuntime(platform: PlatformServices) {
   const core = await createCoreRuntime(platform);
   const sendWakeOnLan = createWakeSender(core);
+  const tvsStore = await createTvsStore(core, sendWakeOnLan);
   return {
     ...core,
     sendWakeOnLan,
     coverStore: createCoverStore(core),
     entitlementStore: await createEntitlementStore(core),
     inputStore: createInputStore(),
-    tvsStore: await createTvsStore(core, sendWakeOnLan),
+    playStore: createPlayStore(core, tvsStore, sendWakeOnLan),
+    tvsStore,
+    wakeStore: createWakeStore(core, sendWakeOnLan),
   };
 }

@@ -6,6 +6,11 @@ export interface PhoneState extends NetworkStatus {
   isInForeground: boolean;
 }
 
+/** True while the app is in the foreground on a local network. Sockets are open only then. */
+export function canPhoneConnect({ isInForeground, isOnLocalNetwork }: PhoneState): boolean {
+  return isInForeground && isOnLocalNetwork;
+}
+
 export function createPhoneStore(): StoreApi<PhoneState> {
   return createStore<PhoneState>(() => ({
     isInForeground: true,

@@ -1,10 +1,15 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useDeepReset } from '../../hooks/useInputChannel';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useLastSeenText } from '../../hooks/useLastSeenText';
+import { useWake } from '../../hooks/useWake';
+import { colors } from '../../theme';
 import type { Box } from '../../types/box.types';
 import { Button } from '../Button';
+import { CautionText } from '../CautionText';
 import { EqualColumns } from '../EqualColumns';
 import { NoticeCard } from '../NoticeCard';
+import { WakeProgress } from './WakeProgress';
 
 interface Props {
   box: Box;
@@ -12,15 +17,30 @@ interface Props {
 
 export function UnreachableNotice({ box }: Props) {
   const { t } = useTranslation();
+  const { pollBox } = useAppRuntime();
   const lastSeenText = useLastSeenText(box.id);
-  const retry = useDeepReset();
+  const retry = useMutation({ mutationFn: () => pollBox(box.id) });
+  const { startWake, startedAtMs, errorMessage } = useWake(box);
 
+  if (startedAtMs !== null) {
+    return (
+      <NoticeCard
+        icon="sunrise"
+        color={colors.brand}
+        title={t('wake.waking', { name: box.name })}
+        message={t('wake.wakingHint')}
+      >
+        <WakeProgress startedAtMs={startedAtMs} />
+      </NoticeCard>
+    );
+  }
   return (
     <NoticeCard
       icon="wifi-off"
       title={t('box.unreachable', { name: box.name })}
       message={lastSeenText}
     >
+      <CautionText message={errorMessage} />
       <EqualColumns>
         <Button
           label={t('common.retry')}
@@ -28,6 +48,13 @@ export function UnreachableNotice({ box }: Props) {
           isCompact
           isLoading={retry.isPending}
           onPress={() => retry.mutate()}
+        />
+        <Button
+          label={t('wake.button')}
+          icon="sunrise"
+          variant="secondary"
+          isCompact
+          onPress={startWake}
         />
       </EqualColumns>
     </NoticeCard>

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PairAgainButton } from '../../components/box/PairAgainButton';
+import { WakeProgress } from '../../components/box/WakeProgress';
+import { Button } from '../../components/Button';
+import { CautionText } from '../../components/CautionText';
 import { useLastSeenText } from '../../hooks/useLastSeenText';
+import { usePhoneStore } from '../../hooks/useStores';
+import { useWake } from '../../hooks/useWake';
 import { spacing } from '../../theme';
 import type { Box } from '../../types/box.types';
 
@@ -11,12 +16,28 @@ interface Props {
 }
 
 export function UnreachableBoxFooter({ box }: Props) {
+  const { t } = useTranslation();
   const lastSeenText = useLastSeenText(box.id);
+  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
+  const { startWake, startedAtMs, errorMessage } = useWake(box);
+  const isWaking = startedAtMs !== null;
+
   return (
     <View style={styles.footer}>
-      <AppText variant="secondary" style={styles.message}>
-        {lastSeenText}
-      </AppText>
+      <View style={styles.message}>
+        <AppText variant="secondary">{isWaking ? t('wake.progress') : lastSeenText}</AppText>
+        {isWaking && <WakeProgress startedAtMs={startedAtMs} />}
+        <CautionText message={errorMessage} />
+      </View>
+      {isOnLocalNetwork && (
+        <Button
+          label={t('wake.button')}
+          variant="secondary"
+          isCompact
+          isLoading={isWaking}
+          onPress={startWake}
+        />
+      )}
     </View>
   );
 }
@@ -41,5 +62,5 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
     paddingTop: 0,
   },
-  message: { flex: 1 },
+  message: { flex: 1, gap: spacing.sm },
 });

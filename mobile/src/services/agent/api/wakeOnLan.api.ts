@@ -1,3 +1,4 @@
+import { wakeOnLanStatusSchema, type WakeOnLanStatus } from '@armrest/shared';
 import type { AgentClient } from '../agentClient.types';
 
 // The box can be asleep. This leaves 1.5 s for `lastIp` after mDNS has timed out.
@@ -11,4 +12,8 @@ export async function requestWakePacket(client: AgentClient, macAddress: string)
     body: { macAddress },
     timeoutMs: WAKE_REQUEST_TIMEOUT_MS,
   });
+}
+
+export function fetchWakeOnLanStatus(client: AgentClient): Promise<WakeOnLanStatus> {
+  return client.requestJson({ method: 'GET', path: '/v1/wake-on-lan' }, wakeOnLanStatusSchema);
 }

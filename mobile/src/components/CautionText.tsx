@@ -1,0 +1,16 @@
+import { colors } from '../theme';
+import { AppText } from './AppText';
+
+interface Props {
+  message: string | null;
+}
+
+/** A failure that stays beside the control that caused it. Renders nothing without `message`. */
+export function CautionText({ message }: Props) {
+  if (message === null) return null;
+  return (
+    <AppText role="alert" variant="secondary" color={colors.caution}>
+      {message}
+    </AppText>
+  );
+}

@@ -1,0 +1,53 @@
+import { t } from 'i18next';
+import type { Box } from '../../types/box.types';
+import { describeError } from '../../utils/describeError';
+import { pollUntil } from '../../utils/pollUntil';
+
+/** Covers a start from power-off. */
+export const WAKE_TIMEOUT_MS = 60_000;
+
+class WakeError extends Error {
+  override readonly name = 'WakeError';
+
+  constructor(
+    readonly errorCode: 'no_mac_address' | 'send_failed' | 'timed_out',
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export interface WakeContext {
+  box: Pick<Box, 'macAddresses' | 'lastIp'>;
+  sendWakePackets: (target: { macAddresses: string[]; targetIp: string }) => Promise<void>;
+  /** Resolves to whether the box answers now. */
+  probeBox: () => Promise<boolean>;
+  getRemainingShutdownMs: () => number;
+}
+
+/** Sends Wake-on-LAN until the box answers. Resolves after one probe when it is awake already. */
+export async function wakeBox(context: WakeContext, signal: AbortSignal): Promise<void> {
+  const { box, sendWakePackets, probeBox } = context;
+  const { macAddresses, lastIp: targetIp } = box;
+  let hasSentPackets = false;
+
+  async function attemptWake(): Promise<boolean> {
+    const sending = Promise.allSettled([sendWakePackets({ macAddresses, targetIp })]);
+    if (await probeBox()) return true;
+    const [sendResult] = await sending;
+    hasSentPackets ||= sendResult.status === 'fulfilled';
+    if (hasSentPackets) return false;
+    const errorCode = macAddresses.length === 0 ? 'no_mac_address' : 'send_failed';
+    throw new WakeError(errorCode, `No magic packet was sent: targetIp=${targetIp}`);
+  }
+
+  // An answer from a box that is still going to sleep must not count as awake.
+  await pollUntil(async () => !(await probeBox()), context.getRemainingShutdownMs(), signal);
+  if (await pollUntil(attemptWake, WAKE_TIMEOUT_MS, signal)) return;
+  const details = `targetIp=${targetIp} timeoutMs=${WAKE_TIMEOUT_MS}`;
+  throw new WakeError('timed_out', `Box did not answer: ${details}`);
+}
+
+export function describeWakeError(error: unknown): string {
+  return error instanceof WakeError ? t(`wake.errors.${error.errorCode}`) : describeError(error);
+}
