@@ -1,6 +1,5 @@
 import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
-import { isDeepStrictEqual } from 'node:util';
 import type { PlaceholderValues } from '../commands/command.types';
 import type { CommandId } from '../commands/commandTable';
 import { runCommand } from '../commands/runCommand';
@@ -81,6 +80,7 @@ async function listWrittenPaths(host: LinuxHost): Promise<string[]> {
   const systemPaths = getSystemPaths(host);
   const dropInDirectory = dirname(systemPaths.wakeOnLan);
   const dropInNames = await listHostDirectory(host, dropInDirectory);
-  const isOnlyDropIn = isDeepStrictEqual(dropInNames, [basename(systemPaths.wakeOnLan)]);
+  const isOnlyDropIn =
+    dropInNames.length === 1 && dropInNames[0] === basename(systemPaths.wakeOnLan);
   return [...Object.values(systemPaths), ...(isOnlyDropIn ? [dropInDirectory] : [])];
 }

@@ -1,0 +1,30 @@
+import { Readable } from 'node:stream';
+import { askOnTerminal } from './askConfirmation';
+
+function stubInput(text: string, { isTTY }: { isTTY: boolean }): void {
+  const input = Object.assign(Readable.from([text]), { isTTY });
+  jest.spyOn(process, 'stdin', 'get').mockReturnValue(input as typeof process.stdin);
+  jest.spyOn(process.stdout, 'write').mockImplementation();
+  jest.spyOn(console, 'log').mockImplementation();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  [' Yes \r\n', false, true],
+  ['N\n', true, false],
+  ['\n', true, true],
+  ['\n', false, false],
+  ['yikes\nn\n', true, false],
+  ['', true, false],
+])('reads %j with the default %s as %s', async (text, defaultAnswer, expected) => {
+  stubInput(text, { isTTY: true });
+
+  expect(await askOnTerminal('Continue?', defaultAnswer)).toBe(expected);
+});
+
+test('takes no consent from a pipe', async () => {
+  stubInput('y\n', { isTTY: false });
+
+  expect(await askOnTerminal('Continue?', true)).toBe(false);
+});
