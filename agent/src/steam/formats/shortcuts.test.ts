@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { encodeShortcuts } from '../../testing/steamFiles';
 import { parseShortcuts } from './shortcuts';
 
@@ -16,4 +17,17 @@ test('derives a missing id from the CRC-32 of the executable and name', () => {
   expect(parseShortcuts(encodeShortcuts([{ Exe: 'a', AppName: 'bc' }]))).toMatchObject([
     { appId: 0xb52441c2 },
   ]);
+});
+
+test('reads back any list of shortcuts', () => {
+  const shortcutArbitrary = fc.record({
+    appId: fc.integer({ min: 2 ** 31, max: 2 ** 32 - 1 }),
+    name: fc.string({ unit: 'grapheme' }).map((text) => `Game ${text}`.trim()),
+  });
+  const property = fc.property(fc.array(shortcutArbitrary), (shortcuts) => {
+    const entries = shortcuts.map(({ appId, name }) => ({ appid: appId, AppName: name }));
+    expect(parseShortcuts(encodeShortcuts(entries))).toMatchObject(shortcuts);
+  });
+
+  fc.assert(property, { seed: 8747 });
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { parsePastedPin } from './pastedPin';
 
 test.each([
@@ -17,4 +18,19 @@ test.each([
 
 test.each(['', '01736', '0173650', '01736a', 'Order 017365'])('refuses %j', (text) => {
   expect(parsePastedPin(text)).toBeNull();
+});
+
+test('reads any PIN that a separator splits at any index', () => {
+  const pinArbitrary = fc.stringMatching(/^\d{6}$/);
+  const separatorArbitrary = fc.constantFrom(' ', '.', '-', '\n');
+  const property = fc.property(
+    pinArbitrary,
+    separatorArbitrary,
+    fc.nat(6),
+    (pin, separator, index) => {
+      expect(parsePastedPin(pin.slice(0, index) + separator + pin.slice(index))).toBe(pin);
+    },
+  );
+
+  fc.assert(property, { seed: 8747 });
 });
