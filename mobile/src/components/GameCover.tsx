@@ -34,11 +34,11 @@ export function GameCover({ boxId, appId, title, coverUrl, isThumbnail, isVisibl
       <LinearGradient colors={getCoverGradient(appId)} style={styles.placeholder}>
         {!hasImage && (
           <AppText
-            variant="label"
+            variant="caption"
             isCentered
             numberOfLines={5}
             maxFontSizeMultiplier={1}
-            style={[styles.title, !isThumbnail && styles.fullTitle]}
+            style={styles.title}
           >
             {isThumbnail ? Array.from(title)[0] : title}
           </AppText>
@@ -46,7 +46,7 @@ export function GameCover({ boxId, appId, title, coverUrl, isThumbnail, isVisibl
       </LinearGradient>
       {hasImage && (
         <Image
-          testID={`cover-${appId ?? title}`}
+          testID={`cover-${title}`}
           source={{ uri }}
           recyclingKey={uri}
           // The source is a file already; the default policy would store a second copy.
@@ -63,6 +63,5 @@ export function GameCover({ boxId, appId, title, coverUrl, isThumbnail, isVisibl
 const styles = StyleSheet.create({
   cover: { ...COVER_SHAPE, backgroundColor: colors.key, overflow: 'hidden' },
   placeholder: { flex: 1, justifyContent: 'center' },
-  title: { fontWeight: '800' },
-  fullTitle: { paddingHorizontal: spacing.xs },
+  title: { paddingHorizontal: spacing.xs, fontWeight: '800' },
 });

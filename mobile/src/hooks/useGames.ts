@@ -31,7 +31,7 @@ export function useGameLibrary() {
 
   async function refreshLibrary(client: AgentClient) {
     // An unreadable cache is replaced like a missing one.
-    const cachedLibrary = await queryClient.ensureQueryData(cacheOptions).catch(() => null);
+    const cachedLibrary = await queryClient.query(cacheOptions).catch(() => null);
     const library = await fetchGameLibrary(client, cachedLibrary);
     if (library !== cachedLibrary) {
       queryClient.setQueryData(cacheOptions.queryKey, library);

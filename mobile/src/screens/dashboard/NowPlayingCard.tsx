@@ -64,7 +64,7 @@ function RunningGameCard({ boxId, game }: { boxId: string; game: NowPlaying }) {
           <AppText variant="secondary">
             {joinDetails([
               t('games.nowPlaying.since', { time: dayjs(startedAt).format('HH:mm') }),
-              formatElapsedTime(elapsedMinutes * 60),
+              elapsedMinutes > 0 && formatElapsedTime(elapsedMinutes * 60),
             ])}
           </AppText>
         </View>

@@ -1,0 +1,30 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { buildAllowCommand } from '@armrest/mobile/src/services/launchers/allowCommand';
+import { registerCleanup } from '../support/cleanup';
+
+/** Runs `commandLine` in a shell whose only program, armrest-agent, prints its arguments. */
+function readAgentArguments(commandLine: string): string[] {
+  const directory = mkdtempSync(join(tmpdir(), 'armrest-shell-'));
+  registerCleanup(() => rmSync(directory, { recursive: true }));
+  const script = '#!/bin/sh\nprintf "%s\\n" "$@"\n';
+  writeFileSync(join(directory, 'armrest-agent'), script, { mode: 0o755 });
+  const options = { cwd: directory, env: { PATH: directory, HOME: directory } };
+  return execFileSync('/bin/sh', ['-c', commandLine], options).toString().trimEnd().split('\n');
+}
+
+test.each([
+  'retroarch',
+  'dolphin-emu --exec "/games/Kart Night.rvz"',
+  `mpv "Baker's Dozen!.mkv"`,
+  `kodi '; echo injected; '`,
+  'kodi $(echo injected) `echo injected` $HOME',
+  "it's $HOME \\",
+  'kodi;echo',
+  '~/bin/*',
+  'mpv 星の旅.mkv',
+])('a shell passes %s to armrest-agent allow as one literal argument', (command) => {
+  expect(readAgentArguments(buildAllowCommand(command))).toEqual(['allow', command]);
+});

@@ -1,0 +1,157 @@
+import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
+import { expect, type Page } from '@playwright/test';
+import { openTab, pressButton } from '../support/pageActions';
+import { test } from './screenshotFixture';
+
+const LONG_TITLE = 'Tiny Foundry: The Extremely Complete Edition';
+
+function waitForCover(page: Page, name: string) {
+  return expect(page.getByRole('button', { name }).locator('img')).toBeVisible();
+}
+
+async function addLauncher(page: Page, label: string, command: string) {
+  await pressButton(page, 'Add launcher');
+  await page.getByLabel('Name', { exact: true }).fill(label);
+  await page.getByLabel('Command').fill(command);
+  await pressButton(page, 'Save');
+}
+
+test('the library', { tag: '@main' }, async ({ page, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await openTab(page, 'Games');
+  await waitForCover(page, 'Dune Courier');
+  await saveScreenshot('games');
+
+  await pressButton(page, 'Tidewalker');
+  await saveScreenshot('games-launching');
+
+  await page.mouse.wheel(0, 5000);
+  await waitForCover(page, 'Sølvfjell');
+  await saveScreenshot('games-end');
+});
+
+test('searching and sorting', async ({ page, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await openTab(page, 'Games');
+  await pressButton(page, 'A–Z');
+  await waitForCover(page, 'Cloud Post');
+  await saveScreenshot('games-by-name');
+
+  await page.getByRole('searchbox').fill('ti');
+  await expect(page.getByText('3 results')).toBeVisible();
+  await saveScreenshot('games-search');
+
+  await page.getByRole('searchbox').fill('zelda');
+  await saveScreenshot('games-no-matches');
+});
+
+test('an unavailable library', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await home.pc.stopAgent();
+  await openTab(page, 'Games');
+  await expect(page.getByText("Couldn't load your games")).toBeVisible();
+  await saveScreenshot('games-error');
+
+  await expect(page.getByText('No games on this phone yet')).toBeVisible();
+  await saveScreenshot('games-not-cached');
+
+  await home.pc.startAgent();
+  await waitForCover(page, 'Dune Courier');
+  home.conditions.setState({ isOffline: true });
+  await expect(page.getByText('Low Orbit')).toBeHidden();
+  await saveScreenshot('games-offline');
+});
+
+test('a box without Steam', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.machine.removeProgram('steam');
+  home.pc.machine.removePath(`${home.pc.profile.homeDirectory}/.local/share/Steam`);
+  await openPairedApp();
+  await openTab(page, 'Games');
+  await expect(page.getByText("Steam isn't installed")).toBeVisible();
+  await saveScreenshot('games-no-steam');
+
+  await openTab(page, 'Remote Play');
+  await expect(page.getByText('No computers found')).toBeVisible();
+  await saveScreenshot('remote-play-empty');
+});
+
+test('now playing', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'), Date.now() - 42 * 60_000);
+  await openPairedApp();
+  await expect(page.locator('img').first()).toBeVisible();
+  await saveScreenshot('now-playing');
+
+  await pressButton(page, 'Quit');
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+  await saveScreenshot('now-playing-quit');
+
+  await pressButton(page, 'Quit game');
+  await expect(page.getByText('Nothing playing')).toBeVisible();
+  await saveScreenshot('now-playing-idle');
+
+  home.pc.steam.startGame(getSimulatedAppId(LONG_TITLE));
+  await expect(page.getByText('Now playing')).toBeVisible();
+  await saveScreenshot('now-playing-no-cover');
+});
+
+test('custom launchers', { tag: '@main' }, async ({ page, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await openTab(page, 'Games');
+  await openTab(page, 'Launchers');
+  await saveScreenshot('launchers-empty');
+
+  await pressButton(page, 'Add launcher');
+  await pressButton(page, 'Save');
+  await saveScreenshot('launcher-editor-errors');
+
+  await page.getByRole('radio', { name: /Kodi/ }).click();
+  await saveScreenshot('launcher-editor');
+
+  await pressButton(page, 'Save');
+  await addLauncher(page, 'Emulator', 'retroarch');
+  await addLauncher(
+    page,
+    'Kart night',
+    'dolphin-emu --batch --exec "/var/mnt/games/Kart Night.rvz"',
+  );
+  await saveScreenshot('launchers');
+
+  await pressButton(page, 'Kart night');
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
+  await saveScreenshot('launcher-not-allowed');
+});
+
+test('leaving the launcher editor', async ({ page, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await openTab(page, 'Games');
+  await openTab(page, 'Launchers');
+  await addLauncher(page, 'Emulator', 'retroarch');
+  await pressButton(page, 'Edit Emulator');
+  await page.getByLabel('Command').fill('retroarch --fullscreen');
+  await pressButton(page, 'Go back');
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+  await saveScreenshot('launcher-discard');
+
+  await pressButton(page, 'Cancel');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await pressButton(page, 'Delete Emulator');
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+  await saveScreenshot('launcher-delete');
+});
+
+test('Remote Play', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.steam.installGame({ appId: getSimulatedAppId('Apex Sunset'), name: 'Apex Sunset' });
+  await openPairedApp();
+  await openTab(page, 'Games');
+  await openTab(page, 'Remote Play');
+  await expect(page.getByText('study-pc')).toBeVisible();
+  await saveScreenshot('remote-play');
+
+  await page.getByText('study-pc').click();
+  await waitForCover(page, 'Starlit Armada');
+  await saveScreenshot('remote-play-host');
+
+  home.pc.steam.setRemoteHostOnline('study-pc', false);
+  await expect(page.getByText('This computer is offline')).toBeVisible();
+  await saveScreenshot('remote-play-host-offline');
+});
