@@ -68,3 +68,15 @@ test('a recovered outage leaves its error and one reconnect', async () => {
   expect(screen.getByLabelText('Reconnects')).toHaveAccessibilityValue({ text: '1' });
   expect(screen.queryAllByText(/stopped answering|Can't reach the box/)).not.toHaveLength(0);
 });
+
+test('after the trial ends Diagnostics connects and offers no input', async () => {
+  const { home, input, pressButton } = await renderController();
+  home.conditions.setState({ clockOffsetMs: 8 * 24 * 60 * 60 * 1000 });
+
+  await pressButton('Settings');
+  await pressButton('Diagnostics');
+  await screen.findByText('Connected');
+
+  expect(screen.queryByLabelText('A', { includeHiddenElements: true })).toBeNull();
+  expect(input.getButtonEdges()).toEqual([]);
+});

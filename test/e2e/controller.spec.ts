@@ -1,6 +1,6 @@
 import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
 import { expect } from '@playwright/test';
-import { openTab } from '../support/pageActions';
+import { openTab, pressButton } from '../support/pageActions';
 import { createTouchscreen, openController } from '../support/pageTouches';
 import { test } from '../support/previewFixture';
 
@@ -65,4 +65,16 @@ test('the left mouse button stays held across two trackpad strokes', async ({ pa
   await expect
     .poll(() => home.pc.input.getMouseState())
     .toMatchObject({ pressedButtons: ['left'], x: 60, y: 60 });
+});
+
+test('unsent text is still there when the keyboard sheet opens again', async ({ page }) => {
+  const field = page.getByLabel('Text to type on the box');
+  await pressButton(page, 'Keyboard');
+  await field.fill('ember');
+
+  await pressButton(page, 'Done');
+  await expect(field).toHaveCount(0);
+  await pressButton(page, 'Keyboard');
+
+  await expect(field).toHaveValue('ember');
 });

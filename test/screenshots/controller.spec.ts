@@ -25,6 +25,7 @@ async function holdControls(page: Page) {
 test('Controller', { tag: '@main' }, async ({ page, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
   await openController(page);
+  await expect(page.getByText(/^Player 1 · \d+ ms/)).toBeVisible();
   const releaseControls = await holdControls(page);
   await saveScreenshot('controller-gamepad');
   await releaseControls();
@@ -35,7 +36,7 @@ test('Controller', { tag: '@main' }, async ({ page, openPairedApp, saveScreensho
   await saveScreenshot('controller-trackpad');
 
   await pressButton(page, 'Keyboard');
-  await page.getByLabel('Text to type on the box').fill('ember 火');
+  await page.getByLabel('Text to type on the box').fill('ember é');
   await pressButton(page, 'Send');
   await expect(page.getByText(/can't type/)).toBeVisible();
   await saveScreenshot('controller-keyboard');
@@ -85,6 +86,7 @@ test('Diagnostics', { tag: '@main' }, async ({ page, home, openPairedApp, saveSc
   await openController(page);
   await pressButton(page, 'Diagnostics');
   await expect(page.getByText('Fallback IP')).toBeVisible();
+  await expect(page.getByText('Controller latency')).toBeVisible();
   await saveScreenshot('diagnostics');
 
   home.pc.revokeAllDevices();

@@ -1,7 +1,7 @@
 import type { Point, TouchUpdate } from '@armrest/mobile/src/services/input/gestures/touchTracking';
 import { screen } from '@testing-library/react-native';
 import { StyleSheet, type ViewProps } from 'react-native';
-import { State, type GestureTouchEvent, type GestureType } from 'react-native-gesture-handler';
+import { State, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 type SurfaceId = 'gamepad' | 'swipe' | 'trackpad' | 'leftMouseButton' | 'rightMouseButton';
@@ -23,7 +23,7 @@ export async function waitForController(): Promise<void> {
 /** Puts a finger on a surface. As on a phone, it gets the lowest free id. */
 export function touchSurface(surfaceId: SurfaceId, origin: Point = { x: 100, y: 100 }) {
   // The library's `fireGestureHandler` has no touch events.
-  const { handlerTag, handlers } = getByGestureTestId(surfaceId) as GestureType;
+  const { handlerTag, handlers } = getByGestureTestId(surfaceId);
   const stateManager = {
     handlerTag,
     begin: jest.fn(),

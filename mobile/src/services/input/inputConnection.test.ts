@@ -2,7 +2,7 @@ import { AgentError } from '../agent/agentError';
 import { getChannelFault } from './channelStatus';
 import { connectTestChannel, createTestChannel } from './testing/createTestChannel';
 
-// Installed for each test, so that `performance.now()` and with it the first ping id are 0.
+// Installed for each test, so that `performance.now()`, the source of ping ids, starts at 0.
 beforeEach(() => jest.useFakeTimers());
 
 test('is connecting until the agent is ready', async () => {

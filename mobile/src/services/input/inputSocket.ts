@@ -30,7 +30,7 @@ export class InputSocket {
   ) {}
 
   startListening(): void {
-    this.sendPing();
+    // An immediate ping would measure the screen's first render rather than the network.
     this.pingTimer = setInterval(() => this.sendPing(), HEARTBEAT_INTERVAL_MS);
     this.restartPongTimer();
     this.webSocket.setListener({
