@@ -26,9 +26,7 @@ export function BoxTabsNavigator() {
   const { t } = useTranslation();
   const box = useActiveBox();
   return (
-    // The key remounts every tab, so no state of the previous box remains after a switch.
     <Tabs.Navigator
-      key={box.id}
       tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
       screenOptions={({ route }) => ({
         headerShown: false,
@@ -38,12 +36,15 @@ export function BoxTabsNavigator() {
         ),
       })}
     >
-      <Tabs.Screen name="Dashboard" component={BoxDashboardScreen} />
-      <Tabs.Screen name="Actions" component={ActionsScreen} />
-      <Tabs.Screen name="Games" component={GamesScreen} />
-      <Tabs.Screen name="Controller" component={ControllerScreen} />
-      <Tabs.Screen name="Remote" component={RemoteControlScreen} />
-      <Tabs.Screen name="Logs" component={LogsScreen} />
+      {/* A changed key remounts every tab and drops the route parameters of the previous box. */}
+      <Tabs.Group navigationKey={box.id}>
+        <Tabs.Screen name="Dashboard" component={BoxDashboardScreen} />
+        <Tabs.Screen name="Actions" component={ActionsScreen} />
+        <Tabs.Screen name="Games" component={GamesScreen} />
+        <Tabs.Screen name="Controller" component={ControllerScreen} />
+        <Tabs.Screen name="Remote" component={RemoteControlScreen} />
+        <Tabs.Screen name="Logs" component={LogsScreen} />
+      </Tabs.Group>
     </Tabs.Navigator>
   );
 }
