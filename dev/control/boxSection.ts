@@ -1,5 +1,6 @@
 import { SIMULATED_PIN } from '../simulatedBox/boxProfiles';
 import type { SimulatedBox } from '../simulatedBox/simulatedBox';
+import { DISPLAY_MANAGER_UNIT, GAME_MODE_UNIT } from '../simulatedBox/systemd/unitCatalog';
 import type { Control, ControlSection } from './control.types';
 
 function buildControls(box: SimulatedBox): Control[] {
@@ -22,8 +23,13 @@ function buildControls(box: SimulatedBox): Control[] {
     { label: 'Start Desktop', runControl: () => systemd.setSession('desktop') },
     {
       label: 'Fail display manager',
-      runControl: () => systemd.setUnitState('system/sddm.service', 'failed'),
+      runControl: () => systemd.setUnitState(DISPLAY_MANAGER_UNIT, 'failed'),
     },
+    {
+      label: 'Crash-loop Game Mode',
+      runControl: () => systemd.setUnitState(GAME_MODE_UNIT, 'crash-looping'),
+    },
+    { label: 'Disable HDMI output', runControl: () => hardware.setConnectorDisabled(true) },
     { label: 'Unplug HDMI', runControl: () => hardware.setCableUnplugged(true) },
     { label: 'Plug in HDMI', runControl: () => hardware.setCableUnplugged(false) },
     { label: 'Fill home disk', runControl: () => hardware.setHomeNearlyFull(true) },

@@ -36,6 +36,7 @@ export class PowerSimulator {
   shutDownTo(powerState: 'asleep' | 'off'): Promise<void> {
     clearTimeout(this.startupTimer);
     this.powerState = powerState;
+    if (powerState === 'off') this.box.systemd.setSession('unknown');
     return this.queueTransition(() => this.box.stopAgent());
   }
 

@@ -44,6 +44,10 @@ export class HardwareSimulator {
     this.writeReadings();
     this.writeConnector();
     this.setWakeOnLanEnabled(this.hardware.isWired);
+    // A compositor enables each connected output when it starts.
+    machine.on('sessionChanged', (session) => {
+      if (session !== 'unknown') this.setConnectorDisabled(false);
+    });
   }
 
   get isWakeOnLanEnabled(): boolean {

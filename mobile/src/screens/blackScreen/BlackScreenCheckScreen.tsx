@@ -1,3 +1,84 @@
+import type { BoxAction } from '@armrest/shared';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
+import type { ButtonVariant } from '../../components/Button';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { ListGroup } from '../../components/ListGroup';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useBlackScreenCheck } from '../../hooks/useBlackScreenCheck';
+import type { CheckId, Fix } from '../../services/blackScreen/blackScreen.types';
+import { chooseFallbackFix, chooseFix } from '../../services/blackScreen/fixes';
+import { RunActionSheet } from '../actions/RunActionSheet';
+import { CauseCard } from './CauseCard';
+import { CheckRow } from './CheckRow';
+import { FixButton } from './FixButton';
+import { SummaryCard } from './SummaryCard';
+
+const CHECK_IDS: CheckId[] = ['box', 'tvPower', 'tvInput', 'connector', 'session', 'disk'];
+
 export function BlackScreenCheckScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { results, verdict, fixOptions, checkAgain } = useBlackScreenCheck();
+  const [selectedAction, setSelectedAction] = useState<BoxAction | null>(null);
+  // With several failures, the user can open another one than the most likely.
+  const [selectedCheckId, setSelectedCheckId] = useState<CheckId | null>(null);
+
+  const selectedResult = selectedCheckId && results[selectedCheckId];
+  const shownVerdict =
+    verdict.status === 'failed' && selectedResult?.status === 'failed' ? selectedResult : verdict;
+  const canAskBox = results.box.status !== 'unknown';
+
+  function isOtherFailure(checkId: CheckId): boolean {
+    const result = results[checkId];
+    if (result.status !== 'failed' || shownVerdict.status !== 'failed') return false;
+    return result.cause !== shownVerdict.cause;
+  }
+
+  function renderFixButton(fix: Fix | null, variant: ButtonVariant) {
+    return fix && <FixButton fix={fix} variant={variant} onSelectAction={setSelectedAction} />;
+  }
+
+  function renderVerdict() {
+    if (shownVerdict.status === 'failed') {
+      const fix = chooseFix(shownVerdict.cause, fixOptions);
+      return <CauseCard failure={shownVerdict} fixButton={renderFixButton(fix, 'primary')} />;
+    }
+    if (!canAskBox) return null;
+    const fix = chooseFallbackFix(results, fixOptions);
+    return <SummaryCard verdict={shownVerdict} fixButton={renderFixButton(fix, 'secondary')} />;
+  }
+
+  return (
+    <ScreenFrame isNarrow>
+      <StackHeader title={t('blackScreen.title')} />
+      <ScreenScrollView>
+        {!canAskBox && <BoxStatusBanner />}
+        {renderVerdict()}
+        <SectionHeader
+          title={t('blackScreen.listTitle')}
+          action={{ label: t('blackScreen.checkAgain'), onPress: checkAgain }}
+        />
+        <ListGroup>
+          {CHECK_IDS.map((id) => (
+            <CheckRow
+              key={id}
+              checkId={id}
+              result={results[id]}
+              onSelectFailure={isOtherFailure(id) ? () => setSelectedCheckId(id) : undefined}
+            />
+          ))}
+        </ListGroup>
+      </ScreenScrollView>
+      {selectedAction && (
+        <RunActionSheet
+          action={selectedAction}
+          onClose={() => setSelectedAction(null)}
+          onSettled={checkAgain}
+        />
+      )}
+    </ScreenFrame>
+  );
 }

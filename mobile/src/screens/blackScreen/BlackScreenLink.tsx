@@ -1,3 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { colors } from '../../theme';
+
 export function BlackScreenLink() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <ListGroup>
+      <ListRow
+        title={t('blackScreen.title')}
+        subtitle={t('blackScreen.linkHint')}
+        aria-label={t('blackScreen.title')}
+        accessibilityHint={t('blackScreen.linkHint')}
+        leading={<IconTile icon="help-circle" color={colors.violet} />}
+        onPress={() => navigation.navigate('BlackScreenCheck')}
+      />
+    </ListGroup>
+  );
 }

@@ -2,6 +2,7 @@ import { quote } from 'shell-quote';
 
 export const PAIR_COMMAND = 'armrest-agent pair';
 export const SETUP_COMMAND = 'armrest-agent setup';
+export const STATUS_COMMAND = 'armrest-agent status';
 
 /** The one command that sets up a box. Without `downloadUrl` it expects a copied executable. */
 export function buildInstallCommand(downloadUrl: string | undefined): string {

@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutationState, useQuery } from '@tanstack/react-query';
+import { fetchDisplayStatus } from '../services/agent/api/display.api';
+import type { BoxReading } from '../services/blackScreen/blackScreen.types';
+import { evaluateChecks } from '../services/blackScreen/checks';
+import type { FixOptions } from '../services/blackScreen/fixes';
+import { getVerdict, isBoxRecovering } from '../services/blackScreen/verdict';
+import { hasAnsweredLastPoll } from '../services/wake/wakeRules';
+import { convertToRecentAction, getActionKeyPrefix } from '../store/recentActions';
+import { useActions } from './useActions';
+import { useActiveBox, useAgentClient } from './useActiveBox';
+import { useAppRuntime } from './useAppRuntime';
+import { useIsLocalNetworkDenied } from './useIsLocalNetworkDenied';
+import { useLiveState } from './useLiveState';
+import { useCanConnect } from './usePhoneMonitor';
+import { usePhoneStore } from './useStores';
+import { useLinkedTv, useTvClient, useTvState } from './useTvs';
+
+const REFETCH_INTERVAL_MS = 3000;
+const PENDING_READING: BoxReading = { status: 'pending' };
+
+/** Unlike `useAgentQuery`, this also asks an unreachable box, and never shows a cached reading. */
+function useBoxReading(boxId: string) {
+  const { pollBox, queryClient, telemetryStore } = useAppRuntime();
+  const client = useAgentClient();
+  const isFocused = useIsFocused();
+  const canConnect = useCanConnect();
+  // A box that wakes or goes down changes the key, which discards the reading from before.
+  const queryKey = [boxId, 'blackScreen', useLiveState(boxId, hasAnsweredLastPoll)];
+
+  async function readBox(): Promise<BoxReading> {
+    await pollBox(boxId);
+    const liveState = telemetryStore.getState().liveStates[boxId];
+    const poll = liveState?.history.at(-1);
+    if (liveState?.status === 'revoked') return { status: 'revoked' };
+    if (!poll || !hasAnsweredLastPoll(liveState)) return { status: 'unreachable' };
+    const { latencyMs, telemetry } = poll;
+    const display = await fetchDisplayStatus(client).catch(() => null);
+    return { status: 'online', latencyMs, uptimeS: telemetry.uptimeS, display };
+  }
+
+  const { data, dataUpdatedAt } = useQuery({
+    queryKey,
+    queryFn: readBox,
+    enabled: isFocused && canConnect,
+    refetchInterval: REFETCH_INTERVAL_MS,
+    gcTime: 0,
+  });
+  return {
+    box: data ?? PENDING_READING,
+    readAtMs: dataUpdatedAt,
+    resetReading: () => void queryClient.resetQueries({ queryKey }),
+  };
+}
+
+/** Checks the active box and its TV side by side, for as long as the screen is visible. */
+export function useBlackScreenCheck() {
+  const boxId = useActiveBox().id;
+  const { box, readAtMs, resetReading } = useBoxReading(boxId);
+  const tv = useLinkedTv();
+  const tvClient = useTvClient(tv?.id);
+  const tvState = useTvState(tvClient, (state) => state);
+  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
+  const isUnreachable = box.status === 'unreachable';
+  const isAccessDenied = useIsLocalNetworkDenied({ isEnabled: isUnreachable }) && isUnreachable;
+  const { data: actions = [] } = useActions();
+  const session = useLiveState(boxId, (state) => state.telemetry?.session);
+  const recentActions = useMutationState({
+    filters: { mutationKey: getActionKeyPrefix(boxId) },
+    select: convertToRecentAction,
+  });
+
+  const hasNetworkAccess = isOnLocalNetwork && !isAccessDenied;
+  const results = evaluateChecks({ hasNetworkAccess, box, tv, tvState });
+  const fixOptions: FixOptions = { actions, recentActions, session };
+
+  function checkAgain(): void {
+    resetReading();
+    if (tvState.connection === 'unreachable') void tvClient?.connect();
+  }
+
+  return {
+    results,
+    verdict: getVerdict(results, isBoxRecovering(box, recentActions, readAtMs)),
+    fixOptions,
+    checkAgain,
+  };
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../../components/Icon';
+import { StepRow } from '../../components/StepRow';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useLinkedTv } from '../../hooks/useTvs';
+import type { CheckId, CheckResult } from '../../services/blackScreen/blackScreen.types';
+import { useResultValues } from './useResultValues';
+
+const CHECK_ICONS: Record<CheckId, IconName> = {
+  box: 'server',
+  tvPower: 'tv',
+  tvInput: 'log-in',
+  connector: 'link',
+  session: 'monitor',
+  disk: 'hard-drive',
+};
+const TV_SETUP_REASONS = ['no_tv', 'tv_unpaired', 'no_linked_input'];
+
+interface Props {
+  checkId: CheckId;
+  result: CheckResult;
+  /** Shows the explanation and the fix of this check's failure. */
+  onSelectFailure?: () => void;
+}
+
+export function CheckRow({ checkId, result, onSelectFailure }: Props) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const tv = useLinkedTv();
+  const values = useResultValues(result);
+  const titleKey = result.status === 'passed' ? 'passed' : 'name';
+
+  function getSubtitle(): string {
+    switch (result.status) {
+      case 'running':
+        return t('blackScreen.checking');
+      case 'passed':
+        return t(`blackScreen.checks.${checkId}.detail`, values);
+      case 'unknown':
+        return t(`blackScreen.unknown.${result.reason}`, values);
+      case 'failed':
+        return t(`blackScreen.causes.${result.cause}.detail`, values);
+    }
+  }
+
+  function openTvSettings() {
+    if (tv) navigation.navigate('TvDetails', { tvId: tv.id });
+    else navigation.navigate('TvList');
+  }
+
+  const needsTvSetup = result.status === 'unknown' && TV_SETUP_REASONS.includes(result.reason);
+  return (
+    <StepRow
+      status={result.status}
+      icon={CHECK_ICONS[checkId]}
+      title={t(`blackScreen.checks.${checkId}.${titleKey}`, values)}
+      subtitle={getSubtitle()}
+      onPress={needsTvSetup ? openTvSettings : onSelectFailure}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import type { BoxAction } from '@armrest/shared';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { WakeProgress } from '../../components/box/WakeProgress';
+import { Button, type ButtonVariant } from '../../components/Button';
+import { CautionText } from '../../components/CautionText';
+import { useIsActionPending } from '../../hooks/useActions';
+import { useActiveBox } from '../../hooks/useActiveBox';
+import { useToast } from '../../hooks/useToast';
+import { useTvErrorToast, useTvPowerOn } from '../../hooks/useTvCommands';
+import { useLinkedTv, useTvClient, useTvState } from '../../hooks/useTvs';
+import { useWake } from '../../hooks/useWake';
+import type { Fix } from '../../services/blackScreen/blackScreen.types';
+import type { TvClient, TvKind } from '../../services/tv/tv.types';
+import { getInputLabel } from '../../services/tv/tvStatus';
+
+interface Props {
+  fix: Fix;
+  variant: ButtonVariant;
+  /** Opens the action's confirmation. */
+  onSelectAction: (action: BoxAction) => void;
+}
+
+export function FixButton({ fix, variant, onSelectAction }: Props) {
+  const tv = useLinkedTv();
+  const client = useTvClient(tv?.id);
+
+  if (fix.kind === 'run_action') {
+    return <ActionButton action={fix.action} variant={variant} onSelectAction={onSelectAction} />;
+  }
+  if (fix.kind === 'wake_box') return <WakeButton />;
+  if (!tv || !client) return null;
+  if (fix.kind === 'turn_on_tv') return <TurnOnTvButton client={client} kind={tv.kind} />;
+  if (tv.linkedInputId === null) return null;
+  return (
+    <InputButton client={client} kind={tv.kind} inputId={tv.linkedInputId} variant={variant} />
+  );
+}
+
+interface ActionButtonProps extends Omit<Props, 'fix'> {
+  action: BoxAction;
+}
+
+function ActionButton({ action, variant, onSelectAction }: ActionButtonProps) {
+  const { t } = useTranslation();
+  const isPending = useIsActionPending(action.id);
+  return (
+    <Button
+      label={t(`actions.${action.id}.title`)}
+      variant={variant}
+      isLoading={isPending}
+      onPress={() => onSelectAction(action)}
+    />
+  );
+}
+
+function WakeButton() {
+  const { t } = useTranslation();
+  const box = useActiveBox();
+  const { startWake, startedAtMs, errorMessage } = useWake(box);
+  const isWaking = startedAtMs !== null;
+  const label = t(isWaking ? 'wake.waking' : 'wake.wakeBox', { name: box.name });
+  return (
+    <>
+      <CautionText message={errorMessage} />
+      <Button label={label} icon="sunrise" isLoading={isWaking} onPress={startWake} />
+      {isWaking && <WakeProgress startedAtMs={startedAtMs} />}
+    </>
+  );
+}
+
+interface TvButtonProps {
+  client: TvClient;
+  kind: TvKind;
+}
+
+function TurnOnTvButton({ client, kind }: TvButtonProps) {
+  const { t } = useTranslation();
+  const { turnOn, isTurningOn, errorMessage } = useTvPowerOn(client, kind);
+  const label = t(isTurningOn ? 'tv.status.turningOn' : 'blackScreen.turnOnTv');
+  return (
+    <>
+      <CautionText message={errorMessage} />
+      <Button label={label} icon="power" isLoading={isTurningOn} onPress={() => turnOn()} />
+    </>
+  );
+}
+
+interface InputButtonProps extends TvButtonProps {
+  inputId: string;
+  variant: ButtonVariant;
+}
+
+function InputButton({ client, kind, inputId, variant }: InputButtonProps) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const input = useTvState(client, ({ inputs }) => getInputLabel(inputs, inputId));
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => client.setInput(inputId),
+    onSuccess(result) {
+      if (result === 'sent') showToast('info', t('blackScreen.inputSent'));
+    },
+    onError: useTvErrorToast(kind),
+  });
+  const label = t('blackScreen.selectInput', { input });
+  return <Button label={label} variant={variant} isLoading={isPending} onPress={() => mutate()} />;
+}

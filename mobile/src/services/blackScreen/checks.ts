@@ -1,0 +1,86 @@
+import type { DisplayStatus } from '@armrest/shared';
+import { checkLinkedInput } from '../tv/linkedInput';
+import { canControlTv, getInputLabel } from '../tv/tvStatus';
+import type { CheckResult, CheckResults, Readings } from './blackScreen.types';
+import { checkConnectors, checkDisk, checkSession, UNREADABLE } from './displayChecks';
+
+const RUNNING: CheckResult = { status: 'running' };
+const OFFLINE: CheckResult = { status: 'unknown', reason: 'offline' };
+
+export function evaluateChecks(readings: Readings): CheckResults {
+  return {
+    box: checkBox(readings),
+    tvPower: checkTvPower(readings),
+    tvInput: checkTvInput(readings),
+    connector: checkDisplay(readings, checkConnectors),
+    session: checkDisplay(readings, checkSession),
+    disk: checkDisplay(readings, checkDisk),
+  };
+}
+
+function checkBox({ hasNetworkAccess, box }: Readings): CheckResult {
+  if (!hasNetworkAccess) return OFFLINE;
+  switch (box.status) {
+    case 'pending':
+      return RUNNING;
+    case 'revoked':
+      return { status: 'unknown', reason: 'revoked' };
+    case 'unreachable':
+      return { status: 'failed', cause: 'box_unreachable' };
+    case 'online':
+      return { status: 'passed', values: { latencyMs: box.latencyMs } };
+  }
+}
+
+function checkDisplay(
+  readings: Readings,
+  checkStatus: (display: DisplayStatus) => CheckResult,
+): CheckResult {
+  const { box } = readings;
+  const boxResult = checkBox(readings);
+  if (boxResult.status === 'failed') return { status: 'unknown', reason: 'box_unreachable' };
+  if (boxResult.status !== 'passed') return boxResult;
+  return box.status === 'online' && box.display ? checkStatus(box.display) : UNREADABLE;
+}
+
+/** The result of both TV checks while the TV cannot be asked, else null. */
+function checkTvAccess({ hasNetworkAccess, tv, tvState }: Readings): CheckResult | null {
+  const { connection } = tvState;
+  if (!tv) return { status: 'unknown', reason: 'no_tv' };
+  if (!hasNetworkAccess) return OFFLINE;
+  if (connection === 'pairing_required') return { status: 'unknown', reason: 'tv_unpaired' };
+  return connection === 'closed' || connection === 'connecting' ? RUNNING : null;
+}
+
+function checkTvPower(readings: Readings): CheckResult {
+  const { connection, power } = readings.tvState;
+  const accessResult = checkTvAccess(readings);
+  if (accessResult) return accessResult;
+  if (connection === 'unreachable') return { status: 'failed', cause: 'tv_unreachable' };
+  if (power === 'unknown') return { status: 'unknown', reason: 'not_reported' };
+  return power === 'on' ? { status: 'passed' } : { status: 'failed', cause: 'tv_off' };
+}
+
+function checkTvInput(readings: Readings): CheckResult {
+  const { tv, tvState } = readings;
+  const accessResult = checkTvAccess(readings);
+  if (accessResult) return accessResult;
+  if (!tv?.linkedInputId) return { status: 'unknown', reason: 'no_linked_input' };
+  if (!canControlTv(tvState)) return { status: 'unknown', reason: 'tv_not_on' };
+
+  const { inputs, currentInputId } = tvState;
+  const linkedInput = getInputLabel(inputs, tv.linkedInputId);
+  switch (checkLinkedInput(tv, tvState)) {
+    case 'unknown':
+      return { status: 'unknown', reason: 'not_reported' };
+    case 'showing':
+      return { status: 'passed', values: { linkedInput } };
+    case 'not_showing': {
+      const values =
+        currentInputId === null
+          ? { linkedInput, context: 'app' }
+          : { linkedInput, currentInput: getInputLabel(inputs, currentInputId) };
+      return { status: 'failed', cause: 'wrong_input', values };
+    }
+  }
+}

@@ -1,0 +1,62 @@
+import type { RecentAction } from '../../types/action.types';
+import type { BoxReading, CauseId, CheckResults, Verdict } from './blackScreen.types';
+
+const SESSION_START_TIMEOUT_MS = 20_000;
+const REBOOT_TIMEOUT_MS = 90_000;
+const BOOT_DURATION_S = 45;
+
+// Most likely first. A fault that a device reports outranks a device that does not answer. The TV
+// precedes the box, which often stays black when it wakes first, and the cable, which reads as
+// unplugged while some TVs are off.
+const CAUSE_ORDER: CauseId[] = [
+  'tv_off',
+  'wrong_input',
+  'display_manager_crash_loop',
+  'display_manager_stopped',
+  'game_mode_crash_loop',
+  'game_mode_failed',
+  'no_session',
+  'tv_unreachable',
+  'box_unreachable',
+  'cable_unplugged',
+  'no_signal',
+  'disk_full',
+];
+
+export function getVerdict(results: CheckResults, isRecovering: boolean): Verdict {
+  const { box, connector, session, disk } = results;
+  const allResults = Object.values(results);
+  const hasBoxFault = [box, connector, session].some(({ status }) => status === 'failed');
+  if (isRecovering && hasBoxFault) return { status: 'recovering' };
+  if (allResults.some(({ status }) => status === 'running')) return { status: 'running' };
+
+  const [failure] = allResults
+    .filter((result) => result.status === 'failed')
+    .sort((a, b) => CAUSE_ORDER.indexOf(a.cause) - CAUSE_ORDER.indexOf(b.cause));
+  if (failure) {
+    // A session that fails on a full disk would fail again after a restart.
+    const isCausedByDisk = failure === session && disk.status === 'failed';
+    return isCausedByDisk ? { ...disk, unit: failure.unit } : failure;
+  }
+  const unknownCount = allResults.filter(({ status }) => status === 'unknown').length;
+  return unknownCount === 0 ? { status: 'passed' } : { status: 'incomplete', unknownCount };
+}
+
+/** True while a missing picture is expected: the box is booting, or an action is taking effect. */
+export function isBoxRecovering(
+  box: BoxReading,
+  recentActions: RecentAction[],
+  readAtMs: number,
+): boolean {
+  const uptimeS = (box.status === 'online' ? box.uptimeS : null) ?? Infinity;
+  const hasNoSession = box.status === 'online' && box.display?.session === 'unknown';
+  if (hasNoSession && uptimeS < BOOT_DURATION_S) return true;
+
+  return recentActions.some(({ id, status, sentAtMs }) => {
+    if (status !== 'success') return status === 'pending';
+    const elapsedMs = readAtMs - sentAtMs;
+    if (id === 'restart-display-session') return elapsedMs < SESSION_START_TIMEOUT_MS;
+    const hasRebooted = uptimeS * 1000 <= elapsedMs;
+    return id === 'reboot' && !hasRebooted && elapsedMs < REBOOT_TIMEOUT_MS;
+  });
+}
