@@ -1,3 +1,80 @@
-export function LogsScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { BoxHeader } from '../../components/box/BoxHeader';
+import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { useWatchedUnits } from '../../hooks/useActiveBox';
+import { useToggleWatchedUnit } from '../../hooks/useServices';
+import type { BoxTabScreenProps } from '../../types/navigation.types';
+import { formatUnitName } from '../../utils/formatUnitName';
+import { UnitLog } from './UnitLog';
+import { UnitPicker } from './UnitPicker';
+
+export function LogsScreen({ navigation, route: { params } }: BoxTabScreenProps<'Logs'>) {
+  const { t } = useTranslation();
+  const watchedUnits = useWatchedUnits();
+  const toggleWatchedUnit = useToggleWatchedUnit();
+  const unit = params?.unit ?? watchedUnits[0];
+  const showsErrorsOnly = params?.showsErrorsOnly ?? false;
+  const openEditor = () => navigation.navigate('WatchedServices');
+
+  if (unit === undefined) {
+    return (
+      <ScreenFrame>
+        <BoxHeader title={t('tabs.Logs')} />
+        <WatchPrompt cause="noServices" onPress={openEditor} />
+      </ScreenFrame>
+    );
+  }
+
+  const isWatched = watchedUnits.includes(unit);
+  return (
+    <ScreenFrame>
+      <BoxHeader title={t('tabs.Logs')} />
+      <UnitPicker
+        units={isWatched ? watchedUnits : [...watchedUnits, unit]}
+        selectedUnit={unit}
+        onSelect={(selectedUnit) => navigation.setParams({ unit: selectedUnit })}
+        onEdit={openEditor}
+      />
+      {isWatched ? (
+        <UnitLog
+          key={unit}
+          unit={unit}
+          showsErrorsOnly={showsErrorsOnly}
+          onToggleErrorsOnly={() =>
+            navigation.setParams({ unit, showsErrorsOnly: !showsErrorsOnly })
+          }
+        />
+      ) : (
+        <WatchPrompt
+          cause="notWatched"
+          name={formatUnitName(unit, watchedUnits)}
+          onPress={() => toggleWatchedUnit(unit)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+interface WatchPromptProps {
+  cause: 'noServices' | 'notWatched';
+  name?: string;
+  onPress: () => void;
+}
+
+function WatchPrompt({ cause, name, onPress }: WatchPromptProps) {
+  const { t } = useTranslation();
+  return (
+    <ScreenScrollView>
+      <BoxStatusBanner />
+      <EmptyState
+        icon="eye"
+        title={t(`logs.${cause}.title`, { name })}
+        message={t(`logs.${cause}.message`)}
+        action={{ label: t(`logs.${cause}.action`), onPress }}
+      />
+    </ScreenScrollView>
+  );
 }

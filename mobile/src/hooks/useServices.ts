@@ -1,0 +1,33 @@
+import { MAX_WATCHED_UNITS, type ServiceSummary } from '@armrest/shared';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { fetchServices } from '../services/agent/api/services.api';
+import { useActiveBox, useWatchedUnits } from './useActiveBox';
+import { useAgentQuery } from './useAgentQuery';
+import { useSaveMutation } from './useSaveMutation';
+import { useBoxesStore } from './useStores';
+import { useToast } from './useToast';
+
+export function useServices(): UseQueryResult<ServiceSummary[]> {
+  return useAgentQuery('services', fetchServices);
+}
+
+/** Returns a function that watches or unwatches `unit`. At the limit it shows a toast instead. */
+export function useToggleWatchedUnit(): (unit: string) => void {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const boxId = useActiveBox().id;
+  const watchedUnits = useWatchedUnits();
+  const setWatchedUnits = useBoxesStore((state) => state.setWatchedUnits);
+  const { mutate: saveUnits } = useSaveMutation((units: string[]) => setWatchedUnits(boxId, units));
+
+  return function toggleWatchedUnit(unit) {
+    if (watchedUnits.includes(unit)) {
+      saveUnits(watchedUnits.filter((watchedUnit) => watchedUnit !== unit));
+    } else if (watchedUnits.length < MAX_WATCHED_UNITS) {
+      saveUnits([...watchedUnits, unit]);
+    } else {
+      showToast('error', t('services.limitReached', { maxCount: MAX_WATCHED_UNITS }));
+    }
+  };
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { CopyableCommand } from '../../components/CopyableCommand';
+import { NoticeCard } from '../../components/NoticeCard';
+import { SETUP_COMMAND, STATUS_COMMAND } from '../../services/boxes/agentCommands';
+import type { WakeSupport } from '../../services/wake/wakeRules';
+import { colors } from '../../theme';
+
+const FIX_COMMANDS: Partial<Record<WakeSupport, string>> = {
+  disabled_wired: SETUP_COMMAND,
+  disabled_wireless: STATUS_COMMAND,
+  unknown: STATUS_COMMAND,
+};
+
+interface Props {
+  wakeSupport: WakeSupport;
+}
+
+export function WakeSupportNotice({ wakeSupport }: Props) {
+  const { t } = useTranslation();
+  const canWake = wakeSupport === 'enabled';
+  const fixCommand = FIX_COMMANDS[wakeSupport];
+  return (
+    <NoticeCard
+      icon={canWake ? 'sunrise' : 'alert-triangle'}
+      color={canWake ? colors.positive : colors.caution}
+      title={t(`wake.support.${wakeSupport}.title`)}
+      message={t(`wake.support.${wakeSupport}.message`)}
+    >
+      {fixCommand !== undefined && <CopyableCommand command={fixCommand} />}
+    </NoticeCard>
+  );
+}

@@ -1,0 +1,66 @@
+import type { LogLine } from '@armrest/shared';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { ListGroupCell } from '../../components/ListGroupCell';
+import { useCopyText } from '../../hooks/useCopyText';
+import { useBottomPadding } from '../../hooks/useTabBarLayout';
+import { colors, spacing } from '../../theme';
+import { LogLineRow } from './LogLineRow';
+
+interface Props {
+  ref: Ref<FlashListRef<LogLine>>;
+  lines: LogLine[];
+  header: ReactElement;
+  emptyState: ReactElement;
+  footer: ReactElement;
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+export function LogLineList({
+  ref,
+  lines,
+  header,
+  emptyState,
+  footer,
+  isRefreshing,
+  onRefresh,
+}: Props) {
+  const paddingBottom = useBottomPadding();
+  const copyText = useCopyText();
+
+  return (
+    <FlashList
+      ref={ref}
+      data={lines}
+      keyExtractor={(line) => line.cursor}
+      renderItem={({ item, index }) => (
+        <ListGroupCell index={index} rowCount={lines.length} style={styles.cell}>
+          <LogLineRow line={item} onCopy={copyText} />
+        </ListGroupCell>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={footer}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={onRefresh}
+          tintColor={colors.brand}
+          colors={[colors.brand]}
+          progressBackgroundColor={colors.raised}
+        />
+      }
+      // By default the lines that a refresh adds would stay hidden above the visible ones.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { borderTopWidth: 0, backgroundColor: colors.panel },
+});

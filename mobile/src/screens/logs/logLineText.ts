@@ -1,0 +1,57 @@
+import type { LogLine } from '@armrest/shared';
+import dayjs from 'dayjs';
+import { t } from 'i18next';
+import { joinDetails } from '../../utils/joinDetails';
+import { normalizeSearchText } from '../../utils/searchText';
+
+/** Indexed by syslog priority. */
+const PRIORITY_NAMES = [
+  'emergency',
+  'alert',
+  'critical',
+  'error',
+  'warning',
+  'notice',
+  'info',
+  'debug',
+] as const;
+export type PriorityName = (typeof PRIORITY_NAMES)[number];
+
+// Each line is normalized once, since the filter runs over thousands of them at every keystroke.
+const searchableTexts = new WeakMap<LogLine, string>();
+
+export function getPriorityName({ priority }: LogLine): PriorityName {
+  return PRIORITY_NAMES[priority] ?? 'info';
+}
+
+/** Null for `info`, the priority of most lines. */
+function getPriorityLabel(line: LogLine): string | null {
+  const priorityName = getPriorityName(line);
+  return priorityName === 'info' ? null : t(`logs.priority.${priorityName}`);
+}
+
+function getTimeFormat(time: dayjs.Dayjs, currentTimeMs: number): string {
+  if (time.isSame(currentTimeMs, 'day')) return t('logs.timeFormat.today');
+  if (time.isSame(currentTimeMs, 'year')) return t('logs.timeFormat.thisYear');
+  return t('logs.timeFormat.otherYear');
+}
+
+/** The time and the priority, such as `20:55:41 · error`. */
+export function formatLineHeading(line: LogLine, currentTimeMs: number): string {
+  const time = dayjs(line.ts);
+  return joinDetails([time.format(getTimeFormat(time, currentTimeMs)), getPriorityLabel(line)]);
+}
+
+function getSearchableText(line: LogLine): string {
+  const text =
+    searchableTexts.get(line) ??
+    normalizeSearchText(joinDetails([getPriorityLabel(line), line.message]));
+  searchableTexts.set(line, text);
+  return text;
+}
+
+/** Keeps the lines whose message or priority label contains `filterText`. */
+export function filterLogLines(lines: LogLine[], filterText: string): LogLine[] {
+  const query = normalizeSearchText(filterText);
+  return query === '' ? lines : lines.filter((line) => getSearchableText(line).includes(query));
+}

@@ -1,0 +1,71 @@
+import { expect, type Page } from '@playwright/test';
+import { openTab, pressButton } from '../support/pageActions';
+import { seedPairedBox } from '../support/seedPhone';
+import { seedWatchedUnits } from '../support/seedWatchedUnits';
+import { test } from './screenshotFixture';
+
+const WATCHED_UNITS = [
+  'user/sunshine.service',
+  'user/gamescope-session.service',
+  'system/sddm.service',
+  'user/wireplumber.service',
+  'system/sshd.service',
+];
+
+function selectUnit(page: Page, name: string) {
+  return page.getByRole('radio', { name }).click();
+}
+
+test.beforeEach(async ({ page, home, phone, openApp }) => {
+  await seedPairedBox(phone, home.pc, 'Living room');
+  await seedWatchedUnits(phone, WATCHED_UNITS);
+  await openApp();
+  await openTab(page, 'Logs');
+  await expect(page.getByText('Trying encoder vaapi')).toBeVisible();
+});
+
+test('Logs', { tag: '@main' }, async ({ page, saveScreenshot }) => {
+  await saveScreenshot('logs');
+
+  await selectUnit(page, 'gamescope-session');
+  await page.getByRole('switch', { name: 'Warnings and errors only' }).click();
+  await expect(page.getByPlaceholder('Filter 105 lines')).toBeVisible();
+  await saveScreenshot('logs-errors-only');
+});
+
+test('filtering a log', async ({ page, saveScreenshot }) => {
+  await selectUnit(page, 'gamescope-session');
+  await page.getByPlaceholder('Filter 200 lines').fill('flip');
+  await pressButton(page, 'Load older');
+  await expect(page.getByText('of 400 loaded lines')).toBeVisible();
+  await saveScreenshot('logs-filtered');
+
+  await page.getByRole('searchbox').fill('bluetooth');
+  await expect(page.getByText('No matching lines')).toBeVisible();
+  await saveScreenshot('logs-no-matches');
+});
+
+test('logs without lines', async ({ page, home, saveScreenshot }) => {
+  await selectUnit(page, 'sshd');
+  await expect(page.getByText('No entries')).toBeVisible();
+  await saveScreenshot('logs-empty');
+
+  home.pc.systemd.setJournalAccessDenied(true);
+  await selectUnit(page, 'sddm');
+  await expect(page.getByText('No permission to read this log')).toBeVisible();
+  await saveScreenshot('logs-permission-denied');
+
+  await pressButton(page, 'Edit watched services');
+  await page.getByRole('switch', { name: 'sddm' }).click();
+  await pressButton(page, 'Go back');
+  await expect(page.getByText("sddm isn't watched")).toBeVisible();
+  await saveScreenshot('logs-not-watched');
+});
+
+test('the log of an unreachable box', async ({ page, home, saveScreenshot }) => {
+  await selectUnit(page, 'wireplumber');
+  await expect(page.getByText('stack traceback')).toBeVisible();
+  await home.pc.stopAgent();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await saveScreenshot('logs-unreachable');
+});

@@ -1,0 +1,17 @@
+import type { SystemdSimulator } from '@armrest/dev/simulatedBox/systemd/systemdSimulator';
+import { renderPairedApp } from './renderApp';
+import { seedWatchedUnits } from './seedWatchedUnits';
+
+/** Renders the Logs tab, which starts on the first of `watchedUnits`. */
+export function renderLogs(
+  watchedUnits: string[],
+  prepareSystemd?: (systemd: SystemdSimulator) => void,
+) {
+  return renderPairedApp({
+    initialTab: 'Logs',
+    prepareHome(home, phone) {
+      prepareSystemd?.(home.pc.systemd);
+      return seedWatchedUnits(phone, watchedUnits);
+    },
+  });
+}
