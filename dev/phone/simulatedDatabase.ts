@@ -45,7 +45,6 @@ export async function openSimulatedDatabase(
   }
 
   return {
-    executeScript: (sql) => writeInTransaction(() => database.exec(sql)),
     runStatement: (sql, parameters) => writeInTransaction(() => database.run(sql, parameters)),
     runTransaction: (statements) =>
       writeInTransaction(() => {

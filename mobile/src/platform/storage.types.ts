@@ -6,8 +6,6 @@ interface SqlStatement {
 }
 
 export interface SqlDatabase {
-  /** Runs statements that take no parameters and are separated by semicolons. */
-  executeScript: (sql: string) => Promise<void>;
   runStatement: (sql: string, parameters?: SqlValue[]) => Promise<void>;
   /** Applies all of `statements` or none. No other statement runs between them. */
   runTransaction: (statements: SqlStatement[]) => Promise<void>;

@@ -14,12 +14,12 @@ let database: SqlDatabase;
 
 beforeEach(async () => {
   database = await openDatabase();
-  await database.executeScript(`
-    CREATE TABLE boxes (id INTEGER PRIMARY KEY, name TEXT);
-    CREATE TABLE launchers (boxId INTEGER REFERENCES boxes ON DELETE CASCADE);
-    INSERT INTO boxes VALUES (1, 'Living room');
-    INSERT INTO launchers VALUES (1);
-  `);
+  await database.runTransaction([
+    { sql: 'CREATE TABLE boxes (id INTEGER PRIMARY KEY, name TEXT)' },
+    { sql: 'CREATE TABLE launchers (boxId INTEGER REFERENCES boxes ON DELETE CASCADE)' },
+    { sql: "INSERT INTO boxes VALUES (1, 'Living room')" },
+    { sql: 'INSERT INTO launchers VALUES (1)' },
+  ]);
 });
 
 test.each(["Zoë's 客厅'); --", null])('binds the parameter %j as a value', async (name) => {

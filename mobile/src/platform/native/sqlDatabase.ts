@@ -19,8 +19,6 @@ export async function openDatabase(): Promise<SqlDatabase> {
   }
 
   return {
-    executeScript: (sql) => enqueueOperation(() => database.execAsync(sql)),
-
     async runStatement(sql, parameters = []) {
       await enqueueOperation(() => database.runAsync(sql, parameters));
     },
