@@ -1,4 +1,5 @@
 import { rmSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import { resolveHostPath } from '../host/hostFiles';
 import { createTestHost, writeHostFiles } from '../testing/createTestHost';
 import { buildProcessFiles } from '../testing/processFiles';
@@ -64,12 +65,24 @@ test('never finds a process under its former name', () => {
 
 test.each([
   { age: 'a starting', startTicks: UPTIME_TICKS, delayMs: 0 },
-  { age: 'an old', startTicks: 0, delayMs: 5000 },
+  { age: 'a starting', startTicks: UPTIME_TICKS, delayMs: 10_000 },
+  { age: 'an old', startTicks: 0, delayMs: 15_000 },
 ])('finds $age process under its new name after $delayMs ms', ({ startTicks, delayMs }) => {
   const { host, processTable } = createScannedTable({ processId: 10, name: 'bash', startTicks });
 
   writeHostFiles(host, buildProcessFiles({ processId: 10, name: 'steam', startTicks }));
   jest.advanceTimersByTime(delayMs);
+
+  expect(processTable.findProcesses('steam')).toHaveLength(1);
+});
+
+test('finds an old process under its new name after a background scan', async () => {
+  const { host, processTable } = createScannedTable({ processId: 10, name: 'bash', startTicks: 0 });
+  writeHostFiles(host, buildProcessFiles({ processId: 10, name: 'steam', startTicks: 0 }));
+  jest.advanceTimersByTime(5000);
+
+  expect(processTable.findProcesses('steam')).toEqual([]);
+  await setImmediate();
 
   expect(processTable.findProcesses('steam')).toHaveLength(1);
 });

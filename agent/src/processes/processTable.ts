@@ -1,4 +1,5 @@
 import { statSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import { listHostDirectorySync, readHostFileSync, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { parseAssignments } from './parseAssignments';
@@ -6,25 +7,31 @@ import { parseProcessStat, type ProcessInfo } from './processStat';
 
 const PROCESS_STARTUP_MS = 5000;
 const FULL_SCAN_INTERVAL_MS = 5000;
+// Above the longest poll interval, so that only the first lookup after a pause reads every process.
+const MAX_CACHE_AGE_MS = 15_000;
 
 /**
  * The running processes, from /proc. Reading each one takes several milliseconds in total, so a
  * lookup reads only those that are new, that match, or that are younger than `PROCESS_STARTUP_MS`,
- * which is when nearly every exec and rename happens. An older process is found under its new name
- * after at most `FULL_SCAN_INTERVAL_MS`.
+ * which is when nearly every exec and rename happens. For the others, a lookup starts a background
+ * scan once per `FULL_SCAN_INTERVAL_MS`.
  */
 export class ProcessTable {
   private readonly processes = new Map<number, ProcessInfo>();
   private lastAssignedId: string | null = null;
   private bootedAtMs = 0;
   private fullScanAtMs = -Infinity;
+  private lastLookupAtMs = -Infinity;
 
   constructor(private readonly host: LinuxHost) {}
 
   /** Returns the processes of the agent's user that have one of `names`, oldest first. */
   findProcesses(...names: string[]): ProcessInfo[] {
-    return this.scanProcesses(({ name }) => names.includes(name))
-      .filter(({ name, processId }) => names.includes(name) && this.isOwnedByUser(processId))
+    const nameSet = new Set(names);
+    const hasName = ({ name }: ProcessInfo) => nameSet.has(name);
+    return this.scanProcesses(hasName)
+      .filter(hasName)
+      .filter(({ processId }) => this.isOwnedByUser(processId))
       .sort((a, b) => a.startedAtMs - b.startedAtMs || a.processId - b.processId);
   }
 
@@ -53,12 +60,15 @@ export class ProcessTable {
   private scanProcesses(mustReread: (cached: ProcessInfo) => boolean): ProcessInfo[] {
     const nowMs = this.host.getTimeMs();
     // The absolute value covers a clock that was set back.
-    if (Math.abs(nowMs - this.fullScanAtMs) >= FULL_SCAN_INTERVAL_MS) this.resetCache(nowMs);
+    const cacheAgeMs = Math.abs(nowMs - this.fullScanAtMs);
+    if (cacheAgeMs >= MAX_CACHE_AGE_MS) this.processes.clear();
+    if (cacheAgeMs >= FULL_SCAN_INTERVAL_MS) void this.runFullScan(nowMs);
 
     for (const cached of this.processes.values()) {
-      const isStarting = nowMs - cached.startedAtMs <= PROCESS_STARTUP_MS;
-      if (isStarting || mustReread(cached)) this.updateProcess(cached.processId);
+      const wasStarting = this.lastLookupAtMs - cached.startedAtMs <= PROCESS_STARTUP_MS;
+      if (wasStarting || mustReread(cached)) this.updateProcess(cached.processId);
     }
+    this.lastLookupAtMs = nowMs;
     this.addNewProcesses();
     return [...this.processes.values()];
   }
@@ -75,13 +85,17 @@ export class ProcessTable {
     }
   }
 
-  private resetCache(nowMs: number): void {
+  private async runFullScan(nowMs: number): Promise<void> {
     // The boot time moves when the clock is set, as it is after the first NTP response.
     const bootedAtS = /^btime (\d+)$/m.exec(readHostFileSync(this.host, '/proc/stat') ?? '')?.[1];
     this.bootedAtMs = Number(bootedAtS ?? 0) * 1000;
     this.fullScanAtMs = nowMs;
     this.lastAssignedId = null;
-    this.processes.clear();
+    for (const processId of [...this.processes.keys()]) {
+      // Controller input waits for one read at most.
+      await setImmediate();
+      this.updateProcess(processId);
+    }
   }
 
   private updateProcess(processId: number): void {

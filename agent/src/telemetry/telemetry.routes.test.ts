@@ -61,6 +61,18 @@ test('keeps the other readings when systemctl hangs', async () => {
   });
 });
 
+test('answers a later poll before it runs systemctl again', async () => {
+  const getTimeMs = jest.fn(() => 0);
+  const host = createTestHost({}, { getTimeMs });
+  const pollTelemetry = createPoller(host);
+  await pollTelemetry('unit=system/sddm.service');
+
+  getTimeMs.mockReturnValue(2000);
+  await pollTelemetry('unit=system/sddm.service');
+
+  expect(host.runProgram).toHaveBeenCalledTimes(1);
+});
+
 test.each([
   ['a unit without a scope', 'unit=sddm.service'],
   ['21 units', 'unit=system/sddm.service&'.repeat(21)],

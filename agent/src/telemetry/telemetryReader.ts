@@ -11,11 +11,15 @@ import { createGuardedReader } from './guardedReader';
 import { readLoadAverages } from './load';
 import { readMemoryUsage } from './memory';
 import { readPowerProfile } from './powerProfile';
+import { createRevalidatingReader } from './revalidatingReader';
 import { readUptimeS } from './uptime';
 
 type TelemetryReader = (scopedUnits: string[]) => Promise<Telemetry>;
 
-/** Every reading is taken on request, so nothing runs while no phone polls. */
+/**
+ * Only a poll starts a reading, so nothing runs while no phone polls. Unit states and disks are the
+ * slowest to read and rarely change, so a response has those that the previous poll started.
+ */
 export function createTelemetryReader(context: AgentContext): TelemetryReader {
   const { host, steamLibrary } = context;
   const guarded = {
@@ -28,18 +32,22 @@ export function createTelemetryReader(context: AgentContext): TelemetryReader {
     readNowPlaying: createGuardedReader(() => readNowPlaying(context)),
   };
   const readDisks = createDiskReader(host);
+  const readRecentUnitStates = createRevalidatingReader(host, guarded.readUnitStates);
+  const readRecentDisks = createRevalidatingReader(host, async () =>
+    readDisks((await guarded.listLibraryDirectories()) ?? []),
+  );
 
   return async (scopedUnits) => {
     // Both process lookups precede `systemctl`, whose new process would cause a second /proc listing.
     const session = readDisplaySession(context);
     const [nowPlaying, services, cpuTempC, gpu, battery, powerProfile, disks] = await Promise.all([
       guarded.readNowPlaying(),
-      guarded.readUnitStates(...scopedUnits),
+      readRecentUnitStates(...scopedUnits),
       guarded.readCpuTemperatureC(),
       guarded.readGpu(),
       guarded.readBattery(),
       guarded.readPowerProfile(),
-      guarded.listLibraryDirectories().then((directories) => readDisks(directories ?? [])),
+      readRecentDisks(),
     ]);
     const memory = readMemoryUsage(host);
     return {
