@@ -1,5 +1,5 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { recordAgentRequests } from '../support/agentRequests';
 import { renderPairedApp } from '../support/renderApp';
 

@@ -26,7 +26,7 @@ test('the library', { tag: '@main' }, async ({ page, openPairedApp, saveScreensh
   await saveScreenshot('games-launching');
 
   await page.mouse.wheel(0, 5000);
-  await waitForCover(page, 'Sølvfjell');
+  await waitForCover(page, 'Pixel Arcade');
   await saveScreenshot('games-end');
 });
 

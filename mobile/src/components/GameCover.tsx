@@ -16,7 +16,7 @@ interface Props {
   appId: number | null;
   title: string;
   coverUrl: string | null;
-  /** Too narrow for the title, so a missing image shows its first letter. */
+  /** For a small cover beside its title: a missing image shows only the first letter. */
   isThumbnail?: boolean;
   /** False outside a list's viewport, where an image that is not cached is not downloaded. */
   isVisible?: boolean;
@@ -34,11 +34,11 @@ export function GameCover({ boxId, appId, title, coverUrl, isThumbnail, isVisibl
       <LinearGradient colors={getCoverGradient(appId)} style={styles.placeholder}>
         {!hasImage && (
           <AppText
-            variant="caption"
+            variant={isThumbnail ? 'heading' : 'caption'}
             isCentered
             numberOfLines={5}
             maxFontSizeMultiplier={1}
-            style={styles.title}
+            style={!isThumbnail && styles.title}
           >
             {isThumbnail ? Array.from(title)[0] : title}
           </AppText>

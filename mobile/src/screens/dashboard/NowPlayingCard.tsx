@@ -52,7 +52,7 @@ function RunningGameCard({ boxId, game }: { boxId: string; game: NowPlaying }) {
   return (
     <Card style={styles.card}>
       <CoverBackdrop boxId={boxId} appId={appId} coverUrl={coverUrl} />
-      <GameCover boxId={boxId} {...game} style={styles.cover} />
+      <GameCover boxId={boxId} {...game} isThumbnail style={styles.cover} />
       <View style={styles.details}>
         <View accessible style={styles.texts}>
           <AppText variant="caption" color={colors.orange}>
