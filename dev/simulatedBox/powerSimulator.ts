@@ -46,7 +46,7 @@ export class PowerSimulator {
     if (this.powerState === 'off') {
       this.box.machine.bootedAtMs = Date.now();
       this.box.hardware.advanceReadings();
-      this.box.systemd.setSession('game');
+      this.box.systemd.startDisplayManager();
     }
     this.powerState = 'starting';
     this.startupTimer = setTimeout(() => {

@@ -1,9 +1,14 @@
-import { splitScopedUnit, type DisplayUnit } from '@armrest/shared';
-import { runCheckedCommand } from '../commands/runCommand';
+import type { DisplayUnit } from '@armrest/shared';
 import type { LinuxHost } from '../host/linuxHost.types';
 import type { UnitProperties } from '../services/parseUnitProperties';
 import { readUnitProperties } from '../services/unitStates';
 import { DISPLAY_MANAGER_UNIT } from '../services/wellKnownUnits';
+import {
+  CRASH_LOOP_FAILURE_COUNT,
+  isOngoingCrashLoop,
+  listRecentFailures,
+  readDisplayManagerStartUs,
+} from './unitFailures';
 
 const GAME_MODE_UNITS = [
   'user/gamescope-session.service',
@@ -11,7 +16,6 @@ const GAME_MODE_UNITS = [
   'user/gamescope-session-plus@ogui-steam.service',
   'user/gamescope-session-plus@steam-plus.service',
 ];
-const CRASH_LOOP_FAILURE_COUNT = 3;
 
 /** Resolves to null when systemd does not answer. */
 export function readDisplayManagerUnit(host: LinuxHost): Promise<DisplayUnit | null> {
@@ -49,15 +53,18 @@ async function isCrashLooping(host: LinuxHost, unit: UnitProperties): Promise<bo
   // `restartCount` stays high after a recovery, so it counts only while the unit is restarting.
   const isRestarting = unit.activeState === 'activating';
   if (isRestarting && unit.restartCount >= CRASH_LOOP_FAILURE_COUNT) return true;
-  // The display manager starts a crashed session again by itself, which only the journal records.
-  return (await countRecentFailures(host, unit.resolvedUnit)) >= CRASH_LOOP_FAILURE_COUNT;
+  return hasCrashLoopInJournal(host, unit).catch(() => false);
 }
 
-async function countRecentFailures(host: LinuxHost, scopedUnit: string): Promise<number> {
-  const { scope, unitName } = splitScopedUnit(scopedUnit);
-  const unitMatch = scope === 'user' ? `USER_UNIT=${unitName}` : `UNIT=${unitName}`;
-  const stdout = await runCheckedCommand(host, 'listRecentUnitFailures', {
-    values: { unitMatch },
-  }).catch(() => '');
-  return stdout.split('\n').filter(Boolean).length;
+/** Ignores the failures from before a manual restart of the display manager, which is the fix. */
+async function hasCrashLoopInJournal(host: LinuxHost, unit: UnitProperties): Promise<boolean> {
+  const failures = await listRecentFailures(host, unit.resolvedUnit);
+  if (!isOngoingCrashLoop(failures, host.getTimeMs())) return false;
+  // A manual restart resets `restartCount`.
+  if (unit.unit === DISPLAY_MANAGER_UNIT) return unit.restartCount >= CRASH_LOOP_FAILURE_COUNT;
+
+  // The display manager starts a crashed session again by itself, which only the journal records.
+  const startUs = await readDisplayManagerStartUs(host);
+  const laterFailures = failures.filter(({ monotonicUs }) => monotonicUs > startUs);
+  return isOngoingCrashLoop(laterFailures, host.getTimeMs());
 }

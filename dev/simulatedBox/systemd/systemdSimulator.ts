@@ -1,6 +1,7 @@
 import type { ProgramResult } from '@armrest/agent/src/host/linuxHost.types';
 import { splitScopedUnit, type ActionId, type DisplaySession } from '@armrest/shared';
 import type { ProgramHandler, SimulatedMachine } from '../simulatedMachine';
+import { FailureHistory } from './failureHistory';
 import { PRIORITY } from './journalFixtures';
 import { getMessageBuses } from './messageBus';
 import { findRecordedActions } from './recordedActions';
@@ -21,6 +22,7 @@ type SystemdProgram = 'systemctl' | 'journalctl';
 export class SystemdSimulator {
   private readonly units = createUnitCatalog();
   private readonly journal = new SimulatedJournal();
+  private readonly failureHistory = new FailureHistory();
   private readonly isHung = { systemctl: false, journalctl: false };
   private session: DisplaySession = 'unknown';
   private sessionProcessIds: number[] = [];
@@ -51,6 +53,12 @@ export class SystemdSimulator {
     this.machine.emit('sessionChanged', session);
   }
 
+  /** Its automatic login starts Game Mode. */
+  startDisplayManager(): void {
+    this.failureHistory.recordDisplayManagerStart();
+    this.setSession('game');
+  }
+
   /** The actions whose command the agent ran, oldest first. Refused ones are included. */
   getRecordedActions(): ActionId[] {
     return findRecordedActions(this.machine.recordedCommands);
@@ -62,7 +70,9 @@ export class SystemdSimulator {
       unit === DISPLAY_MANAGER_UNIT || (unit === GAME_MODE_UNIT && this.session === 'game');
     if (isSessionUnit && condition !== 'running') this.setSession('unknown');
     this.updateUnit(unit, condition);
-    if (UNIT_CONDITIONS[condition].result !== 'success') {
+    const { result, restartCount } = UNIT_CONDITIONS[condition];
+    if (result !== 'success') {
+      this.failureHistory.recordFailures(unit, restartCount + 1);
       this.appendJournalLines(unit, [formatFailureMessage(unit)], PRIORITY.error);
     }
   }
@@ -109,10 +119,7 @@ export class SystemdSimulator {
   private runJournalctl(args: string[]): Partial<ProgramResult> {
     const isFailureQuery = args.some((arg) => arg.startsWith('MESSAGE_ID='));
     if (!isFailureQuery) return this.journal.runJournalctl(args);
-
-    const unit = (args.at(-1) ?? '').replace(/^USER_UNIT=/, 'user/').replace(/^UNIT=/, 'system/');
-    const { restartCount } = UNIT_CONDITIONS[this.units.get(unit)?.condition ?? 'stopped'];
-    return { stdout: `${formatFailureMessage(unit)}\n`.repeat(restartCount) };
+    return { stdout: this.failureHistory.formatRecentFailures(args.at(-1) ?? '') };
   }
 
   private runSystemctl(args: string[]): Partial<ProgramResult> {
@@ -120,13 +127,18 @@ export class SystemdSimulator {
     const [verb = '', ...unitNames] = args.filter((arg) => !arg.startsWith('--'));
     switch (verb) {
       case 'show':
+        if (args.includes('--value')) {
+          return { stdout: this.failureHistory.formatDisplayManagerStart() };
+        }
         return { stdout: formatUnitProperties(this.units, scope, unitNames) };
       case 'list-units':
         return { stdout: formatLoadedUnits(this.units, scope) };
       case 'list-unit-files':
         return { stdout: formatUnitFiles(this.units, scope) };
       case 'restart':
-        return this.runPrivileged(`restart ${unitNames.join(' ')}`, () => this.setSession('game'));
+        return this.runPrivileged(`restart ${unitNames.join(' ')}`, () =>
+          this.startDisplayManager(),
+        );
       case 'reboot':
       case 'poweroff':
       case 'suspend':

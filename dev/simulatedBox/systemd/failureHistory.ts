@@ -1,0 +1,39 @@
+const QUERY_WINDOW_MS = 60_000;
+
+function readMonotonicUs(): string {
+  return String(process.hrtime.bigint() / 1000n);
+}
+
+/** When units failed and the display manager started. As on a real box, a restart erases no failure. */
+export class FailureHistory {
+  private readonly failures: { unit: string; timeMs: number; monotonicUs: string }[] = [];
+  private displayManagerStartUs = readMonotonicUs();
+
+  recordFailures(unit: string, failureCount: number): void {
+    for (let index = 0; index < failureCount; index++) {
+      this.failures.push({ unit, timeMs: Date.now(), monotonicUs: readMonotonicUs() });
+    }
+  }
+
+  recordDisplayManagerStart(): void {
+    this.displayManagerStartUs = readMonotonicUs();
+  }
+
+  /** The output of `systemctl show --value` for the display manager's start time. */
+  formatDisplayManagerStart(): string {
+    return `${this.displayManagerStartUs}\n`;
+  }
+
+  /** The output of journalctl for `unitMatch`, such as `USER_UNIT=gamescope-session.service`. */
+  formatRecentFailures(unitMatch: string): string {
+    const unit = unitMatch.replace(/^USER_UNIT=/, 'user/').replace(/^UNIT=/, 'system/');
+    return this.failures
+      .filter((failure) => failure.unit === unit && Date.now() - failure.timeMs < QUERY_WINDOW_MS)
+      .map(({ timeMs, monotonicUs }) => ({
+        __REALTIME_TIMESTAMP: String(timeMs * 1000),
+        __MONOTONIC_TIMESTAMP: monotonicUs,
+      }))
+      .map((entry) => `${JSON.stringify(entry)}\n`)
+      .join('');
+  }
+}
