@@ -1,13 +1,12 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useBottomPadding } from '../hooks/useTabBarLayout';
 import { sizes, spacing } from '../theme';
 import { CoverTile, type TileGame } from './CoverTile';
 import { EqualColumns } from './EqualColumns';
 import { COVER_SHAPE } from './GameCover';
-import { Skeleton } from './Skeleton';
+import { Skeleton, SkeletonGroup } from './Skeleton';
 
 const MIN_COLUMN_COUNT = 3;
 const PREFERRED_COLUMN_WIDTH = 140;
@@ -75,16 +74,9 @@ export function CoverGrid({ games, searchText, getBadge, onPressGame, children }
 }
 
 export function CoverGridSkeleton() {
-  const { t } = useTranslation();
   const columnCount = useColumnCount();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-busy
-      aria-label={t('common.loading')}
-      style={styles.skeleton}
-    >
+    <SkeletonGroup style={styles.skeleton}>
       {Array.from({ length: SKELETON_ROW_COUNT }, (_row, rowIndex) => (
         <EqualColumns key={rowIndex}>
           {Array.from({ length: columnCount }, (_column, columnIndex) => (
@@ -92,7 +84,7 @@ export function CoverGridSkeleton() {
           ))}
         </EqualColumns>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { colors, radii, spacing } from '../theme';
 import { ListGroup } from './ListGroup';
 
@@ -8,10 +8,17 @@ export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
   return <View style={[styles.block, style]} />;
 }
 
-export function SkeletonList({ rowCount }: { rowCount: number }) {
+/** Presents its skeletons to a screen reader as one loading indicator. */
+export function SkeletonGroup(viewProps: ViewProps) {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-busy aria-label={t('common.loading')}>
+    <View accessible role="progressbar" aria-busy aria-label={t('common.loading')} {...viewProps} />
+  );
+}
+
+export function SkeletonList({ rowCount }: { rowCount: number }) {
+  return (
+    <SkeletonGroup>
       <ListGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
@@ -23,7 +30,7 @@ export function SkeletonList({ rowCount }: { rowCount: number }) {
           </View>
         ))}
       </ListGroup>
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -18,6 +18,13 @@ export interface LauncherTarget {
 
 /** What a box can start. `name` is for messages. */
 export type LaunchTarget =
-  | { kind: 'game'; name: string; appId: number }
+  | { kind: 'game'; name: string; appId: number; coverUrl: string | null }
   | LauncherTarget
-  | { kind: 'stream'; name: string; appId: number; hostId: string; hostName: string };
+  | {
+      kind: 'stream';
+      name: string;
+      appId: number;
+      coverUrl: string | null;
+      hostId: string;
+      hostName: string;
+    };

@@ -38,7 +38,7 @@ export function LibraryGrid({ games, searchText, onClearSearch }: Props) {
   );
   const matchingGames = useNameSearch(sortedGames, searchText);
   const launchGame = useCallback(
-    ({ appId, name }: TileGame) => launchTarget({ kind: 'game', name, appId }),
+    ({ appId, name, coverUrl }: TileGame) => launchTarget({ kind: 'game', name, appId, coverUrl }),
     [launchTarget],
   );
 

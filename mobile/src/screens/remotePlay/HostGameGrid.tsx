@@ -39,9 +39,9 @@ export function HostGameGrid({ host }: Props) {
   const matchingGames = useNameSearch(games, searchText);
 
   const startGame = useCallback(
-    ({ appId, name }: TileGame) => {
-      if (isInstalledOnBox(host, appId)) launchTarget({ kind: 'game', name, appId });
-      else launchTarget({ kind: 'stream', name, appId, hostId: host.id, hostName: host.name });
+    (game: TileGame) => {
+      if (isInstalledOnBox(host, game.appId)) launchTarget({ kind: 'game', ...game });
+      else launchTarget({ kind: 'stream', ...game, hostId: host.id, hostName: host.name });
     },
     [host, launchTarget],
   );
