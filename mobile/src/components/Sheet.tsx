@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,11 +13,13 @@ import { colors, motion, radii, sizes, spacing } from '../theme';
 interface Props {
   /** Called when the user dismisses the sheet. The parent then stops rendering it. */
   onClose: () => void;
+  /** For a sheet whose dismissal cancels running work, which a stray tap must not do. */
+  ignoresBackdropPress?: boolean;
   children: ReactNode;
 }
 
 /** An inset sheet that is open while it is rendered. Its children mount outside the screen. */
-export function Sheet({ onClose, children }: Props) {
+export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props) {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -47,7 +49,7 @@ export function Sheet({ onClose, children }: Props) {
       bottomInset={Math.max(insets.bottom, spacing.gap)}
       animationConfigs={motion.spring}
       keyboardBlurBehavior="restore"
-      backdropComponent={SheetBackdrop}
+      backdropComponent={ignoresBackdropPress ? InertBackdrop : SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(10, (width - sizes.formMaxWidth) / 2) }}
@@ -62,7 +64,7 @@ export function Sheet({ onClose, children }: Props) {
   );
 }
 
-function SheetBackdrop(backdropProps: BottomSheetBackdropProps) {
+function SheetBackdrop(backdropProps: ComponentProps<typeof BottomSheetBackdrop>) {
   const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
@@ -74,6 +76,10 @@ function SheetBackdrop(backdropProps: BottomSheetBackdropProps) {
       accessibilityHint={t('common.dismissHint')}
     />
   );
+}
+
+function InertBackdrop(backdropProps: BottomSheetBackdropProps) {
+  return <SheetBackdrop {...backdropProps} accessible={false} pressBehavior="none" />;
 }
 
 function SheetBackground({ style }: Pick<ViewProps, 'style'>) {

@@ -8,6 +8,7 @@ import {
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchActions, runAction } from '../services/agent/api/actions.api';
+import { getActionKeyPrefix } from '../store/recentActions';
 import { describeError } from '../utils/describeError';
 import { useActiveBox, useAgentClient } from './useActiveBox';
 import { useAgentQuery } from './useAgentQuery';
@@ -39,7 +40,7 @@ export function useRunAction(actionId: ActionId, onSettled?: () => void) {
   const { showToast } = useToast();
 
   return useMutation({
-    mutationKey: [boxId, RESOURCE_NAME, actionId],
+    mutationKey: [...getActionKeyPrefix(boxId), actionId],
     mutationFn: () => runAction(client, actionId),
     onSuccess(outcome) {
       if (outcome === 'unchanged') {
@@ -59,5 +60,5 @@ export function useRunAction(actionId: ActionId, onSettled?: () => void) {
 
 /** True while a request for `actionId` awaits its response, whichever screen sent it. */
 export function useIsActionPending(actionId: ActionId): boolean {
-  return useIsMutating({ mutationKey: [useActiveBox().id, RESOURCE_NAME, actionId] }) > 0;
+  return useIsMutating({ mutationKey: [...getActionKeyPrefix(useActiveBox().id), actionId] }) > 0;
 }

@@ -1,14 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { AgentError, hasErrorCode } from '../services/agent/agentError';
-import { describeLaunchError, requestLaunch } from '../services/games/launch.service';
+import { describeLaunchError } from '../services/games/launch.service';
 import type { LauncherTarget, LaunchTarget } from '../types/game.types';
 import { useActiveBox, useAgentClient } from './useActiveBox';
+import { useAppRuntime } from './useAppRuntime';
 import { useBoxStatus } from './useBoxStatus';
+import { useCanConnect } from './usePhoneMonitor';
 import { useToastStore } from './useStores';
 import { useToast } from './useToast';
+import { useLinkedTv, useTvClient } from './useTvs';
 
 // The agent can answer between the two taps of a double tap, so the lock outlasts the request.
 const REPEAT_LOCK_MS = 3000;
@@ -24,33 +26,43 @@ function getLockKey(target: LaunchTarget): string {
 
 /** Returns a stable function that starts a game, a launcher or a stream on the active box. */
 export function useLaunch({ onNotAllowed }: LaunchOptions = {}): (target: LaunchTarget) => void {
-  const { t } = useTranslation();
-  const client = useAgentClient();
-  const status = useBoxStatus(useActiveBox().id);
+  const { playTarget } = useAppRuntime().playStore.getState();
+  const box = useActiveBox();
+  const agentClient = useAgentClient();
+  const status = useBoxStatus(box.id);
+  const canConnect = useCanConnect();
   const { showToast } = useToast();
   const hideToast = useToastStore((state) => state.hideToast);
   const lockDeadlinesRef = useRef(new Map<string, number>());
+  // With the TV connected ahead of the tap, reading its state does not delay a launch.
+  useTvClient(useLinkedTv()?.id);
+
+  function reportFailure(error: unknown, target: LaunchTarget) {
+    if (onNotAllowed && target.kind === 'launcher' && hasErrorCode(error, 'not_allowed')) {
+      hideToast();
+      onNotAllowed(target);
+      return;
+    }
+    showToast('error', describeLaunchError(error, target));
+  }
 
   const { mutate } = useMutation({
     async mutationFn(target: LaunchTarget) {
-      if (status === 'unreachable' || status === 'revoked') {
+      if (!canConnect || status === 'revoked') {
         const errorCode = status === 'revoked' ? 'unauthorized' : 'unreachable';
         throw new AgentError(errorCode, `Launch was not sent: status=${status}`);
       }
-      showToast('launch', t(`games.launch.started.${target.kind}`, { name: target.name }));
-      await requestLaunch(client, target);
+      return playTarget({
+        box,
+        agentClient,
+        target,
+        onNotAllowed: (error) => reportFailure(error, target),
+      });
     },
-    onSuccess(_result, target) {
-      lockDeadlinesRef.current.set(getLockKey(target), performance.now() + REPEAT_LOCK_MS);
-    },
-    onError(error, target) {
-      lockDeadlinesRef.current.delete(getLockKey(target));
-      if (onNotAllowed && target.kind === 'launcher' && hasErrorCode(error, 'not_allowed')) {
-        hideToast();
-        onNotAllowed(target);
-        return;
-      }
-      showToast('error', describeLaunchError(error, target));
+    onError: reportFailure,
+    onSettled(result, _error, target) {
+      const lockDeadlineMs = result === 'launched' ? performance.now() + REPEAT_LOCK_MS : 0;
+      lockDeadlinesRef.current.set(getLockKey(target), lockDeadlineMs);
     },
   });
 

@@ -22,6 +22,6 @@ export function useWake(box: Box) {
 /** Whether the active box is set up for Wake-on-LAN. Undefined until the box has been asked. */
 export function useWakeSupport(): WakeSupport | undefined {
   const { macAddresses } = useActiveBox();
-  const { data, isPending, isError } = useAgentQuery('wakeOnLan', fetchWakeOnLanStatus);
-  return isPending ? undefined : getWakeSupport(isError ? undefined : data, macAddresses);
+  const { data, isPending } = useAgentQuery('wakeOnLan', fetchWakeOnLanStatus);
+  return isPending ? undefined : getWakeSupport(data, macAddresses);
 }

@@ -7,6 +7,7 @@ import { ControllerScreen } from '../screens/controller/ControllerScreen';
 import { BoxDashboardScreen } from '../screens/dashboard/BoxDashboardScreen';
 import { GamesScreen } from '../screens/games/GamesScreen';
 import { LogsScreen } from '../screens/logs/LogsScreen';
+import { PlaySheet } from '../screens/play/PlaySheet';
 import { RemoteControlScreen } from '../screens/remote/RemoteControlScreen';
 import type { BoxTabRoutes } from '../types/navigation.types';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -26,25 +27,28 @@ export function BoxTabsNavigator() {
   const { t } = useTranslation();
   const box = useActiveBox();
   return (
-    <Tabs.Navigator
-      tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        title: t(`tabs.${route.name}`),
-        tabBarIcon: ({ color, size }) => (
-          <Icon name={TAB_ICONS[route.name]} color={color} size={size} />
-        ),
-      })}
-    >
-      {/* A changed key remounts every tab and drops the route parameters of the previous box. */}
-      <Tabs.Group navigationKey={box.id}>
-        <Tabs.Screen name="Dashboard" component={BoxDashboardScreen} />
-        <Tabs.Screen name="Actions" component={ActionsScreen} />
-        <Tabs.Screen name="Games" component={GamesScreen} />
-        <Tabs.Screen name="Controller" component={ControllerScreen} />
-        <Tabs.Screen name="Remote" component={RemoteControlScreen} />
-        <Tabs.Screen name="Logs" component={LogsScreen} />
-      </Tabs.Group>
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          title: t(`tabs.${route.name}`),
+          tabBarIcon: ({ color, size }) => (
+            <Icon name={TAB_ICONS[route.name]} color={color} size={size} />
+          ),
+        })}
+      >
+        {/* A changed key remounts every tab and drops the route parameters of the previous box. */}
+        <Tabs.Group navigationKey={box.id}>
+          <Tabs.Screen name="Dashboard" component={BoxDashboardScreen} />
+          <Tabs.Screen name="Actions" component={ActionsScreen} />
+          <Tabs.Screen name="Games" component={GamesScreen} />
+          <Tabs.Screen name="Controller" component={ControllerScreen} />
+          <Tabs.Screen name="Remote" component={RemoteControlScreen} />
+          <Tabs.Screen name="Logs" component={LogsScreen} />
+        </Tabs.Group>
+      </Tabs.Navigator>
+      <PlaySheet />
+    </>
   );
 }

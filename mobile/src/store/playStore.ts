@@ -17,7 +17,7 @@ interface PlayRequest {
   agentClient: AgentClient;
   target: LaunchTarget;
   /** Called when the allowlist refuses `target` at the end of a sequence. */
-  onNotAllowed: () => void;
+  onNotAllowed: (error: unknown) => void;
 }
 
 interface PlayState {
@@ -39,20 +39,23 @@ export function createPlayStore(
     sequence: null,
 
     async playTarget(request) {
+      // The second tap of a double tap can arrive before the sheet covers the grid.
+      if (get().sequence) return 'preparing';
       const context = createPlayContext(request);
       if (!needsPreparation(context)) {
         showLaunchToast(request.target);
         if (await launchIfReady(context)) return 'launched';
       }
       hideToast();
-      const sequence = new PlaySequence(context, (result) => {
+      const sequence = new PlaySequence(context, (refusal) => {
         set({ sequence: null });
-        if (result === 'launched') showLaunchToast(request.target);
-        else request.onNotAllowed();
+        if (refusal) request.onNotAllowed(refusal);
+        else showLaunchToast(request.target);
       });
       get().sequence?.cancelSequence();
       set({ sequence });
-      void sequence.runRemainingSteps();
+      if (canPhoneConnect(core.phoneStore.getState())) void sequence.runRemainingSteps();
+      else sequence.interruptStep();
       return 'preparing';
     },
 

@@ -4,6 +4,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useIsActionPending } from '../../hooks/useActions';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
+import { useWakeSupport } from '../../hooks/useWake';
 import { colors } from '../../theme';
 import { ACTION_ICONS, DANGER_COLORS } from './actionAppearance';
 import { ActionProgress } from './ActionProgress';
@@ -20,10 +21,12 @@ export function ActionRow({ action, returnToDesktopAction, onSelect }: Props) {
   const { id, danger, isSupported, unsupportedReason } = action;
   const isEnabled = useIsBoxAvailable() && isSupported;
   const isPending = useIsActionPending(id);
+  const wakeSupport = useWakeSupport();
 
   function getSubtitle(): string {
     if (isPending) return t('actions.progress');
     if (!isSupported) return t(`actions.unsupported.${unsupportedReason ?? 'unknown'}`);
+    if (id === 'suspend' && wakeSupport) return t(`wake.sleepSummary.${wakeSupport}`);
     return returnToDesktopAction ? t('actions.returnToDesktopHint') : t(`actions.${id}.summary`);
   }
 

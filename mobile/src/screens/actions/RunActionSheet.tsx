@@ -1,11 +1,16 @@
 import type { BoxAction } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ListGroup } from '../../components/ListGroup';
+import { ToggleRow } from '../../components/ToggleRow';
 import { useRunAction } from '../../hooks/useActions';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useLiveState } from '../../hooks/useLiveState';
+import { useTvPowerOffOffer } from '../../hooks/useTvPowerOffOffer';
+import { useWakeSupport } from '../../hooks/useWake';
 import { getGameEffect } from '../../services/actions/actionRules';
 import { ACTION_ICONS, DANGER_COLORS } from './actionAppearance';
+import { WakeSupportNotice } from './WakeSupportNotice';
 
 interface Props {
   action: BoxAction;
@@ -21,6 +26,8 @@ export function RunActionSheet({ action: { id, danger }, onClose, onSettled }: P
   const game = useLiveState(boxId, (state) => state.telemetry?.nowPlaying?.title);
   const session = useLiveState(boxId, (state) => state.telemetry?.session ?? 'unknown');
   const request = useRunAction(id, onSettled);
+  const wakeSupport = useWakeSupport();
+  const tvOffer = useTvPowerOffOffer(id);
 
   const isDestructive = danger === 'destructive';
   const consequence = t(`actions.${id}.consequence`);
@@ -31,6 +38,15 @@ export function RunActionSheet({ action: { id, danger }, onClose, onSettled }: P
     confirmLabel: t('actions.finalConfirm', { context: id }),
   };
 
+  function sendAction() {
+    // `useRunAction` reports a failure.
+    const hasSucceeded = request.mutateAsync().then(
+      () => true,
+      () => false,
+    );
+    void tvOffer?.turnOffTvAfter(hasSucceeded);
+  }
+
   return (
     <ConfirmSheet
       icon={ACTION_ICONS[id]}
@@ -40,8 +56,20 @@ export function RunActionSheet({ action: { id, danger }, onClose, onSettled }: P
       confirmLabel={isDestructive ? t('actions.continue') : t(`actions.${id}.confirm`)}
       isDestructive={isDestructive}
       finalStep={isDestructive ? finalStep : undefined}
-      onConfirm={() => request.mutate()}
+      onConfirm={sendAction}
       onClose={onClose}
-    />
+    >
+      {id === 'suspend' && wakeSupport && <WakeSupportNotice wakeSupport={wakeSupport} />}
+      {tvOffer && (
+        <ListGroup>
+          <ToggleRow
+            title={t('wake.tvOff.title')}
+            subtitle={t('wake.tvOff.subtitle', { name: tvOffer.tvName })}
+            isOn={tvOffer.isAccepted}
+            onToggle={tvOffer.setIsAccepted}
+          />
+        </ListGroup>
+      )}
+    </ConfirmSheet>
   );
 }

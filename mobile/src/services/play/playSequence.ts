@@ -1,11 +1,11 @@
 import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
-import { hasErrorCode } from '../agent/agentError';
+import { hasErrorCode, type AgentError } from '../agent/agentError';
 import type { PlayContext, PlayProgress, PlayStep, PlayStepOutcome } from './play.types';
 import { createPlaySteps, describeStepError } from './playSteps';
 
-/** `not_allowed`: the box's allowlist refused the launcher, which a retry cannot change. */
-type PlayResult = 'launched' | 'not_allowed';
+/** `refusal` is null after a launch, else the allowlist's error, which a retry cannot change. */
+type EndListener = (refusal: AgentError | null) => void;
 
 /** Runs the steps of one-tap play in order, and stops at a failed one until it is retried or skipped. */
 export class PlaySequence {
@@ -20,7 +20,7 @@ export class PlaySequence {
 
   constructor(
     readonly context: PlayContext,
-    private readonly onEnd: (result: PlayResult) => void,
+    private readonly onEnd: EndListener,
   ) {
     this.steps = createPlaySteps(context);
   }
@@ -36,13 +36,13 @@ export class PlaySequence {
       const [result] = await Promise.allSettled([step.runStep(signal)]);
       if (signal.aborted) return;
       if (result.status === 'rejected') {
-        if (hasErrorCode(result.reason, 'not_allowed')) this.endSequence('not_allowed');
+        if (hasErrorCode(result.reason, 'not_allowed')) this.endSequence(result.reason);
         else this.failStep(describeStepError(this.context, step.id, result.reason));
         return;
       }
       this.recordOutcome(result.value);
     }
-    this.endSequence('launched');
+    this.endSequence(null);
   }
 
   /** Does nothing unless `stepIndex` is the current step, which can finish during the tap. */
@@ -55,9 +55,9 @@ export class PlaySequence {
     void this.runRemainingSteps();
   }
 
-  /** Fails the running step, so that no game starts by itself when the app is opened again. */
+  /** Fails the current step, so that no game starts by itself when the app is opened again. */
   interruptStep(): void {
-    if (this.abortController) this.failStep(t('play.errors.interrupted'));
+    this.failStep(this.progressStore.getState().failureMessage ?? t('play.errors.interrupted'));
   }
 
   cancelSequence(): void {
@@ -83,8 +83,8 @@ export class PlaySequence {
     this.abortController = null;
   }
 
-  private endSequence(result: PlayResult): void {
+  private endSequence(refusal: AgentError | null): void {
     this.cancelSequence();
-    this.onEnd(result);
+    this.onEnd(refusal);
   }
 }

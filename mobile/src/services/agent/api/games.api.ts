@@ -10,6 +10,8 @@ import type { AgentClient } from '../agentClient.types';
 import { parseJsonResponse } from '../agentRequest';
 
 const STATUS_NOT_MODIFIED = 304;
+// One-tap play learns from this request that a box has just fallen asleep.
+const STEAM_STATUS_TIMEOUT_MS = 3000;
 
 /** Returns `cachedLibrary` itself when the box's library has not changed. */
 export async function fetchGameLibrary(
@@ -37,7 +39,10 @@ export async function fetchDownloads(client: AgentClient): Promise<Download[]> {
 }
 
 export function fetchSteamStatus(client: AgentClient): Promise<SteamStatus> {
-  return client.requestJson({ method: 'GET', path: '/v1/steam' }, steamStatusSchema);
+  return client.requestJson(
+    { method: 'GET', path: '/v1/steam', timeoutMs: STEAM_STATUS_TIMEOUT_MS },
+    steamStatusSchema,
+  );
 }
 
 export async function launchGame(client: AgentClient, appId: number): Promise<void> {

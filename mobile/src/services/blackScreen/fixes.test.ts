@@ -1,0 +1,56 @@
+import { AgentError } from '../agent/agentError';
+import { chooseFallbackFix, chooseFix } from './fixes';
+
+const RESTART = 'restart-display-session';
+const ACTION_IDS = ['reboot', 'switch-to-desktop', RESTART];
+
+function createOptions({
+  supportedIds = ACTION_IDS,
+  recentActions = [],
+  session = 'unknown',
+} = {}) {
+  const actions = ACTION_IDS.map((id) => ({ id, isSupported: supportedIds.includes(id) }));
+  return { actions, recentActions, session };
+}
+
+test.each([
+  [RESTART, []],
+  ['switch-to-desktop', [RESTART]],
+  ['reboot', [RESTART, 'switch-to-desktop']],
+  ['reboot', ACTION_IDS],
+])('offers %s for a crash loop that outlasted %j', (expectedId, triedIds) => {
+  const recentActions = triedIds.map((id) => ({ id, status: 'success' }));
+
+  const fix = chooseFix('game_mode_crash_loop', createOptions({ recentActions }));
+
+  expect(fix.action.id).toBe(expectedId);
+});
+
+test.each([
+  ['reboot', 'command_failed'],
+  [RESTART, 'unreachable'],
+])('offers %s after a restart failed with %s', (expectedId, errorCode) => {
+  const error = new AgentError(errorCode, 'Restart failed');
+  const options = createOptions({ recentActions: [{ id: RESTART, status: 'error', error }] });
+
+  expect(chooseFix('no_signal', options).action.id).toBe(expectedId);
+});
+
+test('passes over an action that the box does not support', () => {
+  const options = createOptions({ supportedIds: ['reboot'] });
+
+  expect(chooseFix('no_signal', options).action.id).toBe('reboot');
+});
+
+test('offers no action for a full disk on the desktop', () => {
+  expect(chooseFix('disk_full', createOptions({ session: 'desktop' }))).toBeNull();
+});
+
+test.each([
+  ['select_input', { status: 'unknown', reason: 'not_reported' }],
+  ['run_action', { status: 'passed' }],
+])('without a failure, offers %s when the input check gave %j', (expectedKind, tvInput) => {
+  const fix = chooseFallbackFix({ box: { status: 'passed' }, tvInput }, createOptions());
+
+  expect(fix.kind).toBe(expectedKind);
+});
