@@ -1,7 +1,7 @@
 import type { LogLine } from '@armrest/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { ListGroupCell } from '../../components/ListGroupCell';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
@@ -36,7 +36,7 @@ export function LogLineList({
       data={lines}
       keyExtractor={(line) => line.cursor}
       renderItem={({ item, index }) => (
-        <ListGroupCell index={index} rowCount={lines.length} style={styles.cell}>
+        <ListGroupCell index={index} rowCount={lines.length} isFlat>
           <LogLineRow line={item} onCopy={copyText} />
         </ListGroupCell>
       )}
@@ -60,7 +60,3 @@ export function LogLineList({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { borderTopWidth: 0, backgroundColor: colors.panel },
-});
