@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
-import { useLiveState } from '../../hooks/useLiveState';
+import { useFocusedLiveState } from '../../hooks/useLiveState';
 import { DETAIL_SEPARATOR, joinDetails } from '../../utils/joinDetails';
 
 interface Props {
@@ -12,8 +12,8 @@ interface Props {
 export function ConnectionSummary({ boxId }: Props) {
   const { t } = useTranslation();
   const status = useBoxStatus(boxId);
-  const session = useLiveState(boxId, (state) => state.telemetry?.session ?? 'unknown');
-  const latencyMs = useLiveState(boxId, (state) => state.history.at(-1)?.latencyMs);
+  const session = useFocusedLiveState(boxId, (state) => state.telemetry?.session ?? 'unknown');
+  const latencyMs = useFocusedLiveState(boxId, (state) => state.history.at(-1)?.latencyMs);
 
   if (status !== 'online') return t(`box.status.${status}`);
   return (

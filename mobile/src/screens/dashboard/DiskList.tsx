@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
 import { UsageMeter } from '../../components/UsageMeter';
-import { useLiveState } from '../../hooks/useLiveState';
+import { useFocusedLiveState } from '../../hooks/useLiveState';
 import { colors, spacing } from '../../theme';
 import { formatGigabytes } from '../../utils/formatSize';
 
@@ -22,7 +22,7 @@ interface Props {
 export function DiskList({ boxId, isStale }: Props) {
   const { t } = useTranslation();
   // Undefined before the first poll, and null when the box could not read its disks.
-  const disks = useLiveState(boxId, (state) => state.telemetry?.disks);
+  const disks = useFocusedLiveState(boxId, (state) => state.telemetry?.disks);
 
   if (disks === undefined && isStale) return null;
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useLiveState } from '../../hooks/useLiveState';
+import { useFocusedLiveState } from '../../hooks/useLiveState';
 import { sizes, spacing } from '../../theme';
 import { ReadingTile, ReadingTileSkeleton } from './ReadingTile';
 import { buildReadingTiles } from './readingTiles';
@@ -15,8 +15,8 @@ interface Props {
 
 export function ReadingGrid({ boxId, isStale }: Props) {
   const { t } = useTranslation();
-  const telemetry = useLiveState(boxId, (state) => state.telemetry);
-  const history = useLiveState(boxId, (state) => state.history);
+  const telemetry = useFocusedLiveState(boxId, (state) => state.telemetry);
+  const history = useFocusedLiveState(boxId, (state) => state.history);
   const columnCount = useWindowDimensions().width >= sizes.twoColumnMinWidth ? 4 : 2;
   const tileStyle = columnCount === 4 ? styles.quarterTile : styles.halfTile;
 
