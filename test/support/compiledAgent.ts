@@ -3,45 +3,73 @@ import { once } from 'node:events';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { qrPayloadSchema, type QrPayload } from '@armrest/shared';
-import { waitUntil } from './waitUntil';
 
-const EXECUTABLE_PATH = join(__dirname, '../../agent/dist/armrest-agent-linux-x64');
+const RELEASE_PATH = join(__dirname, '../../agent/dist/armrest-agent-linux-x64');
+const RUN_ARGUMENTS = ['run', '--host', '127.0.0.1', '--port', '0'];
 
-interface CompiledAgent {
+export interface CompiledAgent {
+  processId: number;
+  port: number;
   openPairing: () => Promise<QrPayload>;
   stopAgent: () => Promise<void>;
 }
 
-/** Runs the output of `npm run build:agent` on loopback, with its state in a temporary directory. */
+/** Runs the output of `npm run build:agent`, with a temporary home directory. */
 export async function startCompiledAgent(): Promise<CompiledAgent> {
-  if (!existsSync(EXECUTABLE_PATH)) {
-    throw new Error(`Executable is missing, run npm run build:agent: path=${EXECUTABLE_PATH}`);
+  if (!existsSync(RELEASE_PATH)) {
+    throw new Error(`Executable is missing, run npm run build:agent: path=${RELEASE_PATH}`);
   }
-  const stateDirectory = mkdtempSync(join(tmpdir(), 'armrest-agent-'));
-  const env = { ...process.env, XDG_CONFIG_HOME: stateDirectory, XDG_RUNTIME_DIR: stateDirectory };
-  const runCli = (...cliArguments: string[]) =>
-    promisify(execFile)(EXECUTABLE_PATH, cliArguments, { env });
-  const agentProcess = spawn(EXECUTABLE_PATH, ['run', '--host', '127.0.0.1', '--port', '0'], {
-    env,
-    stdio: 'ignore',
-  });
-  const exit = once(agentProcess, 'exit');
-  await waitUntil(() =>
-    runCli('pair', '--json').then(
-      () => true,
-      () => false,
-    ),
-  );
-
+  const homeDirectory = mkdtempSync(join(tmpdir(), 'armrest-agent-'));
+  const agent = await spawnAgent(RELEASE_PATH, homeDirectory);
   return {
-    openPairing: async () =>
-      qrPayloadSchema.parse(JSON.parse((await runCli('pair', '--json')).stdout)),
+    ...agent,
     async stopAgent() {
-      agentProcess.kill();
-      await exit;
-      rmSync(stateDirectory, { recursive: true });
+      await agent.stopAgent();
+      rmSync(homeDirectory, { recursive: true });
     },
   };
+}
+
+/** Runs an agent on loopback. `homeDirectory` holds its state, and `bin` there leads its `$PATH`. */
+export async function spawnAgent(
+  executablePath: string,
+  homeDirectory: string,
+): Promise<CompiledAgent> {
+  const env = {
+    ...process.env,
+    HOME: homeDirectory,
+    PATH: join(homeDirectory, 'bin'),
+    XDG_CONFIG_HOME: homeDirectory,
+    XDG_RUNTIME_DIR: homeDirectory,
+  };
+  const child = spawn(executablePath, RUN_ARGUMENTS, { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const exit = once(child, 'exit');
+  const port = await readBoundPort(child.stdout);
+  // An unread log would fill the pipe.
+  child.stdout.resume();
+
+  return {
+    processId: Number(child.pid),
+    port,
+    async openPairing() {
+      const { stdout } = await promisify(execFile)(executablePath, ['pair', '--json'], { env });
+      return qrPayloadSchema.parse(JSON.parse(stdout));
+    },
+    async stopAgent() {
+      child.kill();
+      await exit;
+    },
+  };
+}
+
+async function readBoundPort(log: Readable): Promise<number> {
+  for await (const line of createInterface(log)) {
+    const port = /^Listening: .* port=(\d+)/.exec(line)?.[1];
+    if (port) return Number(port);
+  }
+  throw new Error('Agent exited before it bound a port');
 }
