@@ -22,7 +22,16 @@ export const SYSTEMD_COMMANDS = {
   },
   listUnitFiles: {
     purpose: 'List the services that are installed',
-    argv: ['systemctl', '--{scope}', 'list-unit-files', '--type=service', '--output=json'],
+    // The scan is slow. `--root` moves it from PID 1, which would answer nothing else meanwhile, to
+    // systemctl. A pattern narrows it, while `--type` would only filter its result.
+    argv: [
+      'systemctl',
+      '--{scope}',
+      'list-unit-files',
+      '--root={root}',
+      '--output=json',
+      '*.service',
+    ],
     timeoutMs: 4000,
     isReadOnly: true,
   },

@@ -8,6 +8,7 @@ import * as z from 'zod';
 import { parseJsonOutput } from '../commands/parseJsonOutput';
 import { runCheckedCommand } from '../commands/runCommand';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { logEvent } from '../host/logEvent';
 import { readUnitProperties } from './unitStates';
 import { AGENT_UNIT, DISPLAY_MANAGER_UNIT, isGameModeUnit, isRelevantUnit } from './wellKnownUnits';
 
@@ -41,12 +42,12 @@ export async function listServices(host: LinuxHost): Promise<ServiceSummary[]> {
 }
 
 async function listScopeUnits(host: LinuxHost, scope: UnitScope): Promise<ListedUnit[]> {
-  const [loadedOutput, filesOutput] = await Promise.all([
+  const [loadedOutput, unitFiles] = await Promise.all([
     runCheckedCommand(host, 'listLoadedUnits', { values: { scope } }),
-    runCheckedCommand(host, 'listUnitFiles', { values: { scope } }),
+    listUnitFiles(host, scope),
   ]);
   const units = new Map<string, ListedUnit>();
-  for (const file of parseJsonOutput('systemctl', filesOutput, unitFilesSchema)) {
+  for (const file of unitFiles) {
     // The journal stores entries under a unit's own name, so the log of an alias is always empty.
     if (file.state === 'alias' || file.state === 'masked') continue;
     const unit = `${scope}/${file.unit_file}`;
@@ -60,6 +61,21 @@ async function listScopeUnits(host: LinuxHost, scope: UnitScope): Promise<Listed
     units.set(unit, { unit, description, activeState, subState });
   }
   return [...units.values()].filter(({ unit }) => scopedUnitSchema.safeParse(unit).success);
+}
+
+/** The files add only units that systemd has not loaded, so the list is useful without them. */
+async function listUnitFiles(
+  host: LinuxHost,
+  scope: UnitScope,
+): Promise<z.infer<typeof unitFilesSchema>> {
+  const values = { scope, root: scope === 'system' ? '/' : [] };
+  try {
+    const output = await runCheckedCommand(host, 'listUnitFiles', { values });
+    return parseJsonOutput('systemctl', output, unitFilesSchema);
+  } catch (error) {
+    logEvent(host, 'Unit files are not listed', { scope, cause: String(error) });
+    return [];
+  }
 }
 
 function compareServices(first: ServiceSummary, second: ServiceSummary): number {

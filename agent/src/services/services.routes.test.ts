@@ -113,6 +113,20 @@ test.each([
   expect(body).toMatchObject({ errorCode: 'command_failed' });
 });
 
+test('lists the loaded units when the scan of unit files times out', async () => {
+  const host = createTestHost();
+  stubPrograms(host, {
+    show: formatUnitBlock(),
+    'list-unit-files': () => Promise.reject(new Error('systemctl timed out')),
+    '--system list-units': JSON.stringify([buildRow('sddm.service')]),
+    '--user list-units': '[]',
+  });
+
+  const { body } = await createRouteClient(createServicesRoutes, host).get('/services');
+
+  expect(body).toMatchObject({ services: [{ unit: 'system/sddm.service' }] });
+});
+
 test('shares one listing between concurrent requests, but not with a later one', async () => {
   const host = createTestHost();
   stubPrograms(host, { show: formatUnitBlock(), systemctl: '[]' });
