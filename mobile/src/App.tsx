@@ -1,10 +1,10 @@
 import './locales/i18n';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastOverlay } from './components/ToastOverlay';
@@ -44,9 +44,12 @@ function AppContent({ platform }: Props) {
     <AppRuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
         <NavigationContainer theme={NAVIGATION_THEME}>
-          <BottomSheetModalProvider>
-            <RootNavigator />
-          </BottomSheetModalProvider>
+          {/* A sheet hides its siblings from screen readers; this view keeps the toast apart. */}
+          <View style={styles.root}>
+            <PortalProvider>
+              <RootNavigator />
+            </PortalProvider>
+          </View>
         </NavigationContainer>
         <ToastOverlay />
       </QueryClientProvider>

@@ -34,7 +34,7 @@ export function ConfirmSheet(props: Props) {
   const { icon, color, isDestructive = false, finalStep, onConfirm, onClose, children } = props;
   const { t } = useTranslation();
   const [stage, setStage] = useState<'first' | 'finalLocked' | 'final'>('first');
-  // The buttons stay on screen during the exit animation.
+  // Both presses of a double tap can arrive before the sheet unmounts.
   const isAnsweredRef = useRef(false);
 
   useEffect(() => {

@@ -1,14 +1,17 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
+import { Portal } from '@gorhom/portal';
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radii, sizes, spacing } from '../theme';
+
+const EXIT_ANIMATION = FadeOut.duration(160);
 
 interface Props {
   /** Called when the user dismisses the sheet. The parent then stops rendering it. */
@@ -18,13 +21,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** An inset sheet that is open while it is rendered. Its children mount outside the screen. */
+/**
+ * An inset sheet that is open while it is rendered. Its children mount outside the screen.
+ * `BottomSheetModal` is not used: when it unmounts during an animation, its content can stay open.
+ */
 export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props) {
-  const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-
-  useEffect(() => modalRef.current?.present(), []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -34,33 +37,35 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
     return () => subscription.remove();
   }, [onClose]);
 
-  function handleDismiss() {
-    // The library also reports the end of an unmounted sheet's exit animation, by which time the
-    // parent can have opened another sheet.
-    if (modalRef.current) onClose();
-  }
-
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      detached
-      accessible={false}
-      topInset={insets.top + spacing.gap}
-      bottomInset={Math.max(insets.bottom, spacing.gap)}
-      animationConfigs={motion.spring}
-      keyboardBlurBehavior="restore"
-      backdropComponent={ignoresBackdropPress ? InertBackdrop : SheetBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      style={{ marginHorizontal: Math.max(10, (width - sizes.formMaxWidth) / 2) }}
-      onDismiss={handleDismiss}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={styles.content}>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        onAccessibilityEscape={onClose}
+        exiting={EXIT_ANIMATION}
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          enablePanDownToClose
+          detached
+          accessible={false}
+          topInset={insets.top + spacing.gap}
+          bottomInset={Math.max(insets.bottom, spacing.gap)}
+          animationConfigs={motion.spring}
+          keyboardBlurBehavior="restore"
+          backdropComponent={ignoresBackdropPress ? InertBackdrop : SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          style={{ marginHorizontal: Math.max(10, (width - sizes.formMaxWidth) / 2) }}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={styles.content}>{children}</View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
   );
 }
 
