@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { IncomingMessage } from 'node:http';
 import { createServer, type ServerOptions } from 'node:https';
 import type { AddressInfo, Socket } from 'node:net';
 import { createAdaptorServer } from '@hono/node-server';
@@ -10,6 +11,7 @@ import type { ConnectionTable } from './connectionTable';
 import type { RouteEnvironment } from './http.types';
 import { listenOnPort } from './listenOnPort';
 import { isLanPeer } from './peerAddress';
+import { createPipeliningGuard } from './pipeliningGuard';
 
 // The input channel refuses a message above 16 KiB and stays open. Above this size it is closed.
 const MAX_WEBSOCKET_PAYLOAD_BYTES = 64 * 1024;
@@ -63,6 +65,9 @@ export async function startHttpsServer(
     if (remoteAddress && isLanPeer(host, remoteAddress)) connections.addConnection(socket);
     else socket.destroy();
   });
+  server.prependListener('request', createPipeliningGuard());
+  // The runtime would answer an unknown `Expect` header itself, which bypasses that guard.
+  server.on('checkExpectation', ({ socket }: IncomingMessage) => socket.destroy());
 
   return {
     boundAddress: await listenOnPort(server, bindAddress, port),

@@ -9,7 +9,6 @@ import { startPlayingPhone, UNINTERRUPTED_PRESS } from './startPlayingPhone';
 
 const REQUEST_HEAD = 'GET /v1/info HTTP/1.1\r\nHost: box\r\n';
 const PAIRING_HEAD = 'POST /v1/pairing/start HTTP/1.1\r\nHost: box\r\nContent-Length: 99\r\n';
-const SOCKET_COUNT = 20;
 
 async function startWithRawClient() {
   const phone = await startPlayingPhone();
@@ -50,13 +49,25 @@ test.each([
 
 test('a flood of requests without a token is refused while input flows', async () => {
   const { pressButton, sendOnSockets } = await startWithRawClient();
-  const requests = `${REQUEST_HEAD}\r\n`.repeat(49) + `${REQUEST_HEAD}Connection: close\r\n\r\n`;
 
-  const sockets = await sendOnSockets(SOCKET_COUNT, requests);
+  const sockets = await sendOnSockets(100, `${REQUEST_HEAD}Connection: close\r\n\r\n`);
 
   expect(await pressButton()).toEqual(UNINTERRUPTED_PRESS);
   const responses = await Promise.all(sockets.map((socket) => text(socket)));
-  expect(responses.join('').match(/HTTP\/1\.1 401/g)).toHaveLength(SOCKET_COUNT * 50);
+  expect(responses.join('').match(/HTTP\/1\.1 401/g)).toHaveLength(100);
+});
+
+test.each([
+  ['plain requests', ''],
+  ['requests with an unknown expectation', 'Expect: nothing\r\n'],
+])('a client that pipelines 10,000 %s is disconnected, and input flows', async (_title, header) => {
+  const { pressButton, sendBytes } = await startWithRawClient();
+
+  const socket = (await sendBytes(`${REQUEST_HEAD}${header}\r\n`.repeat(10_000))).resume();
+  await waitUntil(() => socket.destroyed);
+
+  expect(socket.bytesRead).toBeLessThan(10_000);
+  expect(await pressButton()).toEqual(UNINTERRUPTED_PRESS);
 });
 
 test.each([
