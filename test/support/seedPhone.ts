@@ -19,7 +19,7 @@ export interface TestPhone {
 }
 
 export function createTestPhone(
-  { network, conditions }: SimulatedHome,
+  { network, conditions }: Pick<SimulatedHome, 'network' | 'conditions'>,
   qrScanner = NO_CAMERA,
 ): TestPhone {
   const storageEntries = new Map<string, string>();
