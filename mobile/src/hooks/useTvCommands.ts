@@ -22,7 +22,10 @@ export function useTvErrorToast(kind: TvKind): (error: unknown) => void {
 
 /** A failure names a setting to look for on the TV, so its message stays until the TV is on. */
 export function useTvPowerOn(client: TvClient, kind: TvKind) {
-  const isOn = useTvState(client, canControlTv);
+  const isOn = useTvState(
+    client,
+    (state) => canControlTv(state) || state.connection === 'pairing_required',
+  );
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: () => client.setPower(true),
   });

@@ -11,7 +11,7 @@ import {
   type DiscoveredTv,
 } from '@armrest/mobile/src/services/tv/discovery/tvDiscovery';
 import { waitUntil } from '../../support/waitUntil';
-import { installSkippableTimers } from './tvTestPhone';
+import { installSkippableTimers } from '../../support/skippableTimers';
 
 let network: SimulatedNetwork;
 let platform: NetworkServices;

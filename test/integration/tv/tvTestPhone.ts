@@ -10,13 +10,9 @@ import type { TvClient, TvEndpoint, TvPairingStep } from '@armrest/mobile/src/se
 import { createTvClient } from '@armrest/mobile/src/services/tv/tvClient';
 import { createTvEndpoint } from '@armrest/mobile/src/services/tv/tvPairing';
 import { registerCleanup } from '../../support/cleanup';
+import { answerPairingStep } from '../../support/seedTv';
+import { installSkippableTimers } from '../../support/skippableTimers';
 import { waitUntil } from '../../support/waitUntil';
-
-/** Fake timers that also follow real time, so a test can skip a timeout while sockets keep working. */
-export function installSkippableTimers(): void {
-  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
-  registerCleanup(() => jest.useRealTimers());
-}
 
 /** The app's TV services on a simulated network. */
 export class TvTestPhone {
@@ -48,11 +44,7 @@ export class TvTestPhone {
     client = this.createClient({ kind: tv.kind, ip: tv.ip, macAddresses: tv.macAddresses }),
   ): Promise<{ client: TvClient; endpoint: TvEndpoint }> {
     if (tv.kind === 'googletv') await seedGoogleTvIdentity(this.platform.keychain);
-    const onStep = (step: TvPairingStep) => {
-      if (step.name === 'awaiting_code' && tv.kind === 'googletv') {
-        step.submitCode(tv.pairingCode ?? '');
-      }
-    };
+    const onStep = (step: TvPairingStep) => answerPairingStep(tv, step);
     return { client, endpoint: await client.pairTv({ onStep }) };
   }
 

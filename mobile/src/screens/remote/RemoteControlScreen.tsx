@@ -46,8 +46,8 @@ export function RemoteControlScreen() {
 
   const soundCards = isBoxAvailable && (
     <>
-      <BoxVolumeCard />
       <MediaCard />
+      <BoxVolumeCard />
     </>
   );
 

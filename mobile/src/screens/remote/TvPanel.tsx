@@ -38,17 +38,20 @@ export function TvPanel({ tv, client, onSwitchTv, onUseDirectionKeys }: Props) {
         onSwitchTv={onSwitchTv}
       />
       {warning !== null && (
-        <AppText role="alert" variant="secondary" color={colors.caution}>
-          {warning}
-        </AppText>
+        <>
+          <AppText role="alert" variant="secondary" color={colors.caution}>
+            {warning}
+          </AppText>
+          {/* A TV whose address has changed also seems to stay off. */}
+          <Button
+            label={t(needsPairing ? 'tv.pairAgain' : 'remote.tv.alreadyOn')}
+            variant={needsPairing ? 'primary' : 'secondary'}
+            isCompact
+            onPress={() => navigation.navigate('AddTv', { tvId: tv.id })}
+          />
+        </>
       )}
-      {needsPairing ? (
-        <Button
-          label={t('tv.pairAgain')}
-          isCompact
-          onPress={() => navigation.navigate('AddTv', { tvId: tv.id })}
-        />
-      ) : (
+      {warning === null && (
         <TvPanelKeys tv={tv} client={client} onChooseInput={() => setIsInputSheetOpen(true)} />
       )}
       {isInputSheetOpen && (

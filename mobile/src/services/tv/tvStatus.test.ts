@@ -6,7 +6,7 @@ const ON_STATE = { ...CLOSED_TV_STATE, connection: 'connected', power: 'on' };
 
 test.each([
   [{}, 'On'],
-  [{ volume: 0 }, 'On · Volume 0'],
+  [{ volume: 0 }, 'On · Volume\u{a0}0'],
   [{ volume: 18, isMuted: true }, 'On · Muted'],
   [{ currentInputId: 'HDMI_2' }, 'On · HDMI 2'],
   [{ currentInputId: 'HDMI_2', inputs: [{ id: 'HDMI_2', label: 'PC' }] }, 'On · PC'],

@@ -1,0 +1,68 @@
+import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
+import { screen } from '@testing-library/react-native';
+import { registerCleanup } from '../support/cleanup';
+import { pressButtons } from '../support/remoteActions';
+import { renderPairedApp } from '../support/renderApp';
+import { seedPairedTv } from '../support/seedTv';
+
+// A copy of the module, whose constants a test can replace.
+jest.mock('@armrest/mobile/src/services/tv/tvTimeouts', () => ({
+  ...jest.requireActual('@armrest/mobile/src/services/tv/tvTimeouts'),
+}));
+
+function shortenTimeout(constantName: string) {
+  const timeouts = jest.requireMock('@armrest/mobile/src/services/tv/tvTimeouts');
+  registerCleanup(jest.replaceProperty(timeouts, constantName, 1).restore);
+}
+
+async function renderFailedPowerOn(tvName: 'webOsTv' | 'googleTv') {
+  shortenTimeout('POWER_ON_TIMEOUT_MS');
+  const { user, home } = await renderPairedApp({
+    initialTab: 'Remote',
+    async prepareHome({ [tvName]: tv }, phone) {
+      await seedPairedTv(phone, await tv.start());
+      tv.wakesOnMagicPacket = false;
+      tv.setState({ power: 'off' });
+    },
+  });
+  await pressButtons(user, 'Turn on TV');
+  return home[tvName];
+}
+
+test.each([
+  ['LG OLED', /^Nobody answered the TV's prompt in time/],
+  ['Bedroom TV', /^The code has expired/],
+])('reports a pairing with %s that timed out', async (tvName, expectedMessage) => {
+  shortenTimeout('PAIRING_TIMEOUT_MS');
+  const { user } = await renderPairedApp({
+    initialTab: 'Remote',
+    async prepareHome({ webOsTv, googleTv }, { platform }) {
+      webOsTv.prompt.automaticAnswer = 'ignore';
+      await seedGoogleTvIdentity(platform.keychain);
+      await Promise.all([webOsTv.start(), googleTv.start()]);
+    },
+  });
+
+  await pressButtons(user, 'Add TV', tvName);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test.each([
+  ['webOsTv', /Turn on via Wi-Fi/],
+  ['googleTv', /Network standby/],
+])('names the setting to enable when %s stays off', async (tvName, expectedSetting) => {
+  await renderFailedPowerOn(tvName);
+
+  expect(await screen.findByText(expectedSetting)).toBeOnTheScreen();
+});
+
+test('replaces the power-on failure with the keys once the TV is on', async () => {
+  const tv = await renderFailedPowerOn('webOsTv');
+  await screen.findByText(/^The TV stayed off/);
+
+  tv.setState({ power: 'on' });
+
+  expect(await screen.findByRole('button', { name: 'Input' })).toBeEnabled();
+  expect(screen.queryByText(/^The TV stayed off/)).not.toBeOnTheScreen();
+});
