@@ -69,7 +69,6 @@ const inputErrorCodeSchema = z
     'internal_error',
   ])
   .catch('internal_error');
-export type InputErrorCode = z.infer<typeof inputErrorCodeSchema>;
 
 /** A message from the agent to the app. */
 export const channelEventSchema = z.discriminatedUnion('t', [
