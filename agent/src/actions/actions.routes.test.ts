@@ -51,8 +51,12 @@ test.each([
 );
 
 test('keeps every action available when the support checks time out', async () => {
-  const timeOut = () => Promise.reject(new Error('timed out'));
-  const replies = { show: timeOut, busctl: timeOut, 'get-default-login-mode': timeOut };
+  const rejectWithTimeout = () => Promise.reject(new Error('timed out'));
+  const replies = {
+    show: rejectWithTimeout,
+    busctl: rejectWithTimeout,
+    'get-default-login-mode': rejectWithTimeout,
+  };
 
   const actions = await fetchActions({ session: 'desktop', replies });
 
@@ -78,11 +82,19 @@ test.each([
 });
 
 describe.each(BOX_KINDS)('on %s', (boxKind) => {
-  const runSteam = ['systemd-run', '--user', '--collect', '--', 'steam'];
+  const steamArgvPrefix = [
+    'systemd-run',
+    '--user',
+    '--collect',
+    '--description=armrest-launch',
+    '--property=KillMode=process',
+    '--',
+    'steam',
+  ];
 
   test.each([
-    ['open-big-picture', [...runSteam, 'steam://open/bigpicture']],
-    ['close-big-picture', [...runSteam, 'steam://close/bigpicture']],
+    ['open-big-picture', [...steamArgvPrefix, 'steam://open/bigpicture']],
+    ['close-big-picture', [...steamArgvPrefix, 'steam://close/bigpicture']],
     [
       'restart-display-session',
       ['systemctl', '--no-ask-password', 'restart', 'display-manager.service'],
@@ -108,7 +120,7 @@ describe.each(BOX_KINDS)('on %s', (boxKind) => {
 
     await client.post('/actions/open-big-picture');
 
-    expect(listExecutedCommands(host)).toEqual([[...runSteam, '-gamepadui']]);
+    expect(listExecutedCommands(host)).toEqual([[...steamArgvPrefix, '-gamepadui']]);
   });
 });
 

@@ -2,7 +2,7 @@ import type { ActionOutcome } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import type { Requester } from '../http/http.types';
 import { readDisplaySession } from '../session/displaySession';
-import { isSteamRunning, openSteamUrl, startBigPicture } from '../steam/steamClient';
+import { isSteamRunning, runSteam } from '../steam/steamClient';
 
 export async function openBigPicture(
   context: AgentContext,
@@ -11,7 +11,8 @@ export async function openBigPicture(
   // Game Mode already shows the Big Picture interface.
   if (readDisplaySession(context) === 'game') return 'unchanged';
 
-  await startBigPicture(context, requester);
+  const argument = isSteamRunning(context) ? 'steam://open/bigpicture' : '-gamepadui';
+  await runSteam(context, argument, { requester });
   return 'completed';
 }
 
@@ -22,6 +23,6 @@ export async function closeBigPicture(
   // Opening a steam:// URL would start Steam.
   if (!isSteamRunning(context)) return 'unchanged';
 
-  await openSteamUrl(context, 'steam://close/bigpicture', requester);
+  await runSteam(context, 'steam://close/bigpicture', { requester });
   return 'completed';
 }

@@ -1,15 +1,15 @@
-import { waitForDelay, type ActionOutcome } from '@armrest/shared';
+import type { ActionOutcome } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { runPrivilegedCommand } from '../commands/runPrivilegedCommand';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
 import { readDisplaySession } from '../session/displaySession';
+import { pollUntil } from '../steam/pollUntil';
 import { detectSessionSwitcher, type TargetSession } from './sessionSwitcher';
 
 // SteamOS resets Steam after three runs of under 60 s each. The other 30 s cover Steam's start.
 const MIN_RESTART_INTERVAL_MS = 90_000;
 const SESSION_START_TIMEOUT_MS = 25_000;
-const SESSION_POLL_INTERVAL_MS = 250;
 const CHANGE_IN_PROGRESS_RETRY_AFTER_S = 5;
 
 /** Switches and restarts the display session, one change at a time. */
@@ -81,16 +81,12 @@ export class DisplaySessionController {
   }
 
   private async waitForSession(targetSession: TargetSession): Promise<void> {
-    let waitedMs = 0;
-    while (readDisplaySession(this.context) !== targetSession) {
-      if (waitedMs >= SESSION_START_TIMEOUT_MS || this.isAgentStopping) {
-        throw new ApiError(
-          'command_failed',
-          `The session did not start: targetSession=${targetSession} waitedMs=${waitedMs}`,
-        );
-      }
-      await waitForDelay(SESSION_POLL_INTERVAL_MS);
-      waitedMs += SESSION_POLL_INTERVAL_MS;
-    }
+    const hasStarted = () => readDisplaySession(this.context) === targetSession;
+    await pollUntil(() => hasStarted() || this.isAgentStopping, SESSION_START_TIMEOUT_MS);
+    if (hasStarted()) return;
+    throw new ApiError(
+      'command_failed',
+      `The session did not start: targetSession=${targetSession} timeoutMs=${SESSION_START_TIMEOUT_MS}`,
+    );
   }
 }

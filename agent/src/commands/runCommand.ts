@@ -12,20 +12,22 @@ export interface CommandOptions {
   values?: PlaceholderValues;
   /** Omitted when the agent or its CLI runs the command for itself. */
   requester?: Requester;
+  /** Text in `values` that must reach neither the log nor an error message. */
+  secret?: string;
 }
 
 /** Resolves on any exit code. Throws `command_failed` when the program is missing or times out. */
 export async function runCommand(
   host: LinuxHost,
   commandId: CommandId,
-  { values = {}, requester }: CommandOptions = {},
+  { values = {}, requester, secret }: CommandOptions = {},
 ): Promise<ProgramResult> {
   const definition: CommandDefinition = COMMAND_TABLE[commandId];
   const { timeoutMs, maxOutputBytes = DEFAULT_MAX_OUTPUT_BYTES } = definition;
   const argv = buildArgv(definition.argv, values);
   if (!definition.isReadOnly) {
     logEvent(host, 'Running command', {
-      argv,
+      argv: argv.map((argument) => redactSecret(argument, secret)),
       deviceId: requester?.id ?? null,
       deviceName: requester?.name ?? null,
     });
@@ -33,10 +35,8 @@ export async function runCommand(
   try {
     return await host.runProgram({ argv, timeoutMs, maxOutputBytes });
   } catch (error) {
-    throw new ApiError(
-      'command_failed',
-      `Command did not finish: commandId=${commandId} cause=${String(error)}`,
-    );
+    const message = `Command did not finish: commandId=${commandId} cause=${String(error)}`;
+    throw new ApiError('command_failed', redactSecret(message, secret));
   }
 }
 
@@ -48,10 +48,12 @@ export async function runCheckedCommand(
 ): Promise<string> {
   const { exitCode, stdout, stderr } = await runCommand(host, commandId, options);
   if (exitCode !== 0) {
-    throw new ApiError(
-      'command_failed',
-      `Command failed: commandId=${commandId} exitCode=${exitCode} stderr=${stderr.trim()}`,
-    );
+    const message = `Command failed: commandId=${commandId} exitCode=${exitCode} stderr=${stderr.trim()}`;
+    throw new ApiError('command_failed', redactSecret(message, options?.secret));
   }
   return stdout;
+}
+
+function redactSecret(text: string, secret: string | undefined): string {
+  return secret ? text.replaceAll(secret, '[redacted]') : text;
 }

@@ -3,6 +3,7 @@ import { raceWithTimeout } from '@armrest/shared';
 import type { ProgramRequest, ProgramResult } from './linuxHost.types';
 
 const SIGNAL_EXIT_CODE = 1;
+const IGNORED_SIGNAL_ERROR_CODES = ['ESRCH', 'EPERM'];
 
 export function runProgram(
   { argv, timeoutMs, maxOutputBytes }: ProgramRequest,
@@ -41,6 +42,7 @@ export function signalProcess(processId: number, signal: NodeJS.Signals): void {
   try {
     process.kill(processId, signal);
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ESRCH') throw error;
+    if (!IGNORED_SIGNAL_ERROR_CODES.includes((error as NodeJS.ErrnoException).code ?? ''))
+      throw error;
   }
 }

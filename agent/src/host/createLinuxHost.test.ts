@@ -2,6 +2,7 @@ import { homedir, tmpdir } from 'node:os';
 import { createLinuxHost } from './createLinuxHost';
 
 const INPUT_HOST = { createInputDevice: jest.fn(), loadKeymap: jest.fn() };
+const PROCESS_ID_ABOVE_KERNEL_LIMIT = 2 ** 30;
 const LIMITS = { timeoutMs: 30_000, maxOutputBytes: 1024 };
 const host = createLinuxHost(INPUT_HOST, {});
 
@@ -66,7 +67,13 @@ test('resolves to the exit code of a foreground program', async () => {
 });
 
 test('ignores a signal to a process that has exited', () => {
-  const processIdAboveKernelLimit = 2 ** 30;
+  expect(() => host.signalProcess(PROCESS_ID_ABOVE_KERNEL_LIMIT, 'SIGTERM')).not.toThrow();
+});
 
-  expect(() => host.signalProcess(processIdAboveKernelLimit, 'SIGTERM')).not.toThrow();
+test("ignores a signal to another user's process", () => {
+  jest.spyOn(process, 'kill').mockImplementationOnce(() => {
+    throw Object.assign(new Error('kill EPERM'), { code: 'EPERM' });
+  });
+
+  expect(() => host.signalProcess(PROCESS_ID_ABOVE_KERNEL_LIMIT, 'SIGTERM')).not.toThrow();
 });

@@ -61,7 +61,7 @@ export interface LinuxHost extends InputHost {
   runProgram: (request: ProgramRequest) => Promise<ProgramResult>;
   /** Runs `argv` on this process's standard streams, with no timeout. Resolves to the exit code. */
   runForegroundProgram: (argv: readonly string[]) => Promise<number>;
-  /** Does nothing when `processId` has exited. */
+  /** Does nothing when `processId` has exited or belongs to another user. */
   signalProcess: (processId: number, signal: 'SIGTERM' | 'SIGKILL') => void;
   readFilesystemUsage: (mountPoint: string) => Promise<FilesystemUsage>;
   /** Excludes the loopback interface. */

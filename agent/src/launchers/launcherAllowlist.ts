@@ -22,10 +22,6 @@ export function listAllowedLaunchers(host: LinuxHost): AllowedLauncher[] {
   ];
 }
 
-export function listAllowedCommands(host: LinuxHost): Promise<string[][]> {
-  return Promise.resolve(listAllowedLaunchers(host).map(({ argv }) => argv));
-}
-
 export function findAllowedLauncher(
   host: LinuxHost,
   launcherId: string,

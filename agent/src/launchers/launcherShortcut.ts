@@ -9,7 +9,7 @@ import { launchInDisplaySession } from '../session/launchInDisplaySession';
 import type { Shortcut } from '../steam/formats/shortcuts';
 import { pollUntil } from '../steam/pollUntil';
 import { isGameRunning } from '../steam/runningGames';
-import { launchSteamApp, openSteamUrl } from '../steam/steamClient';
+import { launchSteamApp, runSteam } from '../steam/steamClient';
 import type { AllowedLauncher } from './defaultLaunchers';
 import { computeLauncherId, findLauncherId } from './launcherId';
 
@@ -63,7 +63,7 @@ async function registerShortcut(
   } else {
     await appendFile(resolveHostPath(host, ADD_SHORTCUT_MARKER_PATH), '');
     const url = `steam://addnonsteamgame/${encodeURIComponent(desktopEntryPath)}`;
-    await openSteamUrl(context, url, requester);
+    await runSteam(context, url, { requester });
   }
 
   const shortcut = await pollUntil(() => findShortcut(context, launcher), REGISTRATION_TIMEOUT_MS);

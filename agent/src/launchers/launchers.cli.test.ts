@@ -1,20 +1,8 @@
-import { Command } from 'commander';
 import { readHostFile } from '../host/hostFiles';
-import type { LinuxHost } from '../host/linuxHost.types';
 import { createTestHost } from '../testing/createTestHost';
-import { listAllowedCommands } from './launcherAllowlist';
+import { runCli } from '../testing/runCli';
+import { listAllowedLaunchers } from './launcherAllowlist';
 import { computeLauncherId } from './launcherId';
-import { registerLauncherCommands } from './launchers.cli';
-
-/** Resolves to the printed lines. */
-async function runCli(host: LinuxHost, ...cliArguments: string[]): Promise<string[]> {
-  const lines: string[] = [];
-  jest.spyOn(console, 'log').mockImplementation((line: string) => lines.push(line));
-  const program = new Command().enablePositionalOptions().exitOverride();
-  registerLauncherCommands(program, host);
-  await program.parseAsync(cliArguments, { from: 'user' });
-  return lines;
-}
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -26,19 +14,22 @@ test.each([[['mame --rom "Pac Man"']], [['mame', '--rom', 'Pac Man']]])(
   async (words) => {
     const host = createTestHost({ '/usr/bin/mame': '' });
 
-    expect(await runCli(host, 'allow', ...words)).toEqual(["Allowed: mame --rom 'Pac Man'"]);
-    expect(await listAllowedCommands(host)).toContainEqual(['mame', '--rom', 'Pac Man']);
+    expect(await runCli(host, 'allow', ...words)).toBe("Allowed: mame --rom 'Pac Man'");
+    expect(listAllowedLaunchers(host)).toContainEqual({
+      label: 'mame',
+      argv: ['mame', '--rom', 'Pac Man'],
+    });
   },
 );
 
 test('allow reports a command that is allowed already', async () => {
   const host = createTestHost({ '/usr/bin/kodi': '' });
 
-  expect(await runCli(host, 'allow', 'kodi')).toEqual(['Already allowed: kodi']);
+  expect(await runCli(host, 'allow', 'kodi')).toBe('Already allowed: kodi');
 });
 
 test('allow warns about a program that is not installed', async () => {
-  expect((await runCli(createTestHost(), 'allow', 'mame'))[1]).toContain('not installed');
+  expect(await runCli(createTestHost(), 'allow', 'mame')).toContain('not installed');
 });
 
 test('allow refuses shell syntax', async () => {
@@ -59,17 +50,19 @@ test.each(['mame', 'kodi'])('disallow removes %s', async (program) => {
 
   await runCli(host, 'disallow', program);
 
-  expect(await listAllowedCommands(host)).not.toContainEqual([program]);
+  expect(listAllowedLaunchers(host)).not.toContainEqual(
+    expect.objectContaining({ argv: [program] }),
+  );
 });
 
 test('allow restores a default that was removed', async () => {
   const host = createTestHost();
-  const defaultCommands = await listAllowedCommands(host);
+  const defaultLaunchers = listAllowedLaunchers(host);
   await runCli(host, 'disallow', 'kodi');
 
   await runCli(host, 'allow', 'kodi');
 
-  expect(await listAllowedCommands(host)).toEqual(defaultCommands);
+  expect(listAllowedLaunchers(host)).toEqual(defaultLaunchers);
 });
 
 test('disallow fails for a command that is not listed', async () => {

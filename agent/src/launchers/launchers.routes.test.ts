@@ -129,7 +129,7 @@ describe('in Game Mode', () => {
     const client = createClient({
       '/usr/bin/steam': '',
       [`${ACCOUNT_CONFIG}/shortcuts.vdf`]: encodeShortcuts([]),
-      ...buildProcessFiles({ processId: 4, name: 'gamescope-wl' }),
+      ...buildProcessFiles({ processId: 4, name: 'gamescope-wl' }, { processId: 5, name: 'steam' }),
       ...files,
     });
     const createWritingReply = (writtenFiles: typeof files) => async () => {

@@ -34,12 +34,12 @@ export function parseJournalEntry(jsonLine: string, unit: string): LogLine {
     // The journal does not validate PRIORITY, so it holds whatever the program sent.
     priority: Number(entry.PRIORITY.find((value) => /^[0-7]$/.test(value)) ?? INFO_PRIORITY),
     unit,
-    message: truncateMessage(toPlainText(entry.MESSAGE.join('\n'))),
+    message: truncateMessage(convertToPlainText(entry.MESSAGE.join('\n'))),
     cursor: entry.__CURSOR,
   };
 }
 
-function toPlainText(message: string): string {
+function convertToPlainText(message: string): string {
   return stripVTControlCharacters(message)
     .replaceAll(/\r\n?/g, '\n')
     .replaceAll(/(?![\n\t])\p{Control}/gu, '')

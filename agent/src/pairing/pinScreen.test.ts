@@ -1,10 +1,11 @@
-import type { LinuxHost } from '../host/linuxHost.types';
 import { createTestHost } from '../testing/createTestHost';
 import { buildProcessFiles } from '../testing/processFiles';
 import { sendRequest, startTestAgent } from '../testing/startTestAgent';
+import { listLaunchedCommands } from '../testing/steamFixtures';
 
 const GAMESCOPE = { processId: 100, name: 'gamescope-wl' };
 const PLASMA = { processId: 100, name: 'plasmashell' };
+const STEAM = { processId: 150, name: 'steam' };
 const GAME = { processId: 200, name: 'reaper', argv: ['reaper', 'SteamLaunch', 'AppId=70', '--'] };
 const URL_PATTERN = String.raw`http://127\.0\.0\.1:\d+/[0-9a-f]{32}$`;
 
@@ -18,28 +19,42 @@ async function startAgentWithProcesses(...processes: Parameters<typeof buildProc
   return { clock, host, agent, requestPin };
 }
 
-function listCommandLines(host: LinuxHost): string[] {
-  return jest.mocked(host.runProgram).mock.calls.map(([{ argv }]) => argv.join(' '));
-}
+describe.each([
+  ['in Game Mode', GAMESCOPE, 'steam', 'steam://openurl/'],
+  ['on the desktop', PLASMA, 'xdg-open', ''],
+])('%s', (_session, compositor, program, urlPrefix) => {
+  test(`opens the page with ${program}`, async () => {
+    const { host, requestPin } = await startAgentWithProcesses(compositor, STEAM);
 
-test.each([
-  ['steam steam://openurl/', GAMESCOPE],
-  ['xdg-open ', PLASMA],
-])('opens the page with "%s" under %j', async (commandPrefix, compositor) => {
-  const { host, requestPin } = await startAgentWithProcesses(compositor);
+    expect(await requestPin()).toBe(true);
+    expect(listLaunchedCommands(host)).toEqual([
+      [program, expect.stringMatching(`^${urlPrefix}${URL_PATTERN}`)],
+    ]);
+  });
 
-  expect(await requestPin()).toBe(true);
-  expect(listCommandLines(host)).toEqual([expect.stringMatching(commandPrefix + URL_PATTERN)]);
+  test.each([
+    ['succeeds', () => Promise.resolve({ exitCode: 0, stdout: '', stderr: '' })],
+    ['fails', ({ argv }) => Promise.resolve({ exitCode: 1, stdout: '', stderr: argv.join(' ') })],
+    ['does not finish', ({ argv }) => Promise.reject(new Error(argv.join(' ')))],
+  ])("keeps the page's path out of the log when the command %s", async (_outcome, runProgram) => {
+    const { host, requestPin } = await startAgentWithProcesses(compositor, STEAM);
+    jest.mocked(host.runProgram).mockImplementation(runProgram);
+
+    await requestPin();
+
+    expect(host.writeLogLine).toHaveBeenLastCalledWith(expect.stringContaining('[redacted]'));
+    expect(host.writeLogLine).not.toHaveBeenCalledWith(expect.stringMatching(/[0-9a-f]{32}/));
+  });
 });
 
 test.each([
-  ['over a running game', [GAMESCOPE, GAME]],
+  ['over a running game', [GAMESCOPE, STEAM, GAME]],
   ['without a display session', []],
 ])('opens nothing %s', async (_situation, processes) => {
   const { host, requestPin } = await startAgentWithProcesses(...processes);
 
   expect(await requestPin()).toBe(false);
-  expect(listCommandLines(host)).toEqual([]);
+  expect(listLaunchedCommands(host)).toEqual([]);
 });
 
 test.each([
@@ -52,7 +67,7 @@ test.each([
   clock.nowMs += elapsedMs;
 
   expect(await requestPin()).toBe(true);
-  expect(listCommandLines(host)).toHaveLength(expectedCount);
+  expect(listLaunchedCommands(host)).toHaveLength(expectedCount);
 });
 
 test('opens one page for simultaneous requests', async () => {
@@ -60,7 +75,7 @@ test('opens one page for simultaneous requests', async () => {
 
   await Promise.all([requestPin(), requestPin(), requestPin()]);
 
-  expect(listCommandLines(host)).toHaveLength(1);
+  expect(listLaunchedCommands(host)).toHaveLength(1);
 });
 
 test('reports a newer PIN as not shown within the minute', async () => {

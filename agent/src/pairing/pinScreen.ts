@@ -2,8 +2,8 @@ import type { AgentContext } from '../agentContext';
 import { logEvent } from '../host/logEvent';
 import { readDisplaySession } from '../session/displaySession';
 import { launchInDisplaySession } from '../session/launchInDisplaySession';
-import { readNowPlaying } from '../steam/nowPlaying';
-import { openSteamUrl } from '../steam/steamClient';
+import { listRunningGames } from '../steam/runningGames';
+import { runSteam } from '../steam/steamClient';
 import { servePinPage } from './pinPageServer';
 import type { PinSession } from './pinSession';
 
@@ -25,7 +25,8 @@ export class PinScreen {
   /** Resolves to whether the page of `session` was opened, now or within the last minute. */
   async showPin(session: PinSession): Promise<boolean> {
     const displaySession = readDisplaySession(this.context);
-    if (displaySession === 'unknown' || (await readNowPlaying(this.context))) return false;
+    const hasRunningGame = listRunningGames(this.context.processTable).length > 0;
+    if (displaySession === 'unknown' || hasRunningGame) return false;
 
     const nowMs = this.context.host.getTimeMs();
     // The absolute value keeps a clock that was set back from blocking the page.
@@ -44,8 +45,13 @@ export class PinScreen {
     try {
       const url = this.pageUrls.get(session) ?? (await servePinPage(session));
       this.pageUrls.set(session, url);
-      if (displaySession === 'game') await openSteamUrl(this.context, `steam://openurl/${url}`);
-      else await launchInDisplaySession(this.context, 'openUrlOnDesktop', { values: { url } });
+      // Whoever knows the path can read the PIN.
+      const secret = new URL(url).pathname;
+      if (displaySession === 'game') {
+        await runSteam(this.context, `steam://openurl/${url}`, { secret });
+      } else {
+        await launchInDisplaySession(this.context, 'openUrlOnDesktop', { values: { url }, secret });
+      }
       return true;
     } catch (error) {
       logEvent(this.context.host, 'PIN page did not open', { cause: String(error) });

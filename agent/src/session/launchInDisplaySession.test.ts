@@ -3,11 +3,14 @@ import { createTestHost } from '../testing/createTestHost';
 import { buildProcessFiles } from '../testing/processFiles';
 import { launchInDisplaySession } from './launchInDisplaySession';
 
-async function recordLaunchArgv(url: string) {
+async function recordLaunchArgv(url: string, secret?: string) {
   const host = createTestHost(
     buildProcessFiles({ processId: 10, name: 'plasmashell', environment: { DISPLAY: ':0' } }),
   );
-  await launchInDisplaySession(createAgentContext(host), 'openUrlOnDesktop', { values: { url } });
+  await launchInDisplaySession(createAgentContext(host), 'openUrlOnDesktop', {
+    values: { url },
+    secret,
+  });
   return jest.mocked(host.runProgram).mock.lastCall?.[0].argv;
 }
 
@@ -16,6 +19,8 @@ test('runs the table entry as a transient unit with the display variables', asyn
     'systemd-run',
     '--user',
     '--collect',
+    '--description=armrest-launch',
+    '--property=KillMode=process',
     '--setenv=DISPLAY=:0',
     '--',
     'xdg-open',
@@ -26,5 +31,11 @@ test('runs the table entry as a transient unit with the display variables', asyn
 test('escapes dollar signs, which systemd would expand', async () => {
   expect(await recordLaunchArgv('http://127.0.0.1/${HOME}$$')).toContain(
     'http://127.0.0.1/$${HOME}$$$$',
+  );
+});
+
+test('discards the output of a program that is given a secret', async () => {
+  expect(await recordLaunchArgv('http://127.0.0.1/a1b2', '/a1b2')).toContain(
+    '--property=StandardOutput=null',
   );
 });

@@ -11,16 +11,19 @@ import { readDisplayEnvironment } from './displayEnvironment';
 export async function launchInDisplaySession(
   context: Pick<AgentContext, 'host' | 'processTable'>,
   commandId: CommandId,
-  { values = {}, requester }: CommandOptions = {},
+  { values = {}, requester, secret }: CommandOptions = {},
 ): Promise<void> {
   const [program = '', ...programArguments] = buildArgv(COMMAND_TABLE[commandId].argv, values);
   const variables = Object.entries(readDisplayEnvironment(context));
   await runCheckedCommand(context.host, 'startTransientUnit', {
     values: {
+      // A program can print its arguments, and the journal stores them with each line of output.
+      standardOutput: secret ? 'null' : [],
       environment: variables.map(([name, value]) => `${name}=${value}`),
       command: [program, ...programArguments.map(escapeVariableExpansion)],
     },
     requester,
+    secret,
   });
 }
 

@@ -2,7 +2,7 @@ import { createAgentContext } from '../agentContext';
 import { createTestHost } from '../testing/createTestHost';
 import { buildProcessFiles } from '../testing/processFiles';
 import { listLaunchedCommands } from '../testing/steamFixtures';
-import { openSteamUrl } from './steamClient';
+import { runSteam } from './steamClient';
 
 test.each([
   ['steam', {}],
@@ -16,7 +16,19 @@ test.each([
     ...buildProcessFiles({ processId: 5, name: 'steam', environment }),
   });
 
-  await openSteamUrl(createAgentContext(host), 'steam://open/games');
+  await runSteam(createAgentContext(host), 'steam://open/games', {});
 
   expect(listLaunchedCommands(host)[0]?.[0]).toBe(program);
+});
+
+test('starts no Steam while Game Mode is starting its own', async () => {
+  const host = createTestHost({
+    '/usr/bin/steam': '',
+    ...buildProcessFiles({ processId: 4, name: 'gamescope-wl' }),
+  });
+
+  const result = runSteam(createAgentContext(host), 'steam://open/games', {});
+
+  await expect(result).rejects.toThrow('Game Mode has not started Steam yet');
+  expect(host.runProgram).not.toHaveBeenCalled();
 });

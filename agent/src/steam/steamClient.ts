@@ -1,10 +1,12 @@
 import { existsSync } from 'node:fs';
 import type { AgentContext } from '../agentContext';
 import type { CommandId } from '../commands/commandTable';
+import type { CommandOptions } from '../commands/runCommand';
 import { isProgramInstalled, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
+import { readDisplaySession } from '../session/displaySession';
 import { launchInDisplaySession } from '../session/launchInDisplaySession';
 import { isFlatpakInstalled } from './flatpak';
 import { formatGameId } from './gameId';
@@ -20,6 +22,11 @@ const COMMAND_IDS: Record<SteamPackaging, CommandId> = {
   snap: 'runSnapSteam',
 };
 
+interface SteamOptions extends Omit<CommandOptions, 'values'> {
+  /** Selects the Steam on a box that has several. The default is the one that runs. */
+  packaging?: SteamPackaging;
+}
+
 export function isSteamInstalled(host: LinuxHost): boolean {
   return listInstalledPackagings(host).length > 0;
 }
@@ -33,44 +40,36 @@ export function readSteamStartTimeMs({ processTable }: AgentContext): number | n
   return processTable.findProcesses(STEAM_PROCESS_NAME)[0]?.startedAtMs ?? null;
 }
 
-/** Starts Steam if it is not running. Throws `unsupported` when it is not installed. */
-export function openSteamUrl(
-  context: AgentContext,
-  url: string,
-  requester?: Requester,
-): Promise<void> {
-  return runSteam(context, url, requester);
-}
-
-export function startBigPicture(context: AgentContext, requester: Requester): Promise<void> {
-  const argument = isSteamRunning(context) ? 'steam://open/bigpicture' : '-gamepadui';
-  return runSteam(context, argument, requester);
-}
-
-/** `packaging` selects the Steam that lists the app, on a box that has several. */
 export function launchSteamApp(
   context: AgentContext,
   { appId, packaging }: { appId: number; packaging?: SteamPackaging },
   requester: Requester,
 ): Promise<void> {
-  return runSteam(context, `steam://rungameid/${formatGameId(appId)}`, requester, packaging);
+  return runSteam(context, `steam://rungameid/${formatGameId(appId)}`, { requester, packaging });
 }
 
-async function runSteam(
+/**
+ * Passes Steam a `steam://` URL or an option. Outside Game Mode, that starts a Steam that is not
+ * running. Throws `unsupported` when it is not installed.
+ */
+export async function runSteam(
   context: AgentContext,
   argument: string,
-  requester: Requester | undefined,
-  preferredPackaging = readRunningPackaging(context),
+  options: SteamOptions,
 ): Promise<void> {
+  const preferredPackaging = options.packaging ?? readRunningPackaging(context);
   const packagings = listInstalledPackagings(context.host);
   const packaging = packagings.find((name) => name === preferredPackaging) ?? packagings[0];
   if (!packaging) {
     throw new ApiError('unsupported', 'Steam is not installed: packagings=native,flatpak,snap');
   }
-  await launchInDisplaySession(context, COMMAND_IDS[packaging], {
-    values: { argument },
-    requester,
-  });
+  // Game Mode starts its own Steam, which exits at once when it finds another. That ends the
+  // session, and after three such short runs SteamOS resets Steam.
+  if (readDisplaySession(context) === 'game' && !isSteamRunning(context)) {
+    throw new ApiError('command_failed', 'Game Mode has not started Steam yet');
+  }
+  const values = { argument };
+  await launchInDisplaySession(context, COMMAND_IDS[packaging], { ...options, values });
 }
 
 function listInstalledPackagings(host: LinuxHost): SteamPackaging[] {

@@ -1,8 +1,6 @@
 import { buildMagicPacket } from '@armrest/shared';
-import { Hono } from 'hono';
-import { createAgentContext } from '../agentContext';
 import type { InterfaceAddress } from '../host/linuxHost.types';
-import type { RouteEnvironment } from '../http/http.types';
+import { createRouteClient } from '../testing/createRouteClient';
 import { createTestHost } from '../testing/createTestHost';
 import { createWakeOnLanRoutes } from './wakeOnLan.routes';
 
@@ -18,15 +16,8 @@ function createFixture(addresses = [buildAddress('127.0.1.10', 22)]) {
     {},
     { listInterfaceAddresses: () => addresses, getTimeMs: jest.fn(() => 0) },
   );
-  const app = new Hono<RouteEnvironment>()
-    .use((c, next) => {
-      c.set('device', { id: 'phone-1', name: 'Phone' });
-      return next();
-    })
-    .route('/', createWakeOnLanRoutes(createAgentContext(host)))
-    .onError((error) => Promise.reject(error));
-  const requestWake = async (macAddress = TARGET_MAC_ADDRESS) =>
-    app.request('/wake-on-lan', { method: 'POST', body: JSON.stringify({ macAddress }) });
+  const { post } = createRouteClient(createWakeOnLanRoutes, host);
+  const requestWake = (macAddress = TARGET_MAC_ADDRESS) => post('/wake-on-lan', { macAddress });
   return { host, requestWake };
 }
 
@@ -66,15 +57,15 @@ test('fails when every subnet is unreachable', async () => {
   const { host, requestWake } = createFixture();
   jest.mocked(host.sendBroadcast).mockRejectedValue(new Error('ENETUNREACH'));
 
-  await expect(requestWake()).rejects.toMatchObject({ errorCode: 'command_failed' });
+  expect((await requestWake()).body).toMatchObject({ errorCode: 'command_failed' });
 });
 
 test('is unsupported without an IPv4 subnet', async () => {
-  await expect(createFixture([]).requestWake()).rejects.toMatchObject({ errorCode: 'unsupported' });
+  expect((await createFixture([]).requestWake()).body).toMatchObject({ errorCode: 'unsupported' });
 });
 
 test('refuses a malformed MAC address', async () => {
-  await expect(createFixture().requestWake('02:00')).rejects.toMatchObject({
+  expect((await createFixture().requestWake('02:00')).body).toMatchObject({
     errorCode: 'invalid_request',
   });
 });
@@ -82,7 +73,7 @@ test('refuses a malformed MAC address', async () => {
 test('refuses the 21st request within 10 s', async () => {
   const { requestWake } = await createRateLimitedFixture(2500);
 
-  await expect(requestWake()).rejects.toMatchObject({ errorCode: 'rate_limited', retryAfterS: 8 });
+  expect((await requestWake()).body).toMatchObject({ errorCode: 'rate_limited', retryAfterS: 8 });
 });
 
 test('accepts requests again after 10 s', async () => {
