@@ -1,6 +1,8 @@
 import { join } from 'node:path';
+import { expect } from '@playwright/test';
 import { PROJECT_DIRECTORY } from '../support/browserConfig';
 import { test as previewTest } from '../support/previewFixture';
+import { findAccessibilityProblems } from './accessibilityAudit';
 
 const SAFE_AREA_INSETS: Record<string, { top: number; bottom: number }> = {
   phone: { top: 54, bottom: 26 },
@@ -21,7 +23,7 @@ async function waitForStablePage(): Promise<void> {
 }
 
 interface ScreenshotFixtures {
-  /** Writes `output/screenshots/<size>/<name>.png`. */
+  /** Writes `output/screenshots/<size>/<name>.png`, and audits what it shows. */
   saveScreenshot: (name: string) => Promise<void>;
 }
 
@@ -36,6 +38,7 @@ export const test = previewTest.extend<ScreenshotFixtures>({
       await page.evaluate(waitForStablePage);
       const path = join(PROJECT_DIRECTORY, 'output/screenshots', project.name, `${name}.png`);
       await page.screenshot({ path, animations: 'disabled' });
+      expect.soft(await findAccessibilityProblems(page), name).toEqual([]);
     });
   },
 });
