@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButtons } from '../support/remoteActions';
-import { renderPairedApp } from '../support/renderApp';
+import { renderPairedApp } from '../support/app/renderApp';
+import { pressButtons } from '../support/app/userActions';
 
 function renderRemote(prepareHome?) {
   return renderPairedApp({ initialTab: 'Remote', prepareHome });
@@ -14,18 +14,18 @@ function listTapEdges(button) {
 }
 
 test('sends the ring, Back and Guide as pad buttons', async () => {
-  const { user, simulatedBox } = await renderRemote();
+  const { simulatedBox } = await renderRemote();
 
-  await pressButtons(user, 'Up', 'Down', 'Left', 'Right', 'OK', 'Back', 'Guide');
+  await pressButtons('Up', 'Down', 'Left', 'Right', 'OK', 'Back', 'Guide');
 
   const expectedEdges = ['UP', 'DOWN', 'LEFT', 'RIGHT', 'A', 'B', 'GUIDE'].flatMap(listTapEdges);
   await waitFor(() => expect(simulatedBox.input.getButtonEdges()).toEqual(expectedEdges));
 });
 
 test('sends Quick menu as A while Guide is held', async () => {
-  const { user, simulatedBox } = await renderRemote();
+  const { simulatedBox } = await renderRemote();
 
-  await pressButtons(user, 'Quick menu');
+  await pressButtons('Quick menu');
 
   const [guidePress, guideRelease] = listTapEdges('GUIDE');
   const expectedEdges = [guidePress, ...listTapEdges('A'), guideRelease];
@@ -33,9 +33,9 @@ test('sends Quick menu as A while Guide is held', async () => {
 });
 
 test('sends Home as a keyboard key', async () => {
-  const { user, simulatedBox } = await renderRemote();
+  const { simulatedBox } = await renderRemote();
 
-  await pressButtons(user, 'Home');
+  await pressButtons('Home');
 
   await waitFor(() => expect(simulatedBox.input.getSpecialKeys()).toEqual(['Home']));
 });
@@ -45,9 +45,9 @@ test.each([
   ['Box volume down', '40%', { volumePct: 40, isMuted: false }],
   ['Mute box', 'Muted', { volumePct: 45, isMuted: true }],
 ])('"%s" shows %s', async (keyName, expectedText, expectedVolume) => {
-  const { user, simulatedBox } = await renderRemote();
+  const { simulatedBox } = await renderRemote();
 
-  await pressButtons(user, keyName);
+  await pressButtons(keyName);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(simulatedBox.audio.getVolume()).toEqual(expectedVolume);
@@ -58,7 +58,7 @@ test('moves the sound back to HDMI', async () => {
     pc.audio.setActiveOutput('bluetooth');
   });
 
-  await pressButtons(user, 'Bluetooth');
+  await pressButtons('Bluetooth');
   await user.press(await screen.findByRole('radio', { name: 'Digital Stereo (HDMI)' }));
 
   expect(await screen.findByText('HDMI output')).toBeOnTheScreen();
@@ -81,19 +81,19 @@ test.each([
   ['Next track', 'Night Ferry'],
   ['Previous track', 'Salt and Static'],
 ])('"%s" shows the new title', async (keyName, expectedTitle) => {
-  const { user } = await renderRemote(({ pc }) => pc.audio.startMediaPlayer());
+  await renderRemote(({ pc }) => pc.audio.startMediaPlayer());
 
-  await pressButtons(user, keyName);
+  await pressButtons(keyName);
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('pauses a media player that started after the screen opened', async () => {
-  const { user, simulatedBox } = await renderRemote();
+  const { simulatedBox } = await renderRemote();
   await screen.findByText('45%');
   const player = simulatedBox.audio.startMediaPlayer();
 
-  await pressButtons(user, 'Pause');
+  await pressButtons('Pause');
 
   expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
   expect(player.isPlaying).toBe(false);

@@ -2,9 +2,10 @@ import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
 import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { renderPairedApp } from '../support/renderApp';
-import { renderController } from '../support/renderController';
-import { touchControl, touchSurface, waitForController } from '../support/touches';
+import { renderPairedApp } from '../support/app/renderApp';
+import { renderController } from '../support/app/renderController';
+import { touchControl, touchSurface, waitForController } from '../support/app/touches';
+import { openTab, pressButton } from '../support/app/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 jest.mock('expo-haptics');
@@ -62,8 +63,8 @@ test.each([
 );
 
 test('in Swipe mode a swipe taps the D-pad and the Back key taps B', async () => {
-  const { input, pressButton, pressTab } = await renderController();
-  await pressTab('Swipe');
+  const { input } = await renderController();
+  await openTab('Swipe');
   await screen.findByText('Swipe to move');
 
   touchSurface('swipe').moveBy(60, 0);
@@ -80,8 +81,8 @@ test('in Swipe mode a swipe taps the D-pad and the Back key taps B', async () =>
 });
 
 test('in Trackpad mode a held mouse button drags until its finger lifts', async () => {
-  const { input, pressTab } = await renderController();
-  await pressTab('Trackpad');
+  const { input } = await renderController();
+  await openTab('Trackpad');
   await screen.findByText('Left click');
 
   const buttonTouch = touchSurface('leftMouseButton');
@@ -95,12 +96,12 @@ test('in Trackpad mode a held mouse button drags until its finger lifts', async 
 });
 
 test('the mode persists across a restart', async () => {
-  const { pressTab, restartApp } = await renderController();
-  await pressTab('Swipe');
+  const { restartApp } = await renderController();
+  await openTab('Swipe');
   await screen.findByText('Swipe to move');
 
   restartApp();
-  await pressTab('Controller');
+  await openTab('Controller');
 
   expect(await screen.findByRole('tab', { name: 'Swipe' })).toBeSelected();
 });

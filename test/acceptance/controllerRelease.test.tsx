@@ -1,9 +1,10 @@
 import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
 import { screen, waitFor } from '@testing-library/react-native';
-import { setAppState } from '../support/appLifecycle';
-import { renderController } from '../support/renderController';
-import { seedPairedBox } from '../support/seedPhone';
-import { touchControl, waitForController } from '../support/touches';
+import { setAppState } from '../support/app/appLifecycle';
+import { renderController } from '../support/app/renderController';
+import { touchControl, waitForController } from '../support/app/touches';
+import { openTab, pressButton } from '../support/app/userActions';
+import { seedPairedBox } from '../support/phone/seedPhone';
 import { waitUntil } from '../support/waitUntil';
 
 async function renderWithHeldInputs(options = {}) {
@@ -36,10 +37,10 @@ test.each([
       buttonTouch.cancelTouch();
     },
   },
-  { occasion: 'the mode changes', applyChange: ({ pressTab }) => pressTab('Trackpad') },
-  { occasion: 'the user leaves the tab', applyChange: ({ pressTab }) => pressTab('Dashboard') },
-  { occasion: 'the large pad opens', applyChange: ({ pressButton }) => pressButton('Large pad') },
-  { occasion: 'Diagnostics opens', applyChange: ({ pressButton }) => pressButton('Diagnostics') },
+  { occasion: 'the mode changes', applyChange: () => openTab('Trackpad') },
+  { occasion: 'the user leaves the tab', applyChange: () => openTab('Dashboard') },
+  { occasion: 'the large pad opens', applyChange: () => pressButton('Large pad') },
+  { occasion: 'Diagnostics opens', applyChange: () => pressButton('Diagnostics') },
 ])('held input is released when $occasion', async ({ applyChange }) => {
   const app = await renderWithHeldInputs();
 
@@ -75,7 +76,7 @@ test.each([
 });
 
 test('switching box releases held input and sends new input to the other box', async () => {
-  const { home, input, user, pressTab } = await renderWithHeldInputs({
+  const { home, input, user } = await renderWithHeldInputs({
     async prepareHome(home, phone) {
       await home.startBox(home.handheld);
       await seedPairedBox(phone, home.handheld, 'Steam Deck');
@@ -85,7 +86,7 @@ test('switching box releases held input and sends new input to the other box', a
 
   await user.press(screen.getByHintText('Opens Fleet to switch boxes'));
   await user.press(await screen.findByText('Steam Deck'));
-  await pressTab('Controller');
+  await openTab('Controller');
   await waitForController();
   touchControl('Y');
 

@@ -1,8 +1,8 @@
 import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
 import { screen } from '@testing-library/react-native';
-import { enterPin } from '../support/enterPin';
-import { renderPairedApp } from '../support/renderApp';
-import { seedPairedBox } from '../support/seedPhone';
+import { renderPairedApp } from '../support/app/renderApp';
+import { enterPin } from '../support/app/userActions';
+import { seedPairedBox } from '../support/phone/seedPhone';
 
 test.each([
   ['CPU temperature', '64'],
@@ -100,7 +100,7 @@ test('pairing a known box again keeps its name and adds no box', async () => {
   await simulatedBox.openPairing();
 
   await user.press(await screen.findByRole('button', { name: 'Pair again' }));
-  await enterPin(user, SIMULATED_PIN);
+  await enterPin(SIMULATED_PIN);
 
   await screen.findByText(/^Online/);
   await user.press(screen.getByRole('button', { name: 'Fleet' }));

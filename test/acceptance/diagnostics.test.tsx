@@ -1,10 +1,11 @@
 import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderController } from '../support/renderController';
+import { renderController } from '../support/app/renderController';
+import { openTab, pressButton } from '../support/app/userActions';
 
 async function renderDiagnostics(options = {}) {
   const app = await renderController(options);
-  await app.pressButton('Diagnostics');
+  await pressButton('Diagnostics');
   return app;
 }
 
@@ -30,7 +31,7 @@ test('a healthy connection shows mDNS, its latency and no error', async () => {
 });
 
 test('the channel stays open between Controller, the large pad, Diagnostics and Remote', async () => {
-  const { pressButton, pressTab } = await renderController();
+  await renderController();
   const closeChannel = jest.spyOn(InputChannel.prototype, 'closeChannel');
 
   await pressButton('Large pad');
@@ -38,15 +39,15 @@ test('the channel stays open between Controller, the large pad, Diagnostics and 
   await pressButton('Diagnostics');
   await pressButton('Go back');
   await pressButton('Exit large pad');
-  await pressTab('Remote');
+  await openTab('Remote');
   expect(closeChannel).not.toHaveBeenCalled();
-  await pressTab('Dashboard');
+  await openTab('Dashboard');
 
   expect(closeChannel).toHaveBeenCalled();
 });
 
 test('Deep reset resolves the address again and recreates the devices', async () => {
-  const { home, input, pressButton } = await renderDiagnostics();
+  const { home, input } = await renderDiagnostics();
   home.network.setMdnsBlocked(true);
 
   await pressButton('Deep reset');
@@ -70,7 +71,7 @@ test('a recovered outage leaves its error and one reconnect', async () => {
 });
 
 test('after the trial ends Diagnostics connects and offers no input', async () => {
-  const { home, input, pressButton } = await renderController();
+  const { home, input } = await renderController();
   home.conditions.setState({ clockOffsetMs: 8 * 24 * 60 * 60 * 1000 });
 
   await pressButton('Settings');

@@ -1,7 +1,7 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderPairedApp } from '../support/renderApp';
-import { seedPairedBox } from '../support/seedPhone';
+import { renderPairedApp } from '../support/app/renderApp';
+import { seedPairedBox } from '../support/phone/seedPhone';
 
 async function pairHandheld(home, phone) {
   await home.startBox(home.handheld);

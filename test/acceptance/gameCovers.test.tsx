@@ -1,7 +1,7 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { recordAgentRequests } from '../support/agentRequests';
-import { renderPairedApp } from '../support/renderApp';
+import { recordAgentRequests } from '../support/agent/agentRequests';
+import { renderPairedApp } from '../support/app/renderApp';
 
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
 const APP_ID = getSimulatedAppId('Ember Ridge');

@@ -4,9 +4,9 @@ import {
 } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { HttpConnection } from '@armrest/mobile/src/services/network/httpConnection';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { recordAgentRequests, stubAgentResponse } from '../support/agentRequests';
+import { recordAgentRequests, stubAgentResponse } from '../support/agent/agentRequests';
+import { renderPairedApp } from '../support/app/renderApp';
 import { registerCleanup } from '../support/cleanup';
-import { renderPairedApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
 function findButton(name) {

@@ -3,7 +3,7 @@ import { GamepadSurface } from '@armrest/mobile/src/screens/controller/gamepad/G
 import { connectTestChannel } from '@armrest/mobile/src/services/input/testing/createTestChannel';
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { touchControl } from '../support/touches';
+import { touchControl } from '../support/app/touches';
 
 async function renderGamepad() {
   const { channel, socket } = await connectTestChannel();

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
-import { renderController } from '../support/renderController';
+import { renderController } from '../support/app/renderController';
+import { pressButton } from '../support/app/userActions';
 
 jest.mock('expo-clipboard');
 
@@ -8,13 +9,13 @@ const FIELD_LABEL = 'Text to type on the box';
 
 async function renderKeyboard(text) {
   const app = await renderController();
-  await app.pressButton('Keyboard');
+  await pressButton('Keyboard');
   await app.user.paste(await screen.findByLabelText(FIELD_LABEL), text);
   return app;
 }
 
 test('Send types the entered and the pasted text, and empties the field', async () => {
-  const { input, pressButton } = await renderKeyboard('Ember ');
+  const { input } = await renderKeyboard('Ember ');
   getStringAsync.mockResolvedValue('Ridge 2!');
 
   await pressButton('Paste');
@@ -26,7 +27,7 @@ test('Send types the entered and the pasted text, and empties the field', async 
 });
 
 test('Enter sends the unsent text too', async () => {
-  const { input, pressButton } = await renderKeyboard('ember');
+  const { input } = await renderKeyboard('ember');
 
   await pressButton('Enter');
 
@@ -35,7 +36,7 @@ test('Enter sends the unsent text too', async () => {
 });
 
 test('the other keys reach the box and leave the text unsent', async () => {
-  const { input, pressButton } = await renderKeyboard('ember');
+  const { input } = await renderKeyboard('ember');
 
   await pressButton('Esc');
   await pressButton('Backspace');
@@ -46,7 +47,7 @@ test('the other keys reach the box and leave the text unsent', async () => {
 });
 
 test('an untypable character is named', async () => {
-  const { pressButton } = await renderKeyboard('a火');
+  await renderKeyboard('a火');
 
   await pressButton('Send');
 
@@ -55,7 +56,7 @@ test('an untypable character is named', async () => {
 
 test('a text above the limit is refused and kept', async () => {
   const text = 'a'.repeat(2001);
-  const { pressButton } = await renderKeyboard(text);
+  await renderKeyboard(text);
 
   await pressButton('Send');
 
@@ -64,7 +65,7 @@ test('a text above the limit is refused and kept', async () => {
 });
 
 test('a text that the agent fails to type returns to the field', async () => {
-  const { input, pressButton } = await renderKeyboard('ember');
+  const { input } = await renderKeyboard('ember');
   input.setKeyboardLayout('missing');
 
   await pressButton('Send');

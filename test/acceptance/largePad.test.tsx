@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { BackHandler, Dimensions } from 'react-native';
-import { renderController } from '../support/renderController';
-import { touchControl } from '../support/touches';
+import { renderController } from '../support/app/renderController';
+import { touchControl } from '../support/app/touches';
+import { openTab, pressButton } from '../support/app/userActions';
 
 jest.mock('expo-keep-awake');
 jest.mock('expo-screen-orientation');
@@ -22,7 +23,7 @@ function setScreenSize(width, height) {
 
 async function renderLargePad() {
   const app = await renderController();
-  await app.pressButton('Large pad');
+  await pressButton('Large pad');
   await screen.findByRole('button', { name: 'Exit large pad' });
   return app;
 }
@@ -51,7 +52,7 @@ test.each([
   'a $device is locked to landscape only while the large gamepad is focused',
   async ({ width, height, defaultLock }) => {
     setScreenSize(width, height);
-    const { pressButton } = await renderLargePad();
+    await renderLargePad();
 
     await pressButton('Diagnostics');
     await pressButton('Go back');
@@ -68,17 +69,17 @@ test.each([
 );
 
 test('the large pad opens again after a restart, and its exit button leaves it', async () => {
-  const { pressButton, pressTab, restartApp } = await renderLargePad();
+  const { restartApp } = await renderLargePad();
 
   restartApp();
-  await pressTab('Controller');
+  await openTab('Controller');
   await pressButton('Exit large pad');
 
   expect(await screen.findByRole('tab', { name: 'Gamepad' })).toBeOnTheScreen();
 });
 
 test('the large pad can be left when the preference cannot be saved', async () => {
-  const { home, pressButton } = await renderLargePad();
+  const { home } = await renderLargePad();
   home.conditions.setState({ isDatabaseFailing: true });
 
   await pressButton('Exit large pad');
@@ -98,13 +99,13 @@ test('only a second Back leaves the large pad', async () => {
 });
 
 test('the screen stays awake until the user leaves the controller', async () => {
-  const { pressButton, pressTab } = await renderLargePad();
+  await renderLargePad();
   const countWakeLocks = () =>
     activateKeepAwakeAsync.mock.calls.length - deactivateKeepAwake.mock.calls.length;
   expect(countWakeLocks()).toBe(1);
 
   await pressButton('Exit large pad');
-  await pressTab('Dashboard');
+  await openTab('Dashboard');
 
   expect(countWakeLocks()).toBe(0);
 });

@@ -1,13 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { recordAgentRequests } from '../support/agentRequests';
-import { renderPairedApp } from '../support/renderApp';
+import { recordAgentRequests } from '../support/agent/agentRequests';
+import { renderPairedApp } from '../support/app/renderApp';
+import { pressButton } from '../support/app/userActions';
 
 jest.mock('expo-clipboard');
-
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 async function openLaunchers(user) {
   await user.press(await screen.findByRole('tab', { name: 'Games' }));
@@ -17,7 +14,7 @@ async function openLaunchers(user) {
 async function renderEditor(label = '', command = '') {
   const app = await renderPairedApp();
   await openLaunchers(app.user);
-  await pressButton(app.user, 'Add launcher');
+  await pressButton('Add launcher');
   await app.user.paste(await screen.findByLabelText('Name'), label);
   await app.user.paste(screen.getByLabelText('Command'), command);
   return app;
@@ -25,7 +22,7 @@ async function renderEditor(label = '', command = '') {
 
 async function renderSavedLauncher(command = 'retroarch') {
   const app = await renderEditor('Emulator', command);
-  await pressButton(app.user, 'Save');
+  await pressButton('Save');
   return app;
 }
 
@@ -33,9 +30,9 @@ test('acceptance 9: an added launcher appears in Games, and a deleted one is gon
   const { user, restartApp } = await renderSavedLauncher();
   expect(await screen.findByRole('button', { name: 'Emulator' })).toHaveTextContent(/retroarch/);
 
-  await pressButton(user, 'Edit Emulator');
-  await pressButton(user, 'Delete Emulator');
-  await pressButton(user, 'Delete launcher');
+  await pressButton('Edit Emulator');
+  await pressButton('Delete Emulator');
+  await pressButton('Delete launcher');
   await screen.findByText('No launchers yet');
   restartApp();
   await openLaunchers(user);
@@ -45,9 +42,9 @@ test('acceptance 9: an added launcher appears in Games, and a deleted one is gon
 
 test('an edit replaces the launcher and outlasts a restart', async () => {
   const { user, restartApp } = await renderSavedLauncher();
-  await pressButton(user, 'Edit Emulator');
+  await pressButton('Edit Emulator');
   await user.paste(await screen.findByDisplayValue('Emulator'), "Zoë's arcade");
-  await pressButton(user, 'Save');
+  await pressButton('Save');
   await screen.findByRole('button', { name: "Zoë's arcade" });
 
   restartApp();
@@ -58,36 +55,36 @@ test('an edit replaces the launcher and outlasts a restart', async () => {
 });
 
 test('a tap starts an allowed launcher', async () => {
-  const { simulatedBox, user } = await renderSavedLauncher();
+  const { simulatedBox } = await renderSavedLauncher();
 
-  await pressButton(user, 'Emulator');
+  await pressButton('Emulator');
 
   await waitFor(() => expect(simulatedBox.steam.getRunningAppId()).not.toBeNull());
 });
 
 test('a refused launcher offers its quoted allow command to copy', async () => {
-  const { user } = await renderSavedLauncher('retroarch --menu');
-  await pressButton(user, 'Emulator');
+  await renderSavedLauncher('retroarch --menu');
+  await pressButton('Emulator');
 
-  await pressButton(user, /^Copy armrest-agent allow/);
+  await pressButton(/^Copy armrest-agent allow/);
 
   expect(setStringAsync).toHaveBeenCalledWith("armrest-agent allow 'retroarch --menu'");
 });
 
 test('"Try again" sends a refused launcher again', async () => {
-  const { user } = await renderSavedLauncher('retroarch --menu');
+  await renderSavedLauncher('retroarch --menu');
   const getRunRequests = recordAgentRequests('/v1/launchers/run');
-  await pressButton(user, 'Emulator');
+  await pressButton('Emulator');
 
-  await pressButton(user, 'Try again');
+  await pressButton('Try again');
 
   await waitFor(() => expect(getRunRequests()).toHaveLength(2));
 });
 
 test('a launcher whose program is not installed says so', async () => {
-  const { user } = await renderSavedLauncher('lutris');
+  await renderSavedLauncher('lutris');
 
-  await pressButton(user, 'Emulator');
+  await pressButton('Emulator');
 
   expect(
     await screen.findByText("The program for Emulator isn't installed on the box."),
@@ -122,29 +119,29 @@ test('the command field has no autocorrection or capitalization', async () => {
 });
 
 test('an empty form shows an error at each field', async () => {
-  const { user } = await renderEditor();
+  await renderEditor();
 
-  await pressButton(user, 'Save');
+  await pressButton('Save');
 
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
   expect(screen.getByText('Enter a command.')).toBeOnTheScreen();
 });
 
 test('a failed save is reported and keeps the typed text', async () => {
-  const { home, user } = await renderEditor('Emulator', 'retroarch');
+  const { home } = await renderEditor('Emulator', 'retroarch');
   home.conditions.setState({ isDatabaseFailing: true });
 
-  await pressButton(user, 'Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(/^This change couldn't be saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Command')).toHaveDisplayValue('retroarch');
 });
 
 test('going back discards typed text only after a confirmation', async () => {
-  const { user } = await renderEditor('Emulator');
+  await renderEditor('Emulator');
 
-  await pressButton(user, 'Go back');
-  await pressButton(user, 'Discard');
+  await pressButton('Go back');
+  await pressButton('Discard');
 
   expect(await screen.findByText('No launchers yet')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { LogLineList } from '@armrest/mobile/src/screens/logs/LogLineList';
 import { LOG_PAGE_SIZE } from '@armrest/shared';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { renderLogs } from '../support/renderLogs';
+import { renderLogs } from '../support/app/renderLogs';
 
 const UNIT = 'system/sshd.service';
 

@@ -1,11 +1,11 @@
 import { BoxTabsNavigator } from '@armrest/mobile/src/navigation/BoxTabsNavigator';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { recordAgentRequests } from '../support/agentRequests';
-import { renderPairedApp } from '../support/renderApp';
-import { renderLogs } from '../support/renderLogs';
-import { seedPairedBox } from '../support/seedPhone';
-import { seedWatchedUnits } from '../support/seedWatchedUnits';
+import { recordAgentRequests } from '../support/agent/agentRequests';
+import { renderPairedApp } from '../support/app/renderApp';
+import { renderLogs } from '../support/app/renderLogs';
+import { seedPairedBox } from '../support/phone/seedPhone';
+import { seedWatchedUnits } from '../support/phone/seedWatchedUnits';
 
 jest.mock('expo-clipboard');
 

@@ -1,7 +1,7 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { screen } from '@testing-library/react-native';
-import { recordAgentRequests } from '../support/agentRequests';
-import { renderPairedApp } from '../support/renderApp';
+import { recordAgentRequests } from '../support/agent/agentRequests';
+import { renderPairedApp } from '../support/app/renderApp';
 
 const APP_ID = getSimulatedAppId('Ember Ridge');
 const PLAY_TIME_MS = (42 * 60 + 5) * 1000;

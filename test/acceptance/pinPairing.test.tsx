@@ -3,8 +3,8 @@ import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGame
 import { pairWithAgent } from '@armrest/mobile/src/services/pairing/pairing.service';
 import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
-import { enterPin } from '../support/enterPin';
-import { renderApp } from '../support/renderApp';
+import { renderApp } from '../support/app/renderApp';
+import { enterPin } from '../support/app/userActions';
 
 jest.mock('expo-clipboard');
 
@@ -37,7 +37,7 @@ test('acceptance 1: a fresh install shows Welcome with Scan QR and Enter PIN', a
 test('acceptance 2: the correct PIN leads to a Dashboard with telemetry', async () => {
   const { user } = await renderPinEntry();
 
-  await enterPin(user, SIMULATED_PIN);
+  await enterPin(SIMULATED_PIN);
   await user.press(await screen.findByRole('button', { name: 'Open Dashboard' }));
 
   expect(await screen.findByText('3d 4h')).toBeOnTheScreen();
@@ -45,9 +45,9 @@ test('acceptance 2: the correct PIN leads to a Dashboard with telemetry', async 
 });
 
 test('acceptance 3: a wrong PIN shows "Incorrect PIN" and saves no box', async () => {
-  const { user, restartApp } = await renderPinEntry();
+  const { restartApp } = await renderPinEntry();
 
-  await enterPin(user, INCORRECT_PIN);
+  await enterPin(INCORRECT_PIN);
 
   expect(await screen.findByText('Incorrect PIN')).toBeOnTheScreen();
   restartApp();
@@ -56,7 +56,7 @@ test('acceptance 3: a wrong PIN shows "Incorrect PIN" and saves no box', async (
 
 test('keeps the box and its chosen name across a restart', async () => {
   const { user, restartApp } = await renderPinEntry();
-  await enterPin(user, SIMULATED_PIN);
+  await enterPin(SIMULATED_PIN);
   await user.paste(await screen.findByLabelText('Name'), '  Wohnzimmer  🎮 ');
   await user.press(screen.getByRole('button', { name: 'Open Dashboard' }));
   await screen.findByText(/^Online/);
@@ -70,7 +70,7 @@ test('pairs with a typed address', async () => {
   const { user } = await renderPinEntry();
 
   await typeAddress(user, ' https://Bazzite.local./ ');
-  await enterPin(user, SIMULATED_PIN);
+  await enterPin(SIMULATED_PIN);
 
   expect(await screen.findByText('Box paired')).toBeOnTheScreen();
 });
@@ -79,7 +79,7 @@ test('pairs with the box chosen in the discovery list', async () => {
   const { user } = await renderPinEntry({ prepareHome: (home) => home.startBox(home.handheld) });
 
   await user.press(await screen.findByRole('radio', { name: 'steamdeck' }));
-  await enterPin(user, SIMULATED_PIN);
+  await enterPin(SIMULATED_PIN);
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('steamdeck');
 });
@@ -94,18 +94,18 @@ test('pairs with a pasted PIN that holds a space', async () => {
 });
 
 test('says that the PIN has expired after five minutes', async () => {
-  const { user, simulatedBox } = await renderPinEntry();
+  const { simulatedBox } = await renderPinEntry();
   simulatedBox.clockOffsetMs = 5 * 60_000;
 
-  await enterPin(user, SIMULATED_PIN);
+  await enterPin(SIMULATED_PIN);
 
   expect(await screen.findByText(/That PIN has expired/)).toBeOnTheScreen();
 });
 
 test('counts down while pairing is locked', async () => {
-  const { user } = await renderPinEntry({ prepareHome: lockPairing });
+  await renderPinEntry({ prepareHome: lockPairing });
 
-  await enterPin(user, SIMULATED_PIN);
+  await enterPin(SIMULATED_PIN);
 
   const message = await screen.findByText(/Too many wrong PINs/);
   const initialSeconds = Number(/\d+/.exec(message.props.children));
@@ -115,7 +115,7 @@ test('counts down while pairing is locked', async () => {
 test('keeps the PIN for another try when the box is unreachable', async () => {
   const { user, home } = await renderPinEntry();
   await typeAddress(user, home.handheld.ip);
-  await enterPin(user, SIMULATED_PIN);
+  await enterPin(SIMULATED_PIN);
   await screen.findByText(/Can't reach the box/);
   await home.startBox(home.handheld);
 
@@ -128,7 +128,7 @@ test('names the cause beside an address that matches no box', async () => {
   const { user } = await renderPinEntry();
 
   await typeAddress(user, 'office');
-  await enterPin(user, SIMULATED_PIN);
+  await enterPin(SIMULATED_PIN);
 
   expect(await screen.findByText(/No box with that name was found/)).toBeOnTheScreen();
 });

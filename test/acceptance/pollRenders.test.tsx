@@ -2,7 +2,7 @@ import { CPU_SENSOR_DIRECTORY } from '@armrest/dev/simulatedBox/hardware/hardwar
 import { SHORTCUT_GAME } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { createAppRuntime } from '@armrest/mobile/src/store/appRuntime';
 import { act, screen } from '@testing-library/react-native';
-import { renderPairedApp } from '../support/renderApp';
+import { renderPairedApp } from '../support/app/renderApp';
 
 const OTHER_TABS = ['Actions', 'Games', 'Controller', 'Remote', 'Logs'];
 const SAMPLED_POLL_COUNT = 5;

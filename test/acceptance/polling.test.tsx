@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { setAppState } from '../support/appLifecycle';
-import { renderPairedApp } from '../support/renderApp';
+import { setAppState } from '../support/app/appLifecycle';
+import { renderPairedApp } from '../support/app/renderApp';
 
 const mockPollBox = jest.fn();
 

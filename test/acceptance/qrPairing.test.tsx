@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { renderApp } from '../support/renderApp';
+import { renderApp } from '../support/app/renderApp';
 
 jest.mock('expo-clipboard');
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderPairedApp } from '../support/renderApp';
+import { renderPairedApp } from '../support/app/renderApp';
 
 // React logs each error that a boundary catches.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation());

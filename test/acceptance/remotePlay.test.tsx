@@ -1,7 +1,7 @@
 import { getSimulatedAppId, REMOTE_HOSTS } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { screen, waitFor } from '@testing-library/react-native';
-import { recordAgentRequests, stubAgentResponse } from '../support/agentRequests';
-import { renderPairedApp } from '../support/renderApp';
+import { recordAgentRequests, stubAgentResponse } from '../support/agent/agentRequests';
+import { renderPairedApp } from '../support/app/renderApp';
 
 const APP_ID = getSimulatedAppId('Iron Monsoon');
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { renderPairedApp } from '../support/renderApp';
+import { renderPairedApp } from '../support/app/renderApp';
 
 jest.mock('expo-haptics');
 

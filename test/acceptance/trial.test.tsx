@@ -1,9 +1,9 @@
 import { sourceBuildBilling } from '@armrest/mobile/src/platform/native/sourceBuildBilling';
 import { screen, waitFor } from '@testing-library/react-native';
-import { setAppState } from '../support/appLifecycle';
-import { renderApp, renderPairedApp } from '../support/renderApp';
-import { renderController } from '../support/renderController';
-import { touchControl } from '../support/touches';
+import { setAppState } from '../support/app/appLifecycle';
+import { renderApp, renderPairedApp } from '../support/app/renderApp';
+import { renderController } from '../support/app/renderController';
+import { touchControl } from '../support/app/touches';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { pressButtons } from '../support/remoteActions';
-import { renderApp, renderPairedApp } from '../support/renderApp';
-import { seedPairedTv } from '../support/seedTv';
+import { renderApp, renderPairedApp } from '../support/app/renderApp';
+import { pressButtons } from '../support/app/userActions';
+import { seedPairedTv } from '../support/phone/seedTv';
 
 function openTvDetails(user, tvName = 'LG OLED') {
-  return pressButtons(user, 'Settings', 'TVs', tvName);
+  return pressButtons('Settings', 'TVs', tvName);
 }
 
 async function renderTvDetails(linkedInputId?: string) {
@@ -19,9 +19,9 @@ async function renderTvDetails(linkedInputId?: string) {
 }
 
 test('adds a TV from Settings before any box is paired', async () => {
-  const { user } = await renderApp({ prepareHome: (home) => home.webOsTv.start() });
+  await renderApp({ prepareHome: (home) => home.webOsTv.start() });
 
-  await pressButtons(user, 'Settings', 'TVs', 'Add TV', 'LG OLED');
+  await pressButtons('Settings', 'TVs', 'Add TV', 'LG OLED');
 
   expect(await screen.findByText('On · HDMI 2 · Volume 18')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pair a box' })).toBeOnTheScreen();
@@ -62,9 +62,9 @@ test('shows no link that could not be saved', async () => {
 test('keeps a new name across a restart', async () => {
   const { user, restartApp } = await renderTvDetails();
 
-  await pressButtons(user, 'Rename');
+  await pressButtons('Rename');
   await user.paste(await screen.findByLabelText('Name'), "Zoë's TV");
-  await pressButtons(user, 'Save');
+  await pressButtons('Save');
   await screen.findByRole('heading', { name: "Zoë's TV" });
   restartApp();
   await openTvDetails(user, "Zoë's TV");
@@ -73,20 +73,20 @@ test('keeps a new name across a restart', async () => {
 });
 
 test('deletes a TV with its key', async () => {
-  const { user, phone, savedTv } = await renderTvDetails('HDMI_2');
+  const { phone, savedTv } = await renderTvDetails('HDMI_2');
 
-  await pressButtons(user, 'Delete', 'Delete TV');
+  await pressButtons('Delete', 'Delete TV');
 
   expect(await screen.findByText('No TV yet')).toBeOnTheScreen();
   expect(await phone.platform.keychain.getSecret(savedTv.clientKeyRef)).toBeNull();
 });
 
 test('keeps the link of a TV that is paired again at a new address', async () => {
-  const { user, home } = await renderTvDetails('HDMI_3');
+  const { home } = await renderTvDetails('HDMI_3');
   home.webOsTv.setIp('127.0.1.77');
   await screen.findByText('Off or unreachable');
 
-  await pressButtons(user, 'Pair again', 'LG OLED');
+  await pressButtons('Pair again', 'LG OLED');
 
   expect(await screen.findByText('On · HDMI 2 · Volume 18')).toBeOnTheScreen();
   expect(screen.getByText('LG webOS · 127.0.1.77')).toBeOnTheScreen();

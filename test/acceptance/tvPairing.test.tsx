@@ -1,8 +1,8 @@
 import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
 import { screen, waitFor } from '@testing-library/react-native';
-import { setAppState } from '../support/appLifecycle';
-import { pressButtons } from '../support/remoteActions';
-import { renderPairedApp } from '../support/renderApp';
+import { setAppState } from '../support/app/appLifecycle';
+import { renderPairedApp } from '../support/app/renderApp';
+import { pressButtons } from '../support/app/userActions';
 
 const ADDRESS_LABEL = "TV's IP address";
 const CODE_LABEL = 'Code shown on your TV';
@@ -19,27 +19,27 @@ async function renderAddTv() {
       ]);
     },
   });
-  await pressButtons(app.user, 'Add TV');
+  await pressButtons('Add TV');
   return app;
 }
 
 async function renderWebOsPrompt() {
   const app = await renderAddTv();
-  await pressButtons(app.user, 'LG OLED');
+  await pressButtons('LG OLED');
   await screen.findByText('Accept on your TV');
   return { ...app, prompt: app.home.webOsTv.prompt };
 }
 
 async function renderCodeForm() {
   const app = await renderAddTv();
-  await pressButtons(app.user, 'Bedroom TV');
+  await pressButtons('Bedroom TV');
   await screen.findByLabelText(CODE_LABEL);
   return { ...app, code: app.home.googleTv.pairingCode };
 }
 
 async function submitField(user, label, text) {
   await user.paste(screen.getByLabelText(label), text);
-  await pressButtons(user, 'Pair');
+  await pressButtons('Pair');
 }
 
 /** The first two characters are the checksum, so the phone itself refuses the result. */
@@ -48,11 +48,11 @@ function changeFirstCharacter(code) {
 }
 
 test('adds an LG TV once its prompt is accepted, and controls it', async () => {
-  const { user, prompt } = await renderWebOsPrompt();
+  const { prompt } = await renderWebOsPrompt();
 
   prompt.accept();
   await screen.findByText('Box on this TV');
-  await pressButtons(user, 'Go back', 'TV volume up');
+  await pressButtons('Go back', 'TV volume up');
 
   expect(await screen.findByText('On · HDMI 2 · Volume 19')).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ test('adds a Google TV with its code in lowercase, and controls it', async () =>
 
   await submitField(user, CODE_LABEL, ` ${code.toLowerCase()} `);
   await screen.findByText('Box on this TV');
-  await pressButtons(user, 'Go back', 'TV volume up');
+  await pressButtons('Go back', 'TV volume up');
 
   expect(await screen.findByText('On · Volume 19')).toBeOnTheScreen();
 });
@@ -108,7 +108,7 @@ test('reports the wrong kind and offers to pair as the right one', async () => {
   await submitField(user, ADDRESS_LABEL, home.webOsTv.ip);
 
   expect(await screen.findByText(/belongs to an LG TV, not a Google TV/)).toBeOnTheScreen();
-  await pressButtons(user, 'Pair as LG webOS');
+  await pressButtons('Pair as LG webOS');
   expect(await screen.findByText('Accept on your TV')).toBeOnTheScreen();
 });
 
@@ -134,9 +134,9 @@ test('reports a key that could not be saved', async () => {
 });
 
 test.each(['Cancel', 'Go back'])('"%s" removes the prompt from the TV', async (buttonName) => {
-  const { user, prompt } = await renderWebOsPrompt();
+  const { prompt } = await renderWebOsPrompt();
 
-  await pressButtons(user, buttonName);
+  await pressButtons(buttonName);
 
   await waitFor(() => expect(prompt.isVisible).toBe(false));
 });

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { setAppState } from '../support/appLifecycle';
-import { findEnabledButton, pressButtons } from '../support/remoteActions';
-import { renderPairedApp } from '../support/renderApp';
-import { seedPairedTv } from '../support/seedTv';
+import { setAppState } from '../support/app/appLifecycle';
+import { renderPairedApp } from '../support/app/renderApp';
+import { findEnabledButton, pressButtons } from '../support/app/userActions';
+import { seedPairedTv } from '../support/phone/seedTv';
 import { waitUntil } from '../support/waitUntil';
 
 async function renderTvRemote(tvName: 'webOsTv' | 'googleTv') {
@@ -23,9 +23,9 @@ describe.each([
     ['Mute', /Muted$/],
     ['Turn off TV', /^Off/],
   ])('shows what the TV reports after "%s"', async (keyName, expectedStatus) => {
-    const { user } = await renderTvRemote(tvName);
+    await renderTvRemote(tvName);
 
-    await pressButtons(user, keyName);
+    await pressButtons(keyName);
 
     expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
   });
@@ -34,7 +34,7 @@ describe.each([
     const { user, tv, simulatedBox } = await renderTvRemote(tvName);
 
     await user.press(screen.getByRole('tab', { name: 'TV' }));
-    await pressButtons(user, 'Up', 'OK', 'Back', 'Home');
+    await pressButtons('Up', 'OK', 'Back', 'Home');
 
     await waitFor(() => expect(tv.recordedKeys).toEqual(keyNames));
     expect(simulatedBox.input.getButtonEdges()).toEqual([]);
@@ -50,10 +50,10 @@ describe.each([
 });
 
 test('returns to a working panel after pairing again', async () => {
-  const { user, tv } = await renderTvRemote('webOsTv');
+  const { tv } = await renderTvRemote('webOsTv');
   tv.forgetPairings();
 
-  await pressButtons(user, 'Pair again', 'LG OLED', 'TV volume up');
+  await pressButtons('Pair again', 'LG OLED', 'TV volume up');
 
   expect(await screen.findByText('On · HDMI 2 · Volume 19')).toBeOnTheScreen();
 });
@@ -61,20 +61,20 @@ test('returns to a working panel after pairing again', async () => {
 test("switches an LG TV's input", async () => {
   const { user } = await renderTvRemote('webOsTv');
 
-  await pressButtons(user, 'Input');
+  await pressButtons('Input');
   await user.press(await screen.findByRole('radio', { name: 'HDMI 3' }));
 
   expect(await screen.findByText('On · HDMI 3 · Volume 18')).toBeOnTheScreen();
 });
 
 test("marks a Google TV's input as unconfirmed and offers the D-pad", async () => {
-  const { user, tv } = await renderTvRemote('googleTv');
+  const { tv } = await renderTvRemote('googleTv');
   tv.ignoresInputKeys = true;
 
-  await pressButtons(user, 'Input', 'HDMI 3');
+  await pressButtons('Input', 'HDMI 3');
 
   expect(await screen.findByText("Sent, but the TV didn't confirm it")).toBeOnTheScreen();
-  await pressButtons(user, 'Use the D-pad');
+  await pressButtons('Use the D-pad');
   expect(await screen.findByRole('tab', { name: 'TV', selected: true })).toBeOnTheScreen();
 });
 
@@ -90,12 +90,12 @@ test('disables every key but Power on an unreachable TV', async () => {
 });
 
 test('wakes and controls the TV while the box is off', async () => {
-  const { user, tv, simulatedBox } = await renderTvRemote('webOsTv');
+  const { tv, simulatedBox } = await renderTvRemote('webOsTv');
   tv.setState({ power: 'off' });
   await simulatedBox.power.shutDownTo('off');
   await screen.findByText('Living room is unreachable');
 
-  await pressButtons(user, 'Turn on TV', 'TV volume up');
+  await pressButtons('Turn on TV', 'TV volume up');
 
   expect(await screen.findByText('On · HDMI 2 · Volume 19')).toBeOnTheScreen();
 });
@@ -109,7 +109,7 @@ test("opens on the box's linked TV and switches to another", async () => {
     },
   });
 
-  await pressButtons(user, 'LG OLED');
+  await pressButtons('LG OLED');
   await user.press(await screen.findByRole('radio', { name: 'Bedroom TV' }));
 
   expect(await screen.findByText('On · Volume 18')).toBeOnTheScreen();

@@ -1,9 +1,9 @@
 import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
 import { screen } from '@testing-library/react-native';
+import { renderPairedApp } from '../support/app/renderApp';
+import { pressButtons } from '../support/app/userActions';
 import { registerCleanup } from '../support/cleanup';
-import { pressButtons } from '../support/remoteActions';
-import { renderPairedApp } from '../support/renderApp';
-import { seedPairedTv } from '../support/seedTv';
+import { seedPairedTv } from '../support/phone/seedTv';
 
 // A copy of the module, whose constants a test can replace.
 jest.mock('@armrest/mobile/src/services/tv/tvTimeouts', () => ({
@@ -17,7 +17,7 @@ function shortenTimeout(constantName: string) {
 
 async function renderFailedPowerOn(tvName: 'webOsTv' | 'googleTv') {
   shortenTimeout('POWER_ON_TIMEOUT_MS');
-  const { user, home } = await renderPairedApp({
+  const { home } = await renderPairedApp({
     initialTab: 'Remote',
     async prepareHome({ [tvName]: tv }, phone) {
       await seedPairedTv(phone, await tv.start());
@@ -25,7 +25,7 @@ async function renderFailedPowerOn(tvName: 'webOsTv' | 'googleTv') {
       tv.setState({ power: 'off' });
     },
   });
-  await pressButtons(user, 'Turn on TV');
+  await pressButtons('Turn on TV');
   return home[tvName];
 }
 
@@ -34,7 +34,7 @@ test.each([
   ['Bedroom TV', /^The code has expired/],
 ])('reports a pairing with %s that timed out', async (tvName, expectedMessage) => {
   shortenTimeout('PAIRING_TIMEOUT_MS');
-  const { user } = await renderPairedApp({
+  await renderPairedApp({
     initialTab: 'Remote',
     async prepareHome({ webOsTv, googleTv }, { platform }) {
       webOsTv.prompt.automaticAnswer = 'ignore';
@@ -43,7 +43,7 @@ test.each([
     },
   });
 
-  await pressButtons(user, 'Add TV', tvName);
+  await pressButtons('Add TV', tvName);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { stubAgentResponse } from '../support/agentRequests';
-import { renderPairedApp } from '../support/renderApp';
-import { seedWatchedUnits, UNITS_AT_LIMIT } from '../support/seedWatchedUnits';
+import { stubAgentResponse } from '../support/agent/agentRequests';
+import { renderPairedApp } from '../support/app/renderApp';
+import { seedWatchedUnits, UNITS_AT_LIMIT } from '../support/phone/seedWatchedUnits';
 
 async function renderEditor(watchedUnits = ['system/sddm.service']) {
   const app = await renderPairedApp({

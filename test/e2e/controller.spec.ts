@@ -1,8 +1,8 @@
 import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
 import { expect } from '@playwright/test';
-import { openTab, pressButton } from '../support/pageActions';
-import { createTouchscreen, openController } from '../support/pageTouches';
-import { test } from '../support/previewFixture';
+import { openTab, pressButton } from '../support/browser/pageActions';
+import { createTouchscreen, openController } from '../support/browser/pageTouches';
+import { test } from '../support/browser/previewFixture';
 
 test.beforeEach(async ({ page, openPairedApp }) => {
   await openPairedApp();

@@ -1,9 +1,9 @@
 import { totalmem } from 'node:os';
 import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
 import { expect } from '@playwright/test';
-import { startCompiledAgent } from '../support/compiledAgent';
-import { pressButton, typePin } from '../support/pageActions';
-import { test } from '../support/previewFixture';
+import { startCompiledAgent } from '../support/agent/compiledAgent';
+import { pressButton, typePin } from '../support/browser/pageActions';
+import { test } from '../support/browser/previewFixture';
 
 test.describe('with the compiled agent', () => {
   let agent;

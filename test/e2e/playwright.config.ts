@@ -1,4 +1,4 @@
 import { defineConfig } from '@playwright/test';
-import { BROWSER_CONFIG } from '../support/browserConfig';
+import { BROWSER_CONFIG } from '../support/browser/browserConfig';
 
 export default defineConfig(BROWSER_CONFIG);

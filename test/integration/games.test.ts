@@ -12,7 +12,7 @@ import {
   remotePlayHostListSchema,
   steamStatusSchema,
 } from '@armrest/shared';
-import { startPairedClient } from '../support/startPairedClient';
+import { startPairedClient } from '../support/agent/startPairedClient';
 
 async function fetchGames(client: AgentClient) {
   return (await client.requestJson({ method: 'GET', path: '/v1/games' }, gameListSchema)).games;

@@ -2,9 +2,9 @@ import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
 import type { ChannelStatus } from '@armrest/mobile/src/services/input/channelStatus';
 import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
+import { pairClient } from '../support/agent/pairClient';
+import { startPairedClient } from '../support/agent/startPairedClient';
 import { registerCleanup } from '../support/cleanup';
-import { pairClient } from '../support/pairClient';
-import { startPairedClient } from '../support/startPairedClient';
 import { waitUntil } from '../support/waitUntil';
 
 const PRINTABLE_ASCII = String.fromCharCode(

@@ -17,7 +17,7 @@ import {
   type MouseButton,
 } from '@armrest/shared';
 import fc from 'fast-check';
-import { InMemoryInputClient } from '../support/inMemoryInputClient';
+import { InMemoryInputClient } from '../support/agent/inMemoryInputClient';
 
 const SEED = 20_360;
 const DEVICE_CREATION_MS = 500;

@@ -2,10 +2,10 @@ import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGame
 import { SimulatedHome } from '@armrest/dev/simulatedHome';
 import '@armrest/mobile/src/locales/i18n';
 import { createAppRuntime } from '@armrest/mobile/src/store/appRuntime';
-import { recordAgentRequests } from '../support/agentRequests';
+import { recordAgentRequests } from '../support/agent/agentRequests';
 import { registerCleanup } from '../support/cleanup';
-import { createTestPhone, seedPairedBox } from '../support/seedPhone';
-import { seedPairedTv } from '../support/seedTv';
+import { createTestPhone, seedPairedBox } from '../support/phone/seedPhone';
+import { seedPairedTv } from '../support/phone/seedTv';
 import { installSkippableTimers } from '../support/skippableTimers';
 import { waitUntil } from '../support/waitUntil';
 

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { openTab, pressButton } from '../support/pageActions';
-import { createTouchscreen, openController } from '../support/pageTouches';
+import { openTab, pressButton } from '../support/browser/pageActions';
+import { createTouchscreen, openController } from '../support/browser/pageTouches';
 import { test } from './screenshotFixture';
 
 /** A desktop browser ignores the orientation lock. */

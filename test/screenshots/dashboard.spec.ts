@@ -1,6 +1,6 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { expect } from '@playwright/test';
-import { seedPairedBox } from '../support/seedPhone';
+import { seedPairedBox } from '../support/phone/seedPhone';
 import { test } from './screenshotFixture';
 
 const LONGEST_NAME = 'The big gaming PC under the bedroom TV 2';

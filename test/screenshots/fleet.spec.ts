@@ -1,7 +1,7 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { expect, type Page } from '@playwright/test';
-import { pressButton } from '../support/pageActions';
-import { seedPairedBox } from '../support/seedPhone';
+import { pressButton } from '../support/browser/pageActions';
+import { seedPairedBox } from '../support/phone/seedPhone';
 import { test } from './screenshotFixture';
 
 async function swipeCardLeft(page: Page, hostname: string) {

@@ -1,6 +1,6 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { expect, type Page } from '@playwright/test';
-import { openTab, pressButton } from '../support/pageActions';
+import { openTab, pressButton } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
 const LONG_TITLE = 'Tiny Foundry: The Extremely Complete Edition';

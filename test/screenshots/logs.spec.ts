@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { openTab, pressButton } from '../support/pageActions';
-import { seedPairedBox } from '../support/seedPhone';
-import { seedWatchedUnits } from '../support/seedWatchedUnits';
+import { openTab, pressButton } from '../support/browser/pageActions';
+import { seedPairedBox } from '../support/phone/seedPhone';
+import { seedWatchedUnits } from '../support/phone/seedWatchedUnits';
 import { test } from './screenshotFixture';
 
 const WATCHED_UNITS = [

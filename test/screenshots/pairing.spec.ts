@@ -1,6 +1,6 @@
 import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
 import { expect } from '@playwright/test';
-import { pressButton, typePin } from '../support/pageActions';
+import { pressButton, typePin } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
 test('Welcome and pairing by PIN', { tag: '@main' }, async ({ page, openApp, saveScreenshot }) => {

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
-import { BROWSER_CONFIG } from '../support/browserConfig';
+import { BROWSER_CONFIG } from '../support/browser/browserConfig';
 
 process.env.FONTCONFIG_FILE = join(__dirname, 'fonts.conf');
 

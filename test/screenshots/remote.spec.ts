@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { openTab, pressButton } from '../support/pageActions';
-import { seedPairedBox } from '../support/seedPhone';
-import { seedPairedTv } from '../support/seedTv';
+import { openTab, pressButton } from '../support/browser/pageActions';
+import { seedPairedBox } from '../support/phone/seedPhone';
+import { seedPairedTv } from '../support/phone/seedTv';
 import { test } from './screenshotFixture';
 
 async function openRemote(page: Page) {

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
-import { PROJECT_DIRECTORY } from '../support/browserConfig';
-import { test as previewTest } from '../support/previewFixture';
+import { PROJECT_DIRECTORY } from '../support/browser/browserConfig';
+import { test as previewTest } from '../support/browser/previewFixture';
 import { findAccessibilityProblems } from './accessibilityAudit';
 
 const SAFE_AREA_INSETS: Record<string, { top: number; bottom: number }> = {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { pressButton } from '../support/pageActions';
-import { seedPairedBox } from '../support/seedPhone';
-import { seedWatchedUnits, UNITS_AT_LIMIT } from '../support/seedWatchedUnits';
+import { pressButton } from '../support/browser/pageActions';
+import { seedPairedBox } from '../support/phone/seedPhone';
+import { seedWatchedUnits, UNITS_AT_LIMIT } from '../support/phone/seedWatchedUnits';
 import { test } from './screenshotFixture';
 
 test('the services editor', { tag: '@main' }, async ({ page, openPairedApp, saveScreenshot }) => {

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { pressButton } from '../support/pageActions';
+import { pressButton } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

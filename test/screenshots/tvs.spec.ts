@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { pressButton } from '../support/pageActions';
-import { seedPairedTv } from '../support/seedTv';
+import { pressButton } from '../support/browser/pageActions';
+import { seedPairedTv } from '../support/phone/seedTv';
 import { test } from './screenshotFixture';
 
 const LONGEST_NAME = 'Television in the upstairs guest bedroom';

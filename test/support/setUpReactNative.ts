@@ -2,12 +2,12 @@ import { timeoutManager } from '@tanstack/react-query';
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
-import { installAppStateMock } from './appLifecycle';
-import type * as MeasuredViewModule from './MeasuredView';
+import { installAppStateMock } from './app/appLifecycle';
+import type * as MeasuredViewModule from './app/MeasuredView';
 
 jest.mock('react-native/Libraries/Components/View/View', () => ({
   __esModule: true,
-  default: jest.requireActual<typeof MeasuredViewModule>('./MeasuredView').MeasuredView,
+  default: jest.requireActual<typeof MeasuredViewModule>('./app/MeasuredView').MeasuredView,
 }));
 
 jest.mock(
@@ -18,7 +18,7 @@ jest.mock(
 
 // Without these measurements FlashList renders every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const { MEASURED_LAYOUT } = jest.requireActual<typeof MeasuredViewModule>('./MeasuredView');
+  const { MEASURED_LAYOUT } = jest.requireActual<typeof MeasuredViewModule>('./app/MeasuredView');
   return {
     ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
     measureParentSize: () => MEASURED_LAYOUT,

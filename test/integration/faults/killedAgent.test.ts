@@ -2,8 +2,8 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { fetchAgentInfo } from '@armrest/mobile/src/services/agent/api/info.api';
-import { pairClient } from '../../support/pairClient';
-import { startPairedClient } from '../../support/startPairedClient';
+import { pairClient } from '../../support/agent/pairClient';
+import { startPairedClient } from '../../support/agent/startPairedClient';
 
 test.each([0, 0.5, 1])(
   'an agent that is killed after %d of a state write keeps its phones, and pairs another',

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { fetchTelemetry } from '@armrest/mobile/src/services/agent/api/telemetry.api';
+import { connectRawSocket } from '../../support/agent/connectRawSocket';
+import { pairClient } from '../../support/agent/pairClient';
 import { registerCleanup } from '../../support/cleanup';
-import { connectRawSocket } from '../../support/connectRawSocket';
-import { pairClient } from '../../support/pairClient';
 import { waitUntil } from '../../support/waitUntil';
 import { startPlayingPhone, UNINTERRUPTED_PRESS } from './startPlayingPhone';
 

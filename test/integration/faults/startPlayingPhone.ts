@@ -1,6 +1,6 @@
+import { connectInputChannel } from '../../support/agent/connectInputChannel';
+import { startPairedClient } from '../../support/agent/startPairedClient';
 import { registerCleanup } from '../../support/cleanup';
-import { connectInputChannel } from '../../support/connectInputChannel';
-import { startPairedClient } from '../../support/startPairedClient';
 import { waitUntil } from '../../support/waitUntil';
 
 export const UNINTERRUPTED_PRESS = { pressedButtons: ['A'], reconnectCount: 0 };

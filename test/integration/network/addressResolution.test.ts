@@ -3,8 +3,8 @@ import type { SimulatedBox } from '@armrest/dev/simulatedBox/simulatedBox';
 import { createAgentClient } from '@armrest/mobile/src/services/agent/agentClient';
 import { fetchAgentInfo } from '@armrest/mobile/src/services/agent/api/info.api';
 import { DEFAULT_AGENT_PORT } from '@armrest/shared';
+import { startPairedClient, startSimulatedBox } from '../../support/agent/startPairedClient';
 import { registerCleanup } from '../../support/cleanup';
-import { startPairedClient, startSimulatedBox } from '../../support/startPairedClient';
 
 const NEW_IP = '127.0.1.60';
 

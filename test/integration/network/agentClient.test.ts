@@ -3,7 +3,7 @@ import { revokePairing } from '@armrest/mobile/src/services/agent/api/pairing.ap
 import { fetchTelemetry } from '@armrest/mobile/src/services/agent/api/telemetry.api';
 import { MAX_CONNECTION_COUNT } from '@armrest/mobile/src/services/agent/connectionPool';
 import { MAX_RESPONSE_BYTES } from '@armrest/mobile/src/services/network/httpResponseParser';
-import { startPairedClient } from '../../support/startPairedClient';
+import { startPairedClient } from '../../support/agent/startPairedClient';
 import { waitUntil } from '../../support/waitUntil';
 import { respondWithBody, startTlsRelay, type RequestInterceptor } from './tlsRelay';
 

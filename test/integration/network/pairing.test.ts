@@ -6,7 +6,7 @@ import {
   requestPinDisplay,
 } from '@armrest/mobile/src/services/pairing/pairing.service';
 import { DEFAULT_AGENT_PORT, MAX_DEVICE_NAME_LENGTH } from '@armrest/shared';
-import { startSimulatedBox } from '../../support/startPairedClient';
+import { startSimulatedBox } from '../../support/agent/startPairedClient';
 import { waitUntil } from '../../support/waitUntil';
 import { respondWithBody, startTlsRelay } from './tlsRelay';
 

@@ -10,7 +10,7 @@ import type { TvClient, TvEndpoint, TvPairingStep } from '@armrest/mobile/src/se
 import { createTvClient } from '@armrest/mobile/src/services/tv/tvClient';
 import { createTvEndpoint } from '@armrest/mobile/src/services/tv/tvPairing';
 import { registerCleanup } from '../../support/cleanup';
-import { answerPairingStep } from '../../support/seedTv';
+import { answerPairingStep } from '../../support/phone/seedTv';
 import { installSkippableTimers } from '../../support/skippableTimers';
 import { waitUntil } from '../../support/waitUntil';
 

@@ -3,8 +3,8 @@ import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
 import { createTvsStore } from '@armrest/mobile/src/store/tvsStore';
 import { createWakeSender } from '@armrest/mobile/src/store/wakeSender';
 import { registerCleanup } from '../../support/cleanup';
-import { createTestPhone, seedPairedBox } from '../../support/seedPhone';
-import { answerPairingStep, seedPairedTv } from '../../support/seedTv';
+import { createTestPhone, seedPairedBox } from '../../support/phone/seedPhone';
+import { answerPairingStep, seedPairedTv } from '../../support/phone/seedTv';
 import { waitUntil } from '../../support/waitUntil';
 
 const NO_LINK = { linkedBoxId: null, linkedInputId: null };

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { renderPairedApp } from './renderApp';
 import { waitForController } from './touches';
 
@@ -8,11 +7,5 @@ type RenderOptions = Parameters<typeof renderPairedApp>[0];
 export async function renderController(options?: RenderOptions) {
   const app = await renderPairedApp({ ...options, initialTab: 'Controller' });
   await waitForController();
-  return {
-    ...app,
-    input: app.simulatedBox.input,
-    pressButton: async (name: string) =>
-      app.user.press(await screen.findByRole('button', { name })),
-    pressTab: async (name: string) => app.user.press(await screen.findByRole('tab', { name })),
-  };
+  return { ...app, input: app.simulatedBox.input };
 }

@@ -68,7 +68,7 @@ export class InMemoryInputClient implements InputClient {
     return socket;
   }
 
-  closeConnections(): void {
+  resetConnections(): void {
     // This client opens no HTTP connections.
   }
 

@@ -3,8 +3,8 @@ import { SimulatedHome } from '@armrest/dev/simulatedHome';
 import { App } from '@armrest/mobile/src/App';
 import type { BoxTabRoutes } from '@armrest/mobile/src/types/navigation.types';
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { registerCleanup } from './cleanup';
-import { createTestPhone, seedPairedBox, type TestPhone } from './seedPhone';
+import { registerCleanup } from '../cleanup';
+import { createTestPhone, seedPairedBox, type TestPhone } from '../phone/seedPhone';
 
 interface RenderOptions {
   /** Runs before the app starts. Only the Bazzite PC, `home.pc`, is running. */

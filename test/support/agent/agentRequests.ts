@@ -1,6 +1,6 @@
 import { ConnectionPool } from '@armrest/mobile/src/services/agent/connectionPool';
 import { HttpConnection } from '@armrest/mobile/src/services/network/httpConnection';
-import { registerCleanup } from './cleanup';
+import { registerCleanup } from '../cleanup';
 
 /** Returns a function that lists the paths starting with `pathPrefix` that the app has requested. */
 export function recordAgentRequests(pathPrefix: string): () => string[] {

@@ -1,6 +1,6 @@
 import type { SystemdSimulator } from '@armrest/dev/simulatedBox/systemd/systemdSimulator';
+import { seedWatchedUnits } from '../phone/seedWatchedUnits';
 import { renderPairedApp } from './renderApp';
-import { seedWatchedUnits } from './seedWatchedUnits';
 
 /** Renders the Logs tab, which starts on the first of `watchedUnits`. */
 export function renderLogs(

@@ -8,7 +8,7 @@ import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { qrPayloadSchema, type QrPayload } from '@armrest/shared';
 
-const RELEASE_PATH = join(__dirname, '../../agent/dist/armrest-agent-linux-x64');
+const RELEASE_PATH = join(__dirname, '../../../agent/dist/armrest-agent-linux-x64');
 const RUN_ARGUMENTS = ['run', '--host', '127.0.0.1', '--port', '0'];
 
 export interface CompiledAgent {

@@ -1,7 +1,7 @@
 import { SimulatedNetwork } from '@armrest/dev/network/simulatedNetwork';
 import { BAZZITE_PC } from '@armrest/dev/simulatedBox/boxProfiles';
 import { SimulatedBox } from '@armrest/dev/simulatedBox/simulatedBox';
-import { registerCleanup } from './cleanup';
+import { registerCleanup } from '../cleanup';
 import { pairClient } from './pairClient';
 
 export async function startSimulatedBox(

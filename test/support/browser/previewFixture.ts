@@ -1,7 +1,7 @@
 import { startControlServer } from '@armrest/dev/control/controlServer';
 import { SimulatedHome } from '@armrest/dev/simulatedHome';
 import { expect, test as baseTest } from '@playwright/test';
-import { createTestPhone, seedPairedBox, type TestPhone } from './seedPhone';
+import { createTestPhone, seedPairedBox, type TestPhone } from '../phone/seedPhone';
 
 interface PreviewFixtures {
   /** This test's own simulated home, with every device running. */

@@ -3,7 +3,7 @@ import { delimiter, join } from 'node:path';
 import { PREVIEW_URL } from '@armrest/dev/preview/previewPorts';
 import type { PlaywrightTestConfig } from '@playwright/test';
 
-export const PROJECT_DIRECTORY = join(__dirname, '../..');
+export const PROJECT_DIRECTORY = join(__dirname, '../../..');
 
 const CHROMIUM_PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
