@@ -4,6 +4,9 @@ import { displaySessionSchema } from './telemetry.schema';
 export const MAX_INPUT_TEXT_LENGTH = 2000;
 export const HEARTBEAT_INTERVAL_MS = 2000;
 export const HEARTBEAT_TIMEOUT_MS = 4000;
+// A game that polls at 30 frames per second misses a state that lasts less than 34 ms.
+export const TAP_HOLD_MS = 60;
+export const EDGE_GAP_MS = 40;
 
 const MAX_RELATIVE_DISTANCE = 100_000;
 

@@ -7,6 +7,7 @@ import { buildProcessFiles } from '../testing/processFiles';
 import { PlayerRegistry } from './playerRegistry';
 
 const CREATION_MS = 500;
+const GAMESCOPE = { processId: 10, name: 'gamescope-wl' };
 const PRESS_A = { t: 'btn', b: 'A', d: 1 } as const;
 const A_PRESSED = [EV_KEY, 304, 1];
 const A_RELEASED = [EV_KEY, 304, 0];
@@ -14,7 +15,7 @@ const A_RELEASED = [EV_KEY, 304, 0];
 function createRegistry() {
   /** In the order of creation: each player's pad, mouse and keyboard. */
   const devices: ReturnType<typeof createMockDevice>[] = [];
-  const host = createTestHost(buildProcessFiles({ processId: 10, name: 'gamescope-wl' }), {
+  const host = createTestHost(buildProcessFiles(GAMESCOPE), {
     createInputDevice: jest.fn(async () => {
       const device = createMockDevice();
       devices.push(device);
@@ -154,15 +155,18 @@ test('stops watching the session once the last pad is destroyed', async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test('recreates the devices before it announces a session change', async () => {
+test.each([
+  ['switch', 'kwin_wayland', 'desktop'],
+  ['restart between two polls', 'gamescope-wl', 'game'],
+])('recreates the devices before it announces a session %s', async (_change, name, session) => {
   const { host, devices, connectPhone } = createRegistry();
   const phone = await connectPhone();
 
-  writeHostFiles(host, buildProcessFiles({ processId: 10, name: 'kwin_wayland' }));
+  writeHostFiles(host, buildProcessFiles({ ...GAMESCOPE, state: 'Z' }, { processId: 11, name }));
   await jest.advanceTimersByTimeAsync(1000 + CREATION_MS);
 
   expect(devices).toHaveLength(6);
-  expect(phone.events.at(-1)).toEqual({ t: 'session', session: 'desktop' });
+  expect(phone.events.at(-1)).toEqual({ t: 'session', session });
 });
 
 test('creates one set of devices for overlapping recreate requests', async () => {

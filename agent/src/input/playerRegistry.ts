@@ -1,5 +1,5 @@
 import type { AgentContext } from '../agentContext';
-import { readDisplaySession } from '../session/displaySession';
+import { findCompositor, readDisplaySession } from '../session/displaySession';
 import { createKeymapReader, type KeymapReader } from './keyboardLayout';
 import type { ChannelSocket, PhoneChannel } from './phoneChannel';
 import { Player } from './player';
@@ -66,12 +66,14 @@ export class PlayerRegistry {
     return playerNumber;
   }
 
+  /** Compares the compositor's process id, since a restarted session is of the same kind. */
   private watchDisplaySession(): void {
-    let previousSession = readDisplaySession(this.context);
+    let previousProcessId = findCompositor(this.context)?.processId;
     this.sessionTimer = setInterval(() => {
+      const processId = findCompositor(this.context)?.processId;
+      if (processId === previousProcessId) return;
+      previousProcessId = processId;
       const session = readDisplaySession(this.context);
-      if (session === previousSession) return;
-      previousSession = session;
       for (const player of this.listPlayers()) void player.handleSessionChange(session);
     }, SESSION_POLL_INTERVAL_MS);
   }

@@ -93,7 +93,7 @@ export class VirtualDevices {
     for (const device of Object.values(this.hostDevices)) device.destroyDevice();
   }
 
-  /** The keyboard holds no key between characters, so a pasted text continues. */
+  /** The keyboard releases each key by itself, so a pasted text continues. */
   private releaseInputs(): void {
     this.gamepad.releaseInputs();
     this.mouse.releaseInputs();

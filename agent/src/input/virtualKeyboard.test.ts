@@ -41,6 +41,37 @@ test('writes one keystroke every 8 ms', async () => {
   expect(formatEvents()).toBe('30=1 30=0 30=1 30=0');
 });
 
+test.each([
+  [59, '1=1'],
+  [99, '1=1 1=0'],
+  [159, '1=1 1=0 30=1'],
+])(
+  'holds and separates single keys: after %d ms it has written %s',
+  async (elapsedMs, expected) => {
+    const { keyboard, formatEvents } = createKeyboard();
+
+    keyboard.enqueueMessage({ t: 'key', k: 'Esc' });
+    keyboard.enqueueMessage({ t: 'text', s: 'a' });
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    expect(formatEvents()).toBe(expected);
+  },
+);
+
+test.each([0, 1000])(
+  'has released a held key once, %d ms after a cancellation',
+  async (elapsedMs) => {
+    const { keyboard, formatEvents } = createKeyboard();
+    keyboard.enqueueMessage({ t: 'key', k: 'Esc' });
+    await jest.advanceTimersByTimeAsync(10);
+
+    keyboard.cancelTyping();
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    expect(formatEvents()).toBe('1=1 1=0');
+  },
+);
+
 test('leaves no modifier down and no dead key pending when typing is cancelled', async () => {
   const { keyboard, formatEvents } = createKeyboard();
   keyboard.enqueueMessage({ t: 'text', s: 'ÊÊÊ' });

@@ -1,11 +1,13 @@
 import {
+  EDGE_GAP_MS,
   MAX_INPUT_TEXT_LENGTH,
+  TAP_HOLD_MS,
   waitForDelay,
   type ChannelErrorEvent,
   type InputMessage,
 } from '@armrest/shared';
 import { EV_KEY } from '../host/evdevCodes';
-import type { InputDevice, KeySequence } from '../host/inputHost.types';
+import type { InputDevice, KeySequence, Keystroke } from '../host/inputHost.types';
 import { SPECIAL_KEY_CODES } from './deviceDescriptors';
 import type { KeymapReader } from './keyboardLayout';
 import { convertTextToKeySequences } from './keySequences';
@@ -22,6 +24,7 @@ export class VirtualKeyboard {
   private queue = Promise.resolve();
   private queuedCharacterCount = 0;
   private abortController = new AbortController();
+  private heldKeystroke: Keystroke | null = null;
 
   constructor(
     private readonly device: InputDevice,
@@ -51,14 +54,18 @@ export class VirtualKeyboard {
   cancelTyping(): void {
     this.abortController.abort();
     this.abortController = new AbortController();
+    this.releaseKeystroke();
   }
 
   private async typeMessage(message: KeyboardMessage, signal: AbortSignal): Promise<void> {
     try {
-      for (const sequence of await this.resolveKeySequences(message)) {
+      const sequences = await this.resolveKeySequences(message);
+      // A text field reads events, but a single key can be meant for a game that polls.
+      const isSingleKeystroke = sequences.flat().length === 1;
+      for (const sequence of sequences) {
         if (signal.aborted) return;
-        this.writeKeySequence(sequence);
-        await waitForDelay(sequence.length * KEYSTROKE_INTERVAL_MS);
+        if (isSingleKeystroke) await this.tapKeystroke(sequence.flat());
+        else await this.typeKeySequence(sequence);
       }
     } catch (error) {
       this.reportError({
@@ -87,12 +94,30 @@ export class VirtualKeyboard {
     return sequences;
   }
 
-  /** Synchronous, so no interruption can leave a key down or a dead key pending. */
-  private writeKeySequence(sequence: KeySequence): void {
+  private async tapKeystroke(keystroke: Keystroke): Promise<void> {
+    this.pressKeystroke(keystroke);
+    await waitForDelay(TAP_HOLD_MS);
+    this.releaseKeystroke();
+    await waitForDelay(EDGE_GAP_MS);
+  }
+
+  /** Writes synchronously, so no interruption can leave a dead key pending. */
+  private async typeKeySequence(sequence: KeySequence): Promise<void> {
     for (const keystroke of sequence) {
-      this.writeKeys(keystroke, 1);
-      this.writeKeys(keystroke.toReversed(), 0);
+      this.pressKeystroke(keystroke);
+      this.releaseKeystroke();
     }
+    await waitForDelay(sequence.length * KEYSTROKE_INTERVAL_MS);
+  }
+
+  private pressKeystroke(keystroke: Keystroke): void {
+    this.heldKeystroke = keystroke;
+    this.writeKeys(keystroke, 1);
+  }
+
+  private releaseKeystroke(): void {
+    if (this.heldKeystroke) this.writeKeys(this.heldKeystroke.toReversed(), 0);
+    this.heldKeystroke = null;
   }
 
   private writeKeys(codes: readonly number[], value: number): void {

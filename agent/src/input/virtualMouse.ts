@@ -1,4 +1,4 @@
-import type { MouseButton } from '@armrest/shared';
+import { TAP_HOLD_MS, type MouseButton } from '@armrest/shared';
 import { EV_KEY, EV_REL, REL_WHEEL, REL_WHEEL_HI_RES, REL_X, REL_Y } from '../host/evdevCodes';
 import type { InputDevice, InputEvent } from '../host/inputHost.types';
 import { MOUSE_BUTTON_CODES, WHEEL_UNITS_PER_DETENT } from './deviceDescriptors';
@@ -6,10 +6,12 @@ import { MOUSE_BUTTON_CODES, WHEEL_UNITS_PER_DETENT } from './deviceDescriptors'
 export class VirtualMouse {
   private readonly pressedButtons = new Set<MouseButton>();
   private readonly remaindersByCode = new Map<number, number>();
+  private pendingClick: { button: MouseButton; releaseTimer: NodeJS.Timeout } | null = null;
 
   constructor(private readonly device: InputDevice) {}
 
   movePointer(deltaX: number, deltaY: number): void {
+    this.finishClick();
     this.writeMotion(this.accumulateMotion(REL_X, deltaX), this.accumulateMotion(REL_Y, deltaY));
   }
 
@@ -22,6 +24,7 @@ export class VirtualMouse {
   }
 
   setButton(button: MouseButton, isPressed: boolean): void {
+    this.finishClick();
     if (isPressed) this.pressedButtons.add(button);
     else this.pressedButtons.delete(button);
     const code = MOUSE_BUTTON_CODES[button];
@@ -29,12 +32,25 @@ export class VirtualMouse {
   }
 
   clickButton(button: MouseButton): void {
+    this.finishClick();
+    // A click's release would end the drag.
+    if (this.pressedButtons.has(button)) return;
     this.setButton(button, true);
-    this.setButton(button, false);
+    this.pendingClick = { button, releaseTimer: setTimeout(() => this.finishClick(), TAP_HOLD_MS) };
   }
 
   releaseInputs(): void {
+    this.finishClick();
     for (const button of this.pressedButtons) this.setButton(button, false);
+  }
+
+  /** Later input ends a click early, so it keeps its order and never turns the click into a drag. */
+  private finishClick(): void {
+    if (!this.pendingClick) return;
+    const { button, releaseTimer } = this.pendingClick;
+    this.pendingClick = null;
+    clearTimeout(releaseTimer);
+    this.setButton(button, false);
   }
 
   /** evdev takes integers, so the fraction carries over; otherwise slow motion would be lost. */

@@ -1,5 +1,8 @@
 import type { DisplaySession } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
+import type { ProcessInfo } from '../processes/processStat';
+
+type SessionContext = Pick<AgentContext, 'processTable'>;
 
 const GAMESCOPE_PROCESS_NAMES = ['gamescope-wl', 'gamescope'];
 const DESKTOP_PROCESS_NAMES = [
@@ -25,10 +28,12 @@ const DESKTOP_PROCESS_NAMES = [
  * Starts no child process. The oldest compositor owns the display: gamescope can run nested on a
  * desktop, and a desktop can run nested in Game Mode.
  */
-export function readDisplaySession({
-  processTable,
-}: Pick<AgentContext, 'processTable'>): DisplaySession {
-  const [oldest] = processTable.findProcesses(...GAMESCOPE_PROCESS_NAMES, ...DESKTOP_PROCESS_NAMES);
-  if (!oldest) return 'unknown';
-  return GAMESCOPE_PROCESS_NAMES.includes(oldest.name) ? 'game' : 'desktop';
+export function findCompositor({ processTable }: SessionContext): ProcessInfo | undefined {
+  return processTable.findProcesses(...GAMESCOPE_PROCESS_NAMES, ...DESKTOP_PROCESS_NAMES)[0];
+}
+
+export function readDisplaySession(context: SessionContext): DisplaySession {
+  const compositor = findCompositor(context);
+  if (!compositor) return 'unknown';
+  return GAMESCOPE_PROCESS_NAMES.includes(compositor.name) ? 'game' : 'desktop';
 }

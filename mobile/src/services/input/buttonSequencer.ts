@@ -1,8 +1,5 @@
-import type { GamepadButton } from '@armrest/shared';
+import { EDGE_GAP_MS, TAP_HOLD_MS, type GamepadButton } from '@armrest/shared';
 
-// A game that polls at 30 frames per second misses a state that lasts less than 34 ms.
-const TAP_HOLD_MS = 60;
-const EDGE_GAP_MS = 40;
 const QUICK_ACCESS_HOLD_MS = 120;
 
 interface ButtonStep {
