@@ -1,5 +1,4 @@
-import { getVdfInteger, getVdfString, parseUint32, type VdfObject } from './vdf';
-import { iterateVdfEntries } from './vdfEntries';
+import { getVdfInteger, getVdfString, parseTextVdf, parseUint32 } from './vdf';
 
 const STATE_INSTALLED = 4;
 const STATE_UPDATE_RUNNING = 256;
@@ -38,10 +37,7 @@ export interface AppManifest {
 
 /** Parses `steamapps/appmanifest_<id>.acf`. */
 export function parseAppManifest(bytes: Buffer): AppManifest {
-  const appState: VdfObject = {};
-  for (const { keyPath, key, value } of iterateVdfEntries(bytes)) {
-    if (keyPath.length === 1) appState[key] = value;
-  }
+  const appState = parseTextVdf(bytes);
   const appIdText = getVdfString(appState, 'appid');
   const appId = parseUint32(appIdText);
   if (appId === 0) throw new Error(`App manifest has no valid id: appid=${appIdText}`);

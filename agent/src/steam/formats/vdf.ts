@@ -1,15 +1,19 @@
-import { parse } from 'kvparser';
+import { iterateVdfEntries } from './vdfEntries';
 
 /** A node of Valve's key-value format. Numbers stay decimal strings, since some have 64 bits. */
 export interface VdfObject {
   [key: string]: string | VdfObject;
 }
 
-const textDecoder = new TextDecoder();
-
-/** Returns the object below the root key. Throws on malformed or truncated input. */
+/** Returns the object below the root key, without empty objects. Throws on malformed input. */
 export function parseTextVdf(bytes: Buffer): VdfObject {
-  return Object.values(parse(textDecoder.decode(bytes)))[0] ?? {};
+  const root = createVdfObject();
+  for (const { keyPath, key, value } of iterateVdfEntries(bytes)) {
+    let parent = root;
+    for (const objectKey of keyPath.slice(1)) parent = ensureVdfObject(parent, objectKey);
+    parent[key] = value;
+  }
+  return root;
 }
 
 /** Returns an empty object when `key` is missing or holds a string. */
@@ -49,4 +53,16 @@ function getVdfValue(parent: VdfObject, key: string): string | VdfObject | undef
     (name) => name.length === key.length && name.toLowerCase() === lowercaseKey,
   );
   return actualKey === undefined ? undefined : parent[actualKey];
+}
+
+function ensureVdfObject(parent: VdfObject, key: string): VdfObject {
+  const value = parent[key];
+  const child = typeof value === 'object' ? value : createVdfObject();
+  parent[key] = child;
+  return child;
+}
+
+// Without a prototype, `__proto__` is an ordinary key.
+function createVdfObject(): VdfObject {
+  return Object.create(null) as VdfObject;
 }

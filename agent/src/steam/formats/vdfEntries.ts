@@ -14,9 +14,8 @@ interface VdfEntry {
 }
 
 /**
- * Yields the string entries of a text VDF file without building a tree, and throws at the end of
- * truncated input. It is for the files that grow with the library: `parseTextVdf` takes about 40 ms
- * per megabyte and cannot pause for controller input.
+ * Yields the string entries of a text VDF file, whose keys and values Steam always quotes. A caller
+ * can pause in a large file for controller input. Throws at the end of truncated input.
  */
 export function* iterateVdfEntries(bytes: Buffer): Generator<VdfEntry> {
   const keyPath: string[] = [];
@@ -25,10 +24,14 @@ export function* iterateVdfEntries(bytes: Buffer): Generator<VdfEntry> {
       keyPath.pop();
       if (keyPath.length === 0) return;
     } else if (value === undefined) {
-      keyPath.push(key);
+      keyPath.push(decodeEscapes(key));
     } else {
-      yield { keyPath, key, value: value.includes('\\') ? value.replace(/\\(.)/gs, '$1') : value };
+      yield { keyPath, key: decodeEscapes(key), value: decodeEscapes(value) };
     }
   }
   throw new Error(`Text VDF is truncated or malformed: byteCount=${bytes.length}`);
+}
+
+function decodeEscapes(text: string): string {
+  return text.includes('\\') ? text.replace(/\\(.)/gs, '$1') : text;
 }
