@@ -19,7 +19,7 @@ import { useLinkedTv, useTvClient, useTvState } from './useTvs';
 const REFETCH_INTERVAL_MS = 3000;
 const PENDING_READING: BoxReading = { status: 'pending' };
 
-/** Unlike `useAgentQuery`, this also asks an unreachable box, and never shows a cached reading. */
+/** Unlike `useAgentQuery`, this also asks an unreachable box, and keeps no reading between visits. */
 function useBoxReading(boxId: string) {
   const { pollBox, queryClient, telemetryStore } = useAppRuntime();
   const client = useAgentClient();

@@ -7,6 +7,7 @@ import type { LauncherTarget, LaunchTarget } from '../types/game.types';
 import { useActiveBox, useAgentClient } from './useActiveBox';
 import { useAppRuntime } from './useAppRuntime';
 import { useBoxStatus } from './useBoxStatus';
+import { useIsLocalNetworkDenied } from './useIsLocalNetworkDenied';
 import { useCanConnect } from './usePhoneMonitor';
 import { useToastStore } from './useStores';
 import { useToast } from './useToast';
@@ -30,7 +31,9 @@ export function useLaunch({ onNotAllowed }: LaunchOptions = {}): (target: Launch
   const box = useActiveBox();
   const agentClient = useAgentClient();
   const status = useBoxStatus(box.id);
-  const canConnect = useCanConnect();
+  const isUnreachable = status === 'unreachable';
+  const isAccessDenied = useIsLocalNetworkDenied({ isEnabled: isUnreachable }) && isUnreachable;
+  const canConnect = useCanConnect() && !isAccessDenied;
   const { showToast } = useToast();
   const hideToast = useToastStore((state) => state.hideToast);
   const lockDeadlinesRef = useRef(new Map<string, number>());

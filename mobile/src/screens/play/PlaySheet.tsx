@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
-import { EqualColumns } from '../../components/EqualColumns';
 import { ListGroup } from '../../components/ListGroup';
 import { Sheet } from '../../components/Sheet';
 import { useActiveBox } from '../../hooks/useActiveBox';
@@ -14,6 +13,7 @@ import { useWakeLock } from '../../hooks/useWakeLock';
 import { canSkipStep, getStepStatus } from '../../services/play/playRules';
 import type { PlaySequence } from '../../services/play/playSequence';
 import { getInputLabel } from '../../services/tv/tvStatus';
+import { spacing } from '../../theme';
 import { PlayHeading } from './PlayHeading';
 import { PlayStepRow } from './PlayStepRow';
 
@@ -50,6 +50,7 @@ function SequenceSheet({ sequence, onClose }: SequenceSheetProps) {
   const { outcomes, failureMessage } = progress;
   const hasFailed = failureMessage !== null;
   const stepIndex = outcomes.length;
+  const canSkip = canSkipStep(sequence.steps[stepIndex]?.id, hasFailed);
 
   // A start from power-off can outlast the phone's auto-lock, which would interrupt the sequence.
   useWakeLock(!hasFailed);
@@ -59,7 +60,7 @@ function SequenceSheet({ sequence, onClose }: SequenceSheetProps) {
   }, [failureMessage]);
 
   return (
-    <Sheet onClose={onClose}>
+    <Sheet ignoresBackdropPress onClose={onClose}>
       <PlayHeading boxId={box.id} target={target} />
       <ListGroup>
         {sequence.steps.map(({ id }, index) => (
@@ -72,18 +73,34 @@ function SequenceSheet({ sequence, onClose }: SequenceSheetProps) {
           />
         ))}
       </ListGroup>
-      {hasFailed && (
-        <Button label={t('common.retry')} onPress={() => void sequence.runRemainingSteps()} />
-      )}
-      <EqualColumns>
-        <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+      <View style={styles.buttons}>
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          onPress={onClose}
+          style={styles.button}
+        />
         <Button
           label={t('play.skip')}
           variant="secondary"
-          isDisabled={!canSkipStep(sequence.steps[stepIndex]?.id, hasFailed)}
+          isDisabled={!canSkip}
           onPress={() => sequence.skipStep(stepIndex)}
+          style={styles.button}
         />
-      </EqualColumns>
+        {hasFailed && (
+          <Button
+            label={t('common.retry')}
+            onPress={() => void sequence.runRemainingSteps()}
+            style={styles.button}
+          />
+        )}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Equal widths would not fit three labels at 320 pt.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

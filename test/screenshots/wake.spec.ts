@@ -1,0 +1,92 @@
+import { GAME_MODE_UNIT } from '@armrest/dev/simulatedBox/systemd/unitCatalog';
+import { expect } from '@playwright/test';
+import { openTab, pressButton } from '../support/browser/pageActions';
+import { seedPairedBox } from '../support/phone/seedPhone';
+import { seedPairedTv } from '../support/phone/seedTv';
+import { test } from './screenshotFixture';
+
+test.beforeEach(async ({ page, home, phone, openApp }) => {
+  await seedPairedBox(phone, home.pc, 'Living room');
+  await seedPairedTv(phone, home.webOsTv, 'HDMI_2');
+  await openApp();
+  await expect(page.getByText(/^Online/)).toBeVisible();
+});
+
+test('the black-screen check', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+  home.webOsTv.setState({ inputId: 'HDMI_1' });
+  await pressButton(page, 'Why is my TV black?');
+  await expect(page.getByText('The TV is on another input')).toBeVisible();
+  await saveScreenshot('black-screen-input');
+
+  await pressButton(page, 'Switch to HDMI 2');
+  await expect(page.getByText('Everything looks fine')).toBeVisible();
+  await saveScreenshot('black-screen-passed');
+});
+
+test('black-screen faults of the box', async ({ page, home, saveScreenshot }) => {
+  home.pc.systemd.setUnitState(GAME_MODE_UNIT, 'crash-looping');
+  await pressButton(page, 'Why is my TV black?');
+  await expect(page.getByText('Game Mode keeps crashing')).toBeVisible();
+  await saveScreenshot('black-screen-crash-loop');
+
+  await home.pc.power.shutDownTo('off');
+  await expect(page.getByRole('button', { name: 'Wake Living room' })).toBeVisible();
+  await saveScreenshot('black-screen-box-off');
+
+  home.pc.power.pressPowerButton();
+  home.pc.systemd.setSession('unknown');
+  await expect(page.getByText('Waiting for the picture…')).toBeVisible();
+  await saveScreenshot('black-screen-starting');
+
+  home.conditions.setState({ isOffline: true });
+  await expect(page.getByText('Not checked: no home network')).toHaveCount(6);
+  await saveScreenshot('black-screen-offline');
+});
+
+test('the Sleep sheet', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+  await openTab(page, 'Actions');
+  await pressButton(page, 'Sleep');
+  await expect(page.getByText('Turn off the TV too')).toBeVisible();
+  await saveScreenshot('sleep');
+
+  await pressButton(page, 'Cancel');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  home.pc.hardware.setWakeOnLanEnabled(false);
+  await pressButton(page, 'Sleep');
+  await expect(page.getByText("You'll need its power button")).toBeVisible();
+  await saveScreenshot('sleep-without-wake');
+});
+
+test('waking a box', async ({ page, home, saveScreenshot }) => {
+  test.slow();
+  home.pc.hardware.setWakeOnLanEnabled(false);
+  await home.pc.power.shutDownTo('asleep');
+  await pressButton(page, 'Wake');
+  await saveScreenshot('wake-progress');
+
+  await pressButton(page, 'Fleet');
+  await saveScreenshot('wake-fleet-progress');
+
+  await expect(page.getByRole('button', { name: 'Wake' })).toBeEnabled({ timeout: 90_000 });
+  await saveScreenshot('wake-fleet-timeout');
+
+  await pressButton(page, 'Go back');
+  await saveScreenshot('wake-timeout');
+});
+
+test('one-tap play', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+  await openTab(page, 'Games');
+  await expect(page.getByTestId('cover-Tidewalker')).toBeVisible();
+  home.pc.hardware.setWakeOnLanEnabled(false);
+  await home.pc.power.shutDownTo('asleep');
+  await pressButton(page, 'Tidewalker');
+  await expect(page.getByText('Waking Living room…')).toBeVisible();
+  await saveScreenshot('play-steps');
+
+  await pressButton(page, 'Cancel');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  home.webOsTv.forgetPairings();
+  await pressButton(page, 'Tidewalker');
+  await expect(page.getByText(/^The TV has forgotten this phone/)).toBeVisible();
+  await saveScreenshot('play-step-failed');
+});
