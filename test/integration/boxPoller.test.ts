@@ -1,7 +1,8 @@
 import { SimulatedHome } from '@armrest/dev/simulatedHome';
+import { deleteBoxRow, selectBoxes } from '@armrest/mobile/src/database/boxes.repository';
 import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
 import { registerCleanup } from '../support/cleanup';
-import { createTestPhone, seedPairedBox } from '../support/seedPhone';
+import { createTestPhone, seedPairedBox } from '../support/phone/seedPhone';
 import { waitUntil } from '../support/waitUntil';
 
 async function startRuntime() {
@@ -52,6 +53,26 @@ test('a box whose connection hangs delays no other', async () => {
     status: 'connecting',
     consecutiveFailureCount: 0,
   });
+});
+
+test('a poll that the app cancels is not a failure of the box', async () => {
+  const { pollBox, pcId, boxesStore, getLiveState } = await startRuntime();
+  await pollBox(pcId);
+
+  const poll = pollBox(pcId);
+  boxesStore.getState().agentClients[pcId].closeConnections();
+  await poll;
+
+  expect(getLiveState(pcId)).toMatchObject({ consecutiveFailureCount: 0, lastFailure: null });
+});
+
+test('a profile update that overlaps a deletion does not restore the box', async () => {
+  const { pcId, handheldId, boxesStore, database } = await startRuntime();
+  await deleteBoxRow(database, pcId);
+
+  await boxesStore.getState().updateAgentProfile(pcId, { agentVersion: '2.0.0' });
+
+  expect(await selectBoxes(database)).toMatchObject([{ box: { id: handheldId } }]);
 });
 
 test('a new box watches its display manager, Game Mode session and agent', async () => {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import type { SqlDatabase } from '../platform/storage.types';
-import type { Box, BoxPresence } from '../types/box.types';
+import type { SqlDatabase, SqlValue } from '../platform/storage.types';
+import type { AgentProfile, Box, BoxPresence } from '../types/box.types';
 import { booleanColumnSchema, stringArrayColumnSchema } from './columnSchemas';
 
 const boxRowSchema = z
@@ -40,28 +40,36 @@ export async function selectBoxes(database: SqlDatabase): Promise<StoredBox[]> {
     .parse(await database.selectRows('SELECT * FROM boxes ORDER BY rowid'));
 }
 
-/** Inserts `box`, or updates the fields that its agent reports. */
-export function upsertBox(database: SqlDatabase, box: Box): Promise<void> {
+function listProfileValues(profile: AgentProfile): SqlValue[] {
+  return [
+    profile.hostname,
+    profile.serviceName,
+    profile.lastIp,
+    profile.port,
+    profile.agentVersion,
+    JSON.stringify(profile.capabilities),
+    JSON.stringify(profile.macAddresses),
+  ];
+}
+
+export function insertBox(database: SqlDatabase, box: Box): Promise<void> {
   return database.runStatement(
     `INSERT INTO boxes (id, name, certFingerprint, tokenRef, createdAt,
        hostname, serviceName, lastIp, port, agentVersion, capabilities, macAddresses)
-     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10, ?11, ?12)
-     ON CONFLICT (id) DO UPDATE SET hostname = ?6, serviceName = ?7, lastIp = ?8, port = ?9,
-       agentVersion = ?10, capabilities = ?11, macAddresses = ?12`,
-    [
-      box.id,
-      box.name,
-      box.certFingerprint,
-      box.tokenRef,
-      box.createdAt,
-      box.hostname,
-      box.serviceName,
-      box.lastIp,
-      box.port,
-      box.agentVersion,
-      JSON.stringify(box.capabilities),
-      JSON.stringify(box.macAddresses),
-    ],
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [box.id, box.name, box.certFingerprint, box.tokenRef, box.createdAt, ...listProfileValues(box)],
+  );
+}
+
+export function updateBoxProfile(
+  database: SqlDatabase,
+  boxId: string,
+  profile: AgentProfile,
+): Promise<void> {
+  return database.runStatement(
+    `UPDATE boxes SET hostname = ?, serviceName = ?, lastIp = ?, port = ?, agentVersion = ?,
+       capabilities = ?, macAddresses = ? WHERE id = ?`,
+    [...listProfileValues(profile), boxId],
   );
 }
 

@@ -2,11 +2,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import {
   deleteBoxRow,
+  insertBox,
   selectBoxes,
   updateActiveBox,
   updateBoxName,
   updateBoxPresence,
-  upsertBox,
+  updateBoxProfile,
 } from '../database/boxes.repository';
 import { replaceWatchedUnits, selectWatchedUnits } from '../database/watchedServices.repository';
 import type { PlatformServices } from '../platform/platform.types';
@@ -69,7 +70,8 @@ export async function createBoxesStore({
       const box = knownBox ? { ...knownBox, ...profile } : createBox(profile, now);
       const presence = { isRevoked: false, lastSeenAt: now };
       await platform.keychain.setSecret(box.tokenRef, token);
-      await upsertBox(database, box);
+      if (knownBox) await updateBoxProfile(database, box.id, profile);
+      else await insertBox(database, box);
       await updateBoxPresence(database, box.id, presence);
 
       attachAgentClient(box, token, presence);
@@ -83,7 +85,7 @@ export async function createBoxesStore({
       const box = findBox(get(), boxId);
       if (!box || JSON.stringify(box) === JSON.stringify({ ...box, ...changes })) return;
       mergeIntoBox(boxId, changes);
-      await upsertBox(database, { ...box, ...changes });
+      await updateBoxProfile(database, boxId, { ...box, ...changes });
     },
 
     async renameBox(boxId, name) {
