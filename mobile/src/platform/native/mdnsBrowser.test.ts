@@ -5,6 +5,7 @@ import {
   listScannedServiceTypes,
 } from './testing/fakeZeroconfModule';
 import { PermissionsAndroid, Platform } from 'react-native';
+import type { MdnsBrowser } from '../network.types';
 import { createMdnsBrowser } from './mdnsBrowser';
 
 const NATIVE_BOX = {
@@ -22,9 +23,12 @@ const EXPECTED_BOX = {
   txt: { v: '1' },
 };
 
-const mdns = createMdnsBrowser();
+let mdns: MdnsBrowser;
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  mdns = createMdnsBrowser();
+});
 
 describe('browseServices', () => {
   const onChange = jest.fn();
@@ -144,6 +148,19 @@ describe('resolveService', () => {
     void mdns.resolveService('armrest', 'steamdeck', 1500);
 
     expect(await mdns.resolveService('armrest', 'bazzite-3fa9', 1500)).toEqual(EXPECTED_BOX);
+  });
+
+  test.each([
+    [4000, 1],
+    [60_000, 2],
+  ])('a retry %i ms into an unanswered query makes %i native calls', async (delayMs, callCount) => {
+    fakeZeroconfModule.resolveService.mockClear().mockReturnValue(new Promise(() => undefined));
+    void mdns.resolveService('armrest', 'steamdeck', 1500);
+    await jest.advanceTimersByTimeAsync(delayMs);
+
+    void mdns.resolveService('armrest', 'steamdeck', 1500);
+
+    expect(fakeZeroconfModule.resolveService).toHaveBeenCalledTimes(callCount);
   });
 
   test('returns null when the native module rejects', async () => {

@@ -1,11 +1,14 @@
 import { raceWithTimeout } from '@armrest/shared';
 import Zeroconf, { type Service } from 'react-native-zeroconf';
+import { createCallDeduplicator } from '../../utils/callDeduplicator';
 import type { DiscoveredService, MdnsBrowser } from '../network.types';
 
 // iOS advertises this type during the access check. With the agent's type, other phones would list
 // this phone as a box. app.config.ts declares it in NSBonjourServices.
 const ACCESS_PROBE_SERVICE_TYPE = 'armrest-probe';
 const BROWSE_RESTART_DELAY_MS = 2000;
+// Android never settles a resolution that `NsdManager` refuses with an exception.
+const MAX_PENDING_RESOLUTION_MS = 60_000;
 const MS_PER_SECOND = 1000;
 
 function convertService({ name, host, ipv4, port, txt }: Service): DiscoveredService | null {
@@ -52,17 +55,19 @@ export function createMdnsBrowser(): MdnsBrowser {
   const zeroconf = new Zeroconf();
   // An instance that has not scanned would collect the results of every other instance.
   zeroconf.removeDeviceListeners();
+  const startOrJoinResolution = createCallDeduplicator<string, Service>();
 
   return {
     browseServices,
 
     resolveService(serviceType, serviceName, timeoutMs) {
-      const resolution = zeroconf.resolveService({
-        type: serviceType,
-        name: serviceName,
-        timeout: timeoutMs / MS_PER_SECOND,
-      });
-      // Before Android 14, resolutions are queued, and the native timeout excludes the queued time.
+      const query = { type: serviceType, name: serviceName, timeout: timeoutMs / MS_PER_SECOND };
+      // Before Android 14, resolutions run one at a time. Retries for boxes that are off would fill
+      // that queue faster than it drains, and discovery waits in the same queue.
+      const resolution = startOrJoinResolution(`${serviceName}.${serviceType}`, () =>
+        raceWithTimeout(zeroconf.resolveService(query), MAX_PENDING_RESOLUTION_MS, 'mDNS query'),
+      );
+      // The native timeout excludes the time in the queue.
       return raceWithTimeout(resolution, timeoutMs, 'mDNS resolution').then(
         convertService,
         () => null,
