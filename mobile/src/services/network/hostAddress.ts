@@ -36,7 +36,7 @@ export function formatMdnsHostname(hostname: string): string {
   return lowercaseName.endsWith(MDNS_SUFFIX) ? lowercaseName : lowercaseName + MDNS_SUFFIX;
 }
 
-function isValidPort(portText: string): boolean {
+export function isValidPort(portText: string): boolean {
   return /^\d+$/.test(portText) && Number(portText) >= 1 && Number(portText) <= MAX_PORT;
 }
 

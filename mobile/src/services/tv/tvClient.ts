@@ -1,3 +1,4 @@
+import { createCallDeduplicator } from '../../utils/callDeduplicator';
 import type { TvClient, TvClientOptions, TvCommandResult, TvState } from './tv.types';
 import { turnOnTv } from './turnOnTv';
 import { TvConnection } from './tvConnection';
@@ -14,7 +15,8 @@ export function createTvClient(options: TvClientOptions): TvClient {
   // A copy, so that the result of `pairTv` holds no stale field of a `Tv`, such as its name.
   const { kind, ip, clientKeyRef, macAddresses, requiresTls } = options.endpoint;
   let endpoint = { kind, ip, clientKeyRef, macAddresses, requiresTls };
-  const pendingToggles = new Map<string, Promise<TvCommandResult>>();
+  // A toggle that is sent twice undoes itself.
+  const startOrJoinToggle = createCallDeduplicator<string, TvCommandResult>();
 
   const protocol = TV_PROTOCOLS[kind];
   const connection = new TvConnection({
@@ -36,15 +38,6 @@ export function createTvClient(options: TvClientOptions): TvClient {
     return isExpected(await connection.waitForState(isSettled, timeoutMs)) ? 'confirmed' : 'sent';
   }
 
-  /** A repeated call joins the pending one: a toggle that is sent twice undoes itself. */
-  function runToggle(toggleName: string, sendToggle: () => Promise<TvCommandResult>) {
-    const result =
-      pendingToggles.get(toggleName) ??
-      sendToggle().finally(() => pendingToggles.delete(toggleName));
-    pendingToggles.set(toggleName, result);
-    return result;
-  }
-
   return {
     getState: connection.getState,
     subscribe: connection.subscribe,
@@ -62,7 +55,7 @@ export function createTvClient(options: TvClientOptions): TvClient {
     },
 
     setPower: (isOn, signal) =>
-      runToggle(`power=${String(isOn)}`, async () => {
+      startOrJoinToggle(`power=${String(isOn)}`, async () => {
         if (isOn) {
           await turnOnTv(connection, { endpoint, sendWakePackets, signal });
           return 'confirmed';
@@ -83,7 +76,7 @@ export function createTvClient(options: TvClientOptions): TvClient {
     },
 
     setMute: (isMuted) =>
-      runToggle(`mute=${String(isMuted)}`, async () => {
+      startOrJoinToggle(`mute=${String(isMuted)}`, async () => {
         await connection.getSession().setMute(isMuted);
         return waitForReport((state) => state.isMuted === isMuted, AUDIO_REPORT_TIMEOUT_MS);
       }),

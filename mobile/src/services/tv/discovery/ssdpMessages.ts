@@ -1,11 +1,11 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { decodeXML } from 'entities/decode';
+import { isValidPort } from '../../network/hostAddress';
 
 export const SSDP_ADDRESS = '239.255.255.250';
 export const SSDP_PORT = 1900;
 const WEBOS_SEARCH_TARGET = 'urn:lge-com:service:webos-second-screen:1';
-const DEFAULT_HTTP_PORT = 80;
-const MAX_PORT = 65_535;
+const DEFAULT_HTTP_PORT = '80';
 const HTTP_URL_PATTERN = /^http:\/\/([\d.]+)(?::(\d+))?(\/[!-~]*)?$/i;
 
 export const SEARCH_REQUEST = utf8ToBytes(
@@ -29,9 +29,8 @@ function findHeader(responseText: string, headerName: 'ST' | 'LOCATION'): string
 }
 
 function parseLocation(url: string, senderIp: string): DescriptionLocation | null {
-  const [, host, portText, path = '/'] = HTTP_URL_PATTERN.exec(url) ?? [];
-  const port = Number(portText ?? DEFAULT_HTTP_PORT);
-  return host === senderIp && port > 0 && port <= MAX_PORT ? { port, path } : null;
+  const [, host, portText = DEFAULT_HTTP_PORT, path = '/'] = HTTP_URL_PATTERN.exec(url) ?? [];
+  return host === senderIp && isValidPort(portText) ? { port: Number(portText), path } : null;
 }
 
 /**

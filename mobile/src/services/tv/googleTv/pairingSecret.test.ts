@@ -14,7 +14,7 @@ test('matches the reference vector', () => {
   expect(computeSecretHex('18000A')).toBe(EXPECTED_SECRET);
 });
 
-test.each(['18000a', ' 18 00 0A\r\n', '180-00A', '１８０００Ａ', '18OoOA'])(
+test.each(['18000a', ' 18 00 0A\r\n', '180-00A', '１８０００Ａ', '18OoOA', '\u200e١٨٠٠٠A'])(
   'accepts the code typed as %j',
   (code) => {
     expect(computeSecretHex(code)).toBe(EXPECTED_SECRET);

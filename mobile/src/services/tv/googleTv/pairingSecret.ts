@@ -1,13 +1,17 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import type { RsaPublicKey } from '../../../platform/network.types';
+import { normalizeTypedText } from '../../network/typedText';
 import { TvError } from '../tvError';
 
 export const PAIRING_CODE_LENGTH = 6;
 
-/** Accepts any case, full-width forms, spaces, dashes, and the letter O for zero. */
+/** Accepts any case, other scripts' digits, spaces, dashes, and the letter O for zero. */
 function parsePairingCode(typedCode: string): Uint8Array {
-  const code = typedCode.normalize('NFKC').toLowerCase().replace(/[\s-]/g, '').replaceAll('o', '0');
+  const code = normalizeTypedText(typedCode)
+    .toLowerCase()
+    .replace(/[\s-]/g, '')
+    .replaceAll('o', '0');
   if (code.length !== PAIRING_CODE_LENGTH || /[^0-9a-f]/.test(code)) {
     const message = `Pairing code is not ${PAIRING_CODE_LENGTH} hexadecimal characters`;
     throw new TvError('malformed_code', `${message}: length=${code.length}`);
