@@ -1,12 +1,12 @@
 import { displayStatusSchema } from '@armrest/shared';
-import { createAgentContext } from '../agentContext';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { createRouteClient } from '../testing/createRouteClient';
 import { createTestHost } from '../testing/createTestHost';
 import { createDisplayRoutes } from './display.routes';
 
 async function requestDisplayStatus(host: LinuxHost) {
-  const response = await createDisplayRoutes(createAgentContext(host)).request('/display');
-  return displayStatusSchema.parse(await response.json());
+  const { body } = await createRouteClient(createDisplayRoutes, host).get('/display');
+  return displayStatusSchema.parse(body);
 }
 
 test('gives null for every part that cannot be read', async () => {

@@ -35,6 +35,23 @@ test('serves a paired phone while 128 silent connections are open', async () => 
   await oldestClosed;
 });
 
+test("evicts a silent connection instead of a paired phone's older one", async () => {
+  const agent = await startTestAgent();
+  const token = await pairDevice(agent);
+  const phoneSocket = connectTls(agent.port, '127.0.0.1', { rejectUnauthorized: false });
+  phoneSocket.write(`GET /v1/info HTTP/1.1\r\nHost: box\r\nAuthorization: Bearer ${token}\r\n\r\n`);
+  await once(phoneSocket, 'data');
+  const silentSocket = await openSilentConnection(agent.port);
+  const firstClosed = Promise.race([
+    once(phoneSocket, 'close').then(() => 'phone'),
+    once(silentSocket, 'close').then(() => 'silent'),
+  ]);
+
+  await Promise.all(Array.from({ length: 127 }, () => openSilentConnection(agent.port)));
+
+  expect(await firstClosed).toBe('silent');
+});
+
 test('closes the connection of a peer outside the LAN before the TLS handshake', async () => {
   const agent = await startTestAgent();
   jest.spyOn(peerAddress, 'isLanPeer').mockReturnValue(false);

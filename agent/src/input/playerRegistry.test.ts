@@ -124,6 +124,22 @@ describe('a held button', () => {
   });
 });
 
+test('releases the held key and discards the queued one when the channel closes', async () => {
+  const { connectPhone, devices } = createRegistry();
+  const phone = await connectPhone();
+  phone.sendMessage({ t: 'key', k: 'Esc' });
+  phone.sendMessage({ t: 'key', k: 'Enter' });
+  await jest.advanceTimersByTimeAsync(0);
+
+  phone.closeChannel();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(devices[2].events).toEqual([
+    [EV_KEY, 1, 1],
+    [EV_KEY, 1, 0],
+  ]);
+});
+
 test('ignores the late messages and the close of a replaced channel', async () => {
   const { connectPhone, devices } = createRegistry();
   const replacedPhone = await connectPhone();
