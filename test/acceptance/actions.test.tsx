@@ -1,12 +1,13 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { recordAgentRequests, stubAgentResponse } from '../support/agentRequests';
-import { renderPairedApp } from '../support/renderApp';
+import { recordAgentRequests, stubAgentResponse } from '../support/agent/agentRequests';
+import { setAppState } from '../support/app/appLifecycle';
+import { renderPairedApp } from '../support/app/renderApp';
+import { findEnabledButton, pressButton } from '../support/app/userActions';
 
 async function renderActions(prepareHome = undefined) {
   const listActionRequests = recordAgentRequests('/v1/actions/');
   const app = await renderPairedApp({ initialTab: 'Actions', prepareHome });
-  const pressButton = async (name) => app.user.press(await findEnabledButton(name));
 
   /** Any earlier request has reached the agent when this later one is answered. */
   async function completeDesktopSwitch() {
@@ -15,15 +16,11 @@ async function renderActions(prepareHome = undefined) {
     await screen.findByText('Living room is on the desktop');
   }
 
-  return { ...app, listActionRequests, pressButton, completeDesktopSwitch };
-}
-
-function findEnabledButton(name) {
-  return screen.findByRole('button', { name, disabled: false });
+  return { ...app, listActionRequests, completeDesktopSwitch };
 }
 
 test('acceptance 6: cancelling the second Power off confirmation sends no request', async () => {
-  const { pressButton, completeDesktopSwitch, listActionRequests } = await renderActions();
+  const { completeDesktopSwitch, listActionRequests } = await renderActions();
 
   await pressButton('Power off');
   await pressButton('Continue');
@@ -35,7 +32,7 @@ test('acceptance 6: cancelling the second Power off confirmation sends no reques
 });
 
 test('acceptance 7: a confirmed session restart runs once and shows a success toast', async () => {
-  const { pressButton, simulatedBox } = await renderActions();
+  const { simulatedBox } = await renderActions();
 
   await pressButton('Restart display session');
   await pressButton('Restart session');
@@ -45,7 +42,7 @@ test('acceptance 7: a confirmed session restart runs once and shows a success to
 });
 
 test('powers the box off after both confirmations', async () => {
-  const { pressButton, simulatedBox } = await renderActions();
+  const { simulatedBox } = await renderActions();
 
   await pressButton('Power off');
   await pressButton('Continue');
@@ -56,7 +53,7 @@ test('powers the box off after both confirmations', async () => {
 });
 
 test('suspends the box after one confirmation', async () => {
-  const { pressButton, simulatedBox } = await renderActions();
+  const { simulatedBox } = await renderActions();
 
   await pressButton('Sleep');
   await pressButton('Put to sleep');
@@ -65,9 +62,7 @@ test('suspends the box after one confirmation', async () => {
 });
 
 test('names the box and the running game in the confirmation', async () => {
-  const { pressButton } = await renderActions((home) =>
-    home.pc.steam.startGame(getSimulatedAppId('Ember Ridge')),
-  );
+  await renderActions((home) => home.pc.steam.startGame(getSimulatedAppId('Ember Ridge')));
 
   await pressButton('Reboot');
 
@@ -76,7 +71,7 @@ test('names the box and the running game in the confirmation', async () => {
 });
 
 test('sends one request for a double tap on the confirmation', async () => {
-  const { pressButton, listActionRequests } = await renderActions();
+  const { listActionRequests } = await renderActions();
   await pressButton('Switch to Desktop');
   const confirmButton = await findEnabledButton('Go to Desktop');
 
@@ -88,7 +83,7 @@ test('sends one request for a double tap on the confirmation', async () => {
 });
 
 test('the second confirmation ignores the second half of a double tap', async () => {
-  const { pressButton, listActionRequests } = await renderActions();
+  const { listActionRequests } = await renderActions();
   await pressButton('Reboot');
 
   fireEvent.press(await findEnabledButton('Continue'));
@@ -99,7 +94,7 @@ test('the second confirmation ignores the second half of a double tap', async ()
 });
 
 test('reports a refusal with its fix and does not resend the request', async () => {
-  const { pressButton, listActionRequests } = await renderActions((home) =>
+  const { listActionRequests } = await renderActions((home) =>
     home.pc.systemd.setPolkitRefusal(true),
   );
 
@@ -111,7 +106,7 @@ test('reports a refusal with its fix and does not resend the request', async () 
 });
 
 test('does not resend an action that failed offline when Wi-Fi returns', async () => {
-  const { home, pressButton, completeDesktopSwitch, simulatedBox } = await renderActions();
+  const { home, completeDesktopSwitch, simulatedBox } = await renderActions();
   await pressButton('Power off');
   await pressButton('Continue');
   home.conditions.setState({ isOffline: true });
@@ -127,7 +122,7 @@ test('does not resend an action that failed offline when Wi-Fi returns', async (
 test('shows the progress of a slow action and keeps Reboot enabled', async () => {
   let finishSwitcher;
   const switcherResult = new Promise((resolve) => (finishSwitcher = resolve));
-  const { pressButton } = await renderActions((home) =>
+  await renderActions((home) =>
     home.pc.machine.installProgram('steamos-session-select', () => switcherResult),
   );
 
@@ -143,8 +138,23 @@ test('shows the progress of a slow action and keeps Reboot enabled', async () =>
   expect(await findEnabledButton('Switch to Desktop')).not.toBeBusy();
 });
 
+test('does not blame the box when the app is left during an action', async () => {
+  const runSwitcher = jest.fn(() => new Promise(() => {}));
+  await renderActions((home) =>
+    home.pc.machine.installProgram('steamos-session-select', runSwitcher),
+  );
+  await pressButton('Switch to Desktop');
+  await pressButton('Go to Desktop');
+  await waitFor(() => expect(runSwitcher).toHaveBeenCalled());
+
+  setAppState('background');
+  setAppState('active');
+
+  expect(await screen.findByText(/^Switch to Desktop: Your phone disconnected/)).toBeOnTheScreen();
+});
+
 test('says so when the box is already in the requested state', async () => {
-  const { pressButton } = await renderActions();
+  await renderActions();
 
   await pressButton('Return to Game Mode');
   await pressButton('Go to Game Mode');
@@ -153,7 +163,7 @@ test('says so when the box is already in the requested state', async () => {
 });
 
 test('a long-press on Big Picture closes it in a desktop session', async () => {
-  const { user, pressButton, listActionRequests } = await renderActions((home) =>
+  const { user, listActionRequests } = await renderActions((home) =>
     home.pc.systemd.setSession('desktop'),
   );
 
@@ -194,7 +204,7 @@ test('disables the actions of a revoked box', async () => {
 
 test('loads the actions again after a failure', async () => {
   const removeStub = stubAgentResponse('/v1/actions', {});
-  const { pressButton } = await renderActions();
+  await renderActions();
   await screen.findByText("Couldn't load the actions");
 
   removeStub();
@@ -221,7 +231,7 @@ describe('with a newer agent', () => {
   });
 
   test('confirms an action of an unknown danger level twice', async () => {
-    const { pressButton } = await renderActions();
+    await renderActions();
 
     await pressButton('Sleep');
     await pressButton('Continue');

@@ -2,11 +2,13 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 import type { PlatformServices } from '../platform/platform.types';
 import type { AgentClient } from '../services/agent/agentClient.types';
+import { hasErrorCode } from '../services/agent/agentError';
 import { fetchAgentInfo } from '../services/agent/api/info.api';
 import { fetchServices } from '../services/agent/api/services.api';
 import { fetchTelemetry } from '../services/agent/api/telemetry.api';
 import { formatMdnsHostname } from '../services/network/hostAddress';
 import { applyPollFailure, applyPollSuccess } from '../services/polling/liveState';
+import { createCallDeduplicator } from '../utils/callDeduplicator';
 import { runBestEffort } from '../utils/runBestEffort';
 import type { BoxesState } from './boxesStore';
 import type { TelemetryState } from './telemetryStore';
@@ -24,7 +26,7 @@ interface Dependencies {
 export function createBoxPoller({ platform, boxesStore, telemetryStore }: Dependencies): BoxPoller {
   const { updateLiveState } = telemetryStore.getState();
   const { updateAgentProfile, setWatchedUnits } = boxesStore.getState();
-  const activePolls = new Map<AgentClient, Promise<void>>();
+  const startOrJoinPoll = createCallDeduplicator<AgentClient, void>();
 
   /** An agent that has come online can have a new version, hostname or network card. */
   async function refreshAgentProfile(boxId: string, client: AgentClient): Promise<void> {
@@ -56,6 +58,8 @@ export function createBoxPoller({ platform, boxesStore, telemetryStore }: Depend
         });
       });
     } catch (error) {
+      // Leaving the app cancels a poll, which says nothing about the box.
+      if (hasErrorCode(error, 'cancelled')) return;
       updateLiveState(boxId, (state) => applyPollFailure(state, error, platform.getTimeMs()));
       return;
     }
@@ -69,12 +73,6 @@ export function createBoxPoller({ platform, boxesStore, telemetryStore }: Depend
   return async function pollBox(boxId) {
     const client = boxesStore.getState().agentClients[boxId];
     if (!client || telemetryStore.getState().liveStates[boxId]?.status === 'revoked') return;
-    if (!activePolls.has(client)) {
-      activePolls.set(
-        client,
-        runPoll(boxId, client).finally(() => activePolls.delete(client)),
-      );
-    }
-    await activePolls.get(client);
+    await startOrJoinPoll(client, () => runPoll(boxId, client));
   };
 }

@@ -84,10 +84,70 @@ test('does not connect when closeConnections is called during the mDNS lookup', 
   const response = client.sendRequest(REQUEST);
 
   client.closeConnections();
-  await expect(response).rejects.toMatchObject({ errorCode: 'unreachable' });
+  await expect(response).rejects.toMatchObject({ errorCode: 'cancelled' });
   await jest.runAllTimersAsync();
 
   expect(connectTls).not.toHaveBeenCalled();
+});
+
+describe('after the fallback has worked', () => {
+  async function connectByFallback() {
+    const fixture = createClient();
+    const { client, connectTls, resolveService, onConnected } = fixture;
+    connectTls.mockImplementation(() =>
+      Promise.resolve({ socket: new FakeByteSocket(), peerPublicKey: PUBLIC_KEY }),
+    );
+
+    /** Returns the address source of a connection that opens with no delay, or undefined. */
+    async function openConnection(): Promise<string | undefined> {
+      onConnected.mockClear();
+      void Promise.allSettled([client.openWebSocket('/v1/input')]);
+      await jest.advanceTimersByTimeAsync(0);
+      return onConnected.mock.lastCall?.[0].source;
+    }
+
+    await openConnection();
+    resolveService.mockImplementation(resolveAfterTimeout);
+    return { ...fixture, openConnection };
+  }
+
+  test('connects without waiting for mDNS', async () => {
+    const { openConnection } = await connectByFallback();
+
+    expect(await openConnection()).toBe('fallback');
+  });
+
+  test.each([
+    ['closeConnections', 'does not wait', 'fallback'],
+    ['resetConnections', 'waits', undefined],
+  ] as const)('after %s a connection %s for mDNS', async (methodName, _title, expectedSource) => {
+    const { client, openConnection } = await connectByFallback();
+
+    client[methodName]();
+
+    expect(await openConnection()).toBe(expectedSource);
+  });
+
+  test('waits for mDNS again when lastIp has failed', async () => {
+    const { connectTls, openConnection } = await connectByFallback();
+
+    connectTls.mockRejectedValueOnce(new Error('Connection refused'));
+    await openConnection();
+
+    expect(await openConnection()).toBeUndefined();
+  });
+
+  test.each([
+    ['mdns', 'lastIp', ENDPOINT.lastIp],
+    ['fallback', 'another address', '127.0.1.99'],
+  ])('uses the source %s once mDNS reports %s', async (expectedSource, _title, ip) => {
+    const { resolveService, openConnection } = await connectByFallback();
+
+    resolveService.mockResolvedValue({ ip, port: ENDPOINT.port });
+    await openConnection();
+
+    expect(await openConnection()).toBe(expectedSource);
+  });
 });
 
 test('fails without a network call when the token is null', async () => {

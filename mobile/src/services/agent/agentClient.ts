@@ -1,6 +1,7 @@
 import { HttpConnection } from '../network/httpConnection';
 import { openWebSocket } from '../network/webSocket';
 import type { AgentClient, AgentClientOptions, AgentRequest } from './agentClient.types';
+import { AgentConnector } from './agentConnector';
 import { AgentError } from './agentError';
 import {
   buildAuthorizationHeader,
@@ -8,15 +9,15 @@ import {
   parseJsonResponse,
   sendAgentRequest,
 } from './agentRequest';
-import { connectToPairedAgent } from './agentSocket';
 import { ConnectionPool } from './connectionPool';
 
 const UPGRADE_TIMEOUT_MS = 4000;
 
 export function createAgentClient(options: AgentClientOptions): AgentClient {
   const { token, onUnauthorized } = options;
+  const connector = new AgentConnector(options);
   const pool = new ConnectionPool(async (isCancelled) => {
-    const { socket, host } = await connectToPairedAgent(options, isCancelled);
+    const { socket, host } = await connector.openSocket(isCancelled);
     return new HttpConnection(socket, host);
   });
 
@@ -47,10 +48,15 @@ export function createAgentClient(options: AgentClientOptions): AgentClient {
 
     openWebSocket: (path) =>
       runWithToken(async (headers) => {
-        const { socket, host } = await connectToPairedAgent(options);
+        const { socket, host } = await connector.openSocket();
         return openWebSocket(socket, { host, path, headers, timeoutMs: UPGRADE_TIMEOUT_MS });
       }),
 
     closeConnections: () => pool.closeConnections(),
+
+    resetConnections() {
+      pool.closeConnections();
+      connector.resetAddress();
+    },
   };
 }

@@ -44,8 +44,10 @@ export interface AgentClient {
   /** Resolves for a status below 400. */
   sendRequest: (request: AgentRequest) => Promise<HttpResponse>;
   requestJson: <T>(request: AgentRequest, responseSchema: z.ZodType<T>) => Promise<T>;
-  /** Resolves the address again and opens a connection of its own. */
+  /** Opens a connection of its own. */
   openWebSocket: (path: string) => Promise<WebSocketConnection>;
-  /** Closes the HTTP connections. The next request resolves the address and connects again. */
+  /** Closes the HTTP connections, and rejects their requests as `cancelled`. */
   closeConnections: () => void;
+  /** As `closeConnections`, and the next connection waits for mDNS even if the fallback worked. */
+  resetConnections: () => void;
 }

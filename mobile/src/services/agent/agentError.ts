@@ -3,10 +3,11 @@ import type { ErrorCode } from '@armrest/shared';
 /**
  * - `unreachable`: no connection was opened, so the request was not sent.
  * - `no_response`: the request was sent, then it timed out or the connection closed.
+ * - `cancelled`: the app closed the connection, before or after it sent the request.
  * - `invalid_response`: the response is oversized or does not match its schema.
  */
 type TransportErrorCode =
-  'unreachable' | 'no_response' | 'fingerprint_mismatch' | 'invalid_response';
+  'unreachable' | 'no_response' | 'cancelled' | 'fingerprint_mismatch' | 'invalid_response';
 
 export type AgentErrorCode = ErrorCode | TransportErrorCode;
 

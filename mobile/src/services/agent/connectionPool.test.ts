@@ -144,7 +144,7 @@ describe('closeConnections', () => {
 
     pool.closeConnections();
 
-    expect(new Set(await Promise.all(results))).toEqual(new Set(['no_response', 'unreachable']));
+    expect(new Set(await Promise.all(results))).toEqual(new Set(['cancelled']));
     expect(listOpenSockets()).toEqual([]);
     expect(jest.getTimerCount()).toBe(0);
   });

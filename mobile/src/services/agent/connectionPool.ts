@@ -55,7 +55,7 @@ export class ConnectionPool {
     for (const queuedRequest of this.queuedRequests) {
       const message = `Request was cancelled: path=${queuedRequest.request.path}`;
       this.removeFromQueue(queuedRequest);
-      queuedRequest.reject(new AgentError('unreachable', message));
+      queuedRequest.reject(new AgentError('cancelled', message));
     }
     this.connectAttempts.clear();
     for (const connection of this.busyConnections) connection.close();

@@ -133,7 +133,7 @@ test('closes every connection on a deep reset', async () => {
   channel.performDeepReset();
 
   expect(socket.close).toHaveBeenCalled();
-  expect(client.closeConnections).toHaveBeenCalled();
+  expect(client.resetConnections).toHaveBeenCalled();
 });
 
 test('requests new devices on a deep reset, and is not connected before they are ready', async () => {

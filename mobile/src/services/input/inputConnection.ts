@@ -10,7 +10,7 @@ const INITIAL_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 4000;
 const LATENCY_HISTORY_LENGTH = 30;
 
-export type InputClient = Pick<AgentClient, 'openWebSocket' | 'closeConnections'>;
+export type InputClient = Pick<AgentClient, 'openWebSocket' | 'resetConnections'>;
 
 /** Keeps one socket to the agent open, replaces it when it fails, and publishes the status. */
 export class InputConnection {
@@ -43,7 +43,7 @@ export class InputConnection {
   }
 
   performDeepReset(): void {
-    this.client.closeConnections();
+    this.client.resetConnections();
     this.mustRecreateDevices = true;
     if (this.statusStore.getState().state !== 'closed') this.replaceSocket('reconnecting');
   }

@@ -69,7 +69,7 @@ export class HttpConnection {
 
   /** Rejects the request in flight. Idempotent. */
   close(): void {
-    this.closeWithError(new HttpError('no_response', `Request was cancelled: host=${this.host}`));
+    this.closeWithError(new HttpError('cancelled', `Request was cancelled: host=${this.host}`));
   }
 
   private handleData(bytes: Uint8Array): void {

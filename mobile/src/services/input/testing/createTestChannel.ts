@@ -25,7 +25,7 @@ class MockWebSocket implements WebSocketConnection {
 export function createTestChannel() {
   const sockets: MockWebSocket[] = [];
   const client = {
-    closeConnections: jest.fn(),
+    resetConnections: jest.fn(),
     openWebSocket: jest.fn(() => {
       const socket = new MockWebSocket();
       sockets.push(socket);
