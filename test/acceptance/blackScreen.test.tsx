@@ -9,9 +9,9 @@ import { pressButton } from '../support/app/userActions';
 const ALL_PASSED = 'Everything looks fine';
 const RESTART_BUTTONS = ['Restart display session', 'Restart session'];
 
-async function openCheck(injectFault = (_home) => undefined, tvOptions = {}) {
+async function openCheck(injectFault = undefined, tvOptions = {}) {
   const app = await renderLivingRoom('Dashboard', tvOptions);
-  await injectFault(app.home);
+  await injectFault?.(app.home);
   await pressButton('Why is my TV black?');
 
   async function pressButtons(names) {
