@@ -1,0 +1,41 @@
+import { ensureSetup, runWithPassword } from './guest/guestAgent';
+import { INSTALLED_AGENT, runCheckedInGuest, runInGuest } from './guest/guestShell';
+
+let result: Awaited<ReturnType<typeof runWithPassword>>;
+
+beforeAll(async () => {
+  await ensureSetup();
+  result = await runWithPassword(`${INSTALLED_AGENT} uninstall --yes`);
+});
+
+test('reports success', () => {
+  expect(result).toEqual({ exitCode: 0, output: expect.stringMatching(/is uninstalled\.$/) });
+});
+
+test.each([
+  ['file', "find /etc /home /run /usr/local /var -iname '*armrest*'"],
+  ['process', 'pgrep --list-name armrest'],
+  ['linger setting', 'ls /var/lib/systemd/linger'],
+  ['change to .bashrc', 'diff /etc/skel/.bashrc /home/deck/.bashrc'],
+  [
+    'ACL entry',
+    'getfacl -p /dev/uinput /{var,run}/log/journal /var/log/journal/*{,/system*} | grep deck',
+  ],
+])('leaves no %s', async (_, listLeftovers) => {
+  expect((await runInGuest('root', listLeftovers)).output).toBe('');
+});
+
+test('polkit refuses the display manager restart again', async () => {
+  const { output } = await runInGuest(
+    'deck',
+    'systemctl --no-ask-password restart display-manager',
+  );
+
+  expect(output).toContain('Interactive authentication required');
+});
+
+test("keeps the access that journald gave to the user's own log", async () => {
+  const output = await runCheckedInGuest('deck', 'journalctl --user --unit=armrest-agent');
+
+  expect(output).toContain('Listening: ');
+});

@@ -1,0 +1,1 @@
+export { startGuest as default } from './qemuGuest';

@@ -1,0 +1,1 @@
+export { stopGuest as default } from './qemuGuest';
