@@ -66,7 +66,7 @@ test('never finds a process under its former name', () => {
 test.each([
   { age: 'a starting', startTicks: UPTIME_TICKS, delayMs: 0 },
   { age: 'a starting', startTicks: UPTIME_TICKS, delayMs: 10_000 },
-  { age: 'an old', startTicks: 0, delayMs: 15_000 },
+  { age: 'an old', startTicks: 0, delayMs: 25_000 },
 ])('finds $age process under its new name after $delayMs ms', ({ startTicks, delayMs }) => {
   const { host, processTable } = createScannedTable({ processId: 10, name: 'bash', startTicks });
 
@@ -79,7 +79,7 @@ test.each([
 test('finds an old process under its new name after a background scan', async () => {
   const { host, processTable } = createScannedTable({ processId: 10, name: 'bash', startTicks: 0 });
   writeHostFiles(host, buildProcessFiles({ processId: 10, name: 'steam', startTicks: 0 }));
-  jest.advanceTimersByTime(5000);
+  jest.advanceTimersByTime(10_000);
 
   expect(processTable.findProcesses('steam')).toEqual([]);
   await setImmediate();

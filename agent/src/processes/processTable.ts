@@ -6,9 +6,9 @@ import { parseAssignments } from './parseAssignments';
 import { parseProcessStat, type ProcessInfo } from './processStat';
 
 const PROCESS_STARTUP_MS = 5000;
-const FULL_SCAN_INTERVAL_MS = 5000;
-// Above the longest poll interval, so that only the first lookup after a pause reads every process.
-const MAX_CACHE_AGE_MS = 15_000;
+const FULL_SCAN_INTERVAL_MS = 10_000;
+// Exceeds that interval plus the longest poll interval, so only a pause discards the cache.
+const MAX_CACHE_AGE_MS = 25_000;
 
 /**
  * The running processes, from /proc. Reading each one takes several milliseconds in total, so a
