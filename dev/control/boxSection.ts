@@ -5,8 +5,9 @@ import type { Control, ControlSection } from './control.types';
 
 function buildControls(box: SimulatedBox): Control[] {
   const { power, systemd, hardware, audio, input } = box;
-  if (power.state !== 'on')
+  if (power.state !== 'on') {
     return [{ label: 'Power on', runControl: () => power.pressPowerButton() }];
+  }
   if (!box.isAgentRunning) return [{ label: 'Start agent', runControl: () => box.startAgent() }];
 
   function setPermissionsDenied(areDenied: boolean) {

@@ -1,4 +1,5 @@
 import { html } from 'hono/html';
+import { PREVIEW_URL } from '../preview/previewPorts';
 import type { ControlSection } from './control.types';
 
 function renderSection({ title, facts, controls }: ControlSection) {
@@ -20,6 +21,7 @@ export function renderControlPage(sections: ControlSection[]) {
   return html`<!doctype html>
     <html lang="en">
       <meta charset="utf-8" />
+      <link rel="icon" href="data:," />
       <title>Armrest controls</title>
       <style>
         :root {
@@ -62,6 +64,11 @@ export function renderControlPage(sections: ControlSection[]) {
         }
       </style>
       <h1>Armrest controls</h1>
+      <p>
+        Keep <a href="${PREVIEW_URL}" target="_blank">the preview</a> visible in a second window: in
+        a hidden tab the app pauses, as it does in a phone's background. Its latency figures include
+        a development build and a socket relay, so they say nothing about a phone.
+      </p>
       <main>${sections.map(renderSection)}</main>
       <script>
         setInterval(async () => {

@@ -1,8 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo, Server, Socket } from 'node:net';
+import { WAKE_ON_LAN_PORT } from '@armrest/shared';
 import type { SimulatedNetwork } from '../network/simulatedNetwork';
-
-const WAKE_ON_LAN_PORT = 9;
 
 /** Removes one entry from the simulated network. */
 export type Unregister = () => void;

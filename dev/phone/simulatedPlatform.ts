@@ -2,6 +2,7 @@ import type { PlatformServices, QrScanner } from '@armrest/mobile/src/platform/p
 import type { NetworkServices } from '../network/nodeNetworkServices';
 import { createFakeBilling } from './fakeBilling';
 import type { PhoneConditionsStore } from './phoneConditions';
+import { restrictNetworkServices } from './restrictNetworkServices';
 import { openSimulatedDatabase } from './simulatedDatabase';
 import {
   createSimulatedFileCache,
@@ -25,25 +26,8 @@ export function createSimulatedPlatform({
   storage,
   qrScanner,
 }: SimulatedPlatformOptions): PlatformServices {
-  const { sockets } = networkServices;
-
-  async function connectIfPermitted<T>(openConnection: () => Promise<T>): Promise<T> {
-    const { isOffline, isLocalNetworkDenied } = conditions.getState();
-    if (isOffline || isLocalNetworkDenied) throw new Error('Network is unreachable');
-    return openConnection();
-  }
-
   return {
-    sockets: {
-      connectTcp: (options) => connectIfPermitted(() => sockets.connectTcp(options)),
-      connectTls: (options) => connectIfPermitted(() => sockets.connectTls(options)),
-    },
-    openUdpSocket: networkServices.openUdpSocket,
-    mdns: {
-      ...networkServices.mdns,
-      checkLocalNetworkAccess: () =>
-        Promise.resolve(conditions.getState().isLocalNetworkDenied ? 'denied' : 'granted'),
-    },
+    ...restrictNetworkServices(networkServices, conditions),
     watchNetworkStatus(onChange) {
       function reportStatus() {
         const { isOffline } = conditions.getState();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { setAppState } from '../support/app/appLifecycle';
 import { renderPairedApp } from '../support/app/renderApp';
+import { installSkippableTimers } from '../support/skippableTimers';
 
 const mockPollBox = jest.fn();
 
@@ -12,14 +13,7 @@ jest.mock('@armrest/mobile/src/store/boxPoller', () => ({
     ),
 }));
 
-beforeEach(() => {
-  jest.useFakeTimers({
-    advanceTimers: true,
-    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-  });
-});
-
-afterEach(() => jest.useRealTimers());
+beforeEach(installSkippableTimers);
 
 function countPollsDuring(durationMs) {
   mockPollBox.mockClear();

@@ -1,7 +1,7 @@
 import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
 import type { ChannelStatus } from '@armrest/mobile/src/services/input/channelStatus';
-import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
+import { connectInputChannel, waitForChannelState } from '../support/agent/connectInputChannel';
 import { pairClient } from '../support/agent/pairClient';
 import { startPairedClient } from '../support/agent/startPairedClient';
 import { registerCleanup } from '../support/cleanup';
@@ -11,15 +11,9 @@ const PRINTABLE_ASCII = String.fromCharCode(
   ...Array.from({ length: 95 }, (_, index) => 32 + index),
 );
 
-function waitForState(channel: InputChannel, state: ChannelStatus['state']) {
-  return waitUntil(() => channel.statusStore.getState().state === state);
-}
-
-async function openChannel(client: AgentClient, state: ChannelStatus['state'] = 'connected') {
-  const channel = new InputChannel(client);
+async function openChannel(client: AgentClient, expectedState?: ChannelStatus['state']) {
+  const channel = await connectInputChannel(client, expectedState);
   registerCleanup(() => channel.closeChannel());
-  channel.openChannel();
-  await waitForState(channel, state);
   return channel;
 }
 
@@ -113,7 +107,7 @@ test('releases a held button on a session change, then accepts new input', async
 
   simulatedBox.systemd.setSession('desktop');
   await waitUntil(() => channel.statusStore.getState().reconnectCount === 1);
-  await waitForState(channel, 'connected');
+  await waitForChannelState(channel, 'connected');
   channel.setButton('B', true);
   await waitUntil(() => input.getButtonEdges().length === 3);
 
@@ -126,7 +120,7 @@ test('keeps the pad, in its neutral state, across a plain reconnect', async () =
 
   channel.closeChannel();
   channel.openChannel();
-  await waitForState(channel, 'connected');
+  await waitForChannelState(channel, 'connected');
 
   expect(input.getPadState()).toEqual(NEUTRAL_PAD_STATE);
   expect(input.getDeviceCounts()).toEqual({ createdCount: 3, destroyedCount: 0 });
@@ -136,7 +130,7 @@ test('recreates the devices on a deep reset', async () => {
   const { channel, input } = await startConnectedChannel();
 
   channel.performDeepReset();
-  await waitForState(channel, 'connected');
+  await waitForChannelState(channel, 'connected');
 
   expect(input.getDeviceCounts()).toEqual({ createdCount: 6, destroyedCount: 3 });
 });
@@ -145,9 +139,9 @@ test('reconnects after the agent restarts', async () => {
   const { channel, input, simulatedBox } = await startWithHeldButton();
 
   await simulatedBox.stopAgent();
-  await waitForState(channel, 'reconnecting');
+  await waitForChannelState(channel, 'reconnecting');
   await simulatedBox.startAgent();
-  await waitForState(channel, 'connected');
+  await waitForChannelState(channel, 'connected');
 
   expect(input.getPadState()).toEqual(NEUTRAL_PAD_STATE);
 });
@@ -156,7 +150,7 @@ test('removes the pad and closes the channel when the token is revoked', async (
   const { channel, input, simulatedBox } = await startWithHeldButton();
 
   simulatedBox.revokeAllDevices();
-  await waitForState(channel, 'closed');
+  await waitForChannelState(channel, 'closed');
 
   expect(input.getPadState()).toBeNull();
   expect(channel.statusStore.getState().lastError?.errorCode).toBe('unauthorized');
@@ -191,7 +185,7 @@ test('connects on a deep reset once uinput access is granted', async () => {
 
   simulatedBox.input.hasUinputAccess = true;
   channel.performDeepReset();
-  await waitForState(channel, 'connected');
+  await waitForChannelState(channel, 'connected');
 
   expect(simulatedBox.input.getPadState()).toEqual(NEUTRAL_PAD_STATE);
 });

@@ -1,9 +1,9 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
-import { SimulatedHome } from '@armrest/dev/simulatedHome';
 import '@armrest/mobile/src/locales/i18n';
 import { createAppRuntime } from '@armrest/mobile/src/store/appRuntime';
 import { recordAgentRequests } from '../support/agent/agentRequests';
 import { registerCleanup } from '../support/cleanup';
+import { createTestHome } from '../support/createTestHome';
 import { createTestPhone, seedPairedBox } from '../support/phone/seedPhone';
 import { seedPairedTv } from '../support/phone/seedTv';
 import { installSkippableTimers } from '../support/skippableTimers';
@@ -13,8 +13,7 @@ const APP_ID = getSimulatedAppId('Tidewalker');
 const GAME = { kind: 'game', name: 'Tidewalker', appId: APP_ID, coverUrl: null };
 
 async function startLivingRoom({ tvName = 'webOsTv', linkedInputId = 'HDMI_2' } = {}) {
-  const home = new SimulatedHome();
-  registerCleanup(() => home.destroyDevices());
+  const home = createTestHome();
   await home.startBox(home.pc);
   const phone = createTestPhone(home);
   const boxId = await seedPairedBox(phone, home.pc, 'Living room');

@@ -1,7 +1,16 @@
 const cleanupFunctions: (() => unknown)[] = [];
 
 afterEach(async () => {
-  for (const runCleanup of cleanupFunctions.splice(0).reverse()) await runCleanup();
+  const errors: unknown[] = [];
+  // A skipped function would leave a server listening, and Jest would never exit.
+  for (const runCleanup of cleanupFunctions.splice(0).reverse()) {
+    try {
+      await runCleanup();
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) throw errors[0];
 });
 
 /** Runs `runCleanup` after the current test, in the reverse order of registration. */

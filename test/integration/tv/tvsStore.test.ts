@@ -1,8 +1,8 @@
-import { SimulatedHome } from '@armrest/dev/simulatedHome';
 import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
 import { createTvsStore } from '@armrest/mobile/src/store/tvsStore';
 import { createWakeSender } from '@armrest/mobile/src/store/wakeSender';
 import { registerCleanup } from '../../support/cleanup';
+import { createTestHome } from '../../support/createTestHome';
 import { createTestPhone, seedPairedBox } from '../../support/phone/seedPhone';
 import { answerPairingStep, seedPairedTv } from '../../support/phone/seedTv';
 import { waitUntil } from '../../support/waitUntil';
@@ -18,8 +18,7 @@ async function loadStores({ platform }) {
 
 /** Both boxes and both TVs are paired. The PC is active, on HDMI 2 of the LG TV. */
 async function startPairedHome() {
-  const home = new SimulatedHome();
-  registerCleanup(() => home.destroyDevices());
+  const home = createTestHome();
   await home.startDevices();
   const phone = createTestPhone(home);
   await seedPairedBox(phone, home.handheld, 'Steam Deck');

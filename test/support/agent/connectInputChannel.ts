@@ -1,11 +1,27 @@
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
+import type { ChannelStatus } from '@armrest/mobile/src/services/input/channelStatus';
 import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
 import { waitUntil } from '../waitUntil';
 
+type ChannelState = ChannelStatus['state'];
+
+export function waitForChannelState(channel: InputChannel, state: ChannelState): Promise<void> {
+  return waitUntil(() => channel.statusStore.getState().state === state);
+}
+
 /** The caller closes the channel. */
-export async function connectInputChannel(client: AgentClient): Promise<InputChannel> {
+export async function connectInputChannel(
+  client: AgentClient,
+  expectedState: ChannelState = 'connected',
+): Promise<InputChannel> {
   const channel = new InputChannel(client);
   channel.openChannel();
-  await waitUntil(() => channel.statusStore.getState().state === 'connected');
-  return channel;
+  try {
+    await waitForChannelState(channel, expectedState);
+    return channel;
+  } catch (error) {
+    // An open channel reconnects forever, which would keep the process alive.
+    channel.closeChannel();
+    throw error;
+  }
 }

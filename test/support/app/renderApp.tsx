@@ -1,10 +1,12 @@
 import { createSimulatedQrScanner } from '@armrest/dev/phone/simulatedQrScanner';
-import { SimulatedHome } from '@armrest/dev/simulatedHome';
+import type { SimulatedHome } from '@armrest/dev/simulatedHome';
 import { App } from '@armrest/mobile/src/App';
 import type { BoxTabRoutes } from '@armrest/mobile/src/types/navigation.types';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { registerCleanup } from '../cleanup';
+import { createTestHome } from '../createTestHome';
 import { createTestPhone, seedPairedBox, type TestPhone } from '../phone/seedPhone';
+import { openTab } from './userActions';
 
 interface RenderOptions {
   /** Runs before the app starts. Only the Bazzite PC, `home.pc`, is running. */
@@ -17,8 +19,7 @@ interface PairedRenderOptions extends RenderOptions {
 
 /** Renders the real app on a phone with no data, beside a simulated box with an open PIN. */
 export async function renderApp({ prepareHome }: RenderOptions = {}) {
-  const home = new SimulatedHome();
-  registerCleanup(() => home.destroyDevices());
+  const home = createTestHome();
   await home.startBox(home.pc);
   const phone = createTestPhone(home, createSimulatedQrScanner(home.conditions));
   await prepareHome?.(home, phone);
@@ -44,6 +45,6 @@ export async function renderPairedApp({ initialTab, prepareHome }: PairedRenderO
     },
   });
   await screen.findByText(/^Online/);
-  if (initialTab) await app.user.press(screen.getByRole('tab', { name: initialTab }));
+  if (initialTab) await openTab(initialTab);
   return app;
 }
