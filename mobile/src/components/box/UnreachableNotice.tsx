@@ -1,6 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useDeepReset } from '../../hooks/useInputChannel';
 import { useLastSeenText } from '../../hooks/useLastSeenText';
 import { useWake } from '../../hooks/useWake';
 import { colors } from '../../theme';
@@ -17,9 +16,8 @@ interface Props {
 
 export function UnreachableNotice({ box }: Props) {
   const { t } = useTranslation();
-  const { pollBox } = useAppRuntime();
   const lastSeenText = useLastSeenText(box.id);
-  const retry = useMutation({ mutationFn: () => pollBox(box.id) });
+  const retry = useDeepReset();
   const { startWake, startedAtMs, errorMessage } = useWake(box);
 
   if (startedAtMs !== null) {
