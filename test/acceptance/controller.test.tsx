@@ -1,4 +1,5 @@
 import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
+import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
 import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
@@ -6,9 +7,16 @@ import { renderPairedApp } from '../support/app/renderApp';
 import { renderController } from '../support/app/renderController';
 import { touchControl, touchSurface, waitForController } from '../support/app/touches';
 import { openTab, pressButton } from '../support/app/userActions';
+import { registerCleanup } from '../support/cleanup';
 import { waitUntil } from '../support/waitUntil';
 
 jest.mock('expo-haptics');
+
+function performAccessibilityAction(name, actionName) {
+  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
 
 test('both sticks, a trigger and a button work at once', async () => {
   const { input } = await renderController();
@@ -26,17 +34,19 @@ test('both sticks, a trigger and a button work at once', async () => {
   );
 });
 
-test('a screen reader can press a gamepad button', async () => {
+test.each([
+  ['Start', 'activate', 'START'],
+  ['Left stick', 'activate', 'L3'],
+  ['D-pad', 'LEFT', 'LEFT'],
+])('on %s the screen reader action %s taps %s', async (name, actionName, button) => {
   const { input } = await renderController();
 
-  fireEvent(screen.getByRole('button', { name: 'Start' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'activate' },
-  });
+  performAccessibilityAction(name, actionName);
 
   await waitFor(() =>
     expect(input.getButtonEdges()).toEqual([
-      { button: 'START', isPressed: true },
-      { button: 'START', isPressed: false },
+      { button, isPressed: true },
+      { button, isPressed: false },
     ]),
   );
 });
@@ -130,6 +140,21 @@ test('a lost connection shows a notice until the agent is back', async () => {
 
   expect(screen.queryByRole('alert')).toBeNull();
 });
+
+test.each(['The connection went quiet', 'Living room is unreachable'])(
+  'Retry on "%s" performs the deep reset',
+  async (noticeTitle) => {
+    const { simulatedBox } = await renderController();
+    const performDeepReset = jest.spyOn(InputChannel.prototype, 'performDeepReset');
+    registerCleanup(() => performDeepReset.mockRestore());
+    await simulatedBox.stopAgent();
+    await screen.findByText(noticeTitle);
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(performDeepReset).toHaveBeenCalledTimes(1));
+  },
+);
 
 test('a revoked phone is offered pairing', async () => {
   const { simulatedBox } = await renderController();

@@ -1,7 +1,7 @@
 import '@armrest/mobile/src/locales/i18n';
 import { GamepadSurface } from '@armrest/mobile/src/screens/controller/gamepad/GamepadSurface';
 import { connectTestChannel } from '@armrest/mobile/src/services/input/testing/createTestChannel';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { touchControl } from '../support/app/touches';
 
@@ -55,4 +55,16 @@ test('a touch that is still queued at unmount presses nothing', async () => {
   await advanceFrames();
 
   expect(socket.messages).toEqual([]);
+});
+
+test('a VoiceOver double tap pulls a trigger and releases it', async () => {
+  const { socket } = await renderGamepad();
+
+  fireEvent(screen.getByRole('button', { name: 'RT' }), 'accessibilityTap');
+  await act(() => jest.advanceTimersByTimeAsync(500));
+
+  expect(socket.messages).toEqual([
+    { t: 'axis', a: 'RT', v: 1 },
+    { t: 'axis', a: 'RT', v: 0 },
+  ]);
 });

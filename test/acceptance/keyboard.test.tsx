@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { renderController } from '../support/app/renderController';
 import { pressButton } from '../support/app/userActions';
@@ -44,6 +44,14 @@ test('the other keys reach the box and leave the text unsent', async () => {
 
   await waitFor(() => expect(input.getSpecialKeys()).toEqual(['Esc', 'Backspace', 'ArrowLeft']));
   expect(input.getTypedText()).toBe('');
+});
+
+test('a held Backspace repeats', async () => {
+  const { input } = await renderKeyboard('');
+
+  fireEvent(screen.getByRole('button', { name: 'Backspace' }), 'longPress');
+
+  await waitFor(() => expect(input.getSpecialKeys().length).toBeGreaterThan(2));
 });
 
 test('an untypable character is named', async () => {

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
 import { KeyTile } from '../../components/KeyTile';
+import { RepeatingKeyTile } from '../../components/RepeatingKeyTile';
 import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
 import { useChannelStatus } from '../../hooks/useInputChannel';
@@ -13,16 +14,16 @@ import { spacing } from '../../theme';
 
 const KEY_ROWS = [
   [
-    { key: 'Esc', icon: 'x' },
-    { key: 'Tab', icon: 'chevrons-right' },
-    { key: 'Backspace', icon: 'delete' },
-    { key: 'Enter', icon: 'corner-down-left' },
+    { key: 'Esc', icon: 'x', Tile: KeyTile },
+    { key: 'Tab', icon: 'chevrons-right', Tile: KeyTile },
+    { key: 'Backspace', icon: 'delete', Tile: RepeatingKeyTile },
+    { key: 'Enter', icon: 'corner-down-left', Tile: KeyTile },
   ],
   [
-    { key: 'ArrowLeft', icon: 'arrow-left' },
-    { key: 'ArrowUp', icon: 'arrow-up' },
-    { key: 'ArrowDown', icon: 'arrow-down' },
-    { key: 'ArrowRight', icon: 'arrow-right' },
+    { key: 'ArrowLeft', icon: 'arrow-left', Tile: RepeatingKeyTile },
+    { key: 'ArrowUp', icon: 'arrow-up', Tile: RepeatingKeyTile },
+    { key: 'ArrowDown', icon: 'arrow-down', Tile: RepeatingKeyTile },
+    { key: 'ArrowRight', icon: 'arrow-right', Tile: RepeatingKeyTile },
   ],
 ] as const;
 
@@ -79,8 +80,8 @@ export function KeyboardForm({ channel, onClose }: Props) {
       <View style={styles.keys}>
         {KEY_ROWS.map((row) => (
           <EqualColumns key={row[0].key} gap={spacing.sm}>
-            {row.map(({ key, icon }) => (
-              <KeyTile
+            {row.map(({ key, icon, Tile }) => (
+              <Tile
                 key={key}
                 icon={icon}
                 label={t(`controller.keyboard.keys.${key}`)}

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { useHaptics } from '../../hooks/useHaptics';
 import type { TouchUpdate } from '../../services/input/gestures/touchTracking';
 import type { InputChannel } from '../../services/input/inputChannel';
+import { buildAccessibilityActions } from './accessibilityActions';
 import { keyStyles } from './keyStyles';
 import { TouchSurface } from './TouchSurface';
 
@@ -41,10 +42,9 @@ export function MouseButtonKey({ button, channel }: Props) {
       accessible
       role="button"
       aria-label={t(`controller.trackpad.${button}`)}
-      accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={() => channel.clickMouseButton(button)}
       onTouchUpdate={handleTouchUpdate}
       style={styles.frame}
+      {...buildAccessibilityActions(() => channel.clickMouseButton(button))}
     >
       <View style={keyStyles.key}>
         <AppText variant="label">{t(`controller.trackpad.${button}`)}</AppText>

@@ -14,7 +14,8 @@ import type { TouchSequence } from '../../services/input/gestures/touchSequence'
 import type { TouchUpdate } from '../../services/input/gestures/touchTracking';
 import type { InputChannel } from '../../services/input/inputChannel';
 import { applyOpacity, colors, motion, radii, sizes, spacing } from '../../theme';
-import { buildDirectionActions, DIRECTIONS, type Direction } from './directions';
+import { buildDirectionActions } from './accessibilityActions';
+import { DIRECTIONS, type Direction } from './directions';
 import { GesturePanel } from './GesturePanel';
 
 interface Props {

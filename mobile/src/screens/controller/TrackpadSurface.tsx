@@ -5,6 +5,7 @@ import type { TouchSequence } from '../../services/input/gestures/touchSequence'
 import type { TouchUpdate } from '../../services/input/gestures/touchTracking';
 import { getTrackpadAction } from '../../services/input/gestures/trackpadRules';
 import type { InputChannel } from '../../services/input/inputChannel';
+import { buildAccessibilityActions } from './accessibilityActions';
 import { GesturePanel } from './GesturePanel';
 import { MouseButtonKey } from './MouseButtonKey';
 
@@ -33,6 +34,7 @@ export function TrackpadSurface({ channel }: Props) {
         title={t('controller.trackpad.title')}
         hint={t('controller.trackpad.hint')}
         onGestureUpdate={handleGestureUpdate}
+        {...buildAccessibilityActions(() => channel.clickMouseButton('left'))}
       />
       <EqualColumns>
         <MouseButtonKey button="left" channel={channel} />

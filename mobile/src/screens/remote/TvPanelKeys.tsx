@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EqualColumns } from '../../components/EqualColumns';
 import { KeyTile } from '../../components/KeyTile';
-import { useRepeatingPress } from '../../hooks/useRepeatingPress';
+import { RepeatingKeyTile } from '../../components/RepeatingKeyTile';
 import { useTvErrorToast } from '../../hooks/useTvCommands';
 import { useTvState } from '../../hooks/useTvs';
 import type { Tv, TvClient, VolumeDirection } from '../../services/tv/tv.types';
@@ -28,24 +28,21 @@ export function TvPanelKeys({ tv, client, onChooseInput }: Props) {
     client.setMute(!isMuted).catch(showErrorToast);
   }
 
-  const volumeDownProps = useRepeatingPress(() => stepVolume('down'), isDisabled);
-  const volumeUpProps = useRepeatingPress(() => stepVolume('up'), isDisabled);
-
   return (
     <EqualColumns gap={spacing.sm}>
-      <KeyTile
+      <RepeatingKeyTile
         icon="minus"
         label={t('remote.tv.volume')}
         aria-label={t('remote.tv.volumeDown')}
         isDisabled={isDisabled}
-        {...volumeDownProps}
+        onPress={() => stepVolume('down')}
       />
-      <KeyTile
+      <RepeatingKeyTile
         icon="plus"
         label={t('remote.tv.volume')}
         aria-label={t('remote.tv.volumeUp')}
         isDisabled={isDisabled}
-        {...volumeUpProps}
+        onPress={() => stepVolume('up')}
       />
       <KeyTile
         icon="volume-x"

@@ -1,33 +1,26 @@
 import type { GamepadButton } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import type { ControlId, GamepadControl } from '../../../services/input/gestures/gamepadLayout';
 import { STICKS, type GamepadInput } from '../../../services/input/gestures/gamepadRules';
 import type { InputChannel } from '../../../services/input/inputChannel';
-import { buildDirectionActions } from '../directions';
+import { buildAccessibilityActions, buildDirectionActions } from '../accessibilityActions';
 import { Dpad } from './Dpad';
 import { FaceButton } from './FaceButton';
 import { FlatButton } from './FlatButton';
 import { Stick } from './Stick';
 import { Trigger } from './Trigger';
 
-/** A screen reader takes the touches, so each control also responds to its actions. */
-function buildAccessibilityActions(id: ControlId, channel: InputChannel): AccessibilityProps {
-  if (id === 'dpad') return buildDirectionActions(channel);
+const TRIGGER_TAP_DURATION_MS = 100;
+
+function tapControl(id: Exclude<ControlId, 'dpad'>, channel: InputChannel): void {
   if (id === 'LT' || id === 'RT') {
-    return {
-      role: 'slider',
-      accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
-      onAccessibilityAction: ({ nativeEvent }) =>
-        channel.setAxes({ [id]: nativeEvent.actionName === 'increment' ? 1 : 0 }),
-    };
+    channel.setAxes({ [id]: 1 });
+    setTimeout(() => channel.setAxes({ [id]: 0 }), TRIGGER_TAP_DURATION_MS);
+    return;
   }
-  const button = id === 'leftStick' || id === 'rightStick' ? STICKS[id].button : id;
-  return {
-    accessibilityActions: [{ name: 'activate' }],
-    onAccessibilityAction: () => channel.tapButton(button),
-  };
+  channel.tapButton(id === 'leftStick' || id === 'rightStick' ? STICKS[id].button : id);
 }
 
 interface Props {
@@ -41,6 +34,10 @@ export function GamepadControlView({ control, channel, pressedButtons, axes }: P
   const { t } = useTranslation();
   const { id, center, width, height } = control;
   const label = t(`controller.controls.${id}`);
+  const accessibilityActions =
+    id === 'dpad'
+      ? buildDirectionActions(channel)
+      : buildAccessibilityActions(() => tapControl(id, channel));
 
   function renderControl() {
     switch (id) {
@@ -67,7 +64,7 @@ export function GamepadControlView({ control, channel, pressedButtons, axes }: P
       accessible
       role="button"
       aria-label={label}
-      {...buildAccessibilityActions(id, channel)}
+      {...accessibilityActions}
       style={[
         styles.frame,
         { left: center.x - width / 2, top: center.y - height / 2, width, height },
