@@ -105,12 +105,13 @@ test('keeps the loaded lines when Load older fails', async () => {
   expect(getListedMessages()).toHaveLength(200);
 });
 
-test('keeps the newest loaded lines when a refresh fails', async () => {
+test('keeps every loaded page when a refresh fails', async () => {
   const { simulatedBox, user } = await renderNumberedLog(500);
+  await loadOlderUntil(400);
   failJournalReads(simulatedBox);
 
   await user.press(screen.getByRole('button', { name: 'Refresh' }));
 
   await screen.findByText("Couldn't refresh the log");
-  expect(getListedMessages()).toHaveLength(200);
+  expect(getListedMessages()).toHaveLength(400);
 });

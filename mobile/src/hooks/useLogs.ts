@@ -1,6 +1,7 @@
 import type { LogLine, LogPage } from '@armrest/shared';
 import { useIsFocused } from '@react-navigation/native';
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
   useQueryClient,
@@ -14,17 +15,11 @@ import { useIsBoxAvailable } from './useBoxStatus';
 // systemd reports a failed unit as a warning, so "errors only" includes this priority.
 const WARNING_PRIORITY = 4;
 
-type LogPages = InfiniteData<LogPage, string | null>;
-
 /** Its `data` is every loaded line, newest first. */
 export type LogLinesQuery = UseInfiniteQueryResult<LogLine[]>;
 
-function selectLines({ pages }: LogPages): LogLine[] {
+function selectLines({ pages }: InfiniteData<LogPage>): LogLine[] {
   return pages.flatMap((page) => page.lines);
-}
-
-function dropOlderPages(data: LogPages | undefined): LogPages | undefined {
-  return data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
 export function useLogs(unit: string, showsErrorsOnly: boolean) {
@@ -35,11 +30,15 @@ export function useLogs(unit: string, showsErrorsOnly: boolean) {
   const maxPriority = showsErrorsOnly ? WARNING_PRIORITY : undefined;
   const queryKey = [useActiveBox().id, 'logs', unit, maxPriority];
 
-  const query = useInfiniteQuery({
+  const pagingOptions = infiniteQueryOptions({
     queryKey,
     queryFn: ({ pageParam }) => fetchLogPage(client, { unit, cursor: pageParam, maxPriority }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+  });
+
+  const query = useInfiniteQuery({
+    ...pagingOptions,
     select: selectLines,
     enabled: isFocused && isBoxAvailable,
     // The lines must not move while the user looks up a copied one in another app.
@@ -47,10 +46,11 @@ export function useLogs(unit: string, showsErrorsOnly: boolean) {
   });
 
   const refresh = useMutation({
-    mutationFn() {
-      // A refetch would otherwise request every loaded page again, one after another.
-      queryClient.setQueryData(queryKey, dropOlderPages);
-      return query.refetch();
+    async mutationFn() {
+      // A refresh would otherwise join a running "Load older".
+      await queryClient.cancelQueries({ queryKey });
+      // The newest page replaces the loaded ones only once it has arrived.
+      await queryClient.infiniteQuery({ ...pagingOptions, pages: 1 });
     },
   });
 
