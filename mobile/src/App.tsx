@@ -1,12 +1,12 @@
 import './locales/i18n';
-import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SheetProvider } from './components/SheetProvider';
 import { ToastOverlay } from './components/ToastOverlay';
 import { AppRuntimeContext } from './hooks/useAppRuntime';
 import { useAppStartup } from './hooks/useAppStartup';
@@ -44,12 +44,9 @@ function AppContent({ platform }: Props) {
     <AppRuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
         <NavigationContainer theme={NAVIGATION_THEME}>
-          {/* A sheet hides its siblings from screen readers; this view keeps the toast apart. */}
-          <View style={styles.root}>
-            <PortalProvider>
-              <RootNavigator />
-            </PortalProvider>
-          </View>
+          <SheetProvider>
+            <RootNavigator />
+          </SheetProvider>
         </NavigationContainer>
         <ToastOverlay />
       </QueryClientProvider>

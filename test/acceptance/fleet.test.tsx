@@ -1,6 +1,7 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderPairedApp } from '../support/app/renderApp';
+import { pressButtons } from '../support/app/userActions';
 import { seedPairedBox } from '../support/phone/seedPhone';
 
 async function pairHandheld(home, phone) {
@@ -74,6 +75,14 @@ test('keeps the active box across a restart', async () => {
   restartApp();
 
   expect(await screen.findByRole('heading', { name: 'Living room' })).toBeOnTheScreen();
+});
+
+test('Add box selects a discovered box that is not paired yet', async () => {
+  await renderPairedApp({ prepareHome: (home) => home.startBox(home.handheld) });
+
+  await pressButtons('Fleet', 'Add box');
+
+  expect(await screen.findByRole('radio', { name: 'steamdeck' })).toBeChecked();
 });
 
 test('renames a box', async () => {

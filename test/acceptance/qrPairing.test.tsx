@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { setAppState } from '../support/app/appLifecycle';
 import { renderApp } from '../support/app/renderApp';
+import { findEnabledButton, pressButton } from '../support/app/userActions';
 
 jest.mock('expo-clipboard');
 
@@ -111,4 +113,16 @@ test('offers the PIN when camera access is denied', async () => {
   await user.press(await screen.findByRole('button', { name: 'Enter PIN instead' }));
 
   expect(await screen.findByText('PIN shown on your TV')).toBeOnTheScreen();
+});
+
+test('starts the camera on a return from the system settings that allowed it', async () => {
+  await renderScanner({
+    prepareHome: ({ conditions }) => conditions.setState({ isCameraDenied: true }),
+  });
+  await pressButton('Open system settings');
+
+  setAppState('background');
+  setAppState('active');
+
+  expect(await findEnabledButton('Scan bazzite')).toBeOnTheScreen();
 });

@@ -53,7 +53,7 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator size="small" color={text} />}
+      {isLoading && <ActivityIndicator aria-hidden size="small" color={text} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={text} />}
       <AppText variant={isCompact ? 'label' : 'row'} color={text} isCentered style={styles.label}>
         {label}

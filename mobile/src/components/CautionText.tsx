@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors } from '../theme';
 import { AppText } from './AppText';
 
@@ -7,6 +8,7 @@ interface Props {
 
 /** A failure that stays beside the control that caused it. Renders nothing without `message`. */
 export function CautionText({ message }: Props) {
+  useAnnouncement(message);
   if (message === null) return null;
   return (
     <AppText role="alert" variant="secondary" color={colors.caution}>

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
@@ -46,6 +47,7 @@ export function ConfirmSheet(props: Props) {
   const step = finalStep && stage !== 'first' ? finalStep : props;
   const hasNextStep = finalStep !== undefined && stage === 'first';
   const destructiveVariant: ButtonVariant = hasNextStep ? 'dangerTinted' : 'danger';
+  useAnnouncement(step.title);
 
   function submitAnswer(isConfirmed: boolean) {
     if (isAnsweredRef.current) return;
@@ -63,7 +65,7 @@ export function ConfirmSheet(props: Props) {
             {t('common.confirmationStep', { stepNumber: hasNextStep ? 1 : 2 })}
           </AppText>
         )}
-        <AppText role="heading" aria-live="polite" variant="heading" isCentered>
+        <AppText role="heading" variant="heading" isCentered>
           {step.title}
         </AppText>
         <AppText color={colors.textSecondary} isCentered>

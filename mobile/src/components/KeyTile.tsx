@@ -1,4 +1,5 @@
 import { StyleSheet, type PressableProps } from 'react-native';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { applyOpacity, colors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +17,7 @@ interface Props extends Pick<
 
 /** A flat remote-control key with an icon above its label. */
 export function KeyTile({ icon, label, isSelected, isDisabled = false, ...pressableProps }: Props) {
+  const isNarrowWindow = useIsNarrowWindow();
   const color = isSelected ? colors.brand : colors.text;
   return (
     <PressableScale
@@ -26,7 +28,13 @@ export function KeyTile({ icon, label, isSelected, isDisabled = false, ...pressa
       {...pressableProps}
     >
       <Icon name={icon} size={19} color={color} />
-      <AppText variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={isNarrowWindow && styles.narrowLabel}
+      >
         {label}
       </AppText>
     </PressableScale>
@@ -49,4 +57,6 @@ const styles = StyleSheet.create({
     backgroundColor: applyOpacity(colors.brand, 0.12),
   },
   disabledKey: { opacity: 0.4 },
+  // Four keys in a sheet are 59 pt wide each on a 320 pt phone.
+  narrowLabel: { fontSize: 10, letterSpacing: -0.2 },
 });

@@ -14,7 +14,7 @@ interface Props {
 
 export function RenameSheet(props: Props) {
   return (
-    <Sheet onClose={props.onClose}>
+    <Sheet ignoresBackdropPress onClose={props.onClose}>
       <RenameForm {...props} />
     </Sheet>
   );

@@ -4,19 +4,27 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
+import { use, useEffect, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radii, sizes, spacing } from '../theme';
+import { RegisterSheetContext } from './SheetProvider';
 
 const EXIT_ANIMATION = FadeOut.duration(160);
 
 interface Props {
   /** Called when the user dismisses the sheet. The parent then stops rendering it. */
   onClose: () => void;
-  /** For a sheet whose dismissal cancels running work, which a stray tap must not do. */
+  /** For a sheet with running work or typed text, which a stray tap must not discard. */
   ignoresBackdropPress?: boolean;
   children: ReactNode;
 }
@@ -28,6 +36,13 @@ interface Props {
 export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const registerSheet = use(RegisterSheetContext);
+
+  useEffect(() => {
+    // A sheet rises only above the keyboard of its own fields.
+    Keyboard.dismiss();
+    return registerSheet?.();
+  }, [registerSheet]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -41,7 +56,6 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
     <Portal>
       <Animated.View
         role="dialog"
-        aria-modal
         onAccessibilityEscape={onClose}
         exiting={EXIT_ANIMATION}
         style={StyleSheet.absoluteFill}
@@ -49,7 +63,10 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
         <BottomSheet
           enablePanDownToClose
           detached
+          // By default the content is one slider named "Bottom Sheet".
           accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
           topInset={insets.top + spacing.gap}
           bottomInset={Math.max(insets.bottom, spacing.gap)}
           animationConfigs={motion.spring}

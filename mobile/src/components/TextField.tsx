@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, spacing, typography } from '../theme';
 import { AppText } from './AppText';
 import { FIELD_INPUT_PROPS, fieldStyles } from './fieldStyles';
@@ -33,6 +34,7 @@ export function TextField({
 }: Props) {
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
   const hasError = errorMessage !== undefined;
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <AppText variant="label" color={colors.textSecondary} style={styles.annotation}>

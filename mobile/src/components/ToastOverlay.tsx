@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useToastStore } from '../hooks/useStores';
 import { useTabBarClearance } from '../hooks/useTabBarLayout';
@@ -18,7 +18,7 @@ const TOAST_KINDS = {
 export function ToastOverlay() {
   const toast = useToastStore((state) => state.toast);
   const hideToast = useToastStore((state) => state.hideToast);
-  const bottom = useTabBarClearance();
+  const marginBottom = useTabBarClearance();
 
   useEffect(() => {
     if (!toast) return;
@@ -27,26 +27,37 @@ export function ToastOverlay() {
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
 
-  if (!toast) return null;
-  const { icon, color } = TOAST_KINDS[toast.kind];
+  // The view stays mounted, because it learns of the keyboard only when that opens.
   return (
-    <View style={[styles.overlay, { bottom }]}>
-      <Animated.View key={toast.message} role="status" entering={FadeInDown} style={styles.toast}>
-        <Icon name={icon} size={18} color={color} />
-        <AppText variant="label" style={styles.message}>
-          {toast.message}
-        </AppText>
-      </Animated.View>
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      {toast && (
+        <Animated.View
+          key={toast.message}
+          role="status"
+          entering={FadeInDown}
+          style={[styles.toast, { marginBottom }]}
+        >
+          <Icon
+            name={TOAST_KINDS[toast.kind].icon}
+            size={18}
+            color={TOAST_KINDS[toast.kind].color}
+          />
+          <AppText variant="label" style={styles.message}>
+            {toast.message}
+          </AppText>
+        </Animated.View>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
+    inset: 0,
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.gutter,
     pointerEvents: 'none',
   },
   toast: {

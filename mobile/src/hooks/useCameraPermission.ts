@@ -1,15 +1,36 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { runBestEffort } from '../utils/runBestEffort';
 import { usePlatform } from './useAppRuntime';
 
-/** Asks once per mount. */
-export function useCameraPermission(): 'pending' | 'granted' | 'denied' {
-  const { qrScanner } = usePlatform();
-  const [isGranted, setIsGranted] = useState<boolean | null>(null);
+/**
+ * Asks on mount, and again after `openCameraSettings`. Android's prompt sends the app to the
+ * background too, so asking at every return would repeat it.
+ */
+export function useCameraPermission() {
+  const { qrScanner, openSystemSettings } = usePlatform();
+  const [permission, setPermission] = useState<'pending' | 'granted' | 'denied'>('pending');
+  const [isInSettings, setIsInSettings] = useState(false);
 
   useEffect(() => {
-    qrScanner.requestCameraPermission().then(setIsGranted, () => setIsGranted(false));
-  }, [qrScanner]);
+    if (isInSettings) return;
+    qrScanner.requestCameraPermission().then(
+      (isGranted) => setPermission(isGranted ? 'granted' : 'denied'),
+      () => setPermission('denied'),
+    );
+  }, [isInSettings, qrScanner]);
 
-  if (isGranted === null) return 'pending';
-  return isGranted ? 'granted' : 'denied';
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') setIsInSettings(false);
+    });
+    return () => subscription.remove();
+  }, []);
+
+  function openCameraSettings() {
+    setIsInSettings(true);
+    runBestEffort(openSystemSettings());
+  }
+
+  return { permission, openCameraSettings };
 }

@@ -11,14 +11,6 @@ import { useToast } from './useToast';
 // A timer set for the end of the trial would miss a change of the phone's clock.
 const TRIAL_CHECK_INTERVAL_MS = 1000;
 
-const OUTCOME_TOAST_KINDS = {
-  unlocked: 'success',
-  cancelled: 'info',
-  pending: 'info',
-  'nothing-to-restore': 'error',
-  'store-unavailable': 'error',
-} as const;
-
 export function useEntitlementStore<T>(selector: (state: EntitlementState) => T): T {
   return useStore(useAppRuntime().entitlementStore, selector);
 }
@@ -47,9 +39,18 @@ export function usePurchase() {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const requestPurchase = useEntitlementStore((state) => state.requestPurchase);
-  const { mutate, isPending, variables } = useSaveMutation(async (request: PurchaseRequest) => {
-    const outcome = await requestPurchase(request);
-    showToast(OUTCOME_TOAST_KINDS[outcome], t(`purchase.outcome.${outcome}`));
-  });
-  return { requestPurchase: mutate, pendingRequest: isPending ? variables : null };
+  const { mutate, isPending, variables, data } = useSaveMutation(
+    async (request: PurchaseRequest) => {
+      const outcome = await requestPurchase(request);
+      if (outcome !== 'unlocked') return t(`purchase.outcome.${outcome}`);
+      showToast('success', t('purchase.outcome.unlocked'));
+      return null;
+    },
+  );
+  return {
+    requestPurchase: mutate,
+    pendingRequest: isPending ? variables : null,
+    /** Why the app is still locked. A toast would cover the Buy button and pass a tap on to it. */
+    outcomeMessage: data ?? null,
+  };
 }

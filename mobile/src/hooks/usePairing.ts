@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AgentError, hasErrorCode } from '../services/agent/agentError';
 import type { AgentTarget } from '../services/agent/agentSocket';
 import { pairWithAgent } from '../services/pairing/pairing.service';
 import { describeError } from '../utils/describeError';
+import { useAnnouncement } from './useAnnouncement';
 import { usePlatform } from './useAppRuntime';
 import { useRootNavigation } from './useRootNavigation';
 import { useBoxesStore } from './useStores';
@@ -18,6 +19,7 @@ export function usePairing() {
   const { showToast } = useToast();
   const savePairedAgent = useBoxesStore((state) => state.savePairedAgent);
   const [remainingLockSeconds, setRemainingLockSeconds] = useState(0);
+  const lockEndMsRef = useRef(0);
 
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: async ({ target, pin }: { target: AgentTarget; pin: string }) =>
@@ -28,23 +30,36 @@ export function usePairing() {
     },
     onError(failure) {
       if (hasErrorCode(failure, 'pairing_locked')) {
-        setRemainingLockSeconds(Math.ceil(failure.retryAfterS ?? 0));
+        const lockSeconds = Math.ceil(failure.retryAfterS ?? 0);
+        lockEndMsRef.current = platform.getTimeMs() + lockSeconds * 1000;
+        setRemainingLockSeconds(lockSeconds);
       }
     },
   });
 
   useEffect(() => {
     if (remainingLockSeconds <= 0) return;
-    const timer = setTimeout(() => setRemainingLockSeconds(remainingLockSeconds - 1), 1000);
+    const timer = setTimeout(() => {
+      // Timers stop in the background, while the box's lock runs on.
+      const secondsByClock = Math.ceil((lockEndMsRef.current - platform.getTimeMs()) / 1000);
+      setRemainingLockSeconds(Math.min(remainingLockSeconds - 1, secondsByClock));
+    }, 1000);
     return () => clearTimeout(timer);
-  }, [remainingLockSeconds]);
+  }, [platform, remainingLockSeconds]);
+
+  function describeFailure(failure: Error): string {
+    if (hasErrorCode(failure, 'fingerprint_mismatch')) return t('pairing.fingerprintMismatch');
+    return failure instanceof AgentError ? describeError(failure) : t('pairing.saveFailed');
+  }
+
+  // A lock is announced once, and not at each second of its countdown.
+  useAnnouncement(error && describeFailure(error));
 
   function getErrorMessage(): string | null {
-    if (remainingLockSeconds > 0)
+    if (remainingLockSeconds > 0) {
       return t('errors.pairing_locked', { seconds: remainingLockSeconds });
-    if (error === null || hasErrorCode(error, 'pairing_locked')) return null;
-    if (hasErrorCode(error, 'fingerprint_mismatch')) return t('pairing.fingerprintMismatch');
-    return error instanceof AgentError ? describeError(error) : t('pairing.saveFailed');
+    }
+    return error === null || hasErrorCode(error, 'pairing_locked') ? null : describeFailure(error);
   }
 
   function clearError() {

@@ -16,17 +16,21 @@ function formatLastAddress({ lastIp, port }: Box): string {
 
 /**
  * The box to pair with: an entry of the discovery list or a typed address. Until the user chooses,
- * it is the saved box `boxId`, or else the first discovered one.
+ * it is the saved box `boxId`, or else the first discovered one, preferring a box not yet paired.
  */
 export function usePairingTarget(boxId: string | undefined) {
   const { t } = useTranslation();
   const services = useDiscoveredAgents();
+  const boxes = useBoxesStore((state) => state.boxes);
   const savedBox = useBoxesStore((state) => findBox(state, boxId));
   const [chosenServiceName, setChosenServiceName] = useState(savedBox?.serviceName);
   const [typedAddress, setTypedAddress] = useState<string | null>(null);
   const [addressError, setAddressError] = useState<string>();
 
-  const serviceName = chosenServiceName ?? services[0]?.name;
+  const unpairedService = services.find(({ name }) =>
+    boxes.every((box) => box.serviceName !== name),
+  );
+  const serviceName = chosenServiceName ?? (unpairedService ?? services[0])?.name;
   const selectedService =
     typedAddress === null ? services.find(({ name }) => name === serviceName) : undefined;
   const address = typedAddress ?? (savedBox ? formatLastAddress(savedBox) : '');

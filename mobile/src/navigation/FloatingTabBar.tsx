@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
@@ -8,14 +9,17 @@ import { useTabBarOffset } from '../hooks/useTabBarLayout';
 import { applyOpacity, colors, motion, radii, shadows, sizes, spacing } from '../theme';
 
 const ICON_SIZE = 20;
+// Content fades out behind the bar, so none shows below it beside the system's own bar.
+const SCRIM_COLORS = [applyOpacity(colors.panel, 0), colors.panel, colors.panel] as const;
 
 export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps) {
-  const bottom = useTabBarOffset();
+  const paddingBottom = useTabBarOffset();
   const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>({});
   const selectedLayout = tabLayouts[state.index];
 
   return (
-    <View style={[styles.frame, { bottom }]}>
+    <View style={[styles.frame, { paddingBottom }]}>
+      <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
       <View role="tablist" style={styles.bar}>
         <View style={styles.tabs}>
           {selectedLayout && <TabIndicator x={selectedLayout.x} width={selectedLayout.width} />}
@@ -63,13 +67,15 @@ function TabIndicator({ x, width }: Pick<LayoutRectangle, 'x' | 'width'>) {
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    left: '3%',
-    right: '3%',
+    left: 0,
+    right: 0,
+    bottom: 0,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bar: {
-    width: '100%',
+    width: '94%',
     maxWidth: sizes.formMaxWidth,
     height: sizes.tabBarHeight,
     padding: spacing.xs,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../hooks/useAppRuntime';
+import { runBestEffort } from '../../utils/runBestEffort';
 import { Button } from '../Button';
 import { NoticeCard } from '../NoticeCard';
 
@@ -15,7 +16,7 @@ export function LocalNetworkDeniedNotice() {
       <Button
         label={t('common.openSystemSettings')}
         isCompact
-        onPress={() => void openSystemSettings()}
+        onPress={() => runBestEffort(openSystemSettings())}
       />
     </NoticeCard>
   );

@@ -7,7 +7,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** One column on a phone and two on a tablet. */
+/** One column on a phone and two on a tablet, where an unpaired last cell spans both. */
 export function ResponsiveColumns({ children }: Props) {
   const hasTwoColumns = useWindowDimensions().width >= sizes.twoColumnMinWidth;
   const cellStyle = [styles.cell, hasTwoColumns && styles.halfCell];
@@ -21,5 +21,5 @@ export function ResponsiveColumns({ children }: Props) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.gap / 2 },
   cell: { width: '100%', gap: spacing.gap, padding: spacing.gap / 2 },
-  halfCell: { width: '50%' },
+  halfCell: { width: '50%', flexGrow: 1 },
 });

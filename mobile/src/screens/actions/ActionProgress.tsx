@@ -16,7 +16,7 @@ export function ActionProgress() {
 
   return (
     <View style={styles.progress}>
-      <ActivityIndicator size="small" color={colors.brand} />
+      <ActivityIndicator aria-hidden size="small" color={colors.brand} />
       <AppText variant="caption" color={colors.textSecondary} style={styles.seconds}>
         {t('actions.elapsedSeconds', { seconds })}
       </AppText>

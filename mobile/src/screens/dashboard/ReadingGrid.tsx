@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonGroup } from '../../components/Skeleton';
 import { useFocusedLiveState } from '../../hooks/useLiveState';
 import { sizes, spacing } from '../../theme';
 import { ReadingTile, ReadingTileSkeleton } from './ReadingTile';
@@ -23,17 +24,11 @@ export function ReadingGrid({ boxId, isStale }: Props) {
   if (telemetry === null && isStale) return null;
   if (telemetry === null) {
     return (
-      <View
-        accessible
-        role="progressbar"
-        aria-busy
-        aria-label={t('common.loading')}
-        style={styles.grid}
-      >
+      <SkeletonGroup style={styles.grid}>
         {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
           <ReadingTileSkeleton key={index} style={tileStyle} />
         ))}
-      </View>
+      </SkeletonGroup>
     );
   }
 

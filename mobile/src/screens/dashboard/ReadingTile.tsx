@@ -19,7 +19,7 @@ interface Props {
 
 export function ReadingTile({ tile, isStale, isInline, style }: Props) {
   const { t } = useTranslation();
-  const { title, icon, value, detail, sparkline, meterFraction } = tile;
+  const { title, icon, value, unit, detail, sparkline, meterFraction } = tile;
   const color = isStale || value === undefined ? colors.textSecondary : tile.color;
 
   return (
@@ -43,6 +43,11 @@ export function ReadingTile({ tile, isStale, isInline, style }: Props) {
           >
             {value}
           </AppText>
+          {unit !== undefined && (
+            <AppText variant="secondary" style={styles.unit}>
+              {unit}
+            </AppText>
+          )}
           <AppText variant="secondary" style={styles.detail}>
             {detail}
           </AppText>
@@ -86,6 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.xs,
   },
+  unit: { fontWeight: '500', marginRight: spacing.xs },
   detail: { fontWeight: '500', fontVariant: ['tabular-nums'] },
   chart: { marginTop: 'auto' },
   titleSkeleton: { width: '45%', height: 14 },

@@ -16,6 +16,8 @@ export interface ReadingTileModel {
   color: string;
   /** Omitted when the box has no such reading. */
   value?: string;
+  unit?: string;
+  /** Wraps below the value in a narrow tile. */
   detail?: string;
   sparkline?: { values: number[]; minRange: number };
   meterFraction?: number;
@@ -35,7 +37,7 @@ function buildCpuTile({ cpuTempC }: Telemetry, history: History): ReadingTileMod
     ...tile,
     color: cpuTempC >= HOT_TEMPERATURE_C ? colors.danger : tile.color,
     value: cpuTempC.toFixed(0),
-    detail: t('dashboard.celsiusUnit'),
+    unit: t('dashboard.celsiusUnit'),
     sparkline: {
       values: selectSeries(history, (sample) => sample.cpuTempC),
       minRange: TEMPERATURE_MIN_RANGE_C,
@@ -70,11 +72,12 @@ function buildGpuTile({ gpuTempC, gpuBusyPct }: Telemetry): ReadingTileModel | n
   if (gpuTempC === null && gpuBusyPct === null) return null;
   const tile = { title: t('dashboard.gpu'), icon: 'cpu', color: colors.orange } as const;
   const meterFraction = gpuBusyPct === null ? undefined : gpuBusyPct / 100;
-  if (gpuTempC === null)
+  if (gpuTempC === null) {
     return { ...tile, value: t('common.percent', { value: gpuBusyPct }), meterFraction };
-  const busyText = gpuBusyPct !== null && t('dashboard.gpuBusy', { percent: gpuBusyPct });
-  const detail = joinDetails([t('dashboard.celsiusUnit'), busyText]);
-  return { ...tile, value: gpuTempC.toFixed(0), detail, meterFraction };
+  }
+  const unit = t('dashboard.celsiusUnit');
+  const detail = gpuBusyPct === null ? undefined : t('dashboard.gpuBusy', { percent: gpuBusyPct });
+  return { ...tile, value: gpuTempC.toFixed(0), unit, detail, meterFraction };
 }
 
 function buildBatteryTile({ batteryPct, isCharging }: Telemetry): ReadingTileModel | null {

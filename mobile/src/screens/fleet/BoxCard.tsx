@@ -7,6 +7,7 @@ import { Chip } from '../../components/Chip';
 import { IconTile } from '../../components/IconTile';
 import { PressableScale } from '../../components/PressableScale';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useBoxesStore } from '../../hooks/useStores';
 import { colors, spacing } from '../../theme';
@@ -23,6 +24,7 @@ interface Props {
 
 export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const status = useBoxStatus(box.id);
   const isActive = useBoxesStore((state) => state.activeBoxId === box.id);
   const isHandheld = useLiveState(
@@ -49,15 +51,15 @@ export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
         style={styles.body}
       >
         <View style={styles.identity}>
-          <IconTile
-            icon={isHandheld ? 'gamepad' : 'monitor'}
-            color={status === 'online' ? onlineColor : colors.textSecondary}
-            shape="ring"
-          />
+          {!isNarrowWindow && (
+            <IconTile
+              icon={isHandheld ? 'gamepad' : 'monitor'}
+              color={status === 'online' ? onlineColor : colors.textSecondary}
+              shape="ring"
+            />
+          )}
           <View style={styles.names}>
-            <AppText variant="subheading" numberOfLines={2}>
-              {box.name}
-            </AppText>
+            <AppText variant="subheading">{box.name}</AppText>
             <AppText variant="mono" numberOfLines={1}>
               {box.hostname}
             </AppText>

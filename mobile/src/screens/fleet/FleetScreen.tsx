@@ -2,15 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddRow } from '../../components/AddRow';
 import { AppText } from '../../components/AppText';
-import { OfflineNotice } from '../../components/box/OfflineNotice';
+import { PhoneNetworkNotice } from '../../components/box/PhoneNetworkNotice';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ResponsiveColumns } from '../../components/layout/ResponsiveColumns';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { RenameSheet } from '../../components/RenameSheet';
+import { useAllBoxStatuses } from '../../hooks/useBoxStatus';
 import { useSaveMutation } from '../../hooks/useSaveMutation';
-import { useBoxesStore, usePhoneStore } from '../../hooks/useStores';
+import { useBoxesStore } from '../../hooks/useStores';
 import { colors } from '../../theme';
 import type { Box } from '../../types/box.types';
 import type { RootScreenProps } from '../../types/navigation.types';
@@ -20,7 +21,7 @@ import { SwipeableBoxCard } from './SwipeableBoxCard';
 export function FleetScreen({ navigation }: RootScreenProps<'Fleet'>) {
   const { t } = useTranslation();
   const { boxes, activateBox, renameBox, deleteBox } = useBoxesStore((state) => state);
-  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
+  const hasUnreachableBox = useAllBoxStatuses().includes('unreachable');
   const deletion = useSaveMutation(deleteBox);
   const [boxToRename, setBoxToRename] = useState<Box | null>(null);
   const [boxToDelete, setBoxToDelete] = useState<Box | null>(null);
@@ -35,7 +36,7 @@ export function FleetScreen({ navigation }: RootScreenProps<'Fleet'>) {
       <StackHeader title={t('fleet.title')} />
       <ScreenScrollView>
         <FleetSummary />
-        {!isOnLocalNetwork && <OfflineNotice />}
+        {hasUnreachableBox && <PhoneNetworkNotice />}
         <ResponsiveColumns>
           {boxes.map((box) => (
             <SwipeableBoxCard

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
@@ -12,6 +12,7 @@ import { BoxCard } from './BoxCard';
 export function SwipeableBoxCard(cardProps: ComponentProps<typeof BoxCard>) {
   const { t } = useTranslation();
   const { box, onOpen, onRename, onDelete } = cardProps;
+  const windowWidth = useWindowDimensions().width;
   const [isSwiped, setIsSwiped] = useState(false);
 
   // A press on a swiped card only slides it back.
@@ -47,6 +48,8 @@ export function SwipeableBoxCard(cardProps: ComponentProps<typeof BoxCard>) {
   return (
     <Swipeable
       overshootRight={false}
+      // A closed card leaves a rightward drag to the back gesture of iOS.
+      dragOffsetFromLeftEdge={isSwiped ? undefined : windowWidth}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
       containerStyle={styles.container}

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { usePlatform } from '../../hooks/useAppRuntime';
 import { colors } from '../../theme';
 
 interface Props {
   onEnterPin: () => void;
+  onOpenSettings: () => void;
 }
 
-export function CameraDeniedState({ onEnterPin }: Props) {
+export function CameraDeniedState({ onEnterPin, onOpenSettings }: Props) {
   const { t } = useTranslation();
-  const { openSystemSettings } = usePlatform();
   return (
     <EmptyState
       icon="camera-off"
@@ -19,11 +18,7 @@ export function CameraDeniedState({ onEnterPin }: Props) {
       message={t('pairing.qr.deniedMessage')}
     >
       <Button label={t('pairing.qr.enterPinInstead')} icon="hash" onPress={onEnterPin} />
-      <Button
-        label={t('common.openSystemSettings')}
-        variant="secondary"
-        onPress={() => void openSystemSettings()}
-      />
+      <Button label={t('common.openSystemSettings')} variant="secondary" onPress={onOpenSettings} />
     </EmptyState>
   );
 }

@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { LocalNetworkDeniedNotice } from '../../components/box/LocalNetworkDeniedNotice';
-import { OfflineNotice } from '../../components/box/OfflineNotice';
+import { PhoneNetworkNotice } from '../../components/box/PhoneNetworkNotice';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useIsLocalNetworkDenied } from '../../hooks/useIsLocalNetworkDenied';
-import { usePhoneStore } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { PinPairingPanel } from './PinPairingPanel';
 import { QrPairingPanel } from './QrPairingPanel';
@@ -16,8 +13,6 @@ const PAIRING_METHODS = ['qr', 'pin'] as const;
 export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>) {
   const { t } = useTranslation();
   const { method, boxId } = route.params;
-  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
-  const isLocalNetworkDenied = useIsLocalNetworkDenied();
 
   return (
     <ScreenFrame isNarrow>
@@ -31,8 +26,7 @@ export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>)
           selectedValue={method}
           onSelect={(value) => navigation.setParams({ method: value })}
         />
-        {!isOnLocalNetwork && <OfflineNotice />}
-        {isOnLocalNetwork && isLocalNetworkDenied && <LocalNetworkDeniedNotice />}
+        <PhoneNetworkNotice />
         {method === 'pin' ? (
           <PinPairingPanel boxId={boxId} />
         ) : (

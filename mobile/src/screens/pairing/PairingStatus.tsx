@@ -13,10 +13,10 @@ interface Props {
 export function PairingStatus({ isPairing, errorMessage }: Props) {
   const { t } = useTranslation();
   return (
-    <View aria-live="polite" style={styles.line}>
+    <View style={styles.line}>
       {isPairing && (
         <>
-          <ActivityIndicator size="small" color={colors.brand} />
+          <ActivityIndicator aria-hidden size="small" color={colors.brand} />
           <AppText variant="label">{t('pairing.inProgress')}</AppText>
         </>
       )}

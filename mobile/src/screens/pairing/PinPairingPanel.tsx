@@ -64,7 +64,7 @@ export function PinPairingPanel({ boxId }: Props) {
       />
       <PinDigits pin={pin} rejectionCount={rejectionCount} />
       <PairingStatus isPairing={isPairing} errorMessage={errorMessage} />
-      {pin.length === PIN_LENGTH && (errorMessage ?? targetState.addressError) !== undefined && (
+      {pin.length === PIN_LENGTH && !isPairing && (
         <Button label={t('common.tryAgain')} isCompact onPress={() => changePin(pin)} />
       )}
       <PinKeypad

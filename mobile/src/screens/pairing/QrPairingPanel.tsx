@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePlatform } from '../../hooks/useAppRuntime';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { usePairing } from '../../hooks/usePairing';
@@ -19,12 +20,13 @@ interface Props {
 export function QrPairingPanel({ onEnterPin }: Props) {
   const { t } = useTranslation();
   const { ScannerView } = usePlatform().qrScanner;
-  const permission = useCameraPermission();
+  const { permission, openCameraSettings } = useCameraPermission();
   const pairing = usePairing();
   const [codeErrorMessage, setCodeErrorMessage] = useState<string | null>(null);
   // The camera reports a code at every frame, and each wrong try counts towards the lockout.
   const handledTextRef = useRef<string | null>(null);
   const errorMessage = codeErrorMessage ?? pairing.errorMessage;
+  useAnnouncement(codeErrorMessage);
 
   function resetScan() {
     handledTextRef.current = null;
@@ -45,7 +47,9 @@ export function QrPairingPanel({ onEnterPin }: Props) {
     pairing.startPairing({ target: { ip, port, expectedFingerprint: fp }, pin: code });
   }
 
-  if (permission === 'denied') return <CameraDeniedState onEnterPin={onEnterPin} />;
+  if (permission === 'denied') {
+    return <CameraDeniedState onEnterPin={onEnterPin} onOpenSettings={openCameraSettings} />;
+  }
   return (
     <>
       <QrViewfinder>{permission === 'granted' && <ScannerView onScan={handleScan} />}</QrViewfinder>

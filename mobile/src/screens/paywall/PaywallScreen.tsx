@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppLogo } from '../../components/AppLogo';
+import { CautionText } from '../../components/CautionText';
 import { HeroHeading } from '../../components/HeroHeading';
 import { IconTile } from '../../components/IconTile';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
+import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { ListGroup } from '../../components/ListGroup';
@@ -42,18 +43,16 @@ export function PaywallScreen() {
             />
           ))}
         </ListGroup>
-        <View style={styles.spacer} />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <CautionText message={purchase.outcomeMessage} />
         <PurchaseButton label={t('purchase.buyUnlock')} request="buyUnlock" purchase={purchase} />
         <PurchaseButton
           label={t('purchase.restorePurchase')}
           request="restorePurchase"
           purchase={purchase}
         />
-      </ScreenScrollView>
+      </ScreenFooter>
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  spacer: { flex: 1 },
-});

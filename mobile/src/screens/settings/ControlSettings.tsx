@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
@@ -37,22 +37,28 @@ function PollIntervalStepper() {
   const { t } = useTranslation();
   const pollSeconds = usePreferencesStore((state) => state.pollSeconds);
   const updatePreferences = useUpdatePreferences();
+
+  function changeInterval(seconds: number) {
+    updatePreferences({ pollSeconds: seconds });
+    AccessibilityInfo.announceForAccessibility(t('settings.polling.seconds', { seconds }));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
         icon="minus"
         label={t('settings.polling.decrease')}
         isDisabled={pollSeconds <= MIN_POLL_SECONDS}
-        onPress={() => updatePreferences({ pollSeconds: pollSeconds - 1 })}
+        onPress={() => changeInterval(pollSeconds - 1)}
       />
-      <AppText aria-live="polite" variant="row" isCentered style={styles.value}>
+      <AppText variant="row" isCentered style={styles.value}>
         {t('settings.polling.seconds', { seconds: pollSeconds })}
       </AppText>
       <IconButton
         icon="plus"
         label={t('settings.polling.increase')}
         isDisabled={pollSeconds >= MAX_POLL_SECONDS}
-        onPress={() => updatePreferences({ pollSeconds: pollSeconds + 1 })}
+        onPress={() => changeInterval(pollSeconds + 1)}
       />
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CautionText } from '../../components/CautionText';
 import { EqualColumns } from '../../components/EqualColumns';
 import { PurchaseButton } from '../../components/PurchaseButton';
 import { UsageMeter } from '../../components/UsageMeter';
@@ -65,6 +66,7 @@ export function EntitlementCard() {
               isCompact
             />
           </EqualColumns>
+          <CautionText message={purchase.outcomeMessage} />
         </>
       )}
     </Card>
