@@ -2,7 +2,7 @@ import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGame
 import { expect, type Page } from '@playwright/test';
 import { openTab, pressButton } from '../support/browser/pageActions';
 import { seedPairedBox } from '../support/phone/seedPhone';
-import { test } from './screenshotFixture';
+import { LONGEST_BOX_NAME, test } from './screenshotFixture';
 
 async function openConfirmation(page: Page, actionName: string) {
   await pressButton(page, actionName);
@@ -46,7 +46,7 @@ test('running an action', async ({ page, home, openPairedApp, saveScreenshot }) 
 
 test('disabled actions', async ({ page, home, phone, openApp, saveScreenshot }) => {
   home.pc.machine.removeProgram('steamos-session-select');
-  await seedPairedBox(phone, home.pc, 'The gaming computer under the television');
+  await seedPairedBox(phone, home.pc, LONGEST_BOX_NAME);
   await openApp();
   await openTab(page, 'Actions');
   await expect(page.getByText('This box has no Game Mode')).toHaveCount(2);
@@ -55,6 +55,19 @@ test('disabled actions', async ({ page, home, phone, openApp, saveScreenshot }) 
   await home.pc.stopAgent();
   await expect(page.getByRole('button', { name: 'Reboot' })).toBeDisabled();
   await saveScreenshot('actions-unreachable');
+
+  await home.pc.startAgent();
+  home.pc.revokeAllDevices();
+  await expect(page.getByRole('button', { name: 'Pair again' })).toBeVisible();
+  await saveScreenshot('actions-revoked');
+});
+
+test('actions that cannot load', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await home.pc.stopAgent();
+  await openTab(page, 'Actions');
+  await expect(page.getByText("Couldn't load the actions")).toBeVisible();
+  await saveScreenshot('actions-error');
 });
 
 test('Actions opened offline', async ({ page, home, openPairedApp, saveScreenshot }) => {

@@ -2,7 +2,7 @@ import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGame
 import { expect, type Page } from '@playwright/test';
 import { pressButton } from '../support/browser/pageActions';
 import { seedPairedBox } from '../support/phone/seedPhone';
-import { test } from './screenshotFixture';
+import { LONGEST_BOX_NAME, test } from './screenshotFixture';
 
 async function swipeCardLeft(page: Page, hostname: string) {
   const bounds = await page.getByText(hostname).boundingBox();
@@ -29,7 +29,7 @@ test('Fleet', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
   await saveScreenshot('fleet-unavailable');
 });
 
-test('renaming and deleting a box', async ({ page, saveScreenshot }) => {
+test('renaming and deleting a box', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
   await swipeCardLeft(page, 'steamdeck.local');
   await saveScreenshot('fleet-swiped');
 
@@ -37,10 +37,21 @@ test('renaming and deleting a box', async ({ page, saveScreenshot }) => {
   await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport();
   await saveScreenshot('fleet-rename');
 
-  await pressButton(page, 'Cancel');
+  await page.getByRole('textbox').fill(`${LONGEST_BOX_NAME}3`);
+  await pressButton(page, 'Save');
+  await saveScreenshot('fleet-rename-error');
+
+  await page.getByRole('textbox').fill(LONGEST_BOX_NAME);
+  await pressButton(page, 'Save');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await saveScreenshot('fleet-long-name');
+
+  home.conditions.setState({ isOffline: true });
+  await expect(page.getByText('2 unreachable')).toBeVisible();
+  await saveScreenshot('fleet-offline');
+
   await swipeCardLeft(page, 'steamdeck.local');
-  await pressButton(page, 'Delete Steam Deck');
+  await pressButton(page, `Delete ${LONGEST_BOX_NAME}`);
   await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
   await saveScreenshot('fleet-delete');
 });

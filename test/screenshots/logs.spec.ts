@@ -69,3 +69,16 @@ test('the log of an unreachable box', async ({ page, home, saveScreenshot }) => 
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await saveScreenshot('logs-unreachable');
 });
+
+test('a log that cannot load', async ({ page, home, saveScreenshot }) => {
+  home.pc.systemd.setProgramHung('journalctl', true);
+  await selectUnit(page, 'sddm');
+  await saveScreenshot('logs-loading');
+
+  await expect(page.getByText("Couldn't load the log")).toBeVisible();
+  await saveScreenshot('logs-error');
+
+  home.pc.revokeAllDevices();
+  await expect(page.getByRole('button', { name: 'Pair again' })).toBeVisible();
+  await saveScreenshot('logs-revoked');
+});

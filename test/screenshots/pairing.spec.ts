@@ -21,6 +21,23 @@ test('Welcome and pairing by PIN', { tag: '@main' }, async ({ page, openApp, sav
   await saveScreenshot('pairing-name');
 });
 
+test('an expired PIN', async ({ page, home, openApp, saveScreenshot }) => {
+  await openApp();
+  await pressButton(page, 'Enter PIN');
+  home.pc.clockOffsetMs = 5 * 60_000;
+  await typePin(page, SIMULATED_PIN);
+  await expect(page.getByText('That PIN has expired')).toBeVisible();
+  await saveScreenshot('pairing-expired-pin');
+});
+
+test('locked pairing', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await pressButton(page, 'Enter PIN');
+  await typePin(page, '111111'.repeat(6));
+  await expect(page.getByText('Too many wrong PINs')).toBeVisible();
+  await saveScreenshot('pairing-locked');
+});
+
 test('pairing by address', async ({ page, home, openApp, saveScreenshot }) => {
   home.network.setMdnsBlocked(true);
   await openApp();
@@ -32,14 +49,24 @@ test('pairing by address', async ({ page, home, openApp, saveScreenshot }) => {
   await typePin(page, SIMULATED_PIN);
   await expect(page.getByText(/Can't reach the box/)).toBeVisible();
   await saveScreenshot('pairing-unreachable');
+
+  home.conditions.setState({ isOffline: true });
+  await expect(page.getByText('Connect to your home network')).toBeVisible();
+  await saveScreenshot('pairing-offline');
 });
 
-test('pairing by QR code', async ({ page, home, openApp, saveScreenshot }) => {
+test('pairing by QR code', { tag: '@main' }, async ({ page, home, openApp, saveScreenshot }) => {
   home.pc.systemd.setSession('unknown');
   await openApp();
   await pressButton(page, 'Scan QR');
   await expect(page.getByText('On your network')).toBeVisible();
   await saveScreenshot('pairing-qr');
+
+  const text = JSON.stringify({ ...(await home.pc.openPairing()), fp: '0'.repeat(64) });
+  home.conditions.setState({ visibleQrCodes: [{ label: 'Scan code', text }] });
+  await pressButton(page, 'Scan code');
+  await expect(page.getByText("fingerprint doesn't match")).toBeVisible();
+  await saveScreenshot('pairing-fingerprint-mismatch');
 
   await page.getByRole('button', { name: /bazzite.*Show on TV/ }).click();
   await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();

@@ -4,6 +4,8 @@ import { PROJECT_DIRECTORY } from '../support/browser/browserConfig';
 import { test as previewTest } from '../support/browser/previewFixture';
 import { findAccessibilityProblems } from './accessibilityAudit';
 
+export const LONGEST_BOX_NAME = 'The big gaming PC under the bedroom TV 2';
+
 const SAFE_AREA_INSETS: Record<string, { top: number; bottom: number }> = {
   phone: { top: 54, bottom: 26 },
   small: { top: 20, bottom: 0 },

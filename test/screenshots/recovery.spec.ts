@@ -1,0 +1,14 @@
+import { expect } from '@playwright/test';
+import { test } from './screenshotFixture';
+
+test('the recovery screen', async ({ page, home, openApp, saveScreenshot }) => {
+  // React logs each error that a boundary catches, and Expo covers the page with a logged error.
+  await page.addInitScript(() => {
+    const ignoreCall = () => undefined;
+    Object.defineProperty(console, 'error', { get: () => ignoreCall, set: ignoreCall });
+  });
+  home.conditions.setState({ isDatabaseFailing: true });
+  await openApp();
+  await expect(page.getByText("Armrest can't open its data")).toBeVisible();
+  await saveScreenshot('recovery');
+});
