@@ -2,7 +2,7 @@ import { totalmem } from 'node:os';
 import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
 import { expect } from '@playwright/test';
 import { startCompiledAgent } from '../support/agent/compiledAgent';
-import { pressButton, typePin } from '../support/browser/pageActions';
+import { enterPin, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/previewFixture';
 
 test.describe('with the compiled agent', () => {
@@ -22,7 +22,7 @@ test.describe('with the compiled agent', () => {
     await pressButton(page, 'Enter PIN');
     await pressButton(page, 'Enter address');
     await page.getByRole('textbox').fill(`${ip}:${port}`);
-    await typePin(page, code);
+    await enterPin(page, code);
     await pressButton(page, 'Open Dashboard');
 
     const totalGibibytes = Number((totalmem() / 2 ** 30).toFixed(1));
@@ -33,7 +33,7 @@ test.describe('with the compiled agent', () => {
 test('the preview keeps a paired box across a reload', async ({ page, openApp }) => {
   await openApp();
   await pressButton(page, 'Enter PIN');
-  await typePin(page, SIMULATED_PIN);
+  await enterPin(page, SIMULATED_PIN);
   await pressButton(page, 'Open Dashboard');
 
   await page.reload();

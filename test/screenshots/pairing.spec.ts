@@ -1,6 +1,6 @@
 import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
 import { expect } from '@playwright/test';
-import { pressButton, typePin } from '../support/browser/pageActions';
+import { enterPin, pressButton } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
 test('Welcome and pairing by PIN', { tag: '@main' }, async ({ page, openApp, saveScreenshot }) => {
@@ -9,14 +9,14 @@ test('Welcome and pairing by PIN', { tag: '@main' }, async ({ page, openApp, sav
   await saveScreenshot('welcome');
 
   await pressButton(page, 'Enter PIN');
-  await typePin(page, '705');
+  await enterPin(page, '705');
   await saveScreenshot('pairing-pin');
 
-  await typePin(page, '111');
+  await enterPin(page, '111');
   await expect(page.getByText('Incorrect PIN')).toBeVisible();
   await saveScreenshot('pairing-incorrect-pin');
 
-  await typePin(page, SIMULATED_PIN);
+  await enterPin(page, SIMULATED_PIN);
   await expect(page.getByText('Box paired')).toBeVisible();
   await saveScreenshot('pairing-name');
 });
@@ -25,7 +25,7 @@ test('an expired PIN', async ({ page, home, openApp, saveScreenshot }) => {
   await openApp();
   await pressButton(page, 'Enter PIN');
   home.pc.clockOffsetMs = 5 * 60_000;
-  await typePin(page, SIMULATED_PIN);
+  await enterPin(page, SIMULATED_PIN);
   await expect(page.getByText('That PIN has expired')).toBeVisible();
   await saveScreenshot('pairing-expired-pin');
 });
@@ -33,7 +33,7 @@ test('an expired PIN', async ({ page, home, openApp, saveScreenshot }) => {
 test('locked pairing', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await pressButton(page, 'Enter PIN');
-  await typePin(page, '111111'.repeat(6));
+  await enterPin(page, '111111'.repeat(6));
   await expect(page.getByText('Too many wrong PINs')).toBeVisible();
   await saveScreenshot('pairing-locked');
 });
@@ -46,7 +46,7 @@ test('pairing by address', async ({ page, home, openApp, saveScreenshot }) => {
   await saveScreenshot('pairing-address');
 
   await page.getByRole('textbox').fill('127.0.1.99');
-  await typePin(page, SIMULATED_PIN);
+  await enterPin(page, SIMULATED_PIN);
   await expect(page.getByText(/Can't reach the box/)).toBeVisible();
   await saveScreenshot('pairing-unreachable');
 

@@ -8,6 +8,6 @@ export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name, exact: true }).click();
 }
 
-export async function typePin(page: Page, pin: string): Promise<void> {
+export async function enterPin(page: Page, pin: string): Promise<void> {
   for (const digit of pin) await pressButton(page, digit);
 }
