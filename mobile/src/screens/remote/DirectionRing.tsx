@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
-import { useHaptics } from '../../hooks/useHaptics';
 import { useRepeatingPress } from '../../hooks/useRepeatingPress';
-import { applyOpacity, colors, radii, shadows, spacing } from '../../theme';
+import { applyOpacity, colors, radii, shadows, sizes, spacing } from '../../theme';
 
 const DIAMETER_PER_WINDOW_HEIGHT = 0.27;
-const MIN_DIAMETER = 176;
-const MAX_DIAMETER = 300;
-// The cells of a 2×2 grid in reading order. Rotated by 45°, each is a whole quarter of the ring.
-const DIRECTIONS = ['up', 'right', 'left', 'down'] as const;
+const MIN_DIAMETER_PT = 176;
+const MAX_DIAMETER_PT = 300;
+const DIRECTIONS = ['up', 'down', 'left', 'right'] as const;
 
 type Direction = (typeof DIRECTIONS)[number];
 export type RingKey = Direction | 'ok';
@@ -26,15 +24,13 @@ export function DirectionRing(props: Props) {
   const { isDisabled, onKeyPress } = props;
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const diameter = clamp(height * DIAMETER_PER_WINDOW_HEIGHT, MIN_DIAMETER, MAX_DIAMETER);
+  const diameter = clamp(height * DIAMETER_PER_WINDOW_HEIGHT, MIN_DIAMETER_PT, MAX_DIAMETER_PT);
 
   return (
     <View style={[styles.ring, { width: diameter }, isDisabled && styles.disabledRing]}>
-      <View style={styles.quarters}>
-        {DIRECTIONS.map((direction) => (
-          <DirectionKey key={direction} direction={direction} {...props} />
-        ))}
-      </View>
+      {DIRECTIONS.map((direction) => (
+        <DirectionKey key={direction} direction={direction} {...props} />
+      ))}
       <PressableScale disabled={isDisabled} onPress={() => onKeyPress('ok')} style={styles.okKey}>
         <AppText variant="subheading">{t('remote.keys.ok')}</AppText>
       </PressableScale>
@@ -44,24 +40,20 @@ export function DirectionRing(props: Props) {
 
 function DirectionKey({ direction, isDisabled, onKeyPress }: Props & { direction: Direction }) {
   const { t } = useTranslation();
-  const playHaptic = useHaptics();
-  const { onPress, ...holdProps } = useRepeatingPress(() => onKeyPress(direction), isDisabled);
+  const pressProps = useRepeatingPress(() => onKeyPress(direction), isDisabled);
   return (
-    <Pressable
-      role="button"
+    <PressableScale
       aria-label={t(`remote.keys.${direction}`)}
       disabled={isDisabled}
-      onPress={() => {
-        playHaptic();
-        onPress();
-      }}
-      style={({ pressed }) => [styles.quarter, pressed && styles.pressedQuarter]}
-      {...holdProps}
+      style={[styles.directionKey, styles[direction]]}
+      {...pressProps}
     >
-      <View style={styles.uprightIcon}>
-        <Icon name={`chevron-${direction}`} size={28} />
-      </View>
-    </Pressable>
+      {({ pressed }) => (
+        <View style={[styles.arrow, pressed && styles.pressedArrow]}>
+          <Icon name={`chevron-${direction}`} size={28} />
+        </View>
+      )}
+    </PressableScale>
   );
 }
 
@@ -71,23 +63,26 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     marginVertical: spacing.xs,
     borderRadius: radii.pill,
-    boxShadow: shadows.card,
-  },
-  disabledRing: { opacity: 0.4 },
-  quarters: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     backgroundColor: colors.key,
-    overflow: 'hidden',
-    transform: [{ rotate: '45deg' }],
+    boxShadow: shadows.card,
   },
-  quarter: { width: '50%', height: '50%', alignItems: 'center', justifyContent: 'center' },
-  pressedQuarter: { backgroundColor: applyOpacity(colors.brand, 0.17) },
-  uprightIcon: { transform: [{ rotate: '-45deg' }] },
+  disabledRing: { opacity: 0.4 },
+  // Native hit testing ignores borderRadius, so each key is a rectangle within the ring's bounds.
+  directionKey: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  up: { top: 0, left: '24%', width: '52%', height: '30%' },
+  down: { bottom: 0, left: '24%', width: '52%', height: '30%' },
+  left: { left: 0, top: '24%', width: '30%', height: '52%' },
+  right: { right: 0, top: '24%', width: '30%', height: '52%' },
+  arrow: {
+    width: sizes.touchTarget,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  pressedArrow: { backgroundColor: applyOpacity(colors.brand, 0.25) },
   okKey: {
     position: 'absolute',
     inset: '30%',
