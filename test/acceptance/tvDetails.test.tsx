@@ -3,7 +3,7 @@ import { renderApp, renderPairedApp } from '../support/app/renderApp';
 import { pressButtons } from '../support/app/userActions';
 import { seedPairedTv } from '../support/phone/seedTv';
 
-function openTvDetails(user, tvName = 'LG OLED') {
+function openTvDetails(tvName = 'LG OLED') {
   return pressButtons('Settings', 'TVs', tvName);
 }
 
@@ -14,7 +14,7 @@ async function renderTvDetails(linkedInputId?: string) {
       savedTv = await seedPairedTv(phone, await home.webOsTv.start(), linkedInputId);
     },
   });
-  await openTvDetails(app.user);
+  await openTvDetails();
   return { ...app, savedTv };
 }
 
@@ -34,7 +34,7 @@ test('keeps the linked box and its input across a restart', async () => {
   await user.press(await screen.findByRole('radio', { name: 'HDMI 3' }));
   await screen.findByRole('radio', { name: 'HDMI 3', checked: true });
   restartApp();
-  await openTvDetails(user);
+  await openTvDetails();
 
   expect(await screen.findByRole('radio', { name: 'HDMI 3' })).toBeChecked();
   expect(screen.getByRole('radio', { name: 'Living room' })).toBeChecked();
@@ -67,7 +67,7 @@ test('keeps a new name across a restart', async () => {
   await pressButtons('Save');
   await screen.findByRole('heading', { name: "Zoë's TV" });
   restartApp();
-  await openTvDetails(user, "Zoë's TV");
+  await openTvDetails("Zoë's TV");
 
   expect(await screen.findByRole('heading', { name: "Zoë's TV" })).toBeOnTheScreen();
 });

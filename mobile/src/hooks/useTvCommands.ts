@@ -22,7 +22,7 @@ export function useTvErrorToast(kind: TvKind): (error: unknown) => void {
 
 /** A failure names a setting to look for on the TV, so its message stays until the TV is on. */
 export function useTvPowerOn(client: TvClient, kind: TvKind) {
-  const isOn = useTvState(
+  const isTvAwake = useTvState(
     client,
     (state) => canControlTv(state) || state.connection === 'pairing_required',
   );
@@ -31,8 +31,8 @@ export function useTvPowerOn(client: TvClient, kind: TvKind) {
   });
 
   useEffect(() => {
-    if (isOn) reset();
-  }, [isOn, reset]);
+    if (isTvAwake) reset();
+  }, [isTvAwake, reset]);
 
   return {
     turnOn: mutate,

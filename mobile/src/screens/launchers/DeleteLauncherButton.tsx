@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { colors } from '../../theme';
@@ -14,17 +13,12 @@ export function DeleteLauncherButton({ name, onDelete }: Props) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function openConfirmation() {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
   return (
     <>
       <IconButton
         icon="trash-2"
         label={t('common.deleteItem', { name })}
-        onPress={openConfirmation}
+        onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmSheet

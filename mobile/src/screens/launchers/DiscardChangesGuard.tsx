@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { colors } from '../../theme';
 
@@ -15,10 +14,7 @@ export function DiscardChangesGuard({ hasUnsavedChanges }: Props) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) return null;
   return (

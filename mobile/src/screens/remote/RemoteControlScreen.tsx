@@ -44,10 +44,11 @@ export function RemoteControlScreen() {
     <AddTvPrompt />
   );
 
-  const soundCards = isBoxAvailable && (
+  // The media card comes and goes, so it is last and never moves the volume keys.
+  const audioCards = isBoxAvailable && (
     <>
-      <MediaCard />
       <BoxVolumeCard />
+      <MediaCard />
     </>
   );
 
@@ -55,7 +56,7 @@ export function RemoteControlScreen() {
     <ScreenFrame>
       <BoxHeader title={t('tabs.Remote')} />
       <ScreenScrollView>
-        <RemoteLayout tvPanel={tvPanel} soundCards={soundCards}>
+        <RemoteLayout tvPanel={tvPanel} audioCards={audioCards}>
           {hasTv && (
             <SegmentedControl
               segments={KEYPAD_TARGETS.map((value) => ({

@@ -5,23 +5,23 @@ import { sizes } from '../../theme';
 
 interface Props {
   tvPanel: ReactNode;
-  soundCards: ReactNode;
+  audioCards: ReactNode;
   /** The keypad. */
   children: ReactNode;
 }
 
 /** The keypad is between the cards on a phone, and beside them on a tablet. */
-export function RemoteLayout({ tvPanel, soundCards, children }: Props) {
+export function RemoteLayout({ tvPanel, audioCards, children }: Props) {
   const hasTwoColumns = useWindowDimensions().width >= sizes.twoColumnMinWidth;
   return (
     <ResponsiveColumns>
       <>
         {tvPanel}
-        {hasTwoColumns && soundCards}
+        {hasTwoColumns && audioCards}
       </>
       <>
         {children}
-        {!hasTwoColumns && soundCards}
+        {!hasTwoColumns && audioCards}
       </>
     </ResponsiveColumns>
   );

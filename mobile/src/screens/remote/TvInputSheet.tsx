@@ -55,6 +55,9 @@ export function TvInputSheet({ tv, client, onUseDirectionKeys, onClose }: Props)
           if (!isInputKnown) return <ListRow key={id} {...row} />;
           return <RadioRow key={id} isSelected={id === currentInputId} {...row} />;
         })}
+        {inputs.length === 0 && (
+          <ListRow title={t('remote.input.empty')} subtitle={t('tv.details.inputsUnknown')} />
+        )}
       </ListGroup>
       {(!isInputKnown || inputSwitch.data === 'sent') && (
         <>

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CautionText } from '../../components/CautionText';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useTvPowerOn } from '../../hooks/useTvCommands';
 import { useTvState } from '../../hooks/useTvs';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { TvInputSheet } from './TvInputSheet';
 import { TvPanelHeader } from './TvPanelHeader';
 import { TvPanelKeys } from './TvPanelKeys';
@@ -39,9 +39,7 @@ export function TvPanel({ tv, client, onSwitchTv, onUseDirectionKeys }: Props) {
       />
       {warning !== null && (
         <>
-          <AppText role="alert" variant="secondary" color={colors.caution}>
-            {warning}
-          </AppText>
+          <CautionText message={warning} />
           {/* A TV whose address has changed also seems to stay off. */}
           <Button
             label={t(needsPairing ? 'tv.pairAgain' : 'remote.tv.alreadyOn')}

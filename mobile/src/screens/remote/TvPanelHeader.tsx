@@ -68,7 +68,7 @@ export function TvPanelHeader({ tv, client, isTurningOn, onTurnOn, onSwitchTv }:
           style={styles.powerKey}
         >
           {isTurningOn ? (
-            <ActivityIndicator color={colors.positive} />
+            <ActivityIndicator aria-hidden color={colors.positive} />
           ) : (
             <IconTile icon="power" color={isOn ? colors.danger : colors.positive} shape="ring" />
           )}

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { LocalNetworkDeniedNotice } from '../../components/box/LocalNetworkDeniedNotice';
-import { OfflineNotice } from '../../components/box/OfflineNotice';
+import { PhoneNetworkNotice } from '../../components/box/PhoneNetworkNotice';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useDiscoveredTvs } from '../../hooks/useDiscoveredTvs';
-import { useIsLocalNetworkDenied } from '../../hooks/useIsLocalNetworkDenied';
 import { usePhoneStore } from '../../hooks/useStores';
 import { useTvPairing } from '../../hooks/useTvPairing';
 import { useSavedTv } from '../../hooks/useTvs';
@@ -24,7 +22,6 @@ export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
   const savedTv = useSavedTv(route.params?.tvId);
   const discoveredTvs = useDiscoveredTvs();
   const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
-  const isLocalNetworkDenied = useIsLocalNetworkDenied();
   const { target, step, error, startPairing, cancelPairing } = useTvPairing(savedTv?.id);
   // The form unmounts during a pairing, and must keep its text when that fails.
   const [address, setAddress] = useState<TypedTvAddress>({
@@ -41,8 +38,7 @@ export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
         </ScreenScrollView>
       ) : (
         <ScreenScrollView key="selection">
-          {!isOnLocalNetwork && <OfflineNotice />}
-          {isOnLocalNetwork && isLocalNetworkDenied && <LocalNetworkDeniedNotice />}
+          <PhoneNetworkNotice />
           {target && error && (
             <TvPairingErrorNotice error={error} target={target} onRetry={startPairing} />
           )}

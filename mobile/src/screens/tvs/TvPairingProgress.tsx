@@ -5,6 +5,7 @@ import { HeroHeading } from '../../components/HeroHeading';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { UsageMeter } from '../../components/UsageMeter';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getDefaultTvName } from '../../services/tv/savedTvs';
 import type { TvPairingStep, TvPairingTarget } from '../../services/tv/tv.types';
 import { colors } from '../../theme';
@@ -27,6 +28,7 @@ export function TvPairingProgress({ target, step, onCancel }: Props) {
   const { t } = useTranslation();
   const title = t(`tv.pairing.${step.name}.title`);
   const name = getDefaultTvName(target);
+  useAnnouncement(title);
   return (
     <>
       <HeroHeading
@@ -34,7 +36,7 @@ export function TvPairingProgress({ target, step, onCancel }: Props) {
         title={title}
         message={t(`tv.pairing.${step.name}.message`, { name, ip: target.ip })}
       />
-      {step.name === 'connecting' && <ActivityIndicator color={colors.brand} />}
+      {step.name === 'connecting' && <ActivityIndicator aria-hidden color={colors.brand} />}
       {step.name === 'generating_key' && <UsageMeter fraction={step.progress} label={title} />}
       {step.name === 'awaiting_code' && <TvCodeForm submitCode={step.submitCode} />}
       <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
