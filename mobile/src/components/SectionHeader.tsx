@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.gap },
 });
