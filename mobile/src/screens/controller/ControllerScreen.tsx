@@ -10,6 +10,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
@@ -31,6 +32,7 @@ export function ControllerScreen({ navigation }: BoxTabScreenProps<'Controller'>
   const isLargePad = usePreferencesStore((state) => state.largePad);
   const updatePreferences = useUpdatePreferences();
   const paddingBottom = useBottomPadding();
+  const isNarrowWindow = useIsNarrowWindow();
   useBackGuard();
 
   useFocusEffect(
@@ -46,7 +48,7 @@ export function ControllerScreen({ navigation }: BoxTabScreenProps<'Controller'>
         indicatorColor={CHANNEL_STATE_COLORS[channelState]}
         subtitle={
           <>
-            <ChannelSummary />
+            <ChannelSummary isAbbreviated={isNarrowWindow} />
             {DETAIL_SEPARATOR}
             {box.name}
           </>

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { InputChannelNotice } from '../../components/box/InputChannelNotice';
 import { useChannelStatus } from '../../hooks/useInputChannel';
@@ -50,10 +50,10 @@ export function ControllerSurface({ channel }: Props) {
         {mode !== 'gamepad' && <MenuKeys channel={channel} />}
       </View>
       {!isConnected && (
-        <View style={styles.notices}>
+        <ScrollView alwaysBounceVertical={false} style={styles.notices}>
           <BoxStatusBanner />
           <InputChannelNotice />
-        </View>
+        </ScrollView>
       )}
     </View>
   );
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   surface: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   controls: { ...StyleSheet.absoluteFill, gap: spacing.gap },
   disabledControls: { opacity: 0.4, pointerEvents: 'none' },
-  notices: { width: '100%', maxWidth: sizes.formMaxWidth },
+  notices: { flexGrow: 0, width: '100%', maxWidth: sizes.formMaxWidth },
 });
