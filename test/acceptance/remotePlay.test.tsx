@@ -2,6 +2,7 @@ import { getSimulatedAppId, REMOTE_HOSTS } from '@armrest/dev/simulatedBox/steam
 import { screen, waitFor } from '@testing-library/react-native';
 import { recordAgentRequests, stubAgentResponse } from '../support/agent/agentRequests';
 import { renderPairedApp } from '../support/app/renderApp';
+import { pressButton } from '../support/app/userActions';
 
 const APP_ID = getSimulatedAppId('Iron Monsoon');
 
@@ -37,12 +38,13 @@ test("a tap on an online host's game starts the stream", async () => {
   expect(getStreamRequests()).toEqual([`/v1/remote-play/hosts/${REMOTE_HOSTS[0].id}/stream`]);
 });
 
-test('a game that the box has too is marked', async () => {
+test('a game marked as on the box is launched there instead of streamed', async () => {
   await renderOnlineHost(({ pc }) => pc.steam.installGame({ appId: APP_ID, name: 'Iron Monsoon' }));
+  const getLaunchRequests = recordAgentRequests(`/v1/games/${APP_ID}/launch`);
 
-  expect(
-    await screen.findByRole('button', { name: 'Iron Monsoon · On the box' }),
-  ).toBeOnTheScreen();
+  await pressButton('Iron Monsoon · On the box');
+
+  await waitFor(() => expect(getLaunchRequests()).toHaveLength(1));
 });
 
 test('a game whose name the box lacks shows its app id', async () => {
