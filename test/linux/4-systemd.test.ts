@@ -122,15 +122,33 @@ describe('Restart display session', () => {
   });
 });
 
-test('a launcher outlives an agent restart', async () => {
-  const command = 'sleep 86400';
-  const findLauncher = () => runCheckedInGuest('deck', `pgrep --full '^[a-z/]*${command}$'`);
-  await runCheckedInGuest('deck', `${INSTALLED_AGENT} allow ${command}`);
-  await waitForAgent(client);
-  await runLauncher(client, command);
-  const processId = await waitForSuccess(findLauncher);
+describe('a launcher', () => {
+  async function startLauncher(command: string): Promise<void> {
+    await runCheckedInGuest('deck', `${INSTALLED_AGENT} allow ${command}`);
+    await waitForAgent(client);
+    await runLauncher(client, command);
+  }
 
-  await restartAgent();
+  function findProcessId(commandLine: string): Promise<string> {
+    return runCheckedInGuest('deck', `pgrep --full '^[a-z/]*${commandLine}$'`);
+  }
 
-  expect(await findLauncher()).toBe(processId);
+  test('keeps a child that it forked before it exited', async () => {
+    await startLauncher('setsid --fork sleep 43200');
+
+    await waitForSuccess(async () => {
+      expect(await runCheckedInGuest('deck', 'systemctl --user')).not.toContain('armrest-launch');
+    });
+
+    expect(await findProcessId('sleep 43200')).toMatch(/^\d+$/);
+  });
+
+  test('outlives an agent restart', async () => {
+    await startLauncher('sleep 86400');
+    const processId = await waitForSuccess(() => findProcessId('sleep 86400'));
+
+    await restartAgent();
+
+    expect(await findProcessId('sleep 86400')).toBe(processId);
+  });
 });

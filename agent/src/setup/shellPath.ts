@@ -1,4 +1,4 @@
-import { appendFileSync, readFileSync, realpathSync, statSync } from 'node:fs';
+import { readFileSync, realpathSync, statSync } from 'node:fs';
 import { delimiter, join, normalize } from 'node:path';
 import { isHostPathWritable, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
@@ -21,23 +21,27 @@ export function isInstallDirectoryOnPath(host: LinuxHost, searchPath: string): b
 export function addPathLine(host: LinuxHost): string[] {
   const paths = listWritableStartupFiles(host);
   for (const path of paths) {
-    const text = readFileSync(resolveHostPath(host, path), BYTE_ENCODING);
-    if (text.includes(PATH_LINE)) continue;
-    const separator = text === '' || text.endsWith('\n') ? '' : '\n';
-    appendFileSync(resolveHostPath(host, path), separator + PATH_LINE);
+    editFile(host, path, (text) => {
+      if (text.includes(PATH_LINE)) return text;
+      return text === '' || text.endsWith('\n') ? text + PATH_LINE : `${text}\n${PATH_LINE}`;
+    });
   }
   return paths;
 }
 
 export function removePathLine(host: LinuxHost): void {
   for (const path of listWritableStartupFiles(host)) {
-    // A startup file is often a link into a repository of dotfiles.
-    const targetPath = realpathSync(resolveHostPath(host, path));
-    const text = readFileSync(targetPath, BYTE_ENCODING);
-    if (!text.includes(PATH_LINE)) continue;
-    const content = Buffer.from(text.replace(PATH_LINE, ''), BYTE_ENCODING);
-    replaceFile(targetPath, content, statSync(targetPath).mode);
+    editFile(host, path, (text) => text.replace(PATH_LINE, ''));
   }
+}
+
+function editFile(host: LinuxHost, path: string, editText: (text: string) => string): void {
+  // A startup file is often a link into a repository of dotfiles.
+  const targetPath = realpathSync(resolveHostPath(host, path));
+  const text = readFileSync(targetPath, BYTE_ENCODING);
+  const editedText = editText(text);
+  if (editedText === text) return;
+  replaceFile(targetPath, Buffer.from(editedText, BYTE_ENCODING), statSync(targetPath).mode);
 }
 
 function listWritableStartupFiles(host: LinuxHost): string[] {

@@ -8,7 +8,7 @@ export const DOWNLOAD_PATH = '/opt/armrest-agent';
 export const INSTALLED_AGENT = '~/.local/bin/armrest-agent';
 /** For one step of the emulated guest, on a busy host. */
 export const GUEST_TIMEOUT_MS = 120_000;
-export const BOOT_TIMEOUT_MS = 300_000;
+const BOOT_TIMEOUT_MS = 300_000;
 
 type GuestUser = 'deck' | 'root' | 'visitor';
 

@@ -17,7 +17,7 @@ let qemuProcess: ChildProcess | undefined;
 /** Test files run in their own module registry, so they find the guest through the environment. */
 export async function startGuest(): Promise<void> {
   const buildOptions = { cwd: PROJECT_DIRECTORY, stdio: 'inherit' } as const;
-  execFileSync('.ci/build-guest-image', buildOptions);
+  execFileSync(join(PROJECT_DIRECTORY, '.ci/build-guest-image'), buildOptions);
   execFileSync('npm', ['run', '--silent', 'build:agent'], buildOptions);
 
   const [sshPort, agentPort] = await Promise.all([findFreePort(), findFreePort()]);
