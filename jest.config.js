@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Packages that ship ES modules or untranspiled React Native source.
 const ES_MODULE_PACKAGES = ['@noble', 'pbf', 'uqr', 'uuid'];
 const REACT_NATIVE_PACKAGES = [
@@ -65,5 +67,9 @@ function createPhoneProject(platformName) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default, one fewer than the cores, leaves a two-core machine half idle.
+  maxWorkers: Math.min(availableParallelism(), 6),
+  // Each suite that renders the app retains up to 80 MB, so a worker restarts above this size.
+  workerIdleMemoryLimit: '800MB',
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
 };
