@@ -1,6 +1,7 @@
 import type { AgentClient } from '../services/agent/agentClient.types';
 import { requestWakePacket } from '../services/agent/api/wakeOnLan.api';
 import { sendWakePackets } from '../services/network/wakeOnLan';
+import { createCallDeduplicator } from '../utils/callDeduplicator';
 import type { CoreRuntime } from './coreRuntime';
 
 /**
@@ -10,16 +11,13 @@ import type { CoreRuntime } from './coreRuntime';
 export type WakeSender = (target: { macAddresses: string[]; targetIp: string }) => Promise<void>;
 
 export function createWakeSender({ platform, boxesStore, phoneStore }: CoreRuntime): WakeSender {
-  const pendingRequests = new Map<string, Promise<void>>();
+  const startOrJoinRequest = createCallDeduplicator<string, void>();
 
   /** Joins a pending request: repeats to a sleeping box would queue ahead of its polls. */
   function relayPacket(boxId: string, client: AgentClient, macAddress: string): Promise<void> {
-    const key = `${boxId} ${macAddress}`;
-    const request =
-      pendingRequests.get(key) ??
-      requestWakePacket(client, macAddress).finally(() => pendingRequests.delete(key));
-    pendingRequests.set(key, request);
-    return request;
+    return startOrJoinRequest(`${boxId} ${macAddress}`, () =>
+      requestWakePacket(client, macAddress),
+    );
   }
 
   return function sendWakeOnLan({ macAddresses, targetIp }) {
