@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 import { renderApp, renderPairedApp } from '../support/app/renderApp';
 import { enterPin, findEnabledButton, pressButton, pressButtons } from '../support/app/userActions';
 
@@ -23,6 +23,18 @@ test('a sheet closes the keyboard that would cover it', async () => {
   await renderConfirmation();
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test("Android's Back button closes a sheet and stays on its screen", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderConfirmation();
+
+  // Android calls the newest listener first, and stops at one that returns true.
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+  const isHandled = await act(async () => handleBackPress());
+
+  expect(isHandled).toBe(true);
+  expect(await findEnabledButton('Reboot')).toBeOnTheScreen();
 });
 
 test('announces the second confirmation', async () => {
