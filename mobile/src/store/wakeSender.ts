@@ -11,7 +11,7 @@ import type { CoreRuntime } from './coreRuntime';
 export type WakeSender = (target: { macAddresses: string[]; targetIp: string }) => Promise<void>;
 
 export function createWakeSender({ platform, boxesStore, phoneStore }: CoreRuntime): WakeSender {
-  const startOrJoinRequest = createCallDeduplicator<string, void>();
+  const startOrJoinRequest = createCallDeduplicator<string>();
 
   /** Joins a pending request: repeats to a sleeping box would queue ahead of its polls. */
   function relayPacket(boxId: string, client: AgentClient, macAddress: string): Promise<void> {
