@@ -5,7 +5,7 @@ import {
   listScannedServiceTypes,
 } from './testing/fakeZeroconfModule';
 import { PermissionsAndroid, Platform } from 'react-native';
-import type { MdnsBrowser } from '../network.types';
+import type { MdnsBrowser, NetworkStatus } from '../network.types';
 import { createMdnsBrowser } from './mdnsBrowser';
 
 const NATIVE_BOX = {
@@ -23,11 +23,22 @@ const EXPECTED_BOX = {
   txt: { v: '1' },
 };
 
+const PHONE_SUBNET = { ipAddress: '192.168.1.23', subnetMask: '255.255.255.0' };
+const BOX_WITH_BRIDGES = {
+  ...NATIVE_BOX,
+  addresses: ['172.17.0.1', '192.168.122.1', '192.168.1.40'],
+};
+
+const watchNetworkStatus = jest.fn();
 let mdns: MdnsBrowser;
+
+function emitSubnet(subnet: NetworkStatus['subnet']): void {
+  watchNetworkStatus.mock.lastCall[0]({ isOnLocalNetwork: true, subnet });
+}
 
 beforeEach(() => {
   jest.useFakeTimers();
-  mdns = createMdnsBrowser();
+  mdns = createMdnsBrowser(watchNetworkStatus);
 });
 
 describe('browseServices', () => {
@@ -43,6 +54,14 @@ describe('browseServices', () => {
 
   test('reports a resolved service with its IPv4 address and no trailing dot', () => {
     emitScanEvent('armrest', 'Resolved', NATIVE_BOX);
+
+    expect(onChange).toHaveBeenLastCalledWith([EXPECTED_BOX]);
+  });
+
+  test("prefers the address in the phone's subnet", () => {
+    emitSubnet(PHONE_SUBNET);
+
+    emitScanEvent('armrest', 'Resolved', BOX_WITH_BRIDGES);
 
     expect(onChange).toHaveBeenLastCalledWith([EXPECTED_BOX]);
   });
@@ -138,6 +157,19 @@ describe('resolveService', () => {
         android: ['bazzite-3fa9', 'armrest', 'tcp', 'local.', 'NSD', { timeout: 1.5 }],
       }),
     );
+  });
+
+  test.each([
+    ['192.168.1.40', PHONE_SUBNET],
+    ['172.17.0.1', { ...PHONE_SUBNET, ipAddress: '10.0.0.5' }],
+    ['172.17.0.1', null],
+  ])('selects %s for the phone subnet %j', async (expectedIp, subnet) => {
+    emitSubnet(subnet);
+    fakeZeroconfModule.resolveService.mockResolvedValueOnce(BOX_WITH_BRIDGES);
+
+    const service = await mdns.resolveService('armrest', 'bazzite-3fa9', 1500);
+
+    expect(service?.ip).toBe(expectedIp);
   });
 
   test('resolves one service while another is pending', async () => {

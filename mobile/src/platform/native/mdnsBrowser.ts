@@ -1,7 +1,10 @@
 import { raceWithTimeout } from '@armrest/shared';
+import { IPv4 } from 'ipaddr.js';
 import Zeroconf, { type Service } from 'react-native-zeroconf';
 import { createCallDeduplicator } from '../../utils/callDeduplicator';
+import { formatSubnetCidr } from '../../utils/subnetCidr';
 import type { DiscoveredService, MdnsBrowser } from '../network.types';
+import type { PlatformServices } from '../platform.types';
 
 // iOS advertises this type during the access check. With the agent's type, other phones would list
 // this phone as a box. app.config.ts declares it in NSBonjourServices.
@@ -11,8 +14,18 @@ const BROWSE_RESTART_DELAY_MS = 2000;
 const MAX_PENDING_RESOLUTION_MS = 60_000;
 const MS_PER_SECOND = 1000;
 
-function convertService({ name, host, ipv4, port, txt }: Service): DiscoveredService | null {
-  const [ip] = ipv4;
+/** A box also advertises the addresses of its container bridges, which a phone cannot reach. */
+function selectIp(ips: string[], phoneCidr: string | null): string | undefined {
+  const isInPhoneSubnet = (ip: string) =>
+    phoneCidr !== null && IPv4.parse(ip).match(IPv4.parseCIDR(phoneCidr));
+  return ips.find(isInPhoneSubnet) ?? ips[0];
+}
+
+function convertService(
+  { name, host, ipv4, port, txt }: Service,
+  phoneCidr: string | null,
+): DiscoveredService | null {
+  const ip = selectIp(ipv4, phoneCidr);
   if (!ip) return null;
   // An agent's SRV target is its instance name, so it advertises the box's hostname in TXT. For
   // other services, `host` comes from a reverse lookup before Android 16 and can be an IP address.
@@ -23,6 +36,7 @@ function convertService({ name, host, ipv4, port, txt }: Service): DiscoveredSer
 function browseServices(
   serviceType: string,
   onChange: (services: DiscoveredService[]) => void,
+  getPhoneCidr: () => string | null,
 ): () => void {
   // An instance runs one scan, so concurrent browses cannot share one.
   const zeroconf = new Zeroconf();
@@ -34,7 +48,7 @@ function browseServices(
     const resolvedServices = Object.values(zeroconf.getServices()).filter(
       (service) => 'ipv4' in service,
     );
-    onChange(resolvedServices.flatMap((service) => convertService(service) ?? []));
+    onChange(resolvedServices.flatMap((service) => convertService(service, getPhoneCidr()) ?? []));
   });
   zeroconf.on('error', ({ serviceName }) => {
     if (serviceName) return;
@@ -51,14 +65,22 @@ function browseServices(
   };
 }
 
-export function createMdnsBrowser(): MdnsBrowser {
+export function createMdnsBrowser(
+  watchNetworkStatus: PlatformServices['watchNetworkStatus'],
+): MdnsBrowser {
+  let phoneCidr: string | null = null;
+  watchNetworkStatus(({ subnet }) => {
+    phoneCidr = formatSubnetCidr(subnet);
+  });
+
   const zeroconf = new Zeroconf();
   // An instance that has not scanned would collect the results of every other instance.
   zeroconf.removeDeviceListeners();
   const startOrJoinResolution = createCallDeduplicator<string, Service>();
 
   return {
-    browseServices,
+    browseServices: (serviceType, onChange) =>
+      browseServices(serviceType, onChange, () => phoneCidr),
 
     resolveService(serviceType, serviceName, timeoutMs) {
       const query = { type: serviceType, name: serviceName, timeout: timeoutMs / MS_PER_SECOND };
@@ -69,7 +91,7 @@ export function createMdnsBrowser(): MdnsBrowser {
       );
       // The native timeout excludes the time in the queue.
       return raceWithTimeout(resolution, timeoutMs, 'mDNS resolution').then(
-        convertService,
+        (service) => convertService(service, phoneCidr),
         () => null,
       );
     },

@@ -15,7 +15,7 @@ export function createNativePlatform(billing: Billing): PlatformServices {
   return {
     sockets: tcpSockets,
     openUdpSocket,
-    mdns: createMdnsBrowser(),
+    mdns: createMdnsBrowser(watchNetworkStatus),
     watchNetworkStatus,
     openDatabase,
     keychain,

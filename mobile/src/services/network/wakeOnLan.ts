@@ -2,6 +2,7 @@ import { buildMagicPacket, waitForDelay, WAKE_ON_LAN_PORT } from '@armrest/share
 import { IPv4 } from 'ipaddr.js';
 import type { NetworkStatus } from '../../platform/network.types';
 import type { PlatformServices } from '../../platform/platform.types';
+import { formatSubnetCidr } from '../../utils/subnetCidr';
 
 const LIMITED_BROADCAST_ADDRESS = '255.255.255.255';
 // UDP has no retransmission, and Wi-Fi does not acknowledge broadcasts.
@@ -14,15 +15,10 @@ interface WakeTarget {
   subnet: NetworkStatus['subnet'];
 }
 
-function getSubnetBroadcastAddress(subnet: NetworkStatus['subnet']): string | null {
-  if (!subnet || !IPv4.isValid(subnet.ipAddress) || !IPv4.isValid(subnet.subnetMask)) return null;
-  const prefixLength = IPv4.parse(subnet.subnetMask).prefixLengthFromSubnetMask();
-  if (prefixLength === null) return null;
-  return IPv4.broadcastAddressFromCIDR(`${subnet.ipAddress}/${prefixLength}`).toString();
-}
-
 function listDestinations({ targetIp, subnet }: WakeTarget): string[] {
-  const addresses = [LIMITED_BROADCAST_ADDRESS, getSubnetBroadcastAddress(subnet), targetIp];
+  const cidr = formatSubnetCidr(subnet);
+  const subnetBroadcastAddress = cidr && IPv4.broadcastAddressFromCIDR(cidr).toString();
+  const addresses = [LIMITED_BROADCAST_ADDRESS, subnetBroadcastAddress, targetIp];
   return [...new Set(addresses)].filter((address) => address !== null);
 }
 
