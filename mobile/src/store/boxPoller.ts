@@ -26,7 +26,9 @@ interface Dependencies {
 export function createBoxPoller({ platform, boxesStore, telemetryStore }: Dependencies): BoxPoller {
   const { updateLiveState } = telemetryStore.getState();
   const { updateAgentProfile, setWatchedUnits } = boxesStore.getState();
-  const startOrJoinPoll = createCallDeduplicator<AgentClient, void>();
+  const startOrJoinPoll = createCallDeduplicator<AgentClient>();
+  const startOrJoinSync = createCallDeduplicator<AgentClient>();
+  const syncedClients = new WeakSet<AgentClient>();
 
   /** An agent that has come online can have a new version, hostname or network card. */
   async function refreshAgentProfile(boxId: string, client: AgentClient): Promise<void> {
@@ -40,6 +42,12 @@ export function createBoxPoller({ platform, boxesStore, telemetryStore }: Depend
     const services = await fetchServices(client);
     const units = services.filter((service) => service.isWatchedByDefault).map(({ unit }) => unit);
     if (!hasChosenUnits()) await setWatchedUnits(boxId, units);
+  }
+
+  async function syncBox(boxId: string, client: AgentClient): Promise<void> {
+    await refreshAgentProfile(boxId, client);
+    await watchDefaultUnits(boxId, client);
+    syncedClients.add(client);
   }
 
   async function runPoll(boxId: string, client: AgentClient): Promise<void> {
@@ -63,10 +71,10 @@ export function createBoxPoller({ platform, boxesStore, telemetryStore }: Depend
       updateLiveState(boxId, (state) => applyPollFailure(state, error, platform.getTimeMs()));
       return;
     }
-    if (!wasOnline) {
-      runBestEffort(
-        refreshAgentProfile(boxId, client).then(() => watchDefaultUnits(boxId, client)),
-      );
+    if (!wasOnline) syncedClients.delete(client);
+    // Each poll retries a sync that failed or was cancelled.
+    if (!syncedClients.has(client)) {
+      runBestEffort(startOrJoinSync(client, () => syncBox(boxId, client)));
     }
   }
 

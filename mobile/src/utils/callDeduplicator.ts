@@ -1,5 +1,5 @@
 /** Returns a function that runs `startCall`, or joins the pending call that has the same `key`. */
-export function createCallDeduplicator<Key, Result>(): (
+export function createCallDeduplicator<Key, Result = void>(): (
   key: Key,
   startCall: () => Promise<Result>,
 ) => Promise<Result> {

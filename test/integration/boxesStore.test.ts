@@ -1,0 +1,43 @@
+import { deleteBoxRow, selectBoxes } from '@armrest/mobile/src/database/boxes.repository';
+import { fetchAgentInfo } from '@armrest/mobile/src/services/agent/api/info.api';
+import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
+import { createTestHome } from '../support/createTestHome';
+import { createTestPhone, seedPairedBox } from '../support/phone/seedPhone';
+
+async function startBoxesStore() {
+  const home = createTestHome();
+  await home.startBox(home.pc);
+  const phone = createTestPhone(home);
+  await seedPairedBox(phone, home.pc, 'Living room');
+  const { boxesStore, telemetryStore, database } = await createCoreRuntime(phone.platform);
+  const [box] = boxesStore.getState().boxes;
+  return { ...boxesStore.getState(), home, box, telemetryStore, database };
+}
+
+test('pairing a known box again saves its new address', async () => {
+  const { box, savePairedAgent, database } = await startBoxesStore();
+
+  await savePairedAgent({ ...box, lastIp: '127.0.1.77', token: 'new-token' });
+
+  expect(await selectBoxes(database)).toMatchObject([{ box: { ...box, lastIp: '127.0.1.77' } }]);
+});
+
+test('a 401 for a replaced token does not revoke the new pairing', async () => {
+  const { home, box, agentClients, savePairedAgent, telemetryStore } = await startBoxesStore();
+  const replacedClient = agentClients[box.id];
+  home.pc.revokeAllDevices();
+  await savePairedAgent({ ...box, token: 'new-token' });
+
+  await expect(fetchAgentInfo(replacedClient)).rejects.toMatchObject({ errorCode: 'unauthorized' });
+
+  expect(telemetryStore.getState().liveStates[box.id].status).toBe('connecting');
+});
+
+test('a profile update that overlaps a deletion does not restore the box', async () => {
+  const { box, updateAgentProfile, database } = await startBoxesStore();
+  await deleteBoxRow(database, box.id);
+
+  await updateAgentProfile(box.id, { agentVersion: '2.0.0' });
+
+  expect(await selectBoxes(database)).toEqual([]);
+});
