@@ -4,7 +4,7 @@ import {
 } from '@armrest/dev/simulatedBox/systemd/unitCatalog';
 import { screen } from '@testing-library/react-native';
 import { renderLivingRoom } from '../support/app/renderLivingRoom';
-import { pressButton } from '../support/app/userActions';
+import { pressButton, pressButtons } from '../support/app/userActions';
 
 const ALL_PASSED = 'Everything looks fine';
 const RESTART_BUTTONS = ['Restart display session', 'Restart session'];
@@ -13,12 +13,7 @@ async function openCheck(injectFault = undefined, tvOptions = {}) {
   const app = await renderLivingRoom('Dashboard', tvOptions);
   await injectFault?.(app.home);
   await pressButton('Why is my TV black?');
-
-  async function pressButtons(names) {
-    for (const name of names) await pressButton(name);
-  }
-
-  return { ...app, pressButtons };
+  return app;
 }
 
 test.each([
@@ -61,10 +56,10 @@ test.each([
   ],
   ['Nothing is running on screen', ({ pc }) => pc.systemd.setSession('unknown'), RESTART_BUTTONS],
 ])('finds "%s", and every check passes after its fix', async (cause, injectFault, fixButtons) => {
-  const { pressButtons } = await openCheck(injectFault);
+  await openCheck(injectFault);
   expect(await screen.findByText(cause)).toBeOnTheScreen();
 
-  await pressButtons(fixButtons);
+  await pressButtons(...fixButtons);
 
   expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
 });
@@ -79,16 +74,16 @@ test('finds an unplugged cable, and notices by itself when it is plugged in', as
 });
 
 test('blames a full disk for a crash loop, and opens the desktop to free space', async () => {
-  const { simulatedBox, pressButtons } = await openCheck(({ pc }) => {
+  const { simulatedBox } = await openCheck(({ pc }) => {
     pc.hardware.setHomeNearlyFull(true);
     pc.systemd.setUnitState(GAME_MODE_UNIT, 'crash-looping');
   });
   expect(await screen.findByText("The box's disk is full")).toBeOnTheScreen();
 
-  await pressButtons(['Switch to Desktop', 'Go to Desktop']);
+  await pressButtons('Switch to Desktop', 'Go to Desktop');
   await screen.findByText('The desktop is running');
   simulatedBox.hardware.setHomeNearlyFull(false);
-  await pressButtons(['Check again']);
+  await pressButton('Check again');
 
   expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
 });

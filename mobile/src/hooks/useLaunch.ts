@@ -74,7 +74,6 @@ export function useLaunch({ onNotAllowed }: LaunchOptions = {}): (target: Launch
       const lockKey = getLockKey(target);
       if (performance.now() < (lockDeadlinesRef.current.get(lockKey) ?? 0)) return;
       lockDeadlinesRef.current.set(lockKey, Infinity);
-      // After a search, the keyboard would cover the toast.
       Keyboard.dismiss();
       mutate(target);
     },

@@ -35,7 +35,7 @@ export function useTvPowerOn(client: TvClient, kind: TvKind) {
   }, [isTvAwake, reset]);
 
   return {
-    turnOn: mutate,
+    turnOnTv: mutate,
     isTurningOn: isPending,
     errorMessage: describeCommandError(error, kind),
   };

@@ -76,12 +76,12 @@ interface TvButtonProps {
 
 function TurnOnTvButton({ client, kind }: TvButtonProps) {
   const { t } = useTranslation();
-  const { turnOn, isTurningOn, errorMessage } = useTvPowerOn(client, kind);
+  const { turnOnTv, isTurningOn, errorMessage } = useTvPowerOn(client, kind);
   const label = t(isTurningOn ? 'tv.status.turningOn' : 'blackScreen.turnOnTv');
   return (
     <>
       <CautionText message={errorMessage} />
-      <Button label={label} icon="power" isLoading={isTurningOn} onPress={() => turnOn()} />
+      <Button label={label} icon="power" isLoading={isTurningOn} onPress={() => turnOnTv()} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, spacing } from '../../theme';
 
 interface Props {
@@ -13,9 +14,10 @@ interface Props {
 }
 
 export function VerdictCard({ color, title, message, isBusy = false, children }: Props) {
+  useAnnouncement(title);
   return (
     <Card tintColor={color} style={styles.card}>
-      <View accessible role="alert" aria-live="polite" aria-busy={isBusy} style={styles.summary}>
+      <View accessible role="alert" aria-busy={isBusy} style={styles.summary}>
         <View style={styles.heading}>
           <AppText variant="heading" style={styles.title}>
             {title}

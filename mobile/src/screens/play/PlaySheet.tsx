@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { Sheet } from '../../components/Sheet';
 import { useActiveBox } from '../../hooks/useActiveBox';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useCanConnect } from '../../hooks/usePhoneMonitor';
 import { useTvsStore, useTvState } from '../../hooks/useTvs';
@@ -54,10 +55,7 @@ function SequenceSheet({ sequence, onClose }: SequenceSheetProps) {
 
   // A start from power-off can outlast the phone's auto-lock, which would interrupt the sequence.
   useWakeLock(!hasFailed);
-
-  useEffect(() => {
-    if (failureMessage !== null) AccessibilityInfo.announceForAccessibility(failureMessage);
-  }, [failureMessage]);
+  useAnnouncement(failureMessage);
 
   return (
     <Sheet ignoresBackdropPress onClose={onClose}>

@@ -24,7 +24,7 @@ export function TvPanel({ tv, client, onSwitchTv, onUseDirectionKeys }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const needsPairing = useTvState(client, ({ connection }) => connection === 'pairing_required');
-  const { turnOn, isTurningOn, errorMessage } = useTvPowerOn(client, tv.kind);
+  const { turnOnTv, isTurningOn, errorMessage } = useTvPowerOn(client, tv.kind);
   const [isInputSheetOpen, setIsInputSheetOpen] = useState(false);
   const warning = needsPairing ? t('tv.errors.pairing_required') : errorMessage;
 
@@ -34,7 +34,7 @@ export function TvPanel({ tv, client, onSwitchTv, onUseDirectionKeys }: Props) {
         tv={tv}
         client={client}
         isTurningOn={isTurningOn}
-        onTurnOn={turnOn}
+        onTurnOn={turnOnTv}
         onSwitchTv={onSwitchTv}
       />
       {warning !== null && (
