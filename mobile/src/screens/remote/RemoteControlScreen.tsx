@@ -44,11 +44,11 @@ export function RemoteControlScreen() {
     <AddTvPrompt />
   );
 
-  // The media card comes and goes, so it is last and never moves the volume keys.
+  // Below the volume card, a new media card would appear unnoticed behind the tab bar.
   const audioCards = isBoxAvailable && (
     <>
-      <BoxVolumeCard />
       <MediaCard />
+      <BoxVolumeCard />
     </>
   );
 
