@@ -48,6 +48,12 @@ test('large gamepad', { tag: '@main' }, async ({ page, home, openPairedApp, save
   await pressButton(page, 'Large pad');
   await rotateToLandscape(page);
   await saveScreenshot('large-pad-idle');
+
+  await pressButton(page, 'Keyboard');
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
+  await saveScreenshot('large-pad-keyboard');
+
+  await pressButton(page, 'Done');
   await holdControls(page);
   await saveScreenshot('large-pad');
 
@@ -64,21 +70,31 @@ test('large trackpad', async ({ page, openPairedApp, saveScreenshot }) => {
   await saveScreenshot('large-pad-trackpad');
 });
 
-test('Controller faults', async ({ page, home, openPairedApp, saveScreenshot }) => {
-  home.pc.input.hasUinputAccess = false;
-  await openPairedApp();
-  await openTab(page, 'Controller');
-  await expect(page.getByRole('alert')).toContainText("can't create a controller");
-  await saveScreenshot('controller-no-access');
+test(
+  'Controller faults',
+  { tag: '@main' },
+  async ({ page, home, openPairedApp, saveScreenshot }) => {
+    home.pc.input.hasUinputAccess = false;
+    await openPairedApp();
+    await openTab(page, 'Controller');
+    await expect(page.getByRole('alert')).toContainText("can't create a controller");
+    await saveScreenshot('controller-no-access');
 
-  await home.pc.stopAgent();
-  await expect(page.getByRole('alert')).toContainText('The connection went quiet');
-  await saveScreenshot('controller-reconnecting');
+    await home.pc.stopAgent();
+    await expect(page.getByRole('alert')).toContainText('The connection went quiet');
+    await saveScreenshot('controller-reconnecting');
 
-  home.conditions.setState({ isOffline: true });
-  await expect(page.getByRole('alert')).toContainText('Connect to your home network');
-  await saveScreenshot('controller-offline');
-});
+    home.conditions.setState({ isOffline: true });
+    await expect(page.getByRole('alert')).toContainText('Connect to your home network');
+    await saveScreenshot('controller-offline');
+
+    await home.pc.startAgent();
+    home.pc.revokeAllDevices();
+    home.conditions.setState({ isOffline: false });
+    await expect(page.getByRole('alert')).toContainText('no longer paired');
+    await saveScreenshot('controller-revoked');
+  },
+);
 
 test('Diagnostics', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
   await openPairedApp();

@@ -60,6 +60,11 @@ test('an unavailable library', async ({ page, home, openPairedApp, saveScreensho
   home.conditions.setState({ isOffline: true });
   await expect(page.getByText('Low Orbit')).toBeHidden();
   await saveScreenshot('games-offline');
+
+  home.pc.revokeAllDevices();
+  home.conditions.setState({ isOffline: false });
+  await expect(page.getByRole('alert')).toContainText('no longer paired');
+  await saveScreenshot('games-revoked');
 });
 
 test('a box without Steam', async ({ page, home, openPairedApp, saveScreenshot }) => {
@@ -154,4 +159,16 @@ test('Remote Play', { tag: '@main' }, async ({ page, home, openPairedApp, saveSc
   home.pc.steam.setRemoteHostOnline('study-pc', false);
   await expect(page.getByText('This computer is offline')).toBeVisible();
   await saveScreenshot('remote-play-host-offline');
+});
+
+test('unavailable Remote Play', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await openTab(page, 'Games');
+  await home.pc.stopAgent();
+  await openTab(page, 'Remote Play');
+  await expect(page.getByText("Couldn't load Remote Play")).toBeVisible();
+  await saveScreenshot('remote-play-error');
+
+  await expect(page.getByText('Remote Play needs the box')).toBeVisible();
+  await saveScreenshot('remote-play-unreachable');
 });

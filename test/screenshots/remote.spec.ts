@@ -27,6 +27,18 @@ test('Remote without a TV', async ({ page, home, openPairedApp, saveScreenshot }
   await saveScreenshot('remote-output');
 });
 
+test('Remote with a faulty box', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await home.pc.stopAgent();
+  await openTab(page, 'Remote');
+  await saveScreenshot('remote-error');
+
+  await home.pc.startAgent();
+  home.pc.revokeAllDevices();
+  await expect(page.getByRole('button', { name: 'Pair again' })).toBeVisible();
+  await saveScreenshot('remote-revoked');
+});
+
 test.describe('with two TVs', () => {
   test.beforeEach(async ({ page, home, phone, openApp }) => {
     home.pc.audio.startMediaPlayer();
