@@ -13,6 +13,9 @@ const REACT_NATIVE_PACKAGES = [
   'react-error-boundary',
 ];
 
+// Jest's sandbox makes each lookup of a global slow; these are the ones that hot code uses.
+const INJECTED_GLOBALS = ['Array', 'BigInt', 'Math', 'Object'];
+
 function matchOtherPackages(packagePatterns) {
   return [`/node_modules/(?!${packagePatterns.join('|')})`];
 }
@@ -33,6 +36,7 @@ const nodeProject = {
     ],
   },
   transformIgnorePatterns: matchOtherPackages(ES_MODULE_PACKAGES),
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
 };
 
 function createPhoneProject(platformName) {
@@ -57,18 +61,24 @@ function createPhoneProject(platformName) {
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^react-native-gesture-handler/jest-utils$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setUpReactNative.ts',
+      '<rootDir>/test/support/agent/reusedTlsIdentities.ts',
+    ],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     transformIgnorePatterns: matchOtherPackages([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
   };
 }
 
 module.exports = {
   testTimeout: 60_000,
-  // The default, one fewer than the cores, leaves a two-core machine half idle.
-  maxWorkers: Math.min(availableParallelism(), 6),
+  // A test that renders the app waits on real timers for about 40% of its time.
+  maxWorkers: Math.min(availableParallelism() + 1, 8),
   // Each suite that renders the app retains up to 80 MB, so a worker restarts above this size.
   workerIdleMemoryLimit: '800MB',
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],

@@ -2,12 +2,7 @@ import type { Point, TouchUpdate } from '@armrest/mobile/src/services/input/gest
 import { screen } from '@testing-library/react-native';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { State, type GestureTouchEvent } from 'react-native-gesture-handler';
-import type * as GestureJestUtils from 'react-native-gesture-handler/jest-utils';
-
-// Jest maps the library to its source, whose handler registry the CommonJS `jest-utils` cannot see.
-const { getByGestureTestId } = jest.requireActual<typeof GestureJestUtils>(
-  'react-native-gesture-handler/src/jestUtils',
-);
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 type SurfaceId = 'gamepad' | 'swipe' | 'trackpad' | 'leftMouseButton' | 'rightMouseButton';
 
