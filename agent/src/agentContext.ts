@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import type { LinuxHost } from './host/linuxHost.types';
-import { ProcessTable } from './processes/processTable';
+import { ProcessScanner } from './processes/processScanner';
 import { SteamLibrary } from './steam/steamLibrary';
 
 interface AgentEvents {
@@ -13,7 +13,7 @@ interface AgentEvents {
 export interface AgentContext {
   host: LinuxHost;
   events: EventEmitter<AgentEvents>;
-  processTable: ProcessTable;
+  processScanner: ProcessScanner;
   steamLibrary: SteamLibrary;
 }
 
@@ -21,7 +21,7 @@ export function createAgentContext(host: LinuxHost): AgentContext {
   return {
     host,
     events: new EventEmitter<AgentEvents>(),
-    processTable: new ProcessTable(host),
+    processScanner: new ProcessScanner(host),
     steamLibrary: new SteamLibrary(host),
   };
 }

@@ -3,7 +3,7 @@ import { createNodeNetworkServices, type NetworkServices } from '../network/node
 import type { SimulatedHome } from '../simulatedHome';
 import type { BridgeDatagram, BridgeRequest, ConnectResult } from './bridge.types';
 
-function sendJson(webSocket: WebSocket, value: unknown): void {
+function sendJsonMessage(webSocket: WebSocket, value: unknown): void {
   webSocket.send(JSON.stringify(value));
 }
 
@@ -17,7 +17,7 @@ async function relayStream(
       kind === 'tls'
         ? await sockets.connectTls(options)
         : { socket: await sockets.connectTcp(options), peerPublicKey: null };
-    sendJson(webSocket, { isConnected: true, peerPublicKey } satisfies ConnectResult);
+    sendJsonMessage(webSocket, { isConnected: true, peerPublicKey } satisfies ConnectResult);
     socket.setListener({
       onData: (bytes) => webSocket.send(bytes),
       onClose: () => webSocket.close(),
@@ -26,7 +26,10 @@ async function relayStream(
     webSocket.on('close', () => socket.close());
     if (webSocket.readyState !== webSocket.OPEN) socket.close();
   } catch (error) {
-    sendJson(webSocket, { isConnected: false, reason: String(error) } satisfies ConnectResult);
+    sendJsonMessage(webSocket, {
+      isConnected: false,
+      reason: String(error),
+    } satisfies ConnectResult);
     webSocket.close();
   }
 }
@@ -35,7 +38,7 @@ function relayDatagrams(webSocket: WebSocket, { network }: SimulatedHome): void 
   webSocket.on('message', (message: Buffer) => {
     const { bytes, address, port } = JSON.parse(message.toString()) as BridgeDatagram;
     network.sendDatagram(Uint8Array.from(bytes), address, port, (reply, senderAddress) => {
-      sendJson(webSocket, {
+      sendJsonMessage(webSocket, {
         bytes: [...reply],
         address: senderAddress,
         port,
@@ -47,7 +50,7 @@ function relayDatagrams(webSocket: WebSocket, { network }: SimulatedHome): void 
 /** Serves one WebSocket of the preview, as its first message asks. */
 export function serveBridgeConnection(webSocket: WebSocket, home: SimulatedHome): void {
   const services = createNodeNetworkServices(home.network);
-  const sendUpdate = (value: unknown) => sendJson(webSocket, value);
+  const sendUpdate = (value: unknown) => sendJsonMessage(webSocket, value);
 
   webSocket.once('message', (message: Buffer) => {
     const request = JSON.parse(message.toString()) as BridgeRequest;

@@ -59,6 +59,15 @@ test('shows every box as unreachable while offline', async () => {
   expect(screen.getByText('Connect to your home network')).toBeOnTheScreen();
 });
 
+test('names denied local network access as the reason for unreachable boxes', async () => {
+  const { home } = await renderFleetOfTwo();
+
+  home.conditions.setState({ isLocalNetworkDenied: true });
+  await Promise.all(home.boxes.map((box) => box.stopAgent()));
+
+  expect(await screen.findByText('Local network access is off')).toBeOnTheScreen();
+});
+
 test('one tap opens the Dashboard of a box, with nothing of the previous one', async () => {
   const { user } = await renderFleetOfTwo();
 

@@ -11,7 +11,7 @@ import {
   pairPhone,
   PASSWORD,
   readInputState,
-  setPassword,
+  setAccountPassword,
   SUDO_PROMPT,
 } from './guest/guestAgent';
 import {
@@ -90,7 +90,7 @@ describe('setup on an account without a password', () => {
 
 describe('setup with sudo declined', () => {
   beforeAll(async () => {
-    await setPassword();
+    await setAccountPassword();
     const terminal = startOnTerminal('deck', SETUP_COMMAND);
     await terminal.answerPrompt('Continue with sudo?', 'n');
     await terminal.result;

@@ -27,7 +27,7 @@ export function createApiApp(host: LinuxHost, options: ApiAppOptions): Hono<Rout
     throw new ApiError('not_found', `No such route: method=${method} path=${path}`);
   });
 
-  // Handlers run in the order of registration, so whatever follows `requireToken` needs a token.
+  // Handlers run in the order of registration, so each route after `requireToken` needs a token.
   app.use(limitBodySize());
   app.route(BASE_PATH, options.publicRoutes);
   app.use(requireToken(options));

@@ -28,8 +28,8 @@ function createRegistry() {
 
   async function connectPhone(deviceId = 'phone', elapsedMs = CREATION_MS) {
     const events: ChannelEvent[] = [];
-    const send = (text: string) => events.push(JSON.parse(text));
-    const socket = { bufferedAmount: 0, send, terminate: jest.fn() };
+    const recordEvent = (text: string) => events.push(JSON.parse(text));
+    const socket = { bufferedAmount: 0, send: recordEvent, terminate: jest.fn() };
     const channel = registry.openChannel(deviceId, socket);
     await jest.advanceTimersByTimeAsync(elapsedMs);
     return {

@@ -33,7 +33,7 @@ export async function launchThroughSteam(
   if (knownShortcut) return;
 
   // The first launch of a new shortcut may only open its library page.
-  const isRunning = () => isGameRunning(context.processTable, appId);
+  const isRunning = () => isGameRunning(context.processScanner, appId);
   if (await pollUntil(isRunning, FIRST_LAUNCH_TIMEOUT_MS)) return;
   await launchSteamApp(context, { appId }, requester);
 }

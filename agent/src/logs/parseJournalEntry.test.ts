@@ -59,7 +59,7 @@ test('reads any text alike as a string and as bytes', () => {
   );
 });
 
-test('leaves no control character but newline and tab, whatever the bytes are', () => {
+test('leaves no control character but newline and tab, for any bytes', () => {
   fc.assert(
     fc.property(fc.uint8Array({ size: 'medium' }), (bytes) => {
       expect(parseFields({ MESSAGE: [...bytes] }).message).toMatch(/^[\P{Control}\n\t]*$/u);

@@ -31,7 +31,7 @@ export function parseJournalEntry(jsonLine: string, unit: string): LogLine {
   const entry = parseJsonOutput('journalctl', jsonLine, entrySchema);
   return {
     ts: new Date(Number(entry.__REALTIME_TIMESTAMP) / 1000).toISOString(),
-    // The journal does not validate PRIORITY, so it holds whatever the program sent.
+    // The journal does not validate PRIORITY, so it can hold any text.
     priority: Number(entry.PRIORITY.find((value) => /^[0-7]$/.test(value)) ?? INFO_PRIORITY),
     unit,
     message: truncateMessage(convertToPlainText(entry.MESSAGE.join('\n'))),

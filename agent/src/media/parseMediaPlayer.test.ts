@@ -43,7 +43,7 @@ test.each([
   expect(player.artist).toBe(expectedArtist);
 });
 
-test('gives a valid player whatever types the properties have', () => {
+test('gives a valid player for properties of any type', () => {
   fc.assert(
     fc.property(fc.jsonValue(), (data) => {
       const Metadata = { data: { 'xesam:title': { data }, 'xesam:artist': { data } } };

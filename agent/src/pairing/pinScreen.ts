@@ -25,7 +25,7 @@ export class PinScreen {
   /** Resolves to whether the page of `session` was opened, now or within the last minute. */
   async showPin(session: PinSession): Promise<boolean> {
     const displaySession = readDisplaySession(this.context);
-    const hasRunningGame = listRunningGames(this.context.processTable).length > 0;
+    const hasRunningGame = listRunningGames(this.context.processScanner).length > 0;
     if (displaySession === 'unknown' || hasRunningGame) return false;
 
     const nowMs = this.context.host.getTimeMs();

@@ -4,7 +4,7 @@ const CLOCK_TICK_MS = 10;
 const STAT_PATTERN = /^(\d+) \((.*)\) (\w) (\d+)(?: \S+){17} (\d+)/s;
 const EXITED_STATES = ['Z', 'X'];
 
-export interface ProcessInfo {
+export interface ProcessEntry {
   processId: number;
   parentProcessId: number;
   /** The kernel truncates it to 15 bytes. */
@@ -13,7 +13,7 @@ export interface ProcessInfo {
 }
 
 /** Parses `/proc/<pid>/stat`. Returns null for malformed text and for a process that has exited. */
-export function parseProcessStat(statText: string, bootedAtMs: number): ProcessInfo | null {
+export function parseProcessStat(statText: string, bootedAtMs: number): ProcessEntry | null {
   const match = STAT_PATTERN.exec(statText);
   if (!match) return null;
 

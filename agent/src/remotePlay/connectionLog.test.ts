@@ -16,7 +16,7 @@ function encodeLog(events: { id: string; name: string; isConnected: boolean }[])
   return Buffer.from(lines.join(''));
 }
 
-test("keeps each client's last event, whatever its name", () => {
+test("keeps each client's last event, regardless of its name", () => {
   const property = fc.property(fc.array(eventArbitrary), (events) => {
     expect(parseConnectionLog(encodeLog(events))).toEqual(
       new Map(events.map(({ id, isConnected }) => [id, { isConnected, timeMs: TIME_MS }])),

@@ -3,7 +3,7 @@ import { readHostFileSync } from '../host/hostFiles';
 import { parseAssignments } from '../processes/parseAssignments';
 import { readDisplaySession } from './displaySession';
 
-type SessionContext = Pick<AgentContext, 'host' | 'processTable'>;
+type SessionContext = Pick<AgentContext, 'host' | 'processScanner'>;
 
 const DISPLAY_VARIABLE_NAMES = [
   'DISPLAY',
@@ -40,9 +40,9 @@ function readGamescopeEnvironment(context: SessionContext): Record<string, strin
   return parseAssignments(text, '\n');
 }
 
-function readClientEnvironment({ processTable }: SessionContext): Record<string, string> {
-  const environments = processTable
+function readClientEnvironment({ processScanner }: SessionContext): Record<string, string> {
+  const environments = processScanner
     .findProcesses(...DISPLAY_CLIENT_NAMES)
-    .map(({ processId }) => processTable.readEnvironment(processId));
+    .map(({ processId }) => processScanner.readEnvironment(processId));
   return environments.find(({ DISPLAY, WAYLAND_DISPLAY }) => DISPLAY ?? WAYLAND_DISPLAY) ?? {};
 }

@@ -1,8 +1,8 @@
 import type { DisplaySession } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
-import type { ProcessInfo } from '../processes/processStat';
+import type { ProcessEntry } from '../processes/processStat';
 
-type SessionContext = Pick<AgentContext, 'processTable'>;
+type SessionContext = Pick<AgentContext, 'processScanner'>;
 
 const GAMESCOPE_PROCESS_NAMES = ['gamescope-wl', 'gamescope'];
 const DESKTOP_PROCESS_NAMES = [
@@ -28,8 +28,8 @@ const DESKTOP_PROCESS_NAMES = [
  * Starts no child process. The oldest compositor owns the display: gamescope can run nested on a
  * desktop, and a desktop can run nested in Game Mode.
  */
-export function findCompositor({ processTable }: SessionContext): ProcessInfo | undefined {
-  return processTable.findProcesses(...GAMESCOPE_PROCESS_NAMES, ...DESKTOP_PROCESS_NAMES)[0];
+export function findCompositor({ processScanner }: SessionContext): ProcessEntry | undefined {
+  return processScanner.findProcesses(...GAMESCOPE_PROCESS_NAMES, ...DESKTOP_PROCESS_NAMES)[0];
 }
 
 export function readDisplaySession(context: SessionContext): DisplaySession {

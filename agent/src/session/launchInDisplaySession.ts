@@ -9,7 +9,7 @@ import { readDisplayEnvironment } from './displayEnvironment';
  * when the unit has started, not when the program exits.
  */
 export async function launchInDisplaySession(
-  context: Pick<AgentContext, 'host' | 'processTable'>,
+  context: Pick<AgentContext, 'host' | 'processScanner'>,
   commandId: CommandId,
   { values = {}, requester, secret }: CommandOptions = {},
 ): Promise<void> {

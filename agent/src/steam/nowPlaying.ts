@@ -4,7 +4,7 @@ import { listRunningGames } from './runningGames';
 
 /** Describes the most recently started game. Only the first call for a game reads Steam's files. */
 export async function readNowPlaying(context: AgentContext): Promise<NowPlaying | null> {
-  const [game] = listRunningGames(context.processTable);
+  const [game] = listRunningGames(context.processScanner);
   if (!game) return null;
 
   const app = await context.steamLibrary.describeRunningApp(game.appId);

@@ -2,7 +2,7 @@ import type { AgentContext } from '../agentContext';
 import { logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
-import type { ProcessTable } from '../processes/processTable';
+import type { ProcessScanner } from '../processes/processScanner';
 import { pollUntil } from './pollUntil';
 import { isGameRunning, listRunningGames } from './runningGames';
 
@@ -15,21 +15,21 @@ const KILL_TIMEOUT_MS = 2000;
  * Resolves when the game has exited, and at once when it is not running.
  */
 export async function quitGame(
-  { host, processTable }: AgentContext,
+  { host, processScanner }: AgentContext,
   appId: number,
   requester: Requester,
 ): Promise<void> {
-  const hasExited = () => !isGameRunning(processTable, appId);
+  const hasExited = () => !isGameRunning(processScanner, appId);
   if (hasExited()) return;
   logEvent(host, 'Quitting game', { appId, deviceId: requester.id, deviceName: requester.name });
 
   // The reaper adopts orphans and exits after the last one, so it must outlive this step.
-  for (const processId of listGameProcesses(processTable, appId).descendantIds) {
+  for (const processId of listGameProcesses(processScanner, appId).descendantIds) {
     host.signalProcess(processId, 'SIGTERM');
   }
   if (await pollUntil(hasExited, TERMINATE_TIMEOUT_MS)) return;
 
-  const { descendantIds, reaperIds } = listGameProcesses(processTable, appId);
+  const { descendantIds, reaperIds } = listGameProcesses(processScanner, appId);
   for (const processId of [...descendantIds, ...reaperIds])
     host.signalProcess(processId, 'SIGKILL');
   if (await pollUntil(hasExited, KILL_TIMEOUT_MS)) return;
@@ -37,12 +37,12 @@ export async function quitGame(
   throw new ApiError('command_failed', `Game is still running after SIGKILL: appId=${appId}`);
 }
 
-function listGameProcesses(processTable: ProcessTable, appId: number) {
-  const reaperIds = listRunningGames(processTable)
+function listGameProcesses(processScanner: ProcessScanner, appId: number) {
+  const reaperIds = listRunningGames(processScanner)
     .filter((game) => game.appId === appId)
     .map((game) => game.reaperProcessId);
   const descendantIds = reaperIds
-    .flatMap((reaperId) => processTable.listDescendants(reaperId))
+    .flatMap((reaperId) => processScanner.listDescendants(reaperId))
     .map(({ processId }) => processId);
   return { reaperIds, descendantIds };
 }

@@ -1,4 +1,4 @@
-import type { ProcessTable } from '../processes/processTable';
+import type { ProcessScanner } from '../processes/processScanner';
 import { parseGameId } from './gameId';
 
 const APP_ID_ARGUMENT_PATTERN = /^AppId=(\d+)$/;
@@ -10,18 +10,18 @@ interface RunningGame {
 }
 
 /** Steam runs each game as `reaper SteamLaunch AppId=<id> -- <command>`. Newest first. */
-export function listRunningGames(processTable: ProcessTable): RunningGame[] {
-  return processTable
+export function listRunningGames(processScanner: ProcessScanner): RunningGame[] {
+  return processScanner
     .findProcesses('reaper')
     .flatMap(({ processId, startedAtMs }) => {
-      const appId = parseReaperArguments(processTable.readArguments(processId));
+      const appId = parseReaperArguments(processScanner.readArguments(processId));
       return appId ? [{ appId, reaperProcessId: processId, startedAtMs }] : [];
     })
     .reverse();
 }
 
-export function isGameRunning(processTable: ProcessTable, appId: number): boolean {
-  return listRunningGames(processTable).some((game) => game.appId === appId);
+export function isGameRunning(processScanner: ProcessScanner, appId: number): boolean {
+  return listRunningGames(processScanner).some((game) => game.appId === appId);
 }
 
 function parseReaperArguments(argv: readonly string[]): number | null {

@@ -36,8 +36,8 @@ export function isSteamRunning(context: AgentContext): boolean {
 }
 
 /** Returns null when Steam is not running. */
-export function readSteamStartTimeMs({ processTable }: AgentContext): number | null {
-  return processTable.findProcesses(STEAM_PROCESS_NAME)[0]?.startedAtMs ?? null;
+export function readSteamStartTimeMs({ processScanner }: AgentContext): number | null {
+  return processScanner.findProcesses(STEAM_PROCESS_NAME)[0]?.startedAtMs ?? null;
 }
 
 export function launchSteamApp(
@@ -80,11 +80,11 @@ function listInstalledPackagings(host: LinuxHost): SteamPackaging[] {
   return packagings;
 }
 
-function readRunningPackaging({ processTable }: AgentContext): SteamPackaging | null {
-  const [steamProcess] = processTable.findProcesses(STEAM_PROCESS_NAME);
+function readRunningPackaging({ processScanner }: AgentContext): SteamPackaging | null {
+  const [steamProcess] = processScanner.findProcesses(STEAM_PROCESS_NAME);
   if (!steamProcess) return null;
 
-  const environment = processTable.readEnvironment(steamProcess.processId);
+  const environment = processScanner.readEnvironment(steamProcess.processId);
   if (environment.FLATPAK_ID === STEAM_FLATPAK_ID) return 'flatpak';
   return environment.SNAP_NAME === 'steam' ? 'snap' : 'native';
 }

@@ -25,7 +25,7 @@ interface AppDescription {
   isTool: boolean;
 }
 
-interface Snapshot {
+interface CatalogSnapshot {
   catalog: GameCatalog;
   scannedAtMs: number;
   sources: { hasChanged: () => Promise<boolean> }[];
@@ -38,7 +38,7 @@ export class SteamLibrary {
   private readonly accountScanner: AccountScanner;
   private readonly appInfoCache: AppInfoCache;
   private roots: SteamRoot[] = [];
-  private snapshot: Snapshot | null = null;
+  private snapshot: CatalogSnapshot | null = null;
   private pendingScan: Promise<GameCatalog> | null = null;
   private runningApp: AppDescription | null = null;
 
@@ -161,7 +161,7 @@ export class SteamLibrary {
   }
 }
 
-async function hasSnapshotChanged({ sources }: Snapshot): Promise<boolean> {
+async function hasSnapshotChanged({ sources }: CatalogSnapshot): Promise<boolean> {
   return (await Promise.all(sources.map((source) => source.hasChanged()))).includes(true);
 }
 

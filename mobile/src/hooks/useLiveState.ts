@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
-import { createLiveState, type LiveState } from '../services/polling/liveState';
+import { createLiveState, type BoxLiveState } from '../services/polling/liveState';
 import { useAppRuntime } from './useAppRuntime';
 import { useTelemetryStore } from './useStores';
 
@@ -8,7 +8,7 @@ import { useTelemetryStore } from './useStores';
 const DELETED_BOX_STATE = createLiveState({ isRevoked: false, lastSeenAt: null });
 
 /** Renders again only when the selected part changes. Unchanged telemetry keeps its identity. */
-export function useLiveState<T>(boxId: string, selector: (state: LiveState) => T): T {
+export function useLiveState<T>(boxId: string, selector: (state: BoxLiveState) => T): T {
   return useTelemetryStore(({ liveStates }) => selector(liveStates[boxId] ?? DELETED_BOX_STATE));
 }
 
@@ -20,7 +20,7 @@ function skipSubscription(): () => void {
  * As `useLiveState`, for a part that changes at each poll. A hidden screen stays mounted, and its
  * renders would delay controller input, so it catches up when it regains the focus.
  */
-export function useFocusedLiveState<T>(boxId: string, selector: (state: LiveState) => T): T {
+export function useFocusedLiveState<T>(boxId: string, selector: (state: BoxLiveState) => T): T {
   const { subscribe, getState } = useAppRuntime().telemetryStore;
   return useSyncExternalStore(useIsFocused() ? subscribe : skipSubscription, () =>
     selector(getState().liveStates[boxId] ?? DELETED_BOX_STATE),

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../theme';
@@ -15,7 +15,7 @@ export function useTabBarClearance(): number {
 
 /** The padding that keeps a screen's last row clear of the tab bar, or else of the home bar. */
 export function useBottomPadding(): number {
-  const isInsideTabs = use(BottomTabBarHeightContext) !== undefined;
+  const isInsideTabs = use(TabBarLayoutContext) !== undefined;
   const tabBarClearance = useTabBarClearance();
   const homeBarClearance = useTabBarOffset() + spacing.xs;
   return isInsideTabs ? tabBarClearance : homeBarClearance;

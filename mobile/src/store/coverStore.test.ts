@@ -28,7 +28,7 @@ function createTestStore() {
 
 afterEach(() => jest.useRealTimers());
 
-test("writes a cover inside its box's directory, whatever its URL", async () => {
+test("writes a cover inside its box's directory, regardless of its URL", async () => {
   const { loadCover, getFileUri } = createTestStore();
 
   await loadCover('/../../armrest.db?v=1');

@@ -2,21 +2,21 @@ import dayjs from 'dayjs';
 import { createStore, type StoreApi } from 'zustand';
 import { updateBoxPresence } from '../database/boxes.repository';
 import type { SqlDatabase } from '../platform/storage.types';
-import { createLiveState, type LiveState } from '../services/polling/liveState';
+import { createLiveState, type BoxLiveState } from '../services/polling/liveState';
 import type { BoxPresence } from '../types/box.types';
 import { omitKey } from '../utils/omitKey';
 import { runBestEffort } from '../utils/runBestEffort';
 
 export interface TelemetryState {
-  liveStates: Record<string, LiveState>;
+  liveStates: Record<string, BoxLiveState>;
   resetLiveState: (boxId: string, presence: BoxPresence) => void;
   /** Does nothing for a deleted box. */
-  updateLiveState: (boxId: string, applyChange: (state: LiveState) => LiveState) => void;
+  updateLiveState: (boxId: string, applyChange: (state: BoxLiveState) => BoxLiveState) => void;
   removeLiveState: (boxId: string) => void;
 }
 
 /** "Last seen" shows whole minutes, so an online box is saved once a minute, not at each poll. */
-function hasPresenceChanged(previous: LiveState, next: LiveState): boolean {
+function hasPresenceChanged(previous: BoxLiveState, next: BoxLiveState): boolean {
   if (previous.status !== next.status) return true;
   return next.status === 'online' && !dayjs(previous.lastSeenAt).isSame(next.lastSeenAt, 'minute');
 }

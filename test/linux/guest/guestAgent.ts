@@ -18,13 +18,13 @@ import { retryOnTimeout, waitForSuccess } from './retry';
 export const SUDO_PROMPT = 'password for deck';
 export const PASSWORD = 'guest-password';
 
-export async function setPassword(): Promise<void> {
+export async function setAccountPassword(): Promise<void> {
   await runCheckedInGuest('root', `echo deck:${PASSWORD} | chpasswd`);
 }
 
 /** Runs `command` on a terminal, and types the password when sudo asks for it. */
 export async function runWithPassword(command: string) {
-  await setPassword();
+  await setAccountPassword();
   const terminal = startOnTerminal('deck', command);
   await terminal.answerPrompt(SUDO_PROMPT, PASSWORD);
   return terminal.result;

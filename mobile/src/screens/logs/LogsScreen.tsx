@@ -23,7 +23,7 @@ export function LogsScreen({ navigation, route: { params } }: BoxTabScreenProps<
     return (
       <ScreenFrame>
         <BoxHeader title={t('tabs.Logs')} />
-        <WatchPrompt cause="noServices" onPress={openEditor} />
+        <WatchUnitPrompt cause="noServices" onPress={openEditor} />
       </ScreenFrame>
     );
   }
@@ -48,7 +48,7 @@ export function LogsScreen({ navigation, route: { params } }: BoxTabScreenProps<
           }
         />
       ) : (
-        <WatchPrompt
+        <WatchUnitPrompt
           cause="notWatched"
           name={formatUnitName(unit, watchedUnits)}
           onPress={() => toggleWatchedUnit(unit)}
@@ -64,7 +64,7 @@ interface WatchPromptProps {
   onPress: () => void;
 }
 
-function WatchPrompt({ cause, name, onPress }: WatchPromptProps) {
+function WatchUnitPrompt({ cause, name, onPress }: WatchPromptProps) {
   const { t } = useTranslation();
   return (
     <ScreenScrollView>

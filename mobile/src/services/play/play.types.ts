@@ -1,6 +1,6 @@
 import type { LaunchTarget } from '../../types/game.types';
 import type { AgentClient } from '../agent/agentClient.types';
-import type { LiveState } from '../polling/liveState';
+import type { BoxLiveState } from '../polling/liveState';
 import type { Tv, TvClient } from '../tv/tv.types';
 import type { WakeContext } from '../wake/wake.service';
 
@@ -33,5 +33,5 @@ export interface PlayContext {
   /** Null for a box without a linked TV. */
   tv: PlayTv | null;
   wakeContext: WakeContext;
-  getLiveState: () => LiveState | undefined;
+  getLiveState: () => BoxLiveState | undefined;
 }

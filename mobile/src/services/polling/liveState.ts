@@ -13,7 +13,7 @@ interface PollResult {
 }
 
 /** What polling knows about one box. */
-export interface LiveState {
+export interface BoxLiveState {
   status: BoxStatus;
   lastSeenAt: string | null;
   consecutiveFailureCount: number;
@@ -26,7 +26,7 @@ export interface LiveState {
   lastFailure: { error: unknown; atMs: number } | null;
 }
 
-export function createLiveState({ isRevoked, lastSeenAt }: BoxPresence): LiveState {
+export function createLiveState({ isRevoked, lastSeenAt }: BoxPresence): BoxLiveState {
   return {
     status: isRevoked ? 'revoked' : 'connecting',
     lastSeenAt,
@@ -38,7 +38,7 @@ export function createLiveState({ isRevoked, lastSeenAt }: BoxPresence): LiveSta
   };
 }
 
-export function applyPollSuccess(state: LiveState, result: PollResult): LiveState {
+export function applyPollSuccess(state: BoxLiveState, result: PollResult): BoxLiveState {
   const recentHistory = state.history.filter(
     ({ receivedAtMs }) => Math.abs(result.receivedAtMs - receivedAtMs) < HISTORY_DURATION_MS,
   );
@@ -52,7 +52,7 @@ export function applyPollSuccess(state: LiveState, result: PollResult): LiveStat
   };
 }
 
-export function applyPollFailure(state: LiveState, error: unknown, atMs: number): LiveState {
+export function applyPollFailure(state: BoxLiveState, error: unknown, atMs: number): BoxLiveState {
   const consecutiveFailureCount = state.consecutiveFailureCount + 1;
   const isUnreachable =
     state.status !== 'revoked' && consecutiveFailureCount >= MAX_CONSECUTIVE_POLL_FAILURES;
@@ -66,7 +66,7 @@ export function applyPollFailure(state: LiveState, error: unknown, atMs: number)
 
 /** Without a local network every paired box is unreachable, whichever status polling last saw. */
 export function getEffectiveStatus(
-  state: LiveState | undefined,
+  state: BoxLiveState | undefined,
   isOnLocalNetwork: boolean,
 ): BoxStatus {
   if (state?.status === 'revoked') return 'revoked';

@@ -1,6 +1,6 @@
 import type { ActionId, WakeOnLanStatus } from '@armrest/shared';
 import type { RecentAction } from '../../types/action.types';
-import type { LiveState } from '../polling/liveState';
+import type { BoxLiveState } from '../polling/liveState';
 
 // How long the agent can still answer after it has accepted the action. logind alone waits up to
 // 5 s for programs that delay sleep.
@@ -24,7 +24,7 @@ export function getWakeSupport(
 }
 
 /** Stricter than the `online` status, which lasts until the third failed poll. */
-export function hasAnsweredLastPoll(state: LiveState | undefined): boolean {
+export function hasAnsweredLastPoll(state: BoxLiveState | undefined): boolean {
   return state?.status === 'online' && state.consecutiveFailureCount === 0;
 }
 

@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { resolveHostPath } from '../host/hostFiles';
 import { createTestHost, writeHostFiles } from '../testing/createTestHost';
 import { buildProcessFiles } from '../testing/processFiles';
-import { ProcessTable } from './processTable';
+import { ProcessScanner } from './processScanner';
 
 const BOOTED_AT_S = 1_800_000_000;
 const UPTIME_TICKS = 60_000;
@@ -15,52 +15,52 @@ function createScannedTable(...processes: Parameters<typeof buildProcessFiles>) 
     [LAST_PROCESS_ID_PATH]: '20\n',
     ...buildProcessFiles(...processes),
   });
-  const processTable = new ProcessTable(host);
-  processTable.findProcesses('steam');
-  return { host, processTable };
+  const processScanner = new ProcessScanner(host);
+  processScanner.findProcesses('steam');
+  return { host, processScanner };
 }
 
 beforeEach(() => jest.useFakeTimers({ now: BOOTED_AT_S * 1000 + UPTIME_TICKS * 10 }));
 afterEach(() => jest.useRealTimers().restoreAllMocks());
 
 test('finds the processes with exactly that name, oldest first', () => {
-  const { processTable } = createScannedTable(
+  const { processScanner } = createScannedTable(
     { processId: 10, name: 'steam', startTicks: 200 },
     { processId: 11, name: 'steamwebhelper' },
     { processId: 12, name: 'steam', startTicks: 100 },
   );
 
-  expect(processTable.findProcesses('steam')).toMatchObject([
+  expect(processScanner.findProcesses('steam')).toMatchObject([
     { processId: 12, startedAtMs: (BOOTED_AT_S + 1) * 1000 },
     { processId: 10, startedAtMs: (BOOTED_AT_S + 2) * 1000 },
   ]);
 });
 
 test('finds a new process at once', () => {
-  const { host, processTable } = createScannedTable();
+  const { host, processScanner } = createScannedTable();
 
   writeHostFiles(host, {
     [LAST_PROCESS_ID_PATH]: '21\n',
     ...buildProcessFiles({ processId: 21, name: 'steam' }),
   });
 
-  expect(processTable.findProcesses('steam')).toHaveLength(1);
+  expect(processScanner.findProcesses('steam')).toHaveLength(1);
 });
 
 test('omits an exited process at once', () => {
-  const { host, processTable } = createScannedTable({ processId: 10, name: 'steam' });
+  const { host, processScanner } = createScannedTable({ processId: 10, name: 'steam' });
 
   rmSync(resolveHostPath(host, '/proc/10'), { recursive: true });
 
-  expect(processTable.findProcesses('steam')).toEqual([]);
+  expect(processScanner.findProcesses('steam')).toEqual([]);
 });
 
 test('never finds a process under its former name', () => {
-  const { host, processTable } = createScannedTable({ processId: 10, name: 'steam' });
+  const { host, processScanner } = createScannedTable({ processId: 10, name: 'steam' });
 
   writeHostFiles(host, buildProcessFiles({ processId: 10, name: 'bash' }));
 
-  expect(processTable.findProcesses('steam')).toEqual([]);
+  expect(processScanner.findProcesses('steam')).toEqual([]);
 });
 
 test.each([
@@ -68,35 +68,39 @@ test.each([
   { age: 'a starting', startTicks: UPTIME_TICKS, delayMs: 10_000 },
   { age: 'an old', startTicks: 0, delayMs: 25_000 },
 ])('finds $age process under its new name after $delayMs ms', ({ startTicks, delayMs }) => {
-  const { host, processTable } = createScannedTable({ processId: 10, name: 'bash', startTicks });
+  const { host, processScanner } = createScannedTable({ processId: 10, name: 'bash', startTicks });
 
   writeHostFiles(host, buildProcessFiles({ processId: 10, name: 'steam', startTicks }));
   jest.advanceTimersByTime(delayMs);
 
-  expect(processTable.findProcesses('steam')).toHaveLength(1);
+  expect(processScanner.findProcesses('steam')).toHaveLength(1);
 });
 
 test('finds an old process under its new name after a background scan', async () => {
-  const { host, processTable } = createScannedTable({ processId: 10, name: 'bash', startTicks: 0 });
+  const { host, processScanner } = createScannedTable({
+    processId: 10,
+    name: 'bash',
+    startTicks: 0,
+  });
   writeHostFiles(host, buildProcessFiles({ processId: 10, name: 'steam', startTicks: 0 }));
   jest.advanceTimersByTime(10_000);
 
-  expect(processTable.findProcesses('steam')).toEqual([]);
+  expect(processScanner.findProcesses('steam')).toEqual([]);
   await setImmediate();
 
-  expect(processTable.findProcesses('steam')).toHaveLength(1);
+  expect(processScanner.findProcesses('steam')).toHaveLength(1);
 });
 
 test("omits another user's processes", () => {
-  const { processTable } = createScannedTable({ processId: 10, name: 'steam' });
+  const { processScanner } = createScannedTable({ processId: 10, name: 'steam' });
 
   jest.spyOn(process, 'getuid').mockReturnValue(54_321);
 
-  expect(processTable.findProcesses('steam')).toEqual([]);
+  expect(processScanner.findProcesses('steam')).toEqual([]);
 });
 
 test('lists descendants at every depth, including an adopted orphan', () => {
-  const { host, processTable } = createScannedTable(
+  const { host, processScanner } = createScannedTable(
     { processId: 10, name: 'reaper' },
     { processId: 11, name: 'proton', parentProcessId: 10 },
     { processId: 12, name: 'game', parentProcessId: 11 },
@@ -109,19 +113,21 @@ test('lists descendants at every depth, including an adopted orphan', () => {
     buildProcessFiles({ processId: 14, name: 'wineserver', parentProcessId: 10 }),
   );
 
-  expect(processTable.listDescendants(10).map(({ processId }) => processId)).toEqual([11, 12, 14]);
+  expect(processScanner.listDescendants(10).map(({ processId }) => processId)).toEqual([
+    11, 12, 14,
+  ]);
 });
 
 test('keeps empty arguments and arguments with spaces', () => {
   const argv = ['reaper', '', 'Ember Ridge.exe'];
-  const { processTable } = createScannedTable({ processId: 10, name: 'reaper', argv });
+  const { processScanner } = createScannedTable({ processId: 10, name: 'reaper', argv });
 
-  expect(processTable.readArguments(10)).toEqual(argv);
+  expect(processScanner.readArguments(10)).toEqual(argv);
 });
 
 test('reads no arguments and no environment from an exited process', () => {
-  const { processTable } = createScannedTable();
+  const { processScanner } = createScannedTable();
 
-  expect(processTable.readArguments(10)).toEqual([]);
-  expect(processTable.readEnvironment(10)).toEqual({});
+  expect(processScanner.readArguments(10)).toEqual([]);
+  expect(processScanner.readEnvironment(10)).toEqual({});
 });

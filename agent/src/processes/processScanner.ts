@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { listHostDirectorySync, readHostFileSync, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { parseAssignments } from './parseAssignments';
-import { parseProcessStat, type ProcessInfo } from './processStat';
+import { parseProcessStat, type ProcessEntry } from './processStat';
 
 const PROCESS_STARTUP_MS = 5000;
 const FULL_SCAN_INTERVAL_MS = 10_000;
@@ -16,8 +16,8 @@ const MAX_CACHE_AGE_MS = 25_000;
  * which is when nearly every exec and rename happens. For the others, a lookup starts a background
  * scan once per `FULL_SCAN_INTERVAL_MS`.
  */
-export class ProcessTable {
-  private readonly processes = new Map<number, ProcessInfo>();
+export class ProcessScanner {
+  private readonly processes = new Map<number, ProcessEntry>();
   private lastAssignedId: string | null = null;
   private bootedAtMs = 0;
   private fullScanAtMs = -Infinity;
@@ -26,9 +26,9 @@ export class ProcessTable {
   constructor(private readonly host: LinuxHost) {}
 
   /** Returns the processes of the agent's user that have one of `names`, oldest first. */
-  findProcesses(...names: string[]): ProcessInfo[] {
+  findProcesses(...names: string[]): ProcessEntry[] {
     const nameSet = new Set(names);
-    const hasName = ({ name }: ProcessInfo) => nameSet.has(name);
+    const hasName = ({ name }: ProcessEntry) => nameSet.has(name);
     return this.scanProcesses(hasName)
       .filter(hasName)
       .filter(({ processId }) => this.isOwnedByUser(processId))
@@ -36,10 +36,10 @@ export class ProcessTable {
   }
 
   /** Lists each parent before its children. */
-  listDescendants(processId: number): ProcessInfo[] {
+  listDescendants(processId: number): ProcessEntry[] {
     // An orphan gets a new parent at any age, so no cached entry is reliable here.
     const processes = this.scanProcesses(() => true);
-    const listSubtree = (rootId: number): ProcessInfo[] =>
+    const listSubtree = (rootId: number): ProcessEntry[] =>
       processes
         .filter(({ parentProcessId }) => parentProcessId === rootId)
         .flatMap((child) => [child, ...listSubtree(child.processId)]);
@@ -57,7 +57,7 @@ export class ProcessTable {
     return parseAssignments(readHostFileSync(this.host, `/proc/${processId}/environ`) ?? '', '\0');
   }
 
-  private scanProcesses(mustReread: (cached: ProcessInfo) => boolean): ProcessInfo[] {
+  private scanProcesses(mustReread: (cached: ProcessEntry) => boolean): ProcessEntry[] {
     const nowMs = this.host.getTimeMs();
     // The absolute value covers a clock that was set back.
     const cacheAgeMs = Math.abs(nowMs - this.fullScanAtMs);
