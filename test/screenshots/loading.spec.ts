@@ -32,3 +32,9 @@ test('Remote while loading', async ({ page, saveScreenshot }) => {
   await openTab(page, 'Remote');
   await saveScreenshot('remote-loading');
 });
+
+test('Actions while loading', async ({ page, saveScreenshot }) => {
+  await openTab(page, 'Actions');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await saveScreenshot('actions-loading');
+});
