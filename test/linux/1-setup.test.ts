@@ -24,7 +24,7 @@ import {
 import { retryOnTimeout } from './guest/retry';
 
 const SETUP_COMMAND = `${DOWNLOAD_PATH} setup`;
-const LIST_SYSTEM_FILES = "find /etc -name '*armrest*' | sort";
+const LIST_SYSTEM_FILES_COMMAND = "find /etc -name '*armrest*' | sort";
 
 let client: AgentClient;
 
@@ -98,7 +98,7 @@ describe('setup with sudo declined', () => {
   });
 
   test('writes nothing under /etc', async () => {
-    expect(await runCheckedInGuest('root', LIST_SYSTEM_FILES)).toBe('');
+    expect(await runCheckedInGuest('root', LIST_SYSTEM_FILES_COMMAND)).toBe('');
   });
 
   test('the app learns that input is unavailable', async () => {
@@ -131,7 +131,7 @@ describe('setup with sudo', () => {
   });
 
   test('writes exactly the files that it named first', async () => {
-    const writtenPaths = (await runCheckedInGuest('root', LIST_SYSTEM_FILES)).split('\n');
+    const writtenPaths = (await runCheckedInGuest('root', LIST_SYSTEM_FILES_COMMAND)).split('\n');
 
     expect(description.match(/\/etc\/\S+/g).sort()).toEqual(writtenPaths);
   });

@@ -52,7 +52,7 @@ describe('with a damaged state file', () => {
     await waitForSuccess(() =>
       runCheckedInGuest('deck', "journalctl --user-unit=armrest-agent --grep='is damaged'"),
     );
-    // The restart loop would take the processor from the tests.
+    // The restart loop would compete with the tests for CPU.
     await runCheckedInGuest('deck', 'systemctl --user stop armrest-agent');
   });
 

@@ -21,8 +21,8 @@ test.each([
     'ACL entry',
     'getfacl -p /dev/uinput /{var,run}/log/journal /var/log/journal/*{,/system*} | grep deck',
   ],
-])('leaves no %s', async (_, listLeftovers) => {
-  expect((await runInGuest('root', listLeftovers)).output).toBe('');
+])('leaves no %s', async (_, listCommand) => {
+  expect((await runInGuest('root', listCommand)).output).toBe('');
 });
 
 test('polkit refuses the display manager restart again', async () => {

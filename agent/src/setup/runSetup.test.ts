@@ -18,12 +18,12 @@ import { runSetup } from './runSetup';
 
 const NO_PASSWORD_REPLIES = { 'passwd --status': 'deck NP 2026-01-01 0 99999 7 -1\n' };
 
-const agreeToAll: AskConfirmation = () => Promise.resolve(true);
+const confirmEveryPrompt: AskConfirmation = () => Promise.resolve(true);
 
 afterEach(() => jest.restoreAllMocks());
 
 /** The in-process agent stands for the service that systemd would start. */
-async function setUpBox(host: LinuxHost, askConfirmation = agreeToAll): Promise<string> {
+async function setUpBox(host: LinuxHost, askConfirmation = confirmEveryPrompt): Promise<string> {
   await startTestAgent(host);
   return captureOutput(() => runSetup(host, askConfirmation));
 }
@@ -156,7 +156,7 @@ describe('Wake-on-LAN', () => {
     ['already on', { [WAKEUP_PATH]: 'enabled\n' }],
     ['on Wi-Fi', { [WAKEUP_PATH]: 'disabled\n', '/sys/class/net/eth0/phy80211/name': 'phy0' }],
   ])('is not offered when %s', async (_, files) => {
-    const askConfirmation = jest.fn(agreeToAll);
+    const askConfirmation = jest.fn(confirmEveryPrompt);
 
     await setUpBox(createSetupHost(files), askConfirmation);
 

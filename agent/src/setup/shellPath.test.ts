@@ -14,8 +14,16 @@ test.each([
   expect(isInstallDirectoryOnPath(createTestHost(), searchPath)).toBe(expected);
 });
 
-test('adds one line of its own, also to a file without a final line break', () => {
+test('starts a new line in a file without a final line break', () => {
   const host = createTestHost({ [BASHRC_PATH]: 'alias l=ls' });
+
+  addPathLine(host);
+
+  expect(readHostFileSync(host, BASHRC_PATH)).toMatch(/^alias l=ls\nexport PATH=/);
+});
+
+test('adds the line once when called twice', () => {
+  const host = createTestHost({ [BASHRC_PATH]: 'alias l=ls\n' });
 
   addPathLine(host);
   addPathLine(host);

@@ -29,7 +29,7 @@ export async function checkFirewall(host: LinuxHost): Promise<CheckResult> {
 
 /** Resolves to null when the rules are unreadable. */
 async function queryFirewalld(host: LinuxHost): Promise<boolean | null> {
-  // Where polkit wants a password for a query, firewall-cmd would open a dialog on the TV.
+  // Where polkit requires a password for a query, firewall-cmd would open a dialog on the TV.
   const values = { processId: String(process.pid), port: PORT };
   const { exitCode } = await runCommand(host, 'checkFirewalldAccess', { values });
   if (exitCode !== 0) return null;

@@ -13,7 +13,7 @@ export function checkUinput(host: LinuxHost): CheckResult {
     const summary = `The controller, trackpad and keyboard need access to ${UINPUT_PATH}`;
     return { status: 'failed', summary, fix: GRANT_FIX };
   }
-  return checkPermanence(host, 'Can create a controller, trackpad and keyboard');
+  return checkPermissionFiles(host, 'Can create a controller, trackpad and keyboard');
 }
 
 export async function checkJournal(host: LinuxHost): Promise<CheckResult> {
@@ -30,11 +30,11 @@ export async function checkPolkit(host: LinuxHost): Promise<CheckResult> {
     const summary = 'Cannot sleep, reboot, power off or restart the display';
     return { status: 'failed', summary, fix: GRANT_FIX };
   }
-  return checkPermanence(host, 'Can sleep, reboot, power off and restart the display');
+  return checkPermissionFiles(host, 'Can sleep, reboot, power off and restart the display');
 }
 
 /** The user at the screen has some access without `setup`, and loses it when the session fails. */
-function checkPermanence(host: LinuxHost, passedSummary: string): CheckResult {
+function checkPermissionFiles(host: LinuxHost, passedSummary: string): CheckResult {
   if (hasPermissionFiles(host)) return { status: 'passed', summary: passedSummary };
   const summary = 'Allowed for now, but maybe not when the display session has failed';
   return { status: 'failed', summary, fix: GRANT_FIX };

@@ -36,7 +36,7 @@ test.each([
   expect(chooseFix('no_signal', options).action.id).toBe(expectedId);
 });
 
-test('passes over an action that the box does not support', () => {
+test('skips an action that the box does not support', () => {
   const options = createOptions({ supportedIds: ['reboot'] });
 
   expect(chooseFix('no_signal', options).action.id).toBe('reboot');

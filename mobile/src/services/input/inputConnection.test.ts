@@ -75,6 +75,13 @@ test('restarts the backoff after a recovery, and counts each reconnect', async (
   await acceptSocket();
 
   expect(getStatus()).toMatchObject({ state: 'connected', reconnectCount: 2 });
+});
+
+test('reports the cause of a close', async () => {
+  const { socket, getStatus } = await connectTestChannel();
+
+  socket.listener?.onClose(new Error('ECONNRESET'));
+
   expect(getStatus().lastError?.message).toBe('Input channel closed: cause=ECONNRESET');
 });
 
