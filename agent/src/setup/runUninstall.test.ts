@@ -13,6 +13,7 @@ import { captureOutput, runCli } from '../testing/runCli';
 import { startTestAgent } from '../testing/startTestAgent';
 import { runUninstall } from './runUninstall';
 
+const BASHRC_PATH = '/home/deck/.bashrc';
 const DROP_IN_DIRECTORY = '/etc/systemd/network/99-default.link.d';
 
 afterEach(() => jest.restoreAllMocks());
@@ -28,6 +29,19 @@ async function setUpAndUninstall(files: Record<string, string> = {}) {
 test.each([INSTALLED_PATH, UNIT_PATH, STATE_PATH])('removes %s', async (path) => {
   expect(readHostFileSync(await setUpAndUninstall(), path)).toBeNull();
 });
+
+test.each([INSTALLED_PATH, UNIT_PATH, BASHRC_PATH])(
+  'removes the temporary file that a killed setup left beside %s',
+  async (path) => {
+    // The process id is above the kernel's limit.
+    const temporaryPath = `${path}.4194305.tmp`;
+    const host = createSetupHost({ [BASHRC_PATH]: '', [temporaryPath]: 'partial' });
+
+    await runCli(host, 'uninstall', '--yes');
+
+    expect(readHostFileSync(host, temporaryPath)).toBeNull();
+  },
+);
 
 test('keeps the downloaded file', async () => {
   expect(readHostFileSync(await setUpAndUninstall(), DOWNLOAD_PATH)).toBe('new build');

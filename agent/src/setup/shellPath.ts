@@ -2,7 +2,7 @@ import { readFileSync, realpathSync, statSync } from 'node:fs';
 import { delimiter, join, normalize } from 'node:path';
 import { isHostPathWritable, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { replaceFile } from '../host/replaceFile';
+import { removeStaleTemporaryFiles, replaceFile } from '../host/replaceFile';
 import { INSTALL_DIRECTORY } from './userService';
 
 const STARTUP_FILES = ['.bashrc', '.zshrc', '.config/fish/config.fish'];
@@ -40,8 +40,8 @@ function editFile(host: LinuxHost, path: string, editText: (text: string) => str
   const targetPath = realpathSync(resolveHostPath(host, path));
   const text = readFileSync(targetPath, BYTE_ENCODING);
   const editedText = editText(text);
-  if (editedText === text) return;
-  replaceFile(targetPath, Buffer.from(editedText, BYTE_ENCODING), statSync(targetPath).mode);
+  if (editedText === text) removeStaleTemporaryFiles(targetPath);
+  else replaceFile(targetPath, Buffer.from(editedText, BYTE_ENCODING), statSync(targetPath).mode);
 }
 
 function listWritableStartupFiles(host: LinuxHost): string[] {

@@ -4,7 +4,7 @@ import { isAgentRunning } from '../cli/controlClient';
 import { runCheckedCommand } from '../commands/runCommand';
 import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { replaceFile } from '../host/replaceFile';
+import { removeStaleTemporaryFiles, replaceFile } from '../host/replaceFile';
 import { readUnitProperties } from '../services/unitStates';
 import { AGENT_UNIT } from '../services/wellKnownUnits';
 import { pollUntil } from '../steam/pollUntil';
@@ -50,6 +50,8 @@ export async function removeService(host: LinuxHost): Promise<void> {
   }
   await restoreLinger(host);
   rmSync(resolveHostPath(host, executablePath), { force: true });
+  removeStaleTemporaryFiles(resolveHostPath(host, executablePath));
+  removeStaleTemporaryFiles(resolveHostPath(host, unitPath));
 }
 
 async function validateServiceManager(host: LinuxHost): Promise<void> {

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
+import { removeStaleTemporaryFiles } from '../host/replaceFile';
 import { pairedDeviceSchema } from '../pairing/pairing.types';
-import { readStateFile, writeStateFile } from './stateFile';
+import { readStateFile, resolveStatePath, writeStateFile } from './stateFile';
 import { createTlsIdentity, tlsIdentitySchema } from './tlsIdentity';
 
 const STATE_FILE_NAME = 'state.json';
@@ -51,6 +52,7 @@ export function readSavedState(host: LinuxHost): AgentState | null {
 
 /** Creates the key and certificate on the first start. Rejects when the state file is damaged. */
 export async function loadStateStore(host: LinuxHost): Promise<StateStore> {
+  removeStaleStateCopies(host);
   const savedState = readSavedState(host);
   if (savedState) return new StateStore(host, savedState);
 
@@ -58,4 +60,13 @@ export async function loadStateStore(host: LinuxHost): Promise<StateStore> {
   const store = new StateStore(host, initialState);
   store.applyChanges(initialState);
   return store;
+}
+
+/** A killed write leaves a copy of the private key, and the next write can be months away. */
+function removeStaleStateCopies(host: LinuxHost): void {
+  try {
+    removeStaleTemporaryFiles(resolveStatePath(host, STATE_FILE_NAME));
+  } catch (error) {
+    logEvent(host, 'Temporary state file was not removed', { cause: String(error) });
+  }
 }

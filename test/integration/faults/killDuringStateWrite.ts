@@ -1,18 +1,20 @@
-// Run as a child process. It saves a state without devices, and is killed inside the write.
+// Run as a child process: an agent that sends its port to the parent, and is killed inside its
+// first state write.
 import fs from 'node:fs';
 import { createLinuxHost } from '@armrest/agent/src/host/createLinuxHost';
 import type { InputHost } from '@armrest/agent/src/host/inputHost.types';
-import { loadStateStore } from '@armrest/agent/src/state/stateStore';
+import { startAgent } from '@armrest/agent/src/startAgent';
 
-const writtenFraction = Number(process.argv[2]);
+const [rootDirectory, writtenFraction] = process.argv.slice(2) as [string, string];
 const { writeFileSync } = fs;
 
 fs.writeFileSync = (path, content, options) => {
   const text = content as string;
-  writeFileSync(path, text.slice(0, text.length * writtenFraction), options);
+  writeFileSync(path, text.slice(0, text.length * Number(writtenFraction)), options);
   process.kill(process.pid, 'SIGKILL');
 };
 
-void loadStateStore(createLinuxHost({} as InputHost, process.env)).then((store) =>
-  store.commitChanges({ devices: [] }),
+const host = { ...createLinuxHost({} as InputHost, process.env), rootDirectory };
+void startAgent(host, { bindAddress: '127.0.0.1', port: 0 }).then(({ port }) =>
+  process.send?.(port),
 );
