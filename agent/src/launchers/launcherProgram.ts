@@ -17,7 +17,10 @@ export async function isLauncherInstalled(host: LinuxHost, argv: string[]): Prom
 export function deriveLauncherLabel(argv: string[]): string {
   const [program = ''] = argv;
   const name = findFlatpakId(argv)?.split('.').at(-1) ?? basename(program);
-  return (name.trim() || program).slice(0, MAX_LAUNCHER_LABEL_LENGTH);
+  // `slice` can leave the first half of a surrogate pair.
+  return (name.trim() || program)
+    .slice(0, MAX_LAUNCHER_LABEL_LENGTH)
+    .replace(/\p{Surrogate}$/u, '');
 }
 
 function findFlatpakId([program = '', ...programArguments]: string[]): string | undefined {
