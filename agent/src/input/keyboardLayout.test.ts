@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createAgentContext } from '../agentContext';
 import { createTestHost, writeHostFiles } from '../testing/createTestHost';
 import { buildProcessFiles } from '../testing/processFiles';
@@ -55,6 +56,28 @@ test.each([
   await readKeymap();
 
   expect(host.loadKeymap).toHaveBeenCalledWith({ layout, variant, options: '' });
+});
+
+test('reads the first of any layouts that localectl lists', async () => {
+  const entry = fc.record({
+    layout: fc.stringMatching(/^[a-z]{2,5}$/),
+    variant: fc.stringMatching(/^[\w-]{0,12}$/),
+  });
+  const property = fc.asyncProperty(fc.array(entry, { minLength: 1 }), async (entries) => {
+    const options = 'compose:ralt,grp:alt_shift_toggle';
+    const stdout = [
+      `   X11 Layout: ${entries.map(({ layout }) => layout).join()}\n`,
+      `  X11 Variant: ${entries.map(({ variant }) => variant).join()}\n`,
+      `  X11 Options: ${options}\n`,
+    ].join('');
+    const { host, readKeymap } = createReader('gnome-shell', {}, stdout);
+
+    await readKeymap();
+
+    expect(host.loadKeymap).toHaveBeenCalledWith({ ...entries[0], options });
+  });
+
+  await fc.assert(property, { seed: 1 });
 });
 
 test('assumes no layout when localectl fails', async () => {

@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import { createTestHost } from '../testing/createTestHost';
 import { runCli } from '../testing/runCli';
-import { findSudoProblem, validateUserName } from './account';
+import { stubPrograms } from '../testing/stubPrograms';
+import { findSudoProblem, readAccount, validateUserName } from './account';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -25,4 +27,21 @@ test.each(['', '-rf', '../deck', 'a"b', 'a b', 'deck\n'])('refuses the name %j',
 
 test('reports a box without sudo', async () => {
   expect(await findSudoProblem(createTestHost())).toBe('sudo is not installed on this box.');
+});
+
+test('reads the ids of any account with a private group', async () => {
+  const host = createTestHost();
+  const userNames = fc.stringMatching(/^[a-z_][\w.@-]{0,31}$/);
+  const property = fc.asyncProperty(userNames, fc.nat(), fc.nat(), async (userName, uid, gid) => {
+    stubPrograms(host, {
+      id: `uid=${uid}(${userName}) gid=${gid}(${userName}) groups=10(wheel)\n`,
+    });
+
+    expect(await readAccount({ ...host, userName })).toEqual({
+      userId: String(uid),
+      uinputAclSubject: `group:${gid}`,
+    });
+  });
+
+  await fc.assert(property, { seed: 1 });
 });

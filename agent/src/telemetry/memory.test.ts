@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createTestHost } from '../testing/createTestHost';
 import { readMemoryUsage } from './memory';
 
@@ -12,4 +13,16 @@ test('does not count reclaimable cache as used', () => {
 
 test('returns null when a field is missing', () => {
   expect(readMemoryUsage(createTestHost({ '/proc/meminfo': 'MemTotal: 1024 kB\n' }))).toBeNull();
+});
+
+test('reads any sizes that are truncated at any byte correctly or not at all', () => {
+  const property = fc.property(fc.nat(1e6), fc.nat(1e6), fc.nat(70), (usedMb, freeMb, length) => {
+    const totalMb = usedMb + freeMb;
+    const text = `MemTotal: ${totalMb * 1024} kB\nMemAvailable: ${freeMb * 1024} kB\n`;
+    const host = createTestHost({ '/proc/meminfo': text.slice(0, length) });
+
+    expect([{ usedMb, totalMb }, null]).toContainEqual(readMemoryUsage(host));
+  });
+
+  fc.assert(property, { seed: 1 });
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createTestHost } from '../testing/createTestHost';
 import { readUptimeS } from './uptime';
 
@@ -7,4 +8,14 @@ test.each([
   ['', null],
 ])('reads %j as %j', (text, expected) => {
   expect(readUptimeS(createTestHost({ '/proc/uptime': text }))).toBe(expected);
+});
+
+test('reads the whole seconds of any uptime', () => {
+  const property = fc.property(fc.nat(), fc.stringMatching(/^\d\d$/), (uptimeS, fraction) => {
+    const host = createTestHost({ '/proc/uptime': `${uptimeS}.${fraction} 4012345.10\n` });
+
+    expect(readUptimeS(host)).toBe(uptimeS);
+  });
+
+  fc.assert(property, { seed: 1 });
 });
