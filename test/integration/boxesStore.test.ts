@@ -3,6 +3,7 @@ import { fetchAgentInfo } from '@armrest/mobile/src/services/agent/api/info.api'
 import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
 import { createTestHome } from '../support/createTestHome';
 import { createTestPhone, seedPairedBox } from '../support/phone/seedPhone';
+import { waitUntil } from '../support/waitUntil';
 
 async function startBoxesStore() {
   const home = createTestHome();
@@ -11,7 +12,7 @@ async function startBoxesStore() {
   await seedPairedBox(phone, home.pc, 'Living room');
   const { boxesStore, telemetryStore, database } = await createCoreRuntime(phone.platform);
   const [box] = boxesStore.getState().boxes;
-  return { ...boxesStore.getState(), home, box, telemetryStore, database };
+  return { ...boxesStore.getState(), home, phone, box, telemetryStore, database };
 }
 
 test('pairing a known box again saves its new address', async () => {
@@ -20,6 +21,21 @@ test('pairing a known box again saves its new address', async () => {
   await savePairedAgent({ ...box, lastIp: '127.0.1.77', token: 'new-token' });
 
   expect(await selectBoxes(database)).toMatchObject([{ box: { ...box, lastIp: '127.0.1.77' } }]);
+});
+
+test('a box that changes its IP is reached there after a restart without mDNS', async () => {
+  const { home, box, agentClients, database, phone } = await startBoxesStore();
+  await home.pc.stopAgent();
+  home.pc.ip = '127.0.1.77';
+  await home.pc.startAgent();
+  await fetchAgentInfo(agentClients[box.id]);
+  await waitUntil(async () => (await selectBoxes(database))[0].box.lastIp !== box.lastIp);
+
+  home.network.setMdnsBlocked(true);
+  const { boxesStore } = await createCoreRuntime(phone.platform);
+
+  const info = await fetchAgentInfo(boxesStore.getState().agentClients[box.id]);
+  expect(info.hostname).toBe(home.pc.profile.hostname);
 });
 
 test('a 401 for a replaced token does not revoke the new pairing', async () => {

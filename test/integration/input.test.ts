@@ -1,5 +1,6 @@
 import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
+import { fetchLogPage } from '@armrest/mobile/src/services/agent/api/logs.api';
 import type { ChannelStatus } from '@armrest/mobile/src/services/input/channelStatus';
 import { connectInputChannel, waitForChannelState } from '../support/agent/connectInputChannel';
 import { pairClient } from '../support/agent/pairClient';
@@ -21,6 +22,7 @@ async function startConnectedChannel() {
   const { network, simulatedBox, client } = await startPairedClient();
   return {
     simulatedBox,
+    client,
     input: simulatedBox.input,
     channel: await openChannel(client),
     pairAnotherPhone: async () =>
@@ -90,6 +92,17 @@ test('reports the characters that the layout lacks, and types the rest', async (
 
   expect(input.getTypedText()).toBe('"Pokmon" \n');
   expect(channel.statusStore.getState().inputError?.characters).toEqual(['é', '🎮']);
+});
+
+test('logs neither typed text nor its untypable characters', async () => {
+  const { channel, client, input } = await startConnectedChannel();
+
+  channel.typeText('hunter2🎮\n');
+  await waitUntil(() => input.getSpecialKeys().includes('Enter'));
+
+  const page = await fetchLogPage(client, { unit: 'user/armrest-agent.service', cursor: null });
+  expect(JSON.stringify(page)).toContain('Test phone');
+  expect(JSON.stringify(page)).not.toMatch(/hunter2|🎮/u);
 });
 
 test('applies a button press while a long text is still being typed', async () => {

@@ -27,8 +27,12 @@ test.each([
   });
 });
 
-test('refuses a message above 16 KiB', () => {
-  expect(parseInputMessage(' '.repeat(16 * 1024 + 1))).toMatchObject({
+test('accepts a message of 16 KiB', () => {
+  expect(parseInputMessage('{"t":"ping","id":1}'.padEnd(16 * 1024))).toEqual({ t: 'ping', id: 1 });
+});
+
+test('refuses a message above 16 KiB, counted in bytes', () => {
+  expect(parseInputMessage(`${'é'.repeat(8 * 1024)} `)).toMatchObject({
     errorCode: 'payload_too_large',
   });
 });

@@ -75,6 +75,14 @@ test('awaits no body after a 304 that states a length', () => {
   expect(result?.response.body).toHaveLength(0);
 });
 
+test('accepts 8 MiB, including the head, and refuses the next byte', () => {
+  const parser = new HttpResponseParser();
+
+  parser.parseBytes(utf8ToBytes('HTTP/1.1 200 OK\r\n\r\n'.padEnd(8 * 1024 * 1024)));
+
+  expect(() => parser.parseBytes(new Uint8Array(1))).toThrow('too large');
+});
+
 test('skips an interim response', () => {
   expect(parseText(`HTTP/1.1 100 Continue\r\n\r\n${OK_RESPONSE}`)?.response.statusCode).toBe(200);
 });
