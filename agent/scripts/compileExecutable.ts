@@ -1,19 +1,30 @@
 import { execFileSync } from 'node:child_process';
 
-const BUILD_OPTIONS = [
+const COMMON_OPTIONS = [
   '--compile',
-  '--target=bun-linux-x64',
   '--minify',
-  // Precompiled bytecode shortens the start and lowers the resident memory.
-  '--bytecode',
-  // Higher JIT thresholds keep start-up code in the interpreter, which saves about 4 MiB.
-  '--compile-jit-policy=8',
+  '--disallow-code-generation-from-strings',
   // Otherwise a .env or bunfig.toml in the working directory would configure the agent.
   '--no-compile-autoload-dotenv',
   '--no-compile-autoload-bunfig',
 ];
 
+// A poll every 2 s never becomes hot enough for a JIT compiler, whose data also costs 25 MiB.
+// The agent parses untrusted input, for which Bun advises both kinds of hardening.
+const MACHINE_CODE_OPTIONS = ['--aot', '--aot-harden=proof-checks,bounds-checks'];
+
+// Bun compiles to machine code only for the platform that it runs on.
+const CROSS_COMPILATION_OPTIONS = ['--target=bun-linux-x64', '--bytecode'];
+
 /** Needs `bun` on `$PATH`, where an npm script has it. */
 export function compileExecutable(entryPath: string, outputPath: string): void {
-  execFileSync('bun', ['build', entryPath, ...BUILD_OPTIONS, `--outfile=${outputPath}`]);
+  const isTargetPlatform = process.platform === 'linux' && process.arch === 'x64';
+  const options = isTargetPlatform ? MACHINE_CODE_OPTIONS : CROSS_COMPILATION_OPTIONS;
+  execFileSync('bun', [
+    'build',
+    entryPath,
+    ...COMMON_OPTIONS,
+    ...options,
+    `--outfile=${outputPath}`,
+  ]);
 }
