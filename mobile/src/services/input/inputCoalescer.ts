@@ -38,7 +38,8 @@ export class InputCoalescer {
 
   /** Sends the pending frame first, so that a click lands where the pointer was moved. */
   sendImmediately(message: InputMessage): void {
-    this.sendMessages([...this.takeFrameMessages(), message]);
+    const isFramePending = this.frameTimer !== undefined;
+    this.sendMessages(isFramePending ? [...this.takeFrameMessages(), message] : [message]);
   }
 
   discardFrame(): void {

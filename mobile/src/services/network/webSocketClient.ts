@@ -1,4 +1,4 @@
-import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { ByteSocket } from '../../platform/network.types';
 import type { WebSocketConnection, WebSocketListener } from './webSocket.types';
 import { encodeFrame, FrameDecoder, OPCODES, type WebSocketMessage } from './webSocketFrames';
@@ -18,6 +18,7 @@ function parseCloseError(payload: Uint8Array): Error | undefined {
 /** The client side of a WebSocket whose handshake is complete. Binary messages are ignored. */
 export class WebSocketClient implements WebSocketConnection {
   private readonly decoder = new FrameDecoder();
+  private readonly textEncoder = new TextEncoder();
   private listener: WebSocketListener | null = null;
   private isClosed = false;
 
@@ -34,7 +35,7 @@ export class WebSocketClient implements WebSocketConnection {
 
   sendText(...texts: string[]): void {
     if (texts.length === 0) return;
-    const frames = texts.map((text) => encodeFrame(OPCODES.text, utf8ToBytes(text)));
+    const frames = texts.map((text) => encodeFrame(OPCODES.text, this.textEncoder.encode(text)));
     this.socket.write(concatBytes(...frames));
   }
 

@@ -1,4 +1,5 @@
-import { concatBytes, randomBytes } from '@noble/hashes/utils.js';
+import { concatBytes } from '@noble/hashes/utils.js';
+import { takeRandomBytes } from './randomPool';
 
 export const MAX_MESSAGE_BYTES = 1024 * 1024;
 
@@ -42,17 +43,20 @@ function getHeaderLength(lengthCode: number): number {
 /** Encodes one final, masked client frame. */
 export function encodeFrame(opcode: number, payload: Uint8Array): Uint8Array {
   const lengthCode = getLengthCode(payload.length);
-  const header = new Uint8Array(getHeaderLength(lengthCode));
-  header.set([FINAL_BIT | opcode, MASK_BIT | lengthCode]);
-  const extendedLength = new DataView(header.buffer, BASE_HEADER_BYTES);
-  if (lengthCode === LENGTH_CODE_16_BIT) extendedLength.setUint16(0, payload.length);
-  if (lengthCode === LENGTH_CODE_64_BIT) extendedLength.setUint32(4, payload.length);
+  const keyOffset = getHeaderLength(lengthCode);
+  const payloadOffset = keyOffset + MASKING_KEY_BYTES;
+  const frame = new Uint8Array(payloadOffset + payload.length);
+  frame[0] = FINAL_BIT | opcode;
+  frame[1] = MASK_BIT | lengthCode;
+  if (lengthCode === LENGTH_CODE_16_BIT) new DataView(frame.buffer).setUint16(2, payload.length);
+  if (lengthCode === LENGTH_CODE_64_BIT) new DataView(frame.buffer).setUint32(6, payload.length);
 
-  const maskingKey = randomBytes(MASKING_KEY_BYTES);
-  const maskedPayload = payload.map(
-    (byte, index) => byte ^ (maskingKey[index % MASKING_KEY_BYTES] ?? 0),
-  );
-  return concatBytes(header, maskingKey, maskedPayload);
+  const maskingKey = takeRandomBytes(MASKING_KEY_BYTES);
+  frame.set(maskingKey, keyOffset);
+  payload.forEach((byte, index) => {
+    frame[payloadOffset + index] = byte ^ (maskingKey[index % MASKING_KEY_BYTES] ?? 0);
+  });
+  return frame;
 }
 
 function parseFrameHeader(bytes: Uint8Array): FrameHeader | null {
