@@ -1,7 +1,8 @@
 import { telemetrySchema } from '@armrest/shared';
-import { createAgentContext } from '../agentContext';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { createRouteClient } from '../testing/createRouteClient';
 import { createTestHost, writeHostFiles } from '../testing/createTestHost';
+import { buildProcessFiles } from '../testing/processFiles';
 import { createTelemetryRoutes } from './telemetry.routes';
 
 const CPU_SENSOR_PATH = '/sys/class/hwmon/hwmon0/temp1_input';
@@ -12,11 +13,12 @@ const CPU_FILES = {
 };
 
 function createPoller(host: LinuxHost) {
-  const routes = createTelemetryRoutes(createAgentContext(host));
-  routes.onError((error) => Promise.reject(error));
+  const client = createRouteClient(createTelemetryRoutes, host);
   return async (query = '') =>
-    telemetrySchema.parse(await (await routes.request(`/telemetry?${query}`)).json());
+    telemetrySchema.parse((await client.get(`/telemetry?${query}`)).body);
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('gives null for every source that is missing', async () => {
   const pollTelemetry = createPoller(createTestHost({}, { getTimeMs: () => 0 }));
@@ -40,14 +42,26 @@ test('gives null for every source that is missing', async () => {
   });
 });
 
-test('takes fresh readings at each poll', async () => {
+test('reads the sensors again after the shortest poll interval', async () => {
+  jest.useFakeTimers();
   const host = createTestHost(CPU_FILES);
   const pollTelemetry = createPoller(host);
   await pollTelemetry();
 
   writeHostFiles(host, { [CPU_SENSOR_PATH]: '71500\n' });
+  jest.advanceTimersByTime(1000);
 
   expect(await pollTelemetry()).toMatchObject({ cpuTempC: 71.5 });
+});
+
+test('reports a new session to a poll that follows another at once', async () => {
+  const host = createTestHost();
+  const pollTelemetry = createPoller(host);
+  await pollTelemetry();
+
+  writeHostFiles(host, buildProcessFiles({ processId: 10, name: 'gamescope' }));
+
+  expect(await pollTelemetry()).toMatchObject({ session: 'game' });
 });
 
 test('keeps the other readings when systemctl hangs', async () => {
@@ -61,23 +75,36 @@ test('keeps the other readings when systemctl hangs', async () => {
   });
 });
 
-test('answers a later poll before it runs systemctl again', async () => {
-  const getTimeMs = jest.fn(() => 0);
-  const host = createTestHost({}, { getTimeMs });
+test('runs systemctl once for polls in quick succession', async () => {
+  const host = createTestHost({}, { getTimeMs: () => 0 });
   const pollTelemetry = createPoller(host);
-  await pollTelemetry('unit=system/sddm.service');
 
-  getTimeMs.mockReturnValue(2000);
+  await pollTelemetry('unit=system/sddm.service');
   await pollTelemetry('unit=system/sddm.service');
 
   expect(host.runProgram).toHaveBeenCalledTimes(1);
+});
+
+test('runs systemctl just before a regular poll is due', async () => {
+  jest.useFakeTimers();
+  const host = createTestHost();
+  const pollTelemetry = createPoller(host);
+  await pollTelemetry('unit=system/sddm.service');
+  jest.advanceTimersByTime(2000);
+  await pollTelemetry('unit=system/sddm.service');
+
+  jest.advanceTimersByTime(1800);
+
+  expect(host.runProgram).toHaveBeenCalledTimes(3);
 });
 
 test.each([
   ['a unit without a scope', 'unit=sddm.service'],
   ['21 units', 'unit=system/sddm.service&'.repeat(21)],
 ])('refuses %s', async (_, query) => {
-  const pollTelemetry = createPoller(createTestHost());
+  const client = createRouteClient(createTelemetryRoutes, createTestHost());
 
-  await expect(pollTelemetry(query)).rejects.toMatchObject({ errorCode: 'invalid_request' });
+  const { body } = await client.get(`/telemetry?${query}`);
+
+  expect(body).toMatchObject({ errorCode: 'invalid_request' });
 });
