@@ -4,6 +4,7 @@ import { listHostDirectorySync, readHostFileSync, resolveHostPath } from '../hos
 import type { LinuxHost } from '../host/linuxHost.types';
 import { parseAssignments } from './parseAssignments';
 import { parseProcessStat, type ProcessEntry } from './processStat';
+import { ProcessTable } from './processTable';
 
 const PROCESS_STARTUP_MS = 5000;
 const FULL_SCAN_INTERVAL_MS = 10_000;
@@ -17,28 +18,28 @@ const MAX_CACHE_AGE_MS = 25_000;
  * scan once per `FULL_SCAN_INTERVAL_MS`.
  */
 export class ProcessScanner {
-  private readonly processes = new Map<number, ProcessEntry>();
+  private readonly startingProcessIds = new Set<number>();
+  private processTable = new ProcessTable();
   private lastAssignedId: string | null = null;
   private bootedAtMs = 0;
   private fullScanAtMs = -Infinity;
-  private lastLookupAtMs = -Infinity;
 
   constructor(private readonly host: LinuxHost) {}
 
   /** Returns the processes of the agent's user that have one of `names`, oldest first. */
   findProcesses(...names: string[]): ProcessEntry[] {
-    const nameSet = new Set(names);
-    const hasName = ({ name }: ProcessEntry) => nameSet.has(name);
-    return this.scanProcesses(hasName)
-      .filter(hasName)
+    this.refreshProcessTable();
+    return this.readProcesses(names.flatMap((name) => this.processTable.findProcessIds(name)))
+      .filter(({ name }) => names.includes(name))
       .filter(({ processId }) => this.isOwnedByUser(processId))
       .sort((a, b) => a.startedAtMs - b.startedAtMs || a.processId - b.processId);
   }
 
   /** Lists each parent before its children. */
   listDescendants(processId: number): ProcessEntry[] {
-    // An orphan gets a new parent at any age, so no cached entry is reliable here.
-    const processes = this.scanProcesses(() => true);
+    this.refreshProcessTable();
+    // An orphan gets a new parent at any age, so the parents cannot be cached.
+    const processes = this.readProcesses(this.processTable.listProcessIds());
     const listSubtree = (rootId: number): ProcessEntry[] =>
       processes
         .filter(({ parentProcessId }) => parentProcessId === rootId)
@@ -57,20 +58,15 @@ export class ProcessScanner {
     return parseAssignments(readHostFileSync(this.host, `/proc/${processId}/environ`) ?? '', '\0');
   }
 
-  private scanProcesses(mustReread: (cached: ProcessEntry) => boolean): ProcessEntry[] {
+  private refreshProcessTable(): void {
     const nowMs = this.host.getTimeMs();
     // The absolute value covers a clock that was set back.
     const cacheAgeMs = Math.abs(nowMs - this.fullScanAtMs);
-    if (cacheAgeMs >= MAX_CACHE_AGE_MS) this.processes.clear();
+    if (cacheAgeMs >= MAX_CACHE_AGE_MS) this.processTable = new ProcessTable();
     if (cacheAgeMs >= FULL_SCAN_INTERVAL_MS) void this.runFullScan(nowMs);
 
-    for (const cached of this.processes.values()) {
-      const wasStarting = this.lastLookupAtMs - cached.startedAtMs <= PROCESS_STARTUP_MS;
-      if (wasStarting || mustReread(cached)) this.updateProcess(cached.processId);
-    }
-    this.lastLookupAtMs = nowMs;
+    for (const processId of this.startingProcessIds) this.readProcess(processId);
     this.addNewProcesses();
-    return [...this.processes.values()];
   }
 
   private addNewProcesses(): void {
@@ -81,7 +77,7 @@ export class ProcessScanner {
 
     for (const entryName of listHostDirectorySync(this.host, '/proc')) {
       const processId = Number(entryName);
-      if (processId > 0 && !this.processes.has(processId)) this.updateProcess(processId);
+      if (processId > 0 && !this.processTable.hasProcess(processId)) this.readProcess(processId);
     }
   }
 
@@ -91,18 +87,28 @@ export class ProcessScanner {
     this.bootedAtMs = Number(bootedAtS ?? 0) * 1000;
     this.fullScanAtMs = nowMs;
     this.lastAssignedId = null;
-    for (const processId of [...this.processes.keys()]) {
+    for (const processId of this.processTable.listProcessIds()) {
       // Controller input waits for one read at most.
       await setImmediate();
-      this.updateProcess(processId);
+      this.readProcess(processId);
     }
   }
 
-  private updateProcess(processId: number): void {
+  private readProcesses(processIds: number[]): ProcessEntry[] {
+    return processIds.flatMap((processId) => this.readProcess(processId) ?? []);
+  }
+
+  /** Also updates the table. Returns null when the process has exited. */
+  private readProcess(processId: number): ProcessEntry | null {
     const statText = readHostFileSync(this.host, `/proc/${processId}/stat`);
-    const processInfo = parseProcessStat(statText ?? '', this.bootedAtMs);
-    if (processInfo) this.processes.set(processId, processInfo);
-    else this.processes.delete(processId);
+    const entry = parseProcessStat(statText ?? '', this.bootedAtMs);
+    if (entry) this.processTable.setProcess(entry);
+    else this.processTable.deleteProcess(processId);
+
+    const isStarting = entry && this.host.getTimeMs() - entry.startedAtMs <= PROCESS_STARTUP_MS;
+    if (isStarting) this.startingProcessIds.add(processId);
+    else this.startingProcessIds.delete(processId);
+    return entry;
   }
 
   /** The login screen runs a compositor too, and another user can run Steam. */
