@@ -1,11 +1,16 @@
 import type { Socket } from 'node:net';
 
 const MAX_CONNECTIONS = 128;
+// Includes the TLS handshake.
+const FIRST_REQUEST_TIMEOUT_MS = 20_000;
+// Counts from one request's headers to the next one's, so it exceeds the keep-alive timeout of 60 s.
+const NEXT_REQUEST_TIMEOUT_MS = 90_000;
 
 interface Connection {
   socket: Socket;
   peerAddress: string | undefined;
   isAuthenticated: boolean;
+  requestTimer: NodeJS.Timeout;
 }
 
 /**
@@ -19,20 +24,34 @@ export class ConnectionTable {
   addConnection(socket: Socket): void {
     if (this.connections.size >= MAX_CONNECTIONS) this.evictConnection();
     const key = getConnectionKey(socket);
-    this.connections.set(key, {
+    const connection = {
       socket,
       peerAddress: socket.remoteAddress,
       isAuthenticated: false,
-    });
+      requestTimer: setTimeout(() => socket.destroy(), FIRST_REQUEST_TIMEOUT_MS),
+    };
+    this.connections.set(key, connection);
     socket.once('close', () => {
+      clearTimeout(connection.requestTimer);
       // The peer can reuse its port before this event is delivered.
-      if (this.connections.get(key)?.socket === socket) this.connections.delete(key);
+      if (this.connections.get(key) === connection) this.connections.delete(key);
     });
   }
 
   markAuthenticated(socket: Socket): void {
     const connection = this.connections.get(getConnectionKey(socket));
     if (connection) connection.isAuthenticated = true;
+  }
+
+  restartRequestTimer(socket: Socket): void {
+    const connection = this.connections.get(getConnectionKey(socket));
+    if (!connection) return;
+    clearTimeout(connection.requestTimer);
+    connection.requestTimer = setTimeout(() => socket.destroy(), NEXT_REQUEST_TIMEOUT_MS);
+  }
+
+  cancelRequestTimer(socket: Socket): void {
+    clearTimeout(this.connections.get(getConnectionKey(socket))?.requestTimer);
   }
 
   destroyConnections(): void {

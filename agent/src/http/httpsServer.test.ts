@@ -10,7 +10,7 @@ async function openSilentConnection(port: number): Promise<Socket> {
   return socket.resume();
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.useRealTimers().restoreAllMocks());
 
 test('keeps a connection alive for 60 s', async () => {
   const { port } = await startTestAgent();
@@ -21,6 +21,40 @@ test('keeps a connection alive for 60 s', async () => {
   socket.destroy();
 
   expect(response).toContain('Keep-Alive: timeout=60');
+});
+
+describe('with a slow client', () => {
+  const REQUEST_HEAD = 'GET /v1/info HTTP/1.1\r\nHost: box\r\n';
+
+  async function connectToNewAgent() {
+    const { port } = await startTestAgent();
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+    const socket = connectTls(port, '127.0.0.1', { rejectUnauthorized: false });
+    await once(socket, 'secureConnect');
+    const closed = new Promise((resolve) => socket.on('error', resolve).on('close', resolve));
+    return { socket: socket.setEncoding('utf8').resume(), closed };
+  }
+
+  test('closes a connection whose first headers are incomplete after 20 s', async () => {
+    const { socket, closed } = await connectToNewAgent();
+    socket.write(REQUEST_HEAD);
+
+    jest.advanceTimersByTime(20_000);
+    await closed;
+
+    expect(socket.bytesRead).toBe(0);
+  });
+
+  test('serves a second request 59 s after the first', async () => {
+    const { socket } = await connectToNewAgent();
+    socket.write(`${REQUEST_HEAD}\r\n`);
+    await once(socket, 'data');
+
+    jest.advanceTimersByTime(59_000);
+    socket.write(`${REQUEST_HEAD}\r\n`);
+
+    expect(await once(socket, 'data')).toEqual([expect.stringContaining('HTTP/1.1 401')]);
+  });
 });
 
 test('serves a paired phone while 128 silent connections are open', async () => {
