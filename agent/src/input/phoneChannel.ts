@@ -19,23 +19,21 @@ interface ChannelListener {
 
 /** One WebSocket from a phone. It answers pings and invalid messages, and closes when idle. */
 export class PhoneChannel {
-  private idleTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly idleTimer = setTimeout(() => this.closeChannel(), HEARTBEAT_TIMEOUT_MS);
   private isClosed = false;
 
   constructor(
     private readonly socket: ChannelSocket,
     private readonly listener: ChannelListener,
-  ) {
-    this.restartIdleTimer();
-  }
+  ) {}
 
   receivePayload(payload: unknown): void {
     if (this.isClosed) return;
-    this.restartIdleTimer();
     const message = parseInputMessage(payload);
     if (message.t === 'error') this.sendEvent(message);
     else if (message.t === 'ping') this.sendEvent({ t: 'pong', id: message.id });
     else this.listener.onMessage(message);
+    this.idleTimer.refresh();
   }
 
   sendEvent(event: ChannelEvent): void {
@@ -51,10 +49,5 @@ export class PhoneChannel {
     this.listener.onClose();
     // The peer of a half-open connection never answers a close frame.
     this.socket.terminate();
-  }
-
-  private restartIdleTimer(): void {
-    clearTimeout(this.idleTimer);
-    this.idleTimer = setTimeout(() => this.closeChannel(), HEARTBEAT_TIMEOUT_MS);
   }
 }
