@@ -34,10 +34,11 @@ export class VirtualGamepad {
   /** Opposite D-pad directions share one hat axis, so its value is the sum of those pressed. */
   private createButtonEvent(button: GamepadButton): InputEvent {
     const { type, code } = GAMEPAD_BUTTON_EVENTS[button];
-    const value = [...this.pressedButtons]
-      .map((pressedButton) => GAMEPAD_BUTTON_EVENTS[pressedButton])
-      .filter((event) => event.code === code)
-      .reduce((sum, event) => sum + event.value, 0);
+    let value = 0;
+    for (const pressedButton of this.pressedButtons) {
+      const event = GAMEPAD_BUTTON_EVENTS[pressedButton];
+      if (event.code === code) value += event.value;
+    }
     return { type, code, value };
   }
 }
