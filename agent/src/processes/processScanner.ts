@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { listHostDirectorySync, readHostFileSync, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { readLastProcessId } from './lastProcessId';
 import { parseAssignments } from './parseAssignments';
 import { parseProcessStat, type ProcessEntry } from './processStat';
 import { ProcessTable } from './processTable';
@@ -20,7 +21,7 @@ const MAX_CACHE_AGE_MS = 25_000;
 export class ProcessScanner {
   private readonly startingProcessIds = new Set<number>();
   private processTable = new ProcessTable();
-  private lastAssignedId: string | null = null;
+  private lastAssignedId: number | null = null;
   private bootedAtMs = 0;
   private fullScanAtMs = -Infinity;
 
@@ -71,7 +72,7 @@ export class ProcessScanner {
 
   private addNewProcesses(): void {
     // Listing /proc is most of a lookup's cost, and finds nothing until the kernel assigns an id.
-    const lastAssignedId = readHostFileSync(this.host, '/proc/sys/kernel/ns_last_pid');
+    const lastAssignedId = readLastProcessId(this.host);
     if (lastAssignedId !== null && lastAssignedId === this.lastAssignedId) return;
     this.lastAssignedId = lastAssignedId;
 
