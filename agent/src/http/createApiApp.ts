@@ -2,14 +2,15 @@ import { Hono, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type { LinuxHost } from '../host/linuxHost.types';
 import type { DeviceRegistry } from '../pairing/deviceRegistry';
+import { admitRequest } from './admitRequest';
 import { ApiError } from './apiError';
+import { findRequestingDevice } from './bearerToken';
 import type { ConnectionTable } from './connectionTable';
 import { createErrorHandler } from './errorHandler';
 import type { RouteEnvironment } from './http.types';
 
 const BASE_PATH = '/v1';
 const MAX_BODY_BYTES = 64 * 1024;
-const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
 type Middleware = MiddlewareHandler<RouteEnvironment>;
 
@@ -28,6 +29,7 @@ export function createApiApp(host: LinuxHost, options: ApiAppOptions): Hono<Rout
   });
 
   // Handlers run in the order of registration, so each route after `requireToken` needs a token.
+  app.use(admitRequest(options.devices));
   app.use(limitBodySize());
   app.route(BASE_PATH, options.publicRoutes);
   app.use(requireToken(options));
@@ -48,8 +50,8 @@ function limitBodySize(): Middleware {
 
 function requireToken({ devices, connections }: ApiAppOptions): Middleware {
   return (c, next) => {
-    const token = BEARER_PATTERN.exec(c.req.header('Authorization') ?? '')?.[1];
-    const device = token && devices.findDevice(token);
+    // A second lookup, because the token can have been revoked while the request was queued.
+    const device = findRequestingDevice(devices, c.req);
     if (!device) throw new ApiError('unauthorized', 'Bearer token is missing, unknown or revoked');
 
     connections.markAuthenticated(c.env.incoming.socket);

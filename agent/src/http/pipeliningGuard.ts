@@ -1,21 +1,26 @@
-import type { IncomingMessage } from 'node:http';
+import type { RequestListener } from 'node:http';
 import type { Socket } from 'node:net';
 import { setImmediate } from 'node:timers';
 
 const MAX_PIPELINED_REQUESTS = 8;
 
 /**
- * Returns a request listener that closes a connection with too many requests in one event loop turn.
- * The runtime serves all the requests of one read before any other socket, so thousands in one
- * write would block controller input for seconds. The app never pipelines.
+ * Returns a request listener that closes a connection with too many requests in progress. The
+ * runtime serves all the requests of one read before any other socket, so thousands in one write
+ * would block controller input for seconds. The app never pipelines.
  */
-export function createPipeliningGuard(): (request: IncomingMessage) => void {
-  const requestCounts = new Map<Socket, number>();
+export function createPipeliningGuard(): RequestListener {
+  const requestCounts = new WeakMap<Socket, number>();
 
-  return ({ socket }) => {
-    if (requestCounts.size === 0) setImmediate(() => requestCounts.clear());
-    const requestCount = (requestCounts.get(socket) ?? 0) + 1;
+  function addToRequestCount(socket: Socket, increment: number): number {
+    const requestCount = (requestCounts.get(socket) ?? 0) + increment;
     requestCounts.set(socket, requestCount);
-    if (requestCount > MAX_PIPELINED_REQUESTS) socket.destroy();
+    return requestCount;
+  }
+
+  return ({ socket }, response) => {
+    if (addToRequestCount(socket, 1) > MAX_PIPELINED_REQUESTS) socket.destroy();
+    // A request counts until the end of the event loop turn in which it was answered.
+    response.once('close', () => setImmediate(addToRequestCount, socket, -1));
   };
 }

@@ -1,0 +1,39 @@
+import { setImmediate } from 'node:timers/promises';
+import { createRequestQueue } from './requestQueue';
+
+const OPEN_SOCKET = { destroyed: false };
+const CLOSED_SOCKET = { destroyed: true };
+
+async function enqueueRequests(...sockets: { destroyed: boolean }[]) {
+  const intervalResolvers: (() => void)[] = [];
+  const waitForAdmission = createRequestQueue(
+    () => new Promise((resolve) => intervalResolvers.push(resolve)),
+  );
+  const admittedIndexes: number[] = [];
+  sockets.forEach((socket, index) => {
+    void waitForAdmission(socket).then(() => admittedIndexes.push(index));
+  });
+  await setImmediate();
+  return { admittedIndexes, intervalResolvers };
+}
+
+test('admits only the first request at once', async () => {
+  const { admittedIndexes } = await enqueueRequests(OPEN_SOCKET, OPEN_SOCKET);
+
+  expect(admittedIndexes).toEqual([0]);
+});
+
+test('admits one more request after an interval', async () => {
+  const queue = await enqueueRequests(OPEN_SOCKET, OPEN_SOCKET, OPEN_SOCKET);
+
+  queue.intervalResolvers[0]();
+  await setImmediate();
+
+  expect(queue.admittedIndexes).toEqual([0, 1]);
+});
+
+test('does not delay a request for those of closed sockets', async () => {
+  const { admittedIndexes } = await enqueueRequests(CLOSED_SOCKET, CLOSED_SOCKET, OPEN_SOCKET);
+
+  expect(admittedIndexes).toEqual([0, 1, 2]);
+});
