@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { listHostDirectorySync, readHostFileSync, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { readLastProcessId } from './lastProcessId';
+import { createNewProcessDetector } from './newProcessDetector';
 import { parseAssignments } from './parseAssignments';
 import { parseProcessStat, type ProcessEntry } from './processStat';
 import { ProcessTable } from './processTable';
@@ -20,12 +20,14 @@ const MAX_CACHE_AGE_MS = 25_000;
  */
 export class ProcessScanner {
   private readonly startingProcessIds = new Set<number>();
+  private readonly mayHaveNewProcess: () => boolean;
   private processTable = new ProcessTable();
-  private lastAssignedId: number | null = null;
   private bootedAtMs = 0;
   private fullScanAtMs = -Infinity;
 
-  constructor(private readonly host: LinuxHost) {}
+  constructor(private readonly host: LinuxHost) {
+    this.mayHaveNewProcess = createNewProcessDetector(host);
+  }
 
   /** Returns the processes of the agent's user that have one of `names`, oldest first. */
   findProcesses(...names: string[]): ProcessEntry[] {
@@ -64,18 +66,15 @@ export class ProcessScanner {
     // The absolute value covers a clock that was set back.
     const cacheAgeMs = Math.abs(nowMs - this.fullScanAtMs);
     if (cacheAgeMs >= MAX_CACHE_AGE_MS) this.processTable = new ProcessTable();
-    if (cacheAgeMs >= FULL_SCAN_INTERVAL_MS) void this.runFullScan(nowMs);
+    const isFullScanDue = cacheAgeMs >= FULL_SCAN_INTERVAL_MS;
+    if (isFullScanDue) void this.runFullScan(nowMs);
 
     for (const processId of this.startingProcessIds) this.readProcess(processId);
-    this.addNewProcesses();
+    // Listing /proc would be most of a lookup's cost.
+    if (this.mayHaveNewProcess() || isFullScanDue) this.addNewProcesses();
   }
 
   private addNewProcesses(): void {
-    // Listing /proc is most of a lookup's cost, and finds nothing until the kernel assigns an id.
-    const lastAssignedId = readLastProcessId(this.host);
-    if (lastAssignedId !== null && lastAssignedId === this.lastAssignedId) return;
-    this.lastAssignedId = lastAssignedId;
-
     for (const entryName of listHostDirectorySync(this.host, '/proc')) {
       const processId = Number(entryName);
       if (processId > 0 && !this.processTable.hasProcess(processId)) this.readProcess(processId);
@@ -87,7 +86,6 @@ export class ProcessScanner {
     const bootedAtS = /^btime (\d+)$/m.exec(readHostFileSync(this.host, '/proc/stat') ?? '')?.[1];
     this.bootedAtMs = Number(bootedAtS ?? 0) * 1000;
     this.fullScanAtMs = nowMs;
-    this.lastAssignedId = null;
     for (const processId of this.processTable.listProcessIds()) {
       // Controller input waits for one read at most.
       await setImmediate();
