@@ -8,6 +8,7 @@ test.each([
   ['Turkish dotted and dotless I', 'İzmir Kapı', 'izmir kapi'],
   ['Greek final sigma', 'ΟΔΌΣ', 'οδοσ'],
   ['surrounding and repeated spaces', ' low \u00a0\t orbit\n', 'low orbit'],
+  ['repeated spaces in ASCII text', '  low   orbit ', 'low orbit'],
   ['curly quotes', '“Baker’s”', '"baker\'s"'],
   ['trademark signs', 'Rally™ Cross ® 2', 'rally cross 2'],
   ['full-width letters', 'ＯＲＢＩＴ　２', 'orbit 2'],

@@ -1,5 +1,6 @@
 import { normalizeTypedText } from '../services/network/typedText';
 
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 // NFKC would expand ™ to the letters TM in the middle of a title.
 const TRADEMARK_SIGNS = /[™®©]/g;
 // Latin, Greek and Cyrillic accents only: in kana or Devanagari a mark makes another letter.
@@ -18,6 +19,12 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 
 /** The form in which a query and the searched text are compared. */
 export function normalizeSearchText(text: string): string {
+  // Nearly every log line is ASCII, which Unicode normalization would not change.
+  const foldedText = NON_ASCII_CHARACTER.test(text) ? foldUnicodeText(text) : text.toLowerCase();
+  return foldedText.replace(/\s+/g, ' ').trim();
+}
+
+function foldUnicodeText(text: string): string {
   return normalizeTypedText(text.replace(TRADEMARK_SIGNS, ''))
     .replace(/[‘’‚]/g, "'")
     .replace(/[“”„]/g, '"')
@@ -25,8 +32,7 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFD')
     .replace(COMBINING_ACCENTS, '')
     .normalize('NFC')
-    .replace(/[^ -~]/g, (character) => LETTER_REPLACEMENTS[character] ?? character)
-    .replace(/\s+/g, ' ');
+    .replace(/[^ -~]/g, (character) => LETTER_REPLACEMENTS[character] ?? character);
 }
 
 /** Returns a function that selects the items whose text contains every word of a query. */

@@ -25,8 +25,7 @@ export function getPriorityName({ priority }: LogLine): PriorityName {
 }
 
 /** Null for `info`, the priority of most lines. */
-function getPriorityLabel(line: LogLine): string | null {
-  const priorityName = getPriorityName(line);
+function getPriorityLabel(priorityName: PriorityName): string | null {
   return priorityName === 'info' ? null : t(`logs.priority.${priorityName}`);
 }
 
@@ -39,19 +38,27 @@ function getTimeFormat(time: dayjs.Dayjs, currentTimeMs: number): string {
 /** The time and the priority, such as `20:55:41 · error`. */
 export function formatLineHeading(line: LogLine, currentTimeMs: number): string {
   const time = dayjs(line.ts);
-  return joinDetails([time.format(getTimeFormat(time, currentTimeMs)), getPriorityLabel(line)]);
+  return joinDetails([
+    time.format(getTimeFormat(time, currentTimeMs)),
+    getPriorityLabel(getPriorityName(line)),
+  ]);
 }
 
-function getSearchableText(line: LogLine): string {
-  const text =
-    searchableTexts.get(line) ??
-    normalizeSearchText(joinDetails([getPriorityLabel(line), line.message]));
-  searchableTexts.set(line, text);
+function getSearchableText(line: LogLine, normalizedLabels: string[]): string {
+  let text = searchableTexts.get(line);
+  if (text === undefined) {
+    text = joinDetails([normalizedLabels[line.priority], normalizeSearchText(line.message)]);
+    searchableTexts.set(line, text);
+  }
   return text;
 }
 
 /** Keeps the lines whose message or priority label contains `filterText`. */
 export function filterLogLines(lines: LogLine[], filterText: string): LogLine[] {
   const query = normalizeSearchText(filterText);
-  return query === '' ? lines : lines.filter((line) => getSearchableText(line).includes(query));
+  if (query === '') return lines;
+  const normalizedLabels = PRIORITY_NAMES.map((name) =>
+    normalizeSearchText(getPriorityLabel(name) ?? ''),
+  );
+  return lines.filter((line) => getSearchableText(line, normalizedLabels).includes(query));
 }
