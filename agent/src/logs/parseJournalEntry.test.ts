@@ -24,6 +24,7 @@ test.each([
   ['a byte array', encodeBytes('Écran 居間'), 'Écran 居間'],
   ['invalid UTF-8', [0x61, 0xff, 0x62], 'a\ufffdb'],
   ['ANSI colours', encodeBytes('[\u001b[1;31mError\u001b[0m] drm'), '[Error] drm'],
+  ['ANSI subparameters', encodeBytes('\u001b[0;38:5:245m12:30\u001b[0m \u001b[4:3mup'), '12:30 up'],
   ['other control characters', encodeBytes('a\u0000b\u0007c'), 'abc'],
   ['several lines', 'Stack trace:\n\t#0 main\n', 'Stack trace:\n\t#0 main'],
   ['carriage returns', encodeBytes('10%\r20%\r\ndone'), '10%\n20%\ndone'],

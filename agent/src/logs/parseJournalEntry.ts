@@ -5,6 +5,9 @@ import { parseJsonOutput } from '../commands/parseJsonOutput';
 
 const INFO_PRIORITY = 6;
 const MAX_MESSAGE_LENGTH = 4000;
+const ESCAPE_CHARACTER = '\u001b';
+// `stripVTControlCharacters` ends a sequence at a colon, so it would leave `:5:245m` of `[38:5:245m`.
+const SGR_SEQUENCE_PATTERN = new RegExp(`${ESCAPE_CHARACTER}\\[[\\d;:]*m`, 'g');
 
 /** journalctl prints a value with control characters or invalid UTF-8 as an array of bytes. */
 const valueSchema = z.union([
@@ -40,7 +43,7 @@ export function parseJournalEntry(jsonLine: string, unit: string): LogLine {
 }
 
 function convertToPlainText(message: string): string {
-  return stripVTControlCharacters(message)
+  return stripVTControlCharacters(message.replaceAll(SGR_SEQUENCE_PATTERN, ''))
     .replaceAll(/\r\n?/g, '\n')
     .replaceAll(/(?![\n\t])\p{Control}/gu, '')
     .trimEnd();
