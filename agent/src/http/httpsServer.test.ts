@@ -1,6 +1,11 @@
 import { once } from 'node:events';
+import https from 'node:https';
 import { connect as connectTcp, type Socket } from 'node:net';
 import { connect as connectTls } from 'node:tls';
+import { WebSocket } from 'ws';
+import { PhoneChannel } from '../input/phoneChannel';
+import { createMockDevice } from '../testing/createMockDevice';
+import { createTestHost } from '../testing/createTestHost';
 import { pairDevice, sendRequest, startTestAgent } from '../testing/startTestAgent';
 import * as peerAddress from './peerAddress';
 
@@ -21,6 +26,14 @@ test('keeps a connection alive for 60 s', async () => {
   socket.destroy();
 
   expect(response).toContain('Keep-Alive: timeout=60');
+});
+
+test("turns off the runtime's periodic check of connections", async () => {
+  const createServer = jest.spyOn(https, 'createServer');
+
+  await startTestAgent();
+
+  expect(createServer.mock.results[0].value.connectionsCheckingInterval).toBe(2 ** 31 - 1);
 });
 
 describe('with a slow client', () => {
@@ -55,6 +68,26 @@ describe('with a slow client', () => {
 
     expect(await once(socket, 'data')).toEqual([expect.stringContaining('HTTP/1.1 401')]);
   });
+});
+
+test('applies no request timeout to an input channel', async () => {
+  const createInputDevice = () => Promise.resolve(createMockDevice());
+  const agent = await startTestAgent(createTestHost({}, { createInputDevice }));
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  const headers = { Authorization: `Bearer ${await pairDevice(agent)}` };
+  // Disables the channel's own heartbeat timeout.
+  jest.spyOn(PhoneChannel.prototype, 'closeChannel').mockReturnValueOnce();
+  const url = `wss://127.0.0.1:${agent.port}/v1/input`;
+  const webSocket = new WebSocket(url, { headers, rejectUnauthorized: false });
+  await once(webSocket, 'message');
+
+  jest.advanceTimersByTime(300_000);
+  webSocket.ping();
+
+  const firstEvent = Promise.race(
+    ['pong', 'close'].map((eventName) => once(webSocket, eventName).then(() => eventName)),
+  );
+  expect(await firstEvent).toBe('pong');
 });
 
 test('serves a paired phone while 128 silent connections are open', async () => {
