@@ -32,8 +32,19 @@ test('admits one more request after an interval', async () => {
   expect(queue.admittedIndexes).toEqual([0, 1]);
 });
 
-test('does not delay a request for those of closed sockets', async () => {
-  const { admittedIndexes } = await enqueueRequests(CLOSED_SOCKET, CLOSED_SOCKET, OPEN_SOCKET);
+test('does not delay a request for one whose socket closed in the queue', async () => {
+  const closingSocket = { destroyed: false };
+  const queue = await enqueueRequests(OPEN_SOCKET, closingSocket, OPEN_SOCKET);
 
-  expect(admittedIndexes).toEqual([0, 1, 2]);
+  closingSocket.destroyed = true;
+  queue.intervalResolvers[0]();
+  await setImmediate();
+
+  expect(queue.admittedIndexes).toEqual([0, 1, 2]);
+});
+
+test('does not queue the request of a socket that is already closed', async () => {
+  const { admittedIndexes } = await enqueueRequests(OPEN_SOCKET, OPEN_SOCKET, CLOSED_SOCKET);
+
+  expect(admittedIndexes).toEqual([0, 2]);
 });

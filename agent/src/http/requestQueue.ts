@@ -11,6 +11,8 @@ export function createRequestQueue(waitForInterval: () => Promise<void>): Reques
   let nextAdmission = Promise.resolve();
 
   return (socket) => {
+    // The runtime parses the rest of a read after the pipelining guard has closed the socket.
+    if (socket.destroyed) return Promise.resolve();
     const admission = nextAdmission;
     nextAdmission = admission.then(() => (socket.destroyed ? undefined : waitForInterval()));
     return admission;
