@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { connect as connectTcp } from 'node:net';
 import timers from 'node:timers/promises';
 import { connect as connectTls } from 'node:tls';
 import { pairDevice, sendRequest, startTestAgent } from '../testing/startTestAgent';
@@ -74,4 +75,18 @@ test('does not run a queued request whose connection has closed', async () => {
   resumeQueue();
 
   expect(await sendRequest(agent, 'GET /v1/info', { token })).toMatchObject({ status: 200 });
+});
+
+test('does not evict a connection while its first authenticated request is queued', async () => {
+  const { agent, token, pipelineRequests } = await startWithPausedQueue('authenticated');
+  await sendRequest(agent, 'GET /v1/info', { token });
+  const phoneSocket = await pipelineRequests(
+    encodeRequest('GET /v1/info', WRONG_TOKEN),
+    encodeRequest('GET /v1/info', token),
+  );
+
+  const silentSockets = Array.from({ length: 128 }, () => connectTcp(agent.port, '127.0.0.1'));
+  await Promise.race([phoneSocket, ...silentSockets].map((socket) => once(socket, 'close')));
+
+  expect(phoneSocket.destroyed).toBe(false);
 });

@@ -29,10 +29,10 @@ export function createApiApp(host: LinuxHost, options: ApiAppOptions): Hono<Rout
   });
 
   // Handlers run in the order of registration, so each route after `requireToken` needs a token.
-  app.use(admitRequest(options.devices));
+  app.use(admitRequest(options.devices, options.connections));
   app.use(limitBodySize());
   app.route(BASE_PATH, options.publicRoutes);
-  app.use(requireToken(options));
+  app.use(requireToken(options.devices));
   for (const routes of options.authenticatedRoutes) app.route(BASE_PATH, routes);
   return app;
 }
@@ -48,13 +48,12 @@ function limitBodySize(): Middleware {
   return (c, next) => (c.req.method === 'GET' ? next() : enforceLimit(c, next));
 }
 
-function requireToken({ devices, connections }: ApiAppOptions): Middleware {
+function requireToken(devices: DeviceRegistry): Middleware {
   return (c, next) => {
     // A second lookup, because the token can have been revoked while the request was queued.
     const device = findRequestingDevice(devices, c.req);
     if (!device) throw new ApiError('unauthorized', 'Bearer token is missing, unknown or revoked');
 
-    connections.markAuthenticated(c.env.incoming.socket);
     c.set('device', device);
     return next();
   };
