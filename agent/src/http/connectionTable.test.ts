@@ -77,8 +77,8 @@ test.each([
 });
 
 test.each([
-  [89_999, 1],
-  [90_000, 0],
+  [129_999, 1],
+  [130_000, 0],
 ])('%i ms after a request leaves %i connections open', (elapsedMs, expectedCount) => {
   const table = new ConnectionTable();
   const sockets = addConnections(table, PHONE_IP, 1);

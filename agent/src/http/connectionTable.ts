@@ -3,8 +3,8 @@ import type { Socket } from 'node:net';
 const MAX_CONNECTIONS = 128;
 // Includes the TLS handshake.
 const FIRST_REQUEST_TIMEOUT_MS = 20_000;
-// Counts from one request's headers to the next one's, so it exceeds the keep-alive timeout of 60 s.
-const NEXT_REQUEST_TIMEOUT_MS = 90_000;
+// From one request's headers to the next one's: 60 s for an action, 60 s idle and 10 s for headers.
+const NEXT_REQUEST_TIMEOUT_MS = 130_000;
 
 interface Connection {
   socket: Socket;
@@ -15,7 +15,8 @@ interface Connection {
 
 /**
  * The open connections. At the limit a new one evicts another, since refusing it would let one
- * device that holds every connection lock the paired phones out.
+ * device that holds every connection lock the paired phones out. A connection whose next request
+ * is overdue is closed.
  */
 export class ConnectionTable {
   /** Oldest first. */
