@@ -33,6 +33,7 @@ export function createApiApp(host: LinuxHost, options: ApiAppOptions): Hono<Rout
   app.use(limitBodySize());
   app.route(BASE_PATH, options.publicRoutes);
   app.use(requireToken(options.devices));
+  app.use(countMutations());
   for (const routes of options.authenticatedRoutes) app.route(BASE_PATH, routes);
   return app;
 }
@@ -56,5 +57,13 @@ function requireToken(devices: DeviceRegistry): Middleware {
 
     c.set('device', device);
     return next();
+  };
+}
+
+function countMutations(): Middleware {
+  let mutationCount = 0;
+  return (c, next) => {
+    c.set('mutationCount', mutationCount);
+    return c.req.method === 'GET' ? next() : next().finally(() => mutationCount++);
   };
 }

@@ -6,8 +6,13 @@ export interface Requester {
   name: string;
 }
 
-/** The Hono environment of an authenticated route: `device` is the phone that owns the token. */
+/** The Hono environment of an authenticated route. */
 export interface RouteEnvironment {
   Bindings: HttpBindings;
-  Variables: { device: Requester };
+  Variables: {
+    /** The phone that owns the token. */
+    device: Requester;
+    /** How many requests other than GET have completed, from any phone. */
+    mutationCount: number;
+  };
 }

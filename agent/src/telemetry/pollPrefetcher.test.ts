@@ -6,12 +6,12 @@ const UNITS = ['system/sddm.service'];
 async function startPolling(intervalMs = 2000) {
   const readSource = jest.fn(() => Promise.resolve(Date.now()));
   const prefetcher = new PollPrefetcher({ getTimeMs: () => Date.now() }, readSource);
-  await prefetcher.answerPoll(UNITS);
+  await prefetcher.answerPoll(UNITS, 0);
   jest.advanceTimersByTime(intervalMs);
-  await prefetcher.answerPoll(UNITS);
+  await prefetcher.answerPoll(UNITS, 0);
   readSource.mockClear();
   const pollResultAgeMs = async (units = UNITS) =>
-    Date.now() - (await prefetcher.answerPoll(units));
+    Date.now() - (await prefetcher.answerPoll(units, 0));
   return { prefetcher, readSource, pollResultAgeMs };
 }
 

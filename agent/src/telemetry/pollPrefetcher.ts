@@ -8,7 +8,7 @@ const MIN_INTERVAL_MS = 800;
 const MAX_INTERVAL_MS = 10_200;
 
 interface PrefetchedRead<Result> extends StartedRead<Result> {
-  scopedUnits: string[];
+  cacheKey: string;
 }
 
 /**
@@ -26,7 +26,9 @@ export class PollPrefetcher<Result> {
     private readonly readSource: (scopedUnits: string[]) => Promise<Result>,
   ) {}
 
-  answerPoll(scopedUnits: string[]): Promise<Result> {
+  /** A changed `mutationCount` discards the prefetched read, which an action can have outdated. */
+  answerPoll(scopedUnits: string[], mutationCount: number): Promise<Result> {
+    const cacheKey = [mutationCount, ...scopedUnits].join('\0');
     const nowMs = this.host.getTimeMs();
     const intervalMs = nowMs - this.lastPollAtMs;
     const read = this.prefetchedRead;
@@ -34,11 +36,11 @@ export class PollPrefetcher<Result> {
     this.lastPollAtMs = nowMs;
     if (intervalMs >= MIN_INTERVAL_MS && intervalMs <= MAX_INTERVAL_MS) {
       const delayMs = intervalMs - LEAD_TIME_MS;
-      this.prefetchTimer = setTimeout(() => this.startPrefetch(scopedUnits), delayMs);
+      this.prefetchTimer = setTimeout(() => this.startPrefetch(scopedUnits, cacheKey), delayMs);
     }
 
-    const hasSameUnits = read?.scopedUnits.join('\0') === scopedUnits.join('\0');
-    return hasSameUnits && isReadRecent(read, nowMs) ? read.result : this.readSource(scopedUnits);
+    const isCacheHit = read?.cacheKey === cacheKey && isReadRecent(read, nowMs);
+    return isCacheHit ? read.result : this.readSource(scopedUnits);
   }
 
   cancelPrefetch(): void {
@@ -46,11 +48,11 @@ export class PollPrefetcher<Result> {
     this.prefetchedRead = null;
   }
 
-  private startPrefetch(scopedUnits: string[]): void {
+  private startPrefetch(scopedUnits: string[], cacheKey: string): void {
     const startedAtMs = this.host.getTimeMs();
     const result = this.readSource(scopedUnits);
     // The poll reports a failure. If none arrives, an unhandled rejection would end the agent.
     result.catch(() => undefined);
-    this.prefetchedRead = { result, startedAtMs, scopedUnits };
+    this.prefetchedRead = { result, startedAtMs, cacheKey };
   }
 }

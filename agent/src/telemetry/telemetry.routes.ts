@@ -26,7 +26,7 @@ export function createTelemetryRoutes(context: AgentContext): Hono<RouteEnvironm
     const prefetcher =
       prefetchersByDeviceId.get(deviceId) ?? new PollPrefetcher(context.host, readBody);
     prefetchersByDeviceId.set(deviceId, prefetcher);
-    const body = await prefetcher.answerPoll(scopedUnits);
+    const body = await prefetcher.answerPoll(scopedUnits, c.get('mutationCount'));
     return c.body(body, 200, { 'Content-Type': 'application/json' });
   });
 
