@@ -98,6 +98,24 @@ test('runs systemctl just before a regular poll is due', async () => {
   expect(host.runProgram).toHaveBeenCalledTimes(3);
 });
 
+test.each(['stopping', 'deviceRevoked'])(
+  'cancels a prefetch at the event %s',
+  async (eventName) => {
+    jest.useFakeTimers();
+    const createRoutes = jest.fn(createTelemetryRoutes);
+    const client = createRouteClient(createRoutes, createTestHost());
+    const [[{ events, host }]] = createRoutes.mock.calls;
+    await client.get('/telemetry?unit=system/sddm.service');
+    jest.advanceTimersByTime(2000);
+    await client.get('/telemetry?unit=system/sddm.service');
+
+    events.emit(eventName, 'phone-1');
+    jest.advanceTimersByTime(2000);
+
+    expect(host.runProgram).toHaveBeenCalledTimes(2);
+  },
+);
+
 test.each([
   ['a unit without a scope', 'unit=sddm.service'],
   ['21 units', 'unit=system/sddm.service&'.repeat(21)],

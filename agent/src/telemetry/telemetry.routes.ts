@@ -20,6 +20,11 @@ export function createTelemetryRoutes(context: AgentContext): Hono<RouteEnvironm
     for (const prefetcher of prefetchersByDeviceId.values()) prefetcher.cancelPrefetch();
   });
 
+  context.events.on('deviceRevoked', (deviceId) => {
+    prefetchersByDeviceId.get(deviceId)?.cancelPrefetch();
+    prefetchersByDeviceId.delete(deviceId);
+  });
+
   routes.get('/telemetry', async (c) => {
     const scopedUnits = parseRequestValue('unit', c.req.queries('unit'), watchedUnitsSchema);
     const deviceId = c.get('device').id;
