@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import fs, { rmSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { resolveHostPath } from '../host/hostFiles';
 import { createTestHost, writeHostFiles } from '../testing/createTestHost';
@@ -45,6 +45,37 @@ test('finds a new process at once', () => {
   });
 
   expect(processScanner.findProcesses('steam')).toHaveLength(1);
+});
+
+test('does not list /proc when each new process has exited', () => {
+  const { host, processScanner } = createScannedTable();
+  writeHostFiles(host, { [LAST_PROCESS_ID_PATH]: '22\n' });
+  const readDirectory = jest.spyOn(fs, 'readdirSync');
+
+  processScanner.findProcesses('steam');
+
+  expect(readDirectory).not.toHaveBeenCalled();
+});
+
+test('finds a new process that has the id of one that was seen to exit', () => {
+  const { host, processScanner } = createScannedTable({ processId: 21, name: 'reaper' });
+  rmSync(resolveHostPath(host, '/proc/21'), { recursive: true });
+  processScanner.findProcesses('reaper');
+
+  writeHostFiles(host, {
+    [LAST_PROCESS_ID_PATH]: '21\n',
+    ...buildProcessFiles({ processId: 21, name: 'steam' }),
+  });
+
+  expect(processScanner.findProcesses('steam')).toHaveLength(1);
+});
+
+test('finds a renamed process once when both of its names match', () => {
+  const { host, processScanner } = createScannedTable({ processId: 10, name: 'gamescope' });
+  writeHostFiles(host, buildProcessFiles({ processId: 10, name: 'gamescope-wl' }));
+  processScanner.findProcesses('gamescope');
+
+  expect(processScanner.findProcesses('gamescope', 'gamescope-wl')).toHaveLength(1);
 });
 
 test('omits an exited process at once', () => {

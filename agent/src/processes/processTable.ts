@@ -1,6 +1,6 @@
 import type { ProcessEntry } from './processStat';
 
-/** Processes by id, with an index by name. */
+/** Process names by id, and ids by name. */
 export class ProcessTable {
   private readonly namesById = new Map<number, string>();
   private readonly idsByName = new Map<string, Set<number>>();

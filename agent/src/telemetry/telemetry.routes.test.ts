@@ -54,6 +54,16 @@ test('reads the sensors again after the shortest poll interval', async () => {
   expect(await pollTelemetry()).toMatchObject({ cpuTempC: 71.5 });
 });
 
+test('reads the sensors once for polls in quick succession', async () => {
+  const host = createTestHost(CPU_FILES, { getTimeMs: () => 0 });
+  const pollTelemetry = createPoller(host);
+  await pollTelemetry();
+
+  writeHostFiles(host, { [CPU_SENSOR_PATH]: '71500\n' });
+
+  expect(await pollTelemetry()).toMatchObject({ cpuTempC: 64 });
+});
+
 test('reports a new session to a poll that follows another at once', async () => {
   const host = createTestHost();
   const pollTelemetry = createPoller(host);
