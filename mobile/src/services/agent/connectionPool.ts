@@ -3,8 +3,8 @@ import type { HttpConnection } from '../network/httpConnection';
 import { AgentError } from './agentError';
 
 export const MAX_CONNECTION_COUNT = 6;
-// Above the longest poll interval (10 s), and below the agent's keep-alive timeout (60 s).
-export const MAX_IDLE_MS = 30_000;
+// Above the longest poll interval (10 s), and below the agent's first-request timeout (20 s).
+export const MAX_IDLE_MS = 15_000;
 
 type ConnectionOpener = (isCancelled: () => boolean) => Promise<HttpConnection>;
 
