@@ -11,6 +11,8 @@ const SAMPLE_INTERVAL_S = 3;
 /** Returns the new one-minute load, as the Dashboard shows it. */
 function advanceToNextSample({ pc }: SimulatedHome): string {
   for (let second = 0; second < SAMPLE_INTERVAL_S; second++) pc.hardware.advanceReadings();
+  // Polls in quick succession would share their sensor readings.
+  pc.clockOffsetMs += 1000;
   return readFileSync(pc.machine.resolvePath('/proc/loadavg'), 'utf8').split(' ')[0];
 }
 
