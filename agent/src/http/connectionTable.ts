@@ -29,7 +29,7 @@ export class ConnectionTable {
       socket,
       peerAddress: socket.remoteAddress,
       isAuthenticated: false,
-      requestTimer: setTimeout(() => socket.destroy(), FIRST_REQUEST_TIMEOUT_MS),
+      requestTimer: setTimeout(() => socket.destroy(), FIRST_REQUEST_TIMEOUT_MS).unref(),
     };
     this.connections.set(key, connection);
     socket.once('close', () => {
@@ -48,7 +48,7 @@ export class ConnectionTable {
     const connection = this.connections.get(getConnectionKey(socket));
     if (!connection) return;
     clearTimeout(connection.requestTimer);
-    connection.requestTimer = setTimeout(() => socket.destroy(), NEXT_REQUEST_TIMEOUT_MS);
+    connection.requestTimer = setTimeout(() => socket.destroy(), NEXT_REQUEST_TIMEOUT_MS).unref();
   }
 
   cancelRequestTimer(socket: Socket): void {

@@ -18,7 +18,7 @@ interface PrefetchedRead<Result> extends StartedRead<Result> {
  */
 export class PollPrefetcher<Result> {
   private lastPollAtMs = -Infinity;
-  private prefetchTimer: ReturnType<typeof setTimeout> | undefined;
+  private prefetchTimer: NodeJS.Timeout | undefined;
   private prefetchedRead: PrefetchedRead<Result> | null = null;
 
   constructor(
@@ -37,6 +37,7 @@ export class PollPrefetcher<Result> {
     if (intervalMs >= MIN_INTERVAL_MS && intervalMs <= MAX_INTERVAL_MS) {
       const delayMs = intervalMs - LEAD_TIME_MS;
       this.prefetchTimer = setTimeout(() => this.startPrefetch(scopedUnits, cacheKey), delayMs);
+      this.prefetchTimer.unref();
     }
 
     const isCacheHit = read?.cacheKey === cacheKey && isReadRecent(read, nowMs);
