@@ -32,6 +32,7 @@ export class ProcessScanner {
   /** Returns the processes of the agent's user that have one of `names`, oldest first. */
   findProcesses(...names: string[]): ProcessEntry[] {
     this.refreshProcessTable();
+    // A process can have exited or changed its name since the table recorded it.
     return this.readProcesses(names.flatMap((name) => this.processTable.findProcessIds(name)))
       .filter(({ name }) => names.includes(name))
       .filter(({ processId }) => this.isOwnedByUser(processId))

@@ -13,6 +13,7 @@ const LENGTH_BITS = 0x7f;
 const MAX_INLINE_LENGTH = 125;
 const LENGTH_CODE_16_BIT = 126;
 const LENGTH_CODE_64_BIT = 127;
+const LOW_32_BITS_OFFSET = 4;
 const BASE_HEADER_BYTES = 2;
 const MASKING_KEY_BYTES = 4;
 
@@ -48,8 +49,11 @@ export function encodeFrame(opcode: number, payload: Uint8Array): Uint8Array {
   const frame = new Uint8Array(payloadOffset + payload.length);
   frame[0] = FINAL_BIT | opcode;
   frame[1] = MASK_BIT | lengthCode;
-  if (lengthCode === LENGTH_CODE_16_BIT) new DataView(frame.buffer).setUint16(2, payload.length);
-  if (lengthCode === LENGTH_CODE_64_BIT) new DataView(frame.buffer).setUint32(6, payload.length);
+  if (lengthCode > MAX_INLINE_LENGTH) {
+    const extendedLength = new DataView(frame.buffer, BASE_HEADER_BYTES);
+    if (lengthCode === LENGTH_CODE_16_BIT) extendedLength.setUint16(0, payload.length);
+    else extendedLength.setUint32(LOW_32_BITS_OFFSET, payload.length);
+  }
 
   const maskingKey = takeRandomBytes(MASKING_KEY_BYTES);
   frame.set(maskingKey, keyOffset);
