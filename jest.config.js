@@ -1,7 +1,7 @@
 const { availableParallelism } = require('node:os');
 
 // Packages that ship ES modules or untranspiled React Native source.
-const ES_MODULE_PACKAGES = ['@noble', 'pbf', 'uqr', 'uuid'];
+const ES_MODULE_PACKAGES = ['@noble', 'p-limit', 'p-timeout', 'pbf', 'uqr', 'uuid', 'yocto-queue'];
 const REACT_NATIVE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

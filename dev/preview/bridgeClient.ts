@@ -4,6 +4,7 @@ import type {
   MdnsBrowser,
 } from '@armrest/mobile/src/platform/network.types';
 import { SocketEventBuffer } from '@armrest/mobile/src/platform/socketEventBuffer';
+import { runBestEffort } from '@armrest/mobile/src/utils/runBestEffort';
 import type { NetworkServices } from '../network/nodeNetworkServices';
 import type { PhoneConditions, PhoneConditionsStore } from '../phone/phoneConditions';
 import type { BridgeDatagram, BridgeRequest, ConnectResult } from './bridge.types';
@@ -60,7 +61,7 @@ const browseServices: MdnsBrowser['browseServices'] = (serviceType, onChange) =>
     onChange(json as DiscoveredService[]),
   );
   bridge.catch(() => onChange([]));
-  return () => void Promise.allSettled([bridge.then((webSocket) => webSocket.close())]);
+  return () => runBestEffort(bridge.then((webSocket) => webSocket.close()));
 };
 
 /** A browser cannot open TCP or UDP, so each socket is relayed through a loopback WebSocket. */

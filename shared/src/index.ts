@@ -1,4 +1,5 @@
 export * from './actions.schema';
+export * from './async';
 export * from './audio.schema';
 export * from './display.schema';
 export * from './errors.schema';
@@ -15,5 +16,4 @@ export * from './remotePlay.schema';
 export * from './services.schema';
 export * from './spake2';
 export * from './telemetry.schema';
-export * from './timeout';
 export * from './wakeOnLan.schema';

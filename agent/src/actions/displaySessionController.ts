@@ -1,10 +1,9 @@
-import type { ActionOutcome } from '@armrest/shared';
+import { pollUntil, type ActionOutcome } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { runPrivilegedCommand } from '../commands/runPrivilegedCommand';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
 import { readDisplaySession } from '../session/displaySession';
-import { pollUntil } from '../steam/pollUntil';
 import { detectSessionSwitcher, type TargetSession } from './sessionSwitcher';
 
 // SteamOS resets Steam after three runs of under 60 s each. The other 30 s cover Steam's start.
@@ -82,7 +81,9 @@ export class DisplaySessionController {
 
   private async waitForSession(targetSession: TargetSession): Promise<void> {
     const hasStarted = () => readDisplaySession(this.context) === targetSession;
-    await pollUntil(() => hasStarted() || this.isAgentStopping, SESSION_START_TIMEOUT_MS);
+    await pollUntil(() => hasStarted() || this.isAgentStopping, {
+      timeoutMs: SESSION_START_TIMEOUT_MS,
+    });
     if (hasStarted()) return;
     throw new ApiError(
       'command_failed',

@@ -1,4 +1,4 @@
-import type { ChannelEvent, DisplaySession } from '@armrest/shared';
+import { createCallDeduplicator, type ChannelEvent, type DisplaySession } from '@armrest/shared';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
 import type { KeymapReader } from './keyboardLayout';
@@ -18,7 +18,7 @@ interface PlayerOptions {
 export class Player {
   private channel: PhoneChannel | null = null;
   private devices: VirtualDevices | null = null;
-  private deviceCreation: Promise<void> | null = null;
+  private readonly startOrJoinCreation = createCallDeduplicator<number>();
   private retentionTimer: ReturnType<typeof setTimeout> | undefined;
   private isDisposed = false;
 
@@ -71,8 +71,7 @@ export class Player {
   /** Joins a creation that is in progress, so a player never has two pads. */
   private recreateDevices(): Promise<void> {
     this.destroyDevices();
-    this.deviceCreation ??= this.createDevices();
-    return this.deviceCreation;
+    return this.startOrJoinCreation(this.playerNumber, () => this.createDevices());
   }
 
   private async createDevices(): Promise<void> {
@@ -90,8 +89,6 @@ export class Player {
         errorCode: 'permission_denied',
         message: `Input device creation failed; run "armrest-agent setup": cause=${cause}`,
       });
-    } finally {
-      this.deviceCreation = null;
     }
   }
 

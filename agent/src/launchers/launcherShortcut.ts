@@ -1,5 +1,6 @@
 import { appendFile, mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
+import { pollUntil } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { isProgramInstalled, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
@@ -7,7 +8,6 @@ import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
 import { launchInDisplaySession } from '../session/launchInDisplaySession';
 import type { Shortcut } from '../steam/formats/shortcuts';
-import { pollUntil } from '../steam/pollUntil';
 import { isGameRunning } from '../steam/runningGames';
 import { launchSteamApp, runSteam } from '../steam/steamClient';
 import type { AllowedLauncher } from './defaultLaunchers';
@@ -34,7 +34,7 @@ export async function launchThroughSteam(
 
   // The first launch of a new shortcut may only open its library page.
   const isRunning = () => isGameRunning(context.processScanner, appId);
-  if (await pollUntil(isRunning, FIRST_LAUNCH_TIMEOUT_MS)) return;
+  if (await pollUntil(isRunning, { timeoutMs: FIRST_LAUNCH_TIMEOUT_MS })) return;
   await launchSteamApp(context, { appId }, requester);
 }
 
@@ -66,7 +66,9 @@ async function registerShortcut(
     await runSteam(context, url, { requester });
   }
 
-  const shortcut = await pollUntil(() => findShortcut(context, launcher), REGISTRATION_TIMEOUT_MS);
+  const shortcut = await pollUntil(() => findShortcut(context, launcher), {
+    timeoutMs: REGISTRATION_TIMEOUT_MS,
+  });
   if (shortcut) return shortcut;
   throw new ApiError(
     'command_failed',

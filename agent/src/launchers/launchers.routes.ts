@@ -1,4 +1,9 @@
-import { runLauncherRequestSchema, type Launcher, type LauncherList } from '@armrest/shared';
+import {
+  createCallDeduplicator,
+  runLauncherRequestSchema,
+  type Launcher,
+  type LauncherList,
+} from '@armrest/shared';
 import { Hono } from 'hono';
 import type { AgentContext } from '../agentContext';
 import type { LinuxHost } from '../host/linuxHost.types';
@@ -18,7 +23,7 @@ export function createLaunchersRoutes(context: AgentContext): Hono<RouteEnvironm
   const { host } = context;
   const routes = new Hono<RouteEnvironment>();
   // A second tap joins the pending launch, which would otherwise add a second Steam shortcut.
-  const pendingLaunches = new Map<string, Promise<void>>();
+  const startOrJoinLaunch = createCallDeduplicator<string>();
 
   routes.get('/launchers', async (c) =>
     c.json({ launchers: await listInstalledLaunchers(host) } satisfies LauncherList),
@@ -34,13 +39,7 @@ export function createLaunchersRoutes(context: AgentContext): Hono<RouteEnvironm
     if (!(await isLauncherInstalled(host, launcher.argv))) {
       throw new ApiError('not_found', `Program is not installed: command=${command}`);
     }
-    const launch =
-      pendingLaunches.get(launcherId) ??
-      startLauncher(context, launcher, c.var.device).finally(() =>
-        pendingLaunches.delete(launcherId),
-      );
-    pendingLaunches.set(launcherId, launch);
-    await launch;
+    await startOrJoinLaunch(launcherId, () => startLauncher(context, launcher, c.var.device));
     return c.body(null, 204);
   });
 

@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { pollUntil } from '@armrest/shared';
 import { isAgentRunning } from '../cli/controlClient';
 import { runCheckedCommand } from '../commands/runCommand';
 import { resolveHostPath } from '../host/hostFiles';
@@ -7,7 +8,6 @@ import type { LinuxHost } from '../host/linuxHost.types';
 import { removeStaleTemporaryFiles, replaceFile } from '../host/replaceFile';
 import { readUnitProperties } from '../services/unitStates';
 import { AGENT_UNIT } from '../services/wellKnownUnits';
-import { pollUntil } from '../steam/pollUntil';
 import { enableLinger, restoreLinger } from './linger';
 
 /** Relative to the home directory. */
@@ -36,7 +36,7 @@ export async function installService(host: LinuxHost): Promise<void> {
   // `enable` also reloads the unit files.
   await runCheckedCommand(host, 'enableAgentService', { values: { unitPath } });
   await runCheckedCommand(host, 'restartAgentService');
-  if (!(await pollUntil(() => isAgentRunning(host), START_TIMEOUT_MS))) {
+  if (!(await pollUntil(() => isAgentRunning(host), { timeoutMs: START_TIMEOUT_MS }))) {
     throw new Error(`The agent did not start. See why with: ${SERVICE_LOG_COMMAND}`);
   }
 }

@@ -1,9 +1,9 @@
 import { EventEmitter, once } from 'node:events';
 import fileSystem from 'node:fs/promises';
+import { pollUntil } from '@armrest/shared';
 import { writeHostFiles } from '../testing/createTestHost';
 import { formatLibraryFolders } from '../testing/steamFiles';
 import { buildManifestFile, createSteamHost, STEAM_ROOT } from '../testing/steamFixtures';
-import { pollUntil } from './pollUntil';
 import { SteamLibrary } from './steamLibrary';
 
 const NETWORK_MOUNT = '/mnt/nas';
@@ -77,7 +77,7 @@ test('reads a library once it responds again', async () => {
   unblockMount();
 
   const hasRemoteGame = async () => (await library.readCatalog()).games.has(20);
-  expect(await pollUntil(hasRemoteGame, 20_000)).toBe(true);
+  expect(await pollUntil(hasRemoteGame, { timeoutMs: 20_000 })).toBe(true);
 });
 
 test('lists the library directories without accessing them', async () => {

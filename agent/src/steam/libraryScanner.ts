@@ -98,7 +98,7 @@ export class LibraryScanner {
       return await raceWithTimeout(operation, FILESYSTEM_TIMEOUT_MS, 'Steam library read');
     } catch (error) {
       this.blockedOperationCount += 1;
-      void Promise.allSettled([operation]).then(() => (this.blockedOperationCount -= 1));
+      void operation.catch(() => undefined).then(() => (this.blockedOperationCount -= 1));
       throw error;
     }
   }

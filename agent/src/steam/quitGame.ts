@@ -1,9 +1,9 @@
+import { pollUntil } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
 import type { ProcessScanner } from '../processes/processScanner';
-import { pollUntil } from './pollUntil';
 import { isGameRunning, listRunningGames } from './runningGames';
 
 /** How long a game may take to save and exit before it is killed. */
@@ -27,12 +27,12 @@ export async function quitGame(
   for (const processId of listGameProcesses(processScanner, appId).descendantIds) {
     host.signalProcess(processId, 'SIGTERM');
   }
-  if (await pollUntil(hasExited, TERMINATE_TIMEOUT_MS)) return;
+  if (await pollUntil(hasExited, { timeoutMs: TERMINATE_TIMEOUT_MS })) return;
 
   const { descendantIds, reaperIds } = listGameProcesses(processScanner, appId);
   for (const processId of [...descendantIds, ...reaperIds])
     host.signalProcess(processId, 'SIGKILL');
-  if (await pollUntil(hasExited, KILL_TIMEOUT_MS)) return;
+  if (await pollUntil(hasExited, { timeoutMs: KILL_TIMEOUT_MS })) return;
 
   throw new ApiError('command_failed', `Game is still running after SIGKILL: appId=${appId}`);
 }

@@ -1,4 +1,5 @@
 import { mkdirSync, rmSync, symlinkSync } from 'node:fs';
+import { pollUntil } from '@armrest/shared';
 import { resolveHostPath } from '../host/hostFiles';
 import { writeHostFiles } from '../testing/createTestHost';
 import {
@@ -14,7 +15,6 @@ import {
   LIBRARY_CACHE,
   STEAM_ROOT,
 } from '../testing/steamFixtures';
-import { pollUntil } from './pollUntil';
 import { SteamLibrary } from './steamLibrary';
 
 const SD_CARD = '/run/media/deck/SD';
@@ -167,6 +167,6 @@ describe('cache', () => {
     host.getTimeMs = () => Date.now() + 30_000;
 
     const readCover = async () => (await library.readCatalog()).games.get(10)?.cover;
-    expect(await pollUntil(readCover, 20_000)).toMatchObject({ path });
+    expect(await pollUntil(readCover, { timeoutMs: 20_000 })).toMatchObject({ path });
   });
 });

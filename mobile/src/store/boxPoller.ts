@@ -1,3 +1,4 @@
+import { createCallDeduplicator } from '@armrest/shared';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 import type { PlatformServices } from '../platform/platform.types';
@@ -8,7 +9,6 @@ import { fetchServices } from '../services/agent/api/services.api';
 import { fetchTelemetry } from '../services/agent/api/telemetry.api';
 import { formatMdnsHostname } from '../services/network/hostAddress';
 import { applyPollFailure, applyPollSuccess } from '../services/polling/liveState';
-import { createCallDeduplicator } from '../utils/callDeduplicator';
 import { runBestEffort } from '../utils/runBestEffort';
 import type { BoxesState } from './boxesStore';
 import type { TelemetryState } from './telemetryStore';

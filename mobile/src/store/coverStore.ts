@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
 import { fetchCover } from '../services/agent/api/games.api';
 import type { CoreRuntime } from './coreRuntime';
@@ -30,7 +31,7 @@ function getFileName(coverUrl: string): string {
 export function createCoverStore({ platform, boxesStore }: CoreRuntime): StoreApi<CoverState> {
   const { fileCache } = platform;
   // One download at a time occupies one pooled connection, so no poll or launch waits behind covers.
-  let previousDownload: Promise<unknown> = Promise.resolve();
+  const enqueueDownload = pLimit(1);
 
   const store = createStore<CoverState>(() => ({
     fileUris: {},
@@ -40,9 +41,7 @@ export function createCoverStore({ platform, boxesStore }: CoreRuntime): StoreAp
       setFileUri(request, fileUri);
       if (fileUri !== null) return;
 
-      const download = previousDownload.then(() => downloadCover(request));
-      previousDownload = Promise.allSettled([download]);
-      await download;
+      await enqueueDownload(() => downloadCover(request));
     },
   }));
 

@@ -1,7 +1,7 @@
+import { createCallDeduplicator } from '@armrest/shared';
 import type { AgentClient } from '../services/agent/agentClient.types';
 import { requestWakePacket } from '../services/agent/api/wakeOnLan.api';
 import { sendWakePackets } from '../services/network/wakeOnLan';
-import { createCallDeduplicator } from '../utils/callDeduplicator';
 import type { CoreRuntime } from './coreRuntime';
 
 /**

@@ -1,4 +1,4 @@
 /** For background work whose failure loses no user data and needs no message. */
 export function runBestEffort(work: Promise<unknown>): void {
-  void Promise.allSettled([work]);
+  work.catch(() => undefined);
 }

@@ -67,7 +67,7 @@ test('recovers when the agent stops mid-request and starts again', async () => {
   const { simulatedBox, client } = await startPairedClient();
   const response = client.sendRequest({ method: 'GET', path: '/v1/services' });
   // The command blocks until the request has settled, so the agent cannot answer first.
-  const runSystemctl = jest.fn(() => Promise.allSettled([response]).then(() => ({})));
+  const runSystemctl = jest.fn(() => response.catch(() => ({})));
   simulatedBox.machine.installProgram('systemctl', runSystemctl);
   await waitUntil(() => runSystemctl.mock.calls.length > 0);
 

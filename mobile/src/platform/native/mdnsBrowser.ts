@@ -1,7 +1,6 @@
-import { raceWithTimeout } from '@armrest/shared';
+import { createCallDeduplicator, raceWithTimeout } from '@armrest/shared';
 import { IPv4 } from 'ipaddr.js';
 import Zeroconf, { type Service } from 'react-native-zeroconf';
-import { createCallDeduplicator } from '../../utils/callDeduplicator';
 import { formatSubnetCidr } from '../../utils/subnetCidr';
 import type { DiscoveredService, MdnsBrowser } from '../network.types';
 import type { PlatformServices } from '../platform.types';

@@ -101,7 +101,7 @@ describe('after the fallback has worked', () => {
     /** Returns the address source of a connection that opens with no delay, or undefined. */
     async function openConnection(): Promise<string | undefined> {
       onConnected.mockClear();
-      void Promise.allSettled([client.openWebSocket('/v1/input')]);
+      client.openWebSocket('/v1/input').catch(() => undefined);
       await jest.advanceTimersByTimeAsync(0);
       return onConnected.mock.lastCall?.[0].source;
     }

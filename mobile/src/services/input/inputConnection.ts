@@ -1,13 +1,12 @@
 import type { ChannelErrorEvent, InputMessage } from '@armrest/shared';
 import type { AgentClient } from '../agent/agentClient.types';
 import { AgentError } from '../agent/agentError';
+import { getReconnectDelayMs } from '../network/reconnectDelay';
 import type { WebSocketConnection } from '../network/webSocket.types';
 import type { ChannelStatusStore } from './channelStatus';
 import { InputSocket, type AgentEvent } from './inputSocket';
 
 const INPUT_PATH = '/v1/input';
-const INITIAL_BACKOFF_MS = 500;
-const MAX_BACKOFF_MS = 4000;
 const LATENCY_HISTORY_LENGTH = 30;
 
 export type InputClient = Pick<AgentClient, 'openWebSocket' | 'resetConnections'>;
@@ -17,7 +16,7 @@ export class InputConnection {
   private socket: InputSocket | null = null;
   private pendingAttempt: Promise<WebSocketConnection> | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private backoffMs = INITIAL_BACKOFF_MS;
+  private retryCount = 0;
   private hasConnected = false;
   private mustRecreateDevices = false;
 
@@ -54,7 +53,7 @@ export class InputConnection {
 
   private replaceSocket(state: 'connecting' | 'reconnecting'): void {
     this.discardSocket();
-    this.backoffMs = INITIAL_BACKOFF_MS;
+    this.retryCount = 0;
     void this.connectSocket();
     this.statusStore.setState({ state, isRetrying: false });
   }
@@ -103,13 +102,16 @@ export class InputConnection {
       return;
     }
     this.discardSocket();
-    this.retryTimer = setTimeout(() => void this.connectSocket(), this.backoffMs);
-    this.backoffMs = Math.min(this.backoffMs * 2, MAX_BACKOFF_MS);
+    this.retryTimer = setTimeout(
+      () => void this.connectSocket(),
+      getReconnectDelayMs(this.retryCount),
+    );
+    this.retryCount += 1;
     this.statusStore.setState({ state: 'reconnecting', isRetrying: true, lastError: error });
   }
 
   private handleEvent(event: AgentEvent): void {
-    this.backoffMs = INITIAL_BACKOFF_MS;
+    this.retryCount = 0;
     if (event.t === 'ready') this.handleReady(event.playerNumber);
     else if (event.t === 'session') this.replaceSocket('reconnecting');
     else this.handleAgentError(event);

@@ -33,14 +33,16 @@ export class PlaySequence {
     this.progressStore.setState({ failureMessage: null });
 
     for (const step of this.steps.slice(this.getStepIndex())) {
-      const [result] = await Promise.allSettled([step.runStep(signal)]);
-      if (signal.aborted) return;
-      if (result.status === 'rejected') {
-        if (hasErrorCode(result.reason, 'not_allowed')) this.endSequence(result.reason);
-        else this.failStep(describeStepError(this.context, step.id, result.reason));
+      try {
+        const outcome = await step.runStep(signal);
+        if (signal.aborted) return;
+        this.recordOutcome(outcome);
+      } catch (error) {
+        if (signal.aborted) return;
+        if (hasErrorCode(error, 'not_allowed')) this.endSequence(error);
+        else this.failStep(describeStepError(this.context, step.id, error));
         return;
       }
-      this.recordOutcome(result.value);
     }
     this.endSequence(null);
   }

@@ -1,7 +1,6 @@
-import { TimeoutError, type SteamStatus } from '@armrest/shared';
+import { pollUntil, TimeoutError, type SteamStatus } from '@armrest/shared';
 import { t } from 'i18next';
 import { describeTvError } from '../../utils/describeTvError';
-import { pollUntil } from '../../utils/pollUntil';
 import { hasErrorCode } from '../agent/agentError';
 import { fetchSteamStatus } from '../agent/api/games.api';
 import { describeLaunchError, requestLaunch } from '../games/launch.service';
@@ -11,6 +10,7 @@ import { describeWakeError, wakeBox } from '../wake/wake.service';
 import type { PlayContext, PlayStep, PlayStepId, PlayStepOutcome, PlayTv } from './play.types';
 import { isTvReady, shouldWaitForSteam } from './playRules';
 
+const RETRY_INTERVAL_MS = 1000;
 const INPUT_TIMEOUT_MS = 10_000;
 const STEAM_TIMEOUT_MS = 60_000;
 
@@ -50,11 +50,21 @@ async function selectInput(
   // A TV that has just turned on refuses commands for some seconds, so a refusal is retried.
   async function attemptSelection(): Promise<boolean> {
     if (isShowingBox()) return true;
-    const [result] = await Promise.allSettled([tv.client.setInput(inputId)]);
-    return result.status === 'fulfilled' && isTvReady(tv, tv.client.getState());
+    try {
+      await tv.client.setInput(inputId);
+    } catch {
+      return false;
+    }
+    return isTvReady(tv, tv.client.getState());
   }
 
-  if (await pollUntil(attemptSelection, INPUT_TIMEOUT_MS, signal)) {
+  if (
+    await pollUntil(attemptSelection, {
+      timeoutMs: INPUT_TIMEOUT_MS,
+      intervalMs: RETRY_INTERVAL_MS,
+      signal,
+    })
+  ) {
     return isShowingBox() ? 'done' : 'unconfirmed';
   }
   throw new TimeoutError(`TV did not switch: inputId=${inputId} timeoutMs=${INPUT_TIMEOUT_MS}`);
@@ -80,7 +90,14 @@ async function waitForSteam(context: PlayContext, signal: AbortSignal): Promise<
     return status !== null;
   }
 
-  if (await pollUntil(checkSteam, STEAM_TIMEOUT_MS, signal)) return outcome;
+  if (
+    await pollUntil(checkSteam, {
+      timeoutMs: STEAM_TIMEOUT_MS,
+      intervalMs: RETRY_INTERVAL_MS,
+      signal,
+    })
+  )
+    return outcome;
   throw new TimeoutError(`Steam did not start: timeoutMs=${STEAM_TIMEOUT_MS}`);
 }
 

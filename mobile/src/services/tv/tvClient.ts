@@ -1,4 +1,4 @@
-import { createCallDeduplicator } from '../../utils/callDeduplicator';
+import { createCallDeduplicator } from '@armrest/shared';
 import type { TvClient, TvClientOptions, TvCommandResult, TvState } from './tv.types';
 import { turnOnTv } from './turnOnTv';
 import { TvConnection } from './tvConnection';

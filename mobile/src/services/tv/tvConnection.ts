@@ -1,14 +1,13 @@
 import { raceWithTimeout } from '@armrest/shared';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { getReconnectDelayMs } from '../network/reconnectDelay';
 import { raceWithAbort } from './cancellation';
 import type { TvReadings, TvState } from './tv.types';
 import { hasTvErrorCode, TvError } from './tvError';
 import type { TvSession, TvSessionListener } from './tvProtocol.types';
 
 const SESSION_OPEN_TIMEOUT_MS = 20_000;
-const MIN_RETRY_DELAY_MS = 500;
-const MAX_RETRY_DELAY_MS = 4000;
 /** A shorter session keeps the backoff, so a TV that accepts and then closes is not flooded. */
 const STABLE_SESSION_MS = 10_000;
 
@@ -34,7 +33,7 @@ export class TvConnection {
   private attempt: { abortController: AbortController; completion: Promise<void> } | null = null;
   private session: TvSession | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private retryDelayMs = MIN_RETRY_DELAY_MS;
+  private retryCount = 0;
 
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
@@ -55,7 +54,7 @@ export class TvConnection {
 
   close(): void {
     this.endAttempt();
-    this.retryDelayMs = MIN_RETRY_DELAY_MS;
+    this.retryCount = 0;
     this.updateState({ ...UNKNOWN_READINGS, connection: 'closed' });
   }
 
@@ -102,7 +101,7 @@ export class TvConnection {
       const session = await raceWithTimeout(opening, SESSION_OPEN_TIMEOUT_MS, 'TV session');
       if (signal.aborted) return;
       this.session = session;
-      this.timer = setTimeout(() => (this.retryDelayMs = MIN_RETRY_DELAY_MS), STABLE_SESSION_MS);
+      this.timer = setTimeout(() => (this.retryCount = 0), STABLE_SESSION_MS);
       this.updateState({ ...initialReadings, connection: 'connected' });
     } catch (error) {
       listener.onClose(error);
@@ -114,8 +113,8 @@ export class TvConnection {
     const isUnpaired = hasTvErrorCode(error, 'pairing_required');
     const connection = isUnpaired ? 'pairing_required' : 'unreachable';
     if (this.canAttempt(connection)) {
-      this.timer = setTimeout(() => void this.connect(), this.retryDelayMs);
-      this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      this.timer = setTimeout(() => void this.connect(), getReconnectDelayMs(this.retryCount));
+      this.retryCount += 1;
     }
     this.updateState({ ...UNKNOWN_READINGS, connection });
   }

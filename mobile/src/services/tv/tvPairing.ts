@@ -30,8 +30,9 @@ async function verifyTvKind(context: TvContext): Promise<void> {
     await TV_PROTOCOLS[kind].probeTv(context);
   } catch (error) {
     const otherKind = getOtherTvKind(kind);
-    const [otherProbe] = await Promise.allSettled([TV_PROTOCOLS[otherKind].probeTv(context)]);
-    if (otherProbe.status === 'rejected') throw error;
+    await TV_PROTOCOLS[otherKind].probeTv(context).catch(() => {
+      throw error;
+    });
     throw new TvError('wrong_kind', `Wrong TV kind: ip=${ip} expected=${kind} actual=${otherKind}`);
   }
 }

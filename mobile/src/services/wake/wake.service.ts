@@ -1,10 +1,11 @@
+import { pollUntil } from '@armrest/shared';
 import { t } from 'i18next';
 import type { Box } from '../../types/box.types';
 import { describeError } from '../../utils/describeError';
-import { pollUntil } from '../../utils/pollUntil';
 
 /** Covers a start from power-off. */
 export const WAKE_TIMEOUT_MS = 60_000;
+const PROBE_INTERVAL_MS = 1000;
 
 class WakeError extends Error {
   override readonly name = 'WakeError';
@@ -32,18 +33,26 @@ export async function wakeBox(context: WakeContext, signal: AbortSignal): Promis
   let hasSentPackets = false;
 
   async function attemptWake(): Promise<boolean> {
-    const sending = Promise.allSettled([sendWakePackets({ macAddresses, targetIp })]);
+    const sending = sendWakePackets({ macAddresses, targetIp })
+      .then(() => true)
+      .catch(() => false);
     if (await probeBox()) return true;
-    const [sendResult] = await sending;
-    hasSentPackets ||= sendResult.status === 'fulfilled';
+    if (await sending) hasSentPackets = true;
     if (hasSentPackets) return false;
     const errorCode = macAddresses.length === 0 ? 'no_mac_address' : 'send_failed';
     throw new WakeError(errorCode, `No magic packet was sent: targetIp=${targetIp}`);
   }
 
+  const pollOptions = { intervalMs: PROBE_INTERVAL_MS, signal };
+  const remainingShutdownMs = context.getRemainingShutdownMs();
   // An answer from a box that is still going to sleep must not count as awake.
-  await pollUntil(async () => !(await probeBox()), context.getRemainingShutdownMs(), signal);
-  if (await pollUntil(attemptWake, WAKE_TIMEOUT_MS, signal)) return;
+  if (remainingShutdownMs > 0) {
+    await pollUntil(async () => !(await probeBox()), {
+      ...pollOptions,
+      timeoutMs: remainingShutdownMs,
+    });
+  }
+  if (await pollUntil(attemptWake, { ...pollOptions, timeoutMs: WAKE_TIMEOUT_MS })) return;
   const details = `targetIp=${targetIp} timeoutMs=${WAKE_TIMEOUT_MS}`;
   throw new WakeError('timed_out', `Box did not answer: ${details}`);
 }
