@@ -19,7 +19,7 @@ function matchWorkspaces(...workspaceNames) {
 function matchLayers(...directoryNames) {
   return {
     regex: `^(\\.\\./)+(${directoryNames.join('|')})/`,
-    message: 'Imports go one way: screens → hooks and store → services → platform interfaces.',
+    message: 'Imports go one way: screens → hooks → runtime → store → services → platform, utils.',
   };
 }
 
@@ -30,6 +30,7 @@ function restrictImports(files, patterns) {
 const OUTSIDE_MOBILE = matchWorkspaces('agent');
 const REACT = { regex: '^(react|react-native)$', message: 'This layer is plain TypeScript.' };
 const UI_LAYERS = ['screens', 'navigation', 'components', 'platform/native'];
+const STATE_LAYERS = ['hooks', 'runtime', 'store'];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'output', 'mobile/android', 'mobile/ios']),
@@ -81,16 +82,23 @@ export default defineConfig(
     [OUTSIDE_MOBILE, matchLayers('screens', 'database', 'platform/native')],
   ),
   restrictImports(['mobile/src/hooks/**'], [OUTSIDE_MOBILE, matchLayers(...UI_LAYERS)]),
-  restrictImports(['mobile/src/store/**'], [OUTSIDE_MOBILE, matchLayers(...UI_LAYERS, 'hooks')]),
+  restrictImports(
+    ['mobile/src/{runtime,store}/**'],
+    [OUTSIDE_MOBILE, matchLayers(...UI_LAYERS, 'hooks')],
+  ),
   restrictImports(
     ['mobile/src/{services,database}/**'],
-    [OUTSIDE_MOBILE, REACT, matchLayers(...UI_LAYERS, 'hooks', 'store')],
+    [OUTSIDE_MOBILE, REACT, matchLayers(...UI_LAYERS, ...STATE_LAYERS)],
+  ),
+  restrictImports(
+    ['mobile/src/utils/**'],
+    [OUTSIDE_MOBILE, matchLayers(...UI_LAYERS, ...STATE_LAYERS, 'services', 'database')],
   ),
   restrictImports(
     ['mobile/src/platform/**'],
     [
       OUTSIDE_MOBILE,
-      matchLayers('screens', 'navigation', 'components', 'hooks', 'store', 'services', 'database'),
+      matchLayers('screens', 'navigation', 'components', ...STATE_LAYERS, 'services', 'database'),
     ],
   ),
 );

@@ -1,6 +1,6 @@
 import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
 import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
-import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
+import { createCoreRuntime } from '@armrest/mobile/src/runtime/coreRuntime';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { renderPairedApp } from '../support/app/renderApp';

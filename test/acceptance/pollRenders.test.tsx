@@ -1,6 +1,6 @@
 import { CPU_SENSOR_DIRECTORY } from '@armrest/dev/simulatedBox/hardware/hardwareFiles';
 import { SHORTCUT_GAME } from '@armrest/dev/simulatedBox/steam/simulatedGames';
-import { createAppRuntime } from '@armrest/mobile/src/store/appRuntime';
+import { createAppRuntime } from '@armrest/mobile/src/runtime/appRuntime';
 import { act, screen } from '@testing-library/react-native';
 import { renderPairedApp } from '../support/app/renderApp';
 
@@ -10,9 +10,9 @@ const SAMPLED_POLL_COUNT = 5;
 const MIN_POLL_INTERVAL_MS = 1000;
 
 // Gives the tests the app's runtime.
-jest.mock('@armrest/mobile/src/store/appRuntime', () => ({
+jest.mock('@armrest/mobile/src/runtime/appRuntime', () => ({
   createAppRuntime: jest.fn(
-    jest.requireActual('@armrest/mobile/src/store/appRuntime').createAppRuntime,
+    jest.requireActual('@armrest/mobile/src/runtime/appRuntime').createAppRuntime,
   ),
 }));
 

@@ -6,10 +6,10 @@ import { installSkippableTimers } from '../support/skippableTimers';
 const mockPollBox = jest.fn();
 
 // Counts the polls that the app starts, and still runs them.
-jest.mock('@armrest/mobile/src/store/boxPoller', () => ({
+jest.mock('@armrest/mobile/src/runtime/boxPoller', () => ({
   createBoxPoller: (dependencies) =>
     mockPollBox.mockImplementation(
-      jest.requireActual('@armrest/mobile/src/store/boxPoller').createBoxPoller(dependencies),
+      jest.requireActual('@armrest/mobile/src/runtime/boxPoller').createBoxPoller(dependencies),
     ),
 }));
 

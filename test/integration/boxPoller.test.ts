@@ -1,4 +1,4 @@
-import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
+import { createCoreRuntime } from '@armrest/mobile/src/runtime/coreRuntime';
 import { registerCleanup } from '../support/cleanup';
 import { createTestHome } from '../support/createTestHome';
 import { createTestPhone, seedPairedBox } from '../support/phone/seedPhone';

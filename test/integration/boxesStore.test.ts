@@ -1,6 +1,6 @@
 import { deleteBoxRow, selectBoxes } from '@armrest/mobile/src/database/boxes.repository';
 import { fetchAgentInfo } from '@armrest/mobile/src/services/agent/api/info.api';
-import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
+import { createCoreRuntime } from '@armrest/mobile/src/runtime/coreRuntime';
 import { createTestHome } from '../support/createTestHome';
 import { createTestPhone, seedPairedBox } from '../support/phone/seedPhone';
 import { waitUntil } from '../support/waitUntil';

@@ -1,6 +1,6 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import '@armrest/mobile/src/locales/i18n';
-import { createAppRuntime } from '@armrest/mobile/src/store/appRuntime';
+import { createAppRuntime } from '@armrest/mobile/src/runtime/appRuntime';
 import { recordAgentRequests } from '../support/agent/agentRequests';
 import { registerCleanup } from '../support/cleanup';
 import { createTestHome } from '../support/createTestHome';

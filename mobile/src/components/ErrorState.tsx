@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { colors } from '../theme';
-import { describeError } from '../utils/describeError';
+import { describeError } from '../services/agent/describeError';
 import { EmptyState } from './EmptyState';
 
 interface Props {

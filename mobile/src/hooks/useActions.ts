@@ -8,8 +8,8 @@ import {
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchActions, runAction } from '../services/agent/api/actions.api';
-import { getActionKeyPrefix } from '../store/recentActions';
-import { describeError } from '../utils/describeError';
+import { getActionKeyPrefix } from '../runtime/recentActions';
+import { describeError } from '../services/agent/describeError';
 import { useActiveBox, useAgentClient } from './useActiveBox';
 import { useAgentQuery } from './useAgentQuery';
 import { useAppRuntime } from './useAppRuntime';

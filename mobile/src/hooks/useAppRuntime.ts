@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import type { PlatformServices } from '../platform/platform.types';
-import type { AppRuntime } from '../store/appRuntime';
+import type { AppRuntime } from '../runtime/appRuntime';
 
 export const AppRuntimeContext = createContext<AppRuntime | null>(null);
 

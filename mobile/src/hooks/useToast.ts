@@ -1,4 +1,4 @@
-import { describeError } from '../utils/describeError';
+import { describeError } from '../services/agent/describeError';
 import { useToastStore } from './useStores';
 
 export function useToast() {

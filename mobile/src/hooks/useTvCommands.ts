@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { TvClient, TvKind } from '../services/tv/tv.types';
 import { hasTvErrorCode } from '../services/tv/tvError';
 import { canControlTv } from '../services/tv/tvStatus';
-import { describeTvError } from '../utils/describeTvError';
+import { describeTvError } from '../services/tv/describeTvError';
 import { useToast } from './useToast';
 import { useTvState } from './useTvs';
 

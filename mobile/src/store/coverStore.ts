@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
 import { fetchCover } from '../services/agent/api/games.api';
-import type { CoreRuntime } from './coreRuntime';
+import type { CoreRuntime } from '../runtime/coreRuntime';
 
 interface CoverRequest {
   boxId: string;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { PurchaseResult } from '../platform/billing.types';
 import { loadEntitlement, saveEntitlement } from '../services/entitlement/entitlement.service';
 import { countRemainingTrialDays } from '../services/entitlement/trial';
-import type { CoreRuntime } from './coreRuntime';
+import type { CoreRuntime } from '../runtime/coreRuntime';
 
 export type PurchaseRequest = 'buyUnlock' | 'restorePurchase';
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { InputChannel } from '../services/input/inputChannel';
 import type { InputClient } from '../services/input/inputConnection';
-import { createLeaseRegistry } from './leaseRegistry';
+import { createLeaseRegistry } from '../utils/leaseRegistry';
 
 interface InputStore {
   /** The keyboard sheet's unsent text. It can be a password, so it stays in memory. */

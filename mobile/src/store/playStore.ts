@@ -6,11 +6,11 @@ import type { PlayContext } from '../services/play/play.types';
 import { PlaySequence } from '../services/play/playSequence';
 import type { Box } from '../types/box.types';
 import type { LaunchTarget } from '../types/game.types';
-import type { CoreRuntime } from './coreRuntime';
+import type { CoreRuntime } from '../runtime/coreRuntime';
 import { canPhoneConnect } from './phoneStore';
 import { findLinkedTv, type TvsState } from './tvsStore';
-import { createWakeContext } from './wakeContext';
-import type { WakeSender } from './wakeSender';
+import { createWakeContext } from '../runtime/wakeContext';
+import type { WakeSender } from '../runtime/wakeSender';
 
 interface PlayRequest {
   box: Box;

@@ -21,9 +21,9 @@ import { createTvEndpoint } from '../services/tv/tvPairing';
 import { omitKey } from '../utils/omitKey';
 import { runBestEffort } from '../utils/runBestEffort';
 import { findBox } from './boxesStore';
-import type { CoreRuntime } from './coreRuntime';
-import { createLeaseRegistry } from './leaseRegistry';
-import type { WakeSender } from './wakeSender';
+import type { CoreRuntime } from '../runtime/coreRuntime';
+import { createLeaseRegistry } from '../utils/leaseRegistry';
+import type { WakeSender } from '../runtime/wakeSender';
 
 export interface TvsState {
   tvs: Tv[];

@@ -4,10 +4,10 @@ import { wakeBox } from '../services/wake/wake.service';
 import { hasAnsweredLastPoll } from '../services/wake/wakeRules';
 import type { Box } from '../types/box.types';
 import { omitKey } from '../utils/omitKey';
-import type { CoreRuntime } from './coreRuntime';
+import type { CoreRuntime } from '../runtime/coreRuntime';
 import { canPhoneConnect } from './phoneStore';
-import { createWakeContext } from './wakeContext';
-import type { WakeSender } from './wakeSender';
+import { createWakeContext } from '../runtime/wakeContext';
+import type { WakeSender } from '../runtime/wakeSender';
 
 type WakeAttempt =
   | { status: 'waking'; startedAtMs: number; abortController: AbortController }

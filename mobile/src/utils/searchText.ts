@@ -1,4 +1,4 @@
-import { normalizeTypedText } from '../services/network/typedText';
+import { normalizeTypedText } from './typedText';
 
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 // NFKC would expand ™ to the letters TM in the middle of a title.

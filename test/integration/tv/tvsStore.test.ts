@@ -1,6 +1,6 @@
-import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
+import { createCoreRuntime } from '@armrest/mobile/src/runtime/coreRuntime';
 import { createTvsStore } from '@armrest/mobile/src/store/tvsStore';
-import { createWakeSender } from '@armrest/mobile/src/store/wakeSender';
+import { createWakeSender } from '@armrest/mobile/src/runtime/wakeSender';
 import { registerCleanup } from '../../support/cleanup';
 import { createTestHome } from '../../support/createTestHome';
 import { createTestPhone, seedPairedBox } from '../../support/phone/seedPhone';

@@ -5,7 +5,7 @@ import type { SimulatedBox } from '@armrest/dev/simulatedBox/simulatedBox';
 import type { SimulatedHome } from '@armrest/dev/simulatedHome';
 import type { PlatformServices, QrScanner } from '@armrest/mobile/src/platform/platform.types';
 import { pairWithAgent } from '@armrest/mobile/src/services/pairing/pairing.service';
-import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
+import { createCoreRuntime } from '@armrest/mobile/src/runtime/coreRuntime';
 
 const NO_CAMERA: QrScanner = {
   requestCameraPermission: () => Promise.resolve(false),

@@ -2,9 +2,9 @@ import type { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
 import type { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
 import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
 import type { Tv, TvPairingStep } from '@armrest/mobile/src/services/tv/tv.types';
-import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
+import { createCoreRuntime } from '@armrest/mobile/src/runtime/coreRuntime';
 import { createTvsStore } from '@armrest/mobile/src/store/tvsStore';
-import { createWakeSender } from '@armrest/mobile/src/store/wakeSender';
+import { createWakeSender } from '@armrest/mobile/src/runtime/wakeSender';
 import type { TestPhone } from './seedPhone';
 
 /** Types the code that a Google TV shows. The fake LG TV accepts its own prompt. */

@@ -1,5 +1,5 @@
 import { createUnitCatalog } from '@armrest/dev/simulatedBox/systemd/unitCatalog';
-import { createCoreRuntime } from '@armrest/mobile/src/store/coreRuntime';
+import { createCoreRuntime } from '@armrest/mobile/src/runtime/coreRuntime';
 import { MAX_WATCHED_UNITS } from '@armrest/shared';
 import type { TestPhone } from './seedPhone';
 

@@ -6,7 +6,7 @@ import { ToggleRow } from '../../components/ToggleRow';
 import { useRunAction } from '../../hooks/useActions';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useLiveState } from '../../hooks/useLiveState';
-import { useTvPowerOffOffer } from '../../hooks/useTvPowerOffOffer';
+import { useTvPowerOffOffer } from './useTvPowerOffOffer';
 import { useWakeSupport } from '../../hooks/useWake';
 import { getGameEffect } from '../../services/actions/actionRules';
 import { ACTION_ICONS, DANGER_COLORS } from './actionAppearance';

@@ -8,7 +8,7 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useBlackScreenCheck } from '../../hooks/useBlackScreenCheck';
+import { useBlackScreenCheck } from './useBlackScreenCheck';
 import type { CheckId, Fix } from '../../services/blackScreen/blackScreen.types';
 import { chooseFallbackFix, chooseFix } from '../../services/blackScreen/fixes';
 import { RunActionSheet } from '../actions/RunActionSheet';

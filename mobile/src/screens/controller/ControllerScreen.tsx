@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useActiveBox } from '../../hooks/useActiveBox';
-import { useBackGuard } from '../../hooks/useBackGuard';
+import { useBackGuard } from './useBackGuard';
 import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { usePreferencesStore } from '../../hooks/useStores';

@@ -8,7 +8,7 @@ import { RepeatingKeyTile } from '../../components/RepeatingKeyTile';
 import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
 import { useChannelStatus } from '../../hooks/useInputChannel';
-import { useKeyboardDraft } from '../../hooks/useKeyboardDraft';
+import { useKeyboardDraft } from './useKeyboardDraft';
 import type { InputChannel } from '../../services/input/inputChannel';
 import { spacing } from '../../theme';
 

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackGuard } from '../../hooks/useBackGuard';
+import { useBackGuard } from './useBackGuard';
 import { useInputChannel } from '../../hooks/useInputChannel';
 import { useLandscapeOrientation } from '../../hooks/useOrientation';
 import { usePreferencesStore } from '../../hooks/useStores';

@@ -9,7 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useLiveState } from '../../hooks/useLiveState';
 import type { Box } from '../../types/box.types';
-import { describeError } from '../../utils/describeError';
+import { describeError } from '../../services/agent/describeError';
 import { LastErrorRow } from './LastErrorRow';
 
 interface Props {

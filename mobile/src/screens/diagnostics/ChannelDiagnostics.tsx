@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useChannelStatus } from '../../hooks/useInputChannel';
 import { colors } from '../../theme';
-import { describeError } from '../../utils/describeError';
+import { describeError } from '../../services/agent/describeError';
 import { LastErrorRow } from './LastErrorRow';
 
 export function ChannelDiagnostics() {

@@ -8,7 +8,7 @@ import { NoSearchResults, type SearchProps } from '../../components/NoSearchResu
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
 import { useLaunch } from '../../hooks/useLaunch';
-import { useCustomLaunchers } from '../../hooks/useLaunchers';
+import { useCustomLaunchers } from './useLaunchers';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors } from '../../theme';
 import type { LauncherTarget } from '../../types/game.types';

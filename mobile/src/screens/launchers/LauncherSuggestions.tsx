@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { SelectionMark } from '../../components/SelectionMark';
 import { SkeletonList } from '../../components/Skeleton';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { useAllowedLaunchers } from '../../hooks/useLaunchers';
+import { useAllowedLaunchers } from './useLaunchers';
 
 interface Props {
   currentCommand: string;

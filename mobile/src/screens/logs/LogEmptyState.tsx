@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { SkeletonList } from '../../components/Skeleton';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import type { LogLinesQuery } from '../../hooks/useLogs';
+import type { LogLinesQuery } from './useLogs';
 import { hasErrorCode } from '../../services/agent/agentError';
 import { SETUP_COMMAND } from '../../services/boxes/agentCommands';
 import { colors } from '../../theme';

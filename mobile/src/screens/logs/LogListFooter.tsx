@@ -4,9 +4,9 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { NoticeCard } from '../../components/NoticeCard';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import type { LogLinesQuery } from '../../hooks/useLogs';
+import type { LogLinesQuery } from './useLogs';
 import { spacing } from '../../theme';
-import { describeError } from '../../utils/describeError';
+import { describeError } from '../../services/agent/describeError';
 
 interface Props {
   query: LogLinesQuery;

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { NoticeCard } from '../../components/NoticeCard';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import type { LogLinesQuery } from '../../hooks/useLogs';
+import type { LogLinesQuery } from './useLogs';
 import { spacing } from '../../theme';
-import { describeError } from '../../utils/describeError';
+import { describeError } from '../../services/agent/describeError';
 
 interface Props {
   query: LogLinesQuery;

@@ -1,7 +1,7 @@
 import type { LogLine } from '@armrest/shared';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
-import { useLogs } from '../../hooks/useLogs';
+import { useLogs } from './useLogs';
 import { LogEmptyState } from './LogEmptyState';
 import { LogLineList } from './LogLineList';
 import { filterLogLines } from './logLineText';

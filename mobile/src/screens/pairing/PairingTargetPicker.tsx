@@ -4,7 +4,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SelectionMark } from '../../components/SelectionMark';
 import { TextField } from '../../components/TextField';
-import type { PairingTargetState } from '../../hooks/usePairingTarget';
+import type { PairingTargetState } from './usePairingTarget';
 import { DiscoveredAgentRow } from './DiscoveredAgentRow';
 
 interface Props {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
-import { StartupError } from '../../store/startupError';
+import { StartupError } from '../../runtime/startupError';
 import { colors } from '../../theme';
 
 export function RecoveryScreen({ error, resetErrorBoundary }: FallbackProps) {

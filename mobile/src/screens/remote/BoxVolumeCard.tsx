@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { NoticeCard } from '../../components/NoticeCard';
 import { Skeleton } from '../../components/Skeleton';
 import { TextButton } from '../../components/TextButton';
-import { useAudio } from '../../hooks/useAudio';
+import { useAudio } from './useAudio';
 import { colors, sizes, spacing } from '../../theme';
 import { AudioOutputSheet } from './AudioOutputSheet';
 import { BoxVolumeKeys } from './BoxVolumeKeys';

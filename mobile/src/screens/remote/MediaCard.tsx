@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { useMedia } from '../../hooks/useMedia';
+import { useMedia } from './useMedia';
 import { spacing } from '../../theme';
 import { IconKey } from './IconKey';
 

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { NoSearchResults, type SearchProps } from '../../components/NoSearchResults';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { useRemotePlayHosts } from '../../hooks/useRemotePlay';
+import { useRemotePlayHosts } from './useRemotePlay';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';

@@ -5,7 +5,7 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { useRemotePlayHosts } from '../../hooks/useRemotePlay';
+import { useRemotePlayHosts } from './useRemotePlay';
 import { colors } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { HostGameGrid } from './HostGameGrid';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
-import { describeTvError } from '../../utils/describeTvError';
+import { describeTvError } from '../../services/tv/describeTvError';
 
 interface Props {
   /** Throws for a typing error, after which the pairing stays open. */

@@ -4,7 +4,7 @@ import { NoticeCard } from '../../components/NoticeCard';
 import type { TvPairingTarget } from '../../services/tv/tv.types';
 import { hasTvErrorCode, TvError } from '../../services/tv/tvError';
 import { getOtherTvKind } from '../../services/tv/tvPairing';
-import { describeTvError } from '../../utils/describeTvError';
+import { describeTvError } from '../../services/tv/describeTvError';
 
 interface Props {
   error: unknown;

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { LaunchTarget } from '../../types/game.types';
-import { describeError } from '../../utils/describeError';
+import { describeError } from '../agent/describeError';
 import type { AgentClient } from '../agent/agentClient.types';
 import { hasErrorCode } from '../agent/agentError';
 import { launchGame } from '../agent/api/games.api';

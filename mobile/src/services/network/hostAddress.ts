@@ -1,5 +1,5 @@
 import { IPv4, IPv6 } from 'ipaddr.js';
-import { normalizeTypedText } from './typedText';
+import { normalizeTypedText } from '../../utils/typedText';
 
 const HOME_NETWORK_RANGES = ['private', 'linkLocal', 'loopback'];
 const MDNS_SUFFIX = '.local';

@@ -1,5 +1,5 @@
 import { PIN_LENGTH } from '@armrest/shared';
-import { normalizeTypedText } from '../network/typedText';
+import { normalizeTypedText } from '../../utils/typedText';
 
 // White space, periods, hyphens and dashes.
 const GROUP_SEPARATORS = /[\s.\u2010-\u2015-]/g;

@@ -1,6 +1,6 @@
 import { pollUntil, TimeoutError, type SteamStatus } from '@armrest/shared';
 import { t } from 'i18next';
-import { describeTvError } from '../../utils/describeTvError';
+import { describeTvError } from '../tv/describeTvError';
 import { hasErrorCode } from '../agent/agentError';
 import { fetchSteamStatus } from '../agent/api/games.api';
 import { describeLaunchError, requestLaunch } from '../games/launch.service';

@@ -1,7 +1,7 @@
 import { pollUntil } from '@armrest/shared';
 import { t } from 'i18next';
 import type { Box } from '../../types/box.types';
-import { describeError } from '../../utils/describeError';
+import { describeError } from '../agent/describeError';
 
 /** Covers a start from power-off. */
 export const WAKE_TIMEOUT_MS = 60_000;

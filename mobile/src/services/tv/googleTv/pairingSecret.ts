@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import type { RsaPublicKey } from '../../../platform/network.types';
-import { normalizeTypedText } from '../../network/typedText';
+import { normalizeTypedText } from '../../../utils/typedText';
 import { TvError } from '../tvError';
 
 export const PAIRING_CODE_LENGTH = 6;

@@ -8,9 +8,9 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { fetchLogPage } from '../services/agent/api/logs.api';
-import { useActiveBox, useAgentClient } from './useActiveBox';
-import { useIsBoxAvailable } from './useBoxStatus';
+import { fetchLogPage } from '../../services/agent/api/logs.api';
+import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
+import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 
 // systemd reports a failed unit as a warning, so "errors only" includes this priority.
 const WARNING_PRIORITY = 4;

@@ -4,9 +4,9 @@ import { getStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
-import type { InputChannel } from '../services/input/inputChannel';
-import { describeError } from '../utils/describeError';
-import { useAppRuntime } from './useAppRuntime';
+import type { InputChannel } from '../../services/input/inputChannel';
+import { describeError } from '../../services/agent/describeError';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
 
 function describeInputError({ errorCode, characters = [] }: ChannelErrorEvent): string {
   if (errorCode === 'untypable_character') {

@@ -1,5 +1,5 @@
-import { fetchRemotePlayHosts } from '../services/agent/api/remotePlay.api';
-import { useAgentQuery } from './useAgentQuery';
+import { fetchRemotePlayHosts } from '../../services/agent/api/remotePlay.api';
+import { useAgentQuery } from '../../hooks/useAgentQuery';
 
 const REFETCH_INTERVAL_MS = 10_000;
 

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
-import type { TvKind } from '../services/tv/tv.types';
-import { TvError } from '../services/tv/tvError';
+import type { TvKind } from './tv.types';
+import { TvError } from './tvError';
 
 /** The cause and the next step, with the names that a TV of `kind` uses in its own menus. */
 export function describeTvError(error: unknown, kind: TvKind): string {

@@ -1,12 +1,12 @@
 import { DEFAULT_AGENT_PORT } from '@armrest/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AgentTarget } from '../services/agent/agentSocket';
-import { buildPairingTarget, resolvePairingTarget } from '../services/pairing/pairingTarget';
-import { findBox } from '../store/boxesStore';
-import type { Box } from '../types/box.types';
+import type { AgentTarget } from '../../services/agent/agentSocket';
+import { buildPairingTarget, resolvePairingTarget } from '../../services/pairing/pairingTarget';
+import { findBox } from '../../store/boxesStore';
+import type { Box } from '../../types/box.types';
 import { useDiscoveredAgents } from './useDiscoveredAgents';
-import { useBoxesStore } from './useStores';
+import { useBoxesStore } from '../../hooks/useStores';
 
 export type PairingTargetState = ReturnType<typeof usePairingTarget>;
 

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { AgentTarget } from '../services/agent/agentSocket';
-import { requestPinDisplay } from '../services/pairing/pairing.service';
-import { usePlatform } from './useAppRuntime';
-import { useToast } from './useToast';
+import type { AgentTarget } from '../../services/agent/agentSocket';
+import { requestPinDisplay } from '../../services/pairing/pairing.service';
+import { usePlatform } from '../../hooks/useAppRuntime';
+import { useToast } from '../../hooks/useToast';
 
 /** Asks a box to show its PIN and QR code on the TV. */
 export function usePinDisplay() {

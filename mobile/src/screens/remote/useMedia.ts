@@ -1,5 +1,5 @@
 import type { MediaCommand } from '@armrest/shared';
-import { fetchMediaState, sendMediaCommand } from '../services/agent/api/media.api';
+import { fetchMediaState, sendMediaCommand } from '../../services/agent/api/media.api';
 import { usePolledResource } from './usePolledResource';
 
 /** The active box's media player, which is null while none runs. */

@@ -1,8 +1,8 @@
 import type { Launcher } from '@armrest/shared';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { validateLauncher, type LauncherErrors } from '../services/launchers/validateLauncher';
-import type { CustomLauncher } from '../types/game.types';
+import { validateLauncher, type LauncherErrors } from '../../services/launchers/validateLauncher';
+import type { CustomLauncher } from '../../types/game.types';
 import { useLauncherMutations } from './useLaunchers';
 
 /** The state of the launcher editor. Without `savedLauncher` it creates one. */

@@ -1,12 +1,12 @@
 import type { PlatformServices } from '../platform/platform.types';
 import { createCoreRuntime } from './coreRuntime';
-import { createCoverStore } from './coverStore';
-import { createEntitlementStore } from './entitlementStore';
-import { createInputStore } from './inputStore';
-import { createPlayStore } from './playStore';
-import { createTvsStore } from './tvsStore';
+import { createCoverStore } from '../store/coverStore';
+import { createEntitlementStore } from '../store/entitlementStore';
+import { createInputStore } from '../store/inputStore';
+import { createPlayStore } from '../store/playStore';
+import { createTvsStore } from '../store/tvsStore';
 import { createWakeSender } from './wakeSender';
-import { createWakeStore } from './wakeStore';
+import { createWakeStore } from '../store/wakeStore';
 
 export type AppRuntime = Awaited<ReturnType<typeof createAppRuntime>>;
 

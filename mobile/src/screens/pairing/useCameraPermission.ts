@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { runBestEffort } from '../utils/runBestEffort';
-import { usePlatform } from './useAppRuntime';
+import { runBestEffort } from '../../utils/runBestEffort';
+import { usePlatform } from '../../hooks/useAppRuntime';
 
 /**
  * Asks on mount, and again after `openCameraSettings`. Android's prompt sends the app to the

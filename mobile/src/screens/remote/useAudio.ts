@@ -3,7 +3,7 @@ import {
   setAudioOutput,
   setBoxMute,
   stepBoxVolume,
-} from '../services/agent/api/audio.api';
+} from '../../services/agent/api/audio.api';
 import { usePolledResource } from './usePolledResource';
 
 // Further steps are dropped, so the volume of a slow box stops moving when the key is released.

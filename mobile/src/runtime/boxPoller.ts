@@ -10,8 +10,8 @@ import { fetchTelemetry } from '../services/agent/api/telemetry.api';
 import { formatMdnsHostname } from '../services/network/hostAddress';
 import { applyPollFailure, applyPollSuccess } from '../services/polling/liveState';
 import { runBestEffort } from '../utils/runBestEffort';
-import type { BoxesState } from './boxesStore';
-import type { TelemetryState } from './telemetryStore';
+import type { BoxesState } from '../store/boxesStore';
+import type { TelemetryState } from '../store/telemetryStore';
 
 /** Polls a box once and never rejects. A call during a poll of that box joins it. */
 export type BoxPoller = (boxId: string) => Promise<void>;

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TvPairingStep, TvPairingTarget } from '../services/tv/tv.types';
-import { useCanConnect } from './usePhoneMonitor';
-import { useRootNavigation } from './useRootNavigation';
-import { useToast } from './useToast';
-import { useTvsStore } from './useTvs';
+import type { TvPairingStep, TvPairingTarget } from '../../services/tv/tv.types';
+import { useCanConnect } from '../../hooks/usePhoneMonitor';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useToast } from '../../hooks/useToast';
+import { useTvsStore } from '../../hooks/useTvs';
 
 /** Pairs and saves a TV, then leaves the screen. `tvId` names a saved TV that is paired again. */
 export function useTvPairing(tvId: string | undefined) {

@@ -1,10 +1,10 @@
 import type { ActionId } from '@armrest/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { checkLinkedInput } from '../services/tv/linkedInput';
-import { describeTvError } from '../utils/describeTvError';
-import { useToast } from './useToast';
-import { useLinkedTv, useTvClient, useTvsStore, useTvState } from './useTvs';
+import { checkLinkedInput } from '../../services/tv/linkedInput';
+import { describeTvError } from '../../services/tv/describeTvError';
+import { useToast } from '../../hooks/useToast';
+import { useLinkedTv, useTvClient, useTvsStore, useTvState } from '../../hooks/useTvs';
 
 /** Null unless `actionId` leaves the active box dark while its TV is known to show it. */
 export function useTvPowerOffOffer(actionId: ActionId) {

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { discoverTvs, type DiscoveredTv } from '../services/tv/discovery/tvDiscovery';
-import { usePlatform } from './useAppRuntime';
-import { useCanConnect } from './usePhoneMonitor';
+import { discoverTvs, type DiscoveredTv } from '../../services/tv/discovery/tvDiscovery';
+import { usePlatform } from '../../hooks/useAppRuntime';
+import { useCanConnect } from '../../hooks/usePhoneMonitor';
 
 export function useDiscoveredTvs(): DiscoveredTv[] {
   const platform = usePlatform();

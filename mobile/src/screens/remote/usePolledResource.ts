@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { AgentClient } from '../services/agent/agentClient.types';
-import { useActiveBox, useAgentClient } from './useActiveBox';
-import { useAgentQuery } from './useAgentQuery';
-import { usePreferencesStore } from './useStores';
-import { useToast } from './useToast';
+import type { AgentClient } from '../../services/agent/agentClient.types';
+import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
+import { useAgentQuery } from '../../hooks/useAgentQuery';
+import { usePreferencesStore } from '../../hooks/useStores';
+import { useToast } from '../../hooks/useToast';
 
 /** Polls a resource of the active box. `applyChange` merges the response to a request into it. */
 export function usePolledResource<T extends object>(

@@ -3,13 +3,13 @@ import {
   deleteCustomLauncher,
   selectCustomLaunchers,
   upsertCustomLauncher,
-} from '../database/customLaunchers.repository';
-import { fetchAllowedLaunchers } from '../services/agent/api/launchers.api';
-import type { CustomLauncher } from '../types/game.types';
-import { useActiveBox } from './useActiveBox';
-import { useAgentQuery } from './useAgentQuery';
-import { useAppRuntime } from './useAppRuntime';
-import { useSaveMutation } from './useSaveMutation';
+} from '../../database/customLaunchers.repository';
+import { fetchAllowedLaunchers } from '../../services/agent/api/launchers.api';
+import type { CustomLauncher } from '../../types/game.types';
+import { useActiveBox } from '../../hooks/useActiveBox';
+import { useAgentQuery } from '../../hooks/useAgentQuery';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useSaveMutation } from '../../hooks/useSaveMutation';
 
 const RESOURCE_NAME = 'customLaunchers';
 

@@ -3,12 +3,12 @@ import type { StoreApi } from 'zustand';
 import { migrateDatabase } from '../database/migrateDatabase';
 import type { PlatformServices } from '../platform/platform.types';
 import type { SqlDatabase } from '../platform/storage.types';
-import { createBoxesStore, type BoxesState } from './boxesStore';
+import { createBoxesStore, type BoxesState } from '../store/boxesStore';
 import { createBoxPoller, type BoxPoller } from './boxPoller';
-import { createPhoneStore, type PhoneState } from './phoneStore';
-import { createPreferencesStore, type PreferencesState } from './preferencesStore';
-import { createTelemetryStore, type TelemetryState } from './telemetryStore';
-import { createToastStore, type ToastState } from './toastStore';
+import { createPhoneStore, type PhoneState } from '../store/phoneStore';
+import { createPreferencesStore, type PreferencesState } from '../store/preferencesStore';
+import { createTelemetryStore, type TelemetryState } from '../store/telemetryStore';
+import { createToastStore, type ToastState } from '../store/toastStore';
 
 /** The stores and services that every feature builds on. */
 export interface CoreRuntime {

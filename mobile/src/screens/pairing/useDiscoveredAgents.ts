@@ -1,8 +1,8 @@
 import { AGENT_SERVICE_TYPE } from '@armrest/shared';
 import { useEffect, useState } from 'react';
-import type { DiscoveredService } from '../platform/network.types';
-import { usePlatform } from './useAppRuntime';
-import { useCanConnect } from './usePhoneMonitor';
+import type { DiscoveredService } from '../../platform/network.types';
+import { usePlatform } from '../../hooks/useAppRuntime';
+import { useCanConnect } from '../../hooks/usePhoneMonitor';
 
 export function useDiscoveredAgents(): DiscoveredService[] {
   const { mdns } = usePlatform();

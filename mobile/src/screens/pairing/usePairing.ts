@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AgentError, hasErrorCode } from '../services/agent/agentError';
-import type { AgentTarget } from '../services/agent/agentSocket';
-import { pairWithAgent } from '../services/pairing/pairing.service';
-import { describeError } from '../utils/describeError';
-import { useAnnouncement } from './useAnnouncement';
-import { usePlatform } from './useAppRuntime';
-import { useRootNavigation } from './useRootNavigation';
-import { useBoxesStore } from './useStores';
-import { useToast } from './useToast';
+import { AgentError, hasErrorCode } from '../../services/agent/agentError';
+import type { AgentTarget } from '../../services/agent/agentSocket';
+import { pairWithAgent } from '../../services/pairing/pairing.service';
+import { describeError } from '../../services/agent/describeError';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePlatform } from '../../hooks/useAppRuntime';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useBoxesStore } from '../../hooks/useStores';
+import { useToast } from '../../hooks/useToast';
 
 /** Pairs, saves the box and leaves the Pairing screen. */
 export function usePairing() {

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { AgentError } from '../services/agent/agentError';
+import { AgentError } from './agentError';
 
 /** The cause and the next step in the user's words. An error's own message is never shown. */
 export function describeError(error: unknown): string {

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
-import { useToast } from './useToast';
+import { useToast } from '../../hooks/useToast';
 
 const CONFIRMATION_TIMEOUT_MS = 2400;
 
