@@ -5,7 +5,8 @@ import { pipeline } from 'node:stream';
 import { parseArgs } from 'node:util';
 import { DEFAULT_AGENT_PORT } from '@armrest/shared';
 import { startControlServer } from './control/controlServer';
-import { CONTROL_PORT, PREVIEW_PORT, PREVIEW_URL } from './preview/previewPorts';
+import { assertPortIsFree } from './preview/assertPortIsFree';
+import { getControlPort, parsePreviewPort } from './preview/previewPorts';
 import { startPreviewScenario } from './preview/previewScenario';
 import { SIMULATED_PIN } from './simulatedBox/boxProfiles';
 import type { SimulatedBox } from './simulatedBox/simulatedBox';
@@ -35,8 +36,8 @@ async function exposeBox(box: SimulatedBox, host: string): Promise<void> {
 }
 
 /** Resolves to Expo's exit code, after Ctrl-C or a failure. */
-async function runPreviewBundler(): Promise<number> {
-  const expoArguments = ['start', '--web', '--localhost', '--port', String(PREVIEW_PORT)];
+async function runPreviewBundler(previewPort: number): Promise<number> {
+  const expoArguments = ['start', '--web', '--localhost', '--port', String(previewPort)];
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: __dirname,
     env: { ...process.env, ...EXPO_ENVIRONMENT },
@@ -50,15 +51,20 @@ async function runPreviewBundler(): Promise<number> {
 async function main(): Promise<void> {
   const home = new SimulatedHome();
   try {
-    const { host } = parseArgs({ options: { host: { type: 'string' } } }).values;
-    await startControlServer(home, CONTROL_PORT);
+    const options = { host: { type: 'string' }, port: { type: 'string' } } as const;
+    const { host, port } = parseArgs({ options }).values;
+    const previewPort = parsePreviewPort(port);
+    const controlPort = getControlPort(previewPort);
+    await assertPortIsFree(previewPort);
+    await assertPortIsFree(controlPort);
+    await startControlServer(home, { controlPort, previewPort });
     await startPreviewScenario(home);
-    console.log(`\n  App preview:     ${PREVIEW_URL}`);
-    console.log(`  Control page:    http://localhost:${CONTROL_PORT}`);
+    console.log(`\n  App preview:     http://localhost:${previewPort}`);
+    console.log(`  Control page:    http://localhost:${controlPort}`);
     console.log(`  Pairing PIN:     ${SIMULATED_PIN}`);
     if (host !== undefined) await exposeBox(home.pc, host);
     console.log('\n  The first page load bundles the app and can take a minute.\n');
-    process.exitCode = await runPreviewBundler();
+    process.exitCode = await runPreviewBundler(previewPort);
   } catch (error) {
     console.error(String(error));
     process.exitCode = 1;

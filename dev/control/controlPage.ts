@@ -1,5 +1,4 @@
 import { html } from 'hono/html';
-import { PREVIEW_URL } from '../preview/previewPorts';
 import type { ControlSection } from './control.types';
 
 function renderSection({ title, facts, controls }: ControlSection) {
@@ -17,7 +16,7 @@ function renderSection({ title, facts, controls }: ControlSection) {
   </form>`;
 }
 
-export function renderControlPage(sections: ControlSection[]) {
+export function renderControlPage(sections: ControlSection[], previewPort: number) {
   return html`<!doctype html>
     <html lang="en">
       <meta charset="utf-8" />
@@ -65,9 +64,10 @@ export function renderControlPage(sections: ControlSection[]) {
       </style>
       <h1>Armrest controls</h1>
       <p>
-        Keep <a href="${PREVIEW_URL}" target="_blank">the preview</a> visible in a second window: in
-        a hidden tab the app pauses, as it does in a phone's background. Its latency figures include
-        a development build and a socket relay, so they say nothing about a phone.
+        Keep <a href="http://localhost:${previewPort}" target="_blank">the preview</a> visible in a
+        second window: in a hidden tab the app pauses, as it does in a phone's background. Its
+        latency figures include a development build and a socket relay, so they say nothing about a
+        phone.
       </p>
       <main>${sections.map(renderSection)}</main>
       <script>

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
 import { WebSocket } from 'ws';
-import { PREVIEW_URL } from '../preview/previewPorts';
 import { SimulatedHome } from '../simulatedHome';
 import { startControlServer } from './controlServer';
 
+const PREVIEW_PORT = 9100;
 const FOREIGN_ORIGIN = 'http://other.example';
 
 let home;
@@ -12,7 +12,7 @@ let server;
 
 beforeEach(async () => {
   home = new SimulatedHome();
-  server = await startControlServer(home, 0);
+  server = await startControlServer(home, { controlPort: 0, previewPort: PREVIEW_PORT });
 });
 
 afterEach(async () => {
@@ -57,7 +57,7 @@ test('refuses a bridge connection of another origin', async () => {
 });
 
 test('the bridge refuses a loopback port that no simulated device has registered', async () => {
-  const bridge = openBridge(PREVIEW_URL);
+  const bridge = openBridge(`http://localhost:${PREVIEW_PORT}`);
   await once(bridge, 'open');
 
   bridge.send(

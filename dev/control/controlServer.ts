@@ -6,7 +6,6 @@ import { Hono } from 'hono';
 import { csrf } from 'hono/csrf';
 import { WebSocketServer } from 'ws';
 import { serveBridgeConnection } from '../preview/bridgeServer';
-import { PREVIEW_PORT } from '../preview/previewPorts';
 import type { SimulatedHome } from '../simulatedHome';
 import { buildBoxSection } from './boxSection';
 import type { ControlSection } from './control.types';
@@ -15,7 +14,6 @@ import { buildPhoneSection } from './phoneSection';
 import { buildTvSections } from './tvSections';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1'];
-const PREVIEW_ORIGINS = LOOPBACK_HOSTNAMES.map((hostname) => `http://${hostname}:${PREVIEW_PORT}`);
 
 interface ControlServer {
   port: number;
@@ -31,7 +29,7 @@ function buildSections(home: SimulatedHome): ControlSection[] {
   ];
 }
 
-function createControlApp(home: SimulatedHome): Hono {
+function createControlApp(home: SimulatedHome, previewPort: number): Hono {
   const app = new Hono();
   // A DNS-rebinding page reaches this port under its own host name.
   app.use(async (context, next) => {
@@ -40,7 +38,7 @@ function createControlApp(home: SimulatedHome): Hono {
     return context.text(`Host is not loopback: hostname=${hostname}`, 403);
   });
   app.use(csrf());
-  app.get('/', (context) => context.html(renderControlPage(buildSections(home))));
+  app.get('/', (context) => context.html(renderControlPage(buildSections(home), previewPort)));
   app.post('/', async (context) => {
     const form = await context.req.parseBody();
     const section = buildSections(home).find(({ title }) => title === form.title);
@@ -53,16 +51,17 @@ function createControlApp(home: SimulatedHome): Hono {
 /** Serves the control page and the preview's socket bridge on loopback. */
 export async function startControlServer(
   home: SimulatedHome,
-  port: number,
+  { controlPort, previewPort }: { controlPort: number; previewPort: number },
 ): Promise<ControlServer> {
-  const handleRequest = getRequestListener(createControlApp(home).fetch);
+  const handleRequest = getRequestListener(createControlApp(home, previewPort).fetch);
   const server = createServer((request, response) => void handleRequest(request, response));
-  await once(server.listen(port, '127.0.0.1'), 'listening');
+  await once(server.listen(controlPort, '127.0.0.1'), 'listening');
 
+  const previewOrigins = LOOPBACK_HOSTNAMES.map((hostname) => `http://${hostname}:${previewPort}`);
   const bridge = new WebSocketServer({
     server,
     path: '/bridge',
-    verifyClient: ({ origin }: { origin: string }) => PREVIEW_ORIGINS.includes(origin),
+    verifyClient: ({ origin }: { origin: string }) => previewOrigins.includes(origin),
   });
   bridge.on('connection', (webSocket) => serveBridgeConnection(webSocket, home));
 

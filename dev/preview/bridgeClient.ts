@@ -8,10 +8,12 @@ import { runBestEffort } from '@armrest/mobile/src/utils/runBestEffort';
 import type { NetworkServices } from '../network/nodeNetworkServices';
 import type { PhoneConditions, PhoneConditionsStore } from '../phone/phoneConditions';
 import type { BridgeDatagram, BridgeRequest, ConnectResult } from './bridge.types';
-import { CONTROL_PORT } from './previewPorts';
+import { getControlPort } from './previewPorts';
 
 // Each browser test passes the port of its own simulated home.
-const controlPort = Number(new URLSearchParams(location.search).get('controlPort') ?? CONTROL_PORT);
+const controlPort = Number(
+  new URLSearchParams(location.search).get('controlPort') ?? getControlPort(Number(location.port)),
+);
 
 function openBridge(request: BridgeRequest, onJson: (json: unknown) => void): Promise<WebSocket> {
   const webSocket = new WebSocket(`ws://127.0.0.1:${controlPort}/bridge`);

@@ -1,10 +1,12 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { PREVIEW_URL } from '@armrest/dev/preview/previewPorts';
+import { parsePreviewPort } from '@armrest/dev/preview/previewPorts';
 import type { PlaywrightTestConfig } from '@playwright/test';
 
 export const PROJECT_DIRECTORY = join(__dirname, '../../..');
+export const PREVIEW_PORT = parsePreviewPort(process.env.PREVIEW_PORT);
 
+const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 const CHROMIUM_PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
@@ -37,7 +39,7 @@ export const BROWSER_CONFIG: PlaywrightTestConfig = {
     },
   },
   webServer: {
-    command: 'npm run dev',
+    command: `npm run dev -- --port ${PREVIEW_PORT}`,
     cwd: PROJECT_DIRECTORY,
     url: PREVIEW_URL,
     reuseExistingServer: true,
