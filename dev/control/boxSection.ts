@@ -12,7 +12,7 @@ function buildControls(box: SimulatedBox): Control[] {
 
   function setPermissionsDenied(areDenied: boolean) {
     systemd.setJournalAccessDenied(areDenied);
-    systemd.setPolkitRefusal(areDenied);
+    systemd.setPolkitDenied(areDenied);
     input.hasUinputAccess = !areDenied;
   }
 
@@ -51,7 +51,7 @@ function buildControls(box: SimulatedBox): Control[] {
 export function buildBoxSection(box: SimulatedBox): ControlSection {
   return {
     title: box.profile.hostname,
-    facts: {
+    statusFields: {
       Address: box.ip,
       PIN: SIMULATED_PIN,
       Power: box.power.state,

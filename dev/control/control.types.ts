@@ -6,6 +6,6 @@ export interface Control {
 /** One device on the control page. It is built again for each request. */
 export interface ControlSection {
   title: string;
-  facts: Record<string, string>;
+  statusFields: Record<string, string>;
   controls: Control[];
 }

@@ -1,12 +1,12 @@
 import { html } from 'hono/html';
 import type { ControlSection } from './control.types';
 
-function renderSection({ title, facts, controls }: ControlSection) {
+function renderSection({ title, statusFields, controls }: ControlSection) {
   return html`<form method="post">
     <h2>${title}</h2>
     <input type="hidden" name="title" value="${title}" />
     <dl>
-      ${Object.entries(facts).map(
+      ${Object.entries(statusFields).map(
         ([name, value]) =>
           html`<dt>${name}</dt>
             <dd>${value}</dd>`,

@@ -17,7 +17,7 @@ export function buildPhoneSection({ conditions, network }: SimulatedHome): Contr
 
   return {
     title: 'Phone',
-    facts: {
+    statusFields: {
       'Clock offset': `${current.clockOffsetMs / DAY_MS} days`,
       'Next purchase': current.nextPurchaseOutcome,
     },

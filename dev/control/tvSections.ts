@@ -7,18 +7,18 @@ import type { Control, ControlSection } from './control.types';
 const RECENT_KEY_COUNT = 10;
 const PROMPT_ANSWERS = ['accept', 'deny', 'ignore'] as const;
 
-/** `facts` and `controls` are those of the TV's own protocol. */
+/** `statusFields` and `controls` are those of the TV's own protocol. */
 function buildTvSection(
   tv: FakeTv,
-  facts: ControlSection['facts'],
+  statusFields: ControlSection['statusFields'],
   controls: Control[],
 ): ControlSection {
   const isOn = tv.getState().power === 'on';
   return {
     title: tv.name,
-    facts: {
+    statusFields: {
       Address: tv.ip,
-      ...facts,
+      ...statusFields,
       State: JSON.stringify(tv.getState()),
       'Recent keys': JSON.stringify(tv.recordedKeys.slice(-RECENT_KEY_COUNT)),
     },
@@ -28,7 +28,7 @@ function buildTvSection(
         runControl: () => tv.setState({ power: isOn ? 'off' : 'on' }),
       },
       { label: 'Select HDMI 1', runControl: () => tv.setState({ inputId: 'HDMI_1' }) },
-      { label: 'Forget phones', runControl: () => tv.forgetPairings() },
+      { label: 'Forget phones', runControl: () => tv.clearPairings() },
       {
         label: tv.wakesOnMagicPacket ? 'Disable Wake-on-LAN' : 'Enable Wake-on-LAN',
         runControl: () => (tv.wakesOnMagicPacket = !tv.wakesOnMagicPacket),
@@ -48,8 +48,8 @@ function buildWebOsSection(tv: FakeWebOsTv): ControlSection {
     label: `Always ${answer} prompts`,
     runControl: () => (prompt.automaticAnswer = answer),
   }));
-  const facts = { 'Answer to prompts': prompt.automaticAnswer };
-  return buildTvSection(tv, facts, prompt.isVisible ? answerControls : policyControls);
+  const statusFields = { 'Answer to prompts': prompt.automaticAnswer };
+  return buildTvSection(tv, statusFields, prompt.isVisible ? answerControls : policyControls);
 }
 
 function buildGoogleTvSection(tv: FakeGoogleTv): ControlSection {

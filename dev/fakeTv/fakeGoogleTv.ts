@@ -71,7 +71,7 @@ export class FakeGoogleTv extends FakeTv {
     this.codeDialog?.socket.destroy();
   }
 
-  forgetPairings(): void {
+  clearPairings(): void {
     this.pairedCertificates = [];
     this.restartNetworking();
   }

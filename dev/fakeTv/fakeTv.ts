@@ -110,7 +110,7 @@ export abstract class FakeTv {
   }
 
   /** Also drops the current connections. */
-  abstract forgetPairings(): void;
+  abstract clearPairings(): void;
 
   protected abstract bindServers(): Promise<void>;
 

@@ -48,7 +48,7 @@ export class FakeWebOsTv extends FakeTv {
     this.restartNetworking();
   }
 
-  forgetPairings(): void {
+  clearPairings(): void {
     this.prompt.clientKeys.clear();
     this.restartNetworking();
   }

@@ -93,9 +93,9 @@ test('the second confirmation ignores the second half of a double tap', async ()
   expect(listActionRequests()).toEqual([]);
 });
 
-test('reports a refusal with its fix and does not resend the request', async () => {
+test('reports denied permission with its fix and does not resend the request', async () => {
   const { listActionRequests } = await renderActions((home) =>
-    home.pc.systemd.setPolkitRefusal(true),
+    home.pc.systemd.setPolkitDenied(true),
   );
 
   await pressButton('Sleep');

@@ -3,14 +3,14 @@ import {
   GAME_MODE_UNIT,
 } from '@armrest/dev/simulatedBox/systemd/unitCatalog';
 import { screen } from '@testing-library/react-native';
-import { renderLivingRoom } from '../support/app/renderLivingRoom';
+import { renderAppWithTv } from '../support/app/renderAppWithTv';
 import { pressButton, pressButtons } from '../support/app/userActions';
 
 const ALL_PASSED = 'Everything looks fine';
 const RESTART_BUTTONS = ['Restart display session', 'Restart session'];
 
 async function openCheck(injectFault = undefined, tvOptions = {}) {
-  const app = await renderLivingRoom('Dashboard', tvOptions);
+  const app = await renderAppWithTv('Dashboard', tvOptions);
   await injectFault?.(app.home);
   await pressButton('Why is my TV black?');
   return app;

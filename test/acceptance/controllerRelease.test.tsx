@@ -31,17 +31,17 @@ test('acceptance 8: a session change releases a held A, and new input works', as
 
 test.each([
   {
-    occasion: 'the system cancels the touches',
+    trigger: 'the system cancels the touches',
     applyChange({ stickTouch, buttonTouch }) {
       stickTouch.cancelTouch();
       buttonTouch.cancelTouch();
     },
   },
-  { occasion: 'the mode changes', applyChange: () => openTab('Trackpad') },
-  { occasion: 'the user leaves the tab', applyChange: () => openTab('Dashboard') },
-  { occasion: 'the large pad opens', applyChange: () => pressButton('Large pad') },
-  { occasion: 'Diagnostics opens', applyChange: () => pressButton('Diagnostics') },
-])('held input is released when $occasion', async ({ applyChange }) => {
+  { trigger: 'the mode changes', applyChange: () => openTab('Trackpad') },
+  { trigger: 'the user leaves the tab', applyChange: () => openTab('Dashboard') },
+  { trigger: 'the large pad opens', applyChange: () => pressButton('Large pad') },
+  { trigger: 'Diagnostics opens', applyChange: () => pressButton('Diagnostics') },
+])('held input is released when $trigger', async ({ applyChange }) => {
   const app = await renderWithHeldInputs();
 
   await applyChange(app);

@@ -1,14 +1,14 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setAppState } from '../support/app/appLifecycle';
-import { renderLivingRoom } from '../support/app/renderLivingRoom';
+import { renderAppWithTv } from '../support/app/renderAppWithTv';
 import { pressButton } from '../support/app/userActions';
 
 const GAME_NAME = 'Tidewalker';
 const APP_ID = getSimulatedAppId(GAME_NAME);
 
 async function renderGames(tvOptions = {}) {
-  const app = await renderLivingRoom('Games', tvOptions);
+  const app = await renderAppWithTv('Games', tvOptions);
   await screen.findByRole('button', { name: GAME_NAME });
   return app;
 }
@@ -42,7 +42,7 @@ test("marks Google TV's input as unconfirmed and goes on", async () => {
 
 test('a failed step names its cause, and Skip goes on without it', async () => {
   const { home } = await renderGames();
-  home.webOsTv.forgetPairings();
+  home.webOsTv.clearPairings();
   await pressButton(GAME_NAME);
   await screen.findByText(/^The TV has forgotten this phone/);
 

@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderPairedApp } from '../support/app/renderApp';
-import { renderLivingRoom } from '../support/app/renderLivingRoom';
+import { renderAppWithTv } from '../support/app/renderAppWithTv';
 import { pressButton } from '../support/app/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 const TV_OFFER = { name: /^Turn off the TV too/ };
 
 test('promises waking when Wake-on-LAN is on', async () => {
-  await renderLivingRoom('Actions', { tvName: null });
+  await renderAppWithTv('Actions', { tvName: null });
   await screen.findByText('Wake it again from this phone');
 
   await pressButton('Sleep');
@@ -28,7 +28,7 @@ test('says that Wake-on-LAN is off, with the command that turns it on', async ()
 });
 
 test('Sleep also turns off the TV that shows the box', async () => {
-  const { home } = await renderLivingRoom('Actions');
+  const { home } = await renderAppWithTv('Actions');
   await pressButton('Sleep');
   await screen.findByRole('switch', TV_OFFER);
 
@@ -39,7 +39,7 @@ test('Sleep also turns off the TV that shows the box', async () => {
 });
 
 test('Power off also turns off the TV that shows the box', async () => {
-  const { home } = await renderLivingRoom('Actions');
+  const { home } = await renderAppWithTv('Actions');
   await pressButton('Power off');
   await screen.findByRole('switch', TV_OFFER);
 
@@ -50,7 +50,7 @@ test('Power off also turns off the TV that shows the box', async () => {
 });
 
 test('leaves the TV on when the offer is declined', async () => {
-  const { home, user } = await renderLivingRoom('Actions');
+  const { home, user } = await renderAppWithTv('Actions');
   await pressButton('Sleep');
 
   await user.press(await screen.findByRole('switch', TV_OFFER));
@@ -62,8 +62,8 @@ test('leaves the TV on when the offer is declined', async () => {
 });
 
 test('leaves the TV on when the box refuses to sleep', async () => {
-  const { home } = await renderLivingRoom('Actions');
-  home.pc.systemd.setPolkitRefusal(true);
+  const { home } = await renderAppWithTv('Actions');
+  home.pc.systemd.setPolkitDenied(true);
   await pressButton('Sleep');
   await screen.findByRole('switch', TV_OFFER);
 
@@ -74,7 +74,7 @@ test('leaves the TV on when the box refuses to sleep', async () => {
 });
 
 test('withdraws the offer when the TV shows another input', async () => {
-  const { home } = await renderLivingRoom('Actions');
+  const { home } = await renderAppWithTv('Actions');
   await pressButton('Sleep');
   await screen.findByRole('switch', TV_OFFER);
 

@@ -43,7 +43,7 @@ describe.each([
   test('asks to pair again when the TV forgot this phone', async () => {
     const { tv } = await renderTvRemote(tvName);
 
-    tv.forgetPairings();
+    tv.clearPairings();
 
     expect(await screen.findByRole('button', { name: 'Pair again' })).toBeOnTheScreen();
   });
@@ -51,7 +51,7 @@ describe.each([
 
 test('returns to a working panel after pairing again', async () => {
   const { tv } = await renderTvRemote('webOsTv');
-  tv.forgetPairings();
+  tv.clearPairings();
 
   await pressButtons('Pair again', 'LG OLED', 'TV volume up');
 

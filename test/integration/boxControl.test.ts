@@ -98,7 +98,7 @@ test.each([
     const { client, systemd } = setUpBox('actions');
     const onPowerRequested = jest.fn();
     machine.on('powerRequested', onPowerRequested);
-    systemd.setPolkitRefusal(isRefusing);
+    systemd.setPolkitDenied(isRefusing);
 
     const response = await client.post('/actions/power-off');
     await response.finishResponse();

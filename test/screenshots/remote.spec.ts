@@ -90,7 +90,7 @@ test.describe('with two TVs', () => {
     await expect(page.getByText(/^The TV stayed off/)).toBeVisible({ timeout: 60_000 });
     await saveScreenshot('remote-tv-stayed-off');
 
-    home.webOsTv.forgetPairings();
+    home.webOsTv.clearPairings();
     home.webOsTv.setState({ power: 'on' });
     await home.pc.stopAgent();
     await expect(page.getByText('Not paired')).toBeVisible();

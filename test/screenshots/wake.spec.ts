@@ -85,7 +85,7 @@ test('one-tap play', { tag: '@main' }, async ({ page, home, saveScreenshot }) =>
 
   await pressButton(page, 'Cancel');
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  home.webOsTv.forgetPairings();
+  home.webOsTv.clearPairings();
   await pressButton(page, 'Tidewalker');
   await expect(page.getByText(/^The TV has forgotten this phone/)).toBeVisible();
   await saveScreenshot('play-step-failed');

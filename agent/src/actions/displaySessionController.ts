@@ -48,8 +48,8 @@ export class DisplaySessionController {
         return 'completed';
       } catch (error) {
         // A restart that failed or timed out can still have stopped Steam; a refused one cannot.
-        const isRefusal = error instanceof ApiError && error.errorCode === 'permission_denied';
-        if (!isRefusal) this.restartedAtMs = host.getTimeMs();
+        const isAccessDenied = error instanceof ApiError && error.errorCode === 'permission_denied';
+        if (!isAccessDenied) this.restartedAtMs = host.getTimeMs();
         throw error;
       }
     });

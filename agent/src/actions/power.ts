@@ -13,19 +13,19 @@ type PowerCommandId = keyof typeof LOGIND_METHODS;
 const logindReplySchema = z.object({ data: z.tuple([z.string()]) });
 
 export async function isSleepSupported(host: LinuxHost): Promise<boolean> {
-  return (await readLogindAnswer(host, 'suspend')) !== 'na';
+  return (await readLogindCapability(host, 'suspend')) !== 'na';
 }
 
 /**
  * The network can go down before `systemctl` exits, so a request that logind says it will allow is
- * answered first. Any other request runs at once, and the caller gets the command's own refusal.
+ * answered first. Any other request runs at once, and the caller gets the command's own error.
  */
 export async function runPowerCommand(
   host: LinuxHost,
   commandId: PowerCommandId,
   { requester, runAfterResponse }: ActionRequest,
 ): Promise<ActionOutcome> {
-  if ((await readLogindAnswer(host, commandId)) !== 'yes') {
+  if ((await readLogindCapability(host, commandId)) !== 'yes') {
     await runPrivilegedCommand(host, commandId, { requester });
     return 'completed';
   }
@@ -38,7 +38,7 @@ export async function runPowerCommand(
 }
 
 /** Resolves to an answer such as `yes`, `challenge` or `na`, or to null when logind gives none. */
-export async function readLogindAnswer(
+export async function readLogindCapability(
   host: LinuxHost,
   commandId: PowerCommandId,
 ): Promise<string | null> {

@@ -3,13 +3,13 @@ import { ApiError } from '../http/apiError';
 import type { CommandId } from './commandTable';
 import { runCheckedCommand, type CommandOptions } from './runCommand';
 
-// systemctl, pkexec and journalctl have no exit code that means only a refusal.
-const REFUSAL_PATTERN =
+// systemctl, pkexec and journalctl have no exit code that identifies denied access.
+const ACCESS_DENIED_PATTERN =
   /access denied|interactive authentication|not authorized|authentication agent|insufficient permissions/i;
 // logind words a program's inhibitor lock as a denial too, but no permission overrides it.
 const INHIBITOR_PATTERN = /block inhibitor/;
 
-/** As `runCheckedCommand`, but a refusal by polkit or the journal is `permission_denied`. */
+/** As `runCheckedCommand`, but access that polkit or the journal denies is `permission_denied`. */
 export async function runPrivilegedCommand(
   host: LinuxHost,
   commandId: CommandId,
@@ -19,7 +19,8 @@ export async function runPrivilegedCommand(
     return await runCheckedCommand(host, commandId, options);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    const isRefusal = REFUSAL_PATTERN.test(error.message) && !INHIBITOR_PATTERN.test(error.message);
-    throw isRefusal ? new ApiError('permission_denied', error.message) : error;
+    const isAccessDenied =
+      ACCESS_DENIED_PATTERN.test(error.message) && !INHIBITOR_PATTERN.test(error.message);
+    throw isAccessDenied ? new ApiError('permission_denied', error.message) : error;
   }
 }

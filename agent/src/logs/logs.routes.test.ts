@@ -4,7 +4,7 @@ import { listExecutedCommands, stubPrograms } from '../testing/stubPrograms';
 import { createLogsRoutes } from './logs.routes';
 
 const SYSTEM_UNIT = 'system/sddm.service';
-const ACCESS_REFUSAL = {
+const ACCESS_DENIED = {
   exitCode: 1,
   stderr: 'No journal files were opened due to insufficient permissions.\n',
 };
@@ -95,8 +95,8 @@ test.each([
 });
 
 test.each([
-  ['the system journal', SYSTEM_UNIT, { '--system': ACCESS_REFUSAL }],
-  ['any journal', 'user/sunshine.service', { journalctl: ACCESS_REFUSAL }],
+  ['the system journal', SYSTEM_UNIT, { '--system': ACCESS_DENIED }],
+  ['any journal', 'user/sunshine.service', { journalctl: ACCESS_DENIED }],
 ])('answers permission_denied without access to %s', async (_, unit, replies) => {
   const { body } = await setUpLogs(replies).fetchLogs({ unit });
 
@@ -104,7 +104,7 @@ test.each([
 });
 
 test('needs no access to the system journal for the empty log of a user unit', async () => {
-  const { fetchLogs } = setUpLogs({ '--system': ACCESS_REFUSAL });
+  const { fetchLogs } = setUpLogs({ '--system': ACCESS_DENIED });
 
   const { body } = await fetchLogs({ unit: 'user/syncthing.service' });
 

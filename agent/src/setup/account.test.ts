@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createTestHost } from '../testing/createTestHost';
 import { runCli } from '../testing/runCli';
 import { stubPrograms } from '../testing/stubPrograms';
-import { findSudoProblem, readAccount, validateUserName } from './account';
+import { findSudoError, readAccount, validateUserName } from './account';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -26,7 +26,7 @@ test.each(['', '-rf', '../deck', 'a"b', 'a b', 'deck\n'])('refuses the name %j',
 });
 
 test('reports a box without sudo', async () => {
-  expect(await findSudoProblem(createTestHost())).toBe('sudo is not installed on this box.');
+  expect(await findSudoError(createTestHost())).toBe('sudo is not installed on this box.');
 });
 
 test('reads the ids of any account with a private group', async () => {

@@ -37,7 +37,7 @@ export async function readAccount(host: LinuxHost): Promise<Account> {
 }
 
 /** Resolves to the reason why sudo cannot succeed, or to null when none is known. */
-export async function findSudoProblem(host: LinuxHost): Promise<string | null> {
+export async function findSudoError(host: LinuxHost): Promise<string | null> {
   if (!isProgramInstalled(host, 'sudo')) return 'sudo is not installed on this box.';
   if (!isProgramInstalled(host, 'passwd')) return null;
 

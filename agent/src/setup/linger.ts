@@ -13,7 +13,7 @@ export function isLingerEnabled(host: LinuxHost): boolean {
   return existsSync(resolveHostPath(host, '/var/lib/systemd/linger', host.userName));
 }
 
-/** A refusal is not an error: the agent still runs during a session, and `status` names the fix. */
+/** Denied access is not an error: the agent still runs during a session, and `status` names the fix. */
 export async function enableLinger(host: LinuxHost): Promise<void> {
   if (isLingerEnabled(host)) return;
   const values = { userName: host.userName };

@@ -112,7 +112,7 @@ describe('the sudo step', () => {
     expect(output).toMatch(/Skipped the sudo step.*█.*PIN +135790/s);
   });
 
-  test('asks for no second password after a refusal', async () => {
+  test('asks for no second password after sudo has failed', async () => {
     const stderr = 'sudo: 3 incorrect password attempts';
     const host = createSetupHost({}, { 'sudo install': { exitCode: 1, stderr } });
 

@@ -4,7 +4,7 @@ import { requestPairingCode } from '../cli/pairing.cli';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { readSavedState } from '../state/stateStore';
 import { readWakeOnLanStatus } from '../wakeOnLan/wakeOnLanStatus';
-import { findSudoProblem } from './account';
+import { findSudoError } from './account';
 import type { AskConfirmation } from './askConfirmation';
 import { grantPermissions } from './permissions';
 import { addPathLine, isInstallDirectoryOnPath } from './shellPath';
@@ -22,7 +22,7 @@ export async function runSetup(host: LinuxHost, askConfirmation: AskConfirmation
   if (!isInstallDirectoryOnPath(host, process.env.PATH ?? '')) extendSearchPath(host);
   console.log();
 
-  const problem = (await findSudoProblem(host)) ?? (await runSudoStep(host, askConfirmation));
+  const problem = (await findSudoError(host)) ?? (await runSudoStep(host, askConfirmation));
   if (problem) {
     console.log(
       `${problem}\nThe agent is running. Run "armrest-agent setup" again to add permissions.`,

@@ -4,7 +4,7 @@ import { COMMAND_TABLE } from '../commands/commandTable';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { formatLauncherCommand } from '../launchers/launcherCommand';
 import { resolveStatePath } from '../state/stateFile';
-import { findSudoProblem } from './account';
+import { findSudoError } from './account';
 import type { AskConfirmation } from './askConfirmation';
 import {
   hasPermissionFiles,
@@ -35,10 +35,10 @@ export async function runUninstall(
 
 async function revokePermissions(host: LinuxHost): Promise<void> {
   const calls = await listRevocationCalls(host);
-  const problem = (await findSudoProblem(host)) ?? (await runSudoCalls(host, calls));
+  const problem = (await findSudoError(host)) ?? (await runSudoCalls(host, calls));
   if (!problem) return;
-  const advice = 'The agent is removed, but not all of its permissions. To revoke them, run:';
-  throw new Error([problem, advice, ...calls.map(formatSudoCall)].join('\n'));
+  const instructions = 'The agent is removed, but not all of its permissions. To revoke them, run:';
+  throw new Error([problem, instructions, ...calls.map(formatSudoCall)].join('\n'));
 }
 
 function formatSudoCall({ commandId, values }: SudoCall): string {

@@ -96,7 +96,7 @@ export class SystemdSimulator {
     this.journal.isSystemJournalReadable = !isDenied;
   }
 
-  setPolkitRefusal(isRefusing: boolean): void {
+  setPolkitDenied(isRefusing: boolean): void {
     this.isPolkitRefusing = isRefusing;
   }
 

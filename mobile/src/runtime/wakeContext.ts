@@ -1,6 +1,6 @@
 import { AgentError } from '../services/agent/agentError';
 import type { WakeContext } from '../services/wake/wake.service';
-import { getRemainingShutdownMs, hasAnsweredLastPoll } from '../services/wake/wakeRules';
+import { getRemainingShutdownMs, hasLastPollSucceeded } from '../services/wake/wakeRules';
 import type { Box } from '../types/box.types';
 import type { CoreRuntime } from './coreRuntime';
 import { listRecentActions } from './recentActions';
@@ -22,7 +22,7 @@ export function createWakeContext(
       if (getLiveState()?.status === 'revoked') {
         throw new AgentError('unauthorized', `Box has revoked this phone: boxId=${box.id}`);
       }
-      return hasAnsweredLastPoll(getLiveState());
+      return hasLastPollSucceeded(getLiveState());
     },
 
     getRemainingShutdownMs: () =>

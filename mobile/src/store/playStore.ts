@@ -47,9 +47,9 @@ export function createPlayStore(
         if (await launchIfReady(context)) return 'launched';
       }
       hideToast();
-      const sequence = new PlaySequence(context, (refusal) => {
+      const sequence = new PlaySequence(context, (allowlistError) => {
         set({ sequence: null });
-        if (refusal) request.onNotAllowed(refusal);
+        if (allowlistError) request.onNotAllowed(allowlistError);
         else showLaunchToast(request.target);
       });
       get().sequence?.cancelSequence();

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand';
 import { wakeBox } from '../services/wake/wake.service';
-import { hasAnsweredLastPoll } from '../services/wake/wakeRules';
+import { hasLastPollSucceeded } from '../services/wake/wakeRules';
 import type { Box } from '../types/box.types';
 import { omitKey } from '../utils/omitKey';
 import type { CoreRuntime } from '../runtime/coreRuntime';
@@ -53,7 +53,7 @@ export function createWakeStore(core: CoreRuntime, sendWakeOnLan: WakeSender): S
   core.telemetryStore.subscribe(({ liveStates }) => {
     for (const [boxId, { status }] of Object.entries(store.getState().attempts)) {
       const isBoxDeleted = !(boxId in liveStates);
-      const isFailureObsolete = status === 'failed' && hasAnsweredLastPoll(liveStates[boxId]);
+      const isFailureObsolete = status === 'failed' && hasLastPollSucceeded(liveStates[boxId]);
       if (isBoxDeleted || isFailureObsolete) removeAttempt(boxId);
     }
   });

@@ -46,7 +46,7 @@ describe.each([
 
     test('is required again when the TV forgets the phone', async () => {
       const { client } = await phone.pairTv(tv);
-      tv.forgetPairings();
+      tv.clearPairings();
 
       await expect(client.connect()).resolves.toMatchObject({ connection: 'pairing_required' });
       await expect(client.pressKey('ok')).rejects.toMatchObject({ errorCode: 'pairing_required' });
@@ -60,7 +60,7 @@ describe.each([
 
     test('reconnects a client that is paired again', async () => {
       const client = await phone.connectTv(tv);
-      tv.forgetPairings();
+      tv.clearPairings();
       await waitUntil(() => client.getState().connection === 'pairing_required');
 
       await phone.pairTv(tv, client);

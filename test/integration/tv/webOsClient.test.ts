@@ -64,7 +64,7 @@ describe('the prompt', () => {
 
   test('appears only once on a TV that forgot the phone', async () => {
     const { client } = await phone.pairTv(tv);
-    tv.forgetPairings();
+    tv.clearPairings();
     tv.prompt.shownCount = 0;
 
     await client.connect();

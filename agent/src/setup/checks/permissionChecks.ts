@@ -1,4 +1,4 @@
-import { readLogindAnswer } from '../../actions/power';
+import { readLogindCapability } from '../../actions/power';
 import { runCommand } from '../../commands/runCommand';
 import { UINPUT_PATH } from '../../host/evdevCodes';
 import { isHostPathWritable } from '../../host/hostFiles';
@@ -24,7 +24,7 @@ export async function checkJournal(host: LinuxHost): Promise<CheckResult> {
 
 /** polkit lets only root ask about a named unit, so the answer for a reboot stands for the rule. */
 export async function checkPolkit(host: LinuxHost): Promise<CheckResult> {
-  const answer = await readLogindAnswer(host, 'reboot');
+  const answer = await readLogindCapability(host, 'reboot');
   if (answer === null) throw new Error('logind did not answer: method=CanReboot');
   if (answer !== 'yes') {
     const summary = 'Cannot sleep, reboot, power off or restart the display';

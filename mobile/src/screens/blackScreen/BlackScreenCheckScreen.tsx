@@ -29,7 +29,7 @@ export function BlackScreenCheckScreen() {
   const selectedResult = selectedCheckId && results[selectedCheckId];
   const shownVerdict =
     verdict.status === 'failed' && selectedResult?.status === 'failed' ? selectedResult : verdict;
-  const canAskBox = results.box.status !== 'unknown';
+  const isBoxStatusKnown = results.box.status !== 'unknown';
 
   function isOtherFailure(checkId: CheckId): boolean {
     const result = results[checkId];
@@ -46,7 +46,7 @@ export function BlackScreenCheckScreen() {
       const fix = chooseFix(shownVerdict.cause, fixOptions);
       return <CauseCard failure={shownVerdict} fixButton={renderFixButton(fix, 'primary')} />;
     }
-    if (!canAskBox) return null;
+    if (!isBoxStatusKnown) return null;
     const fix = chooseFallbackFix(results, fixOptions);
     return <SummaryCard verdict={shownVerdict} fixButton={renderFixButton(fix, 'secondary')} />;
   }
@@ -55,7 +55,7 @@ export function BlackScreenCheckScreen() {
     <ScreenFrame isNarrow>
       <StackHeader title={t('blackScreen.title')} />
       <ScreenScrollView>
-        {!canAskBox && <BoxStatusBanner />}
+        {!isBoxStatusKnown && <BoxStatusBanner />}
         {renderVerdict()}
         <SectionHeader
           title={t('blackScreen.listTitle')}

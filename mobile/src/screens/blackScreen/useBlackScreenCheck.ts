@@ -5,7 +5,7 @@ import type { BoxReading } from '../../services/blackScreen/blackScreen.types';
 import { evaluateChecks } from '../../services/blackScreen/checks';
 import type { FixOptions } from '../../services/blackScreen/fixes';
 import { getVerdict, isBoxRecovering } from '../../services/blackScreen/verdict';
-import { hasAnsweredLastPoll } from '../../services/wake/wakeRules';
+import { hasLastPollSucceeded } from '../../services/wake/wakeRules';
 import { convertToRecentAction, getActionKeyPrefix } from '../../runtime/recentActions';
 import { useActions } from '../../hooks/useActions';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
@@ -26,14 +26,14 @@ function useBoxReading(boxId: string) {
   const isFocused = useIsFocused();
   const canConnect = useCanConnect();
   // A box that wakes or goes down changes the key, which discards the reading from before.
-  const queryKey = [boxId, 'blackScreen', useLiveState(boxId, hasAnsweredLastPoll)];
+  const queryKey = [boxId, 'blackScreen', useLiveState(boxId, hasLastPollSucceeded)];
 
   async function readBox(): Promise<BoxReading> {
     await pollBox(boxId);
     const liveState = telemetryStore.getState().liveStates[boxId];
     const poll = liveState?.history.at(-1);
     if (liveState?.status === 'revoked') return { status: 'revoked' };
-    if (!poll || !hasAnsweredLastPoll(liveState)) return { status: 'unreachable' };
+    if (!poll || !hasLastPollSucceeded(liveState)) return { status: 'unreachable' };
     const { latencyMs, telemetry } = poll;
     const display = await fetchDisplayStatus(client).catch(() => null);
     return { status: 'online', latencyMs, uptimeS: telemetry.uptimeS, display };

@@ -19,7 +19,7 @@ export interface ChannelStatus {
   isRetrying: boolean;
   /** Why the channel last failed. It remains after a recovery. */
   lastError: AgentError | null;
-  /** The agent's latest refusal of an input, such as untypable characters. */
+  /** The agent's latest error event for an input, such as untypable characters. */
   inputError: ChannelErrorEvent | null;
 }
 

@@ -4,8 +4,8 @@ import { hasErrorCode, type AgentError } from '../agent/agentError';
 import type { PlayContext, PlayProgress, PlayStep, PlayStepOutcome } from './play.types';
 import { createPlaySteps, describeStepError } from './playSteps';
 
-/** `refusal` is null after a launch, else the allowlist's error, which a retry cannot change. */
-type EndListener = (refusal: AgentError | null) => void;
+/** `allowlistError` is null after a launch, else the allowlist's error, which a retry cannot change. */
+type EndListener = (allowlistError: AgentError | null) => void;
 
 /** Runs the steps of one-tap play in order, and stops at a failed one until it is retried or skipped. */
 export class PlaySequence {
@@ -85,8 +85,8 @@ export class PlaySequence {
     this.abortController = null;
   }
 
-  private endSequence(refusal: AgentError | null): void {
+  private endSequence(allowlistError: AgentError | null): void {
     this.cancelSequence();
-    this.onEnd(refusal);
+    this.onEnd(allowlistError);
   }
 }

@@ -47,7 +47,7 @@ async function selectInput(
 ): Promise<PlayStepOutcome> {
   const isShowingBox = () => checkLinkedInput(tv, tv.client.getState()) === 'showing';
 
-  // A TV that has just turned on refuses commands for some seconds, so a refusal is retried.
+  // A TV that has just turned on refuses commands for some seconds, so a rejected command is retried.
   async function attemptSelection(): Promise<boolean> {
     if (isShowingBox()) return true;
     try {

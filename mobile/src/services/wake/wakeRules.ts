@@ -24,7 +24,7 @@ export function getWakeSupport(
 }
 
 /** Stricter than the `online` status, which lasts until the third failed poll. */
-export function hasAnsweredLastPoll(state: BoxLiveState | undefined): boolean {
+export function hasLastPollSucceeded(state: BoxLiveState | undefined): boolean {
   return state?.status === 'online' && state.consecutiveFailureCount === 0;
 }
 

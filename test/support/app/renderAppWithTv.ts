@@ -2,16 +2,16 @@ import type { BoxTabRoutes } from '@armrest/mobile/src/types/navigation.types';
 import { seedPairedTv } from '../phone/seedTv';
 import { renderPairedApp } from './renderApp';
 
-interface LivingRoomOptions {
+interface TvRenderOptions {
   /** Null for a box without a TV. */
   tvName?: 'webOsTv' | 'googleTv' | null;
   linkedInputId?: string | null;
 }
 
 /** Renders the paired app with a TV that is on, linked to the box and showing HDMI 2. */
-export function renderLivingRoom(
+export function renderAppWithTv(
   initialTab: keyof BoxTabRoutes,
-  { tvName = 'webOsTv', linkedInputId = 'HDMI_2' }: LivingRoomOptions = {},
+  { tvName = 'webOsTv', linkedInputId = 'HDMI_2' }: TvRenderOptions = {},
 ) {
   return renderPairedApp({
     initialTab,
