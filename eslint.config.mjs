@@ -77,14 +77,23 @@ export default defineConfig(
     ['mobile/src/{screens,navigation}/**'],
     [OUTSIDE_MOBILE, matchLayers('database', 'platform/native')],
   ),
+  // A screen's own hooks may read the database, as those in `hooks/` may.
+  restrictImports(
+    ['mobile/src/screens/**/use*.ts'],
+    [OUTSIDE_MOBILE, matchLayers('platform/native')],
+  ),
   restrictImports(
     ['mobile/src/components/**'],
     [OUTSIDE_MOBILE, matchLayers('screens', 'database', 'platform/native')],
   ),
   restrictImports(['mobile/src/hooks/**'], [OUTSIDE_MOBILE, matchLayers(...UI_LAYERS)]),
   restrictImports(
-    ['mobile/src/{runtime,store}/**'],
-    [OUTSIDE_MOBILE, matchLayers(...UI_LAYERS, 'hooks')],
+    ['mobile/src/runtime/**'],
+    [OUTSIDE_MOBILE, REACT, matchLayers(...UI_LAYERS, 'hooks')],
+  ),
+  restrictImports(
+    ['mobile/src/store/**'],
+    [OUTSIDE_MOBILE, REACT, matchLayers(...UI_LAYERS, 'hooks', 'runtime')],
   ),
   restrictImports(
     ['mobile/src/{services,database}/**'],

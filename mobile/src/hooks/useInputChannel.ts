@@ -9,7 +9,7 @@ import { useAppRuntime } from './useAppRuntime';
 import { useCanConnect } from './usePhoneMonitor';
 
 function useActiveChannel(): InputChannel {
-  return useAppRuntime().inputStore.getChannel(useAgentClient());
+  return useAppRuntime().inputChannels.getChannel(useAgentClient());
 }
 
 /**
@@ -17,14 +17,14 @@ function useActiveChannel(): InputChannel {
  * Every input is released on blur, unmount, box switch and backgrounding.
  */
 export function useInputChannel(): InputChannel {
-  const { inputStore } = useAppRuntime();
+  const { inputChannels } = useAppRuntime();
   const channel = useActiveChannel();
   const isFocused = useIsFocused();
   const canConnect = useCanConnect();
 
   useEffect(() => {
-    if (isFocused && canConnect) return inputStore.retainChannel(channel);
-  }, [canConnect, channel, inputStore, isFocused]);
+    if (isFocused && canConnect) return inputChannels.retainChannel(channel);
+  }, [canConnect, channel, inputChannels, isFocused]);
 
   return channel;
 }

@@ -2,7 +2,8 @@ import type { PlatformServices } from '../platform/platform.types';
 import { createCoreRuntime } from './coreRuntime';
 import { createCoverStore } from '../store/coverStore';
 import { createEntitlementStore } from '../store/entitlementStore';
-import { createInputStore } from '../store/inputStore';
+import { createKeyboardDraftStore } from '../store/keyboardDraftStore';
+import { createInputChannels } from './inputChannels';
 import { createPlayStore } from '../store/playStore';
 import { createTvsStore } from '../store/tvsStore';
 import { createWakeSender } from './wakeSender';
@@ -19,8 +20,9 @@ export async function createAppRuntime(platform: PlatformServices) {
     ...core,
     sendWakeOnLan,
     coverStore: createCoverStore(core),
-    entitlementStore: await createEntitlementStore(core),
-    inputStore: createInputStore(),
+    entitlementStore: await createEntitlementStore(platform),
+    inputChannels: createInputChannels(),
+    keyboardDraftStore: createKeyboardDraftStore(),
     playStore: createPlayStore(core, tvsStore, sendWakeOnLan),
     tvsStore,
     wakeStore: createWakeStore(core, sendWakeOnLan),

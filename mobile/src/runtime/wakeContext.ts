@@ -4,7 +4,7 @@ import { getRemainingShutdownMs, hasLastPollSucceeded } from '../services/wake/w
 import type { Box } from '../types/box.types';
 import type { CoreRuntime } from './coreRuntime';
 import { listRecentActions } from './recentActions';
-import type { WakeSender } from './wakeSender';
+import type { WakeSender } from '../services/wake/wake.service';
 
 export function createWakeContext(
   { pollBox, queryClient, telemetryStore }: CoreRuntime,

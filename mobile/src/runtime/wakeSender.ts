@@ -2,14 +2,10 @@ import { createCallDeduplicator } from '@armrest/shared';
 import type { AgentClient } from '../services/agent/agentClient.types';
 import { requestWakePacket } from '../services/agent/api/wakeOnLan.api';
 import { sendWakePackets } from '../services/network/wakeOnLan';
+import type { WakeSender } from '../services/wake/wake.service';
 import type { CoreRuntime } from './coreRuntime';
 
-/**
- * Sends Wake-on-LAN from the phone and through every paired agent, since iOS can refuse the phone's
- * broadcasts. Resolves when one route has sent, and rejects when all have failed.
- */
-export type WakeSender = (target: { macAddresses: string[]; targetIp: string }) => Promise<void>;
-
+/** Sends from the phone and through every paired agent, since iOS can refuse a phone's broadcasts. */
 export function createWakeSender({ platform, boxesStore, phoneStore }: CoreRuntime): WakeSender {
   const startOrJoinRequest = createCallDeduplicator<string>();
 

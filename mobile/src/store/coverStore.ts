@@ -2,8 +2,9 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
+import type { PlatformServices } from '../platform/platform.types';
 import { fetchCover } from '../services/agent/api/games.api';
-import type { CoreRuntime } from '../runtime/coreRuntime';
+import type { BoxesState } from './boxesStore';
 
 interface CoverRequest {
   boxId: string;
@@ -19,6 +20,11 @@ interface CoverState {
   loadCover: (request: CoverRequest) => Promise<void>;
 }
 
+interface Dependencies {
+  platform: PlatformServices;
+  boxesStore: StoreApi<BoxesState>;
+}
+
 export function getCoverKey(boxId: string, coverUrl: string): string {
   return boxId + coverUrl;
 }
@@ -28,7 +34,7 @@ function getFileName(coverUrl: string): string {
   return bytesToHex(sha256(utf8ToBytes(coverUrl)));
 }
 
-export function createCoverStore({ platform, boxesStore }: CoreRuntime): StoreApi<CoverState> {
+export function createCoverStore({ platform, boxesStore }: Dependencies): StoreApi<CoverState> {
   const { fileCache } = platform;
   // One download at a time occupies one pooled connection, so no poll or launch waits behind covers.
   const enqueueDownload = pLimit(1);

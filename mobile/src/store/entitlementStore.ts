@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { PurchaseResult } from '../platform/billing.types';
+import type { PlatformServices } from '../platform/platform.types';
 import { loadEntitlement, saveEntitlement } from '../services/entitlement/entitlement.service';
 import { countRemainingTrialDays } from '../services/entitlement/trial';
-import type { CoreRuntime } from '../runtime/coreRuntime';
 
 export type PurchaseRequest = 'buyUnlock' | 'restorePurchase';
 
@@ -18,9 +18,9 @@ export interface EntitlementState {
 
 const STORE_UNAVAILABLE: PurchaseResult = { outcome: 'store-unavailable' };
 
-export async function createEntitlementStore({
-  platform,
-}: CoreRuntime): Promise<StoreApi<EntitlementState>> {
+export async function createEntitlementStore(
+  platform: PlatformServices,
+): Promise<StoreApi<EntitlementState>> {
   const { billing, keychain, getTimeMs } = platform;
   const entitlement = await loadEntitlement(keychain, getTimeMs());
   const countRemainingDays = () => countRemainingTrialDays(entitlement.firstLaunchAt, getTimeMs());

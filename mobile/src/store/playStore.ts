@@ -10,7 +10,7 @@ import type { CoreRuntime } from '../runtime/coreRuntime';
 import { canPhoneConnect } from './phoneStore';
 import { findLinkedTv, type TvsState } from './tvsStore';
 import { createWakeContext } from '../runtime/wakeContext';
-import type { WakeSender } from '../runtime/wakeSender';
+import type { WakeSender } from '../services/wake/wake.service';
 
 interface PlayRequest {
   box: Box;

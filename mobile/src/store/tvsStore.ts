@@ -7,6 +7,8 @@ import {
   updateTvEndpoint,
   updateTvName,
 } from '../database/tvs.repository';
+import type { PlatformServices } from '../platform/platform.types';
+import type { SqlDatabase } from '../platform/storage.types';
 import { createTv, findSavedTv, getDefaultTvName, NO_TV_LINK } from '../services/tv/savedTvs';
 import type {
   Tv,
@@ -18,12 +20,11 @@ import type {
 } from '../services/tv/tv.types';
 import { createTvClient } from '../services/tv/tvClient';
 import { createTvEndpoint } from '../services/tv/tvPairing';
+import type { WakeSender } from '../services/wake/wake.service';
+import { createLeaseRegistry } from '../utils/leaseRegistry';
 import { omitKey } from '../utils/omitKey';
 import { runBestEffort } from '../utils/runBestEffort';
-import { findBox } from './boxesStore';
-import type { CoreRuntime } from '../runtime/coreRuntime';
-import { createLeaseRegistry } from '../utils/leaseRegistry';
-import type { WakeSender } from '../runtime/wakeSender';
+import { findBox, type BoxesState } from './boxesStore';
 
 export interface TvsState {
   tvs: Tv[];
@@ -41,6 +42,12 @@ export interface TvsState {
   deleteTv: (tv: Tv) => Promise<void>;
 }
 
+interface Dependencies {
+  platform: PlatformServices;
+  database: SqlDatabase;
+  boxesStore: StoreApi<BoxesState>;
+}
+
 export function findTv({ tvs }: TvsState, tvId: string | undefined): Tv | undefined {
   return tvs.find(({ id }) => id === tvId);
 }
@@ -50,7 +57,7 @@ export function findLinkedTv({ tvs }: TvsState, boxId: string | null): Tv | unde
 }
 
 export async function createTvsStore(
-  { platform, database, boxesStore }: CoreRuntime,
+  { platform, database, boxesStore }: Dependencies,
   sendWakePackets: WakeSender,
 ): Promise<StoreApi<TvsState>> {
   const storedTvs = await selectTvs(database);

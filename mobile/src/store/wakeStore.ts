@@ -7,7 +7,7 @@ import { omitKey } from '../utils/omitKey';
 import type { CoreRuntime } from '../runtime/coreRuntime';
 import { canPhoneConnect } from './phoneStore';
 import { createWakeContext } from '../runtime/wakeContext';
-import type { WakeSender } from '../runtime/wakeSender';
+import type { WakeSender } from '../services/wake/wake.service';
 
 type WakeAttempt =
   | { status: 'waking'; startedAtMs: number; abortController: AbortController }

@@ -4,10 +4,10 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useIsActionPending } from '../../hooks/useActions';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { useWakeSupport } from '../../hooks/useWake';
 import { colors } from '../../theme';
 import { ACTION_ICONS, DANGER_COLORS } from './actionAppearance';
 import { ActionProgress } from './ActionProgress';
+import { useWakeSupport } from './useWakeSupport';
 
 interface Props {
   action: BoxAction;

@@ -7,10 +7,10 @@ import { useRunAction } from '../../hooks/useActions';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useTvPowerOffOffer } from './useTvPowerOffOffer';
-import { useWakeSupport } from '../../hooks/useWake';
 import { getGameEffect } from '../../services/actions/actionRules';
 import { ACTION_ICONS, DANGER_COLORS } from './actionAppearance';
 import { WakeSupportNotice } from './WakeSupportNotice';
+import { useWakeSupport } from './useWakeSupport';
 
 interface Props {
   action: BoxAction;

@@ -5,13 +5,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackGuard } from './useBackGuard';
 import { useInputChannel } from '../../hooks/useInputChannel';
-import { useLandscapeOrientation } from '../../hooks/useOrientation';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
 import { colors, spacing } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { ControllerSurface } from './ControllerSurface';
 import { LargePadToolbar } from './LargePadToolbar';
+import { useLandscapeOrientation } from './useLandscapeOrientation';
 
 // Keeps the controls out of the strip in which Android's back gesture starts.
 const LANDSCAPE_SIDE_MARGIN_PT = 32;

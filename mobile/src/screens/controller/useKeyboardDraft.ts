@@ -17,7 +17,7 @@ function describeInputError({ errorCode, characters = [] }: ChannelErrorEvent): 
 
 /** The keyboard sheet's text. It stays in the field unless the box takes it. */
 export function useKeyboardDraft(channel: InputChannel) {
-  const { draftStore } = useAppRuntime().inputStore;
+  const draftStore = useAppRuntime().keyboardDraftStore;
   const { text } = useStore(draftStore);
   const [errorMessage, setErrorMessage] = useState<string>();
   const sentTextRef = useRef('');

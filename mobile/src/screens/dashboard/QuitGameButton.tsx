@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useQuitGame } from '../../hooks/useGames';
 import { colors } from '../../theme';
+import { useQuitGame } from './useQuitGame';
 
 interface Props {
   appId: number;

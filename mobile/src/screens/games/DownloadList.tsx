@@ -5,9 +5,9 @@ import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { UsageMeter } from '../../components/UsageMeter';
-import { useDownloads } from '../../hooks/useGames';
 import { describeDownload, sortDownloads } from '../../services/games/downloads';
 import { colors, spacing } from '../../theme';
+import { useDownloads } from './useGames';
 
 // A long queue would push the library off the screen.
 const MAX_ROW_COUNT = 2;

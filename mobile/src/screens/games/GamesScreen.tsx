@@ -7,12 +7,12 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useGameLibrary } from '../../hooks/useGames';
 import { spacing } from '../../theme';
 import { LauncherList } from '../launchers/LauncherList';
 import { RemotePlayHostList } from '../remotePlay/RemotePlayHostList';
 import { LibraryGrid } from './LibraryGrid';
 import { LibraryPlaceholder } from './LibraryPlaceholder';
+import { useGameLibrary } from './useGames';
 
 const SECTIONS = ['library', 'launchers', 'remotePlay'] as const;
 

@@ -3,8 +3,8 @@ import { CoverGridSkeleton } from '../../components/CoverGrid';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { useSteamStatus, type GameLibraryState } from '../../hooks/useGames';
 import { colors } from '../../theme';
+import { useSteamStatus, type GameLibraryState } from './useGames';
 
 interface Props {
   library: GameLibraryState;

@@ -18,6 +18,9 @@ class WakeError extends Error {
   }
 }
 
+/** Sends Wake-on-LAN. Resolves when one route has sent, and rejects when all have failed. */
+export type WakeSender = (target: { macAddresses: string[]; targetIp: string }) => Promise<void>;
+
 export interface WakeContext {
   box: Pick<Box, 'macAddresses' | 'lastIp'>;
   sendWakePackets: (target: { macAddresses: string[]; targetIp: string }) => Promise<void>;

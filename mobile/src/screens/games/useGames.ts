@@ -1,18 +1,15 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
-import { replaceGameLibrary, selectGameLibrary } from '../database/gameLibraries.repository';
-import type { AgentClient } from '../services/agent/agentClient.types';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { replaceGameLibrary, selectGameLibrary } from '../../database/gameLibraries.repository';
+import type { AgentClient } from '../../services/agent/agentClient.types';
 import {
   fetchDownloads,
   fetchGameLibrary,
   fetchSteamStatus,
-  quitGame,
-} from '../services/agent/api/games.api';
-import { runBestEffort } from '../utils/runBestEffort';
-import { useActiveBox, useAgentClient } from './useActiveBox';
-import { useAgentQuery } from './useAgentQuery';
-import { useAppRuntime } from './useAppRuntime';
-import { useToast } from './useToast';
+} from '../../services/agent/api/games.api';
+import { runBestEffort } from '../../utils/runBestEffort';
+import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
+import { useAgentQuery } from '../../hooks/useAgentQuery';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
 
 // Shared by the library and the downloads, so a finished download moves into the grid.
 const REFETCH_OPTIONS = { refetchIntervalMs: 5000 };
@@ -51,20 +48,4 @@ export function useDownloads() {
 
 export function useSteamStatus() {
   return useAgentQuery('steam', fetchSteamStatus);
-}
-
-export function useQuitGame(title: string) {
-  const { t } = useTranslation();
-  const { pollBox } = useAppRuntime();
-  const boxId = useActiveBox().id;
-  const client = useAgentClient();
-  const { showToast, showErrorToast } = useToast();
-  return useMutation({
-    mutationFn: (appId: number) => quitGame(client, appId),
-    async onSuccess() {
-      showToast('success', t('games.quit.done', { title }));
-      await pollBox(boxId);
-    },
-    onError: showErrorToast,
-  });
 }
