@@ -1,5 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-import { takeRandomBytes } from './randomPool';
+import { concatBytes, randomBytes } from '@noble/hashes/utils.js';
 
 export const MAX_MESSAGE_BYTES = 1024 * 1024;
 
@@ -55,7 +54,7 @@ export function encodeFrame(opcode: number, payload: Uint8Array): Uint8Array {
     else extendedLength.setUint32(LOW_32_BITS_OFFSET, payload.length);
   }
 
-  const maskingKey = takeRandomBytes(MASKING_KEY_BYTES);
+  const maskingKey = randomBytes(MASKING_KEY_BYTES);
   frame.set(maskingKey, keyOffset);
   payload.forEach((byte, index) => {
     frame[payloadOffset + index] = byte ^ (maskingKey[index % MASKING_KEY_BYTES] ?? 0);
