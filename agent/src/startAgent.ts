@@ -1,7 +1,7 @@
 import { createAgentContext } from './agentContext';
 import { CAPABILITIES } from './capabilities';
-import { isAgentRunning } from './cli/controlClient';
-import { startControlServer } from './cli/controlServer';
+import { isAgentRunning } from './control/controlClient';
+import { startControlServer } from './control/controlServer';
 import { buildAdvertisement, buildQrPayload, type AgentEndpoint } from './discovery/agentEndpoint';
 import { createInfoRoutes } from './discovery/info.routes';
 import type { LinuxHost, ServiceAdvertisement } from './host/linuxHost.types';
@@ -12,9 +12,10 @@ import { isLoopbackAddress } from './http/peerAddress';
 import { DeviceRegistry } from './pairing/deviceRegistry';
 import { createPairingRoutes, createRevocationRoutes } from './pairing/pairing.routes';
 import { PairingService } from './pairing/pairing.service';
-import type { PairedDevice, PairingCode } from './pairing/pairing.types';
+import type { PairingCode } from './pairing/pairing.types';
 import { PinLockout } from './pairing/pinLockout';
 import { PinScreen } from './pairing/pinScreen';
+import type { PairedDevice } from './state/pairedDevice';
 import { loadStateStore } from './state/stateStore';
 import { computeFingerprint } from './state/tlsIdentity';
 
@@ -48,12 +49,12 @@ export async function startAgent(host: LinuxHost, options: ListenOptions): Promi
     buildQrPayload(host, endpoint, pin),
   );
   const app = createApiApp(host, {
-    devices,
+    findDevice: (token) => devices.findDevice(token),
     connections,
     publicRoutes: createPairingRoutes(pairing, new PinScreen(context)),
     authenticatedRoutes: [
       createRevocationRoutes(devices),
-      createInfoRoutes(host, fingerprint),
+      createInfoRoutes(host, fingerprint, Object.keys(CAPABILITIES)),
       ...Object.values(CAPABILITIES).map((createRoutes) => createRoutes(context)),
     ],
   });

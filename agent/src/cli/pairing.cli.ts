@@ -1,15 +1,11 @@
 import type { Command } from 'commander';
 import * as z from 'zod';
+import { requestPairingCode, sendControlRequest } from '../control/controlClient';
 import type { LinuxHost } from '../host/linuxHost.types';
-import {
-  pairedDeviceSchema,
-  pairingCodeSchema,
-  pinOutcomeSchema,
-  type PairingCode,
-} from '../pairing/pairing.types';
+import { formatPairingCode } from '../pairing/formatPairingCode';
+import { pinOutcomeSchema } from '../pairing/pairing.types';
 import { PIN_LIFETIME_MS } from '../pairing/pinSession';
-import { sendControlRequest } from './controlClient';
-import { formatPairingCode } from './formatPairingCode';
+import { pairedDeviceSchema } from '../state/pairedDevice';
 
 const FAILURE_REASONS = {
   expired: 'The PIN expired.',
@@ -42,11 +38,6 @@ export function registerPairingCommands(program: Command, host: LinuxHost): void
     .description("end a phone's access to this box")
     .argument('<id>', 'an id from list-devices')
     .action((deviceId: string) => revokeDevice(host, deviceId.trim().toLowerCase()));
-}
-
-/** Opens a new PIN on the running agent. */
-export function requestPairingCode(host: LinuxHost): Promise<PairingCode> {
-  return sendControlRequest(host, { method: 'POST', path: '/pairing' }, pairingCodeSchema);
 }
 
 async function waitForPairedDevice(host: LinuxHost): Promise<void> {

@@ -8,7 +8,7 @@ import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
 import { LOOPBACK_IP } from '../http/peerAddress';
 import { startAgent } from '../startAgent';
-import { formatPairingCode } from './formatPairingCode';
+import { formatPairingCode } from '../pairing/formatPairingCode';
 
 const MAX_PORT = 65_535;
 const STDOUT_DESCRIPTOR = 1;

@@ -7,7 +7,7 @@ import {
 } from '@armrest/shared';
 import type { LinuxHost, ServiceAdvertisement } from '../host/linuxHost.types';
 import { LOOPBACK_IP } from '../http/peerAddress';
-import { listLanAddresses } from './lanAddresses';
+import { listLanAddresses } from '../host/lanAddresses';
 
 export const WILDCARD_IP = '0.0.0.0';
 

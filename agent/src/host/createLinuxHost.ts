@@ -3,7 +3,7 @@ import { statfs } from 'node:fs/promises';
 import { homedir, hostname, userInfo } from 'node:os';
 import { delimiter, isAbsolute, join } from 'node:path';
 import { PIN_LENGTH } from '@armrest/shared';
-import { MdnsAdvertiser } from '../discovery/mdnsAdvertiser';
+import { MdnsAdvertiser } from './mdnsAdvertiser';
 import { runForegroundProgram, runProgram, signalProcess } from './childProcesses';
 import { listInterfaceAddresses, sendBroadcast } from './hostNetwork';
 import type { InputHost } from './inputHost.types';

@@ -1,21 +1,19 @@
 import { Hono, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type { LinuxHost } from '../host/linuxHost.types';
-import type { DeviceRegistry } from '../pairing/deviceRegistry';
-import { admitRequest } from './admitRequest';
 import { ApiError } from './apiError';
-import { findRequestingDevice } from './bearerToken';
 import type { ConnectionTable } from './connectionTable';
 import { createErrorHandler } from './errorHandler';
-import type { RouteEnvironment } from './http.types';
+import type { Requester, RouteEnvironment } from './http.types';
 
 const BASE_PATH = '/v1';
 const MAX_BODY_BYTES = 64 * 1024;
+const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
 type Middleware = MiddlewareHandler<RouteEnvironment>;
 
 interface ApiAppOptions {
-  devices: DeviceRegistry;
+  findDevice: (token: string) => Requester | undefined;
   connections: ConnectionTable;
   publicRoutes: Hono;
   authenticatedRoutes: Hono<RouteEnvironment>[];
@@ -29,11 +27,9 @@ export function createApiApp(host: LinuxHost, options: ApiAppOptions): Hono<Rout
   });
 
   // Handlers run in the order of registration, so each route after `requireToken` needs a token.
-  app.use(admitRequest(options.devices, options.connections));
   app.use(limitBodySize());
   app.route(BASE_PATH, options.publicRoutes);
-  app.use(requireToken(options.devices));
-  app.use(countMutations());
+  app.use(requireToken(options));
   for (const routes of options.authenticatedRoutes) app.route(BASE_PATH, routes);
   return app;
 }
@@ -49,21 +45,14 @@ function limitBodySize(): Middleware {
   return (c, next) => (c.req.method === 'GET' ? next() : enforceLimit(c, next));
 }
 
-function requireToken(devices: DeviceRegistry): Middleware {
+function requireToken({ findDevice, connections }: ApiAppOptions): Middleware {
   return (c, next) => {
-    // A second lookup, because the token can have been revoked while the request was queued.
-    const device = findRequestingDevice(devices, c.req);
+    const token = BEARER_PATTERN.exec(c.req.header('Authorization') ?? '')?.[1];
+    const device = token && findDevice(token);
     if (!device) throw new ApiError('unauthorized', 'Bearer token is missing, unknown or revoked');
 
+    connections.markAuthenticated(c.env.incoming.socket);
     c.set('device', device);
     return next();
-  };
-}
-
-function countMutations(): Middleware {
-  let mutationCount = 0;
-  return (c, next) => {
-    c.set('mutationCount', mutationCount);
-    return c.req.method === 'GET' ? next() : next().finally(() => mutationCount++);
   };
 }

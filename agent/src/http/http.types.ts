@@ -12,7 +12,5 @@ export interface RouteEnvironment {
   Variables: {
     /** The phone that owns the token. */
     device: Requester;
-    /** How many requests other than GET have completed, from any phone. */
-    mutationCount: number;
   };
 }

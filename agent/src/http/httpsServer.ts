@@ -12,18 +12,18 @@ import type { RouteEnvironment } from './http.types';
 import { listenOnPort } from './listenOnPort';
 import { isLanPeer } from './peerAddress';
 import { createPipeliningGuard } from './pipeliningGuard';
-import { NO_POLLING_OPTIONS } from './serverOptions';
 
 // The input channel refuses a message above 16 KiB and stays open. Above this size it is closed.
 const MAX_WEBSOCKET_PAYLOAD_BYTES = 64 * 1024;
 
 const SERVER_OPTIONS = {
-  // `ConnectionTable` has a timer for each connection instead.
-  ...NO_POLLING_OPTIONS,
   // The app's TLS library stops at 1.2 on iOS.
   minVersion: 'TLSv1.2',
   noDelay: true,
   handshakeTimeout: 10_000,
+  // The server checks these two every 30 s.
+  headersTimeout: 20_000,
+  requestTimeout: 30_000,
   // The app polls at least every 10 s, and reuses its connection.
   keepAliveTimeout: 60_000,
 } satisfies ServerOptions;
@@ -49,10 +49,6 @@ export async function startHttpsServer(
   host: LinuxHost,
   { app, tlsIdentity, connections, bindAddress, port }: HttpsServerOptions,
 ): Promise<HttpsServer> {
-  const webSocketServer = new WebSocketServer({
-    noServer: true,
-    maxPayload: MAX_WEBSOCKET_PAYLOAD_BYTES,
-  });
   const server = createAdaptorServer({
     fetch: app.fetch,
     createServer,
@@ -61,18 +57,15 @@ export async function startHttpsServer(
       key: tlsIdentity.privateKey,
       cert: tlsIdentity.certificate,
     },
-    websocket: { server: webSocketServer },
+    websocket: {
+      server: new WebSocketServer({ noServer: true, maxPayload: MAX_WEBSOCKET_PAYLOAD_BYTES }),
+    },
   });
   server.on('connection', (socket: Socket) => {
     const { remoteAddress } = socket;
     if (remoteAddress && isLanPeer(host, remoteAddress)) connections.addConnection(socket);
     else socket.destroy();
   });
-  server.on('request', ({ socket }: IncomingMessage) => connections.restartRequestTimer(socket));
-  // An input channel has its own heartbeat.
-  webSocketServer.on('connection', (_webSocket, { socket }) =>
-    connections.cancelRequestTimer(socket),
-  );
   server.prependListener('request', createPipeliningGuard());
   // The runtime would answer an unknown `Expect` header itself, which bypasses that guard.
   server.on('checkExpectation', ({ socket }: IncomingMessage) => socket.destroy());

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { readStateFile, writeStateFile } from '../state/stateFile';
 import { listDefaultLaunchers, type AllowedLauncher } from './defaultLaunchers';
-import { computeLauncherId } from './launcherId';
+import { computeLauncherId } from '../steam/launcherId';
 import { deriveLauncherLabel } from './launcherProgram';
 
 const STATE_FILE_NAME = 'launchers.json';

@@ -11,7 +11,7 @@ import type { Shortcut } from '../steam/formats/shortcuts';
 import { isGameRunning } from '../steam/runningGames';
 import { launchSteamApp, runSteam } from '../steam/steamClient';
 import type { AllowedLauncher } from './defaultLaunchers';
-import { computeLauncherId, findLauncherId } from './launcherId';
+import { computeLauncherId, findLauncherId } from '../steam/launcherId';
 
 const REGISTRATION_TIMEOUT_MS = 8000;
 const FIRST_LAUNCH_TIMEOUT_MS = 2000;

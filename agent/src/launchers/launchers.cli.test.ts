@@ -2,7 +2,7 @@ import { readHostFile } from '../host/hostFiles';
 import { createTestHost } from '../testing/createTestHost';
 import { runCli } from '../testing/runCli';
 import { listAllowedLaunchers } from './launcherAllowlist';
-import { computeLauncherId } from './launcherId';
+import { computeLauncherId } from '../steam/launcherId';
 
 afterEach(() => {
   jest.restoreAllMocks();

@@ -11,7 +11,7 @@ import {
 } from '../testing/steamFixtures';
 import { stubPrograms } from '../testing/stubPrograms';
 import { setCommandAllowed } from './launcherAllowlist';
-import { computeLauncherId } from './launcherId';
+import { computeLauncherId } from '../steam/launcherId';
 import { createLaunchersRoutes } from './launchers.routes';
 
 // Polling counts its attempts, so without the delay a timeout is reached at once.

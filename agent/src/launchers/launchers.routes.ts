@@ -15,7 +15,7 @@ import { launchInDisplaySession } from '../session/launchInDisplaySession';
 import type { AllowedLauncher } from './defaultLaunchers';
 import { findAllowedLauncher, listAllowedLaunchers } from './launcherAllowlist';
 import { formatLauncherCommand, parseLauncherCommand } from './launcherCommand';
-import { computeLauncherId } from './launcherId';
+import { computeLauncherId } from '../steam/launcherId';
 import { isLauncherInstalled } from './launcherProgram';
 import { launchThroughSteam } from './launcherShortcut';
 

@@ -2,8 +2,8 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { AgentContext } from '../agentContext';
 import { logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
+import type { PairedDevice } from '../state/pairedDevice';
 import type { StateStore } from '../state/stateStore';
-import type { PairedDevice } from './pairing.types';
 
 const TOKEN_BYTES = 32;
 const DEVICE_ID_BYTES = 4;

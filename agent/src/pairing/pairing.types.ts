@@ -1,13 +1,6 @@
 import { qrPayloadSchema } from '@armrest/shared';
 import * as z from 'zod';
 
-export const pairedDeviceSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  pairedAt: z.iso.datetime(),
-});
-export type PairedDevice = z.infer<typeof pairedDeviceSchema>;
-
 /** What a person needs in order to pair, as the terminal and the TV show it. */
 export const pairingCodeSchema = z.object({
   qrPayload: qrPayloadSchema,

@@ -7,12 +7,10 @@ import { ProcessScanner } from './processScanner';
 
 const BOOTED_AT_S = 1_800_000_000;
 const UPTIME_TICKS = 60_000;
-const LAST_PROCESS_ID_PATH = '/proc/sys/kernel/ns_last_pid';
 
 function createScannedTable(...processes: Parameters<typeof buildProcessFiles>) {
   const host = createTestHost({
     '/proc/stat': `cpu 1 2 3\nbtime ${BOOTED_AT_S}\n`,
-    [LAST_PROCESS_ID_PATH]: '20\n',
     ...buildProcessFiles(...processes),
   });
   const processScanner = new ProcessScanner(host);
@@ -39,22 +37,9 @@ test('finds the processes with exactly that name, oldest first', () => {
 test('finds a new process at once', () => {
   const { host, processScanner } = createScannedTable();
 
-  writeHostFiles(host, {
-    [LAST_PROCESS_ID_PATH]: '21\n',
-    ...buildProcessFiles({ processId: 21, name: 'steam' }),
-  });
+  writeHostFiles(host, buildProcessFiles({ processId: 21, name: 'steam' }));
 
   expect(processScanner.findProcesses('steam')).toHaveLength(1);
-});
-
-test('does not list /proc when each new process has exited', () => {
-  const { host, processScanner } = createScannedTable();
-  writeHostFiles(host, { [LAST_PROCESS_ID_PATH]: '22\n' });
-  const readDirectory = jest.spyOn(fs, 'readdirSync');
-
-  processScanner.findProcesses('steam');
-
-  expect(readDirectory).not.toHaveBeenCalled();
 });
 
 test('finds a new process that has the id of one that was seen to exit', () => {
@@ -62,10 +47,7 @@ test('finds a new process that has the id of one that was seen to exit', () => {
   rmSync(resolveHostPath(host, '/proc/21'), { recursive: true });
   processScanner.findProcesses('reaper');
 
-  writeHostFiles(host, {
-    [LAST_PROCESS_ID_PATH]: '21\n',
-    ...buildProcessFiles({ processId: 21, name: 'steam' }),
-  });
+  writeHostFiles(host, buildProcessFiles({ processId: 21, name: 'steam' }));
 
   expect(processScanner.findProcesses('steam')).toHaveLength(1);
 });

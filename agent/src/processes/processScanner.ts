@@ -2,14 +2,13 @@ import { statSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { listHostDirectorySync, readHostFileSync, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { createNewProcessDetector } from './newProcessDetector';
 import { parseAssignments } from './parseAssignments';
 import { parseProcessStat, type ProcessEntry } from './processStat';
-import { ProcessTable } from './processTable';
 
 const PROCESS_STARTUP_MS = 5000;
 const FULL_SCAN_INTERVAL_MS = 10_000;
-// Exceeds that interval plus the longest poll interval, so only a pause discards the cache.
+// Exceeds `FULL_SCAN_INTERVAL_MS` plus the longest poll interval of 10 s, so the cache is discarded
+// only after a pause in polling.
 const MAX_CACHE_AGE_MS = 25_000;
 
 /**
@@ -19,31 +18,27 @@ const MAX_CACHE_AGE_MS = 25_000;
  * scan once per `FULL_SCAN_INTERVAL_MS`.
  */
 export class ProcessScanner {
-  private readonly startingProcessIds = new Set<number>();
-  private readonly mayHaveNewProcess: () => boolean;
-  private processTable = new ProcessTable();
+  private readonly processes = new Map<number, ProcessEntry>();
   private bootedAtMs = 0;
   private fullScanAtMs = -Infinity;
+  private lastLookupAtMs = -Infinity;
 
-  constructor(private readonly host: LinuxHost) {
-    this.mayHaveNewProcess = createNewProcessDetector(host);
-  }
+  constructor(private readonly host: LinuxHost) {}
 
   /** Returns the processes of the agent's user that have one of `names`, oldest first. */
   findProcesses(...names: string[]): ProcessEntry[] {
-    this.refreshProcessTable();
-    // A process can have exited or changed its name since the table recorded it.
-    return this.readProcesses(names.flatMap((name) => this.processTable.findProcessIds(name)))
-      .filter(({ name }) => names.includes(name))
+    const nameSet = new Set(names);
+    const hasName = ({ name }: ProcessEntry) => nameSet.has(name);
+    return this.scanProcesses(hasName)
+      .filter(hasName)
       .filter(({ processId }) => this.isOwnedByUser(processId))
       .sort((a, b) => a.startedAtMs - b.startedAtMs || a.processId - b.processId);
   }
 
   /** Lists each parent before its children. */
   listDescendants(processId: number): ProcessEntry[] {
-    this.refreshProcessTable();
-    // An orphan gets a new parent at any age, so the parents cannot be cached.
-    const processes = this.readProcesses(this.processTable.listProcessIds());
+    // An orphan gets a new parent at any age, so no cached entry is reliable here.
+    const processes = this.scanProcesses(() => true);
     const listSubtree = (rootId: number): ProcessEntry[] =>
       processes
         .filter(({ parentProcessId }) => parentProcessId === rootId)
@@ -62,23 +57,26 @@ export class ProcessScanner {
     return parseAssignments(readHostFileSync(this.host, `/proc/${processId}/environ`) ?? '', '\0');
   }
 
-  private refreshProcessTable(): void {
+  private scanProcesses(mustReread: (cached: ProcessEntry) => boolean): ProcessEntry[] {
     const nowMs = this.host.getTimeMs();
     // The absolute value covers a clock that was set back.
     const cacheAgeMs = Math.abs(nowMs - this.fullScanAtMs);
-    if (cacheAgeMs >= MAX_CACHE_AGE_MS) this.processTable = new ProcessTable();
-    const isFullScanDue = cacheAgeMs >= FULL_SCAN_INTERVAL_MS;
-    if (isFullScanDue) void this.runFullScan(nowMs);
+    if (cacheAgeMs >= MAX_CACHE_AGE_MS) this.processes.clear();
+    if (cacheAgeMs >= FULL_SCAN_INTERVAL_MS) void this.runFullScan(nowMs);
 
-    for (const processId of this.startingProcessIds) this.readProcess(processId);
-    // Listing /proc would be most of a lookup's cost.
-    if (this.mayHaveNewProcess() || isFullScanDue) this.addNewProcesses();
+    for (const cached of this.processes.values()) {
+      const wasStarting = this.lastLookupAtMs - cached.startedAtMs <= PROCESS_STARTUP_MS;
+      if (wasStarting || mustReread(cached)) this.updateProcess(cached.processId);
+    }
+    this.lastLookupAtMs = nowMs;
+    this.addNewProcesses();
+    return [...this.processes.values()];
   }
 
   private addNewProcesses(): void {
     for (const entryName of listHostDirectorySync(this.host, '/proc')) {
       const processId = Number(entryName);
-      if (processId > 0 && !this.processTable.hasProcess(processId)) this.readProcess(processId);
+      if (processId > 0 && !this.processes.has(processId)) this.updateProcess(processId);
     }
   }
 
@@ -87,28 +85,18 @@ export class ProcessScanner {
     const bootedAtS = /^btime (\d+)$/m.exec(readHostFileSync(this.host, '/proc/stat') ?? '')?.[1];
     this.bootedAtMs = Number(bootedAtS ?? 0) * 1000;
     this.fullScanAtMs = nowMs;
-    for (const processId of this.processTable.listProcessIds()) {
-      // Controller input waits for one read at most.
+    for (const processId of [...this.processes.keys()]) {
+      // Yield before each read, so that the scan does not delay controller input.
       await setImmediate();
-      this.readProcess(processId);
+      this.updateProcess(processId);
     }
   }
 
-  private readProcesses(processIds: number[]): ProcessEntry[] {
-    return processIds.flatMap((processId) => this.readProcess(processId) ?? []);
-  }
-
-  /** Also updates the table. Returns null when the process has exited. */
-  private readProcess(processId: number): ProcessEntry | null {
+  private updateProcess(processId: number): void {
     const statText = readHostFileSync(this.host, `/proc/${processId}/stat`);
-    const entry = parseProcessStat(statText ?? '', this.bootedAtMs);
-    if (entry) this.processTable.setProcess(entry);
-    else this.processTable.deleteProcess(processId);
-
-    const isStarting = entry && this.host.getTimeMs() - entry.startedAtMs <= PROCESS_STARTUP_MS;
-    if (isStarting) this.startingProcessIds.add(processId);
-    else this.startingProcessIds.delete(processId);
-    return entry;
+    const processInfo = parseProcessStat(statText ?? '', this.bootedAtMs);
+    if (processInfo) this.processes.set(processId, processInfo);
+    else this.processes.delete(processId);
   }
 
   /** The login screen runs a compositor too, and another user can run Steam. */

@@ -90,12 +90,12 @@ test('names the unit whose block is missing from the output', async () => {
   );
 });
 
-test('starts no second systemctl while one is hung', async () => {
+test('starts no second systemctl for the same unit while one is hung', async () => {
   const host = createSystemdHost();
   jest.mocked(host.runProgram).mockRejectedValueOnce(new Error('timed out'));
 
   const results = await Promise.allSettled(
-    ['a', 'b', 'c'].map((name) => readUnitStates(host, [`system/${name}.service`])),
+    Array.from({ length: 3 }, () => readUnitStates(host, ['system/a.service'])),
   );
 
   expect(results.map(({ status }) => status)).toEqual(['rejected', 'rejected', 'rejected']);
@@ -110,11 +110,11 @@ test('reads again after a timeout', async () => {
   expect(await readUnitStates(host, ['system/a.service'])).toHaveLength(1);
 });
 
-test('shares a running call only with callers whose units it covers', async () => {
+test('shares a running call only with callers that request the same units', async () => {
   const host = createSystemdHost();
 
   const results = await Promise.all([
-    readUnitStates(host, ['user/a.service', 'user/b.service']),
+    readUnitStates(host, ['user/b.service']),
     readUnitStates(host, ['user/b.service']),
     readUnitStates(host, ['user/c.service']),
   ]);

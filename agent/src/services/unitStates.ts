@@ -1,12 +1,16 @@
-import { splitScopedUnit, type UnitScope, type UnitState } from '@armrest/shared';
+import {
+  createCallDeduplicator,
+  splitScopedUnit,
+  type UnitScope,
+  type UnitState,
+} from '@armrest/shared';
 import { runCheckedCommand } from '../commands/runCommand';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { parseUnitProperties, type UnitProperties } from './parseUnitProperties';
 
 type PropertiesByUnit = Map<string, UnitProperties>;
-type PendingQueries = Partial<Record<UnitScope, Promise<PropertiesByUnit>>>;
 
-const pendingQueriesByHost = new WeakMap<LinuxHost, PendingQueries>();
+const startOrJoinQuery = createCallDeduplicator<string, PropertiesByUnit>();
 
 /** Resolves in the order of `scopedUnits`, with at most one `systemctl` call per scope. */
 export async function readUnitProperties(
@@ -33,8 +37,8 @@ export async function readUnitStates(
 }
 
 /**
- * Runs one `systemctl` per scope at a time. A caller that finds one running shares its result or
- * its failure, so polls cannot accumulate processes while systemd is unresponsive.
+ * A caller joins a running `systemctl` for the same units, so repeated requests do not accumulate
+ * processes while systemd is unresponsive.
  */
 async function queryScope(
   host: LinuxHost,
@@ -44,18 +48,8 @@ async function queryScope(
   const units = [...new Set(scopedUnits)].filter((unit) => splitScopedUnit(unit).scope === scope);
   if (units.length === 0) return new Map();
 
-  const pendingQueries = pendingQueriesByHost.get(host) ?? {};
-  pendingQueriesByHost.set(host, pendingQueries);
-  while (pendingQueries[scope]) {
-    const sharedResult = await pendingQueries[scope];
-    if (units.every((unit) => sharedResult.has(unit))) return sharedResult;
-  }
-
-  const query = showUnits(host, scope, units).finally(() => {
-    pendingQueries[scope] = undefined;
-  });
-  pendingQueries[scope] = query;
-  return query;
+  const queryKey = [host.rootDirectory, ...units].join('\0');
+  return startOrJoinQuery(queryKey, () => showUnits(host, scope, units));
 }
 
 async function showUnits(

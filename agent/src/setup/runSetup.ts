@@ -1,7 +1,7 @@
 import { AGENT_VERSION } from '../agentVersion';
-import { formatPairingCode } from '../cli/formatPairingCode';
-import { requestPairingCode } from '../cli/pairing.cli';
+import { requestPairingCode } from '../control/controlClient';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { formatPairingCode } from '../pairing/formatPairingCode';
 import { readSavedState } from '../state/stateStore';
 import { readWakeOnLanStatus } from '../wakeOnLan/wakeOnLanStatus';
 import { findSudoError } from './account';

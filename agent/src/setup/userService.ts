@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { pollUntil } from '@armrest/shared';
-import { isAgentRunning } from '../cli/controlClient';
+import { isAgentRunning } from '../control/controlClient';
 import { runCheckedCommand } from '../commands/runCommand';
 import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';

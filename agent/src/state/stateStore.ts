@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
 import { removeStaleTemporaryFiles } from '../host/replaceFile';
-import { pairedDeviceSchema } from '../pairing/pairing.types';
+import { pairedDeviceSchema } from './pairedDevice';
 import { readStateFile, resolveStatePath, writeStateFile } from './stateFile';
 import { createTlsIdentity, tlsIdentitySchema } from './tlsIdentity';
 

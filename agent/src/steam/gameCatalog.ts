@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import type { Download, Game, GameList } from '@armrest/shared';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { findLauncherId } from '../launchers/launcherId';
+import { findLauncherId } from './launcherId';
 import type { AccountScan } from './accountScanner';
 import {
   findCover,

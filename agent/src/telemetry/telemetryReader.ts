@@ -3,7 +3,6 @@ import type { AgentContext } from '../agentContext';
 import { readUnitStates } from '../services/unitStates';
 import { readDisplaySession } from '../session/displaySession';
 import { readNowPlaying } from '../steam/nowPlaying';
-import { createCachingReader } from './cachingReader';
 import { createGuardedReader } from './guardedReader';
 import { createHardwareReader } from './hardwareReader';
 import { readLoadAverages } from './load';
@@ -12,23 +11,19 @@ import { readUptimeS } from './uptime';
 
 type TelemetryReader = (scopedUnits: string[]) => Promise<Telemetry>;
 
-/** Polls in quick succession share the readings that query systemd, firmware or a disk. */
 export function createTelemetryReader(context: AgentContext): TelemetryReader {
   const { host } = context;
   const readGuardedNowPlaying = createGuardedReader(() => readNowPlaying(context));
-  const readRecentHardware = createCachingReader(host, createHardwareReader(context));
-  const readRecentUnitStates = createCachingReader(
-    host,
-    createGuardedReader((...units: string[]) => readUnitStates(host, units)),
+  const readGuardedUnitStates = createGuardedReader((...units: string[]) =>
+    readUnitStates(host, units),
   );
+  const readHardware = createHardwareReader(context);
 
   return async (scopedUnits) => {
-    // Both process lookups precede `systemctl`, whose new process would cause a second /proc listing.
-    const session = readDisplaySession(context);
     const [nowPlaying, services, hardware] = await Promise.all([
       readGuardedNowPlaying(),
-      readRecentUnitStates(...scopedUnits),
-      readRecentHardware(),
+      readGuardedUnitStates(...scopedUnits),
+      readHardware(),
     ]);
     const memory = readMemoryUsage(host);
     return {
@@ -39,7 +34,7 @@ export function createTelemetryReader(context: AgentContext): TelemetryReader {
       uptimeS: readUptimeS(host),
       services,
       nowPlaying,
-      session,
+      session: readDisplaySession(context),
       at: new Date(host.getTimeMs()).toISOString(),
     };
   };

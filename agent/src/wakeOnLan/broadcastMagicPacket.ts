@@ -1,6 +1,6 @@
 import { buildMagicPacket, WAKE_ON_LAN_PORT } from '@armrest/shared';
 import { IPv4 } from 'ipaddr.js';
-import { listLanAddresses } from '../discovery/lanAddresses';
+import { listLanAddresses } from '../host/lanAddresses';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 

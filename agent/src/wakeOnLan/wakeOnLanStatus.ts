@@ -3,7 +3,7 @@ import { readFile, realpath } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import type { WakeOnLanStatus } from '@armrest/shared';
 import { runCommand } from '../commands/runCommand';
-import { listLanAddresses } from '../discovery/lanAddresses';
+import { listLanAddresses } from '../host/lanAddresses';
 import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { readAttribute } from '../telemetry/sysfs';

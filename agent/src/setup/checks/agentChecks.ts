@@ -1,6 +1,6 @@
 import { DEFAULT_AGENT_PORT } from '@armrest/shared';
-import { isAgentRunning } from '../../cli/controlClient';
-import { listLanAddresses } from '../../discovery/lanAddresses';
+import { isAgentRunning } from '../../control/controlClient';
+import { listLanAddresses } from '../../host/lanAddresses';
 import { readHostFileSync } from '../../host/hostFiles';
 import type { LinuxHost } from '../../host/linuxHost.types';
 import { listAllowedLaunchers } from '../../launchers/launcherAllowlist';

@@ -1,7 +1,7 @@
 import { createSocket } from 'node:dgram';
 import Bonjour from 'bonjour-service';
-import type { LinuxHost, ServiceAdvertisement } from '../host/linuxHost.types';
-import { logEvent } from '../host/logEvent';
+import type { LinuxHost, ServiceAdvertisement } from './linuxHost.types';
+import { logEvent } from './logEvent';
 import { listLanAddresses } from './lanAddresses';
 
 const MDNS_PORT = 5353;

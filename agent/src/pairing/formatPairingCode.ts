@@ -1,7 +1,7 @@
 import { styleText } from 'node:util';
 import { renderUnicodeCompact } from 'uqr';
 import { formatTypedAddress } from '../discovery/agentEndpoint';
-import type { PairingCode } from '../pairing/pairing.types';
+import type { PairingCode } from './pairing.types';
 
 const QR_QUIET_ZONE_MODULES = 2;
 

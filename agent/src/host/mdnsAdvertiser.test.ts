@@ -2,7 +2,7 @@ import dgram from 'node:dgram';
 import { EventEmitter } from 'node:events';
 import os from 'node:os';
 import Bonjour from 'bonjour-service';
-import { listInterfaceAddresses } from '../host/hostNetwork';
+import { listInterfaceAddresses } from './hostNetwork';
 import { MdnsAdvertiser } from './mdnsAdvertiser';
 
 const ADVERTISEMENT = { name: 'steamdeck-ab12cd', type: 'armrest', port: 8747, txt: { v: '1' } };

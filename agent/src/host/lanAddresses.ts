@@ -1,4 +1,4 @@
-import type { InterfaceAddress, LinuxHost } from '../host/linuxHost.types';
+import type { InterfaceAddress, LinuxHost } from './linuxHost.types';
 
 /** The interfaces of containers, virtual machines and overlay networks. */
 const VIRTUAL_INTERFACE_PATTERN =

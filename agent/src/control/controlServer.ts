@@ -5,7 +5,6 @@ import { createAdaptorServer } from '@hono/node-server';
 import { Hono } from 'hono';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
-import { NO_POLLING_OPTIONS } from '../http/serverOptions';
 import type { DeviceRegistry } from '../pairing/deviceRegistry';
 import type { PairingService } from '../pairing/pairing.service';
 import { resolveControlSocketPath } from './controlClient';
@@ -25,7 +24,7 @@ export async function startControlServer(
     .get('/devices', (c) => c.json(devices.listDevices()))
     .delete('/devices', (c) => c.json(devices.revokeDevice(c.req.query('id') ?? '')))
     .onError((error, c) => c.text(error.message, 500));
-  const server = createAdaptorServer({ fetch: app.fetch, serverOptions: NO_POLLING_OPTIONS });
+  const server = createAdaptorServer({ fetch: app.fetch });
 
   const socketPath = resolveControlSocketPath(host);
   try {

@@ -5,6 +5,7 @@ import { raceWithTimeout } from '@armrest/shared';
 import type * as z from 'zod';
 import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { pairingCodeSchema, type PairingCode } from '../pairing/pairing.types';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 const NOT_RUNNING_ERROR_CODES = ['ENOENT', 'ECONNREFUSED', 'ENOTSOCK'];
@@ -24,6 +25,11 @@ export async function isAgentRunning(host: LinuxHost): Promise<boolean> {
   const response = await requestResponse(host, { method: 'GET', path: '/devices' });
   response?.resume();
   return response !== null;
+}
+
+/** Opens a new PIN on the running agent. */
+export function requestPairingCode(host: LinuxHost): Promise<PairingCode> {
+  return sendControlRequest(host, { method: 'POST', path: '/pairing' }, pairingCodeSchema);
 }
 
 /** Calls a route of the running agent's control server. */
