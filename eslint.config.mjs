@@ -5,7 +5,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.cases.tsx'];
 const PLAYWRIGHT_FILES = ['**/*.spec.ts'];
 
 /** Matches a workspace by package name, and `dev` and `test` by relative path as well. */
@@ -55,6 +55,11 @@ export default defineConfig(
     extends: [tseslint.configs.disableTypeChecked],
   },
   { files: TEST_FILES, extends: [jest.configs['flat/recommended']] },
+  {
+    // A `require` inside `describe` limits the hooks of a cases file to its own tests.
+    files: ['test/acceptance/*.test.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.cases$'] }] },
+  },
   { files: ['{mobile,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['mobile/src/**/*.tsx'],

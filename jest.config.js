@@ -16,21 +16,6 @@ const REACT_NATIVE_PACKAGES = [
 // Jest's sandbox makes each lookup of a global slow; these are the ones that hot code uses.
 const INJECTED_GLOBALS = ['Array', 'BigInt', 'Math', 'Object'];
 
-// The files with the numbered acceptance checks, and those that press Android's Back button. The
-// other rendered tests reach no platform branch of the app, so they run under one preset.
-const TESTS_FOR_BOTH_PLATFORMS = [
-  'accessibility',
-  'actions',
-  'controllerRelease',
-  'dashboard',
-  'diagnostics',
-  'largePad',
-  'launchers',
-  'logPaging',
-  'pinPairing',
-  'trial',
-].map((name) => `<rootDir>/test/acceptance/${name}.test.tsx`);
-
 function matchOtherPackages(packagePatterns) {
   return [`/node_modules/(?!${packagePatterns.join('|')})`];
 }
@@ -103,6 +88,6 @@ module.exports = {
   projects: [
     nodeProject,
     createPhoneProject('ios', ['<rootDir>/test/**/*.test.tsx']),
-    createPhoneProject('android', TESTS_FOR_BOTH_PLATFORMS),
+    createPhoneProject('android', ['<rootDir>/test/acceptance/bothPlatforms.test.tsx']),
   ],
 };

@@ -10,6 +10,8 @@ afterEach(async () => {
       errors.push(error);
     }
   }
+  jest.restoreAllMocks();
+  jest.clearAllMocks();
   if (errors.length > 0) throw errors[0];
 });
 

@@ -4,12 +4,15 @@ import type { LayoutChangeEvent, ViewProps } from 'react-native';
 /** The size that every view with an `onLayout` handler reports in Jest. */
 export const MEASURED_LAYOUT = { x: 0, y: 0, width: 360, height: 600 };
 
+// `jest.fn()` for each method of each view would cost more than the render.
+const ignoreCall = () => undefined;
+
 /** Jest has no layout engine, and sheets and the gamepad wait for a layout event. */
 export class MeasuredView extends Component<ViewProps> {
-  measure = jest.fn();
-  measureInWindow = jest.fn();
-  measureLayout = jest.fn();
-  setNativeProps = jest.fn();
+  measure = ignoreCall;
+  measureInWindow = ignoreCall;
+  measureLayout = ignoreCall;
+  setNativeProps = ignoreCall;
 
   override componentDidMount() {
     const event = { nativeEvent: { layout: MEASURED_LAYOUT }, persist: () => undefined };

@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { renderPairedApp } from '../../support/app/renderApp';
+
+// React logs each error that a boundary catches.
+beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+
+describe.each(['isDatabaseFailing', 'isKeychainFailing'])('with %s at startup', (conditionName) => {
+  test('the recovery screen shows, and the box is intact after "Try again"', async () => {
+    const { home, user, restartApp } = await renderPairedApp();
+    home.conditions.setState({ [conditionName]: true });
+    restartApp();
+    await screen.findByText("Armrest can't open its data");
+    home.conditions.setState({ [conditionName]: false });
+
+    await user.press(screen.getByRole('button', { name: 'Try again' }));
+
+    expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
+  });
+});
+
+test('a database of a newer version asks for an update', async () => {
+  const { phone, restartApp } = await renderPairedApp();
+  const database = await phone.platform.openDatabase();
+  await database.runStatement('PRAGMA user_version = 99');
+  phone.platform.openDatabase = async () => database;
+
+  restartApp();
+
+  expect(await screen.findByText('Update Armrest')).toBeOnTheScreen();
+});
+
+test('a render error shows the recovery screen, and the box is intact after "Try again"', async () => {
+  const { phone, user } = await renderPairedApp();
+  phone.platform.qrScanner.ScannerView = () => {
+    throw new Error('Camera view failed');
+  };
+  await user.press(screen.getByRole('button', { name: 'Fleet' }));
+  await user.press(await screen.findByRole('button', { name: 'Add box' }));
+  await user.press(await screen.findByRole('tab', { name: 'Scan QR' }));
+  await screen.findByText('Something went wrong');
+
+  await user.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
+});

@@ -1,0 +1,97 @@
+import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
+import { screen } from '@testing-library/react-native';
+import { renderPairedApp } from '../../support/app/renderApp';
+import { enterPin } from '../../support/app/userActions';
+import { seedPairedBox } from '../../support/phone/seedPhone';
+
+test.each([
+  ['CPU temperature', '64'],
+  ['load averages', '1.98 · 1.20'],
+  ['memory total', 'of 32 GB'],
+  ['home disk', '412 GB free of 1 TB'],
+])('shows the %s', async (_reading, expectedText) => {
+  await renderPairedApp();
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('shows the battery and power profile of a handheld', async () => {
+  await renderPairedApp({
+    async prepareHome(home, phone) {
+      await home.startBox(home.handheld);
+      await seedPairedBox(phone, home.handheld, 'Steam Deck');
+    },
+  });
+
+  expect(await screen.findByText('82%')).toBeOnTheScreen();
+  expect(await screen.findByText('Balanced')).toBeOnTheScreen();
+});
+
+test('says that a box without sensors has no reading', async () => {
+  await renderPairedApp({ prepareHome: ({ pc }) => pc.hardware.setSensorsMissing(true) });
+
+  expect(await screen.findByText('No reading')).toBeOnTheScreen();
+});
+
+test('loads from the last IP address while mDNS is blocked', async () => {
+  await renderPairedApp({ prepareHome: ({ network }) => network.setMdnsBlocked(true) });
+
+  expect(await screen.findByText('3d 4h')).toBeOnTheScreen();
+});
+
+test('saves the IP address that mDNS resolved as the new fallback', async () => {
+  const { home, restartApp } = await renderPairedApp({
+    async prepareHome({ pc }) {
+      await pc.stopAgent();
+      pc.ip = '127.0.1.77';
+      await pc.startAgent();
+    },
+  });
+  home.network.setMdnsBlocked(true);
+
+  restartApp();
+
+  expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
+});
+
+test('asks for the home network and keeps the last readings while offline', async () => {
+  const { home } = await renderPairedApp();
+
+  home.conditions.setState({ isOffline: true });
+
+  expect(await screen.findByText('Connect to your home network')).toBeOnTheScreen();
+  expect(screen.getByText('Last readings')).toBeOnTheScreen();
+});
+
+test('names denied local network access as the reason for an unreachable box', async () => {
+  const { home, restartApp } = await renderPairedApp();
+  home.conditions.setState({ isLocalNetworkDenied: true });
+
+  restartApp();
+
+  expect(await screen.findByText('Local network access is off')).toBeOnTheScreen();
+});
+
+test('pairing a known box again keeps its name and adds no box', async () => {
+  const { simulatedBox, user } = await renderPairedApp();
+  simulatedBox.revokeAllDevices();
+  await simulatedBox.openPairing();
+
+  await user.press(await screen.findByRole('button', { name: 'Pair again' }));
+  await enterPin(SIMULATED_PIN);
+
+  await screen.findByText(/^Online/);
+  await user.press(screen.getByRole('button', { name: 'Fleet' }));
+  expect(await screen.findAllByText('bazzite.local')).toHaveLength(1);
+  expect(screen.getByText('Living room')).toBeOnTheScreen();
+});
+
+test('asks to pair again when the keychain has lost the token', async () => {
+  const { phone, restartApp } = await renderPairedApp();
+  const tokenKey = [...phone.storageEntries.keys()].find((key) => key.includes('box-token'));
+  phone.storageEntries.delete(tokenKey);
+
+  restartApp();
+
+  expect(await screen.findByRole('button', { name: 'Pair again' })).toBeOnTheScreen();
+});

@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+import { stubAgentResponse } from '../../support/agent/agentRequests';
+import { renderPairedApp } from '../../support/app/renderApp';
+import { seedWatchedUnits, UNITS_AT_LIMIT } from '../../support/phone/seedWatchedUnits';
+
+async function renderEditor(watchedUnits = ['system/sddm.service']) {
+  const app = await renderPairedApp({
+    prepareHome: (_, phone) => seedWatchedUnits(phone, watchedUnits),
+  });
+  await app.user.press(screen.getByRole('button', { name: 'Edit' }));
+  return app;
+}
+
+function findServiceSwitch(name, state = {}) {
+  return screen.findByRole('switch', { name, ...state });
+}
+
+test('a new box watches its display manager, Game Mode session and agent', async () => {
+  await renderPairedApp();
+
+  expect(await screen.findByRole('button', { name: 'sddm' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'gamescope-session' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'armrest-agent' })).toBeOnTheScreen();
+  expect(await screen.findAllByText('Running')).toHaveLength(3);
+});
+
+test('a Dashboard row shows that its unit has failed', async () => {
+  const { simulatedBox } = await renderPairedApp();
+  await screen.findAllByText('Running');
+
+  simulatedBox.systemd.setUnitState('system/sddm.service', 'failed');
+
+  await screen.findByText('Failed');
+  expect(screen.getByRole('button', { name: 'sddm' })).toHaveTextContent(/Failed/);
+});
+
+test('lists a failed unit first, and keeps it watched after a restart', async () => {
+  const { user, restartApp } = await renderEditor();
+
+  await user.press((await screen.findAllByRole('switch'))[0]);
+  await screen.findByText(/^2 of 20 watched/);
+  restartApp();
+
+  expect(await screen.findByRole('button', { name: 'sunshine' })).toBeOnTheScreen();
+});
+
+test('searches system and user units', async () => {
+  const { user } = await renderEditor();
+  await findServiceSwitch('sddm');
+
+  await user.paste(screen.getByPlaceholderText('Search services'), 'D-Bus');
+
+  const [systemRow, userRow, ...otherRows] = screen.getAllByRole('switch');
+  expect(systemRow).toHaveTextContent(/Running · System/);
+  expect(userRow).toHaveTextContent(/Running · User/);
+  expect(otherRows).toHaveLength(0);
+});
+
+test('says so when no service matches the search', async () => {
+  const { user } = await renderEditor();
+
+  await user.paste(screen.getByPlaceholderText('Search services'), 'plex');
+
+  expect(await screen.findByText('No matching services')).toBeOnTheScreen();
+});
+
+test('refuses a 21st service with a message', async () => {
+  const { user } = await renderEditor(UNITS_AT_LIMIT);
+
+  await user.press(await findServiceSwitch('sunshine'));
+
+  expect(await screen.findByText(/You can watch up to 20 services/)).toBeOnTheScreen();
+  expect(await findServiceSwitch('sunshine')).not.toBeChecked();
+});
+
+test('accepts a 20th service after another is switched off', async () => {
+  const { user } = await renderEditor(UNITS_AT_LIMIT);
+
+  await user.press(await findServiceSwitch('NetworkManager'));
+  await screen.findByText(/^19 of 20 watched/);
+  await user.press(await findServiceSwitch('sunshine'));
+
+  expect(await findServiceSwitch('sunshine', { checked: true })).toBeOnTheScreen();
+});
+
+test('an uninstalled unit can be unwatched, which leaves an offer to watch one', async () => {
+  const { user } = await renderEditor(['user/removed.service']);
+  const row = await findServiceSwitch('removed');
+  expect(row).toHaveTextContent(/Not installed/);
+
+  await user.press(row);
+  await user.press(screen.getByRole('button', { name: 'Go back' }));
+
+  expect(await screen.findByRole('button', { name: 'Watch a service' })).toBeOnTheScreen();
+});
+
+test('reports a change that could not be saved', async () => {
+  const { home, user } = await renderEditor();
+  home.conditions.setState({ isDatabaseFailing: true });
+
+  await user.press(await findServiceSwitch('sunshine'));
+
+  expect(await screen.findByText(/couldn't be saved/)).toBeOnTheScreen();
+});
+
+test('loads the services again after a failure', async () => {
+  const removeStub = stubAgentResponse('/v1/services', {});
+  const { user } = await renderEditor();
+  await screen.findByText("Couldn't load the services");
+
+  removeStub();
+  await user.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await findServiceSwitch('sddm')).toBeChecked();
+});

@@ -1,0 +1,71 @@
+import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderController } from '../../support/app/renderController';
+import { openTab, pressButton } from '../../support/app/userActions';
+
+async function renderDiagnostics(options = {}) {
+  const app = await renderController(options);
+  await pressButton('Diagnostics');
+  return app;
+}
+
+test('a healthy connection shows mDNS, its latency and no error', async () => {
+  await renderDiagnostics();
+
+  expect(await screen.findByText('mDNS')).toBeOnTheScreen();
+  expect(screen.getByText(/^\d+ ms$/)).toBeOnTheScreen();
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+  expect(screen.getAllByText('None')).toHaveLength(2);
+});
+
+test('the channel stays open between Controller, the large pad, Diagnostics and Remote', async () => {
+  await renderController();
+  const closeChannel = jest.spyOn(InputChannel.prototype, 'closeChannel');
+
+  await pressButton('Large pad');
+  await screen.findByLabelText('Exit large pad');
+  await pressButton('Diagnostics');
+  await pressButton('Go back');
+  await pressButton('Exit large pad');
+  await openTab('Remote');
+  expect(closeChannel).not.toHaveBeenCalled();
+  await openTab('Dashboard');
+
+  expect(closeChannel).toHaveBeenCalled();
+});
+
+test('Deep reset resolves the address again and recreates the devices', async () => {
+  const { home, input } = await renderDiagnostics();
+  home.network.setMdnsBlocked(true);
+
+  await pressButton('Deep reset');
+
+  expect(await screen.findByText('Fallback IP')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(input.getDeviceCounts()).toEqual({ createdCount: 6, destroyedCount: 3 }),
+  );
+});
+
+test('a recovered outage leaves its error and one reconnect', async () => {
+  const { simulatedBox } = await renderDiagnostics();
+
+  await simulatedBox.stopAgent();
+  await screen.findByText('Reconnecting');
+  await simulatedBox.startAgent();
+  await screen.findByText('Connected');
+
+  expect(screen.getByLabelText('Reconnects')).toHaveAccessibilityValue({ text: '1' });
+  expect(screen.queryAllByText(/stopped answering|Can't reach the box/)).not.toHaveLength(0);
+});
+
+test('after the trial ends Diagnostics connects and offers no input', async () => {
+  const { home, input } = await renderController();
+  home.conditions.setState({ clockOffsetMs: 8 * 24 * 60 * 60 * 1000 });
+
+  await pressButton('Settings');
+  await pressButton('Diagnostics');
+  await screen.findByText('Connected');
+
+  expect(screen.queryByLabelText('A', { includeHiddenElements: true })).toBeNull();
+  expect(input.getButtonEdges()).toEqual([]);
+});

@@ -1,0 +1,86 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { Dimensions } from 'react-native';
+import { renderController } from '../../support/app/renderController';
+import { touchControl } from '../../support/app/touches';
+import { openTab, pressButton } from '../../support/app/userActions';
+
+function setScreenSize(width, height) {
+  const size = { ...Dimensions.get('screen'), width, height };
+  Dimensions.set({ screen: size, window: size });
+}
+
+async function renderLargePad() {
+  const app = await renderController();
+  await pressButton('Large pad');
+  await screen.findByRole('button', { name: 'Exit large pad' });
+  return app;
+}
+
+const INITIAL_DIMENSIONS = { screen: Dimensions.get('screen'), window: Dimensions.get('window') };
+
+beforeEach(() => setScreenSize(393, 852));
+afterEach(() => Dimensions.set(INITIAL_DIMENSIONS));
+
+test('the large gamepad sends input', async () => {
+  const { input } = await renderLargePad();
+
+  touchControl('RB');
+
+  await waitFor(() => expect(input.getPadState().pressedButtons).toEqual(['RB']));
+});
+
+test.each([
+  { device: 'phone', width: 393, height: 852, defaultLock: OrientationLock.PORTRAIT_UP },
+  { device: 'tablet', width: 834, height: 1112, defaultLock: OrientationLock.DEFAULT },
+])(
+  'a $device is locked to landscape only while the large gamepad is focused',
+  async ({ width, height, defaultLock }) => {
+    setScreenSize(width, height);
+    await renderLargePad();
+
+    await pressButton('Diagnostics');
+    await pressButton('Go back');
+
+    await waitFor(() =>
+      expect(lockAsync.mock.calls.flat()).toEqual([
+        defaultLock,
+        OrientationLock.LANDSCAPE,
+        defaultLock,
+        OrientationLock.LANDSCAPE,
+      ]),
+    );
+  },
+);
+
+test('the large pad opens again after a restart, and its exit button leaves it', async () => {
+  const { restartApp } = await renderLargePad();
+
+  restartApp();
+  await openTab('Controller');
+  await pressButton('Exit large pad');
+
+  expect(await screen.findByRole('tab', { name: 'Gamepad' })).toBeOnTheScreen();
+});
+
+test('the large pad can be left when the preference cannot be saved', async () => {
+  const { home } = await renderLargePad();
+  home.conditions.setState({ isDatabaseFailing: true });
+
+  await pressButton('Exit large pad');
+
+  expect(await screen.findByRole('tab', { name: 'Gamepad' })).toBeOnTheScreen();
+});
+
+test('the screen stays awake until the user leaves the controller', async () => {
+  await renderLargePad();
+  const countWakeLocks = () =>
+    activateKeepAwakeAsync.mock.calls.length - deactivateKeepAwake.mock.calls.length;
+  expect(countWakeLocks()).toBe(1);
+
+  await pressButton('Exit large pad');
+  await openTab('Dashboard');
+
+  expect(countWakeLocks()).toBe(0);
+});

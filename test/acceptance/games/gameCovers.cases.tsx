@@ -1,0 +1,91 @@
+import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { recordAgentRequests } from '../../support/agent/agentRequests';
+import { renderPairedApp } from '../../support/app/renderApp';
+
+const INCLUDING_HIDDEN = { includeHiddenElements: true };
+const APP_ID = getSimulatedAppId('Ember Ridge');
+
+function writeCover({ pc }) {
+  const cacheDirectory = `${pc.profile.homeDirectory}/.local/share/Steam/appcache/librarycache`;
+  pc.machine.writeFile(`${cacheDirectory}/${APP_ID}/library_600x900.jpg`, 'cover bytes');
+}
+
+function findCover() {
+  return screen.findByTestId('cover-Ember Ridge', INCLUDING_HIDDEN);
+}
+
+test('shows a cached cover after a restart while the box is down', async () => {
+  const { simulatedBox, user, restartApp } = await renderPairedApp({
+    initialTab: 'Games',
+    prepareHome: writeCover,
+  });
+  await findCover();
+  await simulatedBox.stopAgent();
+
+  restartApp();
+  await user.press(await screen.findByRole('tab', { name: 'Games' }));
+
+  expect((await findCover()).props.source[0].uri).toContain(btoa('cover bytes'));
+});
+
+test('a game without a cover shows its title in place of one', async () => {
+  await renderPairedApp({ initialTab: 'Games' });
+
+  const tile = await screen.findByRole('button', { name: 'Paper Tactics' });
+
+  expect(within(tile).getAllByText('Paper Tactics', INCLUDING_HIDDEN)).toHaveLength(2);
+});
+
+test('a cover that cannot be decoded is replaced by the title', async () => {
+  await renderPairedApp({ initialTab: 'Games', prepareHome: writeCover });
+
+  fireEvent(await findCover(), 'error', { nativeEvent: { error: 'Invalid image' } });
+
+  expect(screen.getAllByText('Ember Ridge', INCLUDING_HIDDEN)).toHaveLength(2);
+});
+
+test('a cover is not fetched while the controller is open, but on return', async () => {
+  const { simulatedBox, user } = await renderPairedApp({
+    initialTab: 'Controller',
+    prepareHome: writeCover,
+  });
+  const getCoverRequests = recordAgentRequests('/v1/games/');
+
+  simulatedBox.steam.startGame(APP_ID);
+  await screen.findByText('Now playing', INCLUDING_HIDDEN);
+  await user.press(screen.getByRole('tab', { name: 'Swipe' }));
+  expect(getCoverRequests()).toEqual([]);
+
+  await user.press(screen.getByRole('tab', { name: 'Dashboard' }));
+  await findCover();
+  expect(getCoverRequests()).toHaveLength(1);
+});
+
+test('deleting a box removes its games, launchers and covers', async () => {
+  const { phone, user } = await renderPairedApp({ prepareHome: writeCover });
+  const { fileCache, openDatabase } = phone.platform;
+  const writeFile = jest.spyOn(fileCache, 'writeFile');
+  const selectStoredRows = async () =>
+    (await openDatabase()).selectRows(
+      'SELECT boxId FROM gameLibraries UNION ALL SELECT boxId FROM customLaunchers',
+    );
+  await user.press(screen.getByRole('tab', { name: 'Games' }));
+  await findCover();
+  await user.press(screen.getByRole('tab', { name: 'Launchers' }));
+  await user.press(await screen.findByRole('button', { name: 'Add launcher' }));
+  await user.press(await screen.findByRole('radio', { name: /Kodi/ }));
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await user.press(await screen.findByRole('button', { name: 'Fleet' }));
+  expect(await selectStoredRows()).toHaveLength(2);
+
+  fireEvent(await screen.findByText('bazzite.local'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+  await user.press(await screen.findByRole('button', { name: 'Delete box' }));
+
+  await screen.findByRole('button', { name: 'Enter PIN' });
+  const [directoryName, fileName] = writeFile.mock.calls[0];
+  expect(await selectStoredRows()).toEqual([]);
+  expect(await fileCache.findFileUri(directoryName, fileName)).toBeNull();
+});

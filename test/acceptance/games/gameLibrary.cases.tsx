@@ -1,0 +1,206 @@
+import {
+  DOWNLOADING_GAME,
+  getSimulatedAppId,
+} from '@armrest/dev/simulatedBox/steam/simulatedGames';
+import { HttpConnection } from '@armrest/mobile/src/services/network/httpConnection';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { recordAgentRequests, stubAgentResponse } from '../../support/agent/agentRequests';
+import { renderPairedApp } from '../../support/app/renderApp';
+import { registerCleanup } from '../../support/cleanup';
+import { waitUntil } from '../../support/waitUntil';
+
+function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+function getTileNames() {
+  return screen
+    .getAllByHintText('Starts it on the TV')
+    .map(({ props }) => props.accessibilityLabel);
+}
+
+/** True when two polls have followed the last cover request. */
+function isCoverQueueDrained(paths) {
+  const lastCoverIndex = paths.findLastIndex((path) => path.includes('/cover'));
+  const laterPolls = paths.slice(lastCoverIndex).filter((path) => path.startsWith('/v1/telemetry'));
+  return lastCoverIndex !== -1 && laterPolls.length >= 2;
+}
+
+async function renderLibrary(options = {}) {
+  const app = await renderPairedApp({ initialTab: 'Games', ...options });
+  await findButton('Ember Ridge');
+  return app;
+}
+
+async function restartOnGames({ restartApp, user }) {
+  restartApp();
+  await user.press(await screen.findByRole('tab', { name: 'Games' }));
+}
+
+test('lists the most recently played games first', async () => {
+  await renderLibrary();
+
+  await findButton('Night Circuit');
+  expect(getTileNames().slice(0, 3)).toEqual(['Ember Ridge', 'Tidewalker', 'Night Circuit']);
+});
+
+test('keeps the order by name after a restart', async () => {
+  const app = await renderLibrary();
+  await app.user.press(await findButton('A–Z'));
+
+  await restartOnGames(app);
+
+  await findButton('Café Étoile');
+  expect(getTileNames().slice(0, 3)).toEqual(['Amber Outpost', 'Ashen Pines', 'Café Étoile']);
+});
+
+test('search ignores case and accents', async () => {
+  const { user } = await renderLibrary();
+
+  await user.paste(screen.getByLabelText('Search 30 games'), ' CAFE  etoile');
+
+  await waitFor(() => expect(getTileNames()).toEqual(['Café Étoile']));
+});
+
+test('a search without matches offers the whole library again', async () => {
+  const { user } = await renderLibrary();
+  await user.paste(screen.getByLabelText('Search 30 games'), 'zzz');
+
+  await user.press(await findButton('Show all'));
+
+  expect(await findButton('Ember Ridge')).toBeOnTheScreen();
+});
+
+test('a tap shows the toast and starts the game', async () => {
+  const { simulatedBox } = await renderLibrary();
+
+  fireEvent.press(await findButton('Tidewalker'));
+
+  expect(await screen.findByText('Launching Tidewalker…')).toBeOnTheScreen();
+  await findButton('Tidewalker · Playing');
+  expect(simulatedBox.steam.getRunningAppId()).toBe(getSimulatedAppId('Tidewalker'));
+});
+
+test('a double tap sends one launch request', async () => {
+  await renderLibrary();
+  const getLaunchRequests = recordAgentRequests('/v1/games/');
+  const tile = await findButton('Tidewalker');
+
+  fireEvent.press(tile);
+  fireEvent.press(tile);
+
+  await findButton('Tidewalker · Playing');
+  expect(getLaunchRequests()).toEqual([`/v1/games/${getSimulatedAppId('Tidewalker')}/launch`]);
+});
+
+test('right after a launch, a tap on the same game is ignored and one on another is sent', async () => {
+  await renderLibrary();
+  const getLaunchRequests = recordAgentRequests('/v1/games/');
+  const frozenTimeMs = performance.now();
+  const frozenClock = jest.replaceProperty(globalThis, 'performance', { now: () => frozenTimeMs });
+  registerCleanup(() => frozenClock.restore());
+
+  fireEvent.press(await findButton('Tidewalker'));
+  fireEvent.press(await findButton('Tidewalker · Playing'));
+  fireEvent.press(await findButton('Mosswood'));
+
+  await waitUntil(() => getLaunchRequests().length > 1);
+  expect(getLaunchRequests()[1]).toBe(`/v1/games/${getSimulatedAppId('Mosswood')}/launch`);
+});
+
+test('a tap while offline says that the box is unreachable', async () => {
+  const { home, user } = await renderLibrary();
+  home.conditions.setState({ isOffline: true });
+  await screen.findByText('Connect to your home network');
+
+  await user.press(await findButton('Tidewalker'));
+
+  expect(await screen.findByText(/^Can't reach the box/)).toBeOnTheScreen();
+});
+
+test('shows the progress of a download, then its game', async () => {
+  const { simulatedBox, user } = await renderLibrary();
+  await user.press(await findButton('A–Z'));
+  expect(await screen.findByText('12.4 of 31 GB')).toBeOnTheScreen();
+
+  simulatedBox.steam.installGame(DOWNLOADING_GAME);
+
+  expect(await findButton('Low Orbit')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('12.4 of 31 GB')).not.toBeOnTheScreen());
+});
+
+test('shows the cached library after a restart while the box is down', async () => {
+  const app = await renderLibrary();
+  await app.simulatedBox.stopAgent();
+
+  await restartOnGames(app);
+
+  expect(await findButton('Ember Ridge')).toBeOnTheScreen();
+});
+
+test('an unchanged library is not transferred again after a restart', async () => {
+  const app = await renderLibrary();
+  app.restartApp();
+  const spy = jest.spyOn(HttpConnection.prototype, 'sendRequest');
+  registerCleanup(() => spy.mockRestore());
+  const findCallIndex = () => spy.mock.calls.findIndex(([{ path }]) => path === '/v1/games');
+
+  await app.user.press(await screen.findByRole('tab', { name: 'Games' }));
+
+  await waitFor(() => expect(findCallIndex()).not.toBe(-1));
+  expect(await spy.mock.results[findCallIndex()].value).toMatchObject({ statusCode: 304 });
+});
+
+test("shows the box's library when the cache cannot be read or written", async () => {
+  const { home, user } = await renderPairedApp();
+  home.conditions.setState({ isDatabaseFailing: true });
+
+  await user.press(screen.getByRole('tab', { name: 'Games' }));
+
+  expect(await findButton('Ember Ridge')).toBeOnTheScreen();
+});
+
+test('a failed first load names the cause and can be retried', async () => {
+  const removeStub = stubAgentResponse('/v1/games', { games: 'none' });
+  await renderPairedApp({ initialTab: 'Games' });
+  await screen.findByText(/an answer that this app can't read/);
+  const retryButton = await findButton('Try again');
+  removeStub();
+
+  fireEvent.press(retryButton);
+
+  expect(await findButton('Ember Ridge')).toBeOnTheScreen();
+});
+
+test.each([
+  ['No games installed', () => undefined],
+  ["Steam isn't installed", ({ pc }) => pc.machine.removeProgram('steam')],
+])('an empty library says "%s"', async (expectedTitle, prepareHome) => {
+  stubAgentResponse('/v1/games', { games: [] });
+
+  await renderPairedApp({ initialTab: 'Games', prepareHome });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('a revoked phone is asked to pair again above its library', async () => {
+  const { simulatedBox } = await renderLibrary();
+
+  simulatedBox.revokeAllDevices();
+
+  expect(await findButton('Pair again')).toBeOnTheScreen();
+  expect(await findButton('Ember Ridge')).toBeOnTheScreen();
+});
+
+test('2,000 games stay virtualized, and a tile below the viewport fetches no cover', async () => {
+  const getRequests = recordAgentRequests('/v1/');
+  await renderLibrary({ prepareHome: ({ pc }) => pc.steam.generateGames(1970) });
+
+  await waitUntil(() => isCoverQueueDrained(getRequests()));
+
+  const tileNames = getTileNames();
+  const coverCount = screen.queryAllByTestId(/^cover-/, { includeHiddenElements: true }).length;
+  expect(screen.getByLabelText('Search 2,000 games')).toBeOnTheScreen();
+  expect(tileNames.length).toBeLessThan(150);
+  expect(coverCount).toBeLessThan(tileNames.length * 0.75);
+});

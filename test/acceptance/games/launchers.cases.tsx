@@ -1,0 +1,131 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { recordAgentRequests } from '../../support/agent/agentRequests';
+import { renderPairedApp } from '../../support/app/renderApp';
+import { pressButton } from '../../support/app/userActions';
+
+async function openLaunchers(user) {
+  await user.press(await screen.findByRole('tab', { name: 'Games' }));
+  await user.press(screen.getByRole('tab', { name: 'Launchers' }));
+}
+
+async function renderEditor(label = '', command = '') {
+  const app = await renderPairedApp();
+  await openLaunchers(app.user);
+  await pressButton('Add launcher');
+  await app.user.paste(await screen.findByLabelText('Name'), label);
+  await app.user.paste(screen.getByLabelText('Command'), command);
+  return app;
+}
+
+async function renderSavedLauncher(command = 'retroarch') {
+  const app = await renderEditor('Emulator', command);
+  await pressButton('Save');
+  return app;
+}
+
+test('an edit replaces the launcher and outlasts a restart', async () => {
+  const { user, restartApp } = await renderSavedLauncher();
+  await pressButton('Edit Emulator');
+  await user.paste(await screen.findByDisplayValue('Emulator'), "Zoë's arcade");
+  await pressButton('Save');
+  await screen.findByRole('button', { name: "Zoë's arcade" });
+
+  restartApp();
+  await openLaunchers(user);
+
+  expect(await screen.findByRole('button', { name: "Zoë's arcade" })).toBeOnTheScreen();
+  expect(screen.queryByText('Emulator')).not.toBeOnTheScreen();
+});
+
+test('a tap starts an allowed launcher', async () => {
+  const { simulatedBox } = await renderSavedLauncher();
+
+  await pressButton('Emulator');
+
+  await waitFor(() => expect(simulatedBox.steam.getRunningAppId()).not.toBeNull());
+});
+
+test('a refused launcher offers its quoted allow command to copy', async () => {
+  await renderSavedLauncher('retroarch --menu');
+  await pressButton('Emulator');
+
+  await pressButton(/^Copy armrest-agent allow/);
+
+  expect(setStringAsync).toHaveBeenCalledWith("armrest-agent allow 'retroarch --menu'");
+});
+
+test('"Try again" sends a refused launcher again', async () => {
+  await renderSavedLauncher('retroarch --menu');
+  const getRunRequests = recordAgentRequests('/v1/launchers/run');
+  await pressButton('Emulator');
+
+  await pressButton('Try again');
+
+  await waitFor(() => expect(getRunRequests()).toHaveLength(2));
+});
+
+test('a launcher whose program is not installed says so', async () => {
+  await renderSavedLauncher('lutris');
+
+  await pressButton('Emulator');
+
+  expect(
+    await screen.findByText("The program for Emulator isn't installed on the box."),
+  ).toBeOnTheScreen();
+});
+
+test('a suggestion fills both fields, and the next one replaces them', async () => {
+  const { user } = await renderEditor();
+
+  await user.press(await screen.findByRole('radio', { name: /RetroArch/ }));
+  await user.press(screen.getByRole('radio', { name: /Kodi/ }));
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Kodi');
+  expect(screen.getByLabelText('Command')).toHaveDisplayValue('flatpak run tv.kodi.Kodi');
+});
+
+test('a suggestion keeps a typed name', async () => {
+  const { user } = await renderEditor('Films');
+
+  await user.press(await screen.findByRole('radio', { name: /Kodi/ }));
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Films');
+});
+
+test('the command field has no autocorrection or capitalization', async () => {
+  await renderEditor();
+
+  expect(screen.getByLabelText('Command').props).toMatchObject({
+    autoCorrect: false,
+    autoCapitalize: 'none',
+  });
+});
+
+test('an empty form shows an error at each field', async () => {
+  await renderEditor();
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a command.')).toBeOnTheScreen();
+});
+
+test('a failed save is reported and keeps the typed text', async () => {
+  const { home } = await renderEditor('Emulator', 'retroarch');
+  home.conditions.setState({ isDatabaseFailing: true });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/^This change couldn't be saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Command')).toHaveDisplayValue('retroarch');
+});
+
+test('going back discards typed text only after a confirmation', async () => {
+  await renderEditor('Emulator');
+
+  await pressButton('Go back');
+  await pressButton('Discard');
+
+  expect(await screen.findByText('No launchers yet')).toBeOnTheScreen();
+});

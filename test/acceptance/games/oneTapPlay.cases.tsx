@@ -1,0 +1,67 @@
+import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
+import { screen, waitFor } from '@testing-library/react-native';
+import { setAppState } from '../../support/app/appLifecycle';
+import { renderAppWithTv } from '../../support/app/renderAppWithTv';
+import { pressButton } from '../../support/app/userActions';
+
+const GAME_NAME = 'Tidewalker';
+const APP_ID = getSimulatedAppId(GAME_NAME);
+
+async function renderGames(tvOptions = {}) {
+  const app = await renderAppWithTv('Games', tvOptions);
+  await screen.findByRole('button', { name: GAME_NAME });
+  return app;
+}
+
+test('a tap while the box is going to sleep waits, wakes it and starts the game', async () => {
+  const { home, user } = await renderGames({ tvName: null });
+  // The box accepts Sleep, but answers until the test takes it down.
+  home.pc.machine.removeAllListeners('powerRequested');
+  await user.press(screen.getByRole('tab', { name: 'Actions' }));
+  await pressButton('Sleep');
+  await pressButton('Put to sleep');
+  await user.press(screen.getByRole('tab', { name: 'Games' }));
+
+  await pressButton(GAME_NAME);
+  await screen.findByText('Waking Living room…');
+  await home.pc.power.shutDownTo('asleep');
+
+  await waitFor(() => expect(home.pc.steam.getRunningAppId()).toBe(APP_ID));
+  expect(home.pc.power.state).toBe('on');
+});
+
+test("marks Google TV's input as unconfirmed and goes on", async () => {
+  const { home } = await renderGames({ tvName: 'googleTv' });
+  home.pc.steam.stopSteam();
+
+  await pressButton(GAME_NAME);
+
+  expect(await screen.findByText('Waiting for Steam…')).toBeOnTheScreen();
+  expect(screen.getByText("Sent, but this TV can't confirm it")).toBeOnTheScreen();
+});
+
+test('a failed step names its cause, and Skip goes on without it', async () => {
+  const { home } = await renderGames();
+  home.webOsTv.clearPairings();
+  await pressButton(GAME_NAME);
+  await screen.findByText(/^The TV has forgotten this phone/);
+
+  await pressButton('Skip');
+
+  await waitFor(() => expect(home.pc.steam.getRunningAppId()).toBe(APP_ID));
+});
+
+test('leaving the app interrupts the sequence, and Retry resumes it', async () => {
+  const { home } = await renderGames();
+  home.pc.steam.stopSteam();
+  await pressButton(GAME_NAME);
+  await screen.findByText('Waiting for Steam…');
+
+  setAppState('background');
+  home.pc.steam.startSteam();
+  setAppState('active');
+  await screen.findByText(/^This was interrupted/);
+  await pressButton('Retry');
+
+  await waitFor(() => expect(home.pc.steam.getRunningAppId()).toBe(APP_ID));
+});

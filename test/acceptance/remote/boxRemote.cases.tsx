@@ -1,0 +1,109 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderPairedApp } from '../../support/app/renderApp';
+import { pressButtons } from '../../support/app/userActions';
+
+function renderRemote(prepareHome?) {
+  return renderPairedApp({ initialTab: 'Remote', prepareHome });
+}
+
+function listTapEdges(button) {
+  return [
+    { button, isPressed: true },
+    { button, isPressed: false },
+  ];
+}
+
+test('sends the ring, Back and Guide as pad buttons', async () => {
+  const { simulatedBox } = await renderRemote();
+
+  await pressButtons('Up', 'Down', 'Left', 'Right', 'OK', 'Back', 'Guide');
+
+  const expectedEdges = ['UP', 'DOWN', 'LEFT', 'RIGHT', 'A', 'B', 'GUIDE'].flatMap(listTapEdges);
+  await waitFor(() => expect(simulatedBox.input.getButtonEdges()).toEqual(expectedEdges));
+});
+
+test('sends Quick menu as A while Guide is held', async () => {
+  const { simulatedBox } = await renderRemote();
+
+  await pressButtons('Quick menu');
+
+  const [guidePress, guideRelease] = listTapEdges('GUIDE');
+  const expectedEdges = [guidePress, ...listTapEdges('A'), guideRelease];
+  await waitFor(() => expect(simulatedBox.input.getButtonEdges()).toEqual(expectedEdges));
+});
+
+test('sends Home as a keyboard key', async () => {
+  const { simulatedBox } = await renderRemote();
+
+  await pressButtons('Home');
+
+  await waitFor(() => expect(simulatedBox.input.getSpecialKeys()).toEqual(['Home']));
+});
+
+test.each([
+  ['Box volume up', '50%', { volumePct: 50, isMuted: false }],
+  ['Box volume down', '40%', { volumePct: 40, isMuted: false }],
+  ['Mute box', 'Muted', { volumePct: 45, isMuted: true }],
+])('"%s" shows %s', async (keyName, expectedText, expectedVolume) => {
+  const { simulatedBox } = await renderRemote();
+
+  await pressButtons(keyName);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(simulatedBox.audio.getVolume()).toEqual(expectedVolume);
+});
+
+test('moves the sound back to HDMI', async () => {
+  const { user, simulatedBox } = await renderRemote(({ pc }) => {
+    pc.audio.setActiveOutput('bluetooth');
+  });
+
+  await pressButtons('Bluetooth');
+  await user.press(await screen.findByRole('radio', { name: 'Digital Stereo (HDMI)' }));
+
+  expect(await screen.findByText('HDMI output')).toBeOnTheScreen();
+  expect(simulatedBox.audio.getActiveOutputName()).toBe('Digital Stereo (HDMI)');
+});
+
+test('says so when the box has no PipeWire', async () => {
+  await renderRemote(({ pc }) => pc.machine.removeProgram('wpctl'));
+
+  expect(await screen.findByText(/needs PipeWire/)).toBeOnTheScreen();
+});
+
+test('says so when the volume cannot be read', async () => {
+  await renderRemote(({ pc }) => pc.machine.installProgram('pw-dump', () => ({ exitCode: 1 })));
+
+  expect(await screen.findByText(/isn't reporting its volume/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Next track', 'Night Ferry'],
+  ['Previous track', 'Salt and Static'],
+])('"%s" shows the new title', async (keyName, expectedTitle) => {
+  await renderRemote(({ pc }) => pc.audio.startMediaPlayer());
+
+  await pressButtons(keyName);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('pauses a media player that started after the screen opened', async () => {
+  const { simulatedBox } = await renderRemote();
+  await screen.findByText('45%');
+  const player = simulatedBox.audio.startMediaPlayer();
+
+  await pressButtons('Pause');
+
+  expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  expect(player.isPlaying).toBe(false);
+});
+
+test('disables the keys of a revoked box', async () => {
+  const { simulatedBox } = await renderRemote();
+
+  simulatedBox.revokeAllDevices();
+
+  expect(await screen.findByText('This phone is no longer paired')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'OK' })).toBeDisabled();
+});

@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp, renderPairedApp } from '../../support/app/renderApp';
+import { pressButtons } from '../../support/app/userActions';
+import { seedPairedTv } from '../../support/phone/seedTv';
+
+function openTvDetails(tvName = 'LG OLED') {
+  return pressButtons('Settings', 'TVs', tvName);
+}
+
+async function renderTvDetails(linkedInputId?: string) {
+  let savedTv;
+  const app = await renderPairedApp({
+    async prepareHome(home, phone) {
+      savedTv = await seedPairedTv(phone, await home.webOsTv.start(), linkedInputId);
+    },
+  });
+  await openTvDetails();
+  return { ...app, savedTv };
+}
+
+test('adds a TV from Settings before any box is paired', async () => {
+  await renderApp({ prepareHome: (home) => home.webOsTv.start() });
+
+  await pressButtons('Settings', 'TVs', 'Add TV', 'LG OLED');
+
+  expect(await screen.findByText('On · HDMI 2 · Volume 18')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pair a box' })).toBeOnTheScreen();
+});
+
+test('keeps the linked box and its input across a restart', async () => {
+  const { user, restartApp } = await renderTvDetails();
+
+  await user.press(await screen.findByRole('radio', { name: 'Living room' }));
+  await user.press(await screen.findByRole('radio', { name: 'HDMI 3' }));
+  await screen.findByRole('radio', { name: 'HDMI 3', checked: true });
+  restartApp();
+  await openTvDetails();
+
+  expect(await screen.findByRole('radio', { name: 'HDMI 3' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Living room' })).toBeChecked();
+});
+
+test('unlinks the box', async () => {
+  const { user } = await renderTvDetails('HDMI_2');
+
+  await user.press(await screen.findByRole('radio', { name: 'None' }));
+
+  await screen.findByRole('radio', { name: 'None', checked: true });
+  expect(screen.queryByText('Which input is Living room on?')).not.toBeOnTheScreen();
+});
+
+test('shows no link that could not be saved', async () => {
+  const { user, home } = await renderTvDetails();
+  home.conditions.setState({ isDatabaseFailing: true });
+
+  await user.press(await screen.findByRole('radio', { name: 'Living room' }));
+
+  expect(await screen.findByText(/couldn't be saved/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'None' })).toBeChecked();
+});
+
+test('keeps a new name across a restart', async () => {
+  const { user, restartApp } = await renderTvDetails();
+
+  await pressButtons('Rename');
+  await user.paste(await screen.findByLabelText('Name'), "Zoë's TV");
+  await pressButtons('Save');
+  await screen.findByRole('heading', { name: "Zoë's TV" });
+  restartApp();
+  await openTvDetails("Zoë's TV");
+
+  expect(await screen.findByRole('heading', { name: "Zoë's TV" })).toBeOnTheScreen();
+});
+
+test('deletes a TV with its key', async () => {
+  const { phone, savedTv } = await renderTvDetails('HDMI_2');
+
+  await pressButtons('Delete', 'Delete TV');
+
+  expect(await screen.findByText('No TV yet')).toBeOnTheScreen();
+  expect(await phone.platform.keychain.getSecret(savedTv.clientKeyRef)).toBeNull();
+});
+
+test('keeps the link of a TV that is paired again at a new address', async () => {
+  const { home } = await renderTvDetails('HDMI_3');
+  home.webOsTv.setIp('127.0.1.77');
+  await screen.findByText('Off or unreachable');
+
+  await pressButtons('Pair again', 'LG OLED');
+
+  expect(await screen.findByText('On · HDMI 2 · Volume 18')).toBeOnTheScreen();
+  expect(screen.getByText('LG webOS · 127.0.1.77')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'HDMI 3' })).toBeChecked();
+});

@@ -1,0 +1,150 @@
+import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
+import { screen, waitFor } from '@testing-library/react-native';
+import { setAppState } from '../../support/app/appLifecycle';
+import { renderPairedApp } from '../../support/app/renderApp';
+import { pressButtons } from '../../support/app/userActions';
+
+const ADDRESS_LABEL = "TV's IP address";
+const CODE_LABEL = 'Code shown on your TV';
+
+async function renderAddTv() {
+  const app = await renderPairedApp({
+    initialTab: 'Remote',
+    prepareHome({ webOsTv, googleTv }, { platform }) {
+      webOsTv.prompt.automaticAnswer = 'ignore';
+      return Promise.all([
+        webOsTv.start(),
+        googleTv.start(),
+        seedGoogleTvIdentity(platform.keychain),
+      ]);
+    },
+  });
+  await pressButtons('Add TV');
+  return app;
+}
+
+async function renderWebOsPrompt() {
+  const app = await renderAddTv();
+  await pressButtons('LG OLED');
+  await screen.findByText('Accept on your TV');
+  return { ...app, prompt: app.home.webOsTv.prompt };
+}
+
+async function renderCodeForm() {
+  const app = await renderAddTv();
+  await pressButtons('Bedroom TV');
+  await screen.findByLabelText(CODE_LABEL);
+  return { ...app, code: app.home.googleTv.pairingCode };
+}
+
+async function submitField(user, label, text) {
+  await user.paste(screen.getByLabelText(label), text);
+  await pressButtons('Pair');
+}
+
+/** The first two characters are the checksum, so the phone itself refuses the result. */
+function changeFirstCharacter(code) {
+  return (Number.parseInt(code[0], 16) ^ 1).toString(16) + code.slice(1);
+}
+
+test('adds an LG TV once its prompt is accepted, and controls it', async () => {
+  const { prompt } = await renderWebOsPrompt();
+
+  prompt.accept();
+  await screen.findByText('Box on this TV');
+  await pressButtons('Go back', 'TV volume up');
+
+  expect(await screen.findByText('On · HDMI 2 · Volume 19')).toBeOnTheScreen();
+});
+
+test('adds a Google TV with its code in lowercase, and controls it', async () => {
+  const { user, code } = await renderCodeForm();
+
+  await submitField(user, CODE_LABEL, ` ${code.toLowerCase()} `);
+  await screen.findByText('Box on this TV');
+  await pressButtons('Go back', 'TV volume up');
+
+  expect(await screen.findByText('On · Volume 19')).toBeOnTheScreen();
+});
+
+test('reports a wrong code and then accepts the right one', async () => {
+  const { user, code } = await renderCodeForm();
+
+  await submitField(user, CODE_LABEL, changeFirstCharacter(code));
+
+  expect(await screen.findByText("That code doesn't match the one on the TV.")).toBeOnTheScreen();
+  await submitField(user, CODE_LABEL, code);
+  expect(await screen.findByText('Box on this TV')).toBeOnTheScreen();
+});
+
+test('states the format of a malformed code', async () => {
+  const { user } = await renderCodeForm();
+
+  await submitField(user, CODE_LABEL, '12345');
+
+  expect(await screen.findByText(/^The code has six characters/)).toBeOnTheScreen();
+});
+
+test('reports a code dialog that was cancelled on the TV', async () => {
+  const { home } = await renderCodeForm();
+
+  home.googleTv.cancelPairing();
+
+  expect(await screen.findByText(/^Pairing was cancelled on the TV/)).toBeOnTheScreen();
+});
+
+test('reports a denied prompt', async () => {
+  const { prompt } = await renderWebOsPrompt();
+
+  prompt.deny();
+
+  expect(await screen.findByText(/^The request was declined on the TV/)).toBeOnTheScreen();
+});
+
+test('reports the wrong kind and offers to pair as the right one', async () => {
+  const { user, home } = await renderAddTv();
+
+  await user.press(screen.getByRole('tab', { name: 'Google TV' }));
+  await submitField(user, ADDRESS_LABEL, home.webOsTv.ip);
+
+  expect(await screen.findByText(/belongs to an LG TV, not a Google TV/)).toBeOnTheScreen();
+  await pressButtons('Pair as LG webOS');
+  expect(await screen.findByText('Accept on your TV')).toBeOnTheScreen();
+});
+
+test.each([
+  ['127.0.1.99', /^Can't reach the TV/],
+  ['127.0.1', /doesn't look like an IP address/],
+])('reports the unusable address %s and keeps its text', async (address, expectedMessage) => {
+  const { user } = await renderAddTv();
+
+  await submitField(user, ADDRESS_LABEL, address);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByLabelText(ADDRESS_LABEL)).toHaveDisplayValue(address);
+});
+
+test('reports a key that could not be saved', async () => {
+  const { home, prompt } = await renderWebOsPrompt();
+  home.conditions.setState({ isKeychainFailing: true });
+
+  prompt.accept();
+
+  expect(await screen.findByText(/couldn't be saved/)).toBeOnTheScreen();
+});
+
+test.each(['Cancel', 'Go back'])('"%s" removes the prompt from the TV', async (buttonName) => {
+  const { prompt } = await renderWebOsPrompt();
+
+  await pressButtons(buttonName);
+
+  await waitFor(() => expect(prompt.isVisible).toBe(false));
+});
+
+test('reports a pairing that ended when the app moved to the background', async () => {
+  await renderWebOsPrompt();
+
+  setAppState('background');
+
+  expect(await screen.findByText(/^That was interrupted/)).toBeOnTheScreen();
+});

@@ -1,0 +1,138 @@
+import {
+  DISPLAY_MANAGER_UNIT,
+  GAME_MODE_UNIT,
+} from '@armrest/dev/simulatedBox/systemd/unitCatalog';
+import { screen } from '@testing-library/react-native';
+import { renderAppWithTv } from '../../support/app/renderAppWithTv';
+import { pressButton, pressButtons } from '../../support/app/userActions';
+
+const ALL_PASSED = 'Everything looks fine';
+const RESTART_BUTTONS = ['Restart display session', 'Restart session'];
+
+async function openCheck(injectFault = undefined, tvOptions = {}) {
+  const app = await renderAppWithTv('Dashboard', tvOptions);
+  await injectFault?.(app.home);
+  await pressButton('Why is my TV black?');
+  return app;
+}
+
+test.each([
+  ["The box isn't answering", ({ pc }) => pc.power.shutDownTo('asleep'), ['Wake Living room']],
+  ['The TV is off', ({ webOsTv }) => webOsTv.setState({ power: 'standby' }), ['Turn on the TV']],
+  [
+    'The TV seems to be off',
+    ({ webOsTv }) => webOsTv.setState({ power: 'off' }),
+    ['Turn on the TV'],
+  ],
+  [
+    'The TV is on another input',
+    ({ webOsTv }) => webOsTv.setState({ inputId: 'HDMI_1' }),
+    ['Switch to HDMI 2'],
+  ],
+  [
+    "The box isn't sending a picture",
+    ({ pc }) => pc.hardware.setConnectorDisabled(true),
+    RESTART_BUTTONS,
+  ],
+  [
+    'The display manager has stopped',
+    ({ pc }) => pc.systemd.setUnitState(DISPLAY_MANAGER_UNIT, 'failed'),
+    RESTART_BUTTONS,
+  ],
+  [
+    'The display manager keeps crashing',
+    ({ pc }) => pc.systemd.setUnitState(DISPLAY_MANAGER_UNIT, 'crash-looping'),
+    RESTART_BUTTONS,
+  ],
+  [
+    'Game Mode has crashed',
+    ({ pc }) => pc.systemd.setUnitState(GAME_MODE_UNIT, 'failed'),
+    RESTART_BUTTONS,
+  ],
+  [
+    'Game Mode keeps crashing',
+    ({ pc }) => pc.systemd.setUnitState(GAME_MODE_UNIT, 'crash-looping'),
+    RESTART_BUTTONS,
+  ],
+  ['Nothing is running on screen', ({ pc }) => pc.systemd.setSession('unknown'), RESTART_BUTTONS],
+])('finds "%s", and every check passes after its fix', async (cause, injectFault, fixButtons) => {
+  await openCheck(injectFault);
+  expect(await screen.findByText(cause)).toBeOnTheScreen();
+
+  await pressButtons(...fixButtons);
+
+  expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
+});
+
+test('finds an unplugged cable, and notices by itself when it is plugged in', async () => {
+  const { simulatedBox } = await openCheck(({ pc }) => pc.hardware.setCableUnplugged(true));
+  expect(await screen.findByText("The box doesn't see the TV")).toBeOnTheScreen();
+
+  simulatedBox.hardware.setCableUnplugged(false);
+
+  expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
+});
+
+test('blames a full disk for a crash loop, and opens the desktop to free space', async () => {
+  const { simulatedBox } = await openCheck(({ pc }) => {
+    pc.hardware.setHomeNearlyFull(true);
+    pc.systemd.setUnitState(GAME_MODE_UNIT, 'crash-looping');
+  });
+  expect(await screen.findByText("The box's disk is full")).toBeOnTheScreen();
+
+  await pressButtons('Switch to Desktop', 'Go to Desktop');
+  await screen.findByText('The desktop is running');
+  simulatedBox.hardware.setHomeNearlyFull(false);
+  await pressButton('Check again');
+
+  expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
+});
+
+test("links to the failing unit's error lines", async () => {
+  await openCheck(({ pc }) => pc.systemd.setUnitState(DISPLAY_MANAGER_UNIT, 'failed'));
+
+  await pressButton('Show the error lines');
+
+  expect(await screen.findByText(/sddm.service: Failed with result/)).toBeOnTheScreen();
+});
+
+test('a tap on another failed check shows that cause', async () => {
+  await openCheck(({ pc, webOsTv }) => {
+    webOsTv.setState({ power: 'off' });
+    pc.hardware.setCableUnplugged(true);
+  });
+  await screen.findByText('The TV seems to be off');
+
+  await pressButton(/^Cable and picture/);
+
+  expect(await screen.findByText("The box doesn't see the TV")).toBeOnTheScreen();
+});
+
+test.each([
+  ['no TV is linked', { tvName: null }, /^2 checks couldn't be made/],
+  ['no input is chosen', { linkedInputId: null }, /^One check couldn't be made/],
+  ['the TV reports no input', { tvName: 'googleTv' }, /^One check couldn't be made/],
+])('does not report success when %s', async (_condition, tvOptions, expectedMessage) => {
+  await openCheck(undefined, tvOptions);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('says that the session was not checked when systemd does not answer', async () => {
+  await openCheck(({ pc }) => pc.systemd.setProgramHung('systemctl', true));
+
+  expect(await screen.findByLabelText(/^Display session.*couldn't read this$/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Connect to your home network', ({ conditions }) => conditions.setState({ isOffline: true })],
+  ['This phone is no longer paired', ({ pc }) => pc.revokeAllDevices()],
+])('shows "%s" in place of a verdict', async (expectedTitle, injectFault) => {
+  const { home } = await openCheck();
+  await screen.findByText(ALL_PASSED);
+
+  injectFault(home);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  expect(screen.queryByText(ALL_PASSED)).not.toBeOnTheScreen();
+});

@@ -1,0 +1,84 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderPairedApp } from '../../support/app/renderApp';
+import { renderAppWithTv } from '../../support/app/renderAppWithTv';
+import { pressButton } from '../../support/app/userActions';
+import { waitUntil } from '../../support/waitUntil';
+
+const TV_OFFER = { name: /^Turn off the TV too/ };
+
+test('promises waking when Wake-on-LAN is on', async () => {
+  await renderAppWithTv('Actions', { tvName: null });
+  await screen.findByText('Wake it again from this phone');
+
+  await pressButton('Sleep');
+
+  expect(await screen.findByText('You can wake it from this phone')).toBeOnTheScreen();
+});
+
+test('says that Wake-on-LAN is off, with the command that turns it on', async () => {
+  const { user } = await renderPairedApp({
+    initialTab: 'Actions',
+    prepareHome: ({ pc }) => pc.hardware.setWakeOnLanEnabled(false),
+  });
+
+  await user.press(await screen.findByText("This phone can't wake it yet"));
+
+  expect(await screen.findByText("You'll need its power button")).toBeOnTheScreen();
+  expect(screen.getByText('armrest-agent setup')).toBeOnTheScreen();
+});
+
+test('Sleep also turns off the TV that shows the box', async () => {
+  const { home } = await renderAppWithTv('Actions');
+  await pressButton('Sleep');
+  await screen.findByRole('switch', TV_OFFER);
+
+  await pressButton('Put to sleep');
+
+  await waitFor(() => expect(home.webOsTv.getState().power).toBe('off'));
+  expect(home.pc.power.state).toBe('asleep');
+});
+
+test('Power off also turns off the TV that shows the box', async () => {
+  const { home } = await renderAppWithTv('Actions');
+  await pressButton('Power off');
+  await screen.findByRole('switch', TV_OFFER);
+
+  await pressButton('Continue');
+  await pressButton('Yes, power off');
+
+  await waitFor(() => expect(home.webOsTv.getState().power).toBe('off'));
+});
+
+test('leaves the TV on when the offer is declined', async () => {
+  const { home, user } = await renderAppWithTv('Actions');
+  await pressButton('Sleep');
+
+  await user.press(await screen.findByRole('switch', TV_OFFER));
+  await screen.findByRole('switch', { ...TV_OFFER, checked: false });
+  await pressButton('Put to sleep');
+
+  await waitUntil(() => home.pc.power.state === 'asleep' && home.webOsTv.openSocketCount === 0);
+  expect(home.webOsTv.getState().power).toBe('on');
+});
+
+test('leaves the TV on when the box refuses to sleep', async () => {
+  const { home } = await renderAppWithTv('Actions');
+  home.pc.systemd.setPolkitDenied(true);
+  await pressButton('Sleep');
+  await screen.findByRole('switch', TV_OFFER);
+
+  await pressButton('Put to sleep');
+
+  await waitUntil(() => home.webOsTv.openSocketCount === 0);
+  expect(home.webOsTv.getState().power).toBe('on');
+});
+
+test('withdraws the offer when the TV shows another input', async () => {
+  const { home } = await renderAppWithTv('Actions');
+  await pressButton('Sleep');
+  await screen.findByRole('switch', TV_OFFER);
+
+  home.webOsTv.setState({ inputId: 'HDMI_1' });
+
+  await waitFor(() => expect(screen.queryByRole('switch', TV_OFFER)).not.toBeOnTheScreen());
+});
