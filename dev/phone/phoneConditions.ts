@@ -7,6 +7,8 @@ export interface PhoneConditions {
   isLocalNetworkDenied: boolean;
   isDatabaseFailing: boolean;
   isKeychainFailing: boolean;
+  /** Reading one of these items fails, as when Android's Keystore cannot decrypt it. */
+  unreadableKeychainKeys: string[];
   clockOffsetMs: number;
   /** The scanner shows one button per code; a press scans it. */
   visibleQrCodes: { label: string; text: string }[];
@@ -24,6 +26,7 @@ export function createPhoneConditions(): PhoneConditionsStore {
     isLocalNetworkDenied: false,
     isDatabaseFailing: false,
     isKeychainFailing: false,
+    unreadableKeychainKeys: [],
     clockOffsetMs: 0,
     visibleQrCodes: [],
     isStoreUnavailable: false,

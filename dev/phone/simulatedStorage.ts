@@ -30,8 +30,16 @@ export function createSimulatedKeychain(
 ): Keychain {
   const runOperation = <T>(operation: () => T) =>
     runUnlessFailing(conditions, 'isKeychainFailing', operation);
+
+  function readItem(key: string): string | null {
+    if (conditions.getState().unreadableKeychainKeys.includes(key)) {
+      throw new Error(`Keychain item cannot be decrypted: key=${key}`);
+    }
+    return storage.getItem(`keychain.${key}`);
+  }
+
   return {
-    getSecret: (key) => runOperation(() => storage.getItem(`keychain.${key}`)),
+    getSecret: (key) => runOperation(() => readItem(key)),
     setSecret: (key, value) => runOperation(() => storage.setItem(`keychain.${key}`, value)),
     deleteSecret: (key) => runOperation(() => storage.removeItem(`keychain.${key}`)),
   };

@@ -52,12 +52,17 @@ function listProfileValues(profile: AgentProfile): SqlValue[] {
   ];
 }
 
-export function insertBox(database: SqlDatabase, box: Box): Promise<void> {
+/** Inserts `box`, or replaces the pairing of the stored box that has its id and keeps that box's data. */
+export function upsertPairedBox(database: SqlDatabase, box: Box, pairedAt: string): Promise<void> {
+  const { id, name, createdAt, certFingerprint, tokenRef } = box;
   return database.runStatement(
-    `INSERT INTO boxes (id, name, certFingerprint, tokenRef, createdAt,
+    `INSERT INTO boxes (id, name, createdAt, certFingerprint, tokenRef, lastSeenAt,
        hostname, serviceName, lastIp, port, agentVersion, capabilities, macAddresses)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [box.id, box.name, box.certFingerprint, box.tokenRef, box.createdAt, ...listProfileValues(box)],
+     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10, ?11, ?12, ?13)
+     ON CONFLICT (id) DO UPDATE SET isRevoked = 0, certFingerprint = ?4, tokenRef = ?5,
+       lastSeenAt = ?6, hostname = ?7, serviceName = ?8, lastIp = ?9, port = ?10,
+       agentVersion = ?11, capabilities = ?12, macAddresses = ?13`,
+    [id, name, createdAt, certFingerprint, tokenRef, pairedAt, ...listProfileValues(box)],
   );
 }
 

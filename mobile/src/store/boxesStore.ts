@@ -2,12 +2,11 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import {
   deleteBoxRow,
-  insertBox,
   selectBoxes,
   updateActiveBox,
   updateBoxName,
-  updateBoxPresence,
   updateBoxProfile,
+  upsertPairedBox,
 } from '../database/boxes.repository';
 import { replaceWatchedUnits, selectWatchedUnits } from '../database/watchedServices.repository';
 import type { PlatformServices } from '../platform/platform.types';
@@ -15,24 +14,26 @@ import type { SqlDatabase } from '../platform/storage.types';
 import { createAgentClient } from '../services/agent/agentClient';
 import type { AgentClient } from '../services/agent/agentClient.types';
 import { revokePairing } from '../services/agent/api/pairing.api';
-import { createBox } from '../services/boxes/createBox';
+import { createBox, createTokenRef } from '../services/boxes/createBox';
+import { readSecret } from '../services/keychain/readSecret';
 import type { AgentProfile, Box, BoxPresence, PairedAgent } from '../types/box.types';
 import { omitKey } from '../utils/omitKey';
 import { runBestEffort } from '../utils/runBestEffort';
 import type { TelemetryState } from './telemetryStore';
 
+/** A method that rejects has changed nothing, in memory or in storage, unless it says otherwise. */
 export interface BoxesState {
   boxes: Box[];
   activeBoxId: string | null;
   agentClients: Record<string, AgentClient>;
   /** Scoped units by box id. A box has no entry until its default units are known. */
   watchedUnits: Record<string, string[]>;
-  /** Activates the box. A known fingerprint updates that box and keeps its name and data. */
+  /** Activates the box. A known box keeps its name and data, and its earlier token is revoked. */
   savePairedAgent: (pairedAgent: PairedAgent) => Promise<{ box: Box; isNewBox: boolean }>;
+  /** Applies `changes` even when it rejects, because they describe the agent as it is now. */
   updateAgentProfile: (boxId: string, changes: Partial<AgentProfile>) => Promise<void>;
   renameBox: (boxId: string, name: string) => Promise<void>;
   activateBox: (boxId: string) => void;
-  /** Applies `units` at once. Rejects when they could not be saved. */
   setWatchedUnits: (boxId: string, units: string[]) => Promise<void>;
   deleteBox: (box: Box) => Promise<void>;
 }
@@ -67,16 +68,19 @@ export async function createBoxesStore({
     async savePairedAgent({ token, ...profile }) {
       const now = new Date(platform.getTimeMs()).toISOString();
       const knownBox = get().boxes.find((box) => box.certFingerprint === profile.certFingerprint);
-      const box = knownBox ? { ...knownBox, ...profile } : createBox(profile, now);
-      const presence = { isRevoked: false, lastSeenAt: now };
-      await platform.keychain.setSecret(box.tokenRef, token);
-      if (knownBox) await updateBoxProfile(database, box.id, profile);
-      else await insertBox(database, box);
-      await updateBoxPresence(database, box.id, presence);
+      const box = knownBox
+        ? { ...knownBox, ...profile, tokenRef: createTokenRef() }
+        : createBox(profile, now);
+      await storePairing(box, token, now);
 
-      attachAgentClient(box, token, presence);
-      if (knownBox) mergeIntoBox(box.id, profile);
-      else set({ boxes: [...get().boxes, box] });
+      const previousClient = get().agentClients[box.id];
+      attachAgentClient(box, token, { isRevoked: false, lastSeenAt: now });
+      if (knownBox) {
+        mergeIntoBox(box.id, box);
+        discardToken(knownBox.tokenRef, previousClient);
+      } else {
+        set({ boxes: [...get().boxes, box] });
+      }
       get().activateBox(box.id);
       return { box, isNewBox: !knownBox };
     },
@@ -98,18 +102,16 @@ export async function createBoxesStore({
       runBestEffort(updateActiveBox(database, boxId));
     },
 
-    setWatchedUnits(boxId, units) {
+    async setWatchedUnits(boxId, units) {
+      await replaceWatchedUnits(database, boxId, units);
       set({ watchedUnits: { ...get().watchedUnits, [boxId]: units } });
-      return replaceWatchedUnits(database, boxId, units);
     },
 
     async deleteBox({ id: boxId, tokenRef }) {
-      await platform.keychain.deleteSecret(tokenRef);
       await deleteBoxRow(database, boxId);
 
       const { activeBoxId, agentClients } = get();
-      const client = agentClients[boxId];
-      if (client) runBestEffort(revokePairing(client).finally(() => client.closeConnections()));
+      discardToken(tokenRef, agentClients[boxId]);
       runBestEffort(platform.fileCache.deleteDirectory(boxId));
 
       const boxes = get().boxes.filter(({ id }) => id !== boxId);
@@ -123,6 +125,23 @@ export async function createBoxesStore({
       queryClient.removeQueries({ queryKey: [boxId] });
     },
   }));
+
+  /** Deletes a token that no stored box refers to, and has `client`, which holds it, revoke it. */
+  function discardToken(tokenRef: string, client: AgentClient | undefined): void {
+    runBestEffort(platform.keychain.deleteSecret(tokenRef));
+    if (client) runBestEffort(revokePairing(client).finally(() => client.closeConnections()));
+  }
+
+  /** The new token has a keychain entry of its own, so a failure leaves a known box as it was. */
+  async function storePairing(box: Box, token: string, pairedAt: string): Promise<void> {
+    try {
+      await platform.keychain.setSecret(box.tokenRef, token);
+      await upsertPairedBox(database, box, pairedAt);
+    } catch (error) {
+      discardToken(box.tokenRef, createAgentClient({ platform, token, getEndpoint: () => box }));
+      throw error;
+    }
+  }
 
   function mergeIntoBox(boxId: string, changes: Partial<Box>): void {
     store.setState(({ boxes }) => ({
@@ -154,7 +173,7 @@ export async function createBoxesStore({
 
   await Promise.all(
     storedBoxes.map(async ({ box, presence }) => {
-      attachAgentClient(box, await platform.keychain.getSecret(box.tokenRef), presence);
+      attachAgentClient(box, await readSecret(platform.keychain, box.tokenRef), presence);
     }),
   );
   return store;

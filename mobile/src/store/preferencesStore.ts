@@ -2,9 +2,14 @@ import { createStore, type StoreApi } from 'zustand';
 import { selectPreferences, upsertPreferences } from '../database/preferences.repository';
 import type { SqlDatabase } from '../platform/storage.types';
 import type { Preferences } from '../types/preferences.types';
+import { runBestEffort } from '../utils/runBestEffort';
+
+// These select a view. They apply even when they cannot be saved, so that a full disk cannot lock
+// the user in the large pad or out of the trackpad.
+const VIEW_PREFERENCE_NAMES = ['controllerMode', 'largePad', 'gameOrder'];
 
 export interface PreferencesState extends Preferences {
-  /** Applies `changes` at once. Rejects when they could not be saved. */
+  /** Rejects, and applies nothing, when a setting in `changes` cannot be saved. */
   updatePreferences: (changes: Partial<Preferences>) => Promise<void>;
 }
 
@@ -14,9 +19,13 @@ export async function createPreferencesStore(
   const preferences = await selectPreferences(database);
   return createStore<PreferencesState>((set) => ({
     ...preferences,
-    updatePreferences(changes) {
+    async updatePreferences(changes) {
+      const isViewChange = Object.keys(changes).every((name) =>
+        VIEW_PREFERENCE_NAMES.includes(name),
+      );
+      if (isViewChange) runBestEffort(upsertPreferences(database, changes));
+      else await upsertPreferences(database, changes);
       set(changes);
-      return upsertPreferences(database, changes);
     },
   }));
 }

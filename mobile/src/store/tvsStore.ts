@@ -105,8 +105,8 @@ export async function createTvsStore(
     },
 
     async deleteTv({ id: tvId, clientKeyRef }) {
-      await platform.keychain.deleteSecret(clientKeyRef);
       await deleteTvRow(database, tvId);
+      runBestEffort(platform.keychain.deleteSecret(clientKeyRef));
       const { tvs, tvClients } = get();
       tvClients[tvId]?.close();
       set({ tvs: tvs.filter(({ id }) => id !== tvId), tvClients: omitKey(tvClients, tvId) });

@@ -6,9 +6,12 @@ export function stripLocalSuffix(hostname: string): string {
   return hostname.replace(/\.local$/i, '');
 }
 
+export function createTokenRef(): string {
+  return `box-token.${createUuid()}`;
+}
+
 /** A new box, named after its hostname. */
 export function createBox(profile: AgentProfile, createdAt: string): Box {
-  const id = createUuid();
   const name = stripLocalSuffix(profile.hostname).slice(0, MAX_NAME_LENGTH);
-  return { ...profile, id, name, tokenRef: `box-token.${id}`, createdAt };
+  return { ...profile, id: createUuid(), name, tokenRef: createTokenRef(), createdAt };
 }

@@ -1,0 +1,111 @@
+import { createAppRuntime, type AppRuntime } from '@armrest/mobile/src/runtime/appRuntime';
+import { pairWithAgent } from '@armrest/mobile/src/services/pairing/pairing.service';
+import { KeychainUnavailableError } from '@armrest/mobile/src/services/keychain/readSecret';
+import { createTestHome } from '../support/createTestHome';
+import { createTestPhone, seedPairedBox } from '../support/phone/seedPhone';
+import { seedPairedTv } from '../support/phone/seedTv';
+import { waitUntil } from '../support/waitUntil';
+
+async function startPairedPhone() {
+  const home = createTestHome();
+  await home.startBox(home.pc);
+  const phone = createTestPhone(home);
+  const boxId = await seedPairedBox(phone, home.pc, 'Living room');
+  return { home, phone, boxId, startRuntime: () => createAppRuntime(phone.platform) };
+}
+
+async function pairBox({ platform }, simulatedBox) {
+  const { ip, port, code } = await simulatedBox.openPairing();
+  return pairWithAgent(platform, { ip, port }, code);
+}
+
+async function pollStatus({ pollBox, telemetryStore }: AppRuntime, boxId: string) {
+  await pollBox(boxId);
+  return telemetryStore.getState().liveStates[boxId].status;
+}
+
+function readStores({ boxesStore, preferencesStore, tvsStore }: AppRuntime) {
+  return { ...boxesStore.getState(), ...preferencesStore.getState(), ...tvsStore.getState() };
+}
+
+test.each([
+  ['deleting a box', ({ deleteBox, boxes }) => deleteBox(boxes[0])],
+  ['deleting a TV', ({ deleteTv, tvs }) => deleteTv(tvs[0])],
+  ['renaming a box', ({ renameBox, boxes }) => renameBox(boxes[0].id, 'Office')],
+  ['watching a unit', ({ setWatchedUnits, boxes }) => setWatchedUnits(boxes[0].id, ['a.service'])],
+  ['disabling haptics', ({ updatePreferences }) => updatePreferences({ haptics: false })],
+  ['setting the interval', ({ updatePreferences }) => updatePreferences({ pollSeconds: 9 })],
+])('%s changes neither state nor storage when the database fails', async (_title, applyChange) => {
+  const { home, phone, startRuntime } = await startPairedPhone();
+  await home.webOsTv.start();
+  await seedPairedTv(phone, home.webOsTv);
+  const runtime = await startRuntime();
+  const initialState = readStores(runtime);
+  const initialEntries = new Map(phone.storageEntries);
+  home.conditions.setState({ isDatabaseFailing: true });
+
+  await expect(applyChange(initialState)).rejects.toThrow('isDatabaseFailing');
+
+  expect(readStores(runtime)).toEqual(initialState);
+  expect(phone.storageEntries).toEqual(initialEntries);
+});
+
+describe.each(['isDatabaseFailing', 'isKeychainFailing'])('a pairing with %s', (conditionName) => {
+  async function failToSavePairing(boxName: 'pc' | 'handheld') {
+    const pairedPhone = await startPairedPhone();
+    const { home, phone, startRuntime } = pairedPhone;
+    await home.startBox(home.handheld);
+    const { savePairedAgent } = (await startRuntime()).boxesStore.getState();
+    const initialEntries = new Map(phone.storageEntries);
+    const pairedAgent = await pairBox(phone, home[boxName]);
+    home.conditions.setState({ [conditionName]: true });
+    await expect(savePairedAgent(pairedAgent)).rejects.toThrow(conditionName);
+    home.conditions.setState({ [conditionName]: false });
+    return { ...pairedPhone, initialEntries };
+  }
+
+  test('leaves no token on the phone or on the box', async () => {
+    const { home, phone, initialEntries } = await failToSavePairing('handheld');
+
+    await waitUntil(() => home.handheld.agent.listDevices().length === 0);
+    expect(phone.storageEntries).toEqual(initialEntries);
+  });
+
+  test("keeps a known box's earlier token valid", async () => {
+    const { home, boxId, startRuntime } = await failToSavePairing('pc');
+
+    await waitUntil(() => home.pc.agent.listDevices().length === 1);
+    expect(await pollStatus(await startRuntime(), boxId)).toBe('online');
+  });
+});
+
+test('pairing a known box again revokes and deletes its earlier token', async () => {
+  const { home, phone, boxId, startRuntime } = await startPairedPhone();
+  const { savePairedAgent, boxes } = (await startRuntime()).boxesStore.getState();
+
+  await savePairedAgent(await pairBox(phone, home.pc));
+
+  await waitUntil(() => home.pc.agent.listDevices().length === 1);
+  expect(await phone.platform.keychain.getSecret(boxes[0].tokenRef)).toBeNull();
+  expect(await pollStatus(await startRuntime(), boxId)).toBe('online');
+});
+
+test('an unreadable token affects only its box', async () => {
+  const { home, phone, boxId, startRuntime } = await startPairedPhone();
+  await home.startBox(home.handheld);
+  const otherBoxId = await seedPairedBox(phone, home.handheld, 'Deck');
+  const [{ tokenRef }] = (await startRuntime()).boxesStore.getState().boxes;
+  home.conditions.setState({ unreadableKeychainKeys: [tokenRef] });
+
+  const runtime = await startRuntime();
+
+  expect(await pollStatus(runtime, boxId)).toBe('revoked');
+  expect(await pollStatus(runtime, otherBoxId)).toBe('online');
+});
+
+test('an unavailable keychain fails the startup instead of unpairing every box', async () => {
+  const { home, startRuntime } = await startPairedPhone();
+  home.conditions.setState({ isKeychainFailing: true });
+
+  await expect(startRuntime()).rejects.toThrow(KeychainUnavailableError);
+});
