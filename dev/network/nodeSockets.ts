@@ -8,6 +8,11 @@ import type { SimulatedNetwork } from './simulatedNetwork';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
+interface SocketAddress {
+  host: string;
+  port: number;
+}
+
 async function openByteSocket(
   nodeSocket: net.Socket,
   readyEventName: 'connect' | 'secureConnect',
@@ -39,14 +44,25 @@ async function openByteSocket(
 
 /** Real TCP and TLS sockets that reach only the addresses registered on `network`. */
 export function createNodeSockets(network: SimulatedNetwork): SocketFactory {
+  return createRoutedSockets(({ host, port }) => ({
+    host: LOOPBACK_ADDRESS,
+    port: network.getLoopbackPort(host, port),
+  }));
+}
+
+/** Real TCP and TLS sockets that connect to the address that `routeAddress` returns. */
+export function createRoutedSockets(
+  routeAddress: (address: SocketAddress) => SocketAddress,
+): SocketFactory {
   return {
     async connectTcp({ host, port, timeoutMs }) {
-      const nodeSocket = net.connect(network.getLoopbackPort(host, port), LOOPBACK_ADDRESS);
+      const nodeSocket = net.connect(routeAddress({ host, port }));
       return openByteSocket(nodeSocket, 'connect', timeoutMs);
     },
 
     async connectTls({ host, port, timeoutMs, clientIdentity }) {
-      const nodeSocket = tls.connect(network.getLoopbackPort(host, port), LOOPBACK_ADDRESS, {
+      const nodeSocket = tls.connect({
+        ...routeAddress({ host, port }),
         rejectUnauthorized: false,
         // The socket library on iOS stops at this version.
         maxVersion: 'TLSv1.2',

@@ -9,7 +9,17 @@ import { promisify } from 'node:util';
 import { qrPayloadSchema, type QrPayload } from '@armrest/shared';
 
 const RELEASE_PATH = join(__dirname, '../../../agent/dist/armrest-agent-linux-x64');
-const RUN_ARGUMENTS = ['run', '--host', '127.0.0.1', '--port', '0'];
+
+interface RunOptions {
+  /** A command that executes the agent, such as `ip netns exec NAME`. */
+  commandPrefix: readonly string[];
+  listenArguments: readonly string[];
+}
+
+const LOOPBACK_OPTIONS: RunOptions = {
+  commandPrefix: [],
+  listenArguments: ['--host', '127.0.0.1', '--port', '0'],
+};
 
 export interface CompiledAgent {
   processId: number;
@@ -19,25 +29,26 @@ export interface CompiledAgent {
 }
 
 /** Runs the output of `npm run build:agent`, with a temporary home directory. */
-export async function startCompiledAgent(): Promise<CompiledAgent> {
+export async function startCompiledAgent(options?: RunOptions): Promise<CompiledAgent> {
   if (!existsSync(RELEASE_PATH)) {
     throw new Error(`Executable is missing, run npm run build:agent: path=${RELEASE_PATH}`);
   }
   const homeDirectory = mkdtempSync(join(tmpdir(), 'armrest-agent-'));
-  const agent = await spawnAgent(RELEASE_PATH, homeDirectory);
+  const agent = await spawnAgent(RELEASE_PATH, homeDirectory, options);
   return {
     ...agent,
     async stopAgent() {
       await agent.stopAgent();
-      rmSync(homeDirectory, { recursive: true });
+      rmSync(homeDirectory, { recursive: true, force: true });
     },
   };
 }
 
-/** Runs an agent on loopback. `homeDirectory` holds its state, and `bin` there leads its `$PATH`. */
+/** `homeDirectory` holds the agent's state, and `bin` there leads its `$PATH`. */
 export async function spawnAgent(
   executablePath: string,
   homeDirectory: string,
+  { commandPrefix, listenArguments } = LOOPBACK_OPTIONS,
 ): Promise<CompiledAgent> {
   const env = {
     ...process.env,
@@ -46,7 +57,13 @@ export async function spawnAgent(
     XDG_CONFIG_HOME: homeDirectory,
     XDG_RUNTIME_DIR: homeDirectory,
   };
-  const child = spawn(executablePath, RUN_ARGUMENTS, { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const [program = '', ...programArguments] = [
+    ...commandPrefix,
+    executablePath,
+    'run',
+    ...listenArguments,
+  ];
+  const child = spawn(program, programArguments, { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exit = once(child, 'exit');
   const port = await readBoundPort(child.stdout);
   // An unread log would fill the pipe.
