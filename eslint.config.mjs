@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import i18next from 'eslint-plugin-i18next';
 import jest from 'eslint-plugin-jest';
@@ -31,6 +32,50 @@ const OUTSIDE_MOBILE = matchWorkspaces('agent');
 const REACT = { regex: '^(react|react-native)$', message: 'This layer is plain TypeScript.' };
 const UI_LAYERS = ['screens', 'navigation', 'components', 'platform/native'];
 const STATE_LAYERS = ['hooks', 'runtime', 'store'];
+
+// Each of the agent's directories may import only the layers before its own, so none forms a cycle.
+// '*' stands for the directories that are not listed, which do not import each other.
+const AGENT_LAYERS = [
+  'host',
+  'state',
+  'http',
+  'commands',
+  'processes',
+  'services',
+  'session',
+  'steam',
+  'telemetry',
+  'display',
+  'launchers',
+  'discovery',
+  'pairing',
+  'control',
+  '*',
+  'setup',
+  'cli',
+];
+const AGENT_DIRECTORIES = readdirSync(`${import.meta.dirname}/agent/src`).filter(
+  (name) => !name.includes('.') && name !== 'cli' && name !== 'testing',
+);
+
+function getLayerIndex(directoryName) {
+  return AGENT_LAYERS.indexOf(AGENT_LAYERS.includes(directoryName) ? directoryName : '*');
+}
+
+function restrictAgentImports(directoryName) {
+  const higherNames = AGENT_DIRECTORIES.filter(
+    (name) => name !== directoryName && getLayerIndex(name) >= getLayerIndex(directoryName),
+  );
+  const higherLayers = {
+    regex: `^(\\.\\./)+(${[...higherNames, 'capabilities', 'startAgent', 'cli'].join('|')})(/|$)`,
+    message: `${directoryName} may import only the directories before it in AGENT_LAYERS.`,
+  };
+  const files = [`agent/src/${directoryName}/**`];
+  return {
+    ...restrictImports(files, [matchWorkspaces('mobile'), higherLayers]),
+    ignores: TEST_FILES,
+  };
+}
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'output', 'mobile/android', 'mobile/ios']),
@@ -77,6 +122,7 @@ export default defineConfig(
   },
   restrictImports(['shared/**'], [matchWorkspaces('agent', 'mobile')]),
   restrictImports(['agent/**'], [matchWorkspaces('mobile')]),
+  AGENT_DIRECTORIES.map(restrictAgentImports),
   restrictImports(['mobile/**'], [OUTSIDE_MOBILE]),
   restrictImports(
     ['mobile/src/{screens,navigation}/**'],
