@@ -33,6 +33,12 @@ function buildControls(box: SimulatedBox): Control[] {
     { label: 'Disable HDMI output', runControl: () => hardware.setConnectorDisabled(true) },
     { label: 'Unplug HDMI', runControl: () => hardware.setCableUnplugged(true) },
     { label: 'Plug in HDMI', runControl: () => hardware.setCableUnplugged(false) },
+    ...(['amdgpu', 'xe', 'nvidia', 'outdated-nvidia'] as const).map((driver) => ({
+      label: `GPU: ${driver}`,
+      runControl: () => hardware.setGpuDriver(driver),
+    })),
+    { label: 'Hang game disk', runControl: () => hardware.setMountHung(true) },
+    { label: 'Recover game disk', runControl: () => hardware.setMountHung(false) },
     { label: 'Fill home disk', runControl: () => hardware.setHomeNearlyFull(true) },
     { label: 'Free home disk', runControl: () => hardware.setHomeNearlyFull(false) },
     { label: 'Start media player', runControl: () => audio.startMediaPlayer() },

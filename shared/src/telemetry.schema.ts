@@ -35,6 +35,8 @@ export const telemetrySchema = z.object({
   batteryPct: z.int().nullable(),
   isCharging: z.boolean().nullable(),
   powerProfile: z.string().nullable(),
+  /** Which of `gpu`, `battery` and `powerProfile` are null because they could not be read. */
+  unknownReadings: z.array(z.string()).default([]),
   services: z.array(unitStateSchema).nullable(),
   nowPlaying: nowPlayingSchema.nullable(),
   session: displaySessionSchema,

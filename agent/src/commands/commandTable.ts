@@ -7,6 +7,7 @@ import { SESSION_COMMANDS } from './session.commands';
 import { SETUP_COMMANDS } from './setup.commands';
 import { STEAM_COMMANDS } from './steam.commands';
 import { SYSTEMD_COMMANDS } from './systemd.commands';
+import { TELEMETRY_COMMANDS } from './telemetry.commands';
 import { WAKE_ON_LAN_COMMANDS } from './wakeOnLan.commands';
 
 /** Every program that the agent can run. `runCommand` accepts only these entries. */
@@ -19,6 +20,7 @@ export const COMMAND_TABLE = {
   ...SESSION_COMMANDS,
   ...STEAM_COMMANDS,
   ...SYSTEMD_COMMANDS,
+  ...TELEMETRY_COMMANDS,
   ...WAKE_ON_LAN_COMMANDS,
   ...SETUP_COMMANDS,
 };

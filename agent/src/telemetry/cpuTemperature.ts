@@ -3,46 +3,51 @@ import { listSysfsPaths, readAttributeSync, readTemperatureC } from './sysfs';
 
 const CPU_CHIP_PATTERN = /^(k10temp|zenpower|coretemp)$/;
 // In order of preference. Tctl includes a fan-control offset on the processors that report Tdie.
-const CPU_SENSOR_LABELS = ['Tdie', 'Tctl', 'Package id 0', 'Physical id 0'];
+// coretemp has no package sensor on some processors, and k10temp's only sensor can lack a label.
+const CPU_LABEL_PATTERNS = [/^Tdie$/, /^Tctl$/, /^(Package|Physical) id \d+$/, /^Core \d+$/, /^$/];
 const ACPI_CHIP_PATTERN = /^acpitz(_0)?$/;
 const STEAM_DECK_PRODUCT_PATTERN = /^(Jupiter|Galileo)$/;
 
+/** Reads the hottest sensor of the most accurate kind that gives a value. */
 export async function readCpuTemperatureC(host: LinuxHost): Promise<number | null> {
-  const sensorPath = findCpuChipSensor(host) ?? findSteamDeckSensor(host) ?? findPackageZone(host);
-  return sensorPath ? readTemperatureC(host, sensorPath) : null;
+  for (const listSensors of [listCpuChipSensors, listSteamDeckSensors, listPackageZones]) {
+    const readings = await Promise.all(
+      listSensors(host).map((path) => readTemperatureC(host, path)),
+    );
+    const temperaturesC = readings.filter((reading) => reading !== null);
+    if (temperaturesC.length > 0) return Math.max(...temperaturesC);
+  }
+  return null;
 }
 
 /** Selects by name, because the hwmon index depends on the order in which the drivers loaded. */
-function findChip(host: LinuxHost, namePattern: RegExp): string | undefined {
-  return listSysfsPaths(host, '/sys/class/hwmon').find((chip) =>
-    namePattern.test(readAttributeSync(host, `${chip}/name`) ?? ''),
-  );
+function listChipSensors(host: LinuxHost, chipNamePattern: RegExp): string[] {
+  return listSysfsPaths(host, '/sys/class/hwmon')
+    .filter((chip) => chipNamePattern.test(readAttributeSync(host, `${chip}/name`) ?? ''))
+    .flatMap((chip) => listSysfsPaths(host, chip, /^temp\d+_input$/));
 }
 
-function findCpuChipSensor(host: LinuxHost): string | undefined {
-  const chip = findChip(host, CPU_CHIP_PATTERN);
-  if (!chip) return undefined;
-
-  const sensorPathsByLabel = new Map(
-    listSysfsPaths(host, chip, /^temp\d_label$/).map((labelPath) => [
-      readAttributeSync(host, labelPath),
-      labelPath.replace(/label$/, 'input'),
-    ]),
+function listCpuChipSensors(host: LinuxHost): string[] {
+  const sensors = listChipSensors(host, CPU_CHIP_PATTERN).map((path) => ({
+    path,
+    label: readAttributeSync(host, path.replace(/input$/, 'label')) ?? '',
+  }));
+  const sensorGroups = CPU_LABEL_PATTERNS.map((pattern) =>
+    sensors.filter(({ label }) => pattern.test(label)).map(({ path }) => path),
   );
-  return CPU_SENSOR_LABELS.map((label) => sensorPathsByLabel.get(label)).find(Boolean);
+  return sensorGroups.find((paths) => paths.length > 0) ?? [];
 }
 
 /** The ACPI zone measures the CPU on a Steam Deck. On other boards it can be a constant. */
-function findSteamDeckSensor(host: LinuxHost): string | undefined {
-  const productName = readAttributeSync(host, '/sys/class/dmi/id/product_name');
-  if (!STEAM_DECK_PRODUCT_PATTERN.test(productName ?? '')) return undefined;
-  const chip = findChip(host, ACPI_CHIP_PATTERN);
-  return chip && `${chip}/temp1_input`;
+function listSteamDeckSensors(host: LinuxHost): string[] {
+  const productName = readAttributeSync(host, '/sys/class/dmi/id/product_name') ?? '';
+  return STEAM_DECK_PRODUCT_PATTERN.test(productName)
+    ? listChipSensors(host, ACPI_CHIP_PATTERN)
+    : [];
 }
 
-function findPackageZone(host: LinuxHost): string | undefined {
-  const zone = listSysfsPaths(host, '/sys/class/thermal', /^thermal_zone\d+$/).find(
-    (path) => readAttributeSync(host, `${path}/type`) === 'x86_pkg_temp',
-  );
-  return zone && `${zone}/temp`;
+function listPackageZones(host: LinuxHost): string[] {
+  return listSysfsPaths(host, '/sys/class/thermal', /^thermal_zone\d+$/)
+    .filter((zone) => readAttributeSync(host, `${zone}/type`) === 'x86_pkg_temp')
+    .map((zone) => `${zone}/temp`);
 }

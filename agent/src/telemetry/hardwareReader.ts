@@ -9,7 +9,14 @@ import { readPowerProfile } from './powerProfile';
 
 type HardwareReading = Pick<
   Telemetry,
-  'cpuTempC' | 'gpuTempC' | 'gpuBusyPct' | 'disks' | 'batteryPct' | 'isCharging' | 'powerProfile'
+  | 'cpuTempC'
+  | 'gpuTempC'
+  | 'gpuBusyPct'
+  | 'disks'
+  | 'batteryPct'
+  | 'isCharging'
+  | 'powerProfile'
+  | 'unknownReadings'
 >;
 
 /** Each source has its own timeout, so one that hangs leaves the others intact. */
@@ -17,9 +24,9 @@ export function createHardwareReader(context: AgentContext): () => Promise<Hardw
   const { host, steamLibrary } = context;
   const guarded = {
     readCpuTemperatureC: createGuardedReader(() => readCpuTemperatureC(host)),
-    readGpu: createGuardedReader(() => readGpu(host)),
-    readBattery: createGuardedReader(() => readBattery(host)),
-    readPowerProfile: createGuardedReader(() => readPowerProfile(host)),
+    readGpu: guardOptionalSource(() => readGpu(host)),
+    readBattery: guardOptionalSource(() => readBattery(host)),
+    readPowerProfile: guardOptionalSource(() => readPowerProfile(host)),
     listLibraryDirectories: createGuardedReader(() => steamLibrary.listLibraryDirectories()),
   };
   const readDisks = createDiskReader(host);
@@ -34,12 +41,22 @@ export function createHardwareReader(context: AgentContext): () => Promise<Hardw
     ]);
     return {
       cpuTempC,
-      gpuTempC: gpu?.temperatureC ?? null,
-      gpuBusyPct: gpu?.busyPct ?? null,
+      gpuTempC: gpu?.value?.temperatureC ?? null,
+      gpuBusyPct: gpu?.value?.busyPct ?? null,
       disks: disks.length > 0 ? disks : null,
-      batteryPct: battery?.chargePct ?? null,
-      isCharging: battery?.isCharging ?? null,
-      powerProfile,
+      batteryPct: battery?.value?.chargePct ?? null,
+      isCharging: battery?.value?.isCharging ?? null,
+      powerProfile: powerProfile?.value ?? null,
+      unknownReadings: Object.entries({ gpu, battery, powerProfile })
+        .filter(([, result]) => result === null)
+        .map(([name]) => name),
     };
   };
+}
+
+/** The result is null when the read fails, and its `value` is null when the hardware is absent. */
+function guardOptionalSource<Value>(
+  readSource: () => Promise<Value | null>,
+): () => Promise<{ value: Value | null } | null> {
+  return createGuardedReader(async () => ({ value: await readSource() }));
 }

@@ -23,8 +23,8 @@ export function parseInteger(text: string | null | undefined): number | null {
   return text && /^-?\d+$/.test(text) ? Number(text) : null;
 }
 
-/** Reads an attribute in millidegrees, and rounds it to a tenth of a degree. */
+/** Reads an attribute in millidegrees. Only the app rounds it, so that it is rounded once. */
 export async function readTemperatureC(host: LinuxHost, path: string): Promise<number | null> {
   const millidegrees = parseInteger(await readAttribute(host, path));
-  return millidegrees === null ? null : Math.round(millidegrees / 100) / 10;
+  return millidegrees === null ? null : millidegrees / 1000;
 }

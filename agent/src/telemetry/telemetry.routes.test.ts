@@ -33,11 +33,24 @@ test('gives null for every source that is missing', async () => {
     batteryPct: null,
     isCharging: null,
     powerProfile: null,
+    unknownReadings: [],
     services: [],
     nowPlaying: null,
     session: 'unknown',
     at: '1970-01-01T00:00:00.000Z',
   });
+});
+
+test('names the hardware that exists and gives no value', async () => {
+  const pollTelemetry = createPoller(
+    createTestHost({
+      '/sys/class/drm/card0/device/hwmon/hwmon1/temp1_input': '',
+      '/sys/class/power_supply/BAT0/type': 'Battery\n',
+      '/sys/firmware/acpi/platform_profile': '',
+    }),
+  );
+
+  expect((await pollTelemetry()).unknownReadings).toEqual(['gpu', 'battery', 'powerProfile']);
 });
 
 test('reads the sensors at each poll', async () => {

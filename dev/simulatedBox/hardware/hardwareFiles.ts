@@ -1,15 +1,23 @@
 import type { HardwareProfile, SimulatedDisk } from './hardwareProfiles';
 
 export const CPU_SENSOR_DIRECTORY = '/sys/class/hwmon/hwmon0';
-export const GPU_DEVICE_DIRECTORY = '/sys/class/drm/card0/device';
+export const INTEGRATED_GPU_DIRECTORY = '/sys/class/drm/card1/device';
 
 const KIB_PER_GIB = 1024 * 1024;
 
 /** File contents by path, without the final newline. */
 export type KernelFiles = Record<string, string | number>;
 
+// A desktop Ryzen also has an integrated GPU, which idles while a card drives the TV.
+const DESKTOP_RYZEN_FILES: KernelFiles = {
+  [`${CPU_SENSOR_DIRECTORY}/temp1_label`]: 'Tctl',
+  [`${INTEGRATED_GPU_DIRECTORY}/mem_info_vram_total`]: 512 * 1024 * 1024,
+  [`${INTEGRATED_GPU_DIRECTORY}/gpu_busy_percent`]: 0,
+  [`${INTEGRATED_GPU_DIRECTORY}/hwmon/hwmon2/temp1_input`]: 38_000,
+};
+
 /** An irregular but repeatable curve between -1 and 1, which is 0 at step 0. */
-function computeVariation(stepIndex: number, periodSteps: number): number {
+export function computeVariation(stepIndex: number, periodSteps: number): number {
   const angle = (2 * Math.PI * stepIndex) / periodSteps;
   return 0.7 * Math.sin(angle) + 0.3 * Math.sin(angle * 3.7);
 }
@@ -32,18 +40,12 @@ export function buildProcFiles(
   };
 }
 
-export function buildSensorFiles(hardware: HardwareProfile, stepIndex: number): KernelFiles {
+export function buildCpuSensorFiles(hardware: HardwareProfile, stepIndex: number): KernelFiles {
   const cpuTemperatureC = hardware.cpuTemperatureC + 4 * computeVariation(stepIndex, 83);
-  const gpuTemperatureC = hardware.gpuTemperatureC + 3 * computeVariation(stepIndex, 101);
-  const gpuBusyPct = hardware.gpuBusyPct + 18 * computeVariation(stepIndex, 37);
   return {
     [`${CPU_SENSOR_DIRECTORY}/name`]: hardware.cpuChipName,
     [`${CPU_SENSOR_DIRECTORY}/temp1_input`]: Math.round(cpuTemperatureC * 1000),
-    ...(hardware.cpuChipName === 'k10temp' && { [`${CPU_SENSOR_DIRECTORY}/temp1_label`]: 'Tctl' }),
-    [`${GPU_DEVICE_DIRECTORY}/vendor`]: '0x1002',
-    [`${GPU_DEVICE_DIRECTORY}/power/runtime_status`]: 'active',
-    [`${GPU_DEVICE_DIRECTORY}/gpu_busy_percent`]: Math.round(gpuBusyPct),
-    [`${GPU_DEVICE_DIRECTORY}/hwmon/hwmon1/temp1_input`]: Math.round(gpuTemperatureC * 1000),
+    ...(hardware.cpuChipName === 'k10temp' && DESKTOP_RYZEN_FILES),
   };
 }
 

@@ -3,14 +3,21 @@ import { renameSync } from 'node:fs';
 import type { FilesystemUsage } from '@armrest/agent/src/host/linuxHost.types';
 import type { SimulatedMachine } from '../simulatedMachine';
 import {
+  buildCpuSensorFiles,
   buildMountInfo,
   buildProcFiles,
-  buildSensorFiles,
   CPU_SENSOR_DIRECTORY,
-  GPU_DEVICE_DIRECTORY,
+  INTEGRATED_GPU_DIRECTORY,
   type KernelFiles,
 } from './hardwareFiles';
 import { HARDWARE_PROFILES, type HardwareProfile, type SimulatedDisk } from './hardwareProfiles';
+import {
+  buildGpuFiles,
+  computeGpuLoad,
+  GPU_DEVICE_DIRECTORY,
+  runNvidiaSmi,
+  type GpuDriver,
+} from './simulatedGpu';
 
 const BYTES_PER_GB = 1e9;
 const NEARLY_FULL_FREE_GB = 0.05;
@@ -29,6 +36,7 @@ export class HardwareSimulator {
     areSensorsMissing: false,
     isWakeOnLanEnabled: false,
   };
+  private gpuDriver: GpuDriver = 'amdgpu';
   private stepIndex = 0;
 
   constructor(private readonly machine: SimulatedMachine) {
@@ -104,6 +112,17 @@ export class HardwareSimulator {
   setSensorsMissing(areMissing: boolean): void {
     this.switches.areSensorsMissing = areMissing;
     this.machine.removePath(CPU_SENSOR_DIRECTORY);
+    this.machine.removePath(INTEGRATED_GPU_DIRECTORY);
+    this.machine.removePath(GPU_DEVICE_DIRECTORY);
+    this.writeReadings();
+  }
+
+  /** Replaces the card that drives the TV. */
+  setGpuDriver(driver: GpuDriver): void {
+    this.gpuDriver = driver;
+    this.machine.installProgram('nvidia-smi', (programArguments) =>
+      runNvidiaSmi(programArguments, driver, computeGpuLoad(this.hardware, this.stepIndex)),
+    );
     this.machine.removePath(GPU_DEVICE_DIRECTORY);
     this.writeReadings();
   }
@@ -125,7 +144,8 @@ export class HardwareSimulator {
   private writeReadings(): void {
     this.writeFiles(buildProcFiles(this.hardware, this.stepIndex, this.machine.bootedAtMs));
     if (this.switches.areSensorsMissing) return;
-    this.writeFiles(buildSensorFiles(this.hardware, this.stepIndex));
+    this.writeFiles(buildCpuSensorFiles(this.hardware, this.stepIndex));
+    this.writeFiles(buildGpuFiles(this.gpuDriver, computeGpuLoad(this.hardware, this.stepIndex)));
   }
 
   private writeMounts(): void {

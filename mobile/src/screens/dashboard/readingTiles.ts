@@ -30,6 +30,11 @@ function selectSeries(history: History, selectValue: (sample: Telemetry) => numb
   return history.map(selectValue).filter((value) => value !== null);
 }
 
+/** Hardware that could not be read keeps its tile, and hardware that the box lacks has none. */
+function keepTileIfUnknown(tile: ReadingTileModel, telemetry: Telemetry, readingName: string) {
+  return telemetry.unknownReadings.includes(readingName) ? tile : null;
+}
+
 function buildCpuTile({ cpuTempC }: Telemetry, history: History): ReadingTileModel {
   const tile = { title: t('dashboard.cpu'), icon: 'thermometer', color: colors.orange } as const;
   if (cpuTempC === null) return tile;
@@ -68,9 +73,10 @@ function buildMemoryTile({ memUsedMb, memTotalMb }: Telemetry): ReadingTileModel
   };
 }
 
-function buildGpuTile({ gpuTempC, gpuBusyPct }: Telemetry): ReadingTileModel | null {
-  if (gpuTempC === null && gpuBusyPct === null) return null;
+function buildGpuTile(telemetry: Telemetry): ReadingTileModel | null {
+  const { gpuTempC, gpuBusyPct } = telemetry;
   const tile = { title: t('dashboard.gpu'), icon: 'cpu', color: colors.orange } as const;
+  if (gpuTempC === null && gpuBusyPct === null) return keepTileIfUnknown(tile, telemetry, 'gpu');
   const meterFraction = gpuBusyPct === null ? undefined : gpuBusyPct / 100;
   if (gpuTempC === null) {
     return { ...tile, value: t('common.percent', { value: gpuBusyPct }), meterFraction };
@@ -80,12 +86,14 @@ function buildGpuTile({ gpuTempC, gpuBusyPct }: Telemetry): ReadingTileModel | n
   return { ...tile, value: gpuTempC.toFixed(0), unit, detail, meterFraction };
 }
 
-function buildBatteryTile({ batteryPct, isCharging }: Telemetry): ReadingTileModel | null {
-  if (batteryPct === null) return null;
+function buildBatteryTile(telemetry: Telemetry): ReadingTileModel | null {
+  const { batteryPct, isCharging } = telemetry;
+  const tile = { title: t('dashboard.battery'), icon: 'battery', color: colors.positive } as const;
+  if (batteryPct === null) return keepTileIfUnknown(tile, telemetry, 'battery');
   return {
-    title: t('dashboard.battery'),
-    icon: isCharging ? 'battery-charging' : 'battery',
-    color: batteryPct <= LOW_BATTERY_PERCENT ? colors.caution : colors.positive,
+    ...tile,
+    icon: isCharging ? 'battery-charging' : tile.icon,
+    color: batteryPct <= LOW_BATTERY_PERCENT ? colors.caution : tile.color,
     value: t('common.percent', { value: batteryPct }),
     detail: isCharging ? t('dashboard.charging') : undefined,
     meterFraction: batteryPct / 100,
@@ -97,14 +105,19 @@ function buildUptimeTile({ uptimeS }: Telemetry): ReadingTileModel {
   return uptimeS === null ? tile : { ...tile, value: formatElapsedTime(uptimeS) };
 }
 
-function buildPowerProfileTile({ powerProfile }: Telemetry): ReadingTileModel | null {
-  if (powerProfile === null) return null;
+function buildPowerProfileTile(telemetry: Telemetry): ReadingTileModel | null {
+  const { powerProfile } = telemetry;
+  const tile = {
+    title: t('dashboard.powerProfile'),
+    icon: 'sliders',
+    color: colors.brand,
+  } as const;
+  if (powerProfile === null) return keepTileIfUnknown(tile, telemetry, 'powerProfile');
   // The kernel's names, such as `low-power`, are an open set.
   const value = powerProfile.charAt(0).toUpperCase() + powerProfile.slice(1).replaceAll('-', ' ');
-  return { title: t('dashboard.powerProfile'), icon: 'sliders', color: colors.brand, value };
+  return { ...tile, value };
 }
 
-/** GPU, battery and power profile have a tile only on a box that reports them. */
 export function buildReadingTiles(telemetry: Telemetry, history: History): ReadingTileModel[] {
   return [
     buildCpuTile(telemetry, history),
