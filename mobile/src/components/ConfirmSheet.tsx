@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -8,9 +8,6 @@ import { Button, type ButtonVariant } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Sheet } from './Sheet';
-
-// Longer than the 300 ms within which both platforms recognize a double tap.
-const FINAL_STEP_LOCK_MS = 600;
 
 interface ConfirmationStep {
   title: string;
@@ -34,18 +31,12 @@ interface Props extends ConfirmationStep {
 export function ConfirmSheet(props: Props) {
   const { icon, color, isDestructive = false, finalStep, onConfirm, onClose, children } = props;
   const { t } = useTranslation();
-  const [stage, setStage] = useState<'first' | 'finalLocked' | 'final'>('first');
-  // Both presses of a double tap can arrive before the sheet unmounts.
+  const [isFinalStep, setIsFinalStep] = useState(false);
+  // A second answer, such as Android's Back, can arrive before the sheet unmounts.
   const isAnsweredRef = useRef(false);
 
-  useEffect(() => {
-    if (stage !== 'finalLocked') return;
-    const timer = setTimeout(() => setStage('final'), FINAL_STEP_LOCK_MS);
-    return () => clearTimeout(timer);
-  }, [stage]);
-
-  const step = finalStep && stage !== 'first' ? finalStep : props;
-  const hasNextStep = finalStep !== undefined && stage === 'first';
+  const step = finalStep && isFinalStep ? finalStep : props;
+  const hasNextStep = finalStep !== undefined && !isFinalStep;
   const destructiveVariant: ButtonVariant = hasNextStep ? 'dangerTinted' : 'danger';
   useAnnouncement(step.title);
 
@@ -76,8 +67,7 @@ export function ConfirmSheet(props: Props) {
       <Button
         label={step.confirmLabel}
         variant={isDestructive ? destructiveVariant : 'primary'}
-        isDisabled={stage === 'finalLocked'}
-        onPress={() => (hasNextStep ? setStage('finalLocked') : submitAnswer(true))}
+        onPress={() => (hasNextStep ? setIsFinalStep(true) : submitAnswer(true))}
       />
       <Button label={t('common.cancel')} variant="secondary" onPress={() => submitAnswer(false)} />
     </Sheet>

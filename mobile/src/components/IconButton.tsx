@@ -8,17 +8,26 @@ interface Props {
   label: string;
   onPress: () => void;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   /** Makes the button a switch with this state. */
   isOn?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, isDisabled = false, isOn }: Props) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  isDisabled = false,
+  isRepeatable,
+  isOn,
+}: Props) {
   return (
     <PressableScale
       role={isOn === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={isOn}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.button, isOn && styles.activeButton, isDisabled && styles.disabledButton]}
     >

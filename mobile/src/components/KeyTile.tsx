@@ -1,7 +1,7 @@
 import { StyleSheet, type PressableProps } from 'react-native';
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { applyOpacity, colors, radii, spacing } from '../theme';
-import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 
@@ -24,26 +24,29 @@ export function KeyTile({ icon, label, isSelected, isDisabled = false, ...pressa
       aria-label={label}
       aria-selected={isSelected}
       disabled={isDisabled}
+      // A second tap on a key with a state, such as Mute, would undo the first.
+      isRepeatable={isSelected === undefined}
       style={[styles.key, isSelected && styles.selectedKey, isDisabled && styles.disabledKey]}
       {...pressableProps}
     >
       <Icon name={icon} size={19} color={color} />
-      <AppText
+      <FittedText
         variant="caption"
         color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        isCentered
         style={isNarrowWindow && styles.narrowLabel}
       >
         {label}
-      </AppText>
+      </FittedText>
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
   key: {
+    flexGrow: 1,
     minHeight: 58,
+    paddingVertical: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

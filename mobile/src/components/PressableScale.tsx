@@ -1,13 +1,15 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ComponentProps } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useHaptics } from '../hooks/useHaptics';
 import { motion } from '../theme';
+import { SingleTapPressable } from './SingleTapPressable';
 
 const PRESSED_SCALE = 0.97;
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const AnimatedPressable = Animated.createAnimatedComponent(SingleTapPressable);
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<ComponentProps<typeof SingleTapPressable>, 'style' | 'ref'> {
   style?: StyleProp<ViewStyle>;
 }
 

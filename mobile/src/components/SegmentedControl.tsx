@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { colors, motion, radii, sizes } from '../theme';
-import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { PressableScale } from './PressableScale';
 
 interface Props<Value extends string> {
@@ -34,14 +34,13 @@ export function SegmentedControl<Value extends string>({
           onPress={() => onSelect(value)}
           style={styles.segment}
         >
-          <AppText
+          <FittedText
             variant="label"
             color={value === selectedValue ? colors.text : colors.textSecondary}
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            isCentered
           >
             {label}
-          </AppText>
+          </FittedText>
         </PressableScale>
       ))}
     </View>

@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
@@ -18,6 +19,7 @@ import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radii, sizes, spacing } from '../theme';
 import { RegisterSheetContext } from './SheetProvider';
+import { SingleTapPressable } from './SingleTapPressable';
 
 const EXIT_ANIMATION = FadeOut.duration(160);
 
@@ -71,7 +73,7 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
           bottomInset={Math.max(insets.bottom, spacing.gap)}
           animationConfigs={motion.spring}
           keyboardBlurBehavior="restore"
-          backdropComponent={ignoresBackdropPress ? InertBackdrop : SheetBackdrop}
+          backdropComponent={ignoresBackdropPress ? SheetBackdrop : DismissingBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           style={{ marginHorizontal: Math.max(10, (width - sizes.formMaxWidth) / 2) }}
@@ -87,21 +89,33 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
 }
 
 function SheetBackdrop(backdropProps: ComponentProps<typeof BottomSheetBackdrop>) {
-  const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
       {...backdropProps}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.62}
-      accessibilityLabel={t('common.dismiss')}
-      accessibilityHint={t('common.dismissHint')}
+      accessible={false}
+      pressBehavior="none"
     />
   );
 }
 
-function InertBackdrop(backdropProps: BottomSheetBackdropProps) {
-  return <SheetBackdrop {...backdropProps} accessible={false} pressBehavior="none" />;
+/** With the library's own tap handler, a double tap would open the sheet and dismiss it again. */
+function DismissingBackdrop(backdropProps: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  const sheet = useBottomSheet();
+  return (
+    <SheetBackdrop {...backdropProps}>
+      <SingleTapPressable
+        role="button"
+        aria-label={t('common.dismiss')}
+        accessibilityHint={t('common.dismissHint')}
+        onPress={() => sheet.close()}
+        style={StyleSheet.absoluteFill}
+      />
+    </SheetBackdrop>
+  );
 }
 
 function SheetBackground({ style }: Pick<ViewProps, 'style'>) {

@@ -4,8 +4,10 @@ export function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
-/** `1.8 TB`, `412 GB` or `0.4 GB`. */
+/** `1.8 TB`, `412 GB`, `1.4 GB` or `50 MB`. */
 export function formatGigabytes(gigabytes: number): string {
+  const megabytes = Math.round(gigabytes * 1000);
+  if (megabytes < 1000) return t('common.megabytes', { value: megabytes });
   if (Math.round(gigabytes) >= 1000)
     return t('common.terabytes', { value: roundToTenth(gigabytes / 1000) });
   const value = gigabytes >= 10 ? Math.round(gigabytes) : roundToTenth(gigabytes);

@@ -1,5 +1,5 @@
 import '../locales/i18n';
-import { formatElapsedTime, formatTimeAgo } from './formatTime';
+import { formatClockTime, formatElapsedTime, formatTimeAgo } from './formatTime';
 
 test.each([
   [59, '0 min'],
@@ -20,4 +20,12 @@ test.each([
   [3 * 86_400, '3 days ago'],
 ])('%i seconds ago reads "%s"', (seconds, expectedText) => {
   expect(formatTimeAgo(0, seconds * 1000)).toBe(expectedText);
+});
+
+test.each([
+  ['2026-03-10T07:58:00', '07:58'],
+  ['2026-03-08T07:58:00', 'Mar 8 07:58'],
+  ['2025-12-31T07:58:00', 'Dec 31 2025 07:58'],
+])('on 10 March 2026, %s reads "%s"', (time, expectedText) => {
+  expect(formatClockTime(time, '2026-03-10T21:00:00', 'minute')).toBe(expectedText);
 });

@@ -26,3 +26,16 @@ export function formatTimeAgo(time: string | number, currentTimeMs: number): str
   if (minutes > 0) return t('common.timeAgo.minutes', { minutes });
   return t('common.timeAgo.now');
 }
+
+/** `07:58` for a time on the day of `currentTime`, and with its date on any other day. */
+export function formatClockTime(
+  time: string | number,
+  currentTime: string | number,
+  precision: 'minute' | 'second',
+): string {
+  const date = dayjs(time);
+  if (date.isSame(currentTime, 'day'))
+    return date.format(t(`common.timeFormat.${precision}.today`));
+  const range = date.isSame(currentTime, 'year') ? 'thisYear' : 'otherYear';
+  return date.format(t(`common.timeFormat.${precision}.${range}`));
+}

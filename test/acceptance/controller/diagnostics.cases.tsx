@@ -58,6 +58,15 @@ test('a recovered outage leaves its error and one reconnect', async () => {
   expect(screen.queryAllByText(/stopped answering|Can't reach the box/)).not.toHaveLength(0);
 });
 
+test("shows the time of the input channel's last error", async () => {
+  const { simulatedBox } = await renderDiagnostics();
+
+  await simulatedBox.stopAgent();
+
+  // One time belongs to the failed poll, and one to the channel.
+  await waitFor(() => expect(screen.getAllByText(/\d\d:\d\d:\d\d$/)).toHaveLength(2));
+});
+
 test('after the trial ends Diagnostics connects and offers no input', async () => {
   const { home, input } = await renderController();
   home.conditions.setState({ clockOffsetMs: 8 * 24 * 60 * 60 * 1000 });

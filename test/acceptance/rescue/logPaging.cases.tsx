@@ -1,12 +1,15 @@
 import { LOG_PAGE_SIZE } from '@armrest/shared';
+import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { recordAgentRequests } from '../../support/agent/agentRequests';
 import {
   buildMessages,
   getListedMessages,
   NUMBERED_UNIT,
   renderNumberedLog,
 } from '../../support/app/renderLogs';
+import { findEnabledButton, openTab } from '../../support/app/userActions';
 
 async function pressLoadOlder() {
   fireEvent.press(await screen.findByRole('button', { name: 'Load older', disabled: false }));
@@ -52,6 +55,20 @@ test('returning to the tab adds the new lines without a gap or duplicate', async
   await user.press(screen.getByRole('tab', { name: 'Logs' }));
 
   await waitFor(() => expect(getListedMessages()).toEqual(buildMessages(138, 537).reverse()));
+});
+
+test('returning to the tab keeps the lines of a scrolled list', async () => {
+  await renderNumberedLog(500);
+  const listLogRequests = recordAgentRequests('/v1/logs');
+  fireEvent.scroll(screen.UNSAFE_getByType(FlashList), {
+    nativeEvent: { contentOffset: { y: 900 } },
+  });
+
+  await openTab('Dashboard');
+  await openTab('Logs');
+
+  await findEnabledButton('Load older');
+  expect(listLogRequests()).toEqual([]);
 });
 
 test('5,000 loaded lines stay virtualized', async () => {

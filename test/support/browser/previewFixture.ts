@@ -3,6 +3,7 @@ import { SimulatedHome } from '@armrest/dev/simulatedHome';
 import { expect, test as baseTest } from '@playwright/test';
 import { createTestPhone, seedPairedBox, type TestPhone } from '../phone/seedPhone';
 import { PREVIEW_PORT } from './browserConfig';
+import { installDoubleTapCover } from './doubleTapCover';
 
 // The WebSocket that `routeWebSocket` installs reads as open until its close event, so the bridge
 // cannot avoid a write while a device drops the connection. A write after the event still throws.
@@ -40,6 +41,7 @@ export const test = baseTest.extend<PreviewFixtures>({
     });
     // Metro's live reload would restart the app when a file changes during the test.
     await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
+    await installDoubleTapCover(page);
     const controlServer = await startControlServer(home, {
       controlPort: 0,
       previewPort: PREVIEW_PORT,

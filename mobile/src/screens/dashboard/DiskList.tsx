@@ -75,6 +75,7 @@ function DiskRow({ disk, isStale }: { disk: DiskUsage; isStale: boolean }) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: 14 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  // With large text, the free space wraps below the name instead of truncating it.
+  name: { flexGrow: 1, maxWidth: '85%' },
 });

@@ -14,7 +14,7 @@ import { useActiveBox } from '../../hooks/useActiveBox';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors, spacing } from '../../theme';
-import { formatElapsedTime } from '../../utils/formatTime';
+import { formatClockTime, formatElapsedTime } from '../../utils/formatTime';
 import { joinDetails } from '../../utils/joinDetails';
 import { CoverBackdrop } from './CoverBackdrop';
 import { QuitGameButton } from './QuitGameButton';
@@ -48,6 +48,9 @@ function RunningGameCard({ boxId, game }: { boxId: string; game: NowPlaying }) {
   const elapsedMinutes = useLiveState(boxId, (state) =>
     dayjs(state.telemetry?.at).diff(startedAt, 'minute'),
   );
+  const startTime = useLiveState(boxId, (state) =>
+    formatClockTime(startedAt, state.telemetry?.at ?? startedAt, 'minute'),
+  );
 
   return (
     <Card style={styles.card}>
@@ -63,7 +66,7 @@ function RunningGameCard({ boxId, game }: { boxId: string; game: NowPlaying }) {
           </AppText>
           <AppText variant="secondary">
             {joinDetails([
-              t('games.nowPlaying.since', { time: dayjs(startedAt).format('HH:mm') }),
+              t('games.nowPlaying.since', { time: startTime }),
               elapsedMinutes > 0 && formatElapsedTime(elapsedMinutes * 60),
             ])}
           </AppText>

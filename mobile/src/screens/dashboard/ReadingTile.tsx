@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { FittedText } from '../../components/FittedText';
 import { Icon } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
 import { Sparkline } from '../../components/Sparkline';
@@ -26,9 +27,7 @@ export function ReadingTile({ tile, isStale, isInline, style }: Props) {
     <Card accessible style={[styles.tile, isInline && styles.inlineTile, style]}>
       <View style={styles.titleLine}>
         <Icon name={icon} size={16} color={color} />
-        <AppText variant="secondary" numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
+        <FittedText variant="secondary">{title}</FittedText>
       </View>
       {value === undefined ? (
         <AppText variant="row" color={colors.textSecondary}>
@@ -36,13 +35,7 @@ export function ReadingTile({ tile, isStale, isInline, style }: Props) {
         </AppText>
       ) : (
         <View style={styles.valueLine}>
-          <AppText
-            variant={isInline ? 'heading' : 'reading'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {value}
-          </AppText>
+          <FittedText variant={isInline ? 'heading' : 'reading'}>{value}</FittedText>
           {unit !== undefined && (
             <AppText variant="secondary" style={styles.unit}>
               {unit}
@@ -79,13 +72,14 @@ const styles = StyleSheet.create({
   tile: { gap: 6, paddingVertical: 14, paddingHorizontal: 14 },
   inlineTile: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     borderRadius: radii.list,
   },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flexShrink: 1 },
   valueLine: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

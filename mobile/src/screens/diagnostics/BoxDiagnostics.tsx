@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { BOX_STATUS_COLORS } from '../../components/box/boxStatusColors';
@@ -40,7 +39,7 @@ export function BoxDiagnostics({ box }: Props) {
         />
         <LastErrorRow
           description={lastFailure ? describeError(lastFailure.error) : undefined}
-          time={lastFailure ? dayjs(lastFailure.atMs).format('HH:mm:ss') : undefined}
+          occurredAtMs={lastFailure?.atMs ?? null}
         />
       </ListGroup>
       {address?.source === 'fallback' && (

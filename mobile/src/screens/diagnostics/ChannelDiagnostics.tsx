@@ -38,7 +38,10 @@ export function ChannelDiagnostics() {
           title={t('diagnostics.reconnects')}
           trailing={<AppText color={colors.textSecondary}>{reconnectCount}</AppText>}
         />
-        <LastErrorRow description={describeLastError()} />
+        <LastErrorRow
+          description={describeLastError()}
+          occurredAtMs={lastError?.occurredAtMs ?? null}
+        />
       </ListGroup>
     </>
   );

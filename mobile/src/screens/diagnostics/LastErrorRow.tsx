@@ -1,22 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
+import { usePlatform } from '../../hooks/useAppRuntime';
 import { colors } from '../../theme';
+import { formatClockTime } from '../../utils/formatTime';
 
 interface Props {
   description: string | undefined;
-  time?: string;
+  /** Null when no error has occurred. */
+  occurredAtMs: number | null;
 }
 
-export function LastErrorRow({ description, time }: Props) {
+export function LastErrorRow({ description, occurredAtMs }: Props) {
   const { t } = useTranslation();
+  const { getTimeMs } = usePlatform();
   return (
     <ListRow
       title={t('diagnostics.lastError')}
       subtitle={description}
       trailing={
         <AppText color={colors.textSecondary}>
-          {description === undefined ? t('diagnostics.noError') : time}
+          {occurredAtMs === null
+            ? t('diagnostics.noError')
+            : formatClockTime(occurredAtMs, getTimeMs(), 'second')}
         </AppText>
       }
     />

@@ -18,7 +18,7 @@ export function BoxActivity({ boxId }: Props) {
   const { t } = useTranslation();
   const telemetry = useLiveState(boxId, (state) => state.telemetry);
   if (!telemetry) return <Skeleton style={styles.skeleton} />;
-  const { nowPlaying, batteryPct, cpuTempC, at } = telemetry;
+  const { nowPlaying, batteryPct, isCharging, cpuTempC, at } = telemetry;
 
   return (
     <View style={styles.row}>
@@ -41,7 +41,13 @@ export function BoxActivity({ boxId }: Props) {
           {t('fleet.nothingPlaying')}
         </AppText>
       )}
-      {batteryPct !== null && <Chip label={t('common.percent', { value: batteryPct })} />}
+      {batteryPct !== null && (
+        <Chip
+          icon={isCharging ? 'battery-charging' : 'battery'}
+          aria-label={t('fleet.batteryLevel', { percent: batteryPct })}
+          label={t('common.percent', { value: batteryPct })}
+        />
+      )}
       {cpuTempC !== null && <Chip label={t('common.celsius', { value: Math.round(cpuTempC) })} />}
     </View>
   );

@@ -66,8 +66,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.gutter,
   },
   progress: { flex: 1, gap: 6 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { flexGrow: 1, maxWidth: '100%' },
   size: { fontVariant: ['tabular-nums'] },
   overflowCount: { padding: spacing.sm },
 });

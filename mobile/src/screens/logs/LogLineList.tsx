@@ -16,6 +16,8 @@ interface Props {
   footer: ReactElement;
   isRefreshing: boolean;
   onRefresh: () => void;
+  /** `isScrolled` is false while the list is at its top. */
+  onScrolledChange: (isScrolled: boolean) => void;
 }
 
 export function LogLineList({
@@ -26,6 +28,7 @@ export function LogLineList({
   footer,
   isRefreshing,
   onRefresh,
+  onScrolledChange,
 }: Props) {
   const paddingBottom = useBottomPadding();
   const copyText = useCopyText();
@@ -54,6 +57,8 @@ export function LogLineList({
       }
       // By default the lines that a refresh adds would stay hidden above the visible ones.
       maintainVisibleContentPosition={{ disabled: true }}
+      onLoad={() => onScrolledChange(false)}
+      onScroll={({ nativeEvent }) => onScrolledChange(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}

@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function UnitLog({ unit, showsErrorsOnly, onToggleErrorsOnly }: Props) {
-  const { query, isRefreshing, refreshLines } = useLogs(unit, showsErrorsOnly);
+  const { query, isRefreshing, refreshLines, setIsScrolled } = useLogs(unit, showsErrorsOnly);
   const [filterText, setFilterText] = useState('');
   const lines = useMemo(
     () => filterLogLines(query.data ?? [], filterText),
@@ -53,6 +53,7 @@ export function UnitLog({ unit, showsErrorsOnly, onToggleErrorsOnly }: Props) {
         footer={<LogListFooter query={query} matchCount={lines.length} />}
         isRefreshing={isRefreshing}
         onRefresh={refreshLines}
+        onScrolledChange={setIsScrolled}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import type { LogLine } from '@armrest/shared';
-import dayjs from 'dayjs';
 import { t } from 'i18next';
+import { formatClockTime } from '../../utils/formatTime';
 import { joinDetails } from '../../utils/joinDetails';
 import { normalizeSearchText } from '../../utils/searchText';
 
@@ -29,17 +29,10 @@ function getPriorityLabel(priorityName: PriorityName): string | null {
   return priorityName === 'info' ? null : t(`logs.priority.${priorityName}`);
 }
 
-function getTimeFormat(time: dayjs.Dayjs, currentTimeMs: number): string {
-  if (time.isSame(currentTimeMs, 'day')) return t('logs.timeFormat.today');
-  if (time.isSame(currentTimeMs, 'year')) return t('logs.timeFormat.thisYear');
-  return t('logs.timeFormat.otherYear');
-}
-
 /** The time and the priority, such as `20:55:41 · error`. */
 export function formatLineHeading(line: LogLine, currentTimeMs: number): string {
-  const time = dayjs(line.ts);
   return joinDetails([
-    time.format(getTimeFormat(time, currentTimeMs)),
+    formatClockTime(line.ts, currentTimeMs, 'second'),
     getPriorityLabel(getPriorityName(line)),
   ]);
 }

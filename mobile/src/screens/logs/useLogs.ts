@@ -8,6 +8,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 import { fetchLogPage } from '../../services/agent/api/logs.api';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
@@ -27,6 +28,7 @@ export function useLogs(unit: string, showsErrorsOnly: boolean) {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const isBoxAvailable = useIsBoxAvailable();
+  const [isScrolled, setIsScrolled] = useState(false);
   const maxPriority = showsErrorsOnly ? WARNING_PRIORITY : undefined;
   const queryKey = [useActiveBox().id, 'logs', unit, maxPriority];
 
@@ -41,6 +43,8 @@ export function useLogs(unit: string, showsErrorsOnly: boolean) {
     ...pagingOptions,
     select: selectLines,
     enabled: isFocused && isBoxAvailable,
+    // A return to the tab refetches stale data, which would move the lines that the user is reading.
+    staleTime: isScrolled ? Infinity : 0,
     // The lines must not move while the user looks up a copied one in another app.
     refetchOnWindowFocus: false,
   });
@@ -54,5 +58,10 @@ export function useLogs(unit: string, showsErrorsOnly: boolean) {
     },
   });
 
-  return { query, isRefreshing: refresh.isPending, refreshLines: () => refresh.mutate() };
+  return {
+    query,
+    isRefreshing: refresh.isPending,
+    refreshLines: () => refresh.mutate(),
+    setIsScrolled,
+  };
 }

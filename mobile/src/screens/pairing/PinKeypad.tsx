@@ -66,6 +66,7 @@ function PinKey({ label, icon, isDisabled, onPress }: KeyProps) {
   const isShortWindow = useWindowDimensions().height < ROUND_KEY_MIN_WINDOW_HEIGHT;
   return (
     <PressableScale
+      isRepeatable
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}

@@ -31,7 +31,12 @@ export function DirectionRing(props: Props) {
       {DIRECTIONS.map((direction) => (
         <DirectionKey key={direction} direction={direction} {...props} />
       ))}
-      <PressableScale disabled={isDisabled} onPress={() => onKeyPress('ok')} style={styles.okKey}>
+      <PressableScale
+        isRepeatable
+        disabled={isDisabled}
+        onPress={() => onKeyPress('ok')}
+        style={styles.okKey}
+      >
         <AppText variant="subheading">{t('remote.keys.ok')}</AppText>
       </PressableScale>
     </View>
@@ -43,6 +48,7 @@ function DirectionKey({ direction, isDisabled, onKeyPress }: Props & { direction
   const pressProps = useRepeatingPress(() => onKeyPress(direction), isDisabled);
   return (
     <PressableScale
+      isRepeatable
       aria-label={t(`remote.keys.${direction}`)}
       disabled={isDisabled}
       style={[styles.directionKey, styles[direction]]}

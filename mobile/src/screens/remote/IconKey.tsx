@@ -16,6 +16,8 @@ export function IconKey({ icon, label, isHighlighted, isDisabled, ...pressablePr
     <PressableScale
       aria-label={label}
       disabled={isDisabled}
+      // A second tap on a key with a state, such as Pause, would undo the first.
+      isRepeatable={isHighlighted === undefined}
       style={[styles.key, isHighlighted && styles.highlightedKey, isDisabled && styles.disabledKey]}
       {...pressableProps}
     >

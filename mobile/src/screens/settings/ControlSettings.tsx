@@ -47,6 +47,7 @@ function PollIntervalStepper() {
     <View style={styles.stepper}>
       <IconButton
         icon="minus"
+        isRepeatable
         label={t('settings.polling.decrease')}
         isDisabled={pollSeconds <= MIN_POLL_SECONDS}
         onPress={() => changeInterval(pollSeconds - 1)}
@@ -56,6 +57,7 @@ function PollIntervalStepper() {
       </AppText>
       <IconButton
         icon="plus"
+        isRepeatable
         label={t('settings.polling.increase')}
         isDisabled={pollSeconds >= MAX_POLL_SECONDS}
         onPress={() => changeInterval(pollSeconds + 1)}

@@ -13,6 +13,7 @@ export type AgentErrorCode = ErrorCode | TransportErrorCode;
 
 /** Every failure of a request to an agent. The UI chooses its wording from `errorCode`. */
 export class AgentError extends Error {
+  readonly occurredAtMs = Date.now();
   override readonly name = 'AgentError';
 
   constructor(

@@ -1,6 +1,6 @@
 import type { Download } from '@armrest/shared';
 import { t } from 'i18next';
-import { roundToTenth } from '../../utils/formatSize';
+import { formatGigabytes, roundToTenth } from '../../utils/formatSize';
 
 const BYTES_PER_MB = 1e6;
 const BYTES_PER_GB = 1e9;
@@ -22,8 +22,9 @@ export function describeDownload({ state, downloadedBytes, totalBytes }: Downloa
       total: Math.ceil(totalBytes / BYTES_PER_MB),
     });
   }
+  const downloadedGb = downloadedBytes / BYTES_PER_GB;
   return t('games.downloads.gigabytes', {
-    downloaded: roundToTenth(downloadedBytes / BYTES_PER_GB),
+    downloaded: downloadedGb < 1 ? formatGigabytes(downloadedGb) : roundToTenth(downloadedGb),
     total: roundToTenth(totalBytes / BYTES_PER_GB),
   });
 }
