@@ -39,6 +39,7 @@ export async function startPreviewScenario(home: SimulatedHome): Promise<void> {
     persistAgentState(box);
     keepPinOpen(box);
     box.power.startupDelayMs = STARTUP_DELAY_MS;
+    box.systemd.initialSessionAgeMs = 0;
     setInterval(() => box.hardware.advanceReadings(), TICK_INTERVAL_MS);
     await box.steam.writeCovers();
   }

@@ -2,6 +2,7 @@ import type { LinuxHost } from '@armrest/agent/src/host/linuxHost.types';
 import type { SimulatedNetwork } from '../network/simulatedNetwork';
 import { SIMULATED_PIN } from './boxProfiles';
 import type { SimulatedBox } from './simulatedBox';
+import { PRIORITY } from './systemd/journalFixtures';
 
 const FOREGROUND_TIMEOUT_MS = 60_000;
 
@@ -20,7 +21,8 @@ export function createSimulatedHost(box: SimulatedBox, network: SimulatedNetwork
 
     getTimeMs: () => Date.now() + box.clockOffsetMs,
     generatePin: () => SIMULATED_PIN,
-    writeLogLine: (line) => systemd.appendJournalLines('user/armrest-agent.service', [line]),
+    writeLogLine: (line, priority = 'info') =>
+      systemd.appendJournalLines('user/armrest-agent.service', [line], PRIORITY[priority]),
     runProgram: (request) => machine.runProgram(request),
     async runForegroundProgram(argv) {
       const { exitCode } = await machine.runProgram({ argv, timeoutMs: FOREGROUND_TIMEOUT_MS });

@@ -40,6 +40,7 @@ export class SimulatedMachine extends EventEmitter<MachineEvents> {
 
   private readonly programHandlers = new Map<string, ProgramHandler>();
   private nextProcessId = 1000;
+  private initialProcessAgeMs = 0;
 
   constructor(readonly profile: BoxProfile) {
     super();
@@ -93,7 +94,7 @@ export class SimulatedMachine extends EventEmitter<MachineEvents> {
     argv,
     parentProcessId = 1,
     environment = {},
-    startedAtMs = Date.now(),
+    startedAtMs = Math.max(this.bootedAtMs, Date.now() - this.initialProcessAgeMs),
   }: ProcessOptions): number {
     const processId = this.nextProcessId++;
     const name = basename(argv[0] ?? '').slice(0, MAX_PROCESS_NAME_LENGTH);
@@ -106,6 +107,13 @@ export class SimulatedMachine extends EventEmitter<MachineEvents> {
     this.writeFile(`/proc/${processId}/cmdline`, `${argv.join('\0')}\0`);
     this.writeFile(`/proc/${processId}/environ`, variables.join(''));
     return processId;
+  }
+
+  /** Every process that `startProcesses` starts has already run for `ageMs`, or since the boot. */
+  backdateProcesses(ageMs: number, startProcesses: () => void): void {
+    this.initialProcessAgeMs = ageMs;
+    startProcesses();
+    this.initialProcessAgeMs = 0;
   }
 
   endProcess(processId: number): void {

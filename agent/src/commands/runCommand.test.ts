@@ -1,5 +1,6 @@
 import { createTestHost } from '../testing/createTestHost';
-import { runCommand } from './runCommand';
+import { stubPrograms } from '../testing/stubPrograms';
+import { runCheckedCommand, runCommand } from './runCommand';
 
 const requester = { id: 'phone-1', name: 'Pixel' };
 
@@ -29,4 +30,26 @@ test('does not log a read-only command', async () => {
   await runCommand(host, 'readVolume', { requester });
 
   expect(host.writeLogLine).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['a non-zero exit code', { exitCode: 1, stderr: 'Host is down' }],
+  ['a program that does not finish', () => Promise.reject(new Error('Host is down'))],
+])('logs the cause of %s at error priority', async (_failure, reply) => {
+  const host = createTestHost();
+  stubPrograms(host, { wpctl: reply });
+
+  await expect(runCheckedCommand(host, 'readVolume')).rejects.toThrow();
+
+  expect(host.writeLogLine).toHaveBeenCalledWith(expect.stringContaining('Host is down'), 'error');
+});
+
+test('logs an immediately repeated failure once', async () => {
+  const host = createTestHost();
+  stubPrograms(host, { wpctl: { exitCode: 1 } });
+
+  await expect(runCheckedCommand(host, 'readVolume')).rejects.toThrow();
+  await expect(runCheckedCommand(host, 'readVolume')).rejects.toThrow();
+
+  expect(host.writeLogLine).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,5 @@
 import type { LinuxHost, ProgramResult } from '../host/linuxHost.types';
+import { logCommandFailure } from '../host/logCommandFailure';
 import { logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
@@ -36,7 +37,7 @@ export async function runCommand(
     return await host.runProgram({ argv, timeoutMs, maxOutputBytes });
   } catch (error) {
     const message = `Command did not finish: commandId=${commandId} cause=${String(error)}`;
-    throw new ApiError('command_failed', redactSecret(message, secret));
+    throwCommandFailure(host, redactSecret(message, secret));
   }
 }
 
@@ -49,9 +50,15 @@ export async function runCheckedCommand(
   const { exitCode, stdout, stderr } = await runCommand(host, commandId, options);
   if (exitCode !== 0) {
     const message = `Command failed: commandId=${commandId} exitCode=${exitCode} stderr=${stderr.trim()}`;
-    throw new ApiError('command_failed', redactSecret(message, options?.secret));
+    throwCommandFailure(host, redactSecret(message, options?.secret));
   }
   return stdout;
+}
+
+/** Logs `message` first, because a caller may catch the error and continue. */
+function throwCommandFailure(host: LinuxHost, message: string): never {
+  logCommandFailure(host, message);
+  throw new ApiError('command_failed', message);
 }
 
 function redactSecret(text: string, secret: string | undefined): string {

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { statfs } from 'node:fs/promises';
 import { homedir, hostname, userInfo } from 'node:os';
 import { delimiter, isAbsolute, join } from 'node:path';
+import { isatty } from 'node:tty';
 import { PIN_LENGTH } from '@armrest/shared';
 import { MdnsAdvertiser } from './mdnsAdvertiser';
 import { runForegroundProgram, runProgram, signalProcess } from './childProcesses';
@@ -13,6 +14,9 @@ import type { FilesystemUsage, LinuxHost } from './linuxHost.types';
 const SYSTEM_PROGRAM_DIRECTORIES = ['/usr/local/bin', '/usr/bin', '/usr/games', '/snap/bin'];
 /** The agent parses numbers and English messages in a program's output. */
 const PLAIN_OUTPUT_VARIABLES = { LC_ALL: 'C.UTF-8', LANGUAGE: '', SYSTEMD_COLORS: '0' };
+/** journald removes this prefix from a line and stores the line at error priority: sd-daemon(3). */
+const JOURNAL_ERROR_PREFIX = '<3>';
+const STDOUT_DESCRIPTOR = 1;
 
 export function createLinuxHost(inputHost: InputHost, environment: NodeJS.ProcessEnv): LinuxHost {
   const { username, uid } = userInfo();
@@ -24,6 +28,9 @@ export function createLinuxHost(inputHost: InputHost, environment: NodeJS.Proces
     PATH: programDirectories.join(delimiter),
     XDG_RUNTIME_DIR: runtimeDirectory,
   };
+
+  // A terminal that systemd started passes `JOURNAL_STREAM` on to its shell.
+  const isOutputJournal = environment.JOURNAL_STREAM !== undefined && !isatty(STDOUT_DESCRIPTOR);
 
   const host: LinuxHost = {
     ...inputHost,
@@ -40,7 +47,8 @@ export function createLinuxHost(inputHost: InputHost, environment: NodeJS.Proces
     executablePath: process.execPath,
     getTimeMs: () => Date.now(),
     generatePin: () => String(randomInt(10 ** PIN_LENGTH)).padStart(PIN_LENGTH, '0'),
-    writeLogLine: (line) => console.log(line),
+    writeLogLine: (line, priority) =>
+      console.log(priority === 'error' && isOutputJournal ? JOURNAL_ERROR_PREFIX + line : line),
     runProgram: (request) =>
       runProgram(request, { ...childEnvironment, ...PLAIN_OUTPUT_VARIABLES }),
     runForegroundProgram: (argv) => runForegroundProgram(argv, childEnvironment),

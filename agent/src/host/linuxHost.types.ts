@@ -53,7 +53,7 @@ export interface LinuxHost extends InputHost {
 
   getTimeMs: () => number;
   generatePin: () => string;
-  writeLogLine: (line: string) => void;
+  writeLogLine: (line: string, priority?: 'info' | 'error') => void;
   /**
    * Runs `argv` without a shell and resolves on any exit code. Rejects when the program is missing
    * or exceeds `timeoutMs` or `maxOutputBytes`.

@@ -74,7 +74,10 @@ test('logs the cause of an internal error and keeps it out of the response', asy
     status: 500,
     body: { errorCode: 'internal_error', message: expect.not.stringContaining('private detail') },
   });
-  expect(host.writeLogLine).toHaveBeenCalledWith(expect.stringContaining('private detail'));
+  expect(host.writeLogLine).toHaveBeenCalledWith(
+    expect.stringContaining('private detail'),
+    'error',
+  );
 });
 
 test.each([

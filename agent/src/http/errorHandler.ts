@@ -2,7 +2,8 @@ import type { ErrorBody, ErrorCode } from '@armrest/shared';
 import type { Context } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { logEvent } from '../host/logEvent';
+import { logCommandFailure } from '../host/logCommandFailure';
+import { logError } from '../host/logEvent';
 import { ApiError } from './apiError';
 
 const STATUS_BY_ERROR_CODE: Record<ErrorCode, ContentfulStatusCode> = {
@@ -25,12 +26,16 @@ const STATUS_BY_ERROR_CODE: Record<ErrorCode, ContentfulStatusCode> = {
 /** Turns a thrown error into the protocol's error body. */
 export function createErrorHandler(host: LinuxHost): (error: Error, c: Context) => Response {
   return (error, c) => {
-    if (error instanceof ApiError) return buildErrorResponse(c, error);
+    if (error instanceof ApiError) {
+      // The app refers the user to the agent's log for this error code.
+      if (error.errorCode === 'command_failed') logCommandFailure(host, error.message);
+      return buildErrorResponse(c, error);
+    }
 
     const { method, path } = c.req;
     // A client that disconnects in the middle of a body must not be able to fill the journal.
     if ((error as NodeJS.ErrnoException).code !== 'ECONNRESET') {
-      logEvent(host, 'Request failed', { method, path, cause: String(error) });
+      logError(host, 'Request failed', { method, path, cause: String(error) });
     }
     // The cause can name paths on the box, and the caller may have no token.
     return buildErrorResponse(c, {

@@ -80,7 +80,7 @@ async function runTransientUnit(
     return { exitCode: 1, stderr };
   }
   const argv = [program, ...programArguments.map((argument) => argument.replaceAll('$$', '$'))];
-  // systemd-run reports that the unit started, regardless of the program's exit code is.
+  // systemd-run reports that the unit started, regardless of the program's exit code.
   await machine.runProgram({ argv, timeoutMs: WRAPPED_COMMAND_TIMEOUT_MS });
   return { stderr: `Running as unit: run-u${machine.recordedCommands.length}.service\n` };
 }

@@ -20,6 +20,9 @@ type SystemdProgram = 'systemctl' | 'journalctl';
 
 /** The service manager, journal, logind and display session of a box. It starts in Game Mode. */
 export class SystemdSimulator {
+  /** A new session's processes start this old, so that a test need not wait until it is stable. */
+  initialSessionAgeMs = 60_000;
+
   private readonly units = createUnitCatalog();
   private readonly journal = new SimulatedJournal();
   private readonly failureHistory = new FailureHistory();
@@ -47,10 +50,12 @@ export class SystemdSimulator {
   setSession(session: DisplaySession): void {
     for (const processId of this.sessionProcessIds) this.machine.endProcess(processId);
     this.session = session;
-    this.sessionProcessIds = startSessionProcesses(this.machine, session);
     if (session !== 'unknown') this.updateUnit(DISPLAY_MANAGER_UNIT, 'running');
     this.updateUnit(GAME_MODE_UNIT, session === 'game' ? 'running' : 'stopped');
-    this.machine.emit('sessionChanged', session);
+    this.machine.backdateProcesses(this.initialSessionAgeMs, () => {
+      this.sessionProcessIds = startSessionProcesses(this.machine, session);
+      this.machine.emit('sessionChanged', session);
+    });
   }
 
   /** Its automatic login starts Game Mode. */
