@@ -56,7 +56,7 @@ test('neither advertises nor runs a program when it starts on loopback', async (
   expect(host.runProgram).not.toHaveBeenCalled();
 });
 
-test.each([STATE_PATH, SOCKET_PATH])('lets only its user open %s', async (path) => {
+test.each([STATE_PATH, SOCKET_PATH])('restricts %s to its owner', async (path) => {
   const host = createTestHost();
 
   await startTestAgent(host);

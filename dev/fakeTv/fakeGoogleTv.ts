@@ -50,7 +50,7 @@ export class FakeGoogleTv extends FakeTv {
   readonly kind = 'googletv';
   override hasNetworkStandby = true;
   frameMode: FrameMode = 'separate';
-  /** Many real models do. An ignored key is still recorded. */
+  /** Many real models ignore the input keys. An ignored key is still recorded. */
   ignoresInputKeys = false;
   answeredPingCount = 0;
   private codeDialog: { code: string; socket: tls.TLSSocket } | null = null;
@@ -66,7 +66,7 @@ export class FakeGoogleTv extends FakeTv {
     return this.codeDialog && !this.codeDialog.socket.destroyed ? this.codeDialog.code : null;
   }
 
-  /** Acts as Cancel in the code dialog does. */
+  /** Simulates a press of Cancel in the TV's code dialog. */
   cancelPairing(): void {
     this.codeDialog?.socket.destroy();
   }

@@ -78,7 +78,7 @@ export abstract class FakeTv {
     return this.state;
   }
 
-  /** Acts as the TV's own remote does: connected clients are told. */
+  /** Simulates the TV's own remote: applies the change and notifies the connected clients. */
   setState(changes: Partial<FakeTvState>): void {
     const previousState = this.state;
     this.state = { ...previousState, ...changes };
@@ -103,7 +103,7 @@ export abstract class FakeTv {
     this.setState({ volume: Math.max(0, Math.min(MAX_VOLUME, this.state.volume + delta)) });
   }
 
-  /** Acts as a new DHCP lease does. Only broadcast magic packets follow the TV. */
+  /** Simulates a new DHCP lease. A unicast magic packet to the old address no longer arrives. */
   setIp(ip: string): void {
     this.networkInterface.ip = ip;
     this.restartNetworking();

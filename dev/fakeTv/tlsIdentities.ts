@@ -28,7 +28,7 @@ export function getTlsIdentity(owner: 'tv' | 'phone'): ClientIdentity {
   return identity;
 }
 
-/** Lets a test pair with a Google TV without the app's slow key generation in JavaScript. */
+/** Stores a client identity, so that pairing skips the app's slow key generation in JavaScript. */
 export function seedGoogleTvIdentity(keychain: Keychain): Promise<void> {
   return saveClientIdentity(keychain, getTlsIdentity('phone'));
 }

@@ -13,7 +13,8 @@ export function restrictNetworkServices(
   }
 
   function assertNetworkReachable(): void {
-    if (!isNetworkReachable()) throw new Error('Network is unreachable');
+    if (!isNetworkReachable())
+      throw new Error('Network is unreachable: isOffline or isLocalNetworkDenied is true');
   }
 
   function restrictSocket(socket: ByteSocket): ByteSocket {

@@ -47,7 +47,7 @@ function relayDatagrams(webSocket: WebSocket, { network }: SimulatedHome): void 
   });
 }
 
-/** Serves one WebSocket of the preview, as its first message asks. */
+/** Serves one WebSocket of the preview. Its first message selects the service. */
 export function serveBridgeConnection(webSocket: WebSocket, home: SimulatedHome): void {
   const services = createNodeNetworkServices(home.network);
   const sendUpdate = (value: unknown) => sendJsonMessage(webSocket, value);

@@ -1,6 +1,6 @@
 import { BackHandler, TextInput } from 'react-native';
 
-/** Fills the gaps of react-native-web that the phone's code would otherwise reach. */
+/** Adds the React Native APIs that the app calls and react-native-web lacks. */
 export function installBrowserShims(): void {
   // The bottom sheet calls this on blur.
   Object.assign(TextInput.State, {

@@ -113,7 +113,7 @@ describe('both platforms', () => {
 });
 
 describe('iOS', () => {
-  test('explains the camera and the local network, and asks for nothing else', () => {
+  test('declares usage descriptions only for the camera and the local network', () => {
     const usageEntries = Object.entries(ios.infoPlist).filter(([key]) =>
       key.endsWith('UsageDescription'),
     );

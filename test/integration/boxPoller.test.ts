@@ -97,7 +97,7 @@ test('an emptied list of watched units stays chosen after a restart', async () =
   expect(restartedRuntime.boxesStore.getState().watchedUnits).toEqual({ [pcId]: [] });
 });
 
-test('the last-seen time outlasts a restart', async () => {
+test('the last-seen time persists across a restart', async () => {
   const { pollBox, pcId, platform, home, getLiveState } = await startRuntime();
   home.conditions.setState({ clockOffsetMs: 3_600_000 });
   await pollBox(pcId);

@@ -64,7 +64,7 @@ describe('setup on an account without a password', () => {
     ({ output } = await startOnTerminal('deck', SETUP_COMMAND).result);
   });
 
-  test('says what is missing and how to add it', () => {
+  test('prints each missing permission with its command', () => {
     expect(output).toMatch(/Set one with "passwd".*✗ uinput.*✗ Journal.*✗ polkit/s);
   });
 
@@ -101,16 +101,16 @@ describe('setup with sudo declined', () => {
     expect(await runCheckedInGuest('root', LIST_SYSTEM_FILES_COMMAND)).toBe('');
   });
 
-  test('the app learns that input is unavailable', async () => {
+  test('the agent reports that input is unavailable', async () => {
     expect(await readInputState(client)).toBe('unavailable');
   });
 
-  test('the app learns that the system log is denied, not empty', async () => {
+  test('the agent reports that the system log is denied, not empty', async () => {
     await expect(fetchSystemLog()).rejects.toMatchObject({ errorCode: 'permission_denied' });
   });
 
   test.each(['restart-display-session', 'reboot'] as const)(
-    'the app learns that %s is denied',
+    'the agent reports that %s is denied',
     async (actionId) => {
       await expect(retryOnTimeout(() => runAction(client, actionId))).rejects.toMatchObject({
         errorCode: 'permission_denied',

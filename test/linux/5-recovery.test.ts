@@ -90,7 +90,7 @@ describe('on a full disk', () => {
     expect(await readInputState(client)).toBe('connected');
   });
 
-  test('an upgrade names the cause and leaves the running agent alone', async () => {
+  test('an upgrade names the cause and does not stop the running agent', async () => {
     const processId = await readServiceProperty('MainPID');
 
     expect(await runInGuest('deck', `${NEW_BUILD_PATH} setup`)).toEqual({

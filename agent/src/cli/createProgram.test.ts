@@ -72,7 +72,7 @@ describe('pair', () => {
 });
 
 describe('devices', () => {
-  test('list-devices says how to add the first phone', async () => {
+  test('list-devices prints the pairing command when no phone is paired', async () => {
     await startTestAgent(host);
 
     expect(await runCli(host, 'list-devices')).toContain('Run "armrest-agent pair"');

@@ -31,7 +31,7 @@ test('evicts from the address that holds the most connections', () => {
   expect(countOpenSockets(floodingSockets)).toBe(125);
 });
 
-test('spares an authenticated connection of that address', () => {
+test('does not evict an authenticated connection of that address', () => {
   const table = new ConnectionTable();
   const [authenticatedSocket] = addConnections(table, PHONE_IP, 1);
   table.markAuthenticated(authenticatedSocket);

@@ -93,7 +93,7 @@ describe('on the desktop', () => {
   });
 
   test.each(['lutris', 'flatpak run net.lutris.Lutris', '~/Applications/ES-DE.AppImage'])(
-    'says that %j is not installed',
+    'reports that %j is not installed',
     async (command) => {
       expect((await createClient().runLauncher(command)).body).toEqual({
         errorCode: 'not_found',

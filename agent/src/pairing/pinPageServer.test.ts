@@ -48,7 +48,7 @@ test('serves nothing at another path', async () => {
   expect((await fetchUrl(new URL(pageUrl).origin)).status).toBe(404);
 });
 
-test('tells a waiting page which phone paired', async () => {
+test('sends the paired phone to a waiting page', async () => {
   const request = get(`${pageUrl}/outcome`, { headers: { Expect: '100-continue' } });
   await once(request, 'continue');
 
@@ -65,7 +65,7 @@ test('stops listening when the PIN closes', async () => {
   await expect(fetchUrl(pageUrl)).rejects.toMatchObject({ code: 'ECONNREFUSED' });
 });
 
-test('a PIN closes by itself after five minutes', async () => {
+test('a PIN expires after five minutes', async () => {
   jest.useFakeTimers();
   const { outcome } = new PinSession(createTestHost(), QR_PAYLOAD);
 

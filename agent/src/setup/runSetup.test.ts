@@ -112,7 +112,7 @@ describe('the sudo step', () => {
     expect(output).toMatch(/Skipped the sudo step.*█.*PIN +135790/s);
   });
 
-  test('asks for no second password after sudo has failed', async () => {
+  test('does not prompt for a password again after sudo has failed', async () => {
     const stderr = 'sudo: 3 incorrect password attempts';
     const host = createSetupHost({}, { 'sudo install': { exitCode: 1, stderr } });
 
@@ -120,7 +120,7 @@ describe('the sudo step', () => {
     expect(listCommandLines(host, 'sudo')).toHaveLength(1);
   });
 
-  test('tells an account without a password to set one', async () => {
+  test('prints how to set a password for an account without one', async () => {
     const host = createSetupHost({}, { ...NO_PASSWORD_REPLIES, 'sudo --non': { exitCode: 1 } });
 
     expect(await setUpBox(host)).toMatch(/Set one with "passwd".*PIN +135790/s);

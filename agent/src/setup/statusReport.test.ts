@@ -99,7 +99,7 @@ test.each([
   expect(await readReport(await startBox(files))).toMatch(expectedPattern);
 });
 
-test('does not query a firewalld that would ask for a password', async () => {
+test('does not query a firewalld that would prompt for a password', async () => {
   const host = await startBox({}, { ...FIREWALLD_REPLIES, pkcheck: { exitCode: 2 } });
 
   await readReport(host);

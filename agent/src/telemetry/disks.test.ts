@@ -41,7 +41,7 @@ test('reports the filesystem behind a symbolic link to home', async () => {
   ]);
 });
 
-test('tells an SD card from another library disk', async () => {
+test('distinguishes an SD card from another library disk', async () => {
   expect(await createFixture().readDisks([SD_CARD, '/var/mnt/games'])).toMatchObject([
     { role: 'home' },
     { role: 'sd-card', mount: SD_CARD },

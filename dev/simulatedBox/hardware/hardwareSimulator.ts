@@ -28,7 +28,7 @@ export class HardwareSimulator {
   private readonly homeDisk: SimulatedDisk;
   private readonly disks: SimulatedDisk[];
   private readonly hungMountPoints = new Set<string>();
-  /** Emits the mount point that answers again. */
+  /** Emits the path of a mount point when it is no longer hung. */
   private readonly mountRecoveries = new EventEmitter();
   private readonly switches = {
     isCableUnplugged: false,
@@ -73,7 +73,7 @@ export class HardwareSimulator {
     };
   }
 
-  /** Moves the readings by one second's worth, and takes the uptime from `machine.bootedAtMs`. */
+  /** Advances the readings by one second, and derives the uptime from `machine.bootedAtMs`. */
   advanceReadings(): void {
     this.stepIndex += 1;
     this.writeReadings();

@@ -64,7 +64,7 @@ test('pairs with a pasted PIN that holds a space', async () => {
   expect(await screen.findByText('Box paired')).toBeOnTheScreen();
 });
 
-test('says that the PIN has expired after five minutes', async () => {
+test('reports an expired PIN after five minutes', async () => {
   const { simulatedBox } = await renderPinEntry();
   simulatedBox.clockOffsetMs = 5 * 60_000;
 
@@ -127,7 +127,7 @@ test('keeps the PIN for another try after the address is corrected', async () =>
   expect(await screen.findByText('Box paired')).toBeOnTheScreen();
 });
 
-test('asks the box to show its code on the TV', async () => {
+test('Show on TV opens the code page on the box', async () => {
   const { user, simulatedBox } = await renderPinEntry();
 
   await user.press(await screen.findByRole('button', { name: 'Show on TV' }));
@@ -138,7 +138,7 @@ test('asks the box to show its code on the TV', async () => {
   );
 });
 
-test('says what to run when a game keeps the code off the TV', async () => {
+test('shows the pair command when a running game blocks Show on TV', async () => {
   const { user, simulatedBox } = await renderPinEntry();
   simulatedBox.steam.startGame(getSimulatedAppId('Ember Ridge'));
 

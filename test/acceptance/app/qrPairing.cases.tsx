@@ -86,7 +86,7 @@ test('tries a rejected code once, however often the camera reports it', async ()
   expect(connectTls).toHaveBeenCalledTimes(1);
 });
 
-test('says so when the pairing cannot be saved', async () => {
+test('shows a message when the pairing cannot be saved', async () => {
   const { user, home } = await renderScanner();
   home.conditions.setState({ isKeychainFailing: true });
 
@@ -95,7 +95,7 @@ test('says so when the pairing cannot be saved', async () => {
   expect(await screen.findByText(/couldn't save the pairing/)).toBeOnTheScreen();
 });
 
-test('asks a discovered box to show its code on the TV', async () => {
+test('Show on TV opens the code page on a discovered box', async () => {
   const { user } = await renderScanner();
 
   await user.press(await screen.findByRole('button', { name: 'Show on TV' }));

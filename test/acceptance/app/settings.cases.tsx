@@ -42,7 +42,7 @@ test('the polling interval stops at 1 s', async () => {
   expect(screen.getByRole('button', { name: 'Refresh more often' })).toBeDisabled();
 });
 
-test('the polling interval outlasts a restart', async () => {
+test('the polling interval persists across a restart', async () => {
   const app = await renderSettings();
   await app.user.press(screen.getByRole('button', { name: 'Refresh less often' }));
   await screen.findByText('3 s');
@@ -59,7 +59,7 @@ test('the Fleet row counts the online boxes', async () => {
   expect(screen.getByText('1 of 1 online')).toBeOnTheScreen();
 });
 
-test('About gives the version and the source notice', async () => {
+test('About shows the version and the source notice', async () => {
   const { user } = await renderSettings();
 
   await user.press(screen.getByRole('button', { name: /^Armrest 1/ }));

@@ -27,7 +27,7 @@ test('shows the battery and power profile of a handheld', async () => {
   expect(await screen.findByText('Balanced')).toBeOnTheScreen();
 });
 
-test('says that a box without sensors has no reading', async () => {
+test('shows "No reading" for a box without sensors', async () => {
   await renderPairedApp({ prepareHome: ({ pc }) => pc.hardware.setSensorsMissing(true) });
 
   expect(await screen.findByText('No reading')).toBeOnTheScreen();
@@ -54,7 +54,7 @@ test('saves the IP address that mDNS resolved as the new fallback', async () => 
   expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
 });
 
-test('asks for the home network and keeps the last readings while offline', async () => {
+test('shows the network banner and keeps the last readings while offline', async () => {
   const { home } = await renderPairedApp();
 
   home.conditions.setState({ isOffline: true });
@@ -86,7 +86,7 @@ test('pairing a known box again keeps its name and adds no box', async () => {
   expect(screen.getByText('Living room')).toBeOnTheScreen();
 });
 
-test('asks to pair again when the keychain has lost the token', async () => {
+test('prompts to pair again when the keychain has lost the token', async () => {
   const { phone, restartApp } = await renderPairedApp();
   const tokenKey = [...phone.storageEntries.keys()].find((key) => key.includes('box-token'));
   phone.storageEntries.delete(tokenKey);

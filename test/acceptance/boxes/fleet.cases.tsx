@@ -116,7 +116,7 @@ test('keeps the typed name when it cannot be saved', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Den');
 });
 
-test('offers deletion as an accessibility action, and asks first', async () => {
+test('offers deletion as an accessibility action, with a confirmation', async () => {
   await renderFleetOfTwo();
 
   fireEvent(screen.getByRole('button', { name: 'Living room' }), 'accessibilityAction', {

@@ -45,7 +45,7 @@ test('Wake on a Fleet card goes through another box when the phone cannot send',
   expect(await screen.findByText('2 online')).toBeOnTheScreen();
 });
 
-test('says so when nothing can send the magic packet', async () => {
+test('shows an error when no device can send the magic packet', async () => {
   await renderSleepingBox((_home, phone) => refuseUdpSockets(phone));
 
   await pressButton('Wake');
@@ -53,7 +53,7 @@ test('says so when nothing can send the magic packet', async () => {
   expect(await screen.findByText(/^This phone couldn't send the wake signal/)).toBeOnTheScreen();
 });
 
-test('says what to check when the box does not answer within the timeout', async () => {
+test('shows troubleshooting steps when the box does not answer within the timeout', async () => {
   const { simulatedBox } = await renderSleepingBox();
   simulatedBox.hardware.setWakeOnLanEnabled(false);
   await pressButton('Wake');

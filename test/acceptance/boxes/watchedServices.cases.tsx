@@ -56,7 +56,7 @@ test('searches system and user units', async () => {
   expect(otherRows).toHaveLength(0);
 });
 
-test('says so when no service matches the search', async () => {
+test('shows the empty state when no service matches the search', async () => {
   const { user } = await renderEditor();
 
   await user.paste(screen.getByPlaceholderText('Search services'), 'plex');

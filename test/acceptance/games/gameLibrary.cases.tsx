@@ -108,7 +108,7 @@ test('right after a launch, a tap on the same game is ignored and one on another
   expect(getLaunchRequests()[1]).toBe(`/v1/games/${getSimulatedAppId('Mosswood')}/launch`);
 });
 
-test('a tap while offline says that the box is unreachable', async () => {
+test('a tap while offline reports that the box is unreachable', async () => {
   const { home, user } = await renderLibrary();
   home.conditions.setState({ isOffline: true });
   await screen.findByText('Connect to your home network');
@@ -175,7 +175,7 @@ test('a failed first load names the cause and can be retried', async () => {
 test.each([
   ['No games installed', () => undefined],
   ["Steam isn't installed", ({ pc }) => pc.machine.removeProgram('steam')],
-])('an empty library says "%s"', async (expectedTitle, prepareHome) => {
+])('an empty library shows "%s"', async (expectedTitle, prepareHome) => {
   stubAgentResponse('/v1/games', { games: [] });
 
   await renderPairedApp({ initialTab: 'Games', prepareHome });

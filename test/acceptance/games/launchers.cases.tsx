@@ -24,7 +24,7 @@ async function renderSavedLauncher(command = 'retroarch') {
   return app;
 }
 
-test('an edit replaces the launcher and outlasts a restart', async () => {
+test('an edit replaces the launcher and persists across a restart', async () => {
   const { user, restartApp } = await renderSavedLauncher();
   await pressButton('Edit Emulator');
   await user.paste(await screen.findByDisplayValue('Emulator'), "Zoë's arcade");
@@ -65,7 +65,7 @@ test('"Try again" sends a refused launcher again', async () => {
   await waitFor(() => expect(getRunRequests()).toHaveLength(2));
 });
 
-test('a launcher whose program is not installed says so', async () => {
+test('a launcher whose program is not installed shows an error', async () => {
   await renderSavedLauncher('lutris');
 
   await pressButton('Emulator');

@@ -15,7 +15,7 @@ async function renderGames(tvOptions = {}) {
 
 test('a tap while the box is going to sleep waits, wakes it and starts the game', async () => {
   const { home, user } = await renderGames({ tvName: null });
-  // The box accepts Sleep, but answers until the test takes it down.
+  // The box accepts the suspend request, but keeps responding until the test suspends it.
   home.pc.machine.removeAllListeners('powerRequested');
   await user.press(screen.getByRole('tab', { name: 'Actions' }));
   await pressButton('Sleep');
@@ -30,7 +30,7 @@ test('a tap while the box is going to sleep waits, wakes it and starts the game'
   expect(home.pc.power.state).toBe('on');
 });
 
-test("marks Google TV's input as unconfirmed and goes on", async () => {
+test("marks Google TV's input as unconfirmed and continues", async () => {
   const { home } = await renderGames({ tvName: 'googleTv' });
   home.pc.steam.stopSteam();
 
@@ -40,7 +40,7 @@ test("marks Google TV's input as unconfirmed and goes on", async () => {
   expect(screen.getByText("Sent, but this TV can't confirm it")).toBeOnTheScreen();
 });
 
-test('a failed step names its cause, and Skip goes on without it', async () => {
+test('a failed step names its cause, and Skip continues without it', async () => {
   const { home } = await renderGames();
   home.webOsTv.clearPairings();
   await pressButton(GAME_NAME);

@@ -55,7 +55,7 @@ test('a game whose name the box lacks shows its app id', async () => {
   expect(await screen.findByRole('button', { name: `App ${APP_ID}` })).toBeOnTheScreen();
 });
 
-test('a box without hosts explains how to add one', async () => {
+test('a box without hosts shows the instructions for adding one', async () => {
   stubAgentResponse('/v1/remote-play/hosts', { hosts: [] });
 
   await renderHostList();

@@ -65,13 +65,13 @@ test('moves the sound back to HDMI', async () => {
   expect(simulatedBox.audio.getActiveOutputName()).toBe('Digital Stereo (HDMI)');
 });
 
-test('says so when the box has no PipeWire', async () => {
+test('shows a message when the box has no PipeWire', async () => {
   await renderRemote(({ pc }) => pc.machine.removeProgram('wpctl'));
 
   expect(await screen.findByText(/needs PipeWire/)).toBeOnTheScreen();
 });
 
-test('says so when the volume cannot be read', async () => {
+test('shows a message when the volume cannot be read', async () => {
   await renderRemote(({ pc }) => pc.machine.installProgram('pw-dump', () => ({ exitCode: 1 })));
 
   expect(await screen.findByText(/isn't reporting its volume/)).toBeOnTheScreen();

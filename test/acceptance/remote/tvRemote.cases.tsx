@@ -40,7 +40,7 @@ describe.each([
     expect(simulatedBox.input.getButtonEdges()).toEqual([]);
   });
 
-  test('asks to pair again when the TV forgot this phone', async () => {
+  test('prompts to pair again when the TV has deleted the pairing', async () => {
     const { tv } = await renderTvRemote(tvName);
 
     tv.clearPairings();

@@ -9,7 +9,7 @@ async function renderActions(prepareHome = undefined) {
   const listActionRequests = recordAgentRequests('/v1/actions/');
   const app = await renderPairedApp({ initialTab: 'Actions', prepareHome });
 
-  /** Any earlier request has reached the agent when this later one is answered. */
+  /** Any earlier request has reached the agent when this later one completes. */
   async function completeDesktopSwitch() {
     await pressButton('Switch to Desktop');
     await pressButton('Go to Desktop');
@@ -105,7 +105,7 @@ test('shows the progress of a slow action and keeps Reboot enabled', async () =>
   expect(await findEnabledButton('Switch to Desktop')).not.toBeBusy();
 });
 
-test('does not blame the box when the app is left during an action', async () => {
+test('reports a phone-side disconnect when the app is backgrounded during an action', async () => {
   const runSwitcher = jest.fn(() => new Promise(() => {}));
   await renderActions((home) =>
     home.pc.machine.installProgram('steamos-session-select', runSwitcher),
@@ -120,7 +120,7 @@ test('does not blame the box when the app is left during an action', async () =>
   expect(await screen.findByText(/^Switch to Desktop: Your phone disconnected/)).toBeOnTheScreen();
 });
 
-test('says so when the box is already in the requested state', async () => {
+test('shows a message when the box is already in the requested state', async () => {
   await renderActions();
 
   await pressButton('Return to Game Mode');

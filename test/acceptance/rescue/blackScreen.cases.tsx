@@ -64,7 +64,7 @@ test.each([
   expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
 });
 
-test('finds an unplugged cable, and notices by itself when it is plugged in', async () => {
+test('finds an unplugged cable, and passes without a manual retry once it is plugged in', async () => {
   const { simulatedBox } = await openCheck(({ pc }) => pc.hardware.setCableUnplugged(true));
   expect(await screen.findByText("The box doesn't see the TV")).toBeOnTheScreen();
 
@@ -73,7 +73,7 @@ test('finds an unplugged cable, and notices by itself when it is plugged in', as
   expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
 });
 
-test('blames a full disk for a crash loop, and opens the desktop to free space', async () => {
+test('reports a full disk as the cause of a crash loop, and opens the desktop to free space', async () => {
   const { simulatedBox } = await openCheck(({ pc }) => {
     pc.hardware.setHomeNearlyFull(true);
     pc.systemd.setUnitState(GAME_MODE_UNIT, 'crash-looping');
@@ -118,7 +118,7 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
-test('says that the session was not checked when systemd does not answer', async () => {
+test('reports that the session was not checked when systemd does not answer', async () => {
   await openCheck(({ pc }) => pc.systemd.setProgramHung('systemctl', true));
 
   expect(await screen.findByLabelText(/^Display session.*couldn't read this$/)).toBeOnTheScreen();

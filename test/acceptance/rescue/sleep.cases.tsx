@@ -6,7 +6,7 @@ import { waitUntil } from '../../support/waitUntil';
 
 const TV_OFFER = { name: /^Turn off the TV too/ };
 
-test('promises waking when Wake-on-LAN is on', async () => {
+test('shows that the phone can wake the box when Wake-on-LAN is on', async () => {
   await renderAppWithTv('Actions', { tvName: null });
   await screen.findByText('Wake it again from this phone');
 
@@ -15,7 +15,7 @@ test('promises waking when Wake-on-LAN is on', async () => {
   expect(await screen.findByText('You can wake it from this phone')).toBeOnTheScreen();
 });
 
-test('says that Wake-on-LAN is off, with the command that turns it on', async () => {
+test('reports that Wake-on-LAN is off, with the command that turns it on', async () => {
   const { user } = await renderPairedApp({
     initialTab: 'Actions',
     prepareHome: ({ pc }) => pc.hardware.setWakeOnLanEnabled(false),

@@ -25,7 +25,7 @@ describe.each([
     return { ...phone, systemd, settlement, onSettled };
   }
 
-  test('input and a poll overtake the request that waits for it', async () => {
+  test('input and a poll complete while the blocked request is pending', async () => {
     const { client, pressButton, settlement, onSettled } = await startHungRequest();
 
     expect(await pressButton()).toEqual(UNINTERRUPTED_PRESS);

@@ -44,7 +44,7 @@ describe.each([
       expect(onStep.mock.calls).toEqual([[{ name: 'connecting' }]]);
     });
 
-    test('is required again when the TV forgets the phone', async () => {
+    test('is required again when the TV deletes the pairing', async () => {
       const { client } = await phone.pairTv(tv);
       tv.clearPairings();
 

@@ -38,7 +38,7 @@ export class TvTestPhone {
     return client;
   }
 
-  /** Pairs as a user does who types the code correctly. Pass `client` to pair it again. */
+  /** Pairs with the code that the TV shows. Pass `client` to pair it again. */
   async pairTv(
     tv: FakeWebOsTv | FakeGoogleTv,
     client = this.createClient({ kind: tv.kind, ip: tv.ip, macAddresses: tv.macAddresses }),

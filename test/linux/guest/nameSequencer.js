@@ -1,4 +1,4 @@
-/** Runs the test files in the order of their names, so that the first meets an untouched guest. */
+/** Runs the test files in the order of their names, so the first runs on an unmodified guest. */
 module.exports = class NameSequencer {
   sort(tests) {
     return [...tests].sort((a, b) => a.path.localeCompare(b.path));

@@ -38,7 +38,7 @@ test.each([
   await expect(client.connect()).resolves.toMatchObject({ connection });
 });
 
-test('asks to pair again when the TV sends nothing after the TLS handshake', async () => {
+test('requires pairing when the TV sends nothing after the TLS handshake', async () => {
   const { client } = createClient();
 
   void client.connect();

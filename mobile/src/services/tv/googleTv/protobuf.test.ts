@@ -20,7 +20,7 @@ test('encodes nested fields to the bytes that a TCL TV sends', () => {
   expect(bytesToHex(frame)).toBe('10080210c801a201081204080310061801');
 });
 
-test('tells an empty message from an absent one', () => {
+test('distinguishes an empty message from an absent one', () => {
   const [message] = new FrameDecoder().decodeChunk(hexToBytes('07080210c8015a00'));
 
   expect(message?.getMessage(11)).not.toBeNull();
