@@ -22,6 +22,10 @@ export function buildPhoneSection({ conditions, network }: SimulatedHome): Contr
       'Next purchase': current.nextPurchaseOutcome,
     },
     controls: [
+      {
+        label: 'Fresh install',
+        runControl: () => conditions.setState({ installedAtMs: Date.now(), clockOffsetMs: 0 }),
+      },
       buildToggle('isOffline', 'Go offline', 'Go online'),
       {
         label: network.isMdnsBlocked ? 'Unblock mDNS' : 'Block mDNS',

@@ -1,7 +1,7 @@
 import type { Billing, PurchaseResult } from '@armrest/mobile/src/platform/billing.types';
 import type { PhoneConditionsStore } from './phoneConditions';
 
-/** An app store whose answers `conditions` decide. A prior purchase counts once it is restored. */
+/** An app store whose responses depend on `conditions`. A prior purchase counts once it is restored. */
 export function createFakeBilling(conditions: PhoneConditionsStore): Billing {
   let hasReceipt = false;
 
@@ -13,14 +13,18 @@ export function createFakeBilling(conditions: PhoneConditionsStore): Billing {
     return Promise.resolve({ outcome, purchaseToken: 'fake-purchase-token' });
   }
 
+  function completeQuery<T>(result: T): Promise<T> {
+    return conditions.getState().isStoreUnavailable
+      ? Promise.reject(new Error('Store cannot be reached: isStoreUnavailable=true'))
+      : Promise.resolve(result);
+  }
+
   return {
     distribution: 'store',
+    fetchUnlockPrice: () => completeQuery('$4.99'),
     buyUnlock: () => completeRequest(conditions.getState().nextPurchaseOutcome),
     restorePurchase: () =>
       completeRequest(conditions.getState().hasPriorPurchase ? 'unlocked' : 'nothing-to-restore'),
-    isUnlocked: () =>
-      conditions.getState().isStoreUnavailable
-        ? Promise.reject(new Error('Store cannot be reached: isStoreUnavailable=true'))
-        : Promise.resolve(hasReceipt),
+    isUnlocked: () => completeQuery(hasReceipt),
   };
 }

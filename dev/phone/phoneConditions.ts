@@ -10,6 +10,8 @@ export interface PhoneConditions {
   /** Reading one of these items fails, as when Android's Keystore cannot decrypt it. */
   unreadableKeychainKeys: string[];
   clockOffsetMs: number;
+  /** The preview erases the data that it stored before this time. */
+  installedAtMs: number;
   /** The scanner shows one button per code; a press scans it. */
   visibleQrCodes: { label: string; text: string }[];
   isStoreUnavailable: boolean;
@@ -28,6 +30,7 @@ export function createPhoneConditions(): PhoneConditionsStore {
     isKeychainFailing: false,
     unreadableKeychainKeys: [],
     clockOffsetMs: 0,
+    installedAtMs: 0,
     visibleQrCodes: [],
     isStoreUnavailable: false,
     hasPriorPurchase: false,

@@ -7,6 +7,16 @@ import { runUnlessFailing, type PhoneStorage } from './simulatedStorage';
 const STORAGE_KEY = 'database';
 const ENABLE_FOREIGN_KEYS = 'PRAGMA foreign_keys = ON';
 
+export function archiveSimulatedDatabase(
+  storage: PhoneStorage,
+  conditions: PhoneConditionsStore,
+): Promise<void> {
+  return runUnlessFailing(conditions, 'isDatabaseFailing', () => {
+    storage.setItem(`${STORAGE_KEY}-damaged-${Date.now()}`, storage.getItem(STORAGE_KEY) ?? '');
+    storage.removeItem(STORAGE_KEY);
+  });
+}
+
 /** SQLite compiled to WebAssembly. Each write saves the whole file to `storage`. */
 export async function openSimulatedDatabase(
   storage: PhoneStorage,

@@ -3,7 +3,7 @@ import type { NetworkServices } from '../network/nodeNetworkServices';
 import { createFakeBilling } from './fakeBilling';
 import type { PhoneConditionsStore } from './phoneConditions';
 import { restrictNetworkServices } from './restrictNetworkServices';
-import { openSimulatedDatabase } from './simulatedDatabase';
+import { archiveSimulatedDatabase, openSimulatedDatabase } from './simulatedDatabase';
 import {
   createSimulatedFileCache,
   createSimulatedKeychain,
@@ -37,12 +37,13 @@ export function createSimulatedPlatform({
       return conditions.subscribe(reportStatus);
     },
     openDatabase: () => openSimulatedDatabase(storage, conditions),
+    archiveDatabase: () => archiveSimulatedDatabase(storage, conditions),
     keychain: createSimulatedKeychain(storage, conditions),
     fileCache: createSimulatedFileCache(),
     qrScanner,
     billing: createFakeBilling(conditions),
     getTimeMs: () => Date.now() + conditions.getState().clockOffsetMs,
-    // Stands for a user who grants both permissions there.
+    // Simulates a user who grants the camera and local network permissions in the system settings.
     openSystemSettings() {
       conditions.setState({ isCameraDenied: false, isLocalNetworkDenied: false });
       return Promise.resolve();

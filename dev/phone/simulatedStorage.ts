@@ -1,4 +1,4 @@
-import type { FileCache, Keychain } from '@armrest/mobile/src/platform/storage.types';
+import type { CachedFile, FileCache, Keychain } from '@armrest/mobile/src/platform/storage.types';
 import { Buffer } from 'buffer';
 import type { PhoneConditionsStore } from './phoneConditions';
 
@@ -47,15 +47,22 @@ export function createSimulatedKeychain(
 
 /** Holds each file as a data URI, until the preview reloads. */
 export function createSimulatedFileCache(): FileCache {
-  const directories = new Map<string, Map<string, string>>();
+  const directories = new Map<string, Map<string, CachedFile>>();
   return {
     findFileUri: (directoryName, fileName) =>
-      Promise.resolve(directories.get(directoryName)?.get(fileName) ?? null),
+      Promise.resolve(directories.get(directoryName)?.get(fileName)?.uri ?? null),
     writeFile(directoryName, fileName, bytes) {
       const uri = `data:image/png;base64,${Buffer.from(bytes).toString('base64')}`;
-      const files = directories.get(directoryName) ?? new Map<string, string>();
-      directories.set(directoryName, files.set(fileName, uri));
+      const files = directories.get(directoryName) ?? new Map<string, CachedFile>();
+      const file = { fileName, uri, sizeBytes: bytes.length, modifiedAtMs: Date.now() };
+      directories.set(directoryName, files.set(fileName, file));
       return Promise.resolve(uri);
+    },
+    listFiles: (directoryName) =>
+      Promise.resolve([...(directories.get(directoryName)?.values() ?? [])]),
+    deleteFile(directoryName, fileName) {
+      directories.get(directoryName)?.delete(fileName);
+      return Promise.resolve();
     },
     deleteDirectory(directoryName) {
       directories.delete(directoryName);

@@ -29,7 +29,9 @@ export function App({ platform }: Props) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar style="light" />
-        <ErrorBoundary FallbackComponent={RecoveryScreen}>
+        <ErrorBoundary
+          fallbackRender={(props) => <RecoveryScreen {...props} platform={platform} />}
+        >
           <AppContent platform={platform} />
         </ErrorBoundary>
       </SafeAreaProvider>

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { pressButton } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
 test('the recovery screen', async ({ page, home, openApp, saveScreenshot }) => {
@@ -11,4 +12,12 @@ test('the recovery screen', async ({ page, home, openApp, saveScreenshot }) => {
   await openApp();
   await expect(page.getByText("Armrest can't open its data")).toBeVisible();
   await saveScreenshot('recovery');
+
+  await pressButton(page, 'Start over');
+  await expect(page.getByText('Start over?')).toBeVisible();
+  await saveScreenshot('recovery-start-over');
+
+  await pressButton(page, 'Yes, start over');
+  await expect(page.getByText(/couldn't start over/)).toBeVisible();
+  await saveScreenshot('recovery-start-over-failed');
 });

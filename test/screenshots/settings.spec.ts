@@ -31,5 +31,8 @@ test(
     await pressButton(page, 'Buy');
     await expect(page.getByText('Armrest is unlocked')).toBeVisible();
     await saveScreenshot('settings-unlocked');
+
+    home.conditions.setState({ installedAtMs: Date.now(), clockOffsetMs: 0 });
+    await expect(page.getByText(/^Free for 7 days/)).toBeVisible();
   },
 );

@@ -21,7 +21,11 @@ export function useCoverUri(
   const canConnect = useCanConnect();
   const isOnline = useBoxStatus(boxId) === 'online';
   const canDownload = isVisible && isFocused && canConnect && isOnline;
+  const fileUri = useStore(coverStore, ({ fileUris }) =>
+    coverUrl === null ? null : (fileUris[getCoverKey(boxId, coverUrl)] ?? null),
+  );
 
+  // `fileUri` is a dependency, so that a cover that is evicted while visible loads again.
   useEffect(() => {
     if (coverUrl === null) return;
     let isCancelled = false;
@@ -30,9 +34,7 @@ export function useCoverUri(
     return () => {
       isCancelled = true;
     };
-  }, [boxId, canDownload, coverStore, coverUrl]);
+  }, [boxId, canDownload, coverStore, coverUrl, fileUri]);
 
-  return useStore(coverStore, ({ fileUris }) =>
-    coverUrl === null ? null : (fileUris[getCoverKey(boxId, coverUrl)] ?? null),
-  );
+  return fileUri;
 }

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -19,7 +20,7 @@ export function useHasTrialEnded(): boolean {
   return useEntitlementStore((state) => !state.isUnlocked && state.remainingTrialDays === 0);
 }
 
-/** Notices the end of the trial, and a purchase that was completed outside the app. */
+/** Detects the end of the trial, and a purchase that was completed outside the app. */
 export function useEntitlementMonitor(): void {
   const { entitlementStore } = useAppRuntime();
   const isUnlocked = useEntitlementStore((state) => state.isUnlocked);
@@ -33,6 +34,18 @@ export function useEntitlementMonitor(): void {
     const timer = setInterval(refreshTrial, TRIAL_CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [entitlementStore, isInForeground, isUnlocked]);
+}
+
+/** The terms of the unlock. They include the price once the store has reported it. */
+export function usePurchaseTerms(): string {
+  const { t } = useTranslation();
+  const { billing } = useAppRuntime().platform;
+  const { data: price } = useQuery({
+    queryKey: ['unlockPrice'],
+    queryFn: () => billing.fetchUnlockPrice(),
+    enabled: useEntitlementStore((state) => !state.isUnlocked),
+  });
+  return price ? t('purchase.termsWithPrice', { price }) : t('purchase.terms');
 }
 
 export function usePurchase() {

@@ -6,8 +6,10 @@ export type PurchaseResult =
 export interface Billing {
   /** `source` builds are always unlocked and never mention a trial. */
   distribution: 'store' | 'source';
+  /** The price as the store formats it, such as `4,99 €`. Rejects when the store is unreachable. */
+  fetchUnlockPrice: () => Promise<string | null>;
   buyUnlock: () => Promise<PurchaseResult>;
   restorePurchase: () => Promise<PurchaseResult>;
-  /** Answers without a prompt. Rejects when the store cannot be reached. */
+  /** Resolves without a prompt. Rejects when the store cannot be reached. */
   isUnlocked: () => Promise<boolean>;
 }

@@ -30,6 +30,8 @@ export interface PlatformServices {
   /** Reports the current status, then each change. Returns the function that unsubscribes. */
   watchNetworkStatus: (onChange: (status: NetworkStatus) => void) => () => void;
   openDatabase: () => Promise<SqlDatabase>;
+  /** Closes the database and keeps its files under another name, so the next one starts empty. */
+  archiveDatabase: () => Promise<void>;
   keychain: Keychain;
   fileCache: FileCache;
   qrScanner: QrScanner;

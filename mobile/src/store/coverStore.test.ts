@@ -1,10 +1,16 @@
 import { createStore } from 'zustand';
+import { MAX_COVER_CACHE_BYTES } from '../services/games/coverCache';
 import { createCoverStore, getCoverKey } from './coverStore';
 
 const RESPONSE = { body: Uint8Array.of(1, 2, 3) };
 
-function createTestStore() {
-  const files = new Map<string, Uint8Array>();
+function createGame(appId: number) {
+  return { appId, name: `Game ${appId}`, coverUrl: `/covers/${appId}`, lastPlayedAt: null };
+}
+
+const GAMES = Array.from({ length: 100 }, (_value, index) => createGame(index + 1));
+
+function createTestStore(files = new Map<string, Uint8Array>()) {
   const fileCache = {
     findFileUri: async (directoryName, fileName) =>
       files.has(`${directoryName}/${fileName}`) ? `${directoryName}/${fileName}` : null,
@@ -12,11 +18,21 @@ function createTestStore() {
       files.set(`${directoryName}/${fileName}`, bytes);
       return `${directoryName}/${fileName}`;
     },
+    listFiles: async () =>
+      [...files].map(([uri, { length }], index) => ({
+        fileName: uri.replace('box/', ''),
+        uri,
+        sizeBytes: length,
+        modifiedAtMs: index,
+      })),
+    deleteFile: async (directoryName, fileName) => files.delete(`${directoryName}/${fileName}`),
   };
+  const database = { selectRows: async () => [{ etag: null, games: JSON.stringify(GAMES) }] };
   const sendRequest = jest.fn().mockResolvedValue(RESPONSE);
   const boxesStore = createStore(() => ({ agentClients: { box: { sendRequest } } }));
-  const store = createCoverStore({ platform: { fileCache }, boxesStore });
+  const store = createCoverStore({ platform: { fileCache }, database, boxesStore });
   return {
+    store,
     files,
     sendRequest,
     boxesStore,
@@ -95,4 +111,56 @@ test('writes no file for a box that was deleted during the download', async () =
   await loadCover('/cover');
 
   expect(files.size).toBe(0);
+});
+
+test('downloads the covers of the 24 most recent games, past one that fails', async () => {
+  const { store, sendRequest } = createTestStore();
+  sendRequest.mockRejectedValueOnce(new Error('Test error'));
+
+  await store.getState().loadRecentCovers('box', GAMES, () => true);
+
+  const paths = sendRequest.mock.calls.map(([{ path }]) => path);
+  expect(paths).toEqual(GAMES.slice(0, 24).map(({ coverUrl }) => coverUrl));
+});
+
+describe('after 400 MB of downloads', () => {
+  const LARGE_COVER = new Uint8Array(4_000_000);
+
+  async function loadEveryCover() {
+    const fixture = createTestStore();
+    fixture.sendRequest.mockResolvedValue({ body: LARGE_COVER });
+    await Promise.all(GAMES.map(({ coverUrl }) => fixture.loadCover(coverUrl)));
+    return fixture;
+  }
+
+  test('the cache is within its limit', async () => {
+    const { files } = await loadEveryCover();
+
+    expect(files.size * LARGE_COVER.length).toBeLessThanOrEqual(MAX_COVER_CACHE_BYTES);
+  });
+
+  test.each([
+    ["the most recent game's cover", '/covers/1'],
+    ['the latest download', '/covers/100'],
+  ])('%s is still cached', async (_title, coverUrl) => {
+    const { files, getFileUri } = await loadEveryCover();
+
+    expect(files.has(getFileUri(coverUrl))).toBe(true);
+  });
+
+  test('an evicted cover has no URI', async () => {
+    const { getFileUri } = await loadEveryCover();
+
+    expect(getFileUri('/covers/25')).toBeUndefined();
+  });
+
+  test('the limit includes the files of an earlier run', async () => {
+    const { files } = await loadEveryCover();
+    const { loadCover, sendRequest } = createTestStore(files);
+    sendRequest.mockResolvedValue({ body: LARGE_COVER });
+
+    await Promise.all(GAMES.slice(24, 34).map(({ coverUrl }) => loadCover(coverUrl)));
+
+    expect(files.size * LARGE_COVER.length).toBeLessThanOrEqual(MAX_COVER_CACHE_BYTES);
+  });
 });

@@ -1,13 +1,19 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { PurchaseResult } from '../platform/billing.types';
 import type { PlatformServices } from '../platform/platform.types';
-import { loadEntitlement, saveEntitlement } from '../services/entitlement/entitlement.service';
+import {
+  loadEntitlement,
+  saveEntitlement,
+  type Entitlement,
+} from '../services/entitlement/entitlement.service';
 import { countRemainingTrialDays } from '../services/entitlement/trial';
+import { runBestEffort } from '../utils/runBestEffort';
 
 export type PurchaseRequest = 'buyUnlock' | 'restorePurchase';
 
 export interface EntitlementState {
   isUnlocked: boolean;
+  /** Never increases, even when the clock is set back. */
   remainingTrialDays: number;
   refreshTrial: () => void;
   /** Unlocks when the store knows of a purchase, such as one that was pending. It never locks. */
@@ -18,24 +24,44 @@ export interface EntitlementState {
 
 const STORE_UNAVAILABLE: PurchaseResult = { outcome: 'store-unavailable' };
 
+/** The trial counts from `firstPairedAt` when the keychain has lost the time of the first launch. */
 export async function createEntitlementStore(
-  platform: PlatformServices,
+  { billing, keychain, getTimeMs }: PlatformServices,
+  firstPairedAt?: string,
 ): Promise<StoreApi<EntitlementState>> {
-  const { billing, keychain, getTimeMs } = platform;
-  const entitlement = await loadEntitlement(keychain, getTimeMs());
-  const countRemainingDays = () => countRemainingTrialDays(entitlement.firstLaunchAt, getTimeMs());
+  let entitlement = await loadEntitlement(
+    keychain,
+    firstPairedAt ?? new Date(getTimeMs()).toISOString(),
+  );
+
+  function updateEntitlement(changes: Partial<Entitlement>): Promise<void> {
+    entitlement = { ...entitlement, ...changes };
+    return saveEntitlement(keychain, entitlement);
+  }
+
+  function countRemainingDays(): number {
+    const { firstLaunchAt, remainingTrialDays } = entitlement;
+    return Math.min(remainingTrialDays, countRemainingTrialDays(firstLaunchAt, getTimeMs()));
+  }
+
+  runBestEffort(updateEntitlement({ remainingTrialDays: countRemainingDays() }));
 
   return createStore<EntitlementState>((set, get) => {
     function recordUnlock(purchaseToken: string | null): Promise<void> {
       set({ isUnlocked: true });
-      return saveEntitlement(keychain, { ...entitlement, unlocked: true, purchaseToken });
+      return updateEntitlement({ unlocked: true, purchaseToken });
     }
 
     return {
       isUnlocked: entitlement.unlocked || billing.distribution === 'source',
-      remainingTrialDays: countRemainingDays(),
+      remainingTrialDays: entitlement.remainingTrialDays,
 
-      refreshTrial: () => set({ remainingTrialDays: countRemainingDays() }),
+      refreshTrial() {
+        const remainingTrialDays = countRemainingDays();
+        if (remainingTrialDays === get().remainingTrialDays) return;
+        set({ remainingTrialDays });
+        runBestEffort(updateEntitlement({ remainingTrialDays }));
+      },
 
       async syncWithStore() {
         if ((await billing.isUnlocked()) && !get().isUnlocked) await recordUnlock(null);

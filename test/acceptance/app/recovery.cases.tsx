@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { renderPairedApp } from '../../support/app/renderApp';
+import { renderApp, renderPairedApp } from '../../support/app/renderApp';
+import { pressButton } from '../../support/app/userActions';
 
 // React logs each error that a boundary catches.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
@@ -16,6 +17,30 @@ describe.each(['isDatabaseFailing', 'isKeychainFailing'])('with %s at startup', 
 
     expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
   });
+});
+
+test('"Start over" opens Welcome and keeps the damaged database', async () => {
+  const damagedFile = btoa('These bytes are not an SQLite database.');
+  const { phone } = await renderApp({
+    prepareHome: (_home, { storageEntries }) => storageEntries.set('database', damagedFile),
+  });
+
+  await pressButton('Start over');
+  await pressButton('Yes, start over');
+
+  expect(await screen.findByText('Set up your box')).toBeOnTheScreen();
+  expect([...phone.storageEntries.values()]).toContain(damagedFile);
+});
+
+test('"Start over" reports a failure to archive the database', async () => {
+  await renderApp({
+    prepareHome: ({ conditions }) => conditions.setState({ isDatabaseFailing: true }),
+  });
+
+  await pressButton('Start over');
+  await pressButton('Yes, start over');
+
+  expect(await screen.findByText(/couldn't start over/)).toBeOnTheScreen();
 });
 
 test('a database of a newer version asks for an update', async () => {

@@ -124,3 +124,19 @@ test('a build from source does not mention a trial on Welcome', async () => {
 
   expect(screen.queryByText(/7 days/)).not.toBeOnTheScreen();
 });
+
+test('without a box, the Paywall shows the price, and Welcome no trial after the purchase', async () => {
+  const { home, user } = await renderApp();
+  await screen.findByText(/^Free for 7 days/);
+  setAppState('background');
+  home.conditions.setState({ clockOffsetMs: 8 * DAY_MS });
+  setAppState('active');
+
+  expect(await screen.findByText('Pay $4.99 once. No subscription.')).toBeOnTheScreen();
+  expect(screen.getByText('Unlock Armrest once and keep it.')).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: 'Buy the unlock' }));
+
+  await screen.findByText('Set up your box');
+  expect(screen.queryByText(/days/)).not.toBeOnTheScreen();
+});

@@ -46,3 +46,18 @@ test('deletes only the named directory', async () => {
 test('ignores the deletion of a missing directory', async () => {
   await expect(fileCache.deleteDirectory('missing')).resolves.toBeUndefined();
 });
+
+test('lists the files that remain after a deletion', async () => {
+  const uri = await fileCache.writeFile('covers', '620.jpg', COVER_BYTES);
+  await fileCache.writeFile('covers', '730.jpg', COVER_BYTES);
+
+  await fileCache.deleteFile('covers', '730.jpg');
+
+  expect(await fileCache.listFiles('covers')).toEqual([
+    { fileName: '620.jpg', uri, sizeBytes: 3, modifiedAtMs: expect.any(Number) },
+  ]);
+});
+
+test('lists no file in a missing directory', async () => {
+  expect(await fileCache.listFiles('missing')).toEqual([]);
+});

@@ -25,6 +25,26 @@ export const fileCache: FileCache = {
       return file.uri;
     }),
 
+  listFiles: (directoryName) =>
+    runAsPromise(() => {
+      const directory = new Directory(Paths.cache, directoryName);
+      const entries = directory.exists ? directory.list() : [];
+      return entries
+        .filter((entry) => entry instanceof File)
+        .map(({ name, uri, size, lastModified }) => ({
+          fileName: name,
+          uri,
+          sizeBytes: size,
+          modifiedAtMs: lastModified ?? 0,
+        }));
+    }),
+
+  deleteFile: (directoryName, fileName) =>
+    runAsPromise(() => {
+      const file = new File(Paths.cache, directoryName, fileName);
+      if (file.exists) file.delete();
+    }),
+
   deleteDirectory: (directoryName) =>
     runAsPromise(() => {
       const directory = new Directory(Paths.cache, directoryName);

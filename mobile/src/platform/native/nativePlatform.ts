@@ -7,7 +7,7 @@ import { keychain } from './keychain';
 import { createMdnsBrowser } from './mdnsBrowser';
 import { watchNetworkStatus } from './networkStatus';
 import { qrScanner } from './qrScanner';
-import { openDatabase } from './sqlDatabase';
+import { archiveDatabase, openDatabase } from './sqlDatabase';
 import { tcpSockets } from './tcpSockets';
 import { openUdpSocket } from './udpSocket';
 
@@ -18,6 +18,7 @@ export function createNativePlatform(billing: Billing): PlatformServices {
     mdns: createMdnsBrowser(watchNetworkStatus),
     watchNetworkStatus,
     openDatabase,
+    archiveDatabase,
     keychain,
     fileCache,
     qrScanner,

@@ -1,6 +1,7 @@
 import './testing/fakeSqliteModule';
+import { Directory, Paths } from 'expo-file-system';
 import type { SqlDatabase } from '../storage.types';
-import { openDatabase } from './sqlDatabase';
+import { archiveDatabase, openDatabase } from './sqlDatabase';
 
 const INSERT_BOX = 'INSERT INTO boxes VALUES (?, ?)';
 const INSERT_LAUNCHER = 'INSERT INTO launchers VALUES (?)';
@@ -67,4 +68,18 @@ test('runs concurrent transactions in order', async () => {
     { boxId: 1 },
     { boxId: 2 },
   ]);
+});
+
+test('closes the database, and archives it with its write-ahead log', async () => {
+  const directory = new Directory(Paths.document, 'SQLite');
+  directory.create();
+  directory.createFile('armrest.db', null);
+  directory.createFile('armrest.db-wal', null);
+
+  await archiveDatabase();
+
+  const [archiveDirectory] = Paths.document.list() as Directory[];
+  expect(archiveDirectory.name).toMatch(/^SQLite-damaged-\d+$/);
+  expect(archiveDirectory.list().map(({ name }) => name)).toEqual(['armrest.db', 'armrest.db-wal']);
+  await expect(database.selectRows(SELECT_BOX_IDS)).rejects.toBeDefined();
 });

@@ -1,7 +1,12 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { Directory } from 'expo-file-system';
+import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import pLimit from 'p-limit';
 import type { SqlDatabase } from '../storage.types';
 
 const DATABASE_FILE_NAME = 'armrest.db';
+
+// expo-sqlite shares one native connection, and closes it when each of these has been closed.
+const openedDatabases: SQLiteDatabase[] = [];
 
 /**
  * Runs every operation in order on one connection. `withExclusiveTransactionAsync` would open a
@@ -9,14 +14,9 @@ const DATABASE_FILE_NAME = 'armrest.db';
  */
 export async function openDatabase(): Promise<SqlDatabase> {
   const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+  openedDatabases.push(database);
   await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
-
-  let previousResult: Promise<unknown> = Promise.resolve();
-  function enqueueOperation<T>(runOperation: () => Promise<T>): Promise<T> {
-    const result = previousResult.then(runOperation, runOperation);
-    previousResult = result;
-    return result;
-  }
+  const enqueueOperation = pLimit(1);
 
   return {
     async runStatement(sql, parameters = []) {
@@ -35,4 +35,11 @@ export async function openDatabase(): Promise<SqlDatabase> {
     selectRows: (sql, parameters = []) =>
       enqueueOperation(() => database.getAllAsync(sql, parameters)),
   };
+}
+
+/** Renames the whole directory, which moves the database and its write-ahead log in one step. */
+export async function archiveDatabase(): Promise<void> {
+  await Promise.all(openedDatabases.splice(0).map((database) => database.closeAsync()));
+  const directory = new Directory(`file://${String(defaultDatabaseDirectory)}`);
+  directory.rename(`${directory.name}-damaged-${Date.now()}`);
 }

@@ -10,6 +10,7 @@ import { runBestEffort } from '../../utils/runBestEffort';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAgentQuery } from '../../hooks/useAgentQuery';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useRecentCoverPrefetch } from './useRecentCoverPrefetch';
 
 // Shared by the library and the downloads, so a finished download moves into the grid.
 const REFETCH_OPTIONS = { refetchIntervalMs: 5000 };
@@ -38,6 +39,7 @@ export function useGameLibrary() {
   }
 
   const cacheQuery = useQuery(cacheOptions);
+  useRecentCoverPrefetch(boxId, cacheQuery.data?.games);
   const { error, refetch } = useAgentQuery('games', refreshLibrary, REFETCH_OPTIONS);
   return { games: cacheQuery.data?.games, isReadingCache: cacheQuery.isPending, error, refetch };
 }

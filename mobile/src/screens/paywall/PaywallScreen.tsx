@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppLogo } from '../../components/AppLogo';
+import { AppText } from '../../components/AppText';
 import { CautionText } from '../../components/CautionText';
 import { HeroHeading } from '../../components/HeroHeading';
 import { IconTile } from '../../components/IconTile';
@@ -10,7 +11,8 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PurchaseButton } from '../../components/PurchaseButton';
-import { usePurchase } from '../../hooks/useEntitlement';
+import { usePurchase, usePurchaseTerms } from '../../hooks/useEntitlement';
+import { useBoxesStore } from '../../hooks/useStores';
 import { colors } from '../../theme';
 
 const FEATURES = [
@@ -23,6 +25,8 @@ const FEATURES = [
 export function PaywallScreen() {
   const { t } = useTranslation();
   const purchase = usePurchase();
+  const terms = usePurchaseTerms();
+  const boxCount = useBoxesStore((state) => state.boxes.length);
 
   return (
     <ScreenFrame isNarrow>
@@ -31,7 +35,7 @@ export function PaywallScreen() {
         <HeroHeading
           graphic={<AppLogo size={84} />}
           title={t('purchase.trialEnded')}
-          message={t('purchase.paywallMessage')}
+          message={t('purchase.paywallMessage', { count: boxCount })}
         />
         <ListGroup>
           {FEATURES.map(({ name, icon, color }) => (
@@ -46,6 +50,9 @@ export function PaywallScreen() {
       </ScreenScrollView>
       <ScreenFooter>
         <CautionText message={purchase.outcomeMessage} />
+        <AppText variant="label" isCentered>
+          {terms}
+        </AppText>
         <PurchaseButton label={t('purchase.buyUnlock')} request="buyUnlock" purchase={purchase} />
         <PurchaseButton
           label={t('purchase.restorePurchase')}

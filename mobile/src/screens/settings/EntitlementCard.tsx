@@ -9,7 +9,7 @@ import { EqualColumns } from '../../components/EqualColumns';
 import { PurchaseButton } from '../../components/PurchaseButton';
 import { UsageMeter } from '../../components/UsageMeter';
 import { usePlatform } from '../../hooks/useAppRuntime';
-import { useEntitlementStore, usePurchase } from '../../hooks/useEntitlement';
+import { useEntitlementStore, usePurchase, usePurchaseTerms } from '../../hooks/useEntitlement';
 import { TRIAL_DAY_COUNT } from '../../services/entitlement/trial';
 import { applyOpacity, colors, spacing } from '../../theme';
 
@@ -24,6 +24,7 @@ export function EntitlementCard() {
   const isUnlocked = useEntitlementStore((state) => state.isUnlocked);
   const remainingDays = useEntitlementStore((state) => state.remainingTrialDays);
   const purchase = usePurchase();
+  const terms = usePurchaseTerms();
   const trialTitle =
     remainingDays > 0 ? t('purchase.daysLeft', { count: remainingDays }) : t('purchase.trialEnded');
 
@@ -42,7 +43,7 @@ export function EntitlementCard() {
             {isUnlocked ? t('purchase.unlocked.title') : trialTitle}
           </AppText>
           <AppText variant="secondary">
-            {isUnlocked ? t(`purchase.unlocked.${distribution}`) : t('purchase.terms')}
+            {isUnlocked ? t(`purchase.unlocked.${distribution}`) : terms}
           </AppText>
         </View>
       </View>

@@ -7,15 +7,17 @@ import { NavigationHeader } from '../../components/layout/NavigationHeader';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
-import { usePlatform } from '../../hooks/useAppRuntime';
+import { useEntitlementStore } from '../../hooks/useEntitlement';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { TRIAL_DAY_COUNT } from '../../services/entitlement/trial';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { SetupSteps } from './SetupSteps';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const logoSize = useIsNarrowWindow() ? 56 : 96;
-  const hasTrial = usePlatform().billing.distribution === 'store';
+  const isUnlocked = useEntitlementStore((state) => state.isUnlocked);
+  const remainingDays = useEntitlementStore((state) => state.remainingTrialDays);
 
   return (
     <ScreenFrame isNarrow>
@@ -40,9 +42,11 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           variant="secondary"
           onPress={() => navigation.navigate('Pairing', { method: 'pin' })}
         />
-        {hasTrial && (
+        {!isUnlocked && (
           <AppText variant="secondary" isCentered>
-            {t('welcome.trial')}
+            {remainingDays === TRIAL_DAY_COUNT
+              ? t('welcome.trial')
+              : t('purchase.daysLeft', { count: remainingDays })}
           </AppText>
         )}
       </ScreenFooter>

@@ -1,34 +1,39 @@
 import * as z from 'zod';
 import type { Keychain } from '../../platform/storage.types';
+import { readSecret } from '../keychain/readSecret';
+import { parseJsonText } from '../network/jsonText';
+import { TRIAL_DAY_COUNT } from './trial';
 
 const KEYCHAIN_KEY = 'entitlement';
+const FORMAT_VERSION = 1;
 
-const entitlementSchema = z.object({
-  formatVersion: z.literal(1),
-  firstLaunchAt: z.iso.datetime(),
-  unlocked: z.boolean(),
-  purchaseToken: z.string().nullable(),
-});
-export type Entitlement = z.infer<typeof entitlementSchema>;
-
-export function saveEntitlement(keychain: Keychain, entitlement: Entitlement): Promise<void> {
-  return keychain.setSecret(KEYCHAIN_KEY, JSON.stringify(entitlement));
+export interface Entitlement {
+  formatVersion: number;
+  firstLaunchAt: string;
+  /** The lowest count so far, so that setting the clock back cannot extend the trial. */
+  remainingTrialDays: number;
+  unlocked: boolean;
+  purchaseToken: string | null;
 }
 
-/** The first call stores `currentTimeMs` as `firstLaunchAt`. No later call changes it. */
+/** Leaves the item unchanged when a newer version of the app wrote it. */
+export async function saveEntitlement(keychain: Keychain, entitlement: Entitlement): Promise<void> {
+  if (entitlement.formatVersion > FORMAT_VERSION) return;
+  await keychain.setSecret(KEYCHAIN_KEY, JSON.stringify(entitlement));
+}
+
+/** Each field that is missing or malformed takes its default, and the valid fields are kept. */
 export async function loadEntitlement(
   keychain: Keychain,
-  currentTimeMs: number,
+  defaultFirstLaunchAt: string,
 ): Promise<Entitlement> {
-  const storedText = await keychain.getSecret(KEYCHAIN_KEY);
-  if (storedText !== null) return entitlementSchema.parse(JSON.parse(storedText));
-
-  const entitlement: Entitlement = {
-    formatVersion: 1,
-    firstLaunchAt: new Date(currentTimeMs).toISOString(),
-    unlocked: false,
-    purchaseToken: null,
-  };
-  await saveEntitlement(keychain, entitlement);
-  return entitlement;
+  const schema = z.object({
+    formatVersion: z.int().positive().catch(FORMAT_VERSION),
+    firstLaunchAt: z.iso.datetime().catch(defaultFirstLaunchAt),
+    remainingTrialDays: z.int().min(0).max(TRIAL_DAY_COUNT).catch(TRIAL_DAY_COUNT),
+    unlocked: z.boolean().catch(false),
+    purchaseToken: z.string().nullable().catch(null),
+  });
+  const storedText = await readSecret(keychain, KEYCHAIN_KEY);
+  return schema.safeParse(parseJsonText(storedText ?? '')).data ?? schema.parse({});
 }

@@ -29,6 +29,10 @@ class NativeDatabase {
     await this.database;
   }
 
+  async closeAsync() {
+    (await this.database).close();
+  }
+
   async execAsync(sql: string) {
     (await this.database).exec(sql);
   }
@@ -41,6 +45,6 @@ class NativeDatabase {
 expo.modules.ExpoSQLite = {
   NativeDatabase,
   NativeStatement: jest.fn(),
-  defaultDatabaseDirectory: '/SQLite',
+  defaultDatabaseDirectory: '/mock/document/SQLite',
   ensureDatabasePathExistsAsync: () => Promise.resolve(),
 };
