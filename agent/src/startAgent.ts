@@ -82,6 +82,7 @@ export async function startAgent(host: LinuxHost, options: ListenOptions): Promi
       context.events.emit('stopping');
       pairing.cancelPin();
       await Promise.all([withdrawService?.(), stopControlServer(), httpsServer.stopServer()]);
+      store.closeStore();
     },
   };
 }

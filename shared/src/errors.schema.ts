@@ -15,6 +15,8 @@ const errorCodeSchema = z.enum([
   'rate_limited',
   'internal_error',
   'command_failed',
+  'disk_full',
+  'disk_read_only',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

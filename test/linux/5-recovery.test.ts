@@ -71,13 +71,20 @@ describe('with a damaged state file', () => {
 });
 
 describe('on a full disk', () => {
+  let secondClient: AgentClient;
+
   beforeAll(async () => {
+    secondClient = await pairPhone();
+    secondClient.closeConnections();
     // fallocate fails, and ext4 keeps the blocks that it got.
     await runInGuest('root', 'sync; fallocate --length=8G /filler');
     await restartAgent();
   });
 
-  afterAll(() => runCheckedInGuest('root', 'rm /filler'));
+  afterAll(async () => {
+    secondClient.closeConnections();
+    await runCheckedInGuest('root', 'rm --force /filler');
+  });
 
   test('the agent starts and reports the disk as full', async () => {
     await waitForSuccess(async () => {
@@ -100,6 +107,24 @@ describe('on a full disk', () => {
 
     expect(await readServiceProperty('MainPID')).toBe(processId);
     expect(await runCheckedInGuest('deck', `cmp ${DOWNLOAD_PATH} ~/.local/bin/*`)).toBe('');
+  });
+
+  test('pairing fails with disk_full', async () => {
+    await expect(pairPhone()).rejects.toMatchObject({ errorCode: 'disk_full' });
+  });
+
+  test('revoke-device takes effect at once, and is saved once space is free', async () => {
+    const lastDevice = await runCheckedInGuest('deck', `${INSTALLED_AGENT} list-devices | tail -1`);
+    const [deviceId] = lastDevice.split(' ');
+
+    const output = await runCheckedInGuest('deck', `${INSTALLED_AGENT} revoke-device ${deviceId}`);
+
+    expect(output).toContain('not saved yet');
+    await expect(fetchTelemetry(secondClient, [])).rejects.toMatchObject({
+      errorCode: 'unauthorized',
+    });
+    await runCheckedInGuest('root', 'rm /filler');
+    await waitForSuccess(() => runCheckedInGuest('deck', `! grep ${deviceId} ${STATE_PATH}`));
   });
 });
 

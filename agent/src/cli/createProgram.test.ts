@@ -2,6 +2,7 @@ import tty from 'node:tty';
 import { COMMAND_TABLE } from '../commands/commandTable';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { createTestHost } from '../testing/createTestHost';
+import { failFileWrites } from '../testing/failFileWrites';
 import { runCli } from '../testing/runCli';
 import { pairDevice, sendRequest, startExchange, startTestAgent } from '../testing/startTestAgent';
 
@@ -87,6 +88,16 @@ describe('devices', () => {
 
     expect(output).toBe('Pixel can no longer use this box.');
     expect((await sendRequest(agent, 'GET /v1/info', { token })).status).toBe(401);
+  });
+
+  test('revoke-device on a full disk reports that the revocation is not saved yet', async () => {
+    const agent = await startTestAgent(host);
+    await pairDevice(agent, 'Pixel');
+    failFileWrites();
+
+    const output = await runCli(host, 'revoke-device', agent.listDevices()[0].id);
+
+    expect(output).toContain('Pixel can no longer use this box.\nThis is not saved yet');
   });
 
   test('revoke-device names an unknown id', async () => {

@@ -5,7 +5,7 @@ import type { LinuxHost } from '../host/linuxHost.types';
 import { formatPairingCode } from '../pairing/formatPairingCode';
 import { pinOutcomeSchema } from '../pairing/pairing.types';
 import { PIN_LIFETIME_MS } from '../pairing/pinSession';
-import { pairedDeviceSchema } from '../state/pairedDevice';
+import { pairedDeviceSchema, revokedDeviceSchema } from '../state/pairedDevice';
 
 const FAILURE_REASONS = {
   expired: 'The PIN expired.',
@@ -66,10 +66,15 @@ async function printDevices(host: LinuxHost): Promise<void> {
 }
 
 async function revokeDevice(host: LinuxHost, deviceId: string): Promise<void> {
-  const { name } = await sendControlRequest(
+  const { name, isSaved } = await sendControlRequest(
     host,
     { method: 'DELETE', path: `/devices?id=${encodeURIComponent(deviceId)}` },
-    pairedDeviceSchema,
+    revokedDeviceSchema,
   );
   console.log(`${name} can no longer use this box.`);
+  if (isSaved) return;
+  console.log(
+    'This is not saved yet, because the disk is full or not writable. The agent saves it as soon as\n' +
+      'it can. Free some space before the box restarts, or that phone gets its access back.',
+  );
 }

@@ -21,6 +21,14 @@ const STATUS_BY_ERROR_CODE: Record<ErrorCode, ContentfulStatusCode> = {
   rate_limited: 429,
   internal_error: 500,
   command_failed: 502,
+  disk_full: 507,
+  disk_read_only: 507,
+};
+
+const ERROR_CODE_BY_SYSTEM_CODE: Partial<Record<string, ErrorCode>> = {
+  ENOSPC: 'disk_full',
+  EDQUOT: 'disk_full',
+  EROFS: 'disk_read_only',
 };
 
 /** Turns a thrown error into the protocol's error body. */
@@ -33,16 +41,22 @@ export function createErrorHandler(host: LinuxHost): (error: Error, c: Context) 
     }
 
     const { method, path } = c.req;
+    const systemCode = findSystemCode(error);
     // A client that disconnects in the middle of a body must not be able to fill the journal.
-    if ((error as NodeJS.ErrnoException).code !== 'ECONNRESET') {
+    if (systemCode !== 'ECONNRESET') {
       logError(host, 'Request failed', { method, path, cause: String(error) });
     }
     // The cause can name paths on the box, and the caller may have no token.
     return buildErrorResponse(c, {
-      errorCode: 'internal_error',
+      errorCode: ERROR_CODE_BY_SYSTEM_CODE[systemCode] ?? 'internal_error',
       message: `Request failed, and the agent's log has the cause: method=${method} path=${path}`,
     });
   };
+}
+
+/** Returns the errno name of `error` or of its cause, or an empty string. */
+function findSystemCode({ code, cause }: NodeJS.ErrnoException): string {
+  return code ?? (cause instanceof Error ? findSystemCode(cause) : '');
 }
 
 function buildErrorResponse(c: Context, { errorCode, message, retryAfterS }: ErrorBody): Response {

@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { AgentContext } from '../agentContext';
 import { logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
-import type { PairedDevice } from '../state/pairedDevice';
+import type { PairedDevice, RevokedDevice } from '../state/pairedDevice';
 import type { StateStore } from '../state/stateStore';
 
 const TOKEN_BYTES = 32;
@@ -42,15 +42,16 @@ export class DeviceRegistry {
     return { device, token };
   }
 
-  revokeDevice(deviceId: string): PairedDevice {
+  /** Takes effect at once, also when the state file cannot be written. */
+  revokeDevice(deviceId: string): RevokedDevice {
     const { devices } = this.store.state;
     const device = devices.find(({ id }) => id === deviceId);
     if (!device) throw new ApiError('not_found', `No paired phone has this id: id=${deviceId}`);
 
-    this.store.commitChanges({ devices: devices.filter((candidate) => candidate !== device) });
+    this.store.applyChanges({ devices: devices.filter((candidate) => candidate !== device) });
     logEvent(this.context.host, 'Revoked device', { deviceId, deviceName: device.name });
     this.context.events.emit('deviceRevoked', deviceId);
-    return omitTokenHash(device);
+    return { ...omitTokenHash(device), isSaved: !this.store.hasUnsavedChanges };
   }
 }
 

@@ -5,6 +5,7 @@ import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import type { RunningAgent } from '../startAgent';
 import { createTestHost } from '../testing/createTestHost';
+import { failFileWrites } from '../testing/failFileWrites';
 import { pairDevice, sendRequest, startExchange, startTestAgent } from '../testing/startTestAgent';
 
 const PIN = '135790';
@@ -242,17 +243,24 @@ describe('lockout', () => {
 });
 
 describe('on a full disk', () => {
-  function failFileWrites() {
-    return jest.spyOn(fs, 'writeFileSync').mockImplementation(() => {
-      throw new Error('ENOSPC: no space left on device');
-    });
-  }
+  test.each([
+    ['ENOSPC', 'disk_full'],
+    ['EDQUOT', 'disk_full'],
+    ['EROFS', 'disk_read_only'],
+  ])('issues no token after %s, and responds with %s', async (systemErrorCode, errorCode) => {
+    failFileWrites(systemErrorCode);
 
-  test('issues no token', async () => {
-    failFileWrites();
-
-    expect((await submitPin(PIN)).body).toMatchObject({ errorCode: 'internal_error' });
+    expect(await submitPin(PIN)).toMatchObject({ status: 507, body: { errorCode } });
     expect(agent.listDevices()).toEqual([]);
+  });
+
+  test('accepts the same PIN once space is free', async () => {
+    const writeSpy = failFileWrites();
+    await submitPin(PIN);
+
+    writeSpy.mockRestore();
+
+    expect(await submitPin(PIN)).toMatchObject(SUCCESS);
   });
 
   test('still locks after five wrong PINs', async () => {
@@ -272,12 +280,12 @@ describe('on a full disk', () => {
     expect(await sendRequest(agent, 'GET /v1/info', { token })).toMatchObject(SUCCESS);
   });
 
-  test('reports that a revocation was not saved', async () => {
+  test('revokes a token at once', async () => {
     const token = await pairDevice(agent);
     failFileWrites();
 
-    expect((await sendRequest(agent, 'DELETE /v1/pairing', { token })).status).toBe(500);
-    expect(agent.listDevices()).toHaveLength(1);
+    expect((await sendRequest(agent, 'DELETE /v1/pairing', { token })).status).toBe(204);
+    expect((await sendRequest(agent, 'GET /v1/info', { token })).status).toBe(401);
   });
 
   test('starts for the first time, and saves its key with the first pairing', async () => {

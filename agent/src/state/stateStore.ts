@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { logEvent } from '../host/logEvent';
+import { logError, logEvent } from '../host/logEvent';
 import { removeStaleTemporaryFiles } from '../host/replaceFile';
 import { pairedDeviceSchema } from './pairedDevice';
 import { readStateFile, resolveStatePath, writeStateFile } from './stateFile';
 import { createTlsIdentity, tlsIdentitySchema } from './tlsIdentity';
 
 const STATE_FILE_NAME = 'state.json';
+const SAVE_RETRY_INTERVAL_MS = 5000;
 
 // One file, so that a phone's token is never saved without the key that the phone pins.
 const agentStateSchema = z.object({
@@ -18,6 +19,8 @@ type AgentState = z.infer<typeof agentStateSchema>;
 
 /** What the agent keeps across restarts. */
 export class StateStore {
+  private retryTimer: NodeJS.Timeout | undefined;
+
   constructor(
     private readonly host: LinuxHost,
     private currentState: AgentState,
@@ -27,21 +30,39 @@ export class StateStore {
     return this.currentState;
   }
 
+  get hasUnsavedChanges(): boolean {
+    return this.retryTimer !== undefined;
+  }
+
   /** Throws and changes nothing when the write fails. */
   commitChanges(changes: Partial<AgentState>): void {
     const nextState = { ...this.currentState, ...changes };
     writeStateFile(this.host, STATE_FILE_NAME, nextState);
     this.currentState = nextState;
+    this.cancelRetries();
   }
 
-  /** When the write fails, `changes` hold in memory and the next successful write saves them. */
+  /** When the write fails, `changes` apply in memory and the write is retried until it succeeds. */
   applyChanges(changes: Partial<AgentState>): void {
-    this.currentState = { ...this.currentState, ...changes };
     try {
-      writeStateFile(this.host, STATE_FILE_NAME, this.currentState);
+      this.commitChanges(changes);
     } catch (error) {
-      logEvent(this.host, 'State is kept in memory only', { cause: String(error) });
+      this.currentState = { ...this.currentState, ...changes };
+      if (this.hasUnsavedChanges) return;
+      logError(this.host, 'State is kept in memory only', { cause: String(error) });
+      this.retryTimer = setInterval(() => this.applyChanges({}), SAVE_RETRY_INTERVAL_MS);
     }
+  }
+
+  /** Makes a last attempt to write unsaved changes. */
+  closeStore(): void {
+    if (this.hasUnsavedChanges) this.applyChanges({});
+    this.cancelRetries();
+  }
+
+  private cancelRetries(): void {
+    clearInterval(this.retryTimer);
+    this.retryTimer = undefined;
   }
 }
 
