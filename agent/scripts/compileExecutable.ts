@@ -9,14 +9,15 @@ const COMMON_OPTIONS = [
   '--no-compile-autoload-bunfig',
 ];
 
-// A poll every 2 s never becomes hot enough for a JIT compiler, whose data also costs 25 MiB.
+// Code that runs once per 2 s poll never reaches the JIT compiler's thresholds, and that compiler's
+// data would add 25 MiB of memory.
 // The agent parses untrusted input, for which Bun advises both kinds of hardening.
 const MACHINE_CODE_OPTIONS = ['--aot', '--aot-harden=proof-checks,bounds-checks'];
 
 // Bun compiles to machine code only for the platform that it runs on.
 const CROSS_COMPILATION_OPTIONS = ['--target=bun-linux-x64', '--bytecode'];
 
-/** Needs `bun` on `$PATH`, where an npm script has it. */
+/** Requires `bun` on `$PATH`, which npm provides to its scripts. */
 export function compileExecutable(entryPath: string, outputPath: string): void {
   const isTargetPlatform = process.platform === 'linux' && process.arch === 'x64';
   const options = isTargetPlatform ? MACHINE_CODE_OPTIONS : CROSS_COMPILATION_OPTIONS;

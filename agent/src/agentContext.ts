@@ -9,7 +9,7 @@ interface AgentEvents {
   stopping: [];
 }
 
-/** What the capabilities of one running agent share. */
+/** The dependencies that all capabilities of one running agent share. */
 export interface AgentContext {
   host: LinuxHost;
   events: EventEmitter<AgentEvents>;

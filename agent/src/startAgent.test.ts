@@ -74,7 +74,7 @@ test('reports a damaged key and keeps the file', async () => {
   expect(readFileSync(resolveHostPath(host, STATE_PATH), 'utf8')).toBe(content);
 });
 
-test('refuses to start beside a running agent', async () => {
+test('rejects to start beside a running agent', async () => {
   const host = createTestHost();
   await startTestAgent(host);
 
@@ -89,7 +89,7 @@ test('replaces the socket file that a killed agent left', async () => {
   expect(statSync(resolveHostPath(host, SOCKET_PATH)).isSocket()).toBe(true);
 });
 
-test('names a port that is taken', async () => {
+test('reports a port that is in use', async () => {
   const { port } = await startTestAgent();
 
   const started = startAgent(createTestHost(), { bindAddress: '127.0.0.1', port });

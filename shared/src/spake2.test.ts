@@ -105,7 +105,7 @@ test('uses a new share for each exchange', () => {
   expect(firstParty.publicShare).not.toBe(secondParty.publicShare);
 });
 
-test('refuses its own confirmation as that of the peer', () => {
+test('rejects its own confirmation as that of the peer', () => {
   const agent = startSpake2('agent', '007123', FINGERPRINT);
   const { confirmationMac, verifyPeerMac } = agent.deriveConfirmation(agent.publicShare);
 
@@ -116,7 +116,7 @@ test.each([
   ['is not on the curve', `04${'01'.repeat(64)}`],
   ['has zero coordinates', `04${'00'.repeat(64)}`],
   ['equals the mask', p256.Point.fromHex(POINT_M).multiply(VECTOR.passwordScalar).toHex(false)],
-])('refuses a share that %s', (_description, peerShare) => {
+])('rejects a share that %s', (_description, peerShare) => {
   const agent = createSpake2Party({ ...VECTOR, ...VECTOR.agent, role: 'agent' });
 
   expect(() => agent.deriveConfirmation(peerShare)).toThrow(/point/);

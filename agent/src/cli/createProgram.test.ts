@@ -36,7 +36,7 @@ describe('run', () => {
     ['--port', '65536', 'Expected a number from 0 to 65535.'],
     ['--port', '80a', 'Expected a number from 0 to 65535.'],
     ['--host', '', 'Expected an IP address of this box.'],
-  ])('refuses %s %j', async (option, value, expectedMessage) => {
+  ])('rejects %s %j', async (option, value, expectedMessage) => {
     await expect(runCli(host, 'run', '--host=127.0.0.1', option, value)).rejects.toThrow(
       expectedMessage,
     );

@@ -14,7 +14,7 @@ test('gives a command a timeout and the default output cap', async () => {
   );
 });
 
-test('logs a command that changes something with the device that asked', async () => {
+test('logs a command that is not read-only, with the requesting device', async () => {
   const host = createTestHost();
 
   await runCommand(host, 'setMute', { values: { isMuted: '1' }, requester });

@@ -39,7 +39,10 @@ export class ConnectionTable {
     for (const { socket } of this.connections.values()) socket.destroy();
   }
 
-  /** Evicts the oldest connection of the address with the most, sparing authenticated ones. */
+  /**
+   * Evicts the oldest connection of the peer address that has the most connections. Authenticated
+   * connections are candidates only when no anonymous connection exists.
+   */
   private evictConnection(): void {
     const entries = [...this.connections];
     const anonymousEntries = entries.filter(([, { isAuthenticated }]) => !isAuthenticated);

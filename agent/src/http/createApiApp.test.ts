@@ -26,7 +26,7 @@ test.each([
   ['missing', () => undefined],
   ['wrong', () => 'f'.repeat(64)],
   ['revoked', createRevokedToken],
-])('every route but the three pairing routes refuses a %s token', async (_kind, createToken) => {
+])('every route but the three pairing routes rejects a %s token', async (_kind, createToken) => {
   const agent = await startTestAgent();
   const token = await createToken(agent);
   await pairDevice(agent, 'Another phone');
@@ -50,7 +50,7 @@ test('revokes only the token of the phone that unpairs', async () => {
   expect(agent.listDevices()).toMatchObject([{ name: 'Second phone' }]);
 });
 
-test('answers an unknown route with not_found', async () => {
+test('responds to an unknown route with not_found', async () => {
   const agent = await startTestAgent();
 
   const response = await sendRequest(agent, 'GET /v1/nothing', { token: await pairDevice(agent) });
@@ -84,11 +84,14 @@ test.each([
   [MAX_BODY_BYTES, {}, 400, 'invalid_request'],
   [MAX_BODY_BYTES + 1, {}, 413, 'payload_too_large'],
   [MAX_BODY_BYTES + 1, { 'Transfer-Encoding': 'chunked' }, 413, 'payload_too_large'],
-])('answers %i bytes with headers %j with %i', async (byteCount, headers, status, errorCode) => {
-  const agent = await startTestAgent();
+])(
+  'responds to %i bytes with headers %j with %i',
+  async (byteCount, headers, status, errorCode) => {
+    const agent = await startTestAgent();
 
-  const body = 'x'.repeat(byteCount);
-  const response = await sendRequest(agent, 'POST /v1/pairing/start', { body, headers });
+    const body = 'x'.repeat(byteCount);
+    const response = await sendRequest(agent, 'POST /v1/pairing/start', { body, headers });
 
-  expect(response).toMatchObject({ status, body: { errorCode } });
-});
+    expect(response).toMatchObject({ status, body: { errorCode } });
+  },
+);

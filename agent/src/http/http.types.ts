@@ -1,6 +1,6 @@
 import type { HttpBindings } from '@hono/node-server';
 
-/** Who asked for an operation, as the log records it. */
+/** The device that requested an operation, as the log records it. */
 export interface Requester {
   id: string;
   name: string;

@@ -24,7 +24,7 @@ test('keeps a connection alive for 60 s', async () => {
   expect(response).toContain('Keep-Alive: timeout=60');
 });
 
-test('answers 408 to a client whose headers stay incomplete', async () => {
+test('responds with 408 to a client whose headers stay incomplete', async () => {
   const { createServer } = https;
   // Runs the agent's timeouts 200 times as fast.
   jest.spyOn(https, 'createServer').mockImplementation((options, listener) => {

@@ -21,7 +21,7 @@ const SERVER_OPTIONS = {
   minVersion: 'TLSv1.2',
   noDelay: true,
   handshakeTimeout: 10_000,
-  // The server checks these two every 30 s.
+  // The server checks `headersTimeout` and `requestTimeout` every 30 s.
   headersTimeout: 20_000,
   requestTimeout: 30_000,
   // The app polls at least every 10 s, and reuses its connection.
@@ -67,7 +67,7 @@ export async function startHttpsServer(
     else socket.destroy();
   });
   server.prependListener('request', createPipeliningGuard());
-  // The runtime would answer an unknown `Expect` header itself, which bypasses that guard.
+  // The runtime's own response to an unknown `Expect` header would bypass the pipelining guard.
   server.on('checkExpectation', ({ socket }: IncomingMessage) => socket.destroy());
 
   return {

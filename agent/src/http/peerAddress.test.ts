@@ -35,6 +35,6 @@ test.each(['203.0.113.5', '172.32.0.1', '100.64.0.1', '::ffff:203.0.113.5', '200
   },
 );
 
-test.each(['0.0.0.0', '::', '192.168.0.12'])('does not take %s for loopback', (address) => {
+test.each(['0.0.0.0', '::', '192.168.0.12'])('does not classify %s as loopback', (address) => {
   expect(isLoopbackAddress(address)).toBe(false);
 });

@@ -22,7 +22,7 @@ export function isLoopbackAddress(address: string): boolean {
   return isInSubnets(address, LOOPBACK_SUBNETS);
 }
 
-/** False for a peer on the internet, which a forwarded port or a public IPv6 address lets in. */
+/** Returns false for an internet peer, which can connect through a forwarded port or IPv6. */
 export function isLanPeer(host: LinuxHost, address: string): boolean {
   return (
     isLoopbackAddress(address) ||

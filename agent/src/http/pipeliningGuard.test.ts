@@ -14,7 +14,7 @@ function startEightRequests() {
   return { socket, startRequest, responses: Array.from({ length: 8 }, startRequest) };
 }
 
-test('closes a connection at its ninth unanswered request, in any event loop turn', async () => {
+test('closes a connection at its ninth pending request, in any event loop turn', async () => {
   const { socket, startRequest } = startEightRequests();
   await setImmediate();
 
@@ -23,7 +23,7 @@ test('closes a connection at its ninth unanswered request, in any event loop tur
   expect(socket.destroyed).toBe(true);
 });
 
-test('counts a request that was answered in the same event loop turn', () => {
+test('counts a request that completed in the same event loop turn', () => {
   const { socket, startRequest, responses } = startEightRequests();
   responses[0].emit('close');
 
@@ -32,7 +32,7 @@ test('counts a request that was answered in the same event loop turn', () => {
   expect(socket.destroyed).toBe(true);
 });
 
-test('does not count a request that was answered in an earlier event loop turn', async () => {
+test('does not count a request that completed in an earlier event loop turn', async () => {
   const { socket, startRequest, responses } = startEightRequests();
   responses[0].emit('close');
   await setImmediate();

@@ -3,7 +3,7 @@ import { runPrivilegedCommand } from '../commands/runPrivilegedCommand';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { parseJournalEntry } from './parseJournalEntry';
 
-/** A cursor names an entry, not an offset, so new entries do not shift the older pages. */
+/** A cursor identifies an entry, not an offset, so new entries do not shift the older pages. */
 export async function readLogPage(
   host: LinuxHost,
   { unit, cursor, maxPriority }: LogQuery,

@@ -85,7 +85,7 @@ test.each([
   { unit: SYSTEM_UNIT, cursor: '--follow' },
   { unit: SYSTEM_UNIT, cursor: `${buildCursor(1)} --follow` },
   { unit: SYSTEM_UNIT, maxPriority: '8' },
-])('refuses %j without running a program', async (query) => {
+])('rejects %j without running a program', async (query) => {
   const { host, fetchLogs } = setUpLogs();
 
   const { body } = await fetchLogs(query);
@@ -97,7 +97,7 @@ test.each([
 test.each([
   ['the system journal', SYSTEM_UNIT, { '--system': ACCESS_DENIED }],
   ['any journal', 'user/sunshine.service', { journalctl: ACCESS_DENIED }],
-])('answers permission_denied without access to %s', async (_, unit, replies) => {
+])('responds with permission_denied without access to %s', async (_, unit, replies) => {
   const { body } = await setUpLogs(replies).fetchLogs({ unit });
 
   expect(body).toMatchObject({ errorCode: 'permission_denied' });
@@ -111,7 +111,7 @@ test('needs no access to the system journal for the empty log of a user unit', a
   expect(body).toEqual({ lines: [], nextCursor: null });
 });
 
-test('refuses a ninth concurrent read, and accepts reads again after the timeouts', async () => {
+test('rejects a ninth concurrent read, and accepts reads again after the timeouts', async () => {
   const { host, fetchLogs } = setUpLogs({
     journalctl: () => Promise.reject(new Error('timed out')),
   });

@@ -51,6 +51,6 @@ function convertToPlainText(message: string): string {
 
 function truncateMessage(message: string): string {
   if (message.length <= MAX_MESSAGE_LENGTH) return message;
-  // The cut can leave the first half of a surrogate pair.
+  // Truncation can leave the first half of a surrogate pair.
   return `${message.slice(0, MAX_MESSAGE_LENGTH).replace(/\p{Surrogate}$/u, '')}…`;
 }

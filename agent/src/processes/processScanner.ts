@@ -37,7 +37,8 @@ export class ProcessScanner {
 
   /** Lists each parent before its children. */
   listDescendants(processId: number): ProcessEntry[] {
-    // An orphan gets a new parent at any age, so no cached entry is reliable here.
+    // An orphaned process can be reparented at any time, so a cached `parentProcessId` is
+    // unreliable.
     const processes = this.scanProcesses(() => true);
     const listSubtree = (rootId: number): ProcessEntry[] =>
       processes
@@ -59,7 +60,7 @@ export class ProcessScanner {
 
   private scanProcesses(mustReread: (cached: ProcessEntry) => boolean): ProcessEntry[] {
     const nowMs = this.host.getTimeMs();
-    // The absolute value covers a clock that was set back.
+    // The absolute value also expires the cache when the clock was set back.
     const cacheAgeMs = Math.abs(nowMs - this.fullScanAtMs);
     if (cacheAgeMs >= MAX_CACHE_AGE_MS) this.processes.clear();
     if (cacheAgeMs >= FULL_SCAN_INTERVAL_MS) void this.runFullScan(nowMs);

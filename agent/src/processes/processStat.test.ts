@@ -14,7 +14,7 @@ test('reads the ids, the name and the start time', () => {
   });
 });
 
-test('is not misled by a name that looks like further fields', () => {
+test('parses a name that looks like further fields', () => {
   const names = fc.string({ unit: fc.constantFrom('(', ')', ' ', 'Z', '1', '\n'), maxLength: 15 });
 
   fc.assert(

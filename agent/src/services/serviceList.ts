@@ -63,7 +63,7 @@ async function listScopeUnits(host: LinuxHost, scope: UnitScope): Promise<Listed
   return [...units.values()].filter(({ unit }) => scopedUnitSchema.safeParse(unit).success);
 }
 
-/** The files add only units that systemd has not loaded, so the list is useful without them. */
+/** Resolves to an empty array on failure, because unit files add only the unloaded units. */
 async function listUnitFiles(
   host: LinuxHost,
   scope: UnitScope,

@@ -104,7 +104,7 @@ test.each([
 test.each([
   ['fails', { exitCode: 1, stderr: 'Failed to connect to bus' }],
   ['prints something other than JSON', 'UNIT LOAD ACTIVE'],
-])('answers command_failed when systemctl %s', async (_, reply) => {
+])('responds with command_failed when systemctl %s', async (_, reply) => {
   const host = createTestHost();
   stubPrograms(host, { show: formatUnitBlock(), systemctl: reply });
 

@@ -40,7 +40,7 @@ test('runs no program for zero units', async () => {
   expect(host.runProgram).not.toHaveBeenCalled();
 });
 
-test('answers any mix of scopes and repeated units in the requested order', async () => {
+test('returns any mix of scopes and repeated units in the requested order', async () => {
   const host = createSystemdHost();
   const unitLists = fc.array(fc.stringMatching(/^(system|user)\/[ab]{1,2}\.service$/));
 

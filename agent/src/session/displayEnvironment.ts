@@ -35,7 +35,7 @@ export function readDisplayEnvironment(context: SessionContext): Record<string, 
 function readGamescopeEnvironment(context: SessionContext): Record<string, string> | null {
   const { host } = context;
   const text = readHostFileSync(host, `${host.runtimeDirectory}/gamescope-environment`);
-  // The file outlives the session that wrote it.
+  // The environment file remains after the session that wrote it has ended.
   if (!text || readDisplaySession(context) !== 'game') return null;
   return parseAssignments(text, '\n');
 }

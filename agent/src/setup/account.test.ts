@@ -21,7 +21,7 @@ test.each(['deck', 'Jo.Smith', 'player_2', 'jo@home.example'])(
   },
 );
 
-test.each(['', '-rf', '../deck', 'a"b', 'a b', 'deck\n'])('refuses the name %j', (userName) => {
+test.each(['', '-rf', '../deck', 'a"b', 'a b', 'deck\n'])('rejects the name %j', (userName) => {
   expect(() => validateUserName(createTestHost({}, { userName }))).toThrow('is not supported');
 });
 

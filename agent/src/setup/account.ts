@@ -8,7 +8,7 @@ const ID_OUTPUT_PATTERN = /^uid=(\d+)\S* gid=(\d+)(?:\((.*?)\))?/;
 
 export interface Account {
   userId: string;
-  /** Whom the ACL of /dev/uinput names, such as `group:1000`. */
+  /** The subject of the ACL entry on /dev/uinput, such as `group:1000`. */
   uinputAclSubject: string;
 }
 

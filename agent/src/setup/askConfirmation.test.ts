@@ -23,7 +23,7 @@ test.each([
   expect(await askOnTerminal('Continue?', defaultAnswer)).toBe(expected);
 });
 
-test('takes no consent from a pipe', async () => {
+test('does not read a confirmation from a pipe', async () => {
   stubInput('y\n', { isTTY: false });
 
   expect(await askOnTerminal('Continue?', true)).toBe(false);

@@ -14,7 +14,7 @@ export interface SudoCall {
   values: PlaceholderValues;
 }
 
-/** Only root can see the polkit rule, so the file that is written before it stands for both. */
+/** Only root can read the polkit rule, so this checks the file that `setup` writes before it. */
 export function hasPermissionFiles(host: LinuxHost): boolean {
   return existsSync(resolveHostPath(host, getSystemPaths(host).accessLists));
 }
@@ -59,7 +59,10 @@ export async function grantPermissions(
   }
 }
 
-/** The calls that undo `grantPermissions`. The files go first, since a box can lack setfacl. */
+/**
+ * Lists the calls that undo `grantPermissions`. The files are removed first, because setfacl can be
+ * missing and a failed call stops the sequence.
+ */
 export async function listRevocationCalls(host: LinuxHost): Promise<SudoCall[]> {
   const { userId, uinputAclSubject } = await readAccount(host);
   const isPresent = (path: string) => existsSync(resolveHostPath(host, path));

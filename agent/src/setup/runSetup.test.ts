@@ -22,7 +22,7 @@ const confirmEveryPrompt: AskConfirmation = () => Promise.resolve(true);
 
 afterEach(() => jest.restoreAllMocks());
 
-/** The in-process agent stands for the service that systemd would start. */
+/** The in-process agent replaces the service that systemd would start. */
 async function setUpBox(host: LinuxHost, askConfirmation = confirmEveryPrompt): Promise<string> {
   await startTestAgent(host);
   return captureOutput(() => runSetup(host, askConfirmation));
@@ -74,7 +74,7 @@ describe('the service', () => {
     await expect(setUpBox(createSetupHost({}, replies))).rejects.toThrow('in another terminal');
   });
 
-  test("names the cause when the user's systemd does not answer", async () => {
+  test("names the cause when the user's systemd does not respond", async () => {
     const replies = { '-- armrest-agent.service': { exitCode: 1, stderr: 'No medium found' } };
 
     await expect(setUpBox(createSetupHost({}, replies))).rejects.toThrow(/not with su.*No medium/s);

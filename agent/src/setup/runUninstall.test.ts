@@ -89,7 +89,7 @@ test.each([
   expect(listCommandLines(host, 'sudo')[0].endsWith(DROP_IN_DIRECTORY)).toBe(isRemoved);
 });
 
-test('prints the remaining commands when sudo refuses', async () => {
+test('prints the remaining commands when sudo fails', async () => {
   const host = createSetupHost(
     { [ACCESS_LISTS_PATH]: '', '/dev/uinput': '', '/var/log/journal/id/system.journal': '' },
     { 'sudo rm': { exitCode: 1, stderr: 'deck is not in the sudoers file.' } },

@@ -83,7 +83,7 @@ test.each([
     /! Firewall.*no rule.*\s+Fix: .*--add-port=8747/,
     { ...FIREWALLD_REPLIES, 'firewall-cmd': 'no\n' },
   ],
-])("reports %s from a program's answer", async (expectedPattern, replies) => {
+])("reports %s from a program's output", async (expectedPattern, replies) => {
   expect(await readReport(await startBox({}, replies))).toMatch(expectedPattern);
 });
 

@@ -19,7 +19,7 @@ test.each([
   ['deck', MANAGE_UNITS, {}, undefined],
   ['deck', 'org.freedesktop.login1.reboot-ignore-inhibit', {}, undefined],
   ['guest', 'org.freedesktop.login1.reboot', {}, undefined],
-])('the polkit rule answers %s, %s, %j with %s', async (user, id, details, expectedResult) => {
+])('the polkit rule maps %s, %s, %j to %s', async (user, id, details, expectedResult) => {
   const polkit = { addRule: jest.fn(), Result: { YES: 'yes' } };
   runInNewContext(await readContent(createSetupHost(), '/etc/polkit-1'), { polkit });
   const [evaluateRule] = polkit.addRule.mock.lastCall;

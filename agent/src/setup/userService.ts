@@ -24,7 +24,7 @@ export function getInstallPaths(host: LinuxHost): { executablePath: string; unit
   };
 }
 
-/** Installs or upgrades the service, and resolves when the agent answers. */
+/** Installs or upgrades the service, and resolves when its control socket responds. */
 export async function installService(host: LinuxHost): Promise<void> {
   await validateServiceManager(host);
   const { executablePath, unitPath } = getInstallPaths(host);

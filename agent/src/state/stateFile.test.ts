@@ -38,7 +38,7 @@ test.each(['', '{"formatVersion":1,"na', 'null', '{"names":[]}', '{"formatVersio
   },
 );
 
-test('refuses a file of a newer format', () => {
+test('rejects a file of a newer format', () => {
   const host = createTestHost({ [PATH]: '{"formatVersion":2,"names":[]}' });
 
   expect(() => readStateFile(host, FILE_NAME, schema)).toThrow('formatVersion=2 expected=1');

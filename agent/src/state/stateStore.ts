@@ -9,7 +9,7 @@ import { createTlsIdentity, tlsIdentitySchema } from './tlsIdentity';
 const STATE_FILE_NAME = 'state.json';
 const SAVE_RETRY_INTERVAL_MS = 5000;
 
-// One file, so that a phone's token is never saved without the key that the phone pins.
+// The state is a single file, so that a token is never saved without the key that its phone pins.
 const agentStateSchema = z.object({
   tlsIdentity: tlsIdentitySchema,
   devices: z.array(pairedDeviceSchema.extend({ tokenHash: z.string() })),
@@ -17,7 +17,7 @@ const agentStateSchema = z.object({
 });
 type AgentState = z.infer<typeof agentStateSchema>;
 
-/** What the agent keeps across restarts. */
+/** Holds the agent's persistent state and writes it to the state file. */
 export class StateStore {
   private retryTimer: NodeJS.Timeout | undefined;
 

@@ -27,7 +27,7 @@ function isKeyPair({ privateKey, certificate }: TlsIdentity): boolean {
 }
 
 export async function createTlsIdentity(): Promise<TlsIdentity> {
-  // Only the first start needs node-forge, so later starts do not pay for loading it.
+  // node-forge is imported lazily, because only the first start generates a certificate.
   const { default: forge } = await import('node-forge');
   const { privateKey, publicKey } = await promisify(generateKeyPair)('rsa', {
     modulusLength: RSA_MODULUS_BITS,

@@ -87,7 +87,7 @@ test('keeps the other readings when systemctl hangs', async () => {
 test.each([
   ['a unit without a scope', 'unit=sddm.service'],
   ['21 units', 'unit=system/sddm.service&'.repeat(21)],
-])('refuses %s', async (_, query) => {
+])('rejects %s', async (_, query) => {
   const client = createRouteClient(createTelemetryRoutes, createTestHost());
 
   const { body } = await client.get(`/telemetry?${query}`);

@@ -4,7 +4,7 @@ import { listLanAddresses } from '../host/lanAddresses';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 
-/** A longer prefix leaves no broadcast address. */
+/** A /31 or /32 subnet has no broadcast address. */
 const MAX_BROADCAST_PREFIX_LENGTH = 30;
 
 /** Sends to each of the box's own IPv4 subnets, and resolves when one send has succeeded. */

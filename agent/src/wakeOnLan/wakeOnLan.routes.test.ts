@@ -64,13 +64,13 @@ test('is unsupported without an IPv4 subnet', async () => {
   expect((await createFixture([]).requestWake()).body).toMatchObject({ errorCode: 'unsupported' });
 });
 
-test('refuses a malformed MAC address', async () => {
+test('rejects a malformed MAC address', async () => {
   expect((await createFixture().requestWake('02:00')).body).toMatchObject({
     errorCode: 'invalid_request',
   });
 });
 
-test('refuses the 21st request within 10 s', async () => {
+test('rejects the 21st request within 10 s', async () => {
   const { requestWake } = await createRateLimitedFixture(2500);
 
   expect((await requestWake()).body).toMatchObject({ errorCode: 'rate_limited', retryAfterS: 8 });

@@ -52,7 +52,7 @@ test.each([
   ['disabled', { stdout: 'WoWLAN is disabled.\n' }],
   ['unsupported', { exitCode: 161, stderr: 'command failed: Operation not supported (-95)\n' }],
   ['unknown', { exitCode: 1, stderr: 'nl80211 not found.\n' }],
-])('reports Wi-Fi as %s when iw answers %j', async (state, iwResult) => {
+])('reports Wi-Fi as %s when iw prints %j', async (state, iwResult) => {
   const host = createNetworkHost(['wlan0'], WIRELESS_FILES, iwResult);
 
   expect(await readWakeOnLanStatus(host)).toEqual({

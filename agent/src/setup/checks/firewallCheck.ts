@@ -9,7 +9,7 @@ const PORT = String(DEFAULT_AGENT_PORT);
 const UFW_ENABLED_PATTERN = /^ENABLED=yes/m;
 const UFW_RULE_PATTERN = new RegExp(`^-A ufw-user-input .*-p tcp .*--dport ${PORT} .*ACCEPT`, 'm');
 
-// Each also opens mDNS, with which the app finds the box.
+// Each command also opens the mDNS port, which the app needs to discover the box.
 const FIXES = {
   firewalld: `sudo firewall-cmd --add-port=${PORT}/tcp --add-port=5353/udp && sudo firewall-cmd --runtime-to-permanent`,
   ufw: `sudo ufw allow ${PORT}/tcp && sudo ufw allow 5353/udp`,
@@ -41,11 +41,11 @@ async function queryFirewalld(host: LinuxHost): Promise<boolean | null> {
 function describeFirewall(name: keyof typeof FIXES, hasPortRule: boolean | null): CheckResult {
   if (hasPortRule) return { status: 'passed', summary: `${name} allows port ${PORT}` };
   // A broader rule, such as one for the whole subnet, can still admit the phone.
-  const finding =
+  const description =
     hasPortRule === null ? 'only root can read its rules' : `no rule names port ${PORT}`;
   return {
     status: 'warning',
-    summary: `${name} is on, and ${finding}`,
+    summary: `${name} is on, and ${description}`,
     fix: `If your phone cannot connect: ${FIXES[name]}`,
   };
 }
