@@ -31,7 +31,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: SCREEN_COLOR,
-  // The app locks the orientation at run time, and iOS can lock only to a declared orientation.
+  // Each screen sets its own orientation, and iOS can lock only to a declared orientation.
   orientation: 'default',
   ios: {
     bundleIdentifier: buildSettings.ARMREST_BUNDLE_ID,
@@ -79,6 +79,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // iOS 27 stops an app at launch that was built with its SDK and declares no scene.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
@@ -87,14 +89,13 @@ const config: ExpoConfig = {
         recordAudioAndroid: false,
       },
     ],
-    // An iPad that supports multitasking ignores this and rotates freely.
-    ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: SCREEN_COLOR },
     ],
     ['expo-status-bar', { style: 'light' }],
+    'react-native-quick-crypto',
     './plugins/withoutDeviceTransfer',
     './plugins/withoutMlKitTelemetry',
   ],

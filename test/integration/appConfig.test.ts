@@ -104,6 +104,9 @@ describe('both platforms', () => {
         'expo-file-system',
         'expo-secure-store',
         'expo-sqlite',
+        'react-native-nitro-modules',
+        'react-native-quick-base64',
+        'react-native-quick-crypto',
         'react-native-tcp-socket',
         'react-native-udp',
         'react-native-zeroconf',
@@ -139,6 +142,12 @@ describe('iOS', () => {
     expect(introspectConfig(buildSettings)._internal.modResults.ios.entitlements).toEqual(expected);
   });
 
+  test('declares the scene delegate that iOS 27 requires at launch', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
   test('starts dark, with light status bar text', () => {
     expect(ios.infoPlist).toMatchObject({
       UIUserInterfaceStyle: 'Dark',
@@ -146,9 +155,8 @@ describe('iOS', () => {
     });
   });
 
-  test('starts in portrait and allows a landscape lock', () => {
+  test("declares the large pad's landscape orientations", () => {
     expect(ios.infoPlist).toMatchObject({
-      EXDefaultScreenOrientationMask: 'UIInterfaceOrientationMaskPortrait',
       UISupportedInterfaceOrientations: expect.arrayContaining([
         'UIInterfaceOrientationLandscapeLeft',
         'UIInterfaceOrientationLandscapeRight',

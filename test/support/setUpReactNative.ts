@@ -41,17 +41,13 @@ jest.mock('expo-clipboard', () => ({
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual<object>('expo-haptics'),
   impactAsync: jest.fn(() => Promise.resolve()),
+  performAndroidHapticsAsync: jest.fn(() => Promise.resolve()),
 }));
 
 jest.mock('expo-keep-awake', () => ({
   ...jest.requireActual<object>('expo-keep-awake'),
   activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
   deactivateKeepAwake: jest.fn(() => Promise.resolve()),
-}));
-
-jest.mock('expo-screen-orientation', () => ({
-  ...jest.requireActual<object>('expo-screen-orientation'),
-  lockAsync: jest.fn(() => Promise.resolve()),
 }));
 
 // The app runs on real sockets and timers, so its updates happen outside `act`.

@@ -1,9 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useEntitlementMonitor } from '../hooks/useEntitlement';
-import { useDefaultOrientation } from '../hooks/useOrientation';
 import { usePhoneMonitor } from '../hooks/usePhoneMonitor';
-import { useBoxesStore } from '../hooks/useStores';
+import { useBoxesStore, usePreferencesStore } from '../hooks/useStores';
 import { useTelemetryPolling } from '../hooks/useTelemetryPolling';
 import { BlackScreenCheckScreen } from '../screens/blackScreen/BlackScreenCheckScreen';
 import { LargePadScreen } from '../screens/controller/LargePadScreen';
@@ -23,15 +22,18 @@ import { TvListScreen } from '../screens/tvs/TvListScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { RootRoutes } from '../types/navigation.types';
 import { BoxTabsNavigator } from './BoxTabsNavigator';
+import { getDefaultOrientation } from './defaultOrientation';
 import { getPollingScope, hasPaywall } from './routeRules';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 export function RootNavigator() {
   const hasBoxes = useBoxesStore((state) => state.boxes.length > 0);
+  const isGamepad = usePreferencesStore((state) => state.controllerMode === 'gamepad');
+  const orientation = getDefaultOrientation();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, orientation }}
       layout={({ state, children }) => (
         <AppMonitors routeName={state.routes[state.index]?.name}>{children}</AppMonitors>
       )}
@@ -48,6 +50,7 @@ export function RootNavigator() {
             name="LargePad"
             component={LargePadScreen}
             options={{
+              orientation: isGamepad ? 'landscape' : orientation,
               animation: 'fade',
               gestureEnabled: false,
               navigationBarHidden: true,
@@ -79,7 +82,6 @@ export function RootNavigator() {
 function AppMonitors({ routeName, children }: { routeName?: string; children: ReactNode }) {
   usePhoneMonitor();
   useEntitlementMonitor();
-  useDefaultOrientation();
   useTelemetryPolling(getPollingScope(routeName));
   return children;
 }

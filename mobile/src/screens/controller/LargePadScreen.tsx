@@ -11,7 +11,6 @@ import { colors, spacing } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { ControllerSurface } from './ControllerSurface';
 import { LargePadToolbar } from './LargePadToolbar';
-import { useLandscapeOrientation } from './useLandscapeOrientation';
 
 // Keeps the controls out of the strip in which Android's back gesture starts.
 const LANDSCAPE_SIDE_MARGIN_PT = 32;
@@ -31,7 +30,6 @@ export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
     [updatePreferences],
   );
   useBackGuard(exitLargePad);
-  useLandscapeOrientation(isGamepad);
 
   useEffect(() => {
     if (!isLargePad) navigation.goBack();
