@@ -1,4 +1,8 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
+import {
+  DISPLAY_MANAGER_UNIT,
+  GAME_MODE_UNIT,
+} from '@armrest/dev/simulatedBox/systemd/unitCatalog';
 import '@armrest/mobile/src/locales/i18n';
 import { createAppRuntime } from '@armrest/mobile/src/runtime/appRuntime';
 import { recordAgentRequests } from '../support/agent/agentRequests';
@@ -12,53 +16,58 @@ import { waitUntil } from '../support/waitUntil';
 const APP_ID = getSimulatedAppId('Tidewalker');
 const GAME = { kind: 'game', name: 'Tidewalker', appId: APP_ID, coverUrl: null };
 
-async function startLivingRoom({ tvName = 'webOsTv', linkedInputId = 'HDMI_2' } = {}) {
+async function startPairedHome({ tvName = 'webOsTv', linkedInputId = 'HDMI_2' } = {}) {
   const home = createTestHome();
   await home.startBox(home.pc);
   const phone = createTestPhone(home);
   const boxId = await seedPairedBox(phone, home.pc, 'Living room');
   if (tvName) await seedPairedTv(phone, await home[tvName].start(), linkedInputId);
 
-  const { boxesStore, tvsStore, playStore, pollBox } = await createAppRuntime(phone.platform);
-  const { boxes, agentClients } = boxesStore.getState();
-  const { playTarget, closeSequence } = playStore.getState();
-  const onNotAllowed = jest.fn();
-  registerCleanup(() => agentClients[boxId].closeConnections());
+  const runtime = await createAppRuntime(phone.platform);
+  const { boxesStore, tvsStore, playStore, playController, pollBox } = runtime;
+  registerCleanup(boxesStore.getState().agentClients[boxId].closeConnections);
   await pollBox(boxId);
 
   /** Connects the TV first, as the Games screen does. */
   function tapTarget(target = GAME) {
     const { tvClients, retainClient } = tvsStore.getState();
     for (const client of Object.values(tvClients)) registerCleanup(retainClient(client));
-    registerCleanup(closeSequence);
-    return playTarget({ box: boxes[0], agentClient: agentClients[boxId], target, onNotAllowed });
+    registerCleanup(() => playController.closeSequence());
+    return playController.playTarget({ boxId, target });
   }
 
-  const getSequence = () => playStore.getState().sequence;
+  function leaveAppBriefly() {
+    runtime.phoneStore.setState({ isInForeground: false });
+    runtime.phoneStore.setState({ isInForeground: true });
+  }
+
+  const sequences = [];
+  playStore.subscribe(({ sequence }) => sequence && sequences.push(sequence));
   return {
     pc: home.pc,
     tv: home[tvName],
+    tvClient: Object.values(tvsStore.getState().tvClients)[0],
+    client: boxesStore.getState().agentClients[boxId],
+    playController,
     tapTarget,
-    onNotAllowed,
-    closeSequence,
-    getSequence,
-    getProgress: () => getSequence().progressStore.getState(),
-    waitForSequenceEnd: () => waitUntil(() => getSequence() === null),
+    leaveAppBriefly,
+    getLastSequence: () => sequences.at(-1),
   };
 }
 
 test.each([['webOsTv'], ['googleTv'], [null]])(
   'launches without a sequence when everything is on: tvName=%s',
   async (tvName) => {
-    const { pc, tapTarget } = await startLivingRoom({ tvName });
+    const { pc, tapTarget, getLastSequence } = await startPairedHome({ tvName });
 
     expect(await tapTarget()).toBe('launched');
+    expect(getLastSequence()).toBeUndefined();
     expect(pc.steam.getRunningAppId()).toBe(APP_ID);
   },
 );
 
 test('a launch without a sequence still sends the input to a Google TV', async () => {
-  const { tv, tapTarget } = await startLivingRoom({ tvName: 'googleTv' });
+  const { tv, tapTarget } = await startPairedHome({ tvName: 'googleTv' });
   tv.setState({ inputId: null });
 
   await tapTarget();
@@ -68,18 +77,17 @@ test('a launch without a sequence still sends the input to a Google TV', async (
 });
 
 test('does not wait for Steam on a desktop, where the launch starts it', async () => {
-  const { pc, tapTarget, waitForSequenceEnd } = await startLivingRoom({ tvName: null });
+  const { pc, tapTarget } = await startPairedHome({ tvName: null });
   pc.systemd.setSession('desktop');
   pc.steam.stopSteam();
 
   await tapTarget();
-  await waitForSequenceEnd();
 
   expect(pc.steam.getRunningAppId()).toBe(APP_ID);
 });
 
 test('wakes the box only after the TV is on and shows its input', async () => {
-  const { pc, tv, tapTarget, waitForSequenceEnd } = await startLivingRoom();
+  const { pc, tv, tapTarget } = await startPairedHome();
   tv.setState({ power: 'off', inputId: 'HDMI_1' });
   await pc.power.shutDownTo('off');
   const tvStateAtBoot = new Promise((resolve) => {
@@ -87,86 +95,169 @@ test('wakes the box only after the TV is on and shows its input', async () => {
   });
 
   await tapTarget();
-  await waitForSequenceEnd();
 
   expect(await tvStateAtBoot).toMatchObject({ power: 'on', inputId: 'HDMI_2' });
 });
 
 test('sends one launch to a box that fell asleep after its last poll', async () => {
   const listLaunchRequests = recordAgentRequests('/v1/games/');
-  const { pc, tapTarget, waitForSequenceEnd } = await startLivingRoom({ tvName: null });
+  const { pc, tapTarget } = await startPairedHome({ tvName: null });
   await pc.power.shutDownTo('asleep');
 
   await tapTarget();
-  await waitForSequenceEnd();
 
   expect(pc.steam.getRunningAppId()).toBe(APP_ID);
   expect(listLaunchRequests()).toHaveLength(1);
 });
 
-test('turns on a TV without a chosen input, and leaves its input alone', async () => {
-  const { pc, tv, tapTarget, waitForSequenceEnd } = await startLivingRoom({ linkedInputId: null });
+test('turns on a TV without a chosen input, and keeps its input', async () => {
+  const { pc, tv, tapTarget } = await startPairedHome({ linkedInputId: null });
   tv.setState({ power: 'off', inputId: 'HDMI_3' });
 
   await tapTarget();
-  await waitForSequenceEnd();
 
   expect(tv.getState()).toMatchObject({ power: 'on', inputId: 'HDMI_3' });
   expect(pc.steam.getRunningAppId()).toBe(APP_ID);
 });
 
 test('skipping a TV that stays off skips its input too', async () => {
-  const { tv, tapTarget, getSequence, waitForSequenceEnd } = await startLivingRoom();
+  const { tv, tapTarget, playController, getLastSequence } = await startPairedHome();
   tv.wakesOnMagicPacket = false;
   tv.setState({ power: 'off' });
-  await tapTarget();
-  const sequence = getSequence();
+  const result = tapTarget();
+  await waitUntil(getLastSequence);
 
-  sequence.skipStep(0);
-  await waitForSequenceEnd();
+  playController.skipStep(0);
+  await result;
 
-  const { outcomes } = sequence.progressStore.getState();
-  expect(outcomes).toEqual(['skipped', 'skipped', 'done', 'done', 'done']);
+  expect(getLastSequence().outcomes).toEqual(['skipped', 'skipped', 'done', 'done', 'done']);
 });
 
-test('reports a launcher that the allowlist refuses after the wake', async () => {
-  const { pc, tapTarget, onNotAllowed, waitForSequenceEnd } = await startLivingRoom();
+test('rejects when the allowlist rejects a launcher after the wake', async () => {
+  const { pc, tapTarget } = await startPairedHome({ tvName: null });
   await pc.power.shutDownTo('asleep');
 
-  await tapTarget({ kind: 'launcher', name: 'Editor', command: 'kate' });
-  await waitForSequenceEnd();
+  const result = tapTarget({ kind: 'launcher', name: 'Editor', command: 'kate' });
 
-  expect(onNotAllowed).toHaveBeenCalledTimes(1);
+  await expect(result).rejects.toMatchObject({ errorCode: 'not_allowed' });
+});
+
+test.each([
+  ['failed', DISPLAY_MANAGER_UNIT, 'The display manager has stopped'],
+  ['crash-looping', GAME_MODE_UNIT, 'Game Mode keeps crashing'],
+])('a %s %s leads to the black-screen check without a wait', async (condition, unit, cause) => {
+  const { pc, tapTarget, getLastSequence } = await startPairedHome({ tvName: null });
+  pc.systemd.setUnitState(unit, condition);
+
+  void tapTarget();
+  await waitUntil(() => getLastSequence()?.failure);
+
+  expect(getLastSequence().failure).toEqual({
+    message: `${cause}, so Steam can't start.`,
+    recovery: 'checkScreen',
+  });
 });
 
 describe('while Steam has not started', () => {
-  async function startWaitingForSteam() {
+  async function startWaitingForSteam(tvName = null) {
     installSkippableTimers();
-    const livingRoom = await startLivingRoom({ tvName: null });
-    livingRoom.pc.steam.stopSteam();
-    await livingRoom.tapTarget();
-    await waitUntil(() => livingRoom.getProgress().outcomes.length === 1);
-    return livingRoom;
+    const home = await startPairedHome({ tvName });
+    home.pc.steam.stopSteam();
+    const result = home.tapTarget();
+    await waitUntil(() => {
+      const sequence = home.getLastSequence();
+      return sequence?.stepIds[sequence.outcomes.length] === 'steam';
+    });
+    return { ...home, result };
   }
 
   test('fails the step after its timeout', async () => {
-    const { getProgress } = await startWaitingForSteam();
+    const { getLastSequence } = await startWaitingForSteam();
 
     jest.advanceTimersByTime(60_000);
 
-    await waitUntil(() => getProgress().failureMessage !== null);
-    expect(getProgress().failureMessage).toMatch(/^Steam didn't start/);
+    await waitUntil(() => getLastSequence().failure);
+    expect(getLastSequence().failure.message).toMatch(/^Steam didn't start/);
   });
 
   test('a cancelled sequence launches nothing, also after a late Skip', async () => {
     const listLaunchRequests = recordAgentRequests('/v1/games/');
-    const { getSequence, closeSequence } = await startWaitingForSteam();
-    const sequence = getSequence();
+    const { playController, result } = await startWaitingForSteam();
 
-    closeSequence();
-    sequence.skipStep(1);
+    playController.closeSequence();
+    playController.skipStep(1);
     await jest.advanceTimersByTimeAsync(60_000);
 
+    expect(await result).toBe('cancelled');
     expect(listLaunchRequests()).toEqual([]);
+  });
+
+  test('Retry turns on a TV that was turned off after its step', async () => {
+    const { pc, tv, tvClient, playController, leaveAppBriefly, result } =
+      await startWaitingForSteam('webOsTv');
+    leaveAppBriefly();
+    tv.setState({ power: 'off' });
+    await waitUntil(() => tvClient.getState().power !== 'on');
+    pc.steam.startSteam();
+
+    playController.retrySequence();
+    await result;
+
+    expect(tv.getState().power).toBe('on');
+  });
+});
+
+describe('while the launch request awaits its response', () => {
+  /** Holds back the first launch's response, or with `isDelivered` false the request itself. */
+  async function startLaunching({ isDelivered = true } = {}) {
+    installSkippableTimers();
+    const listLaunchRequests = recordAgentRequests('/v1/games/');
+    const home = await startPairedHome({ tvName: null });
+    const { sendRequest } = home.client;
+    let releaseResponse;
+    jest.spyOn(home.client, 'sendRequest').mockImplementationOnce(async (request) => {
+      if (isDelivered) await sendRequest(request);
+      await new Promise((resolve) => (releaseResponse = resolve));
+    });
+    home.pc.steam.stopSteam();
+    const result = home.tapTarget();
+    await waitUntil(home.getLastSequence);
+    home.pc.steam.startSteam();
+    await waitUntil(() => releaseResponse);
+    return { ...home, result, listLaunchRequests, releaseResponse };
+  }
+
+  test('closing the sheet reports the launch, not a cancellation', async () => {
+    const { playController, releaseResponse, result } = await startLaunching();
+
+    playController.closeSequence();
+    releaseResponse();
+
+    expect(await result).toBe('launched');
+  });
+
+  test('Retry after an interruption sends no second request', async () => {
+    const { playController, leaveAppBriefly, listLaunchRequests, result } = await startLaunching();
+    leaveAppBriefly();
+
+    playController.retrySequence();
+
+    expect(await result).toBe('launched');
+    expect(listLaunchRequests()).toHaveLength(1);
+  });
+
+  test('a request that never arrived is repeated only by Start again', async () => {
+    const home = await startLaunching({ isDelivered: false });
+    home.leaveAppBriefly();
+    home.playController.retrySequence();
+    await waitUntil(() => home.getLastSequence().outcomes.length === 2);
+    jest.advanceTimersByTime(10_000);
+    await waitUntil(() => home.getLastSequence().failure?.recovery === 'launchAgain');
+    expect(home.listLaunchRequests()).toEqual([]);
+
+    home.playController.launchAgain();
+    await home.result;
+
+    expect(home.pc.steam.getRunningAppId()).toBe(APP_ID);
   });
 });

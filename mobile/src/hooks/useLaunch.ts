@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { AgentError, hasErrorCode } from '../services/agent/agentError';
 import { describeLaunchError } from '../services/games/launch.service';
 import type { LauncherTarget, LaunchTarget } from '../types/game.types';
-import { useActiveBox, useAgentClient } from './useActiveBox';
+import { useActiveBox } from './useActiveBox';
 import { useAppRuntime } from './useAppRuntime';
 import { useBoxStatus } from './useBoxStatus';
 import { useIsLocalNetworkDenied } from './useIsLocalNetworkDenied';
@@ -13,11 +13,11 @@ import { useToastStore } from './useStores';
 import { useToast } from './useToast';
 import { useLinkedTv, useTvClient } from './useTvs';
 
-// The agent can answer between the two taps of a double tap, so the lock outlasts the request.
+// The agent can respond between the two taps of a double tap, so the lock outlasts the request.
 const REPEAT_LOCK_MS = 3000;
 
 interface LaunchOptions {
-  /** Replaces the error toast when the box's allowlist refuses a launcher. */
+  /** Replaces the error toast when the box's allowlist rejects a launcher. */
   onNotAllowed?: (target: LauncherTarget) => void;
 }
 
@@ -27,9 +27,8 @@ function getLockKey(target: LaunchTarget): string {
 
 /** Returns a stable function that starts a game, a launcher or a stream on the active box. */
 export function useLaunch({ onNotAllowed }: LaunchOptions = {}): (target: LaunchTarget) => void {
-  const { playTarget } = useAppRuntime().playStore.getState();
+  const { playController } = useAppRuntime();
   const box = useActiveBox();
-  const agentClient = useAgentClient();
   const status = useBoxStatus(box.id);
   const isUnreachable = status === 'unreachable';
   const isAccessDenied = useIsLocalNetworkDenied({ isEnabled: isUnreachable }) && isUnreachable;
@@ -55,12 +54,7 @@ export function useLaunch({ onNotAllowed }: LaunchOptions = {}): (target: Launch
         const errorCode = status === 'revoked' ? 'unauthorized' : 'unreachable';
         throw new AgentError(errorCode, `Launch was not sent: status=${status}`);
       }
-      return playTarget({
-        box,
-        agentClient,
-        target,
-        onNotAllowed: (error) => reportFailure(error, target),
-      });
+      return playController.playTarget({ boxId: box.id, target });
     },
     onError: reportFailure,
     onSettled(result, _error, target) {

@@ -1,30 +1,30 @@
 import type { PlatformServices } from '../platform/platform.types';
-import { createCoreRuntime } from './coreRuntime';
 import { createCoverStore } from '../store/coverStore';
 import { createEntitlementStore } from '../store/entitlementStore';
 import { createKeyboardDraftStore } from '../store/keyboardDraftStore';
-import { createInputChannels } from './inputChannels';
 import { createPlayStore } from '../store/playStore';
-import { createTvsStore } from '../store/tvsStore';
-import { createWakeSender } from './wakeSender';
 import { createWakeStore } from '../store/wakeStore';
+import { createDeviceRuntime } from './deviceRuntime';
+import { createInputChannels } from './inputChannels';
+import { PlayController } from './playController';
+import { createWakeController } from './wakeController';
 
 export type AppRuntime = Awaited<ReturnType<typeof createAppRuntime>>;
 
 /** Loads everything that the user has stored. Rejects when the database or keychain fails. */
 export async function createAppRuntime(platform: PlatformServices) {
-  const core = await createCoreRuntime(platform);
-  const sendWakeOnLan = createWakeSender(core);
-  const tvsStore = await createTvsStore(core, sendWakeOnLan);
+  const runtime = await createDeviceRuntime(platform);
+  const playStore = createPlayStore();
+  const wakeStore = createWakeStore();
   return {
-    ...core,
-    sendWakeOnLan,
-    coverStore: createCoverStore(core),
+    ...runtime,
+    coverStore: createCoverStore(runtime),
     entitlementStore: await createEntitlementStore(platform),
-    inputChannels: createInputChannels(),
     keyboardDraftStore: createKeyboardDraftStore(),
-    playStore: createPlayStore(core, tvsStore, sendWakeOnLan),
-    tvsStore,
-    wakeStore: createWakeStore(core, sendWakeOnLan),
+    playStore,
+    wakeStore,
+    inputChannels: createInputChannels(),
+    playController: new PlayController(runtime, playStore),
+    wakeController: createWakeController(runtime, wakeStore),
   };
 }

@@ -8,13 +8,20 @@ import { fetchAgentInfo } from '../services/agent/api/info.api';
 import { fetchServices } from '../services/agent/api/services.api';
 import { fetchTelemetry } from '../services/agent/api/telemetry.api';
 import { formatMdnsHostname } from '../services/network/hostAddress';
-import { applyPollFailure, applyPollSuccess } from '../services/polling/liveState';
+import {
+  applyPollFailure,
+  applyPollSuccess,
+  type BoxLiveState,
+} from '../services/polling/liveState';
 import { runBestEffort } from '../utils/runBestEffort';
 import type { BoxesState } from '../store/boxesStore';
 import type { TelemetryState } from '../store/telemetryStore';
 
-/** Polls a box once and never rejects. A call during a poll of that box joins it. */
-export type BoxPoller = (boxId: string) => Promise<void>;
+/**
+ * Polls a box once, or joins its pending poll. Resolves to its live state, which is undefined for a
+ * deleted box, and never rejects.
+ */
+export type BoxPoller = (boxId: string) => Promise<BoxLiveState | undefined>;
 
 interface Dependencies {
   platform: PlatformServices;
@@ -26,6 +33,7 @@ interface Dependencies {
 export function createBoxPoller({ platform, boxesStore, telemetryStore }: Dependencies): BoxPoller {
   const { updateLiveState } = telemetryStore.getState();
   const { updateAgentProfile, setWatchedUnits } = boxesStore.getState();
+  const getLiveState = (boxId: string) => telemetryStore.getState().liveStates[boxId];
   const startOrJoinPoll = createCallDeduplicator<AgentClient>();
   const startOrJoinSync = createCallDeduplicator<AgentClient>();
   const syncedClients = new WeakSet<AgentClient>();
@@ -51,7 +59,7 @@ export function createBoxPoller({ platform, boxesStore, telemetryStore }: Depend
   }
 
   async function runPoll(boxId: string, client: AgentClient): Promise<void> {
-    const wasOnline = telemetryStore.getState().liveStates[boxId]?.status === 'online';
+    const wasOnline = getLiveState(boxId)?.status === 'online';
     const startedAtMs = performance.now();
     try {
       const reading = await fetchTelemetry(client, boxesStore.getState().watchedUnits[boxId] ?? []);
@@ -80,7 +88,9 @@ export function createBoxPoller({ platform, boxesStore, telemetryStore }: Depend
 
   return async function pollBox(boxId) {
     const client = boxesStore.getState().agentClients[boxId];
-    if (!client || telemetryStore.getState().liveStates[boxId]?.status === 'revoked') return;
-    await startOrJoinPoll(client, () => runPoll(boxId, client));
+    if (client && getLiveState(boxId)?.status !== 'revoked') {
+      await startOrJoinPoll(client, () => runPoll(boxId, client));
+    }
+    return getLiveState(boxId);
   };
 }

@@ -1,9 +1,9 @@
 import type { ActionId } from '@armrest/shared';
 
-/** An action that this phone has sent to a box within about the last five minutes. */
+/** An action that this phone has sent to a box. */
 export interface RecentAction {
   id: ActionId;
-  status: 'idle' | 'pending' | 'success' | 'error';
+  status: 'pending' | 'success' | 'error';
   error: unknown;
   sentAtMs: number;
 }

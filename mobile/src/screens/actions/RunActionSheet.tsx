@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListGroup } from '../../components/ListGroup';
 import { ToggleRow } from '../../components/ToggleRow';
-import { useRunAction } from '../../hooks/useActions';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useLiveState } from '../../hooks/useLiveState';
-import { useTvPowerOffOffer } from './useTvPowerOffOffer';
 import { getGameEffect } from '../../services/actions/actionRules';
 import { ACTION_ICONS, DANGER_COLORS } from './actionAppearance';
 import { WakeSupportNotice } from './WakeSupportNotice';
+import { useRunAction } from './useRunAction';
+import { useTvPowerOffOffer } from './useTvPowerOffOffer';
 import { useWakeSupport } from './useWakeSupport';
 
 interface Props {

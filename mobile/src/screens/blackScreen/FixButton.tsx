@@ -7,11 +7,11 @@ import { CautionText } from '../../components/CautionText';
 import { useIsActionPending } from '../../hooks/useActions';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useToast } from '../../hooks/useToast';
-import { useTvErrorToast, useTvPowerOn } from '../../hooks/useTvCommands';
+import { useTvErrorToast } from '../../hooks/useTvCommands';
 import { useLinkedTv, useTvClient, useTvState } from '../../hooks/useTvs';
-import { useWake } from '../../hooks/useWake';
+import { useTvPowerOn, useWake } from '../../hooks/useWake';
 import type { Fix } from '../../services/blackScreen/blackScreen.types';
-import type { TvClient, TvKind } from '../../services/tv/tv.types';
+import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { getInputLabel } from '../../services/tv/tvStatus';
 
 interface Props {
@@ -30,11 +30,9 @@ export function FixButton({ fix, variant, onSelectAction }: Props) {
   }
   if (fix.kind === 'wake_box') return <WakeButton />;
   if (!tv || !client) return null;
-  if (fix.kind === 'turn_on_tv') return <TurnOnTvButton client={client} kind={tv.kind} />;
+  if (fix.kind === 'turn_on_tv') return <TurnOnTvButton tv={tv} client={client} />;
   if (tv.linkedInputId === null) return null;
-  return (
-    <InputButton client={client} kind={tv.kind} inputId={tv.linkedInputId} variant={variant} />
-  );
+  return <InputButton tv={tv} client={client} inputId={tv.linkedInputId} variant={variant} />;
 }
 
 interface ActionButtonProps extends Omit<Props, 'fix'> {
@@ -70,13 +68,13 @@ function WakeButton() {
 }
 
 interface TvButtonProps {
+  tv: Tv;
   client: TvClient;
-  kind: TvKind;
 }
 
-function TurnOnTvButton({ client, kind }: TvButtonProps) {
+function TurnOnTvButton({ tv, client }: TvButtonProps) {
   const { t } = useTranslation();
-  const { turnOnTv, isTurningOn, errorMessage } = useTvPowerOn(client, kind);
+  const { turnOnTv, isTurningOn, errorMessage } = useTvPowerOn(tv, client);
   const label = t(isTurningOn ? 'tv.status.turningOn' : 'blackScreen.turnOnTv');
   return (
     <>
@@ -91,7 +89,7 @@ interface InputButtonProps extends TvButtonProps {
   variant: ButtonVariant;
 }
 
-function InputButton({ client, kind, inputId, variant }: InputButtonProps) {
+function InputButton({ tv, client, inputId, variant }: InputButtonProps) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const input = useTvState(client, ({ inputs }) => getInputLabel(inputs, inputId));
@@ -100,7 +98,7 @@ function InputButton({ client, kind, inputId, variant }: InputButtonProps) {
     onSuccess(result) {
       if (result === 'sent') showToast('info', t('blackScreen.inputSent'));
     },
-    onError: useTvErrorToast(kind),
+    onError: useTvErrorToast(tv.kind),
   });
   const label = t('blackScreen.selectInput', { input });
   return <Button label={label} variant={variant} isLoading={isPending} onPress={() => mutate()} />;

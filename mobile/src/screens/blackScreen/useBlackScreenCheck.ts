@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutationState, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { fetchDisplayStatus } from '../../services/agent/api/display.api';
 import type { BoxReading } from '../../services/blackScreen/blackScreen.types';
 import { evaluateChecks } from '../../services/blackScreen/checks';
 import type { FixOptions } from '../../services/blackScreen/fixes';
 import { getVerdict, isBoxRecovering } from '../../services/blackScreen/verdict';
-import { hasLastPollSucceeded } from '../../services/wake/wakeRules';
-import { convertToRecentAction, getActionKeyPrefix } from '../../runtime/recentActions';
+import { hasLastPollSucceeded } from '../../services/polling/liveState';
 import { useActions } from '../../hooks/useActions';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useIsLocalNetworkDenied } from '../../hooks/useIsLocalNetworkDenied';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useCanConnect } from '../../hooks/usePhoneMonitor';
@@ -17,11 +17,13 @@ import { usePhoneStore } from '../../hooks/useStores';
 import { useLinkedTv, useTvClient, useTvState } from '../../hooks/useTvs';
 
 const REFETCH_INTERVAL_MS = 3000;
+// An older action no longer counts as a fix that has been tried.
+const MAX_ACTION_AGE_MS = 5 * 60 * 1000;
 const PENDING_READING: BoxReading = { status: 'pending' };
 
-/** Unlike `useAgentQuery`, this also asks an unreachable box, and keeps no reading between visits. */
+/** Unlike `useAgentQuery`, this also queries an unreachable box, and keeps no reading between visits. */
 function useBoxReading(boxId: string) {
-  const { pollBox, queryClient, telemetryStore } = useAppRuntime();
+  const { pollBox, queryClient } = useAppRuntime();
   const client = useAgentClient();
   const isFocused = useIsFocused();
   const canConnect = useCanConnect();
@@ -29,8 +31,7 @@ function useBoxReading(boxId: string) {
   const queryKey = [boxId, 'blackScreen', useLiveState(boxId, hasLastPollSucceeded)];
 
   async function readBox(): Promise<BoxReading> {
-    await pollBox(boxId);
-    const liveState = telemetryStore.getState().liveStates[boxId];
+    const liveState = await pollBox(boxId);
     const poll = liveState?.history.at(-1);
     if (liveState?.status === 'revoked') return { status: 'revoked' };
     if (!poll || !hasLastPollSucceeded(liveState)) return { status: 'unreachable' };
@@ -39,7 +40,7 @@ function useBoxReading(boxId: string) {
     return { status: 'online', latencyMs, uptimeS: telemetry.uptimeS, display };
   }
 
-  const { data, dataUpdatedAt } = useQuery({
+  const { data } = useQuery({
     queryKey,
     queryFn: readBox,
     enabled: isFocused && canConnect,
@@ -48,7 +49,6 @@ function useBoxReading(boxId: string) {
   });
   return {
     box: data ?? PENDING_READING,
-    readAtMs: dataUpdatedAt,
     resetReading: () => void queryClient.resetQueries({ queryKey }),
   };
 }
@@ -56,7 +56,7 @@ function useBoxReading(boxId: string) {
 /** Checks the active box and its TV side by side, for as long as the screen is visible. */
 export function useBlackScreenCheck() {
   const boxId = useActiveBox().id;
-  const { box, readAtMs, resetReading } = useBoxReading(boxId);
+  const { box, resetReading } = useBoxReading(boxId);
   const tv = useLinkedTv();
   const tvClient = useTvClient(tv?.id);
   const tvState = useTvState(tvClient, (state) => state);
@@ -65,10 +65,10 @@ export function useBlackScreenCheck() {
   const isAccessDenied = useIsLocalNetworkDenied({ isEnabled: isUnreachable }) && isUnreachable;
   const { data: actions = [] } = useActions();
   const session = useLiveState(boxId, (state) => state.telemetry?.session);
-  const recentActions = useMutationState({
-    filters: { mutationKey: getActionKeyPrefix(boxId) },
-    select: convertToRecentAction,
-  });
+  const currentTimeMs = useCurrentTimeMs(REFETCH_INTERVAL_MS);
+  const recentActions = useLiveState(boxId, (state) => state.recentActions).filter(
+    ({ sentAtMs }) => currentTimeMs - sentAtMs < MAX_ACTION_AGE_MS,
+  );
 
   const hasNetworkAccess = isOnLocalNetwork && !isAccessDenied;
   const results = evaluateChecks({ hasNetworkAccess, box, tv, tvState });
@@ -81,7 +81,7 @@ export function useBlackScreenCheck() {
 
   return {
     results,
-    verdict: getVerdict(results, isBoxRecovering(box, recentActions, readAtMs)),
+    verdict: getVerdict(results, isBoxRecovering(box, recentActions, currentTimeMs)),
     fixOptions,
     checkAgain,
   };

@@ -1,36 +1,28 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
-import { ListGroup } from '../../components/ListGroup';
 import { Sheet } from '../../components/Sheet';
-import { useActiveBox } from '../../hooks/useActiveBox';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useCanConnect } from '../../hooks/usePhoneMonitor';
-import { useTvsStore, useTvState } from '../../hooks/useTvs';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useLinkedTv, useTvsStore } from '../../hooks/useTvs';
 import { useWakeLock } from '../../hooks/useWakeLock';
-import { canSkipStep, getStepStatus } from '../../services/play/playRules';
-import type { PlaySequence } from '../../services/play/playSequence';
-import { getInputLabel } from '../../services/tv/tvStatus';
+import type { PlayFailure, PlaySequence } from '../../services/play/play.types';
+import { canSkipStep } from '../../services/play/playRules';
 import { spacing } from '../../theme';
 import { PlayHeading } from './PlayHeading';
-import { PlayStepRow } from './PlayStepRow';
+import { PlayStepList } from './PlayStepList';
 
 /** Shows the steps of one-tap play while a sequence is open, whichever screen started it. */
 export function PlaySheet() {
-  const { sequence, closeSequence } = useStore(useAppRuntime().playStore);
-  const retainClient = useTvsStore((state) => state.retainClient);
-  const tvClient = sequence?.context.tv?.client;
-  const canConnect = useCanConnect();
+  const { playStore, playController } = useAppRuntime();
+  const { sequence } = useStore(playStore);
+  const closeSequence = useCallback(() => playController.closeSequence(), [playController]);
 
   useEffect(() => closeSequence, [closeSequence]);
-
-  // The list that started the sequence can unmount, and release the TV, while the box sleeps.
-  useEffect(() => {
-    if (tvClient && canConnect) return retainClient(tvClient);
-  }, [canConnect, retainClient, tvClient]);
 
   return sequence && <SequenceSheet sequence={sequence} onClose={closeSequence} />;
 }
@@ -42,38 +34,40 @@ interface SequenceSheetProps {
 
 function SequenceSheet({ sequence, onClose }: SequenceSheetProps) {
   const { t } = useTranslation();
-  const { target, tv } = sequence.context;
-  const box = useActiveBox();
-  const progress = useStore(sequence.progressStore);
-  const input = useTvState(tv?.client, ({ inputs }) =>
-    tv?.linkedInputId ? getInputLabel(inputs, tv.linkedInputId) : undefined,
-  );
-  const { outcomes, failureMessage } = progress;
-  const hasFailed = failureMessage !== null;
+  const { playController } = useAppRuntime();
+  const navigation = useRootNavigation();
+  const tv = useLinkedTv();
+  const tvClient = useTvsStore(({ tvClients }) => tv && tvClients[tv.id]);
+  const retainClient = useTvsStore((state) => state.retainClient);
+  const canConnect = useCanConnect();
+  const { boxId, target, stepIds, outcomes, failure, isLaunchSent } = sequence;
   const stepIndex = outcomes.length;
-  const canSkip = canSkipStep(sequence.steps[stepIndex]?.id, hasFailed);
+
+  // The list that started the sequence can unmount, and release the TV, while the box sleeps.
+  useEffect(() => {
+    if (tvClient && canConnect) return retainClient(tvClient);
+  }, [canConnect, retainClient, tvClient]);
 
   // A start from power-off can outlast the phone's auto-lock, which would interrupt the sequence.
-  useWakeLock(!hasFailed);
-  useAnnouncement(failureMessage);
+  useWakeLock(failure === null);
+  useAnnouncement(failure?.message);
+
+  const recoveryHandlers: Record<PlayFailure['recovery'], () => void> = {
+    retry: () => playController.retrySequence(),
+    launchAgain: () => playController.launchAgain(),
+    checkScreen() {
+      onClose();
+      navigation.navigate('BlackScreenCheck');
+    },
+  };
 
   return (
     <Sheet ignoresBackdropPress onClose={onClose}>
-      <PlayHeading boxId={box.id} target={target} />
-      <ListGroup>
-        {sequence.steps.map(({ id }, index) => (
-          <PlayStepRow
-            key={id}
-            stepId={id}
-            status={getStepStatus(progress, index)}
-            names={{ box: box.name, target: target.name, tv: tv?.name, input }}
-            failureMessage={failureMessage ?? undefined}
-          />
-        ))}
-      </ListGroup>
+      <PlayHeading boxId={boxId} target={target} />
+      <PlayStepList sequence={sequence} tv={tv} tvClient={tvClient} />
       <View style={styles.buttons}>
         <Button
-          label={t('common.cancel')}
+          label={t(isLaunchSent ? 'play.close' : 'common.cancel')}
           variant="secondary"
           onPress={onClose}
           style={styles.button}
@@ -81,14 +75,14 @@ function SequenceSheet({ sequence, onClose }: SequenceSheetProps) {
         <Button
           label={t('play.skip')}
           variant="secondary"
-          isDisabled={!canSkip}
-          onPress={() => sequence.skipStep(stepIndex)}
+          isDisabled={!canSkipStep(stepIds[stepIndex], failure !== null)}
+          onPress={() => playController.skipStep(stepIndex)}
           style={styles.button}
         />
-        {hasFailed && (
+        {failure && (
           <Button
-            label={t('common.retry')}
-            onPress={() => void sequence.runRemainingSteps()}
+            label={t(`play.recovery.${failure.recovery}`)}
+            onPress={recoveryHandlers[failure.recovery]}
             style={styles.button}
           />
         )}

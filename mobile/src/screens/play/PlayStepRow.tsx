@@ -15,10 +15,11 @@ interface Props {
   stepId: PlayStepId;
   status: PlayStepStatus;
   names: { box: string; target: string; tv?: string; input?: string };
-  failureMessage?: string;
+  /** Shown while the step runs, or after it has failed. */
+  note?: string;
 }
 
-export function PlayStepRow({ stepId, status, names, failureMessage }: Props) {
+export function PlayStepRow({ stepId, status, names, note }: Props) {
   const { t } = useTranslation();
   const titleKey = status === 'running' || status === 'done' ? status : 'pending';
   const rowProps = {
@@ -28,12 +29,12 @@ export function PlayStepRow({ stepId, status, names, failureMessage }: Props) {
 
   switch (status) {
     case 'pending':
-    case 'running':
       return <StepRow {...rowProps} status={status} />;
     case 'done':
       return <StepRow {...rowProps} status="passed" />;
+    case 'running':
     case 'failed':
-      return <StepRow {...rowProps} status="failed" subtitle={failureMessage} />;
+      return <StepRow {...rowProps} status={status} subtitle={note} />;
     default:
       return <StepRow {...rowProps} status="unknown" subtitle={t(`play.notes.${status}`)} />;
   }

@@ -5,8 +5,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CautionText } from '../../components/CautionText';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useTvPowerOn } from '../../hooks/useTvCommands';
 import { useTvState } from '../../hooks/useTvs';
+import { useTvPowerOn } from '../../hooks/useWake';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { spacing } from '../../theme';
 import { TvInputSheet } from './TvInputSheet';
@@ -24,7 +24,7 @@ export function TvPanel({ tv, client, onSwitchTv, onUseDirectionKeys }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const needsPairing = useTvState(client, ({ connection }) => connection === 'pairing_required');
-  const { turnOnTv, isTurningOn, errorMessage } = useTvPowerOn(client, tv.kind);
+  const { turnOnTv, isTurningOn, errorMessage } = useTvPowerOn(tv, client);
   const [isInputSheetOpen, setIsInputSheetOpen] = useState(false);
   const warning = needsPairing ? t('tv.errors.pairing_required') : errorMessage;
 

@@ -1,37 +1,38 @@
 import type { LaunchTarget } from '../../types/game.types';
-import type { AgentClient } from '../agent/agentClient.types';
-import type { BoxLiveState } from '../polling/liveState';
 import type { Tv, TvClient } from '../tv/tv.types';
-import type { WakeContext } from '../wake/wake.service';
 
-export type PlayStepId = 'tvPower' | 'tvInput' | 'box' | 'steam' | 'launch';
+/** The steps that make the TV, the box and Steam ready. None of them depends on what is launched. */
+export type PreparationStepId = 'tvPower' | 'tvInput' | 'box' | 'steam';
+
+export type PlayStepId = PreparationStepId | 'launch';
 
 /** `unconfirmed`: sent to a TV that reports no input. `skipped`: the user chose Skip. */
 export type PlayStepOutcome = 'done' | 'unconfirmed' | 'unnecessary' | 'skipped';
 
 export type PlayStepStatus = PlayStepOutcome | 'pending' | 'running' | 'failed';
 
-export interface PlayStep {
-  id: PlayStepId;
-  runStep: (signal: AbortSignal) => Promise<PlayStepOutcome>;
+export interface PlayRequest {
+  boxId: string;
+  target: LaunchTarget;
 }
 
-export interface PlayProgress {
+export interface PlayFailure {
+  /** In the user's words. */
+  message: string;
+  /** What the sheet's primary button does. */
+  recovery: 'retry' | 'launchAgain' | 'checkScreen';
+}
+
+export interface PlaySequence extends PlayRequest {
+  stepIds: PlayStepId[];
   /** One per finished step, so its length is the index of the current step. */
   outcomes: PlayStepOutcome[];
-  /** Why the current step failed, in the user's words. Null while it runs. */
-  failureMessage: string | null;
+  /** Null while the current step runs. */
+  failure: PlayFailure | null;
+  /** True from the moment the box can have received the launch request, unless it rejected it. */
+  isLaunchSent: boolean;
 }
 
-export interface PlayTv extends Pick<Tv, 'name' | 'kind' | 'linkedInputId'> {
+export interface PlayTv extends Tv {
   client: TvClient;
-}
-
-export interface PlayContext {
-  target: LaunchTarget;
-  agentClient: AgentClient;
-  /** Null for a box without a linked TV. */
-  tv: PlayTv | null;
-  wakeContext: WakeContext;
-  getLiveState: () => BoxLiveState | undefined;
 }

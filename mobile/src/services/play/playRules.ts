@@ -1,15 +1,28 @@
-import type { DisplaySession, SteamStatus } from '@armrest/shared';
+import type { DisplaySession, SteamStatus, Telemetry } from '@armrest/shared';
+import type { LaunchTarget } from '../../types/game.types';
 import { checkLinkedInput } from '../tv/linkedInput';
 import type { Tv, TvState } from '../tv/tv.types';
 import { canControlTv } from '../tv/tvStatus';
-import type { PlayProgress, PlayStepId, PlayStepStatus } from './play.types';
+import type { PlaySequence, PlayStepId, PlayStepStatus } from './play.types';
 
-/** An input that is not chosen or not reported does not count against the TV. */
+/** The TV comes first, because a box that wakes before its TV often shows no picture. */
+export function listPlayStepIds(tv: Tv | undefined): PlayStepId[] {
+  if (!tv) return ['box', 'steam', 'launch'];
+  const tvStepIds: PlayStepId[] = tv.linkedInputId === null ? ['tvPower'] : ['tvPower', 'tvInput'];
+  return [...tvStepIds, 'box', 'steam', 'launch'];
+}
+
+export function isTargetPlaying(target: LaunchTarget, { nowPlaying }: Telemetry): boolean {
+  if (target.kind === 'launcher') return nowPlaying?.title === target.name;
+  return nowPlaying?.appId === target.appId;
+}
+
+/** A TV that is on counts as ready when no input is linked, or when it reports no input. */
 export function isTvReady(tv: Pick<Tv, 'linkedInputId'>, state: TvState): boolean {
   return canControlTv(state) && checkLinkedInput(tv, state) !== 'not_showing';
 }
 
-/** Game Mode starts Steam by itself. On a desktop nothing may, so there the launch starts it. */
+/** Game Mode starts Steam by itself. On a desktop, the launch request starts it. */
 export function shouldWaitForSteam(
   { isInstalled, isRunning }: SteamStatus,
   session: DisplaySession | undefined,
@@ -18,14 +31,14 @@ export function shouldWaitForSteam(
 }
 
 export function getStepStatus(
-  { outcomes, failureMessage }: PlayProgress,
+  { outcomes, failure }: PlaySequence,
   stepIndex: number,
 ): PlayStepStatus {
   if (stepIndex !== outcomes.length) return outcomes[stepIndex] ?? 'pending';
-  return failureMessage === null ? 'running' : 'failed';
+  return failure === null ? 'running' : 'failed';
 }
 
-/** Nothing follows the launch, and a box that is still waking cannot take the next step. */
+/** The launch is the last step, and the steps after `box` need the box to respond. */
 export function canSkipStep(stepId: PlayStepId | undefined, hasFailed: boolean): boolean {
   if (stepId === undefined || stepId === 'launch') return false;
   return stepId !== 'box' || hasFailed;

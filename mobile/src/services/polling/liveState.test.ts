@@ -1,9 +1,11 @@
 import {
+  applyAction,
   applyPollFailure,
   applyPollSuccess,
   createLiveState,
   getEffectiveStatus,
 } from './liveState';
+import { getRemainingShutdownMs } from './shutdown';
 
 const INITIAL_STATE = createLiveState({ isRevoked: false, lastSeenAt: null });
 const REVOKED_STATE = createLiveState({ isRevoked: true, lastSeenAt: null });
@@ -53,4 +55,29 @@ test.each([
   ['a revoked box', 'revoked', REVOKED_STATE],
 ])('without a local network %s is %s', (_description, expectedStatus, state) => {
   expect(getEffectiveStatus(state, false)).toBe(expectedStatus);
+});
+
+describe('shutdown', () => {
+  function recordAction(id, status = 'success') {
+    return applyAction(recordSuccess(INITIAL_STATE), { id, status, sentAtMs: 100_000 });
+  }
+
+  test.each([
+    ['an accepted sleep', 13_000, recordAction('suspend'), 102_000],
+    ['a power-off in flight', 28_000, recordAction('power-off', 'pending'), 102_000],
+    ['a successful poll', 13_000, recordSuccess(recordAction('suspend'), 101_000), 102_000],
+    ['a failed poll', 0, recordFailures(recordAction('suspend'), 1), 102_000],
+    ['a rejected sleep', 0, recordAction('suspend', 'error'), 102_000],
+    ['a clock that was set back', 0, recordAction('suspend'), 1000],
+    ['another action', 0, recordAction('open-big-picture'), 102_000],
+  ])('after %s, %i ms remain', (_description, expectedMs, { shutdown }, timeMs) => {
+    expect(getRemainingShutdownMs(shutdown, timeMs)).toBe(expectedMs);
+  });
+
+  test.each([
+    ['the box is back', recordFailures(recordAction('reboot'), 1), 110_000],
+    ['the box never goes down', recordAction('suspend'), 115_000],
+  ])('ends when %s', (_description, state, receivedAtMs) => {
+    expect(recordSuccess(state, receivedAtMs).shutdown).toBeNull();
+  });
 });

@@ -1,0 +1,184 @@
+import { t } from 'i18next';
+import type { StoreApi } from 'zustand';
+import { hasErrorCode } from '../services/agent/agentError';
+import { requestLaunch } from '../services/games/launch.service';
+import type {
+  PlayRequest,
+  PlaySequence,
+  PlayStepId,
+  PlayStepOutcome,
+} from '../services/play/play.types';
+import { createPlayFailure, isResponseLost } from '../services/play/playErrors';
+import { listPlayStepIds } from '../services/play/playRules';
+import { canPhoneConnect } from '../store/phoneStore';
+import type { PlayState } from '../store/playStore';
+import type { LaunchTarget } from '../types/game.types';
+import { getPairedBox } from './boxLookup';
+import type { DeviceRuntime } from './deviceRuntime';
+import { launchIfReady, needsPreparation } from './directLaunch';
+import { confirmLaunch, findPlayTv, runPreparationStep } from './playSteps';
+
+type PlayResult = 'launched' | 'cancelled';
+
+/** Runs the steps of one-tap play in order, and stops at a failed one until the user decides. */
+export class PlayController {
+  private abortController = new AbortController();
+  private settleSequence: ((result: PlayResult | Promise<PlayResult>) => void) | null = null;
+  /** The launch request of the open sequence, while it awaits its response. */
+  private pendingLaunch: Promise<void> | null = null;
+
+  constructor(
+    private readonly runtime: DeviceRuntime,
+    private readonly store: StoreApi<PlayState>,
+  ) {
+    runtime.phoneStore.subscribe((phoneState) => {
+      if (!canPhoneConnect(phoneState)) this.interruptStep();
+    });
+  }
+
+  /**
+   * Launches at once when everything is on, and else opens a sequence and settles when that closes.
+   * Rejects with a launch error that the sheet does not show.
+   */
+  async playTarget(request: PlayRequest): Promise<PlayResult> {
+    // The second tap of a double tap can arrive before the sheet covers the grid.
+    if (this.sequence) return 'cancelled';
+    if (!needsPreparation(this.runtime, request.boxId)) {
+      this.showLaunchToast(request.target);
+      if (await launchIfReady(this.runtime, request)) return 'launched';
+    }
+    return this.openSequence(request);
+  }
+
+  /** Starts again at the first step, because a device can have turned off since its step ended. */
+  retrySequence(): void {
+    if (this.sequence?.failure) void this.runSteps([]);
+  }
+
+  /** As `retrySequence`, and repeats a launch request whose response was lost. */
+  launchAgain(): void {
+    if (this.sequence?.failure) this.updateSequence({ isLaunchSent: false });
+    this.retrySequence();
+  }
+
+  /** Does nothing unless `stepIndex` is the current step, which can finish during the tap. */
+  skipStep(stepIndex: number): void {
+    if (this.sequence?.outcomes.length !== stepIndex) return;
+    const outcomes: PlayStepOutcome[] = [...this.sequence.outcomes, 'skipped'];
+    // A TV that is not on cannot change its input.
+    if (this.sequence.stepIds[stepIndex + 1] === 'tvInput') outcomes.push('skipped');
+    void this.runSteps(outcomes);
+  }
+
+  /** A launch request cannot be recalled, so a pending one goes on and reports its result. */
+  closeSequence(): void {
+    const { sequence, pendingLaunch } = this;
+    if (sequence && pendingLaunch) this.showLaunchToast(sequence.target);
+    this.endSequence(pendingLaunch ? pendingLaunch.then(() => 'launched') : 'cancelled');
+  }
+
+  private get sequence(): PlaySequence | null {
+    return this.store.getState().sequence;
+  }
+
+  private openSequence(request: PlayRequest): Promise<PlayResult> {
+    this.closeSequence();
+    this.runtime.toastStore.getState().hideToast();
+    const stepIds = listPlayStepIds(findPlayTv(this.runtime, request.boxId));
+    this.store.setState({
+      sequence: { ...request, stepIds, outcomes: [], failure: null, isLaunchSent: false },
+    });
+    return new Promise((resolve) => {
+      this.settleSequence = resolve;
+      void this.runSteps([]);
+    });
+  }
+
+  /** Runs the steps that follow `initialOutcomes`. Never rejects. */
+  private async runSteps(initialOutcomes: PlayStepOutcome[]): Promise<void> {
+    const { sequence, runtime } = this;
+    if (!sequence) return;
+    this.abortController.abort();
+    this.abortController = new AbortController();
+    const { signal } = this.abortController;
+    let outcomes = initialOutcomes;
+    this.updateSequence({ outcomes, failure: null });
+    if (!canPhoneConnect(runtime.phoneStore.getState())) {
+      this.interruptStep();
+      return;
+    }
+
+    try {
+      for (const stepId of sequence.stepIds.slice(outcomes.length)) {
+        outcomes = [...outcomes, await this.runStep(sequence, stepId, signal)];
+        if (signal.aborted) return;
+        this.updateSequence({ outcomes });
+      }
+      this.showLaunchToast(sequence.target);
+      this.endSequence('launched');
+    } catch (error) {
+      if (!signal.aborted) this.failStep(error);
+    }
+  }
+
+  private async runStep(
+    sequence: PlaySequence,
+    stepId: PlayStepId,
+    signal: AbortSignal,
+  ): Promise<PlayStepOutcome> {
+    const { runtime } = this;
+    if (stepId !== 'launch') return runPreparationStep(runtime, sequence.boxId, stepId, signal);
+    if (sequence.isLaunchSent) await confirmLaunch(runtime, sequence, signal);
+    else await this.sendLaunch(sequence, signal);
+    return 'done';
+  }
+
+  private async sendLaunch({ boxId, target }: PlayRequest, signal: AbortSignal): Promise<void> {
+    const launch = requestLaunch(getPairedBox(this.runtime, boxId).client, target);
+    this.pendingLaunch = launch;
+    this.updateSequence({ isLaunchSent: true });
+    try {
+      await launch;
+    } catch (error) {
+      if (!signal.aborted) this.updateSequence({ isLaunchSent: isResponseLost(error) });
+      throw error;
+    } finally {
+      if (this.pendingLaunch === launch) this.pendingLaunch = null;
+    }
+  }
+
+  private failStep(error: unknown): void {
+    const { sequence } = this;
+    // A retry cannot change the allowlist, so the caller explains how to.
+    if (hasErrorCode(error, 'not_allowed')) {
+      this.endSequence(Promise.reject(error));
+    } else if (sequence) {
+      const tv = findPlayTv(this.runtime, sequence.boxId);
+      this.updateSequence({ failure: createPlayFailure(error, sequence, tv) });
+    }
+  }
+
+  /** Fails the current step, so that no game starts by itself when the app is opened again. */
+  private interruptStep(): void {
+    this.abortController.abort();
+    if (this.sequence?.failure !== null) return;
+    this.updateSequence({ failure: { message: t('play.errors.interrupted'), recovery: 'retry' } });
+  }
+
+  private updateSequence(changes: Partial<PlaySequence>): void {
+    if (this.sequence) this.store.setState({ sequence: { ...this.sequence, ...changes } });
+  }
+
+  private endSequence(result: PlayResult | Promise<PlayResult>): void {
+    this.abortController.abort();
+    this.settleSequence?.(result);
+    this.settleSequence = null;
+    this.pendingLaunch = null;
+    this.store.setState({ sequence: null });
+  }
+
+  private showLaunchToast({ kind, name }: LaunchTarget): void {
+    const { showToast } = this.runtime.toastStore.getState();
+    showToast('launch', t(`games.launch.started.${kind}`, { name }));
+  }
+}

@@ -1,0 +1,59 @@
+import { pollUntil } from '@armrest/shared';
+import { AgentError } from '../services/agent/agentError';
+import { hasLastPollSucceeded } from '../services/polling/liveState';
+import { getRemainingShutdownMs } from '../services/polling/shutdown';
+import { WAKE_TIMEOUT_MS, WakeError } from '../services/wake/wake.service';
+import { getPairedBox } from './boxLookup';
+import type { DeviceRuntime } from './deviceRuntime';
+
+const PROBE_INTERVAL_MS = 1000;
+
+/** Resolves to whether the box responds. The probe is a poll, so every screen shows its result. */
+export async function probeBox({ pollBox }: DeviceRuntime, boxId: string): Promise<boolean> {
+  const liveState = await pollBox(boxId);
+  if (liveState?.status === 'revoked') {
+    throw new AgentError('unauthorized', `Box has revoked this phone: boxId=${boxId}`);
+  }
+  return hasLastPollSucceeded(liveState);
+}
+
+/** Sends Wake-on-LAN until the box responds. Resolves after one probe when it is awake already. */
+export async function wakeBox(
+  runtime: DeviceRuntime,
+  boxId: string,
+  signal: AbortSignal,
+): Promise<void> {
+  let hasSentPackets = false;
+
+  async function attemptWake(): Promise<boolean> {
+    const { macAddresses, lastIp: targetIp } = getPairedBox(runtime, boxId).box;
+    const sending = runtime
+      .sendWakeOnLan({ macAddresses, targetIp })
+      .then(() => true)
+      .catch(() => false);
+    if (await probeBox(runtime, boxId)) return true;
+    if (await sending) hasSentPackets = true;
+    if (hasSentPackets) return false;
+    const errorCode = macAddresses.length === 0 ? 'no_mac_address' : 'send_failed';
+    throw new WakeError(errorCode, `No magic packet was sent: targetIp=${targetIp}`);
+  }
+
+  await waitForShutdown(runtime, boxId, signal);
+  const pollOptions = { timeoutMs: WAKE_TIMEOUT_MS, intervalMs: PROBE_INTERVAL_MS, signal };
+  if (await pollUntil(attemptWake, pollOptions)) return;
+  const details = `boxId=${boxId} timeoutMs=${WAKE_TIMEOUT_MS}`;
+  throw new WakeError('timed_out', `Box did not respond: ${details}`);
+}
+
+/** A response from a box that is still shutting down must not count as awake. */
+async function waitForShutdown(
+  runtime: DeviceRuntime,
+  boxId: string,
+  signal: AbortSignal,
+): Promise<void> {
+  const shutdown = runtime.telemetryStore.getState().liveStates[boxId]?.shutdown;
+  const timeoutMs = getRemainingShutdownMs(shutdown, runtime.platform.getTimeMs());
+  if (timeoutMs === 0) return;
+  const isDown = async () => !(await probeBox(runtime, boxId));
+  await pollUntil(isDown, { timeoutMs, intervalMs: PROBE_INTERVAL_MS, signal });
+}
