@@ -1,5 +1,6 @@
 import './src/platform/native/testing/fakeCameraModule';
 import './src/platform/native/testing/fakeNetInfoModule';
+import './src/platform/native/testing/fakeQuickCryptoModule';
 import './src/platform/native/testing/fakeSecureStoreModule';
 import './src/platform/native/testing/fakeSqliteModule';
 import './src/platform/native/testing/fakeTcpModule';

@@ -5,20 +5,16 @@ import {
   createClientIdentity,
   saveClientIdentity,
 } from '@armrest/mobile/src/services/tv/googleTv/clientIdentity';
-import { pki } from 'node-forge';
 
 const identitiesByOwner = new Map<string, ClientIdentity>();
 
 function generateTlsIdentity(): ClientIdentity {
-  const { publicKey, privateKey } = generateKeyPairSync('rsa', {
+  const { privateKey } = generateKeyPairSync('rsa', {
     modulusLength: 2048,
     publicKeyEncoding: { type: 'spki', format: 'pem' },
     privateKeyEncoding: { type: 'pkcs1', format: 'pem' },
   });
-  return createClientIdentity({
-    publicKey: pki.publicKeyFromPem(publicKey),
-    privateKey: pki.privateKeyFromPem(privateKey),
-  });
+  return createClientIdentity(privateKey);
 }
 
 /** A self-signed identity that is generated natively, once per process. */
@@ -28,7 +24,7 @@ export function getTlsIdentity(owner: 'tv' | 'phone'): ClientIdentity {
   return identity;
 }
 
-/** Stores a client identity, so that pairing skips the app's slow key generation in JavaScript. */
+/** Stores a client identity, so that pairing generates no key. */
 export function seedGoogleTvIdentity(keychain: Keychain): Promise<void> {
   return saveClientIdentity(keychain, getTlsIdentity('phone'));
 }

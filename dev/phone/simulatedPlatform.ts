@@ -4,6 +4,7 @@ import { createFakeBilling } from './fakeBilling';
 import type { PhoneConditionsStore } from './phoneConditions';
 import { restrictNetworkServices } from './restrictNetworkServices';
 import { archiveSimulatedDatabase, openSimulatedDatabase } from './simulatedDatabase';
+import { generateRsaPrivateKey } from './simulatedRsa';
 import {
   createSimulatedFileCache,
   createSimulatedKeychain,
@@ -40,6 +41,7 @@ export function createSimulatedPlatform({
     archiveDatabase: () => archiveSimulatedDatabase(storage, conditions),
     keychain: createSimulatedKeychain(storage, conditions),
     fileCache: createSimulatedFileCache(),
+    generateRsaPrivateKey,
     qrScanner,
     billing: createFakeBilling(conditions),
     getTimeMs: () => Date.now() + conditions.getState().clockOffsetMs,

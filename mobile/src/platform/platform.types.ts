@@ -34,6 +34,8 @@ export interface PlatformServices {
   archiveDatabase: () => Promise<void>;
   keychain: Keychain;
   fileCache: FileCache;
+  /** Resolves to a PEM key. It runs off the JavaScript thread, where it would take about a minute. */
+  generateRsaPrivateKey: (modulusBits: number) => Promise<string>;
   qrScanner: QrScanner;
   billing: Billing;
   /** The wall clock. */

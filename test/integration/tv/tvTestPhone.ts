@@ -4,6 +4,7 @@ import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
 import { createNodeNetworkServices } from '@armrest/dev/network/nodeNetworkServices';
 import { SimulatedNetwork } from '@armrest/dev/network/simulatedNetwork';
 import { createPhoneConditions } from '@armrest/dev/phone/phoneConditions';
+import { generateRsaPrivateKey } from '@armrest/dev/phone/simulatedRsa';
 import { createMapStorage, createSimulatedKeychain } from '@armrest/dev/phone/simulatedStorage';
 import { sendWakePackets } from '@armrest/mobile/src/services/network/wakeOnLan';
 import type { TvClient, TvEndpoint, TvPairingStep } from '@armrest/mobile/src/services/tv/tv.types';
@@ -23,6 +24,7 @@ export class TvTestPhone {
     this.platform = {
       ...createNodeNetworkServices(network),
       keychain: createSimulatedKeychain(createMapStorage(), createPhoneConditions()),
+      generateRsaPrivateKey,
       deviceName: 'Test phone',
     };
   }

@@ -7,6 +7,7 @@ import { keychain } from './keychain';
 import { createMdnsBrowser } from './mdnsBrowser';
 import { watchNetworkStatus } from './networkStatus';
 import { qrScanner } from './qrScanner';
+import { generateRsaPrivateKey } from './rsaPrivateKey';
 import { archiveDatabase, openDatabase } from './sqlDatabase';
 import { tcpSockets } from './tcpSockets';
 import { openUdpSocket } from './udpSocket';
@@ -21,6 +22,7 @@ export function createNativePlatform(billing: Billing): PlatformServices {
     archiveDatabase,
     keychain,
     fileCache,
+    generateRsaPrivateKey,
     qrScanner,
     billing,
     getTimeMs: () => Date.now(),

@@ -1,5 +1,6 @@
 import { getLatestNativeSocket } from './testing/fakeTcpModule';
 import { TimeoutError } from '@armrest/shared';
+import { DeviceEventEmitter } from 'react-native';
 import { tcpSockets } from './tcpSockets';
 
 const OPTIONS = { host: '192.168.1.40', port: 8747, timeoutMs: 1500 };
@@ -87,13 +88,23 @@ describe.each([
   test('reports the native error text once', async () => {
     const { nativeSocket, listener } = await openConnection();
 
-    nativeSocket.emitEvent('error', { error: 'Broken pipe' });
+    nativeSocket.emitError('Broken pipe');
     await jest.runAllTimersAsync();
 
     expect(listener.onClose.mock.calls).toEqual([[new Error('Broken pipe')]]);
   });
 
-  test('closes the native socket when the peer does not answer within timeoutMs', async () => {
+  test('removes its native event listeners after a failed handshake', async () => {
+    const initialCount = DeviceEventEmitter.listenerCount('data');
+    const { connection, nativeSocket } = startConnection();
+
+    nativeSocket.emitError('Connection reset');
+
+    await expect(connection).rejects.toThrow('reason=Connection reset');
+    expect(DeviceEventEmitter.listenerCount('data')).toBe(initialCount);
+  });
+
+  test('closes the native socket when the peer does not respond within timeoutMs', async () => {
     const { connection, nativeSocket } = startConnection();
 
     jest.advanceTimersByTime(OPTIONS.timeoutMs);

@@ -4,7 +4,6 @@ import { Button } from '../../components/Button';
 import { HeroHeading } from '../../components/HeroHeading';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { UsageMeter } from '../../components/UsageMeter';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getDefaultTvName } from '../../services/tv/savedTvs';
 import type { TvPairingStep, TvPairingTarget } from '../../services/tv/tv.types';
@@ -13,7 +12,6 @@ import { TvCodeForm } from './TvCodeForm';
 
 const STEP_ICONS: Record<TvPairingStep['name'], IconName> = {
   connecting: 'wifi',
-  generating_key: 'key',
   awaiting_acceptance: 'tv',
   awaiting_code: 'tv',
 };
@@ -37,7 +35,6 @@ export function TvPairingProgress({ target, step, onCancel }: Props) {
         message={t(`tv.pairing.${step.name}.message`, { name, ip: target.ip })}
       />
       {step.name === 'connecting' && <ActivityIndicator aria-hidden color={colors.brand} />}
-      {step.name === 'generating_key' && <UsageMeter fraction={step.progress} label={title} />}
       {step.name === 'awaiting_code' && <TvCodeForm submitCode={step.submitCode} />}
       <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
     </>

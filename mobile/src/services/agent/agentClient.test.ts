@@ -90,26 +90,82 @@ test('does not connect when closeConnections is called during the mDNS lookup', 
   expect(connectTls).not.toHaveBeenCalled();
 });
 
-describe('after the fallback has worked', () => {
-  async function connectByFallback() {
-    const fixture = createClient();
-    const { client, connectTls, resolveService, onConnected } = fixture;
-    connectTls.mockImplementation(() =>
-      Promise.resolve({ socket: new FakeByteSocket(), peerPublicKey: PUBLIC_KEY }),
-    );
+/** Connects once with `mdnsService` as the lookup's result. Each later lookup times out. */
+async function connectOnce(mdnsService: object | null) {
+  const fixture = createClient();
+  const { client, connectTls, resolveService, onConnected } = fixture;
+  connectTls.mockImplementation(() =>
+    Promise.resolve({ socket: new FakeByteSocket(), peerPublicKey: PUBLIC_KEY }),
+  );
 
-    /** Returns the address source of a connection that opens with no delay, or undefined. */
-    async function openConnection(): Promise<string | undefined> {
-      onConnected.mockClear();
-      client.openWebSocket('/v1/input').catch(() => undefined);
-      await jest.advanceTimersByTimeAsync(0);
-      return onConnected.mock.lastCall?.[0].source;
-    }
+  /** Returns the address source of a connection that opens with no delay, or undefined. */
+  async function openConnection(): Promise<string | undefined> {
+    onConnected.mockClear();
+    client.openWebSocket('/v1/input').catch(() => undefined);
+    await jest.advanceTimersByTimeAsync(0);
+    return onConnected.mock.lastCall?.[0].source;
+  }
+
+  resolveService.mockResolvedValue(mdnsService);
+  await openConnection();
+  resolveService.mockImplementation(resolveAfterTimeout);
+  return { ...fixture, openConnection };
+}
+
+describe('after mDNS has worked', () => {
+  const connectByMdns = () => connectOnce({ ip: ENDPOINT.lastIp, port: ENDPOINT.port });
+
+  test('connects without waiting for a new lookup', async () => {
+    const { openConnection } = await connectByMdns();
+
+    expect(await openConnection()).toBe('mdns');
+  });
+
+  test('reports the fallback once a lookup has failed', async () => {
+    const { openConnection } = await connectByMdns();
 
     await openConnection();
-    resolveService.mockImplementation(resolveAfterTimeout);
-    return { ...fixture, openConnection };
-  }
+    await jest.advanceTimersByTimeAsync(1500);
+
+    expect(await openConnection()).toBe('fallback');
+  });
+
+  test('waits for a new lookup after two minutes without a response', async () => {
+    const { openConnection } = await connectByMdns();
+
+    jest.setSystemTime(Date.now() + 120_001);
+
+    expect(await openConnection()).toBeUndefined();
+  });
+
+  test('follows the lookup to a new address when the cached one fails', async () => {
+    const { connectTls, resolveService, onConnected, openConnection } = await connectByMdns();
+    connectTls.mockRejectedValueOnce(new Error('Connection refused'));
+    resolveService.mockResolvedValue({ ip: '127.0.1.99', port: 8747 });
+
+    await openConnection();
+
+    expect(onConnected).toHaveBeenCalledWith({ ip: '127.0.1.99', port: 8747, source: 'mdns' });
+  });
+});
+
+test('a response keeps the address recent', async () => {
+  const { client, connectTls, resolveService, emitResponse } = createClient();
+  const response = client.sendRequest(REQUEST);
+  await jest.advanceTimersByTimeAsync(0);
+  resolveService.mockImplementation(resolveAfterTimeout);
+  jest.setSystemTime(Date.now() + 120_001);
+  await emitResponse(200, '{}');
+  await response;
+
+  void client.openWebSocket('/v1/input');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(connectTls).toHaveBeenCalledTimes(2);
+});
+
+describe('after the fallback has worked', () => {
+  const connectByFallback = () => connectOnce(null);
 
   test('connects without waiting for mDNS', async () => {
     const { openConnection } = await connectByFallback();

@@ -26,7 +26,9 @@ export function createAgentClient(options: AgentClientOptions): AgentClient {
   ): Promise<T> {
     if (token === null) throw new AgentError('unauthorized', 'Request needs a token: token=null');
     try {
-      return await operation(buildAuthorizationHeader(token));
+      const result = await operation(buildAuthorizationHeader(token));
+      connector.confirmAddress();
+      return result;
     } catch (error) {
       const agentError = convertToAgentError(error);
       if (agentError.errorCode === 'unauthorized') onUnauthorized?.();

@@ -48,6 +48,6 @@ export interface AgentClient {
   openWebSocket: (path: string) => Promise<WebSocketConnection>;
   /** Closes the HTTP connections, and rejects their requests as `cancelled`. */
   closeConnections: () => void;
-  /** As `closeConnections`, and the next connection waits for mDNS even if the fallback worked. */
+  /** As `closeConnections`, and the next connection waits for a new mDNS lookup. */
   resetConnections: () => void;
 }

@@ -4,6 +4,8 @@ import { AgentError } from './agentError';
 import { connectToTarget, type AgentSocket } from './agentSocket';
 
 const MDNS_TIMEOUT_MS = 1500;
+// The time to live of an mDNS address record (RFC 6762, section 10).
+const MAX_ADDRESS_AGE_MS = 120_000;
 
 function isSameAddress(first: ResolvedAddress | null, second: ResolvedAddress): boolean {
   return first?.ip === second.ip && first.port === second.port;
@@ -11,42 +13,65 @@ function isSameAddress(first: ResolvedAddress | null, second: ResolvedAddress): 
 
 /** Opens sockets to one paired agent: at the address that mDNS reports, or else at `lastIp`. */
 export class AgentConnector {
-  private isFallbackInUse = false;
+  /** The address of the latest connection, until a connection fails. */
+  private cachedAddress: ResolvedAddress | null = null;
+  /** Wall-clock time, because the monotonic clock stops while a phone sleeps. */
+  private confirmedAtMs = 0;
 
   constructor(private readonly options: AgentClientOptions) {}
 
   /**
-   * Once the fallback has worked, connections do not wait for mDNS until `lastIp` fails or mDNS
-   * confirms it. Otherwise each reconnect would freeze the controller for `MDNS_TIMEOUT_MS`.
+   * Each connection starts a lookup, but waits for it only when no recent address works. A lookup
+   * takes at least 250 ms on iOS, and `MDNS_TIMEOUT_MS` where mDNS is blocked.
    */
   async openSocket(isCancelled: () => boolean = () => false): Promise<AgentSocket> {
-    const { serviceName, lastIp, port } = this.options.getEndpoint();
-    const fallbackAddress: ResolvedAddress = { ip: lastIp, port, source: 'fallback' };
-    const lookup = this.resolveAddress(serviceName);
+    const lookup = this.resolveAddress(this.options.getEndpoint().serviceName);
+    const agentSocket = await this.connectToAnyAddress(lookup, isCancelled);
+    void lookup.then((mdnsAddress) => this.applyLookup(mdnsAddress));
+    return agentSocket;
+  }
 
-    const mdnsAddress = this.isFallbackInUse ? null : await lookup;
-    try {
-      if (mdnsAddress) return await this.connectToAddress(mdnsAddress, isCancelled);
-    } catch (error) {
-      if (isSameAddress(mdnsAddress, fallbackAddress)) throw error;
-    }
-
-    try {
-      const agentSocket = await this.connectToAddress(fallbackAddress, isCancelled);
-      this.isFallbackInUse = true;
-      void lookup.then((address) => {
-        if (isSameAddress(address, fallbackAddress)) this.resetAddress();
-      });
-      return agentSocket;
-    } catch (error) {
-      this.resetAddress();
-      throw error;
-    }
+  /** Records a response from the agent, which keeps the cached address recent. */
+  confirmAddress(): void {
+    this.confirmedAtMs = Date.now();
   }
 
   /** Makes the next connection wait for mDNS. */
   resetAddress(): void {
-    this.isFallbackInUse = false;
+    this.cachedAddress = null;
+  }
+
+  /** Tries the cached address, the result of `lookup` and `lastIp` in that order, each once. */
+  private async connectToAnyAddress(
+    lookup: Promise<ResolvedAddress | null>,
+    isCancelled: () => boolean,
+  ): Promise<AgentSocket> {
+    const { lastIp, port } = this.options.getEndpoint();
+    const fallbackAddress: ResolvedAddress = { ip: lastIp, port, source: 'fallback' };
+    const isCacheRecent = Date.now() - this.confirmedAtMs <= MAX_ADDRESS_AGE_MS;
+    const failedAddresses: ResolvedAddress[] = [];
+    let lastError: unknown;
+
+    for (const candidate of [isCacheRecent ? this.cachedAddress : null, lookup, fallbackAddress]) {
+      const address = await candidate;
+      if (!address || failedAddresses.some((other) => isSameAddress(other, address))) continue;
+      try {
+        return await this.connectToAddress(address, isCancelled);
+      } catch (error) {
+        if (isCancelled()) throw error;
+        this.resetAddress();
+        failedAddresses.push(address);
+        lastError = error;
+      }
+    }
+    throw lastError;
+  }
+
+  /** The next connection reports `mdns` as its source only if the latest lookup confirmed it. */
+  private applyLookup(mdnsAddress: ResolvedAddress | null): void {
+    if (!this.cachedAddress) return;
+    const source = isSameAddress(mdnsAddress, this.cachedAddress) ? 'mdns' : 'fallback';
+    this.cachedAddress = { ...this.cachedAddress, source };
   }
 
   private async resolveAddress(serviceName: string): Promise<ResolvedAddress | null> {
@@ -71,6 +96,8 @@ export class AgentConnector {
     try {
       throwIfCancelled();
       onConnected?.(address);
+      this.cachedAddress = address;
+      this.confirmAddress();
       return agentSocket;
     } catch (error) {
       agentSocket.socket.close();

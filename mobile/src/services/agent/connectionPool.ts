@@ -65,7 +65,7 @@ export class ConnectionPool {
   private dispatchRequests(): void {
     for (const queuedRequest of this.queuedRequests) {
       const remainingMs = Math.ceil(queuedRequest.deadlineMs - performance.now());
-      // Its timer is overdue and rejects it next.
+      // The request has expired, and its timer callback is about to reject it.
       if (remainingMs <= 0) continue;
       const connection = this.takeIdleConnection();
       if (!connection) break;
@@ -91,7 +91,10 @@ export class ConnectionPool {
     try {
       const connection = await this.openConnection(isCancelled);
       // Without this failure, a peer that closes each new connection would cause a reconnect loop.
-      if (connection.isClosed) throw new AgentError('unreachable', 'Peer closed the connection');
+      if (connection.isClosed) {
+        const message = `Agent closed the connection before any request: host=${connection.host}`;
+        throw new AgentError('unreachable', message);
+      }
       if (isCancelled()) connection.close();
       else this.idleConnections.push({ connection, idleSinceMs: Date.now() });
     } catch (error) {
@@ -119,7 +122,7 @@ export class ConnectionPool {
     }
   }
 
-  /** Takes the most recently used connection, and closes the expired ones that it passes. */
+  /** Takes the most recently used connection, and closes those above `MAX_IDLE_MS`. */
   private takeIdleConnection(): HttpConnection | null {
     for (let idle = this.idleConnections.pop(); idle; idle = this.idleConnections.pop()) {
       const { connection, idleSinceMs } = idle;

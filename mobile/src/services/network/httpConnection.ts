@@ -28,7 +28,7 @@ export class HttpConnection {
   /** `host` is the value of the `Host` header. */
   constructor(
     private readonly socket: ByteSocket,
-    private readonly host: string,
+    readonly host: string,
   ) {
     socket.setListener({
       onData: (bytes) => this.handleData(bytes),

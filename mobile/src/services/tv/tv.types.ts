@@ -72,8 +72,6 @@ export type VolumeDirection = 'up' | 'down';
 
 export type TvPairingStep =
   | { name: 'connecting' }
-  /** Google TV, once per phone. `progress` is an estimate that rises from 0 toward 1. */
-  | { name: 'generating_key'; progress: number }
   /** The LG TV shows its prompt. */
   | { name: 'awaiting_acceptance' }
   /**
@@ -87,7 +85,10 @@ export interface TvPairingOptions {
   signal?: AbortSignal;
 }
 
-export type TvPlatform = Pick<PlatformServices, 'sockets' | 'keychain' | 'deviceName'>;
+export type TvPlatform = Pick<
+  PlatformServices,
+  'sockets' | 'keychain' | 'generateRsaPrivateKey' | 'deviceName'
+>;
 
 export interface TvClientOptions {
   platform: TvPlatform;

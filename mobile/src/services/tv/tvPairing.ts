@@ -47,7 +47,6 @@ export async function runPairing(
   const context = { platform, endpoint, signal: abortController.signal };
   try {
     onStep({ name: 'connecting' });
-    // A wrong address must fail before Google TV's key generation, which takes many seconds.
     await raceWithAbort(verifyTvKind(context), signal);
     return await raceWithAbort(TV_PROTOCOLS[endpoint.kind].pairTv(context, onStep), signal);
   } finally {

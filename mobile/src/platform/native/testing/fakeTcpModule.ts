@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
-/** One socket of the `TcpSockets` native module. A test plays the peer by emitting its events. */
+/** One socket of the `TcpSockets` native module. A test simulates the peer by emitting its events. */
 class FakeNativeSocket {
   address: { host: string; port: number } | null = null;
   tlsOptions: Record<string, unknown> | null = null;
@@ -24,8 +24,15 @@ class FakeNativeSocket {
     this.emitEvent('data', { data: Buffer.from(bytes).toString('base64') });
   }
 
-  /** JavaScript learns of the close later, as it does on a phone. */
+  /** iOS then closes the socket itself. Android waits for JavaScript to destroy it. */
+  emitError(message: string): void {
+    if (Platform.OS === 'ios') this.closeSocket();
+    this.emitEvent('error', { error: message });
+  }
+
+  /** Emits `close` once and asynchronously, as both native modules do. */
   closeSocket(): void {
+    if (this.isClosed) return;
     this.isClosed = true;
     void Promise.resolve().then(() => this.emitEvent('close'));
   }

@@ -1,21 +1,28 @@
+import { createCallDeduplicator } from '@armrest/shared';
 import dayjs from 'dayjs';
 import { md, pki } from 'node-forge';
 import type { ClientIdentity, RsaPublicKey } from '../../../platform/network.types';
 import type { Keychain } from '../../../platform/storage.types';
-import { generateRsaKeyPair, type KeyGenerationOptions } from './rsaKeyPair';
+import { readSecret } from '../../keychain/readSecret';
+import type { TvPlatform } from '../tv.types';
 
 // Two entries, because some iOS releases reject a keychain value above 2048 bytes.
 const PRIVATE_KEY_REF = 'googleTv.privateKey';
 const CERTIFICATE_REF = 'googleTv.certificate';
 
+const MODULUS_BITS = 2048;
 const COMMON_NAME = 'armrest';
 const VALIDITY_YEARS = 10;
 const ALT_NAME_TYPE_DNS = 2;
 
-export function createClientIdentity({ publicKey, privateKey }: pki.rsa.KeyPair): ClientIdentity {
+// A cancelled pairing still saves its identity, and a second one in parallel would overwrite it.
+const startOrJoinCreation = createCallDeduplicator<Keychain, ClientIdentity>();
+
+export function createClientIdentity(privateKeyPem: string): ClientIdentity {
+  const privateKey = pki.privateKeyFromPem(privateKeyPem);
   const subject = [{ name: 'commonName', value: COMMON_NAME }];
   const certificate = pki.createCertificate();
-  certificate.publicKey = publicKey;
+  certificate.publicKey = pki.setRsaPublicKey(privateKey.n, privateKey.e);
   certificate.serialNumber = '01';
   // The TV's clock can be behind the phone's.
   certificate.validity.notBefore = dayjs().subtract(1, 'day').toDate();
@@ -40,8 +47,8 @@ export function readClientPublicKey({ privateKeyPem }: ClientIdentity): RsaPubli
 
 export async function loadClientIdentity(keychain: Keychain): Promise<ClientIdentity | null> {
   const [privateKeyPem, certificatePem] = await Promise.all([
-    keychain.getSecret(PRIVATE_KEY_REF),
-    keychain.getSecret(CERTIFICATE_REF),
+    readSecret(keychain, PRIVATE_KEY_REF),
+    readSecret(keychain, CERTIFICATE_REF),
   ]);
   return privateKeyPem && certificatePem ? { privateKeyPem, certificatePem } : null;
 }
@@ -50,18 +57,22 @@ export async function saveClientIdentity(
   keychain: Keychain,
   identity: ClientIdentity,
 ): Promise<void> {
+  // After a failure between the two writes, an earlier certificate would not match the new key.
+  await keychain.deleteSecret(CERTIFICATE_REF);
   await keychain.setSecret(PRIVATE_KEY_REF, identity.privateKeyPem);
   await keychain.setSecret(CERTIFICATE_REF, identity.certificatePem);
 }
 
-/** Returns the identity that this phone shows to every Google TV, and creates it on first use. */
-export async function ensureClientIdentity(
-  keychain: Keychain,
-  options: KeyGenerationOptions,
-): Promise<ClientIdentity> {
-  const storedIdentity = await loadClientIdentity(keychain);
-  if (storedIdentity) return storedIdentity;
-  const identity = createClientIdentity(await generateRsaKeyPair(options));
-  await saveClientIdentity(keychain, identity);
-  return identity;
+/** Returns the identity that this phone presents to every Google TV, and creates it on first use. */
+export function ensureClientIdentity({
+  keychain,
+  generateRsaPrivateKey,
+}: TvPlatform): Promise<ClientIdentity> {
+  return startOrJoinCreation(keychain, async () => {
+    const storedIdentity = await loadClientIdentity(keychain);
+    if (storedIdentity) return storedIdentity;
+    const identity = createClientIdentity(await generateRsaPrivateKey(MODULUS_BITS));
+    await saveClientIdentity(keychain, identity);
+    return identity;
+  });
 }

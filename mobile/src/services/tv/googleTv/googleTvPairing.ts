@@ -58,10 +58,7 @@ export async function pairGoogleTv(
   context: TvContext,
   onStep: TvPairingOptions['onStep'],
 ): Promise<TvEndpointChanges> {
-  const identity = await ensureClientIdentity(context.platform.keychain, {
-    signal: context.signal,
-    onProgress: (progress) => onStep({ name: 'generating_key', progress }),
-  });
+  const identity = await ensureClientIdentity(context.platform);
   const clientPublicKey = readClientPublicKey(identity);
   const channel = await openGoogleTvChannel(context, PAIRING_PORT, identity);
   await requestCodeDialog(channel, context);

@@ -38,16 +38,16 @@ test.each([
   await expect(client.connect()).resolves.toMatchObject({ connection });
 });
 
-test('requires pairing when the TV sends nothing after the TLS handshake', async () => {
+test('reads a TV that sends nothing after the TLS handshake as unreachable', async () => {
   const { client } = createClient();
 
   void client.connect();
   await jest.advanceTimersByTimeAsync(5000);
 
-  expect(client.getState().connection).toBe('pairing_required');
+  expect(client.getState().connection).toBe('unreachable');
 });
 
-test('recovers without pairing when that TV was only slow', async () => {
+test('connects on a retry to a TV that was slow', async () => {
   const { client, connectTls } = createClient();
   void client.connect();
   await jest.advanceTimersByTimeAsync(5000);

@@ -1,4 +1,3 @@
-import { TimeoutError } from '@armrest/shared';
 import type { TvKey, TvReadings, VolumeDirection } from '../tv.types';
 import { hasTvErrorCode, TvError } from '../tvError';
 import type { TvContext, TvSession, TvSessionListener } from '../tvProtocol.types';
@@ -50,11 +49,6 @@ class GoogleTvSession implements TvSession {
 
   /** The TV accepts keys only after its first power report. */
   async completeHandshake(): Promise<void> {
-    await this.handleNextMessage(REPLY_TIMEOUT_MS).catch((error: unknown) => {
-      // A TV that accepts the certificate sends at once. The socket library on Android drops an
-      // alert that follows a TLS 1.3 handshake, so there the rejection appears only as a timeout.
-      throw error instanceof TimeoutError ? new TvError('pairing_required', error.message) : error;
-    });
     while (!this.readings.power) await this.handleNextMessage(REPLY_TIMEOUT_MS);
     this.handleMessagesUntilClosed().catch(this.listener.onClose);
   }

@@ -1,3 +1,4 @@
+import { readSecret } from '../../keychain/readSecret';
 import type { WebSocketConnection } from '../../network/webSocket.types';
 import { watchAbort } from '../cancellation';
 import type { TvEndpointChanges, TvKey, VolumeDirection } from '../tv.types';
@@ -131,7 +132,7 @@ export async function openWebOsSession(
 ): Promise<TvSession> {
   const { keychain } = context.platform;
   const { clientKeyRef } = context.endpoint;
-  const storedKey = await keychain.getSecret(clientKeyRef);
+  const storedKey = await readSecret(keychain, clientKeyRef);
   if (!storedKey) {
     throw new TvError('pairing_required', `Keychain holds no key: clientKeyRef=${clientKeyRef}`);
   }
