@@ -40,6 +40,7 @@ export function createSimulatedHost(box: SimulatedBox, network: SimulatedNetwork
     advertiseService({ name }) {
       throw new Error(`An agent on loopback must not advertise: name=${name}`);
     },
+    getMonotonicTimeMs: input.getMonotonicTimeMs,
     createInputDevice: input.createInputDevice,
     loadKeymap: input.loadKeymap,
   };

@@ -4,6 +4,12 @@ import { displaySessionSchema } from './telemetry.schema';
 export const MAX_INPUT_TEXT_LENGTH = 2000;
 export const HEARTBEAT_INTERVAL_MS = 2000;
 export const HEARTBEAT_TIMEOUT_MS = 4000;
+/** The agent drops a press, a click or motion whose `sentAtMs` shows a longer delay. */
+export const MAX_INPUT_DELAY_MS = 500;
+/** A client that sets `sentAtMs` sends a message this often while it holds a control. */
+export const HOLD_REFRESH_INTERVAL_MS = 250;
+/** The agent releases the controls of that client after this long without a message. */
+export const HOLD_TIMEOUT_MS = 1500;
 // A game that polls at 30 frames per second misses a state that lasts less than 34 ms.
 export const TAP_HOLD_MS = 60;
 export const EDGE_GAP_MS = 40;
@@ -61,6 +67,12 @@ export const inputMessageSchema = z.discriminatedUnion('t', [
   z.object({ t: z.literal('recreate_devices') }),
 ]);
 export type InputMessage = z.infer<typeof inputMessageSchema>;
+
+/** `sentAtMs` is by the sender's monotonic clock, whose origin does not matter. */
+export const timedInputMessageSchema = inputMessageSchema.and(
+  z.object({ sentAtMs: z.number().optional() }),
+);
+export type TimedInputMessage = z.infer<typeof timedInputMessageSchema>;
 
 const inputErrorCodeSchema = z
   .enum([

@@ -10,6 +10,7 @@ import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
 import {
   gamepadAxisSchema,
   gamepadButtonSchema,
+  HEARTBEAT_INTERVAL_MS,
   mouseButtonSchema,
   waitForDelay,
   type GamepadAxis,
@@ -133,6 +134,71 @@ async function closeAndAwaitRetention({ channel }: Scenario) {
 
 jest.useFakeTimers();
 afterAll(() => machine.removePath('/'));
+
+describe('an outage', () => {
+  let scenario: Scenario;
+
+  beforeEach(async () => {
+    scenario = await startScenario();
+  });
+
+  afterEach(() => closeAndAwaitRetention(scenario));
+
+  test.each([
+    [490, ['A']],
+    [510, []],
+  ])('that delays a press by %d ms leaves %j pressed', async (durationMs, expectedButtons) => {
+    scenario.client.startOutage(durationMs);
+
+    scenario.channel.setButton('A', true);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(input.getPadState()?.pressedButtons).toEqual(expectedButtons);
+  });
+
+  test('that delays a release by 1 s still releases the button', async () => {
+    scenario.channel.setButton('A', true);
+    scenario.channel.setButton('B', true);
+    scenario.client.startOutage(1000);
+
+    scenario.channel.setButton('A', false);
+    await jest.advanceTimersByTimeAsync(1010);
+
+    expect(input.getPadState()?.pressedButtons).toEqual(['B']);
+  });
+
+  test('returns held controls to neutral within one heartbeat', async () => {
+    scenario.channel.setButton('A', true);
+    scenario.channel.setMouseButton('left', true);
+    scenario.channel.setAxes({ RT: 1 });
+
+    scenario.client.startOutage(RECOVERY_MS);
+    await jest.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS);
+
+    expect(readInputs()).toEqual(NEUTRAL_INPUTS);
+  });
+
+  test('is followed by the position of a held stick, and by no second press', async () => {
+    scenario.channel.setButton('A', true);
+    scenario.channel.setAxes({ LX: 1 });
+
+    scenario.client.startOutage(2000);
+    await jest.advanceTimersByTimeAsync(2300);
+
+    expect(input.getPadState()).toMatchObject({ pressedButtons: [], axes: { LX: 1 } });
+  });
+});
+
+test('a button stays pressed for as long as it is held on a working link', async () => {
+  const scenario = await startScenario();
+
+  scenario.channel.setButton('A', true);
+  await jest.advanceTimersByTimeAsync(RECOVERY_MS);
+  const padState = input.getPadState();
+  await closeAndAwaitRetention(scenario);
+
+  expect(padState?.pressedButtons).toEqual(['A']);
+});
 
 test('the pad is neutral once all fingers lift, after any sequence of touches and faults', async () => {
   const sequences = fc.array(generateStep(OPERATIONS), { maxLength: 30, size: 'max' });

@@ -1,7 +1,11 @@
 import { homedir, tmpdir } from 'node:os';
 import { createLinuxHost } from './createLinuxHost';
 
-const INPUT_HOST = { createInputDevice: jest.fn(), loadKeymap: jest.fn() };
+const INPUT_HOST = {
+  getMonotonicTimeMs: jest.fn(),
+  createInputDevice: jest.fn(),
+  loadKeymap: jest.fn(),
+};
 const PROCESS_ID_ABOVE_KERNEL_LIMIT = 2 ** 30;
 const LIMITS = { timeoutMs: 30_000, maxOutputBytes: 1024 };
 const host = createLinuxHost(INPUT_HOST, {});

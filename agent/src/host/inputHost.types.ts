@@ -46,6 +46,8 @@ export type KeySequence = readonly Keystroke[];
 export type Keymap = ReadonlyMap<string, KeySequence>;
 
 export interface InputHost {
+  /** The clock that measures the delay of input. Setting the system time does not change it. */
+  getMonotonicTimeMs: () => number;
   /** Resolves when the device delivers events. Rejects without access to /dev/uinput. */
   createInputDevice: (descriptor: InputDeviceDescriptor) => Promise<InputDevice>;
   /** Throws when the layout is unknown or libxkbcommon is missing. */

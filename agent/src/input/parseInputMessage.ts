@@ -1,9 +1,13 @@
-import { inputMessageSchema, type ChannelErrorEvent, type InputMessage } from '@armrest/shared';
+import {
+  timedInputMessageSchema,
+  type ChannelErrorEvent,
+  type TimedInputMessage,
+} from '@armrest/shared';
 
 const MAX_MESSAGE_BYTES = 16 * 1024;
 
 /** Returns the message, or the error event that answers it. No error quotes a value of `payload`. */
-export function parseInputMessage(payload: unknown): InputMessage | ChannelErrorEvent {
+export function parseInputMessage(payload: unknown): TimedInputMessage | ChannelErrorEvent {
   if (typeof payload !== 'string') return createInvalidRequestError('Message is not a text frame');
   const byteCount = Buffer.byteLength(payload);
   if (byteCount > MAX_MESSAGE_BYTES) {
@@ -19,7 +23,7 @@ export function parseInputMessage(payload: unknown): InputMessage | ChannelError
     return createInvalidRequestError(`Message is not JSON: byteCount=${byteCount}`);
   }
 
-  const result = inputMessageSchema.safeParse(json);
+  const result = timedInputMessageSchema.safeParse(json);
   if (result.success) return result.data;
   const reasons = result.error.issues.map(
     ({ path, message }) => `field=${path.join('.')} ${message}`,

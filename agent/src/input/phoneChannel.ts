@@ -1,4 +1,12 @@
-import { HEARTBEAT_TIMEOUT_MS, type ChannelEvent, type InputMessage } from '@armrest/shared';
+import {
+  HEARTBEAT_TIMEOUT_MS,
+  HOLD_TIMEOUT_MS,
+  MAX_INPUT_DELAY_MS,
+  type ChannelEvent,
+  type InputMessage,
+  type TimedInputMessage,
+} from '@armrest/shared';
+import { createDelayEstimator, isDroppedWhenLate } from './lateInput';
 import { parseInputMessage } from './parseInputMessage';
 
 const MAX_UNSENT_BYTES = 256 * 1024;
@@ -17,13 +25,19 @@ interface ChannelListener {
   onClose: () => void;
 }
 
-/** One WebSocket from a phone. It answers pings and invalid messages, and closes when idle. */
+/**
+ * One WebSocket from a phone. It responds to pings and invalid messages, drops late input, and
+ * closes when idle.
+ */
 export class PhoneChannel {
   private readonly idleTimer = setTimeout(() => this.closeChannel(), HEARTBEAT_TIMEOUT_MS);
+  private readonly estimateDelayMs = createDelayEstimator();
+  private holdTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
 
   constructor(
     private readonly socket: ChannelSocket,
+    private readonly getMonotonicTimeMs: () => number,
     private readonly listener: ChannelListener,
   ) {}
 
@@ -31,8 +45,7 @@ export class PhoneChannel {
     if (this.isClosed) return;
     const message = parseInputMessage(payload);
     if (message.t === 'error') this.sendEvent(message);
-    else if (message.t === 'ping') this.sendEvent({ t: 'pong', id: message.id });
-    else this.listener.onMessage(message);
+    else this.handleMessage(message);
     this.idleTimer.refresh();
   }
 
@@ -46,8 +59,28 @@ export class PhoneChannel {
     if (this.isClosed) return;
     this.isClosed = true;
     clearTimeout(this.idleTimer);
+    clearTimeout(this.holdTimer);
     this.listener.onClose();
     // The peer of a half-open connection never answers a close frame.
     this.socket.terminate();
+  }
+
+  private handleMessage(message: TimedInputMessage): void {
+    if (message.sentAtMs !== undefined) {
+      this.restartHoldTimer();
+      const delayMs = this.estimateDelayMs(message.sentAtMs, this.getMonotonicTimeMs());
+      if (delayMs > MAX_INPUT_DELAY_MS && isDroppedWhenLate(message)) return;
+    }
+    if (message.t === 'ping') this.sendEvent({ t: 'pong', id: message.id });
+    else this.listener.onMessage(message);
+  }
+
+  /** A release cannot arrive during an outage, so the absence of messages counts as one. */
+  private restartHoldTimer(): void {
+    clearTimeout(this.holdTimer);
+    this.holdTimer = setTimeout(
+      () => this.listener.onMessage({ t: 'release_inputs' }),
+      HOLD_TIMEOUT_MS,
+    );
   }
 }

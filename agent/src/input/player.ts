@@ -35,7 +35,7 @@ export class Player {
   openChannel(socket: ChannelSocket): PhoneChannel {
     this.channel?.closeChannel();
     clearTimeout(this.retentionTimer);
-    this.channel = new PhoneChannel(socket, {
+    this.channel = new PhoneChannel(socket, this.options.host.getMonotonicTimeMs, {
       onMessage: (message) => this.handleMessage(message),
       onClose: () => this.handleChannelClose(),
     });

@@ -46,6 +46,7 @@ export function createTestHost(
     listInterfaceAddresses: () => [],
     sendBroadcast: jest.fn().mockResolvedValue(undefined),
     advertiseService: jest.fn(() => () => Promise.resolve()),
+    getMonotonicTimeMs: () => performance.now(),
     createInputDevice: jest.fn(),
     loadKeymap: jest.fn(),
     ...overrides,

@@ -1,4 +1,5 @@
 import { appendFileSync } from 'node:fs';
+import { performance } from 'node:perf_hooks';
 import { KEY_LEFTSHIFT, KEY_RIGHTALT } from '@armrest/agent/src/host/evdevCodes';
 import { buildKeymap } from '@armrest/agent/src/host/ffi/buildKeymap';
 import type { InputEvent, InputHost } from '@armrest/agent/src/host/inputHost.types';
@@ -38,6 +39,12 @@ export class InputSimulator implements InputHost {
     }));
     machine.on('sessionChanged', () => this.exportLayoutVariable());
   }
+
+  /**
+   * Counts only the time in which the event loop is idle. A simulated agent can share its thread
+   * with the app, whose slow render would otherwise count as network delay.
+   */
+  readonly getMonotonicTimeMs = () => performance.nodeTiming.idleTime;
 
   readonly createInputDevice: InputHost['createInputDevice'] = (descriptor) => {
     if (!this.hasUinputAccess) {

@@ -14,6 +14,8 @@ class InMemorySocket implements WebSocketConnection {
   isOpenOnAgent = true;
   /** When true, nothing more is delivered in either direction, not even the close. */
   isHalfOpen = false;
+  /** Frames that are sent before this time are delivered after it, as TCP does after an outage. */
+  outageEndTimeMs = 0;
 
   private listener: WebSocketListener | undefined;
   private readonly agentChannel: PhoneChannel | null;
@@ -51,7 +53,8 @@ class InMemorySocket implements WebSocketConnection {
   }
 
   private scheduleDelivery(deliverFrame: () => void): void {
-    if (!this.isHalfOpen) setTimeout(deliverFrame, ONE_WAY_LATENCY_MS);
+    const remainingOutageMs = Math.max(this.outageEndTimeMs - performance.now(), 0);
+    if (!this.isHalfOpen) setTimeout(deliverFrame, remainingOutageMs + ONE_WAY_LATENCY_MS);
   }
 }
 
@@ -79,6 +82,11 @@ export class InMemoryInputClient implements InputClient {
   makeLatestSocketHalfOpen(): void {
     const socket = this.sockets.at(-1);
     if (socket) socket.isHalfOpen = true;
+  }
+
+  startOutage(durationMs: number): void {
+    const socket = this.sockets.at(-1);
+    if (socket) socket.outageEndTimeMs = performance.now() + durationMs;
   }
 
   countOpenSockets(): number {

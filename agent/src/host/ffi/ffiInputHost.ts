@@ -21,6 +21,7 @@ export function createFfiInputHost(): InputHost {
   }
 
   return {
+    getMonotonicTimeMs: () => performance.now(),
     createInputDevice: (descriptor) => createUinputDevice(UINPUT_PATH, descriptor, callIoctl),
     loadKeymap,
   };

@@ -7,6 +7,7 @@ import {
 } from '@armrest/shared';
 import { ButtonSequencer, createTapSteps, QUICK_ACCESS_STEPS } from './buttonSequencer';
 import { createChannelStatusStore } from './channelStatus';
+import { FollowUpSender } from './followUpSender';
 import { InputCoalescer, type AxisPositions } from './inputCoalescer';
 import { InputConnection, type InputClient } from './inputConnection';
 
@@ -16,12 +17,14 @@ export class InputChannel {
   readonly statusStore = createChannelStatusStore();
 
   private readonly connection: InputConnection;
+  private readonly followUpSender: FollowUpSender;
   private readonly coalescer: InputCoalescer;
   private readonly sequencer: ButtonSequencer;
 
   constructor(client: InputClient) {
     this.connection = new InputConnection(client, this.statusStore);
-    this.coalescer = new InputCoalescer((messages) => this.connection.sendMessages(messages));
+    this.followUpSender = new FollowUpSender((messages) => this.connection.sendMessages(messages));
+    this.coalescer = new InputCoalescer((messages) => this.followUpSender.sendInput(messages));
     this.sequencer = new ButtonSequencer((button, isPressed) => this.setButton(button, isPressed));
     this.statusStore.subscribe(() => {
       if (!this.isConnected()) this.discardPendingInput();
@@ -111,5 +114,6 @@ export class InputChannel {
   private discardPendingInput(): void {
     this.sequencer.discardSteps();
     this.coalescer.discardFrame();
+    this.followUpSender.discardFollowUps();
   }
 }

@@ -9,6 +9,9 @@ import { AgentError } from '../agent/agentError';
 import { parseJsonText } from '../network/jsonText';
 import type { WebSocketConnection } from '../network/webSocket.types';
 
+/** A ping whose pong is not recorded as a latency sample. */
+export const UNMEASURED_PING = { t: 'ping', id: -1 } as const;
+
 export type AgentEvent = Exclude<ChannelEvent, { t: 'pong' }>;
 
 interface InputSocketListener {
@@ -41,7 +44,8 @@ export class InputSocket {
   }
 
   sendMessages(messages: InputMessage[]): void {
-    this.webSocket.sendText(...messages.map((message) => JSON.stringify(message)));
+    const sentAtMs = Math.floor(performance.now());
+    this.webSocket.sendText(...messages.map((message) => JSON.stringify({ ...message, sentAtMs })));
   }
 
   closeSocket(): void {
@@ -72,6 +76,7 @@ export class InputSocket {
       return;
     }
     this.restartPongTimer();
+    if (event.id === UNMEASURED_PING.id) return;
     this.listener.onLatency(Math.floor(performance.now()) - event.id);
   }
 

@@ -1,8 +1,10 @@
-import type { ChannelEvent, InputMessage } from '@armrest/shared';
+import { inputMessageSchema, type ChannelEvent, type InputMessage } from '@armrest/shared';
 import type { WebSocketConnection, WebSocketListener } from '../../network/webSocket.types';
 import { InputChannel } from '../inputChannel';
+import { UNMEASURED_PING } from '../inputSocket';
 
 class MockWebSocket implements WebSocketConnection {
+  /** The sent messages, without `sentAtMs` and without follow-up pings. */
   messages: InputMessage[] = [];
   listener: WebSocketListener | undefined;
   readonly close = jest.fn();
@@ -13,7 +15,11 @@ class MockWebSocket implements WebSocketConnection {
   }
 
   sendText(...texts: string[]): void {
-    this.messages.push(...texts.map((text) => JSON.parse(text) as InputMessage));
+    for (const text of texts) {
+      const message = inputMessageSchema.parse(JSON.parse(text));
+      const isFollowUp = message.t === 'ping' && message.id === UNMEASURED_PING.id;
+      if (!isFollowUp) this.messages.push(message);
+    }
   }
 
   receiveEvent(event: ChannelEvent): void {
