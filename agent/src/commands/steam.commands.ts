@@ -8,6 +8,11 @@ export const STEAM_COMMANDS = {
     argv: ['steam', '{argument}'],
     timeoutMs: STEAM_TIMEOUT_MS,
   },
+  runBazziteSteam: {
+    purpose: "Start Steam with Bazzite's options, and pass it a steam:// address or Big Picture",
+    argv: ['bazzite-steam', '{argument}'],
+    timeoutMs: STEAM_TIMEOUT_MS,
+  },
   runFlatpakSteam: {
     purpose: 'Pass the Steam Flatpak a steam:// address, or start it in Big Picture',
     argv: ['flatpak', 'run', 'com.valvesoftware.Steam', '{argument}'],

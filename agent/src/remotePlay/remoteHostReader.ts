@@ -6,7 +6,7 @@ import { findSteamRoots, type SteamRoot } from '../steam/steamRoots';
 import { parseConnectionLog, type ConnectionEvent } from './connectionLog';
 import { parseRemoteClients, type RemoteClient } from './remoteClients';
 
-/** Oldest first: Steam rotates its log. */
+/** Steam rotates its log. The older file comes first, so that later events replace its events. */
 const CONNECTION_LOG_NAMES = ['remote_connections.previous.txt', 'remote_connections.txt'];
 /** The log and the boot time are both truncated to seconds. */
 const TIMESTAMP_TOLERANCE_MS = 2000;
@@ -58,7 +58,7 @@ export class RemoteHostReader {
     const apps = await this.context.steamLibrary.describeApps([...new Set(appIds)]);
     return new Map(
       apps
-        .filter(({ isTool }) => !isTool)
+        .filter(({ isListed }) => isListed)
         .map(({ appId, name, coverUrl, isInstalled }) => [
           appId,
           { appId, name, coverUrl, isInstalledOnBox: isInstalled },
@@ -67,7 +67,7 @@ export class RemoteHostReader {
   }
 }
 
-/** A Steam process that is killed logs no disconnection, so only the running one's events count. */
+/** A killed Steam process logs no disconnection, so events from before its restart are ignored. */
 function isConnectionOpen(
   lastEvent: ConnectionEvent | undefined,
   steamStartTimeMs: number | null,

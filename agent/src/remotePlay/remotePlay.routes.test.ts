@@ -1,7 +1,12 @@
 import { remotePlayHostListSchema } from '@armrest/shared';
 import { createRouteClient } from '../testing/createRouteClient';
 import { buildProcessFiles } from '../testing/processFiles';
-import { encodeAppInfo, formatConnectionLogLine, formatRemoteClients } from '../testing/steamFiles';
+import {
+  buildAppInfoShards,
+  encodeAppInfo,
+  formatConnectionLogLine,
+  formatRemoteClients,
+} from '../testing/steamFiles';
 import {
   buildManifestFile,
   createSteamHost,
@@ -41,7 +46,7 @@ function createClient(files: Parameters<typeof createSteamHost>[0] = {}) {
   return { host, post, readFirstHost };
 }
 
-test("lists a host's games with what the box knows of each", async () => {
+test("lists a host's games with their names, covers and installation states", async () => {
   const { readFirstHost } = createClient({
     ...buildManifestFile(10, 'Alpha'),
     [`${LIBRARY_CACHE}/20/library_600x900.jpg`]: 'image',
@@ -60,6 +65,15 @@ test("lists a host's games with what the box knows of each", async () => {
 
 test.each([28, 29] as const)('takes names and tools from app info version %i', async (version) => {
   const { readFirstHost } = createClient({ [APP_INFO_PATH]: encodeAppInfo(APPS, version) });
+
+  expect((await readFirstHost())?.games).toMatchObject([{ appId: 10, name: 'Älpha' }]);
+});
+
+test('prefers sharded app info to the single file that an older Steam left', async () => {
+  const { readFirstHost } = createClient({
+    [APP_INFO_PATH]: encodeAppInfo([{ appId: 10, name: 'Working title' }]),
+    ...buildAppInfoShards(STEAM_ROOT, APPS),
+  });
 
   expect((await readFirstHost())?.games).toMatchObject([{ appId: 10, name: 'Älpha' }]);
 });

@@ -2,6 +2,7 @@ import { listHostDirectory } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { readImageDirectory, type ImageDirectory } from './covers';
 import { ParsedFileCache, type ChangeTracker } from './fileVersions';
+import { parseHiddenAppIds } from './formats/cloudStorage';
 import { parseLastPlayedTimes } from './formats/localConfig';
 import { parseActiveAccountId } from './formats/loginUsers';
 import { parseShortcuts, type Shortcut } from './formats/shortcuts';
@@ -11,6 +12,7 @@ export interface AccountScan {
   shortcuts: Shortcut[];
   /** Unix time by app id. */
   lastPlayedTimes: ReadonlyMap<number, number>;
+  hiddenAppIds: number[];
   customArt: ImageDirectory;
 }
 
@@ -19,11 +21,13 @@ export class AccountScanner {
   private readonly activeAccountIds: ParsedFileCache<string | null>;
   private readonly shortcuts: ParsedFileCache<Shortcut[]>;
   private readonly lastPlayedTimes: ParsedFileCache<Map<number, number>>;
+  private readonly hiddenAppIds: ParsedFileCache<number[]>;
 
   constructor(private readonly host: LinuxHost) {
     this.activeAccountIds = new ParsedFileCache(host, parseActiveAccountId);
     this.shortcuts = new ParsedFileCache(host, parseShortcuts);
     this.lastPlayedTimes = new ParsedFileCache(host, parseLastPlayedTimes);
+    this.hiddenAppIds = new ParsedFileCache(host, parseHiddenAppIds);
   }
 
   /**
@@ -48,13 +52,15 @@ export class AccountScanner {
   private async scanAccount(configDirectory: string, tracker: ChangeTracker): Promise<AccountScan> {
     const shortcutsPath = `${configDirectory}/shortcuts.vdf`;
     const localConfigPath = `${configDirectory}/localconfig.vdf`;
+    const cloudStoragePath = `${configDirectory}/cloudstorage/cloud-storage-namespace-1.json`;
     const gridDirectory = `${configDirectory}/grid`;
-    for (const path of [shortcutsPath, localConfigPath, gridDirectory]) {
+    for (const path of [shortcutsPath, localConfigPath, cloudStoragePath, gridDirectory]) {
       await tracker.trackPath(path);
     }
     return {
       shortcuts: (await this.shortcuts.readContent(shortcutsPath)) ?? [],
       lastPlayedTimes: (await this.lastPlayedTimes.readContent(localConfigPath)) ?? new Map(),
+      hiddenAppIds: (await this.hiddenAppIds.readContent(cloudStoragePath)) ?? [],
       customArt: await readImageDirectory(this.host, gridDirectory),
     };
   }

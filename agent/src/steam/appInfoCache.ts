@@ -1,45 +1,73 @@
 import { open } from 'node:fs/promises';
-import { resolveHostPath } from '../host/hostFiles';
+import pLimit from 'p-limit';
+import { listHostDirectory, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
 import { readFileVersion } from './fileVersions';
 import { readAppInfoEntries, type AppInfo } from './formats/appInfo';
+import { SHORTCUT_APP_ID_BIT } from './gameId';
 import type { SteamRoot } from './steamRoots';
 
-/** The names of apps that have no manifest on the box, such as a Remote Play host's games. */
+const SHARD_NAME_PATTERN = /^appinfo_\w+\.vdf$/i;
+
+/** The types of apps, and the names of those without a manifest, such as a Remote Play host's. */
 export class AppInfoCache {
   private readonly entries = new Map<number, AppInfo>();
-  /** By path, the file version and app ids of the last search, which is not worth repeating. */
-  private readonly lastSearchKeys = new Map<string, string>();
+  /** Requested ids that are absent from every file, at the version in `searchedVersions`. */
+  private readonly missingAppIds = new Set<number>();
+  private readonly searchedVersions = new Map<string, string>();
+  private readonly runExclusively = pLimit(1);
 
   constructor(private readonly host: LinuxHost) {}
 
-  async readEntries(
+  /** Searches a file again only when it has changed or `appIds` has a new id. */
+  readEntries(
     roots: readonly SteamRoot[],
     appIds: readonly number[],
   ): Promise<ReadonlyMap<number, AppInfo>> {
-    for (const { directory } of roots) {
-      const missingAppIds = appIds.filter((appId) => !this.entries.has(appId));
-      if (missingAppIds.length === 0) break;
+    return this.runExclusively(async () => {
+      const uncachedAppIds = appIds.filter(
+        (appId) => appId < SHORTCUT_APP_ID_BIT && !this.entries.has(appId),
+      );
+      if (uncachedAppIds.length === 0) return this.entries;
 
-      const path = `${directory}/appcache/appinfo.vdf`;
-      const version = await readFileVersion(this.host, path);
-      const searchKey = JSON.stringify([version, missingAppIds]);
-      if (version === null || this.lastSearchKeys.get(path) === searchKey) continue;
-
-      await this.searchFile(path, new Set(missingAppIds));
-      this.lastSearchKeys.set(path, searchKey);
-    }
-    return this.entries;
+      if (uncachedAppIds.some((appId) => !this.missingAppIds.has(appId))) {
+        this.searchedVersions.clear();
+      }
+      for (const appId of uncachedAppIds) this.missingAppIds.add(appId);
+      for (const root of roots) {
+        for (const path of await this.listFiles(root)) await this.searchFile(path);
+      }
+      return this.entries;
+    });
   }
 
-  private async searchFile(path: string, appIds: ReadonlySet<number>): Promise<void> {
+  /** The shards come first, because Steam leaves the single file behind when it migrates. */
+  private async listFiles({ directory }: SteamRoot): Promise<string[]> {
+    const shardDirectory = `${directory}/appcache/appinfo`;
+    const shardPaths = (await listHostDirectory(this.host, shardDirectory))
+      .filter((name) => SHARD_NAME_PATTERN.test(name))
+      .map((name) => `${shardDirectory}/${name}`);
+    return [...shardPaths, `${directory}/appcache/appinfo.vdf`];
+  }
+
+  private async searchFile(path: string): Promise<void> {
+    if (this.missingAppIds.size === 0) return;
+    const version = await readFileVersion(this.host, path);
+    if (version === null || version === this.searchedVersions.get(path)) return;
+
+    this.searchedVersions.set(path, version);
     try {
       const file = await open(resolveHostPath(this.host, path));
-      const entries = await readAppInfoEntries(file, appIds).finally(() => file.close());
-      for (const [appId, entry] of entries) this.entries.set(appId, entry);
+      const entries = await readAppInfoEntries(file, this.missingAppIds).finally(() =>
+        file.close(),
+      );
+      for (const [appId, entry] of entries) {
+        this.entries.set(appId, entry);
+        this.missingAppIds.delete(appId);
+      }
     } catch (error) {
-      logEvent(this.host, 'Could not read app names', { path, cause: String(error) });
+      logEvent(this.host, 'Could not read app info', { path, cause: String(error) });
     }
   }
 }

@@ -1,15 +1,15 @@
 import { readdir } from 'node:fs/promises';
-import { basename } from 'node:path';
 import { listHostDirectory, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { formatFileVersion, readFileStats } from './fileVersions';
+import { parseGameId } from './gameId';
 
-const CUSTOM_ART_SUFFIXES = ['p.png', 'p.jpg', 'p.jpeg', 'p.webp'];
-const PORTRAIT_FILE_NAMES = ['library_600x900.jpg', 'library_capsule.jpg'];
-const LANDSCAPE_FILE_NAMES = ['header.jpg', 'library_header.jpg'];
-/** Matches the `_german` of `library_600x900_german.jpg`. */
-const LANGUAGE_SUFFIX_PATTERN = /(?<=600x900|capsule|header)_[a-z]+(?=\.jpg$)/;
-// Animated custom art reaches tens of megabytes; Steam's own cover is served in its place.
+const CUSTOM_PORTRAIT_PATTERN = /\/\d+p\.(png|jpe?g|webp)$/i;
+const CUSTOM_LANDSCAPE_PATTERN = /\/\d+\.(png|jpe?g|webp)$/i;
+// Steam can append a language and `_2x`, as in `library_600x900_german_2x.jpg`.
+const PORTRAIT_PATTERN = /[/_]library_(600x900|capsule)(_\w+)?\.(png|jpe?g|webp)$/i;
+const LANDSCAPE_PATTERN = /[/_]header(_\w+)?\.(png|jpe?g|webp)$/i;
+// Animated custom art can have tens of megabytes. Above this size, the next image is used instead.
 const MAX_COVER_BYTES = 4 * 1024 * 1024;
 
 export interface Cover {
@@ -17,10 +17,10 @@ export interface Cover {
   version: string;
 }
 
-/** A directory of images with its entries, which spare a system call for each absent file. */
+/** A listed directory of images. The listing avoids one system call for each absent file. */
 export interface ImageDirectory {
   path: string;
-  entryNames: ReadonlySet<string>;
+  entryNamesByAppId: ReadonlyMap<number, string[]>;
 }
 
 export interface CoverDirectories {
@@ -30,52 +30,50 @@ export interface CoverDirectories {
   libraryCaches: ImageDirectory[];
 }
 
+/** Each entry's name starts with an app id or, in custom art for Big Picture, a 64-bit game id. */
 export async function readImageDirectory(host: LinuxHost, path: string): Promise<ImageDirectory> {
-  return { path, entryNames: new Set(await listHostDirectory(host, path)) };
+  const entryNamesByAppId = new Map<number, string[]>();
+  for (const name of await listHostDirectory(host, path)) {
+    const appId = parseGameId(/^\d+/.exec(name)?.[0] ?? '0');
+    if (appId > 0) entryNamesByAppId.set(appId, [...(entryNamesByAppId.get(appId) ?? []), name]);
+  }
+  return { path, entryNamesByAppId };
 }
 
 export function formatCoverUrl(appId: number, cover: Cover | null): string | null {
   return cover && `/v1/games/${appId}/cover?v=${cover.version}`;
 }
 
-/** Prefers custom art, then a portrait, then a landscape header. */
+/** Prefers a portrait to a landscape image, and within each shape, custom art to Steam's. */
 export async function findCover(
   host: LinuxHost,
   { customArt, libraryCaches }: CoverDirectories,
   appId: number,
 ): Promise<Cover | null> {
-  const customNames = CUSTOM_ART_SUFFIXES.map((suffix) => `${appId}${suffix}`);
-  const customCover = await selectNewestImage(host, findEntries(customArt, customNames));
-  if (customCover) return customCover;
-
-  // Three layouts coexist: `<id>_<file>`, `<id>/<file>` and `<id>/<sha1>/<file>`.
-  const nestedPaths = await listNestedPaths(host, findEntries(libraryCaches, [String(appId)]));
-  for (const fileNames of [PORTRAIT_FILE_NAMES, LANDSCAPE_FILE_NAMES]) {
-    const flatNames = fileNames.map((fileName) => `${appId}_${fileName}`);
-    const cover = await selectNewestImage(host, [
-      ...nestedPaths.filter((path) =>
-        fileNames.includes(basename(path).replace(LANGUAGE_SUFFIX_PATTERN, '')),
-      ),
-      ...findEntries(libraryCaches, flatNames),
-    ]);
-    if (cover) return cover;
-  }
-  return null;
+  const customPaths = listAppEntries(customArt, appId);
+  const cachedPaths = await listCachedImages(host, libraryCaches, appId);
+  return (
+    (await selectNewestImage(host, customPaths, CUSTOM_PORTRAIT_PATTERN)) ??
+    (await selectNewestImage(host, cachedPaths, PORTRAIT_PATTERN)) ??
+    (await selectNewestImage(host, customPaths, CUSTOM_LANDSCAPE_PATTERN)) ??
+    (await selectNewestImage(host, cachedPaths, LANDSCAPE_PATTERN))
+  );
 }
 
-function findEntries(directories: ImageDirectory[], names: string[]): string[] {
-  const paths: string[] = [];
-  for (const { path, entryNames } of directories) {
-    for (const name of names) {
-      if (entryNames.has(name)) paths.push(`${path}/${name}`);
-    }
-  }
-  return paths;
+function listAppEntries(directories: ImageDirectory[], appId: number): string[] {
+  return directories.flatMap(({ path, entryNamesByAppId }) =>
+    (entryNamesByAppId.get(appId) ?? []).map((name) => `${path}/${name}`),
+  );
 }
 
-async function listNestedPaths(host: LinuxHost, directories: string[]): Promise<string[]> {
-  const paths: string[] = [];
-  for (const directory of directories) {
+/** Three layouts coexist: `<id>_<file>`, `<id>/<file>` and `<id>/<sha1>/<file>`. */
+async function listCachedImages(
+  host: LinuxHost,
+  libraryCaches: ImageDirectory[],
+  appId: number,
+): Promise<string[]> {
+  const paths = listAppEntries(libraryCaches, appId);
+  for (const directory of paths.filter((path) => path.endsWith(`/${appId}`))) {
     const names = await readdir(resolveHostPath(host, directory), { recursive: true }).catch(
       () => [],
     );
@@ -84,10 +82,14 @@ async function listNestedPaths(host: LinuxHost, directories: string[]): Promise<
   return paths;
 }
 
-async function selectNewestImage(host: LinuxHost, paths: string[]): Promise<Cover | null> {
+async function selectNewestImage(
+  host: LinuxHost,
+  paths: string[],
+  pattern: RegExp,
+): Promise<Cover | null> {
   let newestCover: Cover | null = null;
   let newestTimeMs = -Infinity;
-  for (const path of paths) {
+  for (const path of paths.filter((candidatePath) => pattern.test(candidatePath))) {
     const stats = await readFileStats(host, path);
     if (!stats?.isFile() || stats.size === 0 || stats.size > MAX_COVER_BYTES) continue;
     if (stats.mtimeMs <= newestTimeMs) continue;

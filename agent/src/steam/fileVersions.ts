@@ -3,7 +3,6 @@ import { readFile, stat } from 'node:fs/promises';
 import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
-import { runInTimeSlice } from './timeSlicing';
 
 const VERSION_RADIX = 36;
 const MICROSECONDS_PER_MS = 1000;
@@ -13,7 +12,7 @@ export function readFileStats(host: LinuxHost, path: string): Promise<Stats | nu
   return stat(resolveHostPath(host, path)).catch(() => null);
 }
 
-/** A token that identifies a file and changes with it. A directory's changes with its entries. */
+/** The version changes when a file is written, and when a directory gains or loses an entry. */
 export function formatFileVersion({ ino, mtimeMs, size }: Stats): string {
   return [ino, Math.round(mtimeMs * MICROSECONDS_PER_MS), size]
     .map((value) => value.toString(VERSION_RADIX))
@@ -25,7 +24,7 @@ export async function readFileVersion(host: LinuxHost, path: string): Promise<st
   return stats && formatFileVersion(stats);
 }
 
-/** Tells whether tracked paths were changed, created or removed, without a watcher. */
+/** Detects whether tracked paths were changed, created or removed, without a watcher. */
 export class ChangeTracker {
   private readonly versions = new Map<string, string | null>();
 
@@ -49,7 +48,7 @@ export class ChangeTracker {
   }
 }
 
-export interface ParsedFile<T> {
+interface ParsedFile<T> {
   path: string;
   version: string;
   /** Null when the file is unreadable or malformed. */
@@ -85,8 +84,7 @@ export class ParsedFileCache<T> {
 
   private async parseFile(path: string): Promise<T | null> {
     try {
-      const bytes = await readFile(resolveHostPath(this.host, path));
-      return await runInTimeSlice(() => this.parseBytes(bytes));
+      return await this.parseBytes(await readFile(resolveHostPath(this.host, path)));
     } catch (error) {
       logEvent(this.host, 'Skipped a Steam file', { path, cause: String(error) });
       return null;

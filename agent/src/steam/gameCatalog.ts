@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import type { Download, Game, GameList } from '@armrest/shared';
+import type { Game, GameList } from '@armrest/shared';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { findLauncherId } from './launcherId';
 import type { AccountScan } from './accountScanner';
+import { isPlayableApp } from './appTypes';
 import {
   findCover,
   formatCoverUrl,
@@ -11,9 +11,11 @@ import {
   type CoverDirectories,
   type ImageDirectory,
 } from './covers';
+import type { AppInfo } from './formats/appInfo';
 import type { Shortcut } from './formats/shortcuts';
+import { findLauncherId } from './launcherId';
 import type { LibraryScan } from './libraryScanner';
-import { mapInBatches } from './timeSlicing';
+import { mapInBatches } from './mapInBatches';
 import type { SteamPackaging, SteamRoot } from './steamRoots';
 
 const MS_PER_SECOND = 1000;
@@ -40,22 +42,35 @@ export interface GameCatalog {
   games: ReadonlyMap<number, CatalogGame>;
   /** Includes the hidden shortcuts and the agent's own, which `games` omits. */
   shortcuts: Shortcut[];
-  downloads: Download[];
+  /** The name of every installed app and shortcut, including those that `games` omits. */
+  appNames: ReadonlyMap<number, string>;
+  /** The apps in Steam's Hidden collection. */
+  hiddenAppIds: ReadonlySet<number>;
   coverDirectories: CoverDirectories;
   /** The response to `GET /v1/games`, serialized once per scan. */
   listing: { body: Uint8Array<ArrayBuffer>; etag: string };
 }
 
-export async function buildGameCatalog(host: LinuxHost, scans: RootScan[]): Promise<GameCatalog> {
+export async function buildGameCatalog(
+  host: LinuxHost,
+  scans: RootScan[],
+  appInfos: ReadonlyMap<number, AppInfo>,
+): Promise<GameCatalog> {
   const accounts = scans.flatMap((scan) => scan.accounts);
-  const downloads = scans.flatMap((scan) => scan.libraries).flatMap((library) => library.downloads);
+  const shortcuts = accounts.flatMap((account) => account.shortcuts);
+  const hiddenAppIds = new Set(accounts.flatMap((account) => account.hiddenAppIds));
+  const apps = [...scans.flatMap(listInstalledApps), ...shortcuts];
   const coverDirectories = {
     customArt: accounts.map((account) => account.customArt),
     libraryCaches: scans.map((scan) => scan.libraryCache),
   };
-  const candidates = scans.flatMap(listGames);
+  const candidates = scans
+    .flatMap(listGames)
+    .filter(({ appId }) => isPlayableApp(appId, appInfos.get(appId)) && !hiddenAppIds.has(appId));
   await setImmediate();
-  candidates.sort((first, second) => second.lastPlayedS - first.lastPlayedS);
+  candidates.sort(
+    (first, second) => second.lastPlayedS - first.lastPlayedS || first.appId - second.appId,
+  );
   await setImmediate();
   const games = indexByAppId(candidates);
   const listedGames = await mapInBatches([...games.values()], async (game) => {
@@ -65,19 +80,24 @@ export async function buildGameCatalog(host: LinuxHost, scans: RootScan[]): Prom
   return {
     roots: scans.map((scan) => scan.root),
     games,
-    shortcuts: accounts.flatMap((account) => account.shortcuts),
-    downloads: [...indexByAppId(downloads).values()],
+    shortcuts,
+    appNames: new Map(apps.map(({ appId, name }) => [appId, name])),
+    hiddenAppIds,
     coverDirectories,
     listing: await serializeListing({ games: listedGames }),
   };
 }
 
-function listGames({ root, libraries, accounts }: RootScan): CatalogGame[] {
-  const installedGames = libraries.flatMap((library) => library.installedGames);
+function listInstalledApps({ libraries }: RootScan): LibraryScan['installedApps'] {
+  return libraries.flatMap((library) => library.installedApps);
+}
+
+function listGames(scan: RootScan): CatalogGame[] {
+  const { root, accounts } = scan;
   const shortcuts = accounts
     .flatMap((account) => account.shortcuts)
     .filter(({ isHidden, commandLine }) => !isHidden && findLauncherId(commandLine) === null);
-  return [...installedGames, ...shortcuts].map(({ appId, name, lastPlayedS }) => {
+  return [...listInstalledApps(scan), ...shortcuts].map(({ appId, name, lastPlayedS }) => {
     const accountTimes = accounts.map((account) => account.lastPlayedTimes.get(appId) ?? 0);
     return {
       appId,
@@ -89,8 +109,8 @@ function listGames({ root, libraries, accounts }: RootScan): CatalogGame[] {
   });
 }
 
-/** Removes duplicates: two libraries can hold one game, and two installations one library. */
-function indexByAppId<T extends { appId: number }>(items: T[]): Map<number, T> {
+/** Removes duplicates: two libraries can hold one game, and two installations can share a library. */
+export function indexByAppId<T extends { appId: number }>(items: T[]): Map<number, T> {
   return new Map(items.map((item) => [item.appId, item]));
 }
 

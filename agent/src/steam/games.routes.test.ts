@@ -36,7 +36,7 @@ describe('GET /games', () => {
   test.each([
     [304, 'is unchanged', {}],
     [200, 'has changed', buildManifestFile(20, 'Beta')],
-  ])('answers %i to the previous ETag when the library %s', async (status, _state, files) => {
+  ])('responds with %i to the previous ETag when the library %s', async (status, _state, files) => {
     const host = createSteamHost(NATIVE_STEAM);
     const routes = createGamesRoutes(createAgentContext(host));
     const etag = String((await routes.request('/games')).headers.get('ETag'));
@@ -134,7 +134,7 @@ describe('POST /games/:appId/launch', () => {
     expect(host.runProgram).not.toHaveBeenCalled();
   });
 
-  test('answers unsupported when only the files of an uninstalled Steam remain', async () => {
+  test('responds with unsupported when only the files of an uninstalled Steam remain', async () => {
     const { post } = createClient(buildManifestFile(10, 'Alpha'));
 
     expect((await post('/games/10/launch')).body).toMatchObject({ errorCode: 'unsupported' });

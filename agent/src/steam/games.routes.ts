@@ -29,7 +29,7 @@ export function createGamesRoutes(context: AgentContext): Hono<RouteEnvironment>
   });
 
   routes.get('/downloads', async (c) => {
-    const { downloads } = await steamLibrary.readCatalog();
+    const downloads = await steamLibrary.readDownloads();
     return c.json({ downloads } satisfies DownloadList);
   });
 

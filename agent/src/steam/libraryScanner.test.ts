@@ -1,8 +1,10 @@
 import { EventEmitter, once } from 'node:events';
+import { renameSync } from 'node:fs';
 import fileSystem from 'node:fs/promises';
 import { pollUntil } from '@armrest/shared';
+import { resolveHostPath } from '../host/hostFiles';
 import { writeHostFiles } from '../testing/createTestHost';
-import { formatLibraryFolders } from '../testing/steamFiles';
+import { formatAppManifest, formatLibraryFolders, type VdfTree } from '../testing/steamFiles';
 import { buildManifestFile, createSteamHost, STEAM_ROOT } from '../testing/steamFixtures';
 import { SteamLibrary } from './steamLibrary';
 
@@ -86,4 +88,62 @@ test('lists the library directories without accessing them', async () => {
 
   expect(await library.listLibraryDirectories()).toEqual([STEAM_ROOT, NETWORK_MOUNT]);
   expect(countBlockedCalls()).toBe(0);
+});
+
+describe('during a download in a library of 100 games', () => {
+  const DOWNLOAD_FIELDS = { StateFlags: 1026, BytesToDownload: 900 };
+  const INSTALLED_APP_IDS = Array.from({ length: 100 }, (_value, index) => 100 + index);
+
+  async function createScannedLibrary() {
+    const manifests = INSTALLED_APP_IDS.flatMap((appId) =>
+      Object.entries(buildManifestFile(appId, 'Game')),
+    );
+    const host = createSteamHost({
+      ...Object.fromEntries(manifests),
+      ...buildManifestFile(500, 'Game', DOWNLOAD_FIELDS),
+    });
+    const library = new SteamLibrary(host);
+    const replaceManifest = (appId: number, fields: VdfTree) => {
+      const path = `${STEAM_ROOT}/steamapps/appmanifest_${appId}.acf`;
+      writeHostFiles(host, { [`${path}.tmp`]: formatAppManifest(appId, 'Game', fields) });
+      renameSync(resolveHostPath(host, `${path}.tmp`), resolveHostPath(host, path));
+    };
+    return { library, replaceManifest, catalog: await library.readCatalog() };
+  }
+
+  test('reports new progress without rebuilding the catalog', async () => {
+    const { library, replaceManifest, catalog } = await createScannedLibrary();
+
+    replaceManifest(500, { ...DOWNLOAD_FIELDS, BytesDownloaded: 300 });
+
+    expect(await library.readDownloads()).toMatchObject([{ appId: 500, downloadedBytes: 300 }]);
+    expect(await library.readCatalog()).toBe(catalog);
+  });
+
+  test('checks only the 16 tracked manifests after a progress write', async () => {
+    const { library, replaceManifest } = await createScannedLibrary();
+    replaceManifest(500, { ...DOWNLOAD_FIELDS, BytesDownloaded: 300 });
+    const readStats = jest.spyOn(fileSystem, 'stat');
+
+    await library.readDownloads();
+
+    expect(readStats.mock.calls.filter(([path]) => String(path).endsWith('.acf'))).toHaveLength(16);
+  });
+
+  test('notices an update of a game whose manifest is not tracked', async () => {
+    const { library, replaceManifest } = await createScannedLibrary();
+
+    replaceManifest(199, { StateFlags: 1030 });
+
+    expect(await library.readDownloads()).toMatchObject([{ appId: 199 }, { appId: 500 }]);
+  });
+
+  test('notices a game that is installed together with a progress write', async () => {
+    const { library, replaceManifest } = await createScannedLibrary();
+
+    replaceManifest(500, { ...DOWNLOAD_FIELDS, BytesDownloaded: 300 });
+    replaceManifest(600, {});
+
+    expect((await library.readCatalog()).games.has(600)).toBe(true);
+  });
 });

@@ -1,117 +1,197 @@
+import { isDeepStrictEqual } from 'node:util';
 import { raceWithTimeout, TimeoutError, type Download } from '@armrest/shared';
 import { listHostDirectory } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
-import { ChangeTracker, ParsedFileCache, readFileStats, type ParsedFile } from './fileVersions';
+import { TOOL_APP_IDS } from './appTypes';
+import { ParsedFileCache, readFileStats, readFileVersion } from './fileVersions';
+import { findPathIgnoringCase } from './findPathIgnoringCase';
 import { parseAppManifest, type AppManifest } from './formats/appManifest';
-import { mapInBatches } from './timeSlicing';
-import { TOOL_APP_IDS } from './steamTools';
+import { mapInBatches } from './mapInBatches';
 
-const MANIFEST_NAME_PATTERN = /^appmanifest_\d+\.acf$/;
+const MANIFEST_NAME_PATTERN = /^appmanifest_\d+\.acf$/i;
 const FILESYSTEM_TIMEOUT_MS = 1500;
-// Tracking a file costs a system call per listing. The background rescan checks the others.
+// Each tracked manifest costs one system call per request. The background rescan checks the others.
 const MAX_TRACKED_MANIFESTS = 16;
 
+type InstalledApp = Pick<AppManifest, 'appId' | 'name' | 'lastPlayedS'>;
+
 export interface LibraryScan {
-  installedGames: AppManifest[];
-  downloads: Download[];
+  installedApps: InstalledApp[];
+  /** Also updates the downloads, whose progress does not count as a change. */
   hasChanged: () => Promise<boolean>;
+  /** Lists the downloads as of the last call of `hasChanged`. */
+  listDownloads: () => Download[];
+}
+
+interface ManifestFile {
+  version: string;
+  /** Null for a malformed file and for a tool, such as Proton or a runtime. */
+  manifest: AppManifest | null;
+  /** Steam is expected to rewrite the manifest of a download, and one that it left truncated. */
+  isUnfinished: boolean;
 }
 
 /** Reads one Steam library, which may be on a slow, hung or unmounted filesystem. */
 export class LibraryScanner {
-  private readonly appsDirectory: string;
-  private readonly manifests: ParsedFileCache<AppManifest>;
-  private lastInstalledGames: AppManifest[] = [];
+  private readonly manifestCache: ParsedFileCache<AppManifest>;
+  private readonly filesByName = new Map<string, ManifestFile>();
+  private trackedNames: string[] = [];
+  /** The entries of `steamapps/downloading` that are app ids. */
+  private stagedAppIds: number[] = [];
+  private directoryVersion: string | null = null;
+  /** Increases when an app is installed, removed, renamed or played. */
+  private revision = 0;
   private blockedOperationCount = 0;
 
   constructor(
     private readonly host: LinuxHost,
-    libraryDirectory: string,
+    private readonly libraryDirectory: string,
   ) {
-    this.appsDirectory = `${libraryDirectory}/steamapps`;
-    this.manifests = new ParsedFileCache(host, parseAppManifest);
+    this.manifestCache = new ParsedFileCache(host, parseAppManifest);
   }
 
-  /** While the filesystem does not respond, resolves to the games of the last complete scan. */
+  /** Checks every manifest. While the filesystem does not respond, resolves to the known apps. */
   async scanLibrary(): Promise<LibraryScan> {
-    try {
-      const scan = await this.scanManifests();
-      this.lastInstalledGames = scan.installedGames;
-      return scan;
-    } catch (error) {
-      if (!(error instanceof TimeoutError)) throw error;
-      logEvent(this.host, 'Steam library does not respond', { path: this.appsDirectory });
-      return {
-        installedGames: this.lastInstalledGames,
-        downloads: [],
-        hasChanged: () => Promise.resolve(this.blockedOperationCount === 0),
-      };
-    }
-  }
-
-  private async scanManifests(): Promise<LibraryScan> {
-    const { host, appsDirectory } = this;
-    const stagingDirectory = `${appsDirectory}/downloading`;
-    const tracker = new ChangeTracker(host);
-    await this.runWithTimeout(() => tracker.trackPath(appsDirectory));
-    await this.runWithTimeout(() => tracker.trackPath(stagingDirectory));
-    const entryNames = await this.runWithTimeout(() => listHostDirectory(host, appsDirectory));
-    const stagedNames = await this.runWithTimeout(() => listHostDirectory(host, stagingDirectory));
-    const results = await mapInBatches(
-      entryNames.filter((name) => MANIFEST_NAME_PATTERN.test(name)),
-      (name) => this.runWithTimeout(() => this.readGameManifest(name)),
-    );
-
-    const files = results.filter((file) => file !== null);
-    // An unfinished manifest is the most likely to be rewritten.
-    const unfinishedFiles = files.filter(({ content }) => !content?.isInstalled || content.update);
-    for (const file of [...unfinishedFiles, ...files].slice(0, MAX_TRACKED_MANIFESTS)) {
-      tracker.trackVersion(file);
-    }
-    const manifests = files.map(({ content }) => content).filter((content) => content !== null);
+    const isComplete = await this.updateUnlessBlocked('all');
+    const { revision } = this;
+    const hasChanged = async () => {
+      if (!isComplete) return this.blockedOperationCount === 0;
+      await this.updateUnlessBlocked('changed');
+      return this.revision !== revision;
+    };
     return {
-      installedGames: manifests.filter(({ isInstalled }) => isInstalled),
-      downloads: manifests.flatMap((manifest) => describeDownload(manifest, stagedNames) ?? []),
-      hasChanged: () => this.runWithTimeout(() => tracker.hasChanged()).catch(() => false),
+      installedApps: [...this.filesByName.values()].flatMap((file) => getInstalledApp(file) ?? []),
+      hasChanged,
+      listDownloads: () => this.listDownloads(),
     };
   }
 
-  /** Resolves to null for a tool, such as Proton or a runtime. */
-  private async readGameManifest(fileName: string): Promise<ParsedFile<AppManifest> | null> {
-    const file = await this.manifests.readFile(`${this.appsDirectory}/${fileName}`);
-    if (!file?.content) return file;
+  private listDownloads(): Download[] {
+    const downloads: Download[] = [];
+    if (this.blockedOperationCount > 0) return downloads;
 
-    const { appId, installDirectory } = file.content;
-    const toolManifestPath = `${this.appsDirectory}/common/${installDirectory}/toolmanifest.vdf`;
-    const isTool = TOOL_APP_IDS.has(appId) || (await readFileStats(this.host, toolManifestPath));
-    return isTool ? null : file;
+    for (const { manifest } of this.filesByName.values()) {
+      if (!manifest?.update) continue;
+      const { appId, name } = manifest;
+      const { isPaused, ...progress } = manifest.update;
+      // A queued download has the same state flags as an active one, but no staging directory.
+      const activeState = this.stagedAppIds.includes(appId) ? 'downloading' : 'queued';
+      downloads.push({ appId, name, state: isPaused ? 'paused' : activeState, ...progress });
+    }
+    return downloads;
   }
 
-  /** A call on a hung mount occupies a pool thread, so none is started until the last returns. */
-  private async runWithTimeout<T>(startOperation: () => Promise<T>): Promise<T> {
-    if (this.blockedOperationCount > 0) {
-      throw new TimeoutError(`An earlier read is still blocked: path=${this.appsDirectory}`);
+  /** Resolves to false when the filesystem does not respond. */
+  private async updateUnlessBlocked(scope: 'all' | 'changed'): Promise<boolean> {
+    if (this.blockedOperationCount > 0) return false;
+    try {
+      await this.updateManifests(scope);
+      return true;
+    } catch (error) {
+      if (!(error instanceof TimeoutError)) throw error;
+      logEvent(this.host, 'Steam library does not respond', { path: this.libraryDirectory });
+      return false;
     }
-    const operation = startOperation();
+  }
+
+  private async updateManifests(scope: 'all' | 'changed'): Promise<void> {
+    const { path, version, stagedAppIds } = await this.runWithTimeout(this.readAppsDirectory());
+    this.stagedAppIds = stagedAppIds;
+    const stagedNames = stagedAppIds.map((appId) => `appmanifest_${appId}.acf`);
+    const hasTrackedChange = await this.updateFiles(path, [...stagedNames, ...this.trackedNames]);
+    if (scope === 'changed' && version === this.directoryVersion) return;
+
+    const entryNames = await this.runWithTimeout(listHostDirectory(this.host, path));
+    const changedNames = this.listAddedAndRemovedNames(entryNames);
+    // Replacing a manifest by a rename changes the directory too. When no tracked, added or removed
+    // manifest accounts for that change, any manifest can be the one that was replaced.
+    if (scope === 'all' || (!hasTrackedChange && changedNames.length === 0)) {
+      await this.updateFiles(path, [...this.filesByName.keys()]);
+    }
+    await this.updateFiles(path, changedNames);
+    this.directoryVersion = version;
+  }
+
+  private async readAppsDirectory() {
+    const defaultPath = `${this.libraryDirectory}/steamapps`;
+    const path = (await findPathIgnoringCase(this.host, defaultPath)) ?? defaultPath;
+    const version = await readFileVersion(this.host, path);
+    const stagingNames = await listHostDirectory(this.host, `${path}/downloading`);
+    return { path, version, stagedAppIds: stagingNames.map(Number).filter(Number.isInteger) };
+  }
+
+  private listAddedAndRemovedNames(entryNames: string[]): string[] {
+    const unknownNames = entryNames.filter((name) => !this.filesByName.has(name));
+    const addedNames = unknownNames.filter((name) => MANIFEST_NAME_PATTERN.test(name));
+    if (entryNames.length - unknownNames.length === this.filesByName.size) return addedNames;
+
+    const presentNames = new Set(entryNames);
+    const removedNames = [...this.filesByName.keys()].filter((name) => !presentNames.has(name));
+    return [...addedNames, ...removedNames];
+  }
+
+  /** Resolves to true when any of the files has changed. */
+  private async updateFiles(appsDirectory: string, fileNames: string[]): Promise<boolean> {
+    const results = await mapInBatches([...new Set(fileNames)], (fileName) =>
+      this.runWithTimeout(this.updateFile(appsDirectory, fileName)),
+    );
+    return results.includes(true);
+  }
+
+  private async updateFile(appsDirectory: string, fileName: string): Promise<boolean> {
+    const file = await this.readManifestFile(appsDirectory, fileName);
+    const previousFile = this.filesByName.get(fileName);
+    if (file === previousFile) return false;
+
+    if (!isDeepStrictEqual(getInstalledApp(file), getInstalledApp(previousFile)))
+      this.revision += 1;
+    const trackedNames = this.trackedNames.filter((name) => name !== fileName);
+    if (file) {
+      this.filesByName.set(fileName, file);
+      if (file.isUnfinished) trackedNames.unshift(fileName);
+      else trackedNames.push(fileName);
+    } else {
+      this.filesByName.delete(fileName);
+    }
+    this.trackedNames = trackedNames.slice(0, MAX_TRACKED_MANIFESTS);
+    return true;
+  }
+
+  private async readManifestFile(
+    appsDirectory: string,
+    fileName: string,
+  ): Promise<ManifestFile | undefined> {
+    const parsedFile = await this.manifestCache.readFile(`${appsDirectory}/${fileName}`);
+    if (!parsedFile) return undefined;
+
+    const { version, content: manifest } = parsedFile;
+    const knownFile = this.filesByName.get(fileName);
+    if (knownFile?.version === version) return knownFile;
+    if (!manifest) return { version, manifest, isUnfinished: true };
+
+    const { appId, installDirectory, isInstalled, update } = manifest;
+    const toolManifestPath = `${appsDirectory}/common/${installDirectory}/toolmanifest.vdf`;
+    const isTool = TOOL_APP_IDS.has(appId) || (await readFileStats(this.host, toolManifestPath));
+    const isUnfinished = !isInstalled || update !== null;
+    return { version, manifest: isTool ? null : manifest, isUnfinished };
+  }
+
+  /** A call on a hung mount occupies a pool thread, so no update starts until it has returned. */
+  private async runWithTimeout<T>(operation: Promise<T>): Promise<T> {
     try {
       return await raceWithTimeout(operation, FILESYSTEM_TIMEOUT_MS, 'Steam library read');
     } catch (error) {
+      const handleReturn = () => (this.blockedOperationCount -= 1);
       this.blockedOperationCount += 1;
-      void operation.catch(() => undefined).then(() => (this.blockedOperationCount -= 1));
+      operation.then(handleReturn, handleReturn);
       throw error;
     }
   }
 }
 
-function describeDownload(
-  { appId, name, update }: AppManifest,
-  stagedNames: string[],
-): Download | null {
-  if (!update) return null;
-
-  const { isPaused, downloadedBytes, totalBytes } = update;
-  // The manifest's flags are the same while queued; only a begun transfer has a staging directory.
-  const activeState = stagedNames.includes(String(appId)) ? 'downloading' : 'queued';
-  return { appId, name, state: isPaused ? 'paused' : activeState, downloadedBytes, totalBytes };
+function getInstalledApp(file: ManifestFile | undefined): InstalledApp | null {
+  if (!file?.manifest?.isInstalled) return null;
+  const { appId, name, lastPlayedS } = file.manifest;
+  return { appId, name, lastPlayedS };
 }

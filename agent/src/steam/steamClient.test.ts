@@ -32,3 +32,18 @@ test('starts no Steam while Game Mode is starting its own', async () => {
   await expect(result).rejects.toThrow('Game Mode has not started Steam yet');
   expect(host.runProgram).not.toHaveBeenCalled();
 });
+
+test.each([
+  ['bazzite-steam', 'closed', {}],
+  ['steam', 'running', buildProcessFiles({ processId: 5, name: 'steam' })],
+])('runs %s on Bazzite when Steam is %s', async (program, _state, processFiles) => {
+  const host = createTestHost({
+    '/usr/bin/steam': '',
+    '/usr/bin/bazzite-steam': '',
+    ...processFiles,
+  });
+
+  await runSteam(createAgentContext(host), 'steam://open/games', {});
+
+  expect(listLaunchedCommands(host)).toEqual([[program, 'steam://open/games']]);
+});

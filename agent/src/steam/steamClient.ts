@@ -14,7 +14,8 @@ import type { SteamPackaging } from './steamRoots';
 
 const STEAM_PROCESS_NAME = 'steam';
 const STEAM_FLATPAK_ID = 'com.valvesoftware.Steam';
-const STEAM_SNAP_PATH = '/snap/bin/steam';
+// Fedora and Arch Linux have no `/snap`.
+const STEAM_SNAP_PATHS = ['/snap/bin/steam', '/var/lib/snapd/snap/bin/steam'];
 
 const COMMAND_IDS: Record<SteamPackaging, CommandId> = {
   native: 'runNativeSteam',
@@ -69,14 +70,25 @@ export async function runSteam(
     throw new ApiError('command_failed', 'Game Mode has not started Steam yet');
   }
   const values = { argument };
-  await launchInDisplaySession(context, COMMAND_IDS[packaging], { ...options, values });
+  await launchInDisplaySession(context, selectCommandId(context, packaging), {
+    ...options,
+    values,
+  });
+}
+
+/** On Bazzite's deck images, a Steam that starts without the wrapper changes its update branch. */
+function selectCommandId(context: AgentContext, packaging: SteamPackaging): CommandId {
+  const hasWrapper = packaging === 'native' && isProgramInstalled(context.host, 'bazzite-steam');
+  return hasWrapper && !isSteamRunning(context) ? 'runBazziteSteam' : COMMAND_IDS[packaging];
 }
 
 function listInstalledPackagings(host: LinuxHost): SteamPackaging[] {
   const packagings: SteamPackaging[] = [];
   if (isProgramInstalled(host, 'steam')) packagings.push('native');
   if (isFlatpakInstalled(host, STEAM_FLATPAK_ID)) packagings.push('flatpak');
-  if (existsSync(resolveHostPath(host, STEAM_SNAP_PATH))) packagings.push('snap');
+  if (STEAM_SNAP_PATHS.some((path) => existsSync(resolveHostPath(host, path)))) {
+    packagings.push('snap');
+  }
   return packagings;
 }
 

@@ -3,7 +3,11 @@ import { pollUntil } from '@armrest/shared';
 import { resolveHostPath } from '../host/hostFiles';
 import { writeHostFiles } from '../testing/createTestHost';
 import {
+  buildAppInfoShards,
+  encodeAppInfo,
   encodeShortcuts,
+  formatAppManifest,
+  formatCloudStorage,
   formatLibraryFolders,
   formatLocalConfig,
   formatTextVdf,
@@ -22,6 +26,14 @@ const TWO_LIBRARIES = {
   [`${STEAM_ROOT}/steamapps/libraryfolders.vdf`]: formatLibraryFolders([STEAM_ROOT, SD_CARD]),
   ...buildManifestFile(10, 'Alpha'),
 };
+const FLATPAK_HOME = '/home/deck/.var/app/com.valvesoftware.Steam';
+const TYPED_APPS = [
+  { appId: 10, name: 'Alpha', type: 'game' },
+  { appId: 20, name: 'Beta Demo', type: 'Demo' },
+  { appId: 30, name: 'Alpha Soundtrack', type: 'Music' },
+  { appId: 40, name: 'Alpha Dedicated Server', type: 'Tool' },
+  { appId: 250820, name: 'SteamVR', type: 'Tool' },
+];
 
 function createLibrary(files: Parameters<typeof createSteamHost>[0]) {
   const host = createSteamHost(files);
@@ -36,11 +48,88 @@ describe('discovery', () => {
     '.local/share/Steam',
     '.steam/debian-installation',
     '.var/app/com.valvesoftware.Steam/.local/share/Steam',
+    '.var/app/com.valvesoftware.Steam/data/Steam',
     'snap/steam/common/.local/share/Steam',
+    'snap/steam/common/.steam/root',
+    '.snap/data/steam/common/.local/share/Steam',
   ])('finds the games below ~/%s', async (directory) => {
     const { listNames } = createLibrary(
       buildManifestFile(10, 'Alpha', {}, `/home/deck/${directory}`),
     );
+
+    expect(await listNames()).toEqual(['Alpha']);
+  });
+
+  test.each([`${SD_CARD}/SteamApps`, `${SD_CARD.toLowerCase()}/steamapps`])(
+    'finds the games of a library that is spelled %s',
+    async (directory) => {
+      const { listNames } = createLibrary({
+        ...TWO_LIBRARIES,
+        [`${directory}/appmanifest_20.acf`]: formatAppManifest(20, 'Beta'),
+      });
+
+      expect(await listNames()).toEqual(['Alpha', 'Beta']);
+    },
+  );
+
+  test.each(['SteamApps', 'config'])('reads the library list from %s', async (directory) => {
+    const { listNames } = createLibrary({
+      [`${STEAM_ROOT}/${directory}/libraryfolders.vdf`]: formatLibraryFolders([
+        STEAM_ROOT,
+        SD_CARD,
+      ]),
+      ...buildManifestFile(20, 'Beta', {}, SD_CARD),
+    });
+
+    expect(await listNames()).toEqual(['Beta']);
+  });
+
+  test.each([`${FLATPAK_HOME}/Games`, '/home/deck/Games'])(
+    "finds the Flatpak's library ~/Games at %s",
+    async (directory) => {
+      const { listNames } = createLibrary({
+        [`${FLATPAK_HOME}/.local/share/Steam/steamapps/libraryfolders.vdf`]: formatLibraryFolders([
+          STEAM_ROOT,
+          '/home/deck/Games',
+        ]),
+        ...buildManifestFile(20, 'Beta', {}, directory),
+      });
+
+      expect(await listNames()).toEqual(['Beta']);
+    },
+  );
+
+  test("takes the name from an old manifest's UserConfig", async () => {
+    const files = buildManifestFile(10, '', { installdir: 'alpha', UserConfig: { name: 'Alpha' } });
+
+    expect(await createLibrary(files).listNames()).toEqual(['Alpha']);
+  });
+
+  test.each([
+    ['one file', { [`${STEAM_ROOT}/appcache/appinfo.vdf`]: encodeAppInfo(TYPED_APPS) }],
+    ['shards', buildAppInfoShards(STEAM_ROOT, TYPED_APPS)],
+  ])('omits soundtracks and tools by their type in app info of %s', async (_format, files) => {
+    const manifests = TYPED_APPS.flatMap(({ appId, name }) =>
+      Object.entries(buildManifestFile(appId, name)),
+    );
+    const { listNames } = createLibrary({ ...Object.fromEntries(manifests), ...files });
+
+    expect(await listNames()).toEqual(['Alpha', 'Beta Demo']);
+  });
+
+  test('omits a game once it is in the Hidden collection', async () => {
+    const { host, listNames } = createLibrary({
+      ...TWO_LIBRARIES,
+      ...buildManifestFile(20, 'Beta'),
+    });
+    await listNames();
+
+    writeHostFiles(host, {
+      [`${ACCOUNT_CONFIG}/cloudstorage/cloud-storage-namespace-1.json`]: formatCloudStorage({
+        favorite: [10],
+        hidden: [20],
+      }),
+    });
 
     expect(await listNames()).toEqual(['Alpha']);
   });

@@ -1,19 +1,19 @@
+import { isDeepStrictEqual } from 'node:util';
+import { createCallDeduplicator, type Download } from '@armrest/shared';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
 import { AccountScanner } from './accountScanner';
 import { AppInfoCache } from './appInfoCache';
+import { isPlayableApp } from './appTypes';
 import { findCover, formatCoverUrl, readImageDirectory, type Cover } from './covers';
-import { ChangeTracker, ParsedFileCache } from './fileVersions';
-import type { AppInfo } from './formats/appInfo';
-import { parseLibraryFolders } from './formats/libraryFolders';
-import { buildGameCatalog, type GameCatalog, type RootScan } from './gameCatalog';
-import { LibraryScanner } from './libraryScanner';
-import { mapInBatches } from './timeSlicing';
-import { findSteamRoots, listRootCandidates, type SteamRoot } from './steamRoots';
-import { TOOL_APP_IDS } from './steamTools';
+import { ChangeTracker } from './fileVersions';
+import { buildGameCatalog, indexByAppId, type GameCatalog, type RootScan } from './gameCatalog';
+import { LibraryListReader } from './libraryListReader';
+import { LibraryScanner, type LibraryScan } from './libraryScanner';
+import { mapInBatches } from './mapInBatches';
+import { findSteamRoots, type SteamRoot } from './steamRoots';
 
-const LIBRARY_FOLDERS_PATH = 'steamapps/libraryfolders.vdf';
-// Tracking a file costs a system call per listing, so it is limited to the most recent games.
+// Each tracked cover costs one system call per request, so only the most recent games have one.
 const MAX_TRACKED_COVERS = 12;
 const RESCAN_INTERVAL_MS = 30_000;
 
@@ -22,28 +22,33 @@ interface AppDescription {
   name: string | null;
   coverUrl: string | null;
   isInstalled: boolean;
-  isTool: boolean;
+  /** False for a hidden game, and for a tool, a soundtrack or another app that is not played. */
+  isListed: boolean;
 }
+
+type AppAppearance = Pick<AppDescription, 'name' | 'coverUrl'>;
 
 interface CatalogSnapshot {
   catalog: GameCatalog;
   scannedAtMs: number;
-  sources: { hasChanged: () => Promise<boolean> }[];
+  tracker: ChangeTracker;
+  libraries: LibraryScan[];
 }
 
-/** The box's games, cached. It reads files only when asked, and has no watcher or timer. */
+/** The box's games, cached. It reads files only when called, and has no watcher or timer. */
 export class SteamLibrary {
-  private readonly libraryFolders: ParsedFileCache<string[]>;
-  private readonly libraryScanners = new Map<string, LibraryScanner>();
+  private readonly libraryListReader: LibraryListReader;
   private readonly accountScanner: AccountScanner;
   private readonly appInfoCache: AppInfoCache;
+  private readonly scannersByDirectory = new Map<string, LibraryScanner>();
+  private readonly unlistedRunningApps = new Map<number, AppAppearance | undefined>();
+  private readonly startOrJoinScan = createCallDeduplicator<'scan', CatalogSnapshot>();
   private roots: SteamRoot[] = [];
   private snapshot: CatalogSnapshot | null = null;
-  private pendingScan: Promise<GameCatalog> | null = null;
-  private runningApp: AppDescription | null = null;
+  private startedScanCount = 0;
 
   constructor(private readonly host: LinuxHost) {
-    this.libraryFolders = new ParsedFileCache(host, parseLibraryFolders);
+    this.libraryListReader = new LibraryListReader(host);
     this.accountScanner = new AccountScanner(host);
     this.appInfoCache = new AppInfoCache(host);
   }
@@ -51,7 +56,9 @@ export class SteamLibrary {
   /** Lists the configured libraries without accessing them, so one may be unmounted. */
   async listLibraryDirectories(): Promise<string[]> {
     if (this.roots.length === 0) this.roots = await findSteamRoots(this.host);
-    const directories = await Promise.all(this.roots.map((root) => this.listRootLibraries(root)));
+    const directories = await Promise.all(
+      this.roots.map((root) => this.libraryListReader.listDirectories(root)),
+    );
     return [...new Set(directories.flat())];
   }
 
@@ -60,20 +67,23 @@ export class SteamLibrary {
    * catalog is returned at once and rescanned in the background, for the untracked files.
    */
   async readCatalog(): Promise<GameCatalog> {
-    const { snapshot } = this;
-    if (snapshot && !(await hasSnapshotChanged(snapshot))) {
-      if (Math.abs(this.host.getTimeMs() - snapshot.scannedAtMs) >= RESCAN_INTERVAL_MS) {
-        this.startScan().catch((error: unknown) => {
-          logEvent(this.host, 'Steam library rescan failed', { cause: String(error) });
-        });
-      }
-      return snapshot.catalog;
+    const { catalog, scannedAtMs } = await this.revalidateSnapshot();
+    if (Math.abs(this.host.getTimeMs() - scannedAtMs) >= RESCAN_INTERVAL_MS) {
+      this.startScan().catch((error: unknown) => {
+        logEvent(this.host, 'Steam library rescan failed', { cause: String(error) });
+      });
     }
-    if (!this.pendingScan) return this.startScan();
+    return catalog;
+  }
 
-    // That scan may have passed the changed path already.
-    await this.pendingScan;
-    return this.readCatalog();
+  /** The app polls this during a download, so it starts no background rescan. */
+  async readDownloads(): Promise<Download[]> {
+    const { catalog, libraries } = await this.revalidateSnapshot();
+    const downloads = libraries
+      .flatMap((library) => library.listDownloads())
+      .filter(({ appId }) => !catalog.hiddenAppIds.has(appId))
+      .sort((first, second) => first.appId - second.appId);
+    return [...indexByAppId(downloads).values()];
   }
 
   /** Finds the cover of any app, installed or not. */
@@ -84,61 +94,72 @@ export class SteamLibrary {
   }
 
   async describeApps(appIds: readonly number[]): Promise<AppDescription[]> {
-    const catalog = await this.readCatalog();
-    const unnamedAppIds = appIds.filter((appId) => findName(catalog, appId) === undefined);
-    const entries = await this.appInfoCache.readEntries(catalog.roots, unnamedAppIds);
-    return mapInBatches(appIds, (appId) => this.describeApp(catalog, appId, entries.get(appId)));
-  }
-
-  /** Remembers its last result until the next scan, because each telemetry poll calls it. */
-  async describeRunningApp(appId: number): Promise<AppDescription | null> {
-    if (this.runningApp?.appId !== appId) {
-      this.runningApp = (await this.describeApps([appId]))[0] ?? null;
-    }
-    return this.runningApp;
-  }
-
-  private async describeApp(
-    catalog: GameCatalog,
-    appId: number,
-    appInfo?: AppInfo,
-  ): Promise<AppDescription> {
-    return {
+    const { roots, games, appNames, hiddenAppIds, coverDirectories } = await this.readCatalog();
+    const appInfos = await this.appInfoCache.readEntries(roots, appIds);
+    return mapInBatches(appIds, async (appId) => ({
       appId,
-      name: findName(catalog, appId) ?? (appInfo?.name || null),
-      coverUrl: formatCoverUrl(appId, await findCover(this.host, catalog.coverDirectories, appId)),
-      isInstalled: catalog.games.has(appId),
-      isTool: TOOL_APP_IDS.has(appId) || appInfo?.isTool === true,
-    };
+      name: appNames.get(appId) ?? (appInfos.get(appId)?.name || null),
+      coverUrl: formatCoverUrl(appId, await findCover(this.host, coverDirectories, appId)),
+      isInstalled: games.has(appId),
+      isListed: isPlayableApp(appId, appInfos.get(appId)) && !hiddenAppIds.has(appId),
+    }));
   }
 
-  private startScan(): Promise<GameCatalog> {
-    this.pendingScan ??= this.scanRoots().finally(() => (this.pendingScan = null));
-    return this.pendingScan;
+  /** Each telemetry poll calls this, so it reads files at most once per app and scan. */
+  async describeRunningApp(appId: number): Promise<AppAppearance | undefined> {
+    const game = this.snapshot?.catalog.games.get(appId);
+    if (game) return { name: game.name, coverUrl: formatCoverUrl(appId, game.cover) };
+
+    const app = this.unlistedRunningApps.get(appId) ?? (await this.describeApps([appId]))[0];
+    this.unlistedRunningApps.set(appId, app);
+    return app;
   }
 
-  private async scanRoots(): Promise<GameCatalog> {
-    const tracker = new ChangeTracker(this.host);
-    for (const { directory } of listRootCandidates(this.host)) {
-      await tracker.trackPath(`${directory}/steamapps`);
-    }
-    this.roots = await findSteamRoots(this.host);
-    const scans = await Promise.all(this.roots.map((root) => this.scanRoot(root, tracker)));
-    const catalog = await buildGameCatalog(this.host, scans);
+  private async revalidateSnapshot(): Promise<CatalogSnapshot> {
+    const { snapshot, startedScanCount } = this;
+    if (snapshot && !(await this.hasSnapshotChanged(snapshot))) return snapshot;
+
+    const newSnapshot = await this.startScan();
+    // A scan that started before this call may have read the changed path before the change.
+    return this.startedScanCount > startedScanCount ? newSnapshot : this.revalidateSnapshot();
+  }
+
+  private async hasSnapshotChanged({ catalog, tracker, libraries }: CatalogSnapshot) {
+    const results = await Promise.all([
+      findSteamRoots(this.host).then((roots) => !isDeepStrictEqual(roots, catalog.roots)),
+      tracker.hasChanged(),
+      ...libraries.map((library) => library.hasChanged()),
+    ]);
+    return results.includes(true);
+  }
+
+  private startScan(): Promise<CatalogSnapshot> {
+    return this.startOrJoinScan('scan', () => this.scanRoots());
+  }
+
+  private async scanRoots(): Promise<CatalogSnapshot> {
+    const { host } = this;
+    this.startedScanCount += 1;
+    const roots = await findSteamRoots(host);
+    this.roots = roots;
+    const tracker = new ChangeTracker(host);
+    const scans = await Promise.all(roots.map((root) => this.scanRoot(root, tracker)));
+    const libraries = scans.flatMap((scan) => scan.libraries);
+    const appIds = libraries.flatMap(({ installedApps }) => installedApps.map((app) => app.appId));
+    const appInfos = await this.appInfoCache.readEntries(roots, appIds);
+    const catalog = await buildGameCatalog(host, scans, appInfos);
     for (const { cover } of [...catalog.games.values()].slice(0, MAX_TRACKED_COVERS)) {
       if (cover) tracker.trackVersion(cover);
     }
-    const sources = [tracker, ...scans.flatMap((scan) => scan.libraries)];
-    this.snapshot = { catalog, scannedAtMs: this.host.getTimeMs(), sources };
-    this.runningApp = null;
-    return catalog;
+    this.snapshot = { catalog, scannedAtMs: host.getTimeMs(), tracker, libraries };
+    this.unlistedRunningApps.clear();
+    return this.snapshot;
   }
 
   private async scanRoot(root: SteamRoot, tracker: ChangeTracker): Promise<RootScan> {
     const cacheDirectory = `${root.directory}/appcache/librarycache`;
     await tracker.trackPath(cacheDirectory);
-    await tracker.trackPath(`${root.directory}/${LIBRARY_FOLDERS_PATH}`);
-    const directories = await this.listRootLibraries(root);
+    const directories = await this.libraryListReader.listDirectories(root, tracker);
     const libraries = await Promise.all(
       directories.map((directory) => this.getLibraryScanner(directory).scanLibrary()),
     );
@@ -147,24 +168,10 @@ export class SteamLibrary {
     return { root, libraries, accounts, libraryCache };
   }
 
-  private async listRootLibraries({ directory }: SteamRoot): Promise<string[]> {
-    const directories = await this.libraryFolders.readContent(
-      `${directory}/${LIBRARY_FOLDERS_PATH}`,
-    );
-    return [directory, ...(directories ?? [])];
-  }
-
   private getLibraryScanner(directory: string): LibraryScanner {
-    const scanner = this.libraryScanners.get(directory) ?? new LibraryScanner(this.host, directory);
-    this.libraryScanners.set(directory, scanner);
+    const scanner =
+      this.scannersByDirectory.get(directory) ?? new LibraryScanner(this.host, directory);
+    this.scannersByDirectory.set(directory, scanner);
     return scanner;
   }
-}
-
-async function hasSnapshotChanged({ sources }: CatalogSnapshot): Promise<boolean> {
-  return (await Promise.all(sources.map((source) => source.hasChanged()))).includes(true);
-}
-
-function findName({ games, shortcuts }: GameCatalog, appId: number): string | undefined {
-  return (games.get(appId) ?? shortcuts.find((shortcut) => shortcut.appId === appId))?.name;
 }

@@ -1,5 +1,5 @@
 import type { LinuxHost } from '../host/linuxHost.types';
-import { readFileVersion } from './fileVersions';
+import { readFileStats } from './fileVersions';
 
 export type SteamPackaging = 'native' | 'flatpak' | 'snap';
 
@@ -9,30 +9,31 @@ export interface SteamRoot {
   packaging: SteamPackaging;
 }
 
+/** The Steam Flatpak sees this directory, which is relative to the user's home, as its home. */
+export const FLATPAK_HOME_PATH = '.var/app/com.valvesoftware.Steam';
+
 const ROOTS_BELOW_HOME: readonly SteamRoot[] = [
   { directory: '.local/share/Steam', packaging: 'native' },
   { directory: '.steam/debian-installation', packaging: 'native' },
+  // These two links also lead to a Steam that was moved or installed below `$XDG_DATA_HOME`.
   { directory: '.steam/steam', packaging: 'native' },
   { directory: '.steam/root', packaging: 'native' },
-  { directory: '.var/app/com.valvesoftware.Steam/.local/share/Steam', packaging: 'flatpak' },
+  { directory: `${FLATPAK_HOME_PATH}/.local/share/Steam`, packaging: 'flatpak' },
+  { directory: `${FLATPAK_HOME_PATH}/data/Steam`, packaging: 'flatpak' },
   { directory: 'snap/steam/common/.local/share/Steam', packaging: 'snap' },
+  { directory: 'snap/steam/common/.steam/root', packaging: 'snap' },
+  // snapd uses this directory when `experimental.hidden-snap-folder` is set.
+  { directory: '.snap/data/steam/common/.local/share/Steam', packaging: 'snap' },
 ];
 
-export function listRootCandidates(host: LinuxHost): SteamRoot[] {
-  return ROOTS_BELOW_HOME.map(({ directory, packaging }) => ({
-    directory: `${host.homeDirectory}/${directory}`,
-    packaging,
-  }));
-}
-
+/** Lists each installation once, although several symbolic links can lead to it. */
 export async function findSteamRoots(host: LinuxHost): Promise<SteamRoot[]> {
-  const candidates = listRootCandidates(host);
-  const versions = await Promise.all(
-    candidates.map(({ directory }) => readFileVersion(host, directory)),
-  );
-  // Symbolic links to one directory share its version.
-  return candidates.filter((_candidate, index) => {
-    const version = versions[index];
-    return version && versions.indexOf(version) === index;
-  });
+  const rootsByInode = new Map<string, SteamRoot>();
+  for (const root of ROOTS_BELOW_HOME) {
+    const directory = `${host.homeDirectory}/${root.directory}`;
+    const stats = await readFileStats(host, directory);
+    const inodeKey = stats && `${stats.dev}:${stats.ino}`;
+    if (inodeKey && !rootsByInode.has(inodeKey)) rootsByInode.set(inodeKey, { ...root, directory });
+  }
+  return [...rootsByInode.values()];
 }

@@ -7,6 +7,8 @@ export type CoverLayout = 'flat' | 'directory' | 'hashed' | 'custom';
 export interface SimulatedGame {
   appId: number;
   name: string;
+  /** The type in Steam's app info. The default is `Game`. */
+  type?: 'Demo' | 'Music' | 'Tool';
   /** Omitted for a game that was never played. */
   hoursSincePlayed?: number;
   art?: CoverArt;
@@ -92,7 +94,17 @@ export const SHORTCUT_GAME: SimulatedGame = {
   art: { scene: 'grid', palette: 'moss', lettering: 'block' },
 };
 
-export const PROTON_TOOL: SimulatedGame = { appId: 9_000_990, name: 'Proton 11.0' };
+export const PROTON_TOOL: SimulatedGame = { appId: 9_000_990, name: 'Proton 11.0', type: 'Tool' };
+
+export const HIDDEN_GAME: SimulatedGame = { appId: 9_000_960, name: 'Goose Dating Simulator' };
+
+/** Installed apps that the library must omit. Only Proton has a tool manifest. */
+export const UNLISTED_APPS: SimulatedGame[] = [
+  PROTON_TOOL,
+  HIDDEN_GAME,
+  { appId: 9_000_970, name: 'Tidewalker Soundtrack', type: 'Music' },
+  { appId: 9_000_980, name: 'Ember Ridge Dedicated Server', type: 'Tool' },
+];
 
 export const REMOTE_HOSTS = [
   {

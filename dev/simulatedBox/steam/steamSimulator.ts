@@ -108,6 +108,11 @@ export class SteamSimulator {
     this.tree.installGames([game], libraryDirectory);
   }
 
+  /** Rewrites the manifest of `DOWNLOADING_GAME`, as Steam does during a download. */
+  setDownloadedBytes(downloadedBytes: number): void {
+    this.tree.setDownloadedBytes(downloadedBytes);
+  }
+
   removeGame(appId: number): void {
     this.tree.removeGame(appId);
   }
@@ -125,6 +130,7 @@ export class SteamSimulator {
       hoursSincePlayed: 24 + index,
     }));
     this.tree.installGames(games);
+    this.tree.addAppInfo(games);
     games.forEach(({ appId }, index) => this.tree.writeCover(appId, getCacheLayout(index), cover));
   }
 

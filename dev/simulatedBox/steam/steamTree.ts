@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
+import { renameSync } from 'node:fs';
 import {
-  encodeAppInfo,
+  buildAppInfoShards,
   encodeShortcuts,
   formatAppManifest,
+  formatCloudStorage,
   formatConnectionLogLine,
   formatLibraryFolders,
   formatLocalConfig,
@@ -13,11 +15,13 @@ import {
 import type { SimulatedMachine } from '../simulatedMachine';
 import {
   DOWNLOADING_GAME,
+  HIDDEN_GAME,
   listInstalledGames,
   PROTON_TOOL,
   REMOTE_GAMES,
   REMOTE_HOSTS,
   SHORTCUT_GAME,
+  UNLISTED_APPS,
   type CoverLayout,
   type SimulatedGame,
 } from './simulatedGames';
@@ -26,7 +30,8 @@ const ACCOUNT_ID = '52079950';
 const STEAM_ID = '76561198012345678';
 const SECOND_LIBRARIES = { 'desktop-pc': '/var/mnt/games', handheld: '/run/media/deck/SD512' };
 const SECONDS_PER_HOUR = 3600;
-const DOWNLOAD_FIELDS = { StateFlags: 1026, BytesToDownload: 31e9, BytesDownloaded: 12.4e9 };
+const DOWNLOAD_FIELDS = { StateFlags: 1026, BytesToDownload: 31e9 };
+const INITIAL_DOWNLOADED_BYTES = 12.4e9;
 /** The agent ignores these. They give a manifest its real size, which benchmarks depend on. */
 const UNUSED_MANIFEST_FIELDS: VdfTree = {
   LastUpdated: 1_790_000_000,
@@ -65,6 +70,7 @@ export class SteamTree {
   private readonly libraryDirectories: string[];
   private readonly manifestPaths = new Map<number, string>();
   private readonly appSettings: VdfTree = {};
+  private knownApps: SimulatedGame[] = [];
   private connectionLog = '';
 
   constructor(private readonly machine: SimulatedMachine) {
@@ -77,9 +83,10 @@ export class SteamTree {
 
     const games = listInstalledGames(machine.profile);
     const homeGameCount = Math.ceil(games.length / 2);
-    this.installGames([...games.slice(0, homeGameCount), PROTON_TOOL]);
+    this.installGames([...games.slice(0, homeGameCount), ...UNLISTED_APPS]);
     this.installGames(games.slice(homeGameCount), secondLibrary);
-    this.writeManifest(DOWNLOADING_GAME, root, DOWNLOAD_FIELDS);
+    this.addAppInfo([...REMOTE_GAMES, ...UNLISTED_APPS]);
+    this.setDownloadedBytes(INITIAL_DOWNLOADED_BYTES);
     this.addShortcut({ ...SHORTCUT_GAME, argv: ['/usr/bin/pixel-arcade', '--fullscreen'] });
 
     const files = {
@@ -87,7 +94,8 @@ export class SteamTree {
       [`steamapps/downloading/${DOWNLOADING_GAME.appId}/content.pak`]: '',
       'config/loginusers.vdf': formatTextVdf({ users: { [STEAM_ID]: { MostRecent: 1 } } }),
       'config/remoteclients.vdf': formatRemoteClients(REMOTE_HOSTS),
-      'appcache/appinfo.vdf': encodeAppInfo(REMOTE_GAMES),
+      [`userdata/${ACCOUNT_ID}/config/cloudstorage/cloud-storage-namespace-1.json`]:
+        formatCloudStorage({ hidden: [HIDDEN_GAME.appId] }),
     };
     for (const [path, content] of Object.entries(files)) {
       machine.writeFile(`${root}/${path}`, content);
@@ -116,6 +124,17 @@ export class SteamTree {
     this.machine.writeFile(`${this.accountDirectory}/localconfig.vdf`, localConfig);
   }
 
+  addAppInfo(apps: SimulatedGame[]): void {
+    this.knownApps = [...this.knownApps, ...apps];
+    const shards = buildAppInfoShards(this.rootDirectory, this.knownApps);
+    for (const [path, shard] of Object.entries(shards)) this.machine.writeFile(path, shard);
+  }
+
+  setDownloadedBytes(downloadedBytes: number): void {
+    const fields = { ...DOWNLOAD_FIELDS, BytesDownloaded: downloadedBytes };
+    this.writeManifest(DOWNLOADING_GAME, this.rootDirectory, fields);
+  }
+
   removeGame(appId: number): void {
     const manifestPath = this.manifestPaths.get(appId);
     if (!manifestPath) throw new Error(`Game is not installed: appId=${appId}`);
@@ -132,7 +151,7 @@ export class SteamTree {
     this.machine.writeFile(`${this.accountDirectory}/shortcuts.vdf`, encodeShortcuts(entries));
   }
 
-  /** resvg writes only PNG. Image decoders go by content, so Steam's `.jpg` names work for it. */
+  /** resvg writes only PNG. Decoders detect the format from the content, not the extension. */
   writeCover(appId: number, layout: CoverLayout, image: Uint8Array): void {
     const cachePath = `${this.rootDirectory}/appcache/librarycache/${appId}`;
     const digest = createHash('sha1').update(image).digest('hex');
@@ -157,7 +176,9 @@ export class SteamTree {
   ): void {
     const path = `${libraryDirectory}/steamapps/appmanifest_${appId}.acf`;
     const manifest = formatAppManifest(appId, name, { ...UNUSED_MANIFEST_FIELDS, ...fields });
-    this.machine.writeFile(path, manifest);
+    // Replacing the file by a rename also changes the modification time of `steamapps`.
+    this.machine.writeFile(`${path}.tmp`, manifest);
+    renameSync(this.machine.resolvePath(`${path}.tmp`), this.machine.resolvePath(path));
     this.manifestPaths.set(appId, path);
   }
 }

@@ -2,7 +2,7 @@ import { open } from 'node:fs/promises';
 import fc from 'fast-check';
 import { resolveHostPath } from '../../host/hostFiles';
 import { createTestHost, writeHostFiles } from '../../testing/createTestHost';
-import { encodeAppInfo } from '../../testing/steamFiles';
+import { encodeAppInfo, encodeAppInfoShard, type AppInfoFields } from '../../testing/steamFiles';
 import { readAppInfoEntries } from './appInfo';
 
 const PROPERTY_OPTIONS = { seed: 8747 };
@@ -23,19 +23,32 @@ async function readApps(bytes: Buffer, requestedApps: { appId: number }[]) {
   return [...entries].map(([appId, { name }]) => ({ appId, name }));
 }
 
-describe.each([28, 29] as const)('version %i', (version) => {
+describe.each([
+  ['version 28', (apps: AppInfoFields[]) => encodeAppInfo(apps, 28)],
+  ['version 29', (apps: AppInfoFields[]) => encodeAppInfo(apps, 29)],
+  ['a shard', (apps: AppInfoFields[]) => encodeAppInfoShard(apps)],
+])('%s', (_format, encodeApps) => {
   test('reads exactly the requested apps of any file', async () => {
     const property = fc.asyncProperty(appsArbitrary, async (apps) => {
       const requestedApps = apps.filter(({ appId }) => appId % 2 === 1);
-      expect(await readApps(encodeAppInfo(apps, version), requestedApps)).toEqual(requestedApps);
+      expect(await readApps(encodeApps(apps), requestedApps)).toEqual(requestedApps);
     });
 
     await fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  test('reads no wrong entry from a file that is cut at any byte', async () => {
+  test('reads a file that is larger than the read buffer', async () => {
+    const apps = Array.from({ length: 2000 }, (_value, index) => ({
+      appId: index + 1,
+      name: `Game ${index}`,
+    }));
+
+    expect(await readApps(encodeApps(apps), apps)).toEqual(apps);
+  });
+
+  test('reads no wrong entry from a file that is truncated at any byte', async () => {
     const property = fc.asyncProperty(appsArbitrary, fc.nat(), async (apps, offset) => {
-      const bytes = encodeAppInfo(apps, version);
+      const bytes = encodeApps(apps);
       const result = await readApps(bytes.subarray(0, offset % bytes.length), apps).catch(() => []);
       expect(result).toEqual(apps.slice(0, result.length));
     });

@@ -1,4 +1,4 @@
-import { getVdfInteger, getVdfString, parseTextVdf, parseUint32 } from './vdf';
+import { getVdfInteger, getVdfObject, getVdfString, parseTextVdf, parseUint32 } from './vdf';
 
 const STATE_INSTALLED = 4;
 const STATE_UPDATE_RUNNING = 256;
@@ -44,13 +44,16 @@ export function parseAppManifest(bytes: Buffer): AppManifest {
 
   const flags = getVdfInteger(appState, 'StateFlags');
   const installDirectory = getVdfString(appState, 'installdir');
+  // Manifests from old Steam clients have the name only in `UserConfig`.
+  const name =
+    getVdfString(appState, 'name') || getVdfString(getVdfObject(appState, 'UserConfig'), 'name');
   const isPaused = (flags & STATE_UPDATE_PAUSED) !== 0;
   const hasUpdate = isPaused || (flags & STARTED_UPDATE_MASK) !== 0;
   const totalBytes = getVdfInteger(appState, 'BytesToDownload');
   const downloadedBytes = Math.min(getVdfInteger(appState, 'BytesDownloaded'), totalBytes);
   return {
     appId,
-    name: getVdfString(appState, 'name').trim() || installDirectory || appIdText,
+    name: name.trim() || installDirectory || appIdText,
     installDirectory,
     isInstalled: (flags & (STATE_INSTALLED | STATE_UNINSTALLING)) === STATE_INSTALLED,
     lastPlayedS: parseUint32(getVdfString(appState, 'LastPlayed')),

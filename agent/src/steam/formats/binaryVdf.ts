@@ -16,12 +16,17 @@ const MAX_DEPTH = 32;
 export function parseBinaryVdf(bytes: Buffer, keyTable?: readonly string[]): VdfObject {
   let offset = 0;
 
-  function readBytes(length: number): Buffer {
+  /** Advances by `length` bytes and returns the offset of the first. */
+  function consumeBytes(length: number): number {
     if (offset + length > bytes.length) {
       throw new Error(`Binary VDF is truncated: offset=${offset} byteCount=${bytes.length}`);
     }
     offset += length;
-    return bytes.subarray(offset - length, offset);
+    return offset - length;
+  }
+
+  function readType(): number {
+    return bytes.readUInt8(consumeBytes(1));
   }
 
   function readString(): string {
@@ -36,7 +41,7 @@ export function parseBinaryVdf(bytes: Buffer, keyTable?: readonly string[]): Vdf
 
   function readKey(): string {
     if (!keyTable) return readString();
-    const keyIndex = readBytes(4).readUInt32LE();
+    const keyIndex = bytes.readUInt32LE(consumeBytes(4));
     const key = keyTable[keyIndex];
     if (key === undefined) throw new Error(`Binary VDF key is undefined: keyIndex=${keyIndex}`);
     return key;
@@ -49,11 +54,11 @@ export function parseBinaryVdf(bytes: Buffer, keyTable?: readonly string[]): Vdf
       case TYPE_STRING:
         return readString();
       case TYPE_INT32:
-        return String(readBytes(4).readUInt32LE());
+        return String(bytes.readUInt32LE(consumeBytes(4)));
       case TYPE_FLOAT32:
-        return String(readBytes(4).readFloatLE());
+        return String(bytes.readFloatLE(consumeBytes(4)));
       case TYPE_UINT64:
-        return String(readBytes(8).readBigUInt64LE());
+        return String(bytes.readBigUInt64LE(consumeBytes(8)));
       default:
         throw new Error(`Binary VDF type is unknown: type=${type} offset=${offset}`);
     }
@@ -62,7 +67,7 @@ export function parseBinaryVdf(bytes: Buffer, keyTable?: readonly string[]): Vdf
   function readObject(depth: number): VdfObject {
     if (depth > MAX_DEPTH) throw new Error(`Binary VDF is nested too deeply: depth=${depth}`);
     const entries: [string, string | VdfObject][] = [];
-    for (let type = readBytes(1).readUInt8(); type !== TYPE_END; type = readBytes(1).readUInt8()) {
+    for (let type = readType(); type !== TYPE_END; type = readType()) {
       entries.push([readKey(), readValue(type, depth)]);
     }
     return Object.fromEntries(entries);

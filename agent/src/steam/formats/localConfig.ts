@@ -3,8 +3,8 @@ import { parseUint32 } from './vdf';
 import { iterateVdfEntries } from './vdfEntries';
 
 const APP_KEY_PATH_PATTERN = /^UserLocalConfigStore\/Software\/Valve\/Steam\/apps\/(\d+)$/i;
-// The file reaches megabytes, so the event loop gets a turn after this many entries.
-const ENTRIES_PER_BATCH = 100;
+// The file can have several megabytes, so parsing yields to the event loop between batches.
+const ENTRIES_PER_BATCH = 1000;
 
 /** Parses `userdata/<account>/config/localconfig.vdf` into the Unix time of last play by app id. */
 export async function parseLastPlayedTimes(bytes: Buffer): Promise<Map<number, number>> {
