@@ -2,6 +2,7 @@ import type { PlatformServices } from '../platform/platform.types';
 import { createCoverStore } from '../store/coverStore';
 import { createEntitlementStore } from '../store/entitlementStore';
 import { createKeyboardDraftStore } from '../store/keyboardDraftStore';
+import { createPinAttemptsStore } from '../store/pinAttemptsStore';
 import { createPlayStore } from '../store/playStore';
 import { createWakeStore } from '../store/wakeStore';
 import { createDeviceRuntime } from './deviceRuntime';
@@ -21,6 +22,7 @@ export async function createAppRuntime(platform: PlatformServices) {
     coverStore: createCoverStore(runtime),
     entitlementStore: await createEntitlementStore(platform),
     keyboardDraftStore: createKeyboardDraftStore(),
+    pinAttemptsStore: createPinAttemptsStore(),
     playStore,
     wakeStore,
     inputChannels: createInputChannels(),
