@@ -33,6 +33,7 @@ export function buildPhoneSection({ conditions, network }: SimulatedHome): Contr
       },
       buildToggle('isCameraDenied', 'Deny camera', 'Allow camera'),
       buildToggle('isLocalNetworkDenied', 'Deny local network', 'Allow local network'),
+      buildToggle('isBroadcastRefused', 'Refuse broadcasts', 'Allow broadcasts'),
       buildToggle('isDatabaseFailing', 'Break database', 'Repair database'),
       buildToggle('isKeychainFailing', 'Break keychain', 'Repair keychain'),
       buildControl('Advance clock 1 day', { clockOffsetMs: current.clockOffsetMs + DAY_MS }),

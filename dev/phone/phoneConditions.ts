@@ -5,6 +5,8 @@ export interface PhoneConditions {
   isOffline: boolean;
   isCameraDenied: boolean;
   isLocalNetworkDenied: boolean;
+  /** As on an iPhone without the multicast entitlement. */
+  isBroadcastRefused: boolean;
   isDatabaseFailing: boolean;
   isKeychainFailing: boolean;
   /** Reading one of these items fails, as when Android's Keystore cannot decrypt it. */
@@ -26,6 +28,7 @@ export function createPhoneConditions(): PhoneConditionsStore {
     isOffline: false,
     isCameraDenied: false,
     isLocalNetworkDenied: false,
+    isBroadcastRefused: false,
     isDatabaseFailing: false,
     isKeychainFailing: false,
     unreadableKeychainKeys: [],

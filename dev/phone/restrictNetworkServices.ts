@@ -1,6 +1,9 @@
-import type { ByteSocket } from '@armrest/mobile/src/platform/network.types';
+import type { ByteSocket, UdpSocket } from '@armrest/mobile/src/platform/network.types';
+import { WAKE_ON_LAN_PORT } from '@armrest/shared';
 import type { NetworkServices } from '../network/nodeNetworkServices';
 import type { PhoneConditionsStore } from './phoneConditions';
+
+const GROUP_ADDRESS_PATTERN = /^239\.|\.255$/;
 
 /** A phone that is offline or denied local network access sends nothing, also on an open socket. */
 export function restrictNetworkServices(
@@ -26,6 +29,21 @@ export function restrictNetworkServices(
     };
   }
 
+  function restrictUdpSocket(socket: UdpSocket): UdpSocket {
+    return {
+      ...socket,
+      async sendDatagram(bytes, address, port) {
+        if (conditions.getState().isBroadcastRefused) {
+          if (GROUP_ADDRESS_PATTERN.test(address))
+            throw new Error(`No route to host: address=${address}`);
+          // The send succeeds, but the packet is lost: a sleeping device's ARP entry has expired.
+          if (port === WAKE_ON_LAN_PORT) return;
+        }
+        await socket.sendDatagram(bytes, address, port);
+      },
+    };
+  }
+
   return {
     sockets: {
       async connectTcp(options) {
@@ -40,7 +58,7 @@ export function restrictNetworkServices(
     },
     async openUdpSocket(onDatagram) {
       assertNetworkReachable();
-      return openUdpSocket(onDatagram);
+      return restrictUdpSocket(await openUdpSocket(onDatagram));
     },
     mdns: {
       ...mdns,

@@ -21,14 +21,17 @@ function persistAgentState({ machine, profile }: SimulatedBox): void {
 
 /** A PIN pairs once and lasts five minutes; the printed one has to work at any time. */
 function keepPinOpen(box: SimulatedBox): void {
-  let lastOpening = { port: 0, deviceCount: 0, timeMs: 0 };
+  let lastOpening = { port: 0, deviceIds: '', timeMs: 0 };
   setInterval(() => {
     if (!box.isAgentRunning) return;
     const { port } = box.agent;
-    const deviceCount = box.agent.listDevices().length;
-    const isUnchanged = port === lastOpening.port && deviceCount === lastOpening.deviceCount;
+    const deviceIds = box.agent
+      .listDevices()
+      .map(({ id }) => id)
+      .join();
+    const isUnchanged = port === lastOpening.port && deviceIds === lastOpening.deviceIds;
     if (isUnchanged && Date.now() - lastOpening.timeMs < PIN_RENEWAL_MS) return;
-    lastOpening = { port, deviceCount, timeMs: Date.now() };
+    lastOpening = { port, deviceIds, timeMs: Date.now() };
     void box.openPairing();
   }, TICK_INTERVAL_MS);
 }

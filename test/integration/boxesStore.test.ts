@@ -43,6 +43,8 @@ test('a box that changes its IP is reached there after a restart without mDNS', 
 test('a 401 for a replaced token does not revoke the new pairing', async () => {
   const { home, box, agentClients, savePairedAgent, telemetryStore } = await startBoxesStore();
   const replacedClient = agentClients[box.id];
+  // The store would otherwise cancel the request below when it has revoked the replaced token.
+  jest.spyOn(replacedClient, 'closeConnections').mockImplementation();
   home.pc.revokeAllDevices();
   await savePairedAgent({ ...box, token: 'new-token' });
 

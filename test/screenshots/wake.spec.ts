@@ -74,6 +74,21 @@ test('waking a box', async ({ page, home, saveScreenshot }) => {
   await saveScreenshot('wake-timeout');
 });
 
+test('a phone that cannot broadcast', async ({ page, home, saveScreenshot }) => {
+  home.conditions.setState({ isBroadcastRefused: true });
+  await openTab(page, 'Actions');
+  await pressButton(page, 'Sleep');
+  await expect(page.getByText(/Waking works for a few minutes/)).toBeVisible();
+  await saveScreenshot('sleep-without-broadcast');
+
+  await pressButton(page, 'Put to sleep');
+  await pressButton(page, 'Wake');
+  await expect(page.getByText(/keep another paired box awake/).last()).toBeVisible({
+    timeout: 45_000,
+  });
+  await saveScreenshot('wake-without-broadcast');
+});
+
 test('one-tap play', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
   await openTab(page, 'Games');
   await expect(page.getByTestId('cover-Tidewalker')).toBeVisible();

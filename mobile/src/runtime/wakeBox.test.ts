@@ -12,7 +12,7 @@ function startWake(
   probeResults,
   {
     macAddresses = ['02:00:00:00:00:01'],
-    sendWakeOnLan = jest.fn().mockResolvedValue(undefined),
+    sendWakeOnLan = jest.fn().mockResolvedValue('broadcast'),
     shutdown = null,
   } = {},
 ) {
@@ -59,6 +59,19 @@ test('times out when the box never responds', async () => {
   expect(await startWake([false]).readOutcome()).toBe('timed_out');
 });
 
+test('reports the refused broadcast after 15 s of unicast packets', async () => {
+  const sendWakeOnLan = jest.fn().mockResolvedValue('unicast');
+
+  expect(await startWake([false], { sendWakeOnLan }).readOutcome()).toBe('broadcast_refused');
+  expect(sendWakeOnLan).toHaveBeenCalledTimes(16);
+});
+
+test('waits for a box that a unicast packet has woken', async () => {
+  const sendWakeOnLan = jest.fn().mockResolvedValue('unicast');
+
+  expect(await startWake([false, false, true], { sendWakeOnLan }).readOutcome()).toBe('awake');
+});
+
 test('ignores the responses of a box that is still going to sleep', async () => {
   const probeResults = [true, true, false, false, true];
   const { runtime, readOutcome } = startWake(probeResults, { shutdown: PENDING_SLEEP });
@@ -89,7 +102,7 @@ test.each([
 );
 
 test('keeps waiting when a send fails after an earlier one succeeded', async () => {
-  const sendWakeOnLan = createFailingSender().mockResolvedValueOnce(undefined);
+  const sendWakeOnLan = createFailingSender().mockResolvedValueOnce('broadcast');
 
   expect(await startWake([false, false, true], { sendWakeOnLan }).readOutcome()).toBe('awake');
 });

@@ -1,5 +1,6 @@
 import { pollUntil } from '@armrest/shared';
 import { AgentError } from '../services/agent/agentError';
+import type { WakeDelivery } from '../services/network/wakeOnLan';
 import { hasLastPollSucceeded } from '../services/polling/liveState';
 import { getRemainingShutdownMs } from '../services/polling/shutdown';
 import { WAKE_TIMEOUT_MS, WakeError } from '../services/wake/wake.service';
@@ -7,6 +8,8 @@ import { getPairedBox } from './boxLookup';
 import type { DeviceRuntime } from './deviceRuntime';
 
 const PROBE_INTERVAL_MS = 1000;
+// A unicast packet is unlikely to arrive, so the wait covers only a resume from sleep.
+const UNICAST_TIMEOUT_MS = 15_000;
 
 /** Resolves to whether the box responds. The probe is a poll, so every screen shows its result. */
 export async function probeBox({ pollBox }: DeviceRuntime, boxId: string): Promise<boolean> {
@@ -23,24 +26,29 @@ export async function wakeBox(
   boxId: string,
   signal: AbortSignal,
 ): Promise<void> {
-  let hasSentPackets = false;
+  const deliveries = new Set<WakeDelivery>();
 
-  async function attemptWake(): Promise<boolean> {
+  async function attemptWake(unicastDeadlineMs: number): Promise<boolean> {
     const { macAddresses, lastIp: targetIp } = getPairedBox(runtime, boxId).box;
     const sending = runtime
       .sendWakeOnLan({ macAddresses, targetIp })
-      .then(() => true)
-      .catch(() => false);
+      .then((delivery) => deliveries.add(delivery))
+      .catch(() => undefined);
     if (await probeBox(runtime, boxId)) return true;
-    if (await sending) hasSentPackets = true;
-    if (hasSentPackets) return false;
+    await sending;
+    if (deliveries.has('broadcast')) return false;
+    if (deliveries.has('unicast')) {
+      if (performance.now() < unicastDeadlineMs) return false;
+      throw new WakeError('broadcast_refused', `Only unicast was sent: targetIp=${targetIp}`);
+    }
     const errorCode = macAddresses.length === 0 ? 'no_mac_address' : 'send_failed';
     throw new WakeError(errorCode, `No magic packet was sent: targetIp=${targetIp}`);
   }
 
   await waitForShutdown(runtime, boxId, signal);
   const pollOptions = { timeoutMs: WAKE_TIMEOUT_MS, intervalMs: PROBE_INTERVAL_MS, signal };
-  if (await pollUntil(attemptWake, pollOptions)) return;
+  const unicastDeadlineMs = performance.now() + UNICAST_TIMEOUT_MS;
+  if (await pollUntil(() => attemptWake(unicastDeadlineMs), pollOptions)) return;
   const details = `boxId=${boxId} timeoutMs=${WAKE_TIMEOUT_MS}`;
   throw new WakeError('timed_out', `Box did not respond: ${details}`);
 }

@@ -16,7 +16,7 @@ export function createWakeSender({ platform, boxesStore, phoneStore }: CoreRunti
     );
   }
 
-  return function sendWakeOnLan({ macAddresses, targetIp }) {
+  return async function sendWakeOnLan({ macAddresses, targetIp }) {
     const { boxes, agentClients } = boxesStore.getState();
     const { subnet } = phoneStore.getState();
     // No status is checked: only the active box is polled, so another's can be stale.
@@ -27,9 +27,9 @@ export function createWakeSender({ platform, boxesStore, phoneStore }: CoreRunti
         .filter((macAddress) => !box.macAddresses.includes(macAddress))
         .map((macAddress) => relayPacket(box.id, client, macAddress));
     });
-    return Promise.any([
-      sendWakePackets(platform, { macAddresses, targetIp, subnet }),
-      ...relayedRequests,
-    ]);
+    const phoneDelivery = sendWakePackets(platform, { macAddresses, targetIp, subnet });
+    const relayDelivery = Promise.any(relayedRequests).then(() => 'broadcast' as const);
+    const firstDelivery = await Promise.any([phoneDelivery, relayDelivery]);
+    return firstDelivery === 'broadcast' ? firstDelivery : relayDelivery.catch(() => firstDelivery);
   };
 }

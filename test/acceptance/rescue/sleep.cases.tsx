@@ -27,6 +27,17 @@ test('reports that Wake-on-LAN is off, with the command that turns it on', async
   expect(screen.getByText('armrest-agent setup')).toBeOnTheScreen();
 });
 
+test('warns before Sleep when the phone cannot broadcast', async () => {
+  await renderPairedApp({
+    initialTab: 'Actions',
+    prepareHome: ({ conditions }) => conditions.setState({ isBroadcastRefused: true }),
+  });
+
+  await pressButton('Sleep');
+
+  expect(await screen.findByText(/isn't allowed to broadcast/)).toBeOnTheScreen();
+});
+
 test('Sleep also turns off the TV that shows the box', async () => {
   const { home } = await renderAppWithTv('Actions');
   await pressButton('Sleep');

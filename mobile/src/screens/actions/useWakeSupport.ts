@@ -1,11 +1,13 @@
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useAgentQuery } from '../../hooks/useAgentQuery';
-import { fetchWakeOnLanStatus } from '../../services/agent/api/wakeOnLan.api';
-import { getWakeSupport, type WakeSupport } from '../../services/wake/wakeRules';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { checkWakeSupport } from '../../runtime/checkWakeSupport';
+import type { WakeSupport } from '../../services/wake/wakeRules';
 
-/** Whether the active box is set up for Wake-on-LAN. Undefined until the box has been asked. */
+/** Whether this phone can wake the active box. Undefined until the check has finished. */
 export function useWakeSupport(): WakeSupport | undefined {
-  const { macAddresses } = useActiveBox();
-  const { data, isPending } = useAgentQuery('wakeOnLan', fetchWakeOnLanStatus);
-  return isPending ? undefined : getWakeSupport(data, macAddresses);
+  const runtime = useAppRuntime();
+  const boxId = useActiveBox().id;
+  const { data, isPending } = useAgentQuery('wakeSupport', () => checkWakeSupport(runtime, boxId));
+  return isPending ? undefined : (data ?? 'unknown');
 }

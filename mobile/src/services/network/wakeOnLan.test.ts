@@ -27,7 +27,8 @@ function createPlatform(refusedAddresses: string[] = []) {
 }
 
 async function runAllRounds(...parameters: Parameters<typeof sendWakePackets>) {
-  await Promise.all([sendWakePackets(...parameters), jest.runAllTimersAsync()]);
+  const [delivery] = await Promise.all([sendWakePackets(...parameters), jest.runAllTimersAsync()]);
+  return delivery;
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -63,6 +64,13 @@ test('sends every unicast round when both broadcasts are refused', async () => {
   await runAllRounds(platform, TARGET);
 
   expect(platform.listAddresses()).toEqual(Array(3).fill(TARGET.targetIp));
+});
+
+test.each([
+  ['broadcast', DESTINATIONS.slice(0, 1)],
+  ['unicast', DESTINATIONS.slice(0, 2)],
+])('reports a %s delivery when %j are refused', async (expectedDelivery, refusedAddresses) => {
+  expect(await runAllRounds(createPlatform(refusedAddresses), TARGET)).toBe(expectedDelivery);
 });
 
 test.each([

@@ -8,6 +8,11 @@ const LIMITED_BROADCAST_ADDRESS = '255.255.255.255';
 // UDP has no retransmission, and Wi-Fi does not acknowledge broadcasts.
 const ROUND_COUNT = 3;
 const ROUND_INTERVAL_MS = 100;
+// Not a magic packet, so it wakes no device.
+const PROBE_PACKET = Uint8Array.of(0);
+
+/** A `unicast` packet reaches a sleeping device only until the phone's ARP entry for it expires. */
+export type WakeDelivery = 'broadcast' | 'unicast';
 
 interface WakeTarget {
   macAddresses: string[];
@@ -15,10 +20,10 @@ interface WakeTarget {
   subnet: NetworkStatus['subnet'];
 }
 
-function listDestinations({ targetIp, subnet }: WakeTarget): string[] {
+function listBroadcastAddresses(subnet: NetworkStatus['subnet']): string[] {
   const cidr = formatSubnetCidr(subnet);
   const subnetBroadcastAddress = cidr && IPv4.broadcastAddressFromCIDR(cidr).toString();
-  const addresses = [LIMITED_BROADCAST_ADDRESS, subnetBroadcastAddress, targetIp];
+  const addresses = [LIMITED_BROADCAST_ADDRESS, subnetBroadcastAddress];
   return [...new Set(addresses)].filter((address) => address !== null);
 }
 
@@ -39,20 +44,35 @@ async function sendRounds(
   }
 }
 
+/** iOS refuses broadcasts from an app without the multicast entitlement. */
+export function canSendBroadcast(
+  platform: Pick<PlatformServices, 'openUdpSocket'>,
+  subnet: NetworkStatus['subnet'],
+): Promise<boolean> {
+  const probes = listBroadcastAddresses(subnet).map((address) =>
+    sendRounds(platform, [PROBE_PACKET], address),
+  );
+  return Promise.any(probes).then(
+    () => true,
+    () => false,
+  );
+}
+
 /**
  * Sends the magic packet of each MAC address by broadcast and by unicast. Rejects only when every
- * destination fails: iOS refuses broadcasts from an app without the multicast entitlement.
+ * destination fails.
  */
 export async function sendWakePackets(
   platform: Pick<PlatformServices, 'openUdpSocket'>,
-  target: WakeTarget,
-): Promise<void> {
-  const { macAddresses, targetIp } = target;
+  { macAddresses, targetIp, subnet }: WakeTarget,
+): Promise<WakeDelivery> {
   if (macAddresses.length === 0) throw new Error(`macAddresses is empty: targetIp=${targetIp}`);
 
   const packets = macAddresses.map(buildMagicPacket);
   const results = await Promise.allSettled(
-    listDestinations(target).map((address) => sendRounds(platform, packets, address)),
+    [...listBroadcastAddresses(subnet), targetIp].map((address) =>
+      sendRounds(platform, packets, address),
+    ),
   );
   if (results.every((result) => result.status === 'rejected')) {
     const causes = results.map(({ reason }) => String(reason)).join('; ');
@@ -60,4 +80,6 @@ export async function sendWakePackets(
       `Wake-on-LAN failed for each destination: targetIp=${targetIp} causes=${causes}`,
     );
   }
+  const broadcastResults = results.slice(0, -1);
+  return broadcastResults.some(({ status }) => status === 'fulfilled') ? 'broadcast' : 'unicast';
 }

@@ -1,3 +1,4 @@
+import type { WakeDelivery } from '../network/wakeOnLan';
 import { createCancelledError, raceWithAbort } from './cancellation';
 import type { TvClientOptions, TvState } from './tv.types';
 import type { TvConnection } from './tvConnection';
@@ -31,6 +32,7 @@ export async function turnOnTv(connection: TvConnection, options: TurnOnOptions)
   const deadlineMs = performance.now() + POWER_ON_TIMEOUT_MS;
   // The power command is a toggle on both kinds of TV, so a second one would undo the first.
   let hasSentCommand = false;
+  const deliveries = new Set<WakeDelivery>();
   // A booting TV drops connections and a wake route can be missing, so errors do not end the wait.
   let lastError: unknown;
   const recordError = (error: unknown) => {
@@ -41,14 +43,22 @@ export async function turnOnTv(connection: TvConnection, options: TurnOnOptions)
   while (!isOn(connection.getState())) {
     if (performance.now() >= deadlineMs) {
       const message = `TV did not turn on: ip=${ip} timeoutMs=${POWER_ON_TIMEOUT_MS}`;
-      throw new TvError('power_on_failed', message, lastError);
+      const isUnicastOnly =
+        !hasSentCommand && deliveries.has('unicast') && !deliveries.has('broadcast');
+      throw new TvError(
+        isUnicastOnly ? 'broadcast_refused' : 'power_on_failed',
+        message,
+        lastError,
+      );
     }
     const isConnected = connection.getState().connection === 'connected';
     if (isConnected && !hasSentCommand) {
       hasSentCommand = await connection.getSession().setPower(true).catch(recordError);
     }
     if (macAddresses.length > 0 && !(isConnected && hasSentCommand)) {
-      options.sendWakePackets({ macAddresses, targetIp: ip }).catch(recordError);
+      options
+        .sendWakePackets({ macAddresses, targetIp: ip })
+        .then((delivery) => deliveries.add(delivery), recordError);
     }
     if (!isConnected) void connection.connect();
     await raceWithAbort(connection.waitForState(isOn, ATTEMPT_INTERVAL_MS), options.signal);

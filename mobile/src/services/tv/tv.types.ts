@@ -1,4 +1,5 @@
 import type { PlatformServices } from '../../platform/platform.types';
+import type { WakeSender } from '../wake/wake.service';
 
 export const TV_KINDS = ['webos', 'googletv'] as const;
 export type TvKind = (typeof TV_KINDS)[number];
@@ -94,7 +95,7 @@ export interface TvClientOptions {
   platform: TvPlatform;
   endpoint: TvEndpoint;
   /** Sends Wake-on-LAN by every available route. It is called each second until the TV answers. */
-  sendWakePackets: (target: { macAddresses: string[]; targetIp: string }) => Promise<unknown>;
+  sendWakePackets: WakeSender;
   /** Receives the values to save when a connection finds that they have changed. */
   onEndpointChange?: (changes: TvEndpointChanges) => void;
 }

@@ -14,6 +14,7 @@
  *
  * Turning on:
  * - `wake_unavailable`: the TV is unreachable and no MAC address is known.
+ * - `broadcast_refused`: the TV stayed off, and Wake-on-LAN could be sent only by unicast.
  * - `power_on_failed`: the TV did not report on within `POWER_ON_TIMEOUT_MS`.
  */
 export type TvErrorCode =
@@ -27,6 +28,7 @@ export type TvErrorCode =
   | 'wrong_code'
   | 'wrong_kind'
   | 'wake_unavailable'
+  | 'broadcast_refused'
   | 'power_on_failed';
 
 /** Every failure of a call to a TV. The UI chooses its wording from `errorCode`. */

@@ -1,9 +1,16 @@
 import type { WakeOnLanStatus } from '@armrest/shared';
 
+/** In `relayed` and `unicast_only` the box is set up, but the phone cannot broadcast. */
 export type WakeSupport =
-  'enabled' | 'disabled_wired' | 'disabled_wireless' | 'unsupported' | 'unknown';
+  | 'enabled'
+  | 'relayed'
+  | 'unicast_only'
+  | 'disabled_wired'
+  | 'disabled_wireless'
+  | 'unsupported'
+  | 'unknown';
 
-/** Only `enabled` allows a promise that the phone can wake the box. */
+/** Classifies the box's own Wake-on-LAN setup. */
 export function getWakeSupport(
   status: WakeOnLanStatus | undefined,
   macAddresses: string[],
