@@ -16,6 +16,19 @@ const REACT_NATIVE_PACKAGES = [
 // Jest's sandbox makes each lookup of a global slow; these are the ones that hot code uses.
 const INJECTED_GLOBALS = ['Array', 'BigInt', 'Math', 'Object'];
 
+// Sucrase only rewrites types, JSX and imports, in a tenth of Babel's time.
+const SUCRASE = ['@sucrase/jest-plugin', { jsxRuntime: 'automatic', production: true }];
+// Under a phone preset, these files have no Flow syntax, worklet, codegen spec or Expo constant.
+const FILES_WITHOUT_BABEL = [
+  `^${__dirname}/(agent|dev|shared|test)/`,
+  '/mobile/src/(database|runtime|store|utils|services/(?!input/))',
+  `/node_modules/(${ES_MODULE_PACKAGES.join('|')})/`,
+  '/node_modules/(@react-navigation|@shopify|react-error-boundary|standard-navigation)/',
+  '/node_modules/react-native-(reanimated|worklets)/',
+];
+
+const REUSED_TLS_IDENTITIES = '<rootDir>/test/support/agent/reusedTlsIdentities.ts';
+
 function matchOtherPackages(packagePatterns) {
   return [`/node_modules/(?!${packagePatterns.join('|')})`];
 }
@@ -29,18 +42,9 @@ const nodeProject = {
     '/test/network/',
     '/mobile/src/platform/native/',
   ],
-  transform: {
-    '\\.(ts|m?js)$': [
-      'babel-jest',
-      {
-        presets: [
-          ['@babel/preset-env', { targets: { node: 'current' } }],
-          '@babel/preset-typescript',
-        ],
-      },
-    ],
-  },
+  transform: { '\\.(ts|m?js)$': SUCRASE },
   transformIgnorePatterns: matchOtherPackages(ES_MODULE_PACKAGES),
+  setupFilesAfterEnv: [REUSED_TLS_IDENTITIES],
   sandboxInjectedGlobals: INJECTED_GLOBALS,
 };
 
@@ -54,13 +58,15 @@ function createPhoneProject(platformName, acceptanceTests) {
       '<rootDir>/mobile/src/platform/native/**/*.test.ts',
     ],
     transform: {
+      [`(${FILES_WITHOUT_BABEL.join('|')}).*\\.[jt]sx?$`]: SUCRASE,
       '\\.[jt]sx?$': [
         'babel-jest',
         {
           presets: ['babel-preset-expo'],
-          // Metro handles `import()` itself; the agent, which these tests run too, needs this.
-          plugins: ['@babel/plugin-transform-dynamic-import'],
-          caller: { name: 'metro', bundler: 'jest', platform: platformName },
+          babelrc: false,
+          configFile: false,
+          browserslistConfigFile: false,
+          caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform: platformName },
         },
       ],
     },
@@ -75,10 +81,7 @@ function createPhoneProject(platformName, acceptanceTests) {
       '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-    setupFilesAfterEnv: [
-      '<rootDir>/test/support/setUpReactNative.ts',
-      '<rootDir>/test/support/agent/reusedTlsIdentities.ts',
-    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts', REUSED_TLS_IDENTITIES],
     sandboxInjectedGlobals: INJECTED_GLOBALS,
     transformIgnorePatterns: matchOtherPackages([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
   };
@@ -86,10 +89,8 @@ function createPhoneProject(platformName, acceptanceTests) {
 
 module.exports = {
   testTimeout: 60_000,
-  // A test that renders the app waits on real timers for about 40% of its time.
-  maxWorkers: Math.min(availableParallelism() + 1, 8),
-  // Each suite that renders the app retains up to 80 MB, so a worker restarts above this size.
-  workerIdleMemoryLimit: '800MB',
+  // The default leaves one core to the main process, which is almost idle.
+  maxWorkers: Math.min(availableParallelism(), 8),
   projects: [
     nodeProject,
     createPhoneProject('ios', ['<rootDir>/test/**/*.test.tsx']),

@@ -53,6 +53,11 @@ jest.mock('expo-keep-awake', () => ({
 // The app runs on real sockets and timers, so its updates happen outside `act`.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
+// The preset's `performance.now` is a mock, which would record React's calls for each component.
+performance.now = () => Date.now();
+// React captures a stack for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 installAppStateMock();
 

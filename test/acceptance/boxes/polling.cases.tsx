@@ -2,12 +2,10 @@ import * as boxPoller from '@armrest/mobile/src/runtime/boxPoller';
 import { screen } from '@testing-library/react-native';
 import { setAppState } from '../../support/app/appLifecycle';
 import { renderPairedApp } from '../../support/app/renderApp';
-import { installSkippableTimers } from '../../support/skippableTimers';
 
 const pollBox = jest.fn();
 
 beforeEach(() => {
-  installSkippableTimers();
   // Counts the polls that the app starts, and still runs them.
   const { createBoxPoller } = boxPoller;
   jest

@@ -1,8 +1,10 @@
+import { createNodeNetworkServices } from '@armrest/dev/network/nodeNetworkServices';
 import { SimulatedNetwork } from '@armrest/dev/network/simulatedNetwork';
 import { BAZZITE_PC } from '@armrest/dev/simulatedBox/boxProfiles';
 import { SimulatedBox } from '@armrest/dev/simulatedBox/simulatedBox';
 import { registerCleanup } from '../cleanup';
-import { pairClient } from './pairClient';
+import { createPairedPhone } from './pairClient';
+import { seedPairedAgent } from './seedPairedAgent';
 
 export async function startSimulatedBox(
   network: SimulatedNetwork,
@@ -14,11 +16,12 @@ export async function startSimulatedBox(
   return simulatedBox;
 }
 
-/** A simulated box and the app's client, paired over real TLS. */
+/** A simulated box and the app's client with a token, connected over real TLS. */
 export async function startPairedClient(profile = BAZZITE_PC) {
   const network = new SimulatedNetwork();
   const simulatedBox = await startSimulatedBox(network, profile);
-  const phone = await pairClient(network, await simulatedBox.openPairing());
+  const platform = { ...createNodeNetworkServices(network), deviceName: 'Test phone' };
+  const phone = createPairedPhone(platform, await seedPairedAgent(platform, simulatedBox));
   registerCleanup(() => phone.client.closeConnections());
   return { network, simulatedBox, ...phone };
 }

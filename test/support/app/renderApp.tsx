@@ -6,7 +6,10 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { registerCleanup } from '../cleanup';
 import { createTestHome } from '../createTestHome';
 import { createTestPhone, seedPairedBox, type TestPhone } from '../phone/seedPhone';
+import { installVirtualClock } from '../virtualClock';
 import { openTab } from './userActions';
+
+const FINAL_FRAMES_MS = 100;
 
 interface RenderOptions {
   /** Runs before the app starts. Only the Bazzite PC, `home.pc`, is running. */
@@ -19,6 +22,9 @@ interface PairedRenderOptions extends RenderOptions {
 
 /** Renders the real app on a phone with no data, beside a simulated box with an open PIN. */
 export async function renderApp({ prepareHome }: RenderOptions = {}) {
+  installVirtualClock();
+  // Reanimated's queues would stay blocked in later tests if their scheduled frame never ran.
+  registerCleanup(() => jest.advanceTimersByTimeAsync(FINAL_FRAMES_MS));
   const home = createTestHome();
   await home.startBox(home.pc);
   const phone = createTestPhone(home, createSimulatedQrScanner(home.conditions));

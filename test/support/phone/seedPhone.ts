@@ -4,8 +4,8 @@ import { createMapStorage } from '@armrest/dev/phone/simulatedStorage';
 import type { SimulatedBox } from '@armrest/dev/simulatedBox/simulatedBox';
 import type { SimulatedHome } from '@armrest/dev/simulatedHome';
 import type { PlatformServices, QrScanner } from '@armrest/mobile/src/platform/platform.types';
-import { pairWithAgent } from '@armrest/mobile/src/services/pairing/pairing.service';
 import { createCoreRuntime } from '@armrest/mobile/src/runtime/coreRuntime';
+import { seedPairedAgent } from '../agent/seedPairedAgent';
 
 const NO_CAMERA: QrScanner = {
   requestCameraPermission: () => Promise.resolve(false),
@@ -32,15 +32,14 @@ export function createTestPhone(
   return { platform, storageEntries };
 }
 
-/** Pairs a running box and stores it as the active one, before the app starts. Returns its id. */
+/** Stores a box as paired and active, before the app starts. Returns its id. */
 export async function seedPairedBox(
   { platform }: TestPhone,
   simulatedBox: SimulatedBox,
   name: string,
 ): Promise<string> {
-  const { ip, port, code } = await simulatedBox.openPairing();
   const { savePairedAgent, renameBox } = (await createCoreRuntime(platform)).boxesStore.getState();
-  const { box } = await savePairedAgent(await pairWithAgent(platform, { ip, port }, code));
+  const { box } = await savePairedAgent(await seedPairedAgent(platform, simulatedBox));
   await renameBox(box.id, name);
   return box.id;
 }
