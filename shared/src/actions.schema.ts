@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-/** The request timeout for `POST /v1/actions/:id`: the agent waits for a new session to start. */
+/** The request timeout for `POST /v1/actions/:id`: the agent waits until a new session is stable. */
 export const ACTION_TIMEOUT_MS = 60_000;
 
 export const actionIdSchema = z.enum([
@@ -52,11 +52,24 @@ export const actionListSchema = z.object({
 export type ActionList = z.infer<typeof actionListSchema>;
 
 /**
- * `completed`: the command ran. `accepted`: it is authorized and runs once this response is sent.
- * `unchanged`: the box was already in the requested state.
+ * `completed`: the effect was observed. `accepted`: the command is authorized and runs once this
+ * response is sent; `GET /v1/power` reports its failure. `unchanged`: the box was already in the
+ * requested state.
  */
 const actionOutcomeSchema = z.enum(['completed', 'accepted', 'unchanged']).catch('accepted');
 export type ActionOutcome = z.infer<typeof actionOutcomeSchema>;
 
 export const actionResultSchema = z.object({ outcome: actionOutcomeSchema });
 export type ActionResult = z.infer<typeof actionResultSchema>;
+
+/** A program that holds a logind lock against sleep or shutdown. */
+const inhibitorSchema = z.object({ name: z.string(), reason: z.string() });
+export type Inhibitor = z.infer<typeof inhibitorSchema>;
+
+export const powerStatusSchema = z.object({
+  /** The last sleep, reboot or power-off request since the agent started. */
+  lastRequest: z
+    .object({ actionId: z.string(), hasFailed: z.boolean(), inhibitors: z.array(inhibitorSchema) })
+    .nullable(),
+});
+export type PowerStatus = z.infer<typeof powerStatusSchema>;

@@ -4,6 +4,11 @@ export const boxVolumeSchema = z.object({
   /** Above 100 only when another program amplified it. */
   volumePct: z.int().min(0),
   isMuted: z.boolean(),
+  /**
+   * True for an output that only passes up, down and mute keys to a TV or receiver. `volumePct` and
+   * `isMuted` are then PipeWire's own values, which need not be that device's.
+   */
+  isRelative: z.boolean().optional(),
 });
 export type BoxVolume = z.infer<typeof boxVolumeSchema>;
 

@@ -19,6 +19,13 @@ const displayUnitSchema = unitStateSchema.extend({
 });
 export type DisplayUnit = z.infer<typeof displayUnitSchema>;
 
+const steamHealthSchema = z.object({
+  state: z.enum(['running', 'starting', 'stopped', 'crash_looping', 'unknown']).catch('unknown'),
+  /** The scoped unit that runs Steam, where that is not Game Mode's own unit. */
+  unit: z.string().nullable(),
+});
+export type SteamHealth = z.infer<typeof steamHealthSchema>;
+
 /** A field is null when it could not be read. */
 export const displayStatusSchema = z.object({
   /** Excludes a built-in panel. */
@@ -27,6 +34,8 @@ export const displayStatusSchema = z.object({
   /** Inactive while `session` is `desktop`. */
   gameModeSession: displayUnitSchema.nullable(),
   session: displaySessionSchema,
+  /** Game Mode's Steam. An agent without the `steam-health` capability omits it. */
+  steam: steamHealthSchema.nullable().default(null),
   /** In units of 10^9 bytes. */
   homeFreeGb: z.number().nullable(),
 });

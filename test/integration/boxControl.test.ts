@@ -93,12 +93,12 @@ test.each([
   [false, 200, [['poweroff']]],
   [true, 403, []],
 ])(
-  'with polkit refusing=%s, answers Power off with %d and requests %j',
-  async (isRefusing, status, expectedRequests) => {
+  'with isPolkitDenied=%s, answers Power off with %d and requests %j',
+  async (isDenied, status, expectedRequests) => {
     const { client, systemd } = setUpBox('actions');
     const onPowerRequested = jest.fn();
     machine.on('powerRequested', onPowerRequested);
-    systemd.setPolkitDenied(isRefusing);
+    systemd.setPolkitDenied(isDenied);
 
     const response = await client.post('/actions/power-off');
     await response.finishResponse();
@@ -125,6 +125,63 @@ test('unmutes when the volume is stepped up', async () => {
   await client.post('/audio/volume', { stepPct: 5 });
 
   expect(audio.getVolume()).toEqual({ volumePct: 50, isMuted: false });
+});
+
+test('applies each of five overlapping volume steps', async () => {
+  const { client, audio } = setUpBox('audio');
+
+  await Promise.all(Array.from({ length: 5 }, () => client.post('/audio/volume', { stepPct: 5 })));
+
+  expect(audio.getVolume().volumePct).toBe(70);
+});
+
+test.each([
+  [130, 5, 130],
+  [130, -5, 125],
+  [98, 5, 100],
+])('from volumePct=%d, a step of %d gives %d', async (volumePct, stepPct, expectedPct) => {
+  const { client, audio } = setUpBox('audio');
+  audio.setVolume(volumePct);
+
+  await client.post('/audio/volume', { stepPct });
+
+  expect(audio.getVolume().volumePct).toBe(expectedPct);
+});
+
+describe('with an HDMI sink that sends volume over CEC', () => {
+  function setUpSteamMachine() {
+    const box = setUpBox('audio');
+    box.audio.hasCecVolume = true;
+    return box;
+  }
+
+  test.each([
+    ['volume', { stepPct: 5 }, { level: 21, isMuted: false }],
+    ['volume', { stepPct: -5 }, { level: 19, isMuted: false }],
+    ['mute', { isMuted: true }, { level: 20, isMuted: true }],
+  ])('POST /audio/%s with %j changes the TV to %j', async (route, request, expectedVolume) => {
+    const { client, audio } = setUpSteamMachine();
+
+    const { body } = await client.post(`/audio/${route}`, request);
+
+    expect(audio.cecDeviceVolume).toEqual(expectedVolume);
+    expect(body).toMatchObject({ isRelative: true });
+  });
+
+  test('rejects an absolute level as unsupported', async () => {
+    const { body } = await setUpSteamMachine().client.post('/audio/volume', { volumePct: 30 });
+
+    expect(body).toMatchObject({ errorCode: 'unsupported' });
+  });
+
+  test('keeps the percentage of another output', async () => {
+    const { client, audio } = setUpSteamMachine();
+    audio.setActiveOutput('bluetooth');
+
+    const { body } = await client.post('/audio/volume', { stepPct: 5 });
+
+    expect(body).toEqual({ volumePct: 35, isMuted: false });
+  });
 });
 
 test('answers Next with the title of the new track', async () => {

@@ -8,10 +8,14 @@ import { isSteamInstalled } from '../steam/steamClient';
 import type { ActionDefinition } from './action.types';
 import { closeBigPicture, openBigPicture } from './bigPicture';
 import { DisplaySessionController } from './displaySessionController';
-import { isSleepSupported, runPowerCommand } from './power';
+import { readLogindCapability } from './logind';
+import type { PowerController } from './powerController';
 import { detectSessionSwitcher } from './sessionSwitcher';
 
-export function createActionCatalog(context: AgentContext): Record<ActionId, ActionDefinition> {
+export function createActionCatalog(
+  context: AgentContext,
+  powerController: PowerController,
+): Record<ActionId, ActionDefinition> {
   const { host } = context;
   const sessionController = new DisplaySessionController(context);
   return {
@@ -43,15 +47,15 @@ export function createActionCatalog(context: AgentContext): Record<ActionId, Act
     suspend: {
       danger: 'disruptive',
       findUnsupportedReason: () => checkSleep(host),
-      runAction: (request) => runPowerCommand(host, 'suspend', request),
+      runAction: (request) => powerController.runPowerAction('suspend', request),
     },
     reboot: {
       danger: 'destructive',
-      runAction: (request) => runPowerCommand(host, 'reboot', request),
+      runAction: (request) => powerController.runPowerAction('reboot', request),
     },
     'power-off': {
       danger: 'destructive',
-      runAction: (request) => runPowerCommand(host, 'powerOff', request),
+      runAction: (request) => powerController.runPowerAction('power-off', request),
     },
   };
 }
@@ -74,5 +78,5 @@ async function checkDisplayManager(host: LinuxHost): Promise<UnsupportedReason |
 }
 
 async function checkSleep(host: LinuxHost): Promise<UnsupportedReason | null> {
-  return (await isSleepSupported(host)) ? null : 'no_sleep_support';
+  return (await readLogindCapability(host, 'Suspend')) === 'na' ? 'no_sleep_support' : null;
 }

@@ -95,10 +95,6 @@ describe.each(BOX_KINDS)('on %s', (boxKind) => {
   test.each([
     ['open-big-picture', [...steamArgvPrefix, 'steam://open/bigpicture']],
     ['close-big-picture', [...steamArgvPrefix, 'steam://close/bigpicture']],
-    [
-      'restart-display-session',
-      ['systemctl', '--no-ask-password', 'restart', 'display-manager.service'],
-    ],
     ['suspend', ['systemctl', '--no-ask-password', 'suspend']],
     ['reboot', ['systemctl', '--no-ask-password', 'reboot']],
     ['power-off', ['systemctl', '--no-ask-password', 'poweroff']],

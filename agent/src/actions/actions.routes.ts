@@ -12,10 +12,12 @@ import { logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { RouteEnvironment } from '../http/http.types';
 import { createActionCatalog } from './actionCatalog';
+import { PowerController } from './powerController';
 
 export function createActionsRoutes(context: AgentContext): Hono<RouteEnvironment> {
   const { host } = context;
-  const catalog = createActionCatalog(context);
+  const powerController = new PowerController(host);
+  const catalog = createActionCatalog(context, powerController);
 
   async function describeAction(id: ActionId): Promise<BoxAction> {
     const { danger, findUnsupportedReason } = catalog[id];
@@ -55,6 +57,8 @@ export function createActionsRoutes(context: AgentContext): Hono<RouteEnvironmen
     });
     return c.json({ outcome } satisfies ActionResult);
   });
+
+  routes.get('/power', (c) => c.json(powerController.getStatus()));
 
   return routes;
 }

@@ -1,8 +1,11 @@
 import type { ActionOutcome } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
+import { MIN_STABLE_AGE_MS, readSteamAgeMs } from '../display/stableSession';
+import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
 import { readDisplaySession } from '../session/displaySession';
 import { isSteamRunning, runSteam } from '../steam/steamClient';
+import { waitForEffect } from './waitForEffect';
 
 export async function openBigPicture(
   context: AgentContext,
@@ -11,9 +14,17 @@ export async function openBigPicture(
   // Game Mode already shows the Big Picture interface.
   if (readDisplaySession(context) === 'game') return 'unchanged';
 
+  const startedAtMs = performance.now();
   const argument = isSteamRunning(context) ? 'steam://open/bigpicture' : '-gamepadui';
   await runSteam(context, argument, { requester });
-  return 'completed';
+
+  // Steam does not publish which interface it shows, so its process is the observable effect.
+  const isSteamStable = () => (readSteamAgeMs(context) ?? 0) >= MIN_STABLE_AGE_MS;
+  if (await waitForEffect(context, startedAtMs, isSteamStable)) return 'completed';
+  throw new ApiError(
+    'command_failed',
+    `Steam did not start and keep running: argument=${argument} minAgeMs=${MIN_STABLE_AGE_MS}`,
+  );
 }
 
 export async function closeBigPicture(

@@ -9,6 +9,11 @@ type SessionSwitcher = Record<TargetSession, CommandId>;
 /** `steamos-session-select` passes its argument to this script where it exists. */
 const SESSION_SCRIPT_PATH = '/usr/lib/os-session-select';
 
+/** Starts no child process, so it cannot fail on an unresponsive box. */
+export function hasSessionSwitcher(host: LinuxHost): boolean {
+  return ['steamosctl', 'steamos-session-select'].some((name) => isProgramInstalled(host, name));
+}
+
 /** Resolves to the commands that switch sessions on this box, or to null when it has none. */
 export async function detectSessionSwitcher(host: LinuxHost): Promise<SessionSwitcher | null> {
   if (await isSteamosctlUsable(host))

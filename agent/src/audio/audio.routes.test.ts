@@ -5,12 +5,15 @@ import { createAudioRoutes } from './audio.routes';
 
 const SINK = '@DEFAULT_AUDIO_SINK@';
 const HDMI_NODE = { id: 52, info: { props: { 'media.class': 'Audio/Sink', 'node.name': 'hdmi' } } };
+const DEFAULTS = { metadata: [{ key: 'default.audio.sink', value: { name: 'hdmi' } }] };
+
+afterEach(() => jest.useRealTimers());
 
 function setUpAudio(replies = {}) {
   const host = createTestHost({ '/usr/bin/wpctl': '' });
   stubPrograms(host, {
     'get-volume': 'Volume: 0.45\n',
-    'pw-dump': JSON.stringify([HDMI_NODE]),
+    'pw-dump': JSON.stringify([DEFAULTS, HDMI_NODE]),
     ...replies,
   });
   return { host, client: createRouteClient(createAudioRoutes, host) };
@@ -28,9 +31,9 @@ test.each([
 });
 
 test.each([
-  ['volume', { volumePct: 30 }, ['set-volume', '--limit=1.0', SINK, '30%']],
-  ['volume', { stepPct: 5 }, ['set-volume', '--limit=1.0', SINK, '5%+']],
-  ['volume', { stepPct: -5 }, ['set-volume', '--limit=1.0', SINK, '5%-']],
+  ['volume', { volumePct: 30 }, ['set-volume', '--limit=1.00', SINK, '30%']],
+  ['volume', { stepPct: 5 }, ['set-volume', '--limit=1.00', SINK, '5%+']],
+  ['volume', { stepPct: -5 }, ['set-volume', '--limit=1.00', SINK, '5%-']],
   ['mute', { isMuted: true }, ['set-mute', SINK, '1']],
   ['mute', { isMuted: false }, ['set-mute', SINK, '0']],
   ['output', { outputId: 'hdmi' }, ['set-default', '52']],
@@ -85,4 +88,14 @@ test('answers unsupported on a box without wpctl', async () => {
   const { body } = await createRouteClient(createAudioRoutes, createTestHost()).get('/audio');
 
   expect(body).toMatchObject({ errorCode: 'unsupported' });
+});
+
+test('fails when set-default exits with 0 and the output stays inactive', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  const { client } = setUpAudio({ 'pw-dump': JSON.stringify([HDMI_NODE]) });
+  const response = client.post('/audio/output', { outputId: 'hdmi' });
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect((await response).body).toMatchObject({ errorCode: 'command_failed' });
 });

@@ -3,13 +3,12 @@ import { runCheckedCommand, runCommand } from '../commands/runCommand';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
+import { findRelativeSinkName, sendVolumeMessage } from './relativeVolume';
 
-/** Resolves to null while no output is active; wpctl's exit code for that varies by version. */
+/** Resolves to null while no output is active. */
 export async function readVolume(host: LinuxHost): Promise<BoxVolume | null> {
-  const { stdout } = await runCommand(host, 'readVolume');
-  const level = /^Volume: (\d+\.\d+)/.exec(stdout)?.[1];
-  if (level === undefined) return null;
-  return { volumePct: Math.round(Number(level) * 100), isMuted: stdout.includes('[MUTED]') };
+  const [volume, sinkName] = await Promise.all([readMixerVolume(host), findRelativeSinkName(host)]);
+  return volume && sinkName !== null ? { ...volume, isRelative: true } : volume;
 }
 
 /** A step up also unmutes, as on a TV remote. */
@@ -18,20 +17,54 @@ export async function changeVolume(
   request: VolumeRequest,
   requester: Requester,
 ): Promise<BoxVolume> {
-  const values = { volume: formatVolumeArgument(request) };
+  const [previousVolume, sinkName] = await Promise.all([
+    readActiveVolume(host),
+    findRelativeSinkName(host),
+  ]);
+  if (sinkName !== null) {
+    await stepRelativeVolume(host, sinkName, request, requester);
+    return { ...previousVolume, isRelative: true };
+  }
+  // wpctl clamps the result to the limit, which would lower a volume that is already above 100%.
+  const limit = (Math.max(100, previousVolume.volumePct) / 100).toFixed(2);
+  const values = { limit, volume: formatVolumeArgument(request) };
   await runCheckedCommand(host, 'setVolume', { values, requester });
-  const volume = await readChangedVolume(host);
   const isStepUp = 'stepPct' in request && request.stepPct > 0;
-  return volume.isMuted && isStepUp ? setMute(host, false, requester) : volume;
+  if (previousVolume.isMuted && isStepUp) return setMute(host, false, requester);
+  return readActiveVolume(host);
 }
 
+/** A relative output has only a mute key, so it toggles for either value of `isMuted`. */
 export async function setMute(
   host: LinuxHost,
   isMuted: boolean,
   requester: Requester,
 ): Promise<BoxVolume> {
+  const sinkName = await findRelativeSinkName(host);
+  if (sinkName !== null) {
+    await sendVolumeMessage(host, { sinkName, message: 'mute-toggle' }, requester);
+    return { ...(await readActiveVolume(host)), isRelative: true };
+  }
   await runCheckedCommand(host, 'setMute', { values: { isMuted: isMuted ? '1' : '0' }, requester });
-  return readChangedVolume(host);
+  return readActiveVolume(host);
+}
+
+/** Sends one key press for a step of any size: the TV or receiver defines the increment. */
+async function stepRelativeVolume(
+  host: LinuxHost,
+  sinkName: string,
+  request: VolumeRequest,
+  requester: Requester,
+): Promise<void> {
+  if ('volumePct' in request) {
+    throw new ApiError(
+      'unsupported',
+      `The output takes stepPct, not volumePct: sinkName=${sinkName}`,
+    );
+  }
+  if (request.stepPct === 0) return;
+  const message = request.stepPct > 0 ? 'volume-up' : 'volume-down';
+  await sendVolumeMessage(host, { sinkName, message }, requester);
 }
 
 function formatVolumeArgument(request: VolumeRequest): string {
@@ -39,8 +72,16 @@ function formatVolumeArgument(request: VolumeRequest): string {
   return `${Math.abs(request.stepPct)}%${request.stepPct < 0 ? '-' : '+'}`;
 }
 
-async function readChangedVolume(host: LinuxHost): Promise<BoxVolume> {
-  const volume = await readVolume(host);
-  if (!volume) throw new ApiError('command_failed', 'wpctl reported no volume after the change');
-  return volume;
+/** Resolves to null while no output is active; wpctl's exit code for that varies by version. */
+async function readMixerVolume(host: LinuxHost): Promise<BoxVolume | null> {
+  const { stdout } = await runCommand(host, 'readVolume');
+  const level = /^Volume: (\d+\.\d+)/.exec(stdout)?.[1];
+  if (level === undefined) return null;
+  return { volumePct: Math.round(Number(level) * 100), isMuted: stdout.includes('[MUTED]') };
+}
+
+async function readActiveVolume(host: LinuxHost): Promise<BoxVolume> {
+  const volume = await readMixerVolume(host);
+  if (volume) return volume;
+  throw new ApiError('command_failed', 'wpctl reported no volume: sink=@DEFAULT_AUDIO_SINK@');
 }

@@ -3,6 +3,16 @@ import type { CommandGroup } from './command.types';
 const PROBE_TIMEOUT_MS = 3000;
 const POWER_TIMEOUT_MS = 10_000;
 const SESSION_TIMEOUT_MS = 25_000;
+const RESTART_TIMEOUT_MS = 40_000;
+const LOGIND_CALL = [
+  'busctl',
+  '--system',
+  '--json=short',
+  'call',
+  'org.freedesktop.login1',
+  '/org/freedesktop/login1',
+  'org.freedesktop.login1.Manager',
+];
 
 export const ACTION_COMMANDS = {
   probeSteamosctl: {
@@ -44,20 +54,23 @@ export const ACTION_COMMANDS = {
   restartDisplayManager: {
     purpose: 'Restart the display session',
     argv: ['systemctl', '--no-ask-password', 'restart', 'display-manager.service'],
-    timeoutMs: 2 * SESSION_TIMEOUT_MS,
+    timeoutMs: RESTART_TIMEOUT_MS,
+  },
+  showActiveSeatSession: {
+    purpose: 'Check that a login screen or desktop follows a restart on a box without Game Mode',
+    argv: ['loginctl', 'show-seat', '--property=ActiveSession', '--value', 'seat0'],
+    timeoutMs: PROBE_TIMEOUT_MS,
+    isReadOnly: true,
   },
   checkPowerRequest: {
     purpose: 'Ask logind whether it would allow Suspend, Reboot or PowerOff',
-    argv: [
-      'busctl',
-      '--system',
-      '--json=short',
-      'call',
-      'org.freedesktop.login1',
-      '/org/freedesktop/login1',
-      'org.freedesktop.login1.Manager',
-      'Can{powerRequest}',
-    ],
+    argv: [...LOGIND_CALL, 'Can{powerRequest}'],
+    timeoutMs: PROBE_TIMEOUT_MS,
+    isReadOnly: true,
+  },
+  listInhibitors: {
+    purpose: 'Find the programs that block sleep or shutdown',
+    argv: [...LOGIND_CALL, 'ListInhibitors'],
     timeoutMs: PROBE_TIMEOUT_MS,
     isReadOnly: true,
   },

@@ -14,13 +14,30 @@ export const AUDIO_COMMANDS = {
     isReadOnly: true,
   },
   setVolume: {
-    purpose: 'Set or step the volume, up to 100%',
-    argv: ['wpctl', 'set-volume', '--limit=1.0', '@DEFAULT_AUDIO_SINK@', '{volume}'],
+    purpose: 'Set or step the volume, which never rises above 100%',
+    argv: ['wpctl', 'set-volume', '--limit={limit}', '@DEFAULT_AUDIO_SINK@', '{volume}'],
     timeoutMs: TIMEOUT_MS,
   },
   setMute: {
     purpose: 'Mute or unmute',
     argv: ['wpctl', 'set-mute', '@DEFAULT_AUDIO_SINK@', '{isMuted}'],
+    timeoutMs: TIMEOUT_MS,
+  },
+  listPulseSinks: {
+    purpose: 'Find the outputs that pass volume keys to the TV',
+    argv: ['pactl', 'list', 'sinks'],
+    timeoutMs: TIMEOUT_MS,
+    isReadOnly: true,
+  },
+  readDefaultPulseSink: {
+    purpose: 'Read which output is active',
+    argv: ['pactl', 'get-default-sink'],
+    timeoutMs: TIMEOUT_MS,
+    isReadOnly: true,
+  },
+  sendVolumeMessage: {
+    purpose: 'Pass volume-up, volume-down or mute-toggle to the TV',
+    argv: ['pactl', 'send-message', '/sink/{sinkName}/volume-control', '{message}'],
     timeoutMs: TIMEOUT_MS,
   },
   listAudioOutputs: {

@@ -31,4 +31,17 @@ export const DISPLAY_COMMANDS = {
     timeoutMs: 1000,
     isReadOnly: true,
   },
+  showDisplayManagerStartDate: {
+    purpose: "Compare the display manager's last start with Steam's last crash",
+    argv: [
+      'systemctl',
+      'show',
+      '--property=InactiveExitTimestamp',
+      '--timestamp=unix',
+      '--value',
+      'display-manager.service',
+    ],
+    timeoutMs: 1000,
+    isReadOnly: true,
+  },
 } satisfies CommandGroup;

@@ -6,7 +6,7 @@ import { runCheckedCommand, type CommandOptions } from './runCommand';
 // systemctl, pkexec and journalctl have no exit code that identifies denied access.
 const ACCESS_DENIED_PATTERN =
   /access denied|interactive authentication|not authorized|authentication agent|insufficient permissions/i;
-// logind words a program's inhibitor lock as a denial too, but no permission overrides it.
+// logind also reports an inhibitor lock as "Access denied", although `setup` cannot fix that.
 const INHIBITOR_PATTERN = /block inhibitor/;
 
 /** As `runCheckedCommand`, but access that polkit or the journal denies is `permission_denied`. */

@@ -17,6 +17,7 @@ test('gives null for every part that cannot be read', async () => {
     displayManager: null,
     gameModeSession: null,
     session: 'unknown',
+    steam: { state: 'stopped', unit: null },
     homeFreeGb: null,
   });
 });

@@ -7,6 +7,7 @@ import { createDiskReader } from '../telemetry/disks';
 import { createGuardedReader } from '../telemetry/guardedReader';
 import { readConnectors } from './connectors';
 import { readDisplayManagerUnit, readGameModeUnit } from './displayUnits';
+import { readSteamHealth } from './steamHealth';
 
 export function createDisplayRoutes(context: AgentContext): Hono<RouteEnvironment> {
   const { host } = context;
@@ -15,10 +16,11 @@ export function createDisplayRoutes(context: AgentContext): Hono<RouteEnvironmen
   const routes = new Hono<RouteEnvironment>();
 
   routes.get('/display', async (c) => {
-    const [connectors, displayManager, gameModeSession, [homeDisk]] = await Promise.all([
+    const [connectors, displayManager, gameModeSession, steam, [homeDisk]] = await Promise.all([
       readGuardedConnectors(),
       readDisplayManagerUnit(host),
       readGameModeUnit(host),
+      readSteamHealth(context),
       readDisks([]),
     ]);
     return c.json({
@@ -26,6 +28,7 @@ export function createDisplayRoutes(context: AgentContext): Hono<RouteEnvironmen
       displayManager,
       gameModeSession,
       session: readDisplaySession(context),
+      steam,
       homeFreeGb: homeDisk ? homeDisk.totalGb - homeDisk.usedGb : null,
     } satisfies DisplayStatus);
   });

@@ -16,6 +16,8 @@ const GAME_MODE_UNITS = [
   'user/gamescope-session-plus@ogui-steam.service',
   'user/gamescope-session-plus@steam-plus.service',
 ];
+/** SteamOS and CachyOS run Steam in this unit, and start it again whenever it stops. */
+const STEAM_LAUNCHER_UNIT = 'user/steam-launcher.service';
 
 /** Resolves to null when systemd does not answer. */
 export function readDisplayManagerUnit(host: LinuxHost): Promise<DisplayUnit | null> {
@@ -25,6 +27,11 @@ export function readDisplayManagerUnit(host: LinuxHost): Promise<DisplayUnit | n
 /** Resolves to null when the user's systemd does not answer. */
 export function readGameModeUnit(host: LinuxHost): Promise<DisplayUnit | null> {
   return readDisplayUnit(host, GAME_MODE_UNITS);
+}
+
+/** Resolves to null when the user's systemd does not answer. */
+export function readSteamLauncherUnit(host: LinuxHost): Promise<DisplayUnit | null> {
+  return readDisplayUnit(host, [STEAM_LAUNCHER_UNIT]);
 }
 
 async function readDisplayUnit(host: LinuxHost, candidates: string[]): Promise<DisplayUnit | null> {

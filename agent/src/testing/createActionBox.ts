@@ -1,5 +1,6 @@
+import { rmSync } from 'node:fs';
 import { createActionsRoutes } from '../actions/actions.routes';
-import type { LinuxHost } from '../host/linuxHost.types';
+import { resolveHostPath } from '../host/hostFiles';
 import { createRouteClient } from './createRouteClient';
 import { createTestHost, writeHostFiles } from './createTestHost';
 import { buildProcessFiles } from './processFiles';
@@ -22,40 +23,62 @@ const FILES_BY_BOX_KIND = {
   'Linux without Steam': {},
 };
 const COMPOSITOR_NAMES = { game: 'gamescope-wl', desktop: 'kwin_wayland' };
+const STABLE_SESSION_AGE_MS = 60_000;
+
+type Session = keyof typeof COMPOSITOR_NAMES;
 
 interface ActionBoxOptions {
   boxKind?: keyof typeof FILES_BY_BOX_KIND;
-  session?: keyof typeof COMPOSITOR_NAMES;
+  session?: Session;
   isSteamRunning?: boolean;
   /** Added to the replies of a healthy box; an equal key replaces that reply. */
   replies?: Parameters<typeof stubPrograms>[1];
 }
 
-/** The action routes on a test host whose session switchers replace the compositor. */
+/** The action routes on a test host whose switchers and restart start a stable session at once. */
 export function createActionBox({
   boxKind = 'SteamOS',
   session = 'game',
   isSteamRunning = true,
   replies = {},
-}: ActionBoxOptions = {}): { host: LinuxHost; client: ReturnType<typeof createRouteClient> } {
+}: ActionBoxOptions = {}) {
   const host = createTestHost(FILES_BY_BOX_KIND[boxKind]);
-  const startCompositor = (name: string) => {
-    writeHostFiles(host, buildProcessFiles({ processId: 10, name }));
-  };
-  const replaceCompositor = () => {
-    startCompositor(COMPOSITOR_NAMES[session === 'game' ? 'desktop' : 'game']);
-    return Promise.resolve({});
-  };
-  startCompositor(COMPOSITOR_NAMES[session]);
-  if (isSteamRunning) writeHostFiles(host, buildProcessFiles({ processId: 20, name: 'steam' }));
+  let currentSession = session;
+  let nextProcessId = 10;
 
+  function startProcess(name: string, ageMs = STABLE_SESSION_AGE_MS): void {
+    const startTicks = Math.floor((Date.now() - ageMs) / 10);
+    writeHostFiles(host, buildProcessFiles({ processId: nextProcessId++, name, startTicks }));
+  }
+
+  function replaceSession(newSession: Session, { ageMs = 0, hasSteam = true } = {}): void {
+    rmSync(resolveHostPath(host, '/proc'), { recursive: true, force: true });
+    currentSession = newSession;
+    startProcess(COMPOSITOR_NAMES[newSession], ageMs);
+    if (hasSteam) startProcess('steam', ageMs);
+  }
+
+  function replyWithSession(newSession: Session) {
+    replaceSession(newSession, { ageMs: STABLE_SESSION_AGE_MS });
+    return Promise.resolve({});
+  }
+
+  const switchSession = () => replyWithSession(currentSession === 'game' ? 'desktop' : 'game');
+  replaceSession(session, { ageMs: STABLE_SESSION_AGE_MS, hasSteam: isSteamRunning });
   stubPrograms(host, {
     'get-default-login-mode': boxKind === 'SteamOS' ? 'game\n' : 'Error: UnknownInterface\n',
-    'steamosctl switch': replaceCompositor,
-    'steamos-session-select': replaceCompositor,
+    'steamosctl switch': switchSession,
+    'steamos-session-select': switchSession,
+    restart: () => replyWithSession(currentSession),
+    '-gamepadui': () => {
+      startProcess('steam');
+      return Promise.resolve({});
+    },
+    'show-seat': () => Promise.resolve({ stdout: `${nextProcessId}\n` }),
     show: formatUnitBlock(),
+    ListInhibitors: '{"type":"a(ssssuu)","data":[[]]}',
     busctl: '{"type":"s","data":["yes"]}',
     ...replies,
   });
-  return { host, client: createRouteClient(createActionsRoutes, host) };
+  return { host, client: createRouteClient(createActionsRoutes, host), replaceSession };
 }

@@ -1,24 +1,36 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ProgramResult } from '@armrest/agent/src/host/linuxHost.types';
 import type { BoxVolume } from '@armrest/shared';
-import type { SimulatedMachine } from '../simulatedMachine';
+import type { ProgramHandler, SimulatedMachine } from '../simulatedMachine';
 import { getMessageBuses } from '../systemd/messageBus';
-import { createSinks, formatPwDump, type SinkName } from './audioSinks';
+import { createSinks, formatPulseSinks, formatPwDump, type SinkName } from './audioSinks';
 import { SimulatedMediaPlayer } from './simulatedMediaPlayer';
 
 const PLAYER_BUS_NAME = 'org.mpris.MediaPlayer2.jukebox';
+const CONNECTION_FAILURES = {
+  wpctl: { exitCode: 2, stderr: 'Could not connect to PipeWire\n' },
+  'pw-dump': { exitCode: 255, stderr: "can't connect: Host is down\n" },
+  pactl: { exitCode: 1, stderr: 'Connection failure: Connection refused\n' },
+};
 
 /** PipeWire with three outputs, of which HDMI is active. No media player runs at first. */
 export class AudioSimulator {
+  isPipeWireRunning = true;
+  /** As on a Steam Machine: the HDMI sink passes keys to `cecDeviceVolume` and ignores wpctl. */
+  hasCecVolume = false;
+  readonly cecDeviceVolume = { level: 20, isMuted: false };
+
   private readonly sinks;
   private readonly sessionBus;
   private activeSink;
 
-  constructor(machine: SimulatedMachine) {
+  constructor(private readonly machine: SimulatedMachine) {
     this.sinks = createSinks(machine.profile);
     this.activeSink = this.sinks.hdmi;
     this.sessionBus = getMessageBuses(machine).user;
-    machine.installProgram('wpctl', (args) => this.runWpctl(args));
-    machine.installProgram('pw-dump', () => ({
+    this.installClient('wpctl', (args) => this.runWpctl(args));
+    this.installClient('pactl', (args) => this.runPactl(args));
+    this.installClient('pw-dump', () => ({
       stdout: formatPwDump(Object.values(this.sinks), this.activeSink),
     }));
   }
@@ -26,6 +38,11 @@ export class AudioSimulator {
   getVolume(): BoxVolume {
     const { volumePct, isMuted } = this.activeSink;
     return { volumePct, isMuted };
+  }
+
+  /** Unlike the agent, another program can set more than 100%. */
+  setVolume(volumePct: number): void {
+    this.activeSink.volumePct = volumePct;
   }
 
   /** The name that the app shows for the active output. */
@@ -47,19 +64,43 @@ export class AudioSimulator {
     this.sessionBus.delete(PLAYER_BUS_NAME);
   }
 
-  private runWpctl(args: string[]): Partial<ProgramResult> {
+  private installClient(program: keyof typeof CONNECTION_FAILURES, handler: ProgramHandler): void {
+    this.machine.installProgram(program, (args) =>
+      this.isPipeWireRunning ? handler(args) : CONNECTION_FAILURES[program],
+    );
+  }
+
+  private runPactl([command, recipient, message]: string[]): Partial<ProgramResult> {
+    const cecSink = this.hasCecVolume ? this.sinks.hdmi : null;
+    if (command === 'list') return { stdout: formatPulseSinks(Object.values(this.sinks), cecSink) };
+    if (command === 'get-default-sink') return { stdout: `${this.activeSink.nodeName}\n` };
+    if (!cecSink || recipient !== `/sink/${cecSink.nodeName}/volume-control`) {
+      return { exitCode: 1, stderr: 'Send message failed: No such entity\n' };
+    }
+    if (message === 'volume-up') this.cecDeviceVolume.level++;
+    if (message === 'volume-down') this.cecDeviceVolume.level--;
+    if (message === 'mute-toggle') this.cecDeviceVolume.isMuted = !this.cecDeviceVolume.isMuted;
+    return { stdout: 'true\n' };
+  }
+
+  private async runWpctl(args: string[]): Promise<Partial<ProgramResult>> {
     const sink = this.activeSink;
+    const isWritable = !(this.hasCecVolume && sink === this.sinks.hdmi);
     const value = args.at(-1) ?? '';
     switch (args[0]) {
       case 'get-volume': {
         const level = (sink.volumePct / 100).toFixed(2);
         return { stdout: `Volume: ${level}${sink.isMuted ? ' [MUTED]' : ''}\n` };
       }
-      case 'set-volume':
-        sink.volumePct = applyVolumeArgument(sink.volumePct, value);
+      case 'set-volume': {
+        const volumePct = Math.min(applyVolumeArgument(sink.volumePct, value), parseLimitPct(args));
+        // wpctl reads and writes in separate round trips, so another wpctl can run between them.
+        await setImmediate();
+        if (isWritable) sink.volumePct = volumePct;
         return {};
+      }
       case 'set-mute':
-        sink.isMuted = value === '1';
+        if (isWritable) sink.isMuted = value === '1';
         return {};
       case 'set-default':
         return this.selectNode(value);
@@ -79,7 +120,12 @@ export class AudioSimulator {
 /** `argument` is a level, such as `45%`, or a step, such as `5%+` or `5%-`. */
 function applyVolumeArgument(currentPct: number, argument: string): number {
   const amountPct = Number.parseInt(argument, 10);
-  if (argument.endsWith('+')) return Math.min(100, currentPct + amountPct);
+  if (argument.endsWith('+')) return currentPct + amountPct;
   if (argument.endsWith('-')) return Math.max(0, currentPct - amountPct);
   return amountPct;
+}
+
+function parseLimitPct(args: string[]): number {
+  const limit = args.find((arg) => arg.startsWith('--limit='))?.replace('--limit=', '');
+  return limit === undefined ? Infinity : Math.round(Number(limit) * 100);
 }

@@ -36,6 +36,32 @@ export function createSinks({ kind }: BoxProfile): Record<SinkName, SimulatedSin
   };
 }
 
+/** The output of `pactl list sinks`, where `cecSink` has the properties of Valve's CEC volume. */
+export function formatPulseSinks(sinks: SimulatedSink[], cecSink: SimulatedSink | null): string {
+  const cecProperties = [
+    'device.volume.read-volume = "false"',
+    'device.volume.write-volume-value = "false"',
+    'device.volume.write-volume-updown = "true"',
+    'device.volume.read-mute = "false"',
+    'device.volume.write-mute-value = "false"',
+    'device.volume.write-mute-toggle = "true"',
+  ];
+  const blocks = sinks.map((sink) => {
+    const properties = [
+      `node.name = "${sink.nodeName}"`,
+      ...(sink === cecSink ? cecProperties : []),
+    ];
+    return [
+      `Sink #${sink.nodeId}\n`,
+      `\tName: ${sink.nodeName}\n`,
+      `\tDescription: ${sink.description}\n`,
+      '\tProperties:\n',
+      ...properties.map((property) => `\t\t${property}\n`),
+    ].join('');
+  });
+  return blocks.join('\n');
+}
+
 export function formatPwDump(sinks: SimulatedSink[], defaultSink: SimulatedSink): string {
   const nodes = sinks.map(({ nodeId, nodeName, description }) => ({
     id: nodeId,

@@ -8,6 +8,7 @@ function readMonotonicUs(): string {
 export class FailureHistory {
   private readonly failures: { unit: string; timeMs: number; monotonicUs: string }[] = [];
   private displayManagerStartUs = readMonotonicUs();
+  private displayManagerStartTimeMs = Date.now() - QUERY_WINDOW_MS;
 
   recordFailures(unit: string, failureCount: number): void {
     for (let index = 0; index < failureCount; index++) {
@@ -17,10 +18,14 @@ export class FailureHistory {
 
   recordDisplayManagerStart(): void {
     this.displayManagerStartUs = readMonotonicUs();
+    this.displayManagerStartTimeMs = Date.now();
   }
 
   /** The output of `systemctl show --value` for the display manager's start time. */
-  formatDisplayManagerStart(): string {
+  formatDisplayManagerStart(args: string[]): string {
+    if (args.includes('--timestamp=unix')) {
+      return `@${Math.floor(this.displayManagerStartTimeMs / 1000)}\n`;
+    }
     return `${this.displayManagerStartUs}\n`;
   }
 

@@ -1,20 +1,24 @@
+import { existsSync } from 'node:fs';
 import type { ProgramResult } from '@armrest/agent/src/host/linuxHost.types';
 import { splitScopedUnit, type ActionId, type DisplaySession } from '@armrest/shared';
 import type { ProgramHandler, SimulatedMachine } from '../simulatedMachine';
 import { FailureHistory } from './failureHistory';
 import { PRIORITY } from './journalFixtures';
-import { getMessageBuses } from './messageBus';
 import { findRecordedActions } from './recordedActions';
 import { installSessionPrograms, startSessionProcesses } from './sessionPrograms';
 import { SimulatedJournal } from './simulatedJournal';
+import { SimulatedLogind } from './simulatedLogind';
 import { formatLoadedUnits, formatUnitFiles, formatUnitProperties } from './systemctlOutput';
 import {
   createUnitCatalog,
   DISPLAY_MANAGER_UNIT,
   GAME_MODE_UNIT,
+  STEAM_LAUNCHER_UNIT,
   UNIT_CONDITIONS,
   type UnitCondition,
 } from './unitCatalog';
+
+const SHORT_SESSION_DURATION_MS = 3000;
 
 type SystemdProgram = 'systemctl' | 'journalctl';
 
@@ -22,6 +26,9 @@ type SystemdProgram = 'systemctl' | 'journalctl';
 export class SystemdSimulator {
   /** A new session's processes start this old, so that a test need not wait until it is stable. */
   initialSessionAgeMs = 60_000;
+  /** What follows a switch or a restart, whose command exits with 0 in each case. */
+  sessionFault: 'none' | 'no_session' | 'game_mode_exits' = 'none';
+  readonly logind: SimulatedLogind;
 
   private readonly units = createUnitCatalog();
   private readonly journal = new SimulatedJournal();
@@ -29,16 +36,12 @@ export class SystemdSimulator {
   private readonly isHung = { systemctl: false, journalctl: false };
   private session: DisplaySession = 'unknown';
   private sessionProcessIds: number[] = [];
-  private isPolkitRefusing = false;
 
   constructor(private readonly machine: SimulatedMachine) {
     this.installSystemdProgram('systemctl', (args) => this.runSystemctl(args));
     this.installSystemdProgram('journalctl', (args) => this.runJournalctl(args));
-    installSessionPrograms(machine, (session) => this.setSession(session));
-    getMessageBuses(machine).system.set('org.freedesktop.login1', () => ({
-      type: 's',
-      data: [this.isPolkitRefusing ? 'challenge' : 'yes'],
-    }));
+    installSessionPrograms(machine, (session) => this.startSession(session));
+    this.logind = new SimulatedLogind(machine);
     this.setSession('game');
   }
 
@@ -51,7 +54,9 @@ export class SystemdSimulator {
     for (const processId of this.sessionProcessIds) this.machine.endProcess(processId);
     this.session = session;
     if (session !== 'unknown') this.updateUnit(DISPLAY_MANAGER_UNIT, 'running');
-    this.updateUnit(GAME_MODE_UNIT, session === 'game' ? 'running' : 'stopped');
+    const condition = session === 'game' ? 'running' : 'stopped';
+    this.updateUnit(GAME_MODE_UNIT, condition);
+    if (this.machine.profile.kind === 'handheld') this.updateUnit(STEAM_LAUNCHER_UNIT, condition);
     this.machine.backdateProcesses(this.initialSessionAgeMs, () => {
       this.sessionProcessIds = startSessionProcesses(this.machine, session);
       this.machine.emit('sessionChanged', session);
@@ -61,7 +66,7 @@ export class SystemdSimulator {
   /** Its automatic login starts Game Mode. */
   startDisplayManager(): void {
     this.failureHistory.recordDisplayManagerStart();
-    this.setSession('game');
+    this.startSession('game');
   }
 
   /** The actions whose command the agent ran, oldest first. Refused ones are included. */
@@ -101,13 +106,24 @@ export class SystemdSimulator {
     this.journal.isSystemJournalReadable = !isDenied;
   }
 
-  setPolkitDenied(isRefusing: boolean): void {
-    this.isPolkitRefusing = isRefusing;
+  setPolkitDenied(isDenied: boolean): void {
+    this.logind.isPolkitDenied = isDenied;
   }
 
   /** A run that starts while `program` is hung ends only by its timeout. */
   setProgramHung(program: SystemdProgram, isHung: boolean): void {
     this.isHung[program] = isHung;
+  }
+
+  private startSession(session: DisplaySession): void {
+    this.setSession(this.sessionFault === 'no_session' ? 'unknown' : session);
+    if (this.session !== 'game' || this.sessionFault !== 'game_mode_exits') return;
+    const exitTimer = setTimeout(() => {
+      if (!existsSync(this.machine.rootDirectory)) return;
+      this.setUnitState(GAME_MODE_UNIT, 'failed');
+      this.setSession('desktop');
+    }, SHORT_SESSION_DURATION_MS);
+    this.machine.once('sessionChanged', () => clearTimeout(exitTimer));
   }
 
   private updateUnit(unit: string, condition: UnitCondition): void {
@@ -133,7 +149,7 @@ export class SystemdSimulator {
     switch (verb) {
       case 'show':
         if (args.includes('--value')) {
-          return { stdout: this.failureHistory.formatDisplayManagerStart() };
+          return { stdout: this.failureHistory.formatDisplayManagerStart(args) };
         }
         return { stdout: formatUnitProperties(this.units, scope, unitNames) };
       case 'list-units':
@@ -141,27 +157,30 @@ export class SystemdSimulator {
       case 'list-unit-files':
         return { stdout: formatUnitFiles(this.units, scope) };
       case 'restart':
-        return this.runPrivileged(`restart ${unitNames.join(' ')}`, () =>
-          this.startDisplayManager(),
-        );
+        return this.runPrivileged(`restart ${unitNames.join(' ')}`, () => {
+          this.startDisplayManager();
+          return {};
+        });
       case 'reboot':
       case 'poweroff':
       case 'suspend':
-        return this.runPrivileged(`${verb} system via logind`, () => {
-          this.machine.emit('powerRequested', verb);
-        });
+        return this.runPrivileged(`${verb} system via logind`, () =>
+          this.logind.requestPower(verb),
+        );
       default:
         return { exitCode: 1, stderr: `Unknown command verb '${verb}'.\n` };
     }
   }
 
-  private runPrivileged(operationName: string, operation: () => void): Partial<ProgramResult> {
-    if (this.isPolkitRefusing) {
+  private runPrivileged(
+    operationName: string,
+    runOperation: () => Partial<ProgramResult>,
+  ): Partial<ProgramResult> {
+    if (this.logind.isPolkitDenied) {
       const stderr = `Failed to ${operationName}: Interactive authentication required.\n`;
       return { exitCode: 1, stderr };
     }
-    operation();
-    return {};
+    return runOperation();
   }
 }
 

@@ -1,5 +1,7 @@
 export const DISPLAY_MANAGER_UNIT = 'system/sddm.service';
 export const GAME_MODE_UNIT = 'user/gamescope-session.service';
+/** Only SteamOS has this unit. */
+export const STEAM_LAUNCHER_UNIT = 'user/steam-launcher.service';
 
 export const UNIT_CONDITIONS = {
   running: { activeState: 'active', subState: 'running', result: 'success', restartCount: 0 },
