@@ -1,4 +1,4 @@
-import { readLogindCapability } from '../../actions/power';
+import { isCapabilityAuthorized, readLogindCapability } from '../../actions/logind';
 import { runCommand } from '../../commands/runCommand';
 import { UINPUT_PATH } from '../../host/evdevCodes';
 import { isHostPathWritable } from '../../host/hostFiles';
@@ -24,9 +24,9 @@ export async function checkJournal(host: LinuxHost): Promise<CheckResult> {
 
 /** polkit lets only root ask about a named unit, so the answer for a reboot stands for the rule. */
 export async function checkPolkit(host: LinuxHost): Promise<CheckResult> {
-  const answer = await readLogindCapability(host, 'reboot');
+  const answer = await readLogindCapability(host, 'Reboot');
   if (answer === null) throw new Error('logind did not answer: method=CanReboot');
-  if (answer !== 'yes') {
+  if (!isCapabilityAuthorized(answer)) {
     const summary = 'Cannot sleep, reboot, power off or restart the display';
     return { status: 'failed', summary, fix: GRANT_FIX };
   }
