@@ -31,3 +31,8 @@ export const CAPABILITIES: Record<string, RouteFactory> = {
   telemetry: createTelemetryRoutes,
   'wake-on-lan': createWakeOnLanRoutes,
 };
+
+/** Additions to an existing route, which a client cannot detect from the route's capability. */
+const ROUTE_EXTENSIONS = ['steam-health'];
+
+export const CAPABILITY_NAMES = [...Object.keys(CAPABILITIES), ...ROUTE_EXTENSIONS];

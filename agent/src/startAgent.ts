@@ -1,5 +1,5 @@
 import { createAgentContext } from './agentContext';
-import { CAPABILITIES } from './capabilities';
+import { CAPABILITIES, CAPABILITY_NAMES } from './capabilities';
 import { isAgentRunning } from './control/controlClient';
 import { startControlServer } from './control/controlServer';
 import { buildAdvertisement, buildQrPayload, type AgentEndpoint } from './discovery/agentEndpoint';
@@ -54,7 +54,7 @@ export async function startAgent(host: LinuxHost, options: ListenOptions): Promi
     publicRoutes: createPairingRoutes(pairing, new PinScreen(context)),
     authenticatedRoutes: [
       createRevocationRoutes(devices),
-      createInfoRoutes(host, fingerprint, Object.keys(CAPABILITIES)),
+      createInfoRoutes(host, fingerprint, CAPABILITY_NAMES),
       ...Object.values(CAPABILITIES).map((createRoutes) => createRoutes(context)),
     ],
   });

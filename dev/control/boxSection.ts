@@ -1,6 +1,7 @@
 import { SIMULATED_PIN } from '../simulatedBox/boxProfiles';
 import type { SimulatedBox } from '../simulatedBox/simulatedBox';
 import { DISPLAY_MANAGER_UNIT, GAME_MODE_UNIT } from '../simulatedBox/systemd/unitCatalog';
+import { buildActionFaultControls } from './actionFaultControls';
 import type { Control, ControlSection } from './control.types';
 
 function buildControls(box: SimulatedBox): Control[] {
@@ -30,6 +31,7 @@ function buildControls(box: SimulatedBox): Control[] {
       label: 'Crash-loop Game Mode',
       runControl: () => systemd.setUnitState(GAME_MODE_UNIT, 'crash-looping'),
     },
+    ...buildActionFaultControls(box),
     { label: 'Disable HDMI output', runControl: () => hardware.setConnectorDisabled(true) },
     { label: 'Unplug HDMI', runControl: () => hardware.setCableUnplugged(true) },
     { label: 'Plug in HDMI', runControl: () => hardware.setCableUnplugged(false) },
@@ -63,6 +65,7 @@ export function buildBoxSection(box: SimulatedBox): ControlSection {
       Power: box.power.state,
       Session: box.systemd.getSession(),
       'Recorded actions': JSON.stringify(box.systemd.getRecordedActions()),
+      'CEC volume': JSON.stringify(box.audio.cecDeviceVolume),
       Pad: JSON.stringify(box.input.getPadState()),
       Mouse: JSON.stringify(box.input.getMouseState()),
       'Typed text': JSON.stringify(box.input.getTypedText()),
