@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { startAgent, type RunningAgent } from '@armrest/agent/src/startAgent';
 import { DEFAULT_AGENT_PORT, type QrPayload } from '@armrest/shared';
 import type { SimulatedNetwork } from '../network/simulatedNetwork';
@@ -74,6 +75,22 @@ export class SimulatedBox {
     this.runningAgent = null;
     for (const removeRegistration of this.networkRegistrations.splice(0)) removeRegistration();
     await agent?.stop();
+  }
+
+  /** Deletes the agent's state, so it starts with a new key and no paired phone. */
+  async reinstallAgent(): Promise<void> {
+    await this.stopAgent();
+    // The directory itself stays, because in the preview it is a symbolic link.
+    const stateDirectory = `${this.profile.homeDirectory}/.config/armrest`;
+    for (const fileName of readdirSync(this.machine.resolvePath(stateDirectory))) {
+      this.machine.removePath(`${stateDirectory}/${fileName}`);
+    }
+    await this.startAgent();
+  }
+
+  /** With an invalid clock the agent cannot format a timestamp, so telemetry responds with 500. */
+  setTelemetryFailing(isFailing: boolean): void {
+    this.clockOffsetMs = isFailing ? NaN : 0;
   }
 
   /** Opens a PIN, as `armrest-agent pair` does, and returns the content of its QR code. */

@@ -108,3 +108,58 @@ test('the last-seen time persists across a restart', async () => {
     getLiveState(pcId).lastSeenAt,
   );
 });
+
+describe('ten hours after the last poll', () => {
+  const CLOCK_OFFSET_MS = 10 * 60 * 60 * 1000;
+
+  test('a box is connecting, without a current reading, as soon as the app returns', async () => {
+    const { pollBox, pcId, phoneStore, home, getLiveState } = await startRuntime();
+    await pollBox(pcId);
+    phoneStore.setState({ isInForeground: false });
+    home.conditions.setState({ clockOffsetMs: CLOCK_OFFSET_MS });
+
+    phoneStore.setState({ isInForeground: true });
+
+    expect(getLiveState(pcId)).toMatchObject({ status: 'connecting', telemetry: null });
+  });
+
+  test('a box that no screen has polled is connecting before Fleet opens', async () => {
+    const { pollBox, pcId, handheldId, home, getLiveState } = await startRuntime();
+    await pollBox(handheldId);
+    home.conditions.setState({ clockOffsetMs: CLOCK_OFFSET_MS });
+
+    await pollBox(pcId);
+
+    expect(getLiveState(handheldId)).toMatchObject({ status: 'connecting', telemetry: null });
+  });
+});
+
+test('an agent that responds with errors is not unreachable', async () => {
+  const { pollBox, pcId, home } = await startRuntime();
+  home.pc.setTelemetryFailing(true);
+
+  await pollBox(pcId);
+  await pollBox(pcId);
+
+  expect(await pollBox(pcId)).toMatchObject({ status: 'agent_error' });
+});
+
+test('a reinstalled agent is reported as a changed key', async () => {
+  const { pollBox, pcId, home } = await startRuntime();
+
+  await home.pc.reinstallAgent();
+
+  expect(await pollBox(pcId)).toMatchObject({ status: 'key_changed' });
+});
+
+test("another paired box at a sleeping box's address is not a changed key", async () => {
+  const { pollBox, pcId, home } = await startRuntime();
+  await home.pc.stopAgent();
+  await home.handheld.stopAgent();
+  home.handheld.ip = home.pc.ip;
+  await home.handheld.startAgent();
+
+  const { lastFailure } = await pollBox(pcId);
+
+  expect(lastFailure.error.errorCode).toBe('unreachable');
+});

@@ -26,7 +26,7 @@ async function startSleepingHome() {
   registerCleanup(agentClients[boxId].closeConnections);
   return {
     ...runtime,
-    phone,
+    conditions: home.conditions,
     startWake: {
       box: () => runtime.wakeController.startBoxWake(boxes[0]),
       TV: () => runtime.wakeController.startTvWake(tvs[0], tvClients[tvs[0].id]),
@@ -56,11 +56,11 @@ test.each(['box', 'TV'])('waking a %s resumes after a moment in the background',
 });
 
 test.each(['box', 'TV'])('waking a %s ends as interrupted after a long absence', async (device) => {
-  const { startWake, phone, phoneStore, listAttempts } = await startSleepingHome();
+  const { startWake, conditions, phoneStore, listAttempts } = await startSleepingHome();
   const attempt = startWake[device]();
 
   phoneStore.setState({ isInForeground: false });
-  phone.conditions.setState({ clockOffsetMs: TEN_HOURS_MS });
+  conditions.setState({ clockOffsetMs: TEN_HOURS_MS });
   phoneStore.setState({ isInForeground: true });
   await attempt;
 

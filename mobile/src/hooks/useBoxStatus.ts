@@ -20,8 +20,8 @@ export function useAllBoxStatuses(): BoxStatus[] {
   );
 }
 
-/** False while the active box is unreachable or revoked, which is when `BoxStatusBanner` shows. */
+/** False while the active box can take no request, which is when `BoxStatusBanner` shows. */
 export function useIsBoxAvailable(): boolean {
   const status = useBoxStatus(useActiveBox().id);
-  return status === 'online' || status === 'connecting';
+  return status === 'online' || status === 'connecting' || status === 'agent_error';
 }

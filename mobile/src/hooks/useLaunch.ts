@@ -3,6 +3,7 @@ import { useCallback, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { AgentError, hasErrorCode } from '../services/agent/agentError';
 import { describeLaunchError } from '../services/games/launch.service';
+import { findPairingError } from '../services/polling/liveState';
 import type { LauncherTarget, LaunchTarget } from '../types/game.types';
 import { useActiveBox } from './useActiveBox';
 import { useAppRuntime } from './useAppRuntime';
@@ -50,10 +51,9 @@ export function useLaunch({ onNotAllowed }: LaunchOptions = {}): (target: Launch
 
   const { mutate } = useMutation({
     async mutationFn(target: LaunchTarget) {
-      if (!canConnect || status === 'revoked') {
-        const errorCode = status === 'revoked' ? 'unauthorized' : 'unreachable';
-        throw new AgentError(errorCode, `Launch was not sent: status=${status}`);
-      }
+      const pairingError = findPairingError(status);
+      if (pairingError) throw pairingError;
+      if (!canConnect) throw new AgentError('unreachable', `Launch was not sent: status=${status}`);
       return playController.playTarget({ boxId: box.id, target });
     },
     onError: reportFailure,

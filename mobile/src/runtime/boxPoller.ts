@@ -3,7 +3,8 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 import type { PlatformServices } from '../platform/platform.types';
 import type { AgentClient } from '../services/agent/agentClient.types';
-import { hasErrorCode } from '../services/agent/agentError';
+import { AgentError, hasErrorCode } from '../services/agent/agentError';
+import { UnexpectedKeyError } from '../services/agent/agentSocket';
 import { fetchAgentInfo } from '../services/agent/api/info.api';
 import { fetchServices } from '../services/agent/api/services.api';
 import { fetchTelemetry } from '../services/agent/api/telemetry.api';
@@ -11,11 +12,14 @@ import { formatMdnsHostname } from '../services/network/hostAddress';
 import {
   applyPollFailure,
   applyPollSuccess,
+  discardPollResult,
+  isPollResultExpired,
   type BoxLiveState,
 } from '../services/polling/liveState';
-import { runBestEffort } from '../utils/runBestEffort';
 import type { BoxesState } from '../store/boxesStore';
+import type { PhoneState } from '../store/phoneStore';
 import type { TelemetryState } from '../store/telemetryStore';
+import { runBestEffort } from '../utils/runBestEffort';
 
 /**
  * Polls a box once, or joins its pending poll. Resolves to its live state, which is undefined for a
@@ -26,11 +30,17 @@ export type BoxPoller = (boxId: string) => Promise<BoxLiveState | undefined>;
 interface Dependencies {
   platform: PlatformServices;
   boxesStore: StoreApi<BoxesState>;
+  phoneStore: StoreApi<PhoneState>;
   telemetryStore: StoreApi<TelemetryState>;
 }
 
-/** The only writer of telemetry, and of the online and unreachable statuses. */
-export function createBoxPoller({ platform, boxesStore, telemetryStore }: Dependencies): BoxPoller {
+/** The only writer of telemetry, and of every status but `revoked`. */
+export function createBoxPoller({
+  platform,
+  boxesStore,
+  phoneStore,
+  telemetryStore,
+}: Dependencies): BoxPoller {
   const { updateLiveState } = telemetryStore.getState();
   const { updateAgentProfile, setWatchedUnits } = boxesStore.getState();
   const getLiveState = (boxId: string) => telemetryStore.getState().liveStates[boxId];
@@ -58,6 +68,24 @@ export function createBoxPoller({ platform, boxesStore, telemetryStore }: Depend
     syncedClients.add(client);
   }
 
+  /** DHCP can give a sleeping box's address to another paired box, which is not a changed key. */
+  function convertPollError(error: unknown): unknown {
+    if (!(error instanceof UnexpectedKeyError)) return error;
+    const { boxes } = boxesStore.getState();
+    const isOtherBox = boxes.some((box) => box.certFingerprint === error.actualFingerprint);
+    return isOtherBox ? new AgentError('unreachable', error.message) : error;
+  }
+
+  /** Nothing is polled in the background, and most screens poll only the active box. */
+  function discardExpiredResults(): void {
+    const { isOnLocalNetwork } = phoneStore.getState();
+    for (const [boxId, state] of Object.entries(telemetryStore.getState().liveStates)) {
+      if (!isOnLocalNetwork || isPollResultExpired(state, platform.getTimeMs())) {
+        updateLiveState(boxId, discardPollResult);
+      }
+    }
+  }
+
   async function runPoll(boxId: string, client: AgentClient): Promise<void> {
     const wasOnline = getLiveState(boxId)?.status === 'online';
     const startedAtMs = performance.now();
@@ -74,9 +102,10 @@ export function createBoxPoller({ platform, boxesStore, telemetryStore }: Depend
         });
       });
     } catch (error) {
-      // Leaving the app cancels a poll, which says nothing about the box.
+      // Leaving the app cancels a poll, which is not a failure of the box.
       if (hasErrorCode(error, 'cancelled')) return;
-      updateLiveState(boxId, (state) => applyPollFailure(state, error, platform.getTimeMs()));
+      const cause = convertPollError(error);
+      updateLiveState(boxId, (state) => applyPollFailure(state, cause, platform.getTimeMs()));
       return;
     }
     if (!wasOnline) syncedClients.delete(client);
@@ -86,7 +115,10 @@ export function createBoxPoller({ platform, boxesStore, telemetryStore }: Depend
     }
   }
 
+  phoneStore.subscribe(discardExpiredResults);
+
   return async function pollBox(boxId) {
+    discardExpiredResults();
     const client = boxesStore.getState().agentClients[boxId];
     if (client && getLiveState(boxId)?.status !== 'revoked') {
       await startOrJoinPoll(client, () => runPoll(boxId, client));

@@ -4,11 +4,11 @@ import { migrateDatabase } from '../database/migrateDatabase';
 import type { PlatformServices } from '../platform/platform.types';
 import type { SqlDatabase } from '../platform/storage.types';
 import { createBoxesStore, type BoxesState } from '../store/boxesStore';
-import { createBoxPoller, type BoxPoller } from './boxPoller';
 import { createPhoneStore, type PhoneState } from '../store/phoneStore';
 import { createPreferencesStore, type PreferencesState } from '../store/preferencesStore';
 import { createTelemetryStore, type TelemetryState } from '../store/telemetryStore';
 import { createToastStore, type ToastState } from '../store/toastStore';
+import { createBoxPoller, type BoxPoller } from './boxPoller';
 
 /** The stores and services that every feature builds on. */
 export interface CoreRuntime {
@@ -34,6 +34,7 @@ export async function createCoreRuntime(platform: PlatformServices): Promise<Cor
   const queryClient = new QueryClient({
     defaultOptions: { queries: REQUEST_DEFAULTS, mutations: REQUEST_DEFAULTS },
   });
+  const phoneStore = createPhoneStore();
   const telemetryStore = createTelemetryStore(database);
   const boxesStore = await createBoxesStore({ platform, database, queryClient, telemetryStore });
   return {
@@ -43,8 +44,8 @@ export async function createCoreRuntime(platform: PlatformServices): Promise<Cor
     boxesStore,
     telemetryStore,
     preferencesStore: await createPreferencesStore(database),
-    phoneStore: createPhoneStore(),
+    phoneStore,
     toastStore: createToastStore(),
-    pollBox: createBoxPoller({ platform, boxesStore, telemetryStore }),
+    pollBox: createBoxPoller({ platform, boxesStore, phoneStore, telemetryStore }),
   };
 }

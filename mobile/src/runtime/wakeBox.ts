@@ -1,7 +1,6 @@
 import { pollUntil } from '@armrest/shared';
-import { AgentError } from '../services/agent/agentError';
 import type { WakeDelivery } from '../services/network/wakeOnLan';
-import { hasLastPollSucceeded } from '../services/polling/liveState';
+import { findPairingError, hasAgentResponded } from '../services/polling/liveState';
 import { getRemainingShutdownMs } from '../services/polling/shutdown';
 import { WAKE_TIMEOUT_MS, WakeError } from '../services/wake/wake.service';
 import { getPairedBox } from './boxLookup';
@@ -14,10 +13,9 @@ const UNICAST_TIMEOUT_MS = 15_000;
 /** Resolves to whether the box responds. The probe is a poll, so every screen shows its result. */
 export async function probeBox({ pollBox }: DeviceRuntime, boxId: string): Promise<boolean> {
   const liveState = await pollBox(boxId);
-  if (liveState?.status === 'revoked') {
-    throw new AgentError('unauthorized', `Box has revoked this phone: boxId=${boxId}`);
-  }
-  return hasLastPollSucceeded(liveState);
+  const pairingError = findPairingError(liveState?.status);
+  if (pairingError) throw pairingError;
+  return hasAgentResponded(liveState);
 }
 
 /** Sends Wake-on-LAN until the box responds. Resolves after one probe when it is awake already. */

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { StoreApi } from 'zustand';
-import { hasLastPollSucceeded } from '../services/polling/liveState';
+import { hasAgentResponded } from '../services/polling/liveState';
 import { describeTvError } from '../services/tv/describeTvError';
 import type { Tv, TvClient } from '../services/tv/tv.types';
 import { canControlTv } from '../services/tv/tvStatus';
@@ -70,7 +70,7 @@ export function createWakeController(
 
   telemetryStore.subscribe(({ liveStates }) => {
     for (const deviceId of Object.keys(wakeStore.getState().attempts)) {
-      if (hasLastPollSucceeded(liveStates[deviceId])) clearFailure(deviceId);
+      if (hasAgentResponded(liveStates[deviceId])) clearFailure(deviceId);
     }
   });
 

@@ -15,7 +15,9 @@ import { createAgentClient } from '../services/agent/agentClient';
 import type { AgentClient } from '../services/agent/agentClient.types';
 import { revokePairing } from '../services/agent/api/pairing.api';
 import { createBox, createTokenRef } from '../services/boxes/createBox';
+import { findKnownBox } from '../services/boxes/findKnownBox';
 import { readSecret } from '../services/keychain/readSecret';
+import { applyRevocation } from '../services/polling/liveState';
 import type { AgentProfile, Box, BoxPresence, PairedAgent } from '../types/box.types';
 import { omitKey } from '../utils/omitKey';
 import { runBestEffort } from '../utils/runBestEffort';
@@ -29,7 +31,10 @@ export interface BoxesState {
   /** Scoped units by box id. A box has no entry until its default units are known. */
   watchedUnits: Record<string, string[]>;
   /** Activates the box. A known box keeps its name and data, and its earlier token is revoked. */
-  savePairedAgent: (pairedAgent: PairedAgent) => Promise<{ box: Box; isNewBox: boolean }>;
+  savePairedAgent: (
+    pairedAgent: PairedAgent,
+    expectedBoxId?: string,
+  ) => Promise<{ box: Box; isNewBox: boolean }>;
   /** Applies `changes` even when it rejects, because they describe the agent as it is now. */
   updateAgentProfile: (boxId: string, changes: Partial<AgentProfile>) => Promise<void>;
   renameBox: (boxId: string, name: string) => Promise<void>;
@@ -65,9 +70,9 @@ export async function createBoxesStore({
     agentClients: {},
     watchedUnits,
 
-    async savePairedAgent({ token, ...profile }) {
+    async savePairedAgent({ token, ...profile }, expectedBoxId) {
       const now = new Date(platform.getTimeMs()).toISOString();
-      const knownBox = get().boxes.find((box) => box.certFingerprint === profile.certFingerprint);
+      const knownBox = findKnownBox(get().boxes, profile, expectedBoxId);
       const box = knownBox
         ? { ...knownBox, ...profile, tokenRef: createTokenRef() }
         : createBox(profile, now);
@@ -153,7 +158,11 @@ export async function createBoxesStore({
     const client = createAgentClient({
       platform,
       token,
-      getEndpoint: () => findBox(store.getState(), box.id) ?? box,
+      // The token is sent only to the key that issued it, also after the box has got a new key.
+      getEndpoint: () => ({
+        ...(findBox(store.getState(), box.id) ?? box),
+        certFingerprint: box.certFingerprint,
+      }),
       onConnected(address) {
         updateLiveState(box.id, (state) => ({ ...state, address }));
         const changes = { lastIp: address.ip, port: address.port };
@@ -162,7 +171,7 @@ export async function createBoxesStore({
       onUnauthorized() {
         // The client of a replaced token must not mark the new pairing as revoked.
         if (store.getState().agentClients[box.id] !== client) return;
-        updateLiveState(box.id, (state) => ({ ...state, status: 'revoked' }));
+        updateLiveState(box.id, applyRevocation);
       },
     });
     const { agentClients } = store.getState();

@@ -33,6 +33,7 @@ export function createTelemetryStore(database: SqlDatabase): StoreApi<TelemetryS
       const previous = get().liveStates[boxId];
       if (!previous) return;
       const next = applyChange(previous);
+      if (next === previous) return;
       set({ liveStates: { ...get().liveStates, [boxId]: next } });
       if (hasPresenceChanged(previous, next)) {
         const presence = { isRevoked: next.status === 'revoked', lastSeenAt: next.lastSeenAt };

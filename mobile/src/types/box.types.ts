@@ -1,5 +1,10 @@
-/** `connecting` lasts from the app's start until polling has a result. */
-export type BoxStatus = 'connecting' | 'online' | 'unreachable' | 'revoked';
+/**
+ * - `connecting`: polling has no recent result, as after a start or a long time in the background.
+ * - `agent_error`: the agent responds, but with an error in place of its telemetry.
+ * - `key_changed`: an agent with an unknown key responds at the box's address.
+ */
+export type BoxStatus =
+  'connecting' | 'online' | 'agent_error' | 'unreachable' | 'key_changed' | 'revoked';
 
 /** The saved profile of a box. Its live status and readings are in the telemetry store. */
 export interface Box {

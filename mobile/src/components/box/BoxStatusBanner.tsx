@@ -18,13 +18,13 @@ export function BoxStatusBanner() {
   const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
   const isLocalNetworkDenied = useIsLocalNetworkDenied({ isEnabled: status === 'unreachable' });
 
-  if (status === 'revoked') {
+  if (status === 'revoked' || status === 'key_changed') {
     return (
       <NoticeCard
-        icon="shield-off"
+        icon={status === 'revoked' ? 'shield-off' : 'key'}
         color={colors.danger}
-        title={t('box.revoked.title')}
-        message={t('box.revoked.message', { name: box.name })}
+        title={t(`box.${status}.title`)}
+        message={t(`box.${status}.message`, { name: box.name })}
       >
         <PairAgainButton boxId={box.id} />
       </NoticeCard>

@@ -4,6 +4,8 @@ import type { BoxStatus } from '../../types/box.types';
 export const BOX_STATUS_COLORS: Record<BoxStatus, string> = {
   connecting: colors.textSecondary,
   online: colors.positive,
+  agent_error: colors.caution,
   unreachable: colors.caution,
+  key_changed: colors.danger,
   revoked: colors.danger,
 };

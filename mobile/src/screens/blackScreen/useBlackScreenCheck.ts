@@ -5,7 +5,7 @@ import type { BoxReading } from '../../services/blackScreen/blackScreen.types';
 import { evaluateChecks } from '../../services/blackScreen/checks';
 import type { FixOptions } from '../../services/blackScreen/fixes';
 import { getVerdict, isBoxRecovering } from '../../services/blackScreen/verdict';
-import { hasLastPollSucceeded } from '../../services/polling/liveState';
+import { findPairingError, hasAgentResponded } from '../../services/polling/liveState';
 import { useActions } from '../../hooks/useActions';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
@@ -28,16 +28,16 @@ function useBoxReading(boxId: string) {
   const isFocused = useIsFocused();
   const canConnect = useCanConnect();
   // A box that wakes or goes down changes the key, which discards the reading from before.
-  const queryKey = [boxId, 'blackScreen', useLiveState(boxId, hasLastPollSucceeded)];
+  const queryKey = [boxId, 'blackScreen', useLiveState(boxId, hasAgentResponded)];
 
   async function readBox(): Promise<BoxReading> {
+    const startedAtMs = performance.now();
     const liveState = await pollBox(boxId);
-    const poll = liveState?.history.at(-1);
-    if (liveState?.status === 'revoked') return { status: 'revoked' };
-    if (!poll || !hasLastPollSucceeded(liveState)) return { status: 'unreachable' };
-    const { latencyMs, telemetry } = poll;
+    const latencyMs = Math.ceil(performance.now() - startedAtMs);
+    if (findPairingError(liveState?.status)) return { status: 'revoked' };
+    if (!hasAgentResponded(liveState)) return { status: 'unreachable' };
     const display = await fetchDisplayStatus(client).catch(() => null);
-    return { status: 'online', latencyMs, uptimeS: telemetry.uptimeS, display };
+    return { status: 'online', latencyMs, uptimeS: liveState?.telemetry?.uptimeS ?? null, display };
   }
 
   const { data } = useQuery({

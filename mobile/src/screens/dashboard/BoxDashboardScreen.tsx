@@ -4,8 +4,10 @@ import { ResponsiveColumns } from '../../components/layout/ResponsiveColumns';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { useActiveBox } from '../../hooks/useActiveBox';
-import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
+import { useBoxStatus } from '../../hooks/useBoxStatus';
+import { useLiveState } from '../../hooks/useLiveState';
 import { BlackScreenLink } from '../blackScreen/BlackScreenLink';
+import { AgentErrorNotice } from './AgentErrorNotice';
 import { ConnectionSummary } from './ConnectionSummary';
 import { DiskList } from './DiskList';
 import { NowPlayingCard } from './NowPlayingCard';
@@ -15,17 +17,21 @@ import { WatchedServiceList } from './WatchedServiceList';
 /** Each part subscribes to the telemetry that it shows, so a poll does not render this screen. */
 export function BoxDashboardScreen() {
   const box = useActiveBox();
-  const isAvailable = useIsBoxAvailable();
+  const status = useBoxStatus(box.id);
+  const hasReadings = useLiveState(box.id, ({ history }) => history.length > 0);
+  const isAvailable = status === 'online' || status === 'connecting';
+  const isStale = status === 'connecting' ? hasReadings : !isAvailable;
 
   return (
     <ScreenFrame>
       <BoxHeader title={box.name} subtitle={<ConnectionSummary boxId={box.id} />} />
       <ScreenScrollView>
         <BoxStatusBanner />
+        {status === 'agent_error' && <AgentErrorNotice boxId={box.id} />}
         {isAvailable ? <NowPlayingCard /> : <BlackScreenLink />}
-        <ReadingGrid boxId={box.id} isStale={!isAvailable} />
+        <ReadingGrid boxId={box.id} isStale={isStale} />
         <ResponsiveColumns>
-          <DiskList boxId={box.id} isStale={!isAvailable} />
+          <DiskList boxId={box.id} isStale={isStale} />
           {isAvailable && <WatchedServiceList />}
         </ResponsiveColumns>
         {isAvailable && <BlackScreenLink />}

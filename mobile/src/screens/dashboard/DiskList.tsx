@@ -9,6 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
 import { UsageMeter } from '../../components/UsageMeter';
 import { useFocusedLiveState } from '../../hooks/useLiveState';
+import { getLastTelemetry } from '../../services/polling/liveState';
 import { colors, spacing } from '../../theme';
 import { formatGigabytes } from '../../utils/formatSize';
 
@@ -22,7 +23,7 @@ interface Props {
 export function DiskList({ boxId, isStale }: Props) {
   const { t } = useTranslation();
   // Undefined before the first poll, and null when the box could not read its disks.
-  const disks = useFocusedLiveState(boxId, (state) => state.telemetry?.disks);
+  const disks = useFocusedLiveState(boxId, (state) => getLastTelemetry(state)?.disks);
 
   if (disks === undefined && isStale) return null;
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonGroup } from '../../components/Skeleton';
 import { useFocusedLiveState } from '../../hooks/useLiveState';
+import { getLastTelemetry } from '../../services/polling/liveState';
 import { sizes, spacing } from '../../theme';
 import { ReadingTile, ReadingTileSkeleton } from './ReadingTile';
 import { buildReadingTiles } from './readingTiles';
@@ -16,7 +17,7 @@ interface Props {
 
 export function ReadingGrid({ boxId, isStale }: Props) {
   const { t } = useTranslation();
-  const telemetry = useFocusedLiveState(boxId, (state) => state.telemetry);
+  const telemetry = useFocusedLiveState(boxId, getLastTelemetry);
   const history = useFocusedLiveState(boxId, (state) => state.history);
   const columnCount = useWindowDimensions().width >= sizes.twoColumnMinWidth ? 4 : 2;
   const tileStyle = columnCount === 4 ? styles.quarterTile : styles.halfTile;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Sparkline } from '../../components/Sparkline';
-import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
+import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useChannelStatus } from '../../hooks/useInputChannel';
 import { useLiveState } from '../../hooks/useLiveState';
 import { colors, spacing } from '../../theme';
@@ -17,13 +17,13 @@ interface Props {
 /** The round-trip times of the input channel, or of the polls while the channel is down. */
 export function LatencyCard({ boxId }: Props) {
   const { t } = useTranslation();
-  const isBoxAvailable = useIsBoxAvailable();
+  const isOnline = useBoxStatus(boxId) === 'online';
   const { state, latencyHistoryMs } = useChannelStatus((status) => status);
   const polls = useLiveState(boxId, ({ history }) => history);
 
   const hasChannelLatency = state === 'connected' && latencyHistoryMs.length > 0;
   const valuesMs = hasChannelLatency ? latencyHistoryMs : polls.map(({ latencyMs }) => latencyMs);
-  const isLive = isBoxAvailable && valuesMs.length > 0;
+  const isLive = hasChannelLatency || isOnline;
 
   return (
     <Card style={styles.card}>

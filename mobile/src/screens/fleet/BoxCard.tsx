@@ -10,10 +10,11 @@ import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useBoxesStore } from '../../hooks/useStores';
+import { getLastTelemetry } from '../../services/polling/liveState';
 import { colors, spacing } from '../../theme';
 import type { Box } from '../../types/box.types';
 import { BoxActivity } from './BoxActivity';
-import { RevokedBoxFooter, UnreachableBoxFooter } from './BoxCardFooters';
+import { PairAgainFooter, UnreachableBoxFooter } from './BoxCardFooters';
 
 interface Props {
   box: Box;
@@ -29,7 +30,7 @@ export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
   const isActive = useBoxesStore((state) => state.activeBoxId === box.id);
   const isHandheld = useLiveState(
     box.id,
-    (state) => typeof state.telemetry?.batteryPct === 'number',
+    (state) => typeof getLastTelemetry(state)?.batteryPct === 'number',
   );
   const onlineColor = isHandheld ? colors.violet : colors.brand;
 
@@ -71,9 +72,14 @@ export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
           )}
         </View>
         {(status === 'online' || status === 'connecting') && <BoxActivity boxId={box.id} />}
+        {status === 'agent_error' && (
+          <AppText variant="secondary">{t('box.agent_error.title')}</AppText>
+        )}
       </PressableScale>
       {status === 'unreachable' && <UnreachableBoxFooter box={box} />}
-      {status === 'revoked' && <RevokedBoxFooter box={box} />}
+      {(status === 'revoked' || status === 'key_changed') && (
+        <PairAgainFooter box={box} status={status} />
+      )}
     </Card>
   );
 }

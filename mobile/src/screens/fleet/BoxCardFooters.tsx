@@ -42,12 +42,12 @@ export function UnreachableBoxFooter({ box }: Props) {
   );
 }
 
-export function RevokedBoxFooter({ box }: Props) {
+export function PairAgainFooter({ box, status }: Props & { status: 'revoked' | 'key_changed' }) {
   const { t } = useTranslation();
   return (
     <View style={styles.footer}>
       <AppText variant="secondary" style={styles.message}>
-        {t('box.revoked.title')}
+        {t(`box.${status}.title`)}
       </AppText>
       <PairAgainButton boxId={box.id} variant="secondary" />
     </View>

@@ -6,7 +6,14 @@ import { useAllBoxStatuses } from '../../hooks/useBoxStatus';
 import { spacing } from '../../theme';
 import type { BoxStatus } from '../../types/box.types';
 
-const STATUS_ORDER: BoxStatus[] = ['online', 'connecting', 'unreachable', 'revoked'];
+const STATUS_ORDER: BoxStatus[] = [
+  'online',
+  'connecting',
+  'agent_error',
+  'unreachable',
+  'key_changed',
+  'revoked',
+];
 
 export function FleetSummary() {
   const { t } = useTranslation();

@@ -20,6 +20,15 @@ export interface AgentSocket extends PinnedSocket {
   host: string;
 }
 
+export class UnexpectedKeyError extends AgentError {
+  constructor(
+    readonly actualFingerprint: string,
+    message: string,
+  ) {
+    super('fingerprint_mismatch', message);
+  }
+}
+
 /** Rejects with `unreachable` or `fingerprint_mismatch`. */
 export async function connectToTarget(
   sockets: SocketFactory,
@@ -30,7 +39,7 @@ export async function connectToTarget(
     return { ...(await openPinnedSocket(sockets, connectOptions)), host: `${ip}:${port}` };
   } catch (error) {
     if (error instanceof FingerprintMismatchError) {
-      throw new AgentError('fingerprint_mismatch', error.message);
+      throw new UnexpectedKeyError(error.actualFingerprint, error.message);
     }
     const details = `ip=${ip} port=${port} cause=${String(error)}`;
     throw new AgentError('unreachable', `Connection failed: ${details}`);

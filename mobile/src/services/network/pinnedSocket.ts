@@ -3,6 +3,13 @@ import { computeFingerprint } from './fingerprint';
 
 export class FingerprintMismatchError extends Error {
   override readonly name = 'FingerprintMismatchError';
+
+  constructor(
+    readonly actualFingerprint: string,
+    message: string,
+  ) {
+    super(message);
+  }
 }
 
 interface PinnedConnectOptions extends TlsConnectOptions {
@@ -25,6 +32,7 @@ export async function openPinnedSocket(
     const fingerprint = computeFingerprint(peerPublicKey);
     if (expectedFingerprint !== undefined && fingerprint !== expectedFingerprint) {
       throw new FingerprintMismatchError(
+        fingerprint,
         `Fingerprint mismatch: host=${connectOptions.host} expected=${expectedFingerprint} actual=${fingerprint}`,
       );
     }

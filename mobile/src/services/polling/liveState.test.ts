@@ -1,9 +1,12 @@
+import { AgentError } from '../agent/agentError';
 import {
   applyAction,
   applyPollFailure,
   applyPollSuccess,
   createLiveState,
+  discardPollResult,
   getEffectiveStatus,
+  getLastTelemetry,
 } from './liveState';
 import { getRemainingShutdownMs } from './shutdown';
 
@@ -14,9 +17,9 @@ function recordSuccess(state, receivedAtMs = 0) {
   return applyPollSuccess(state, { telemetry: {}, latencyMs: 4, receivedAtMs });
 }
 
-function recordFailures(state, failureCount) {
+function recordFailures(state, failureCount, errorCode = 'unreachable') {
   return Array.from({ length: failureCount }).reduce(
-    (next) => applyPollFailure(next, new Error(), 9000),
+    (next) => applyPollFailure(next, new AgentError(errorCode, 'Poll failed'), 9000),
     state,
   );
 }
@@ -26,6 +29,30 @@ test.each([
   [3, 'unreachable'],
 ])('after %i consecutive failures a box is %s', (failureCount, expectedStatus) => {
   expect(recordFailures(recordSuccess(INITIAL_STATE), failureCount).status).toBe(expectedStatus);
+});
+
+test.each([
+  [3, 'no_response', 'unreachable'],
+  [2, 'internal_error', 'online'],
+  [3, 'internal_error', 'agent_error'],
+  [3, 'invalid_response', 'agent_error'],
+  [1, 'fingerprint_mismatch', 'key_changed'],
+])('after %i polls that fail with %s a box is %s', (failureCount, errorCode, expectedStatus) => {
+  const state = recordFailures(recordSuccess(INITIAL_STATE), failureCount, errorCode);
+
+  expect(state.status).toBe(expectedStatus);
+});
+
+test('an unreachable box has a last reading, but no current one', () => {
+  const state = recordFailures(recordSuccess(INITIAL_STATE), 3);
+
+  expect([state.telemetry, getLastTelemetry(state)]).toEqual([null, {}]);
+});
+
+test('a box that was unreachable before a pause is so again after one failed poll', () => {
+  const state = discardPollResult(recordFailures(INITIAL_STATE, 3));
+
+  expect([state.status, recordFailures(state, 1).status]).toEqual(['connecting', 'unreachable']);
 });
 
 test('a success restarts the failure count', () => {

@@ -15,7 +15,7 @@ export interface Shutdown {
   actionId: ShutdownActionId;
   /** By the phone's clock. */
   startedAtMs: number;
-  /** True once a poll has failed. */
+  /** True once a poll has found the box unreachable. */
   isComplete: boolean;
 }
 
