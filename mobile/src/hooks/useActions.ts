@@ -1,15 +1,15 @@
 import type { ActionId, BoxAction } from '@armrest/shared';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchActions } from '../services/agent/api/actions.api';
 import { useActiveBox } from './useActiveBox';
-import { useAgentQuery } from './useAgentQuery';
+import { useAgentQuery, type AgentQuery } from './useAgentQuery';
 import { useAppRuntime } from './useAppRuntime';
 import { useLiveState } from './useLiveState';
 
 const RESOURCE_NAME = 'actions';
 
-export function useActions(): UseQueryResult<BoxAction[]> {
+export function useActions(): AgentQuery<BoxAction[]> {
   const boxId = useActiveBox().id;
   const queryClient = useQueryClient();
   const session = useLiveState(boxId, (state) => state.telemetry?.session);

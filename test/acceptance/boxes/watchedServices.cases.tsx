@@ -113,3 +113,22 @@ test('loads the services again after a failure', async () => {
 
   expect(await findServiceSwitch('sddm')).toBeChecked();
 });
+
+test('the editor refreshes the state of a unit that fails while it is open', async () => {
+  const { simulatedBox } = await renderEditor();
+  await findServiceSwitch('sddm');
+
+  simulatedBox.systemd.setUnitState('system/sddm.service', 'failed');
+
+  expect(await screen.findByText(/^Failed · System/)).toBeOnTheScreen();
+});
+
+test('the editor shows no states after a refresh has failed', async () => {
+  await renderEditor();
+  await findServiceSwitch('sddm');
+
+  stubAgentResponse('/v1/services', {});
+
+  await screen.findByText(/isn't reporting its services/);
+  expect(await findServiceSwitch('sddm')).toHaveTextContent(/No reading/);
+});

@@ -107,3 +107,25 @@ test('disables the keys of a revoked box', async () => {
   expect(await screen.findByText('This phone is no longer paired')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'OK' })).toBeDisabled();
 });
+
+test('removes the volume and its keys when PipeWire stops', async () => {
+  const { simulatedBox } = await renderRemote();
+  await screen.findByText('45%');
+
+  simulatedBox.audio.isPipeWireRunning = false;
+
+  expect(await screen.findByText(/isn't reporting its volume/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Box volume up' })).toBeNull();
+});
+
+test('steps the volume of a CEC output and shows no percentage', async () => {
+  const { simulatedBox } = await renderRemote(({ pc }) => {
+    pc.audio.hasCecVolume = true;
+  });
+
+  await pressButtons('Box volume up');
+
+  await waitFor(() => expect(simulatedBox.audio.cecDeviceVolume.level).toBe(21));
+  expect(screen.getByText('Level is on the TV')).toBeOnTheScreen();
+  expect(screen.queryByText('45%')).toBeNull();
+});

@@ -20,6 +20,7 @@ import services from './services.json';
 import settings from './settings.json';
 import tabs from './tabs.json';
 import tv from './tv.json';
+import updateAgent from './updateAgent.json';
 import wake from './wake.json';
 import welcome from './welcome.json';
 
@@ -46,6 +47,7 @@ export const ENGLISH_STRINGS = {
   settings,
   tabs,
   tv,
+  updateAgent,
   wake,
   welcome,
 };

@@ -18,7 +18,8 @@ import { RunActionSheet } from './RunActionSheet';
 export function ActionsScreen() {
   const { t } = useTranslation();
   const isAvailable = useIsBoxAvailable();
-  const { data: actions, error, refetch } = useActions();
+  // The agent checks support again for each request, so a failed refresh need not hide Reboot.
+  const { lastData: actions, error, refetch } = useActions();
   const [selectedAction, setSelectedAction] = useState<BoxAction | null>(null);
 
   function renderActions() {

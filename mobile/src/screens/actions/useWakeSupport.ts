@@ -8,6 +8,6 @@ import type { WakeSupport } from '../../services/wake/wakeRules';
 export function useWakeSupport(): WakeSupport | undefined {
   const runtime = useAppRuntime();
   const boxId = useActiveBox().id;
-  const { data, isPending } = useAgentQuery('wakeSupport', () => checkWakeSupport(runtime, boxId));
-  return isPending ? undefined : (data ?? 'unknown');
+  const { data, isError } = useAgentQuery('wakeSupport', () => checkWakeSupport(runtime, boxId));
+  return isError ? 'unknown' : data;
 }

@@ -18,6 +18,13 @@ export function BoxVolumeCard() {
   const volume = audioState?.volume ?? null;
   const outputKind = audioState?.outputs.find(({ isActive }) => isActive)?.kind ?? 'none';
 
+  function getLevelText(): string | null {
+    if (!volume || volume.isRelative) return null;
+    return volume.isMuted
+      ? t('remote.audio.muted')
+      : t('common.percent', { value: volume.volumePct });
+  }
+
   if (hasLoadFailed || audioState === null) {
     return (
       <NoticeCard
@@ -34,8 +41,7 @@ export function BoxVolumeCard() {
       <View style={styles.header}>
         <AppText variant="row">{t('remote.audio.title')}</AppText>
         <AppText variant="secondary" style={styles.level}>
-          {volume?.isMuted && t('remote.audio.muted')}
-          {volume?.isMuted === false && t('common.percent', { value: volume.volumePct })}
+          {getLevelText()}
         </AppText>
         {audioState ? (
           <TextButton

@@ -1,6 +1,7 @@
 import type { BoxVolume } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { UsageMeter } from '../../components/UsageMeter';
 import { useRepeatingPress } from '../../hooks/useRepeatingPress';
 import { colors } from '../../theme';
@@ -18,7 +19,9 @@ interface Props {
 export function BoxVolumeKeys({ volume, onStep, onMuteChange }: Props) {
   const { t } = useTranslation();
   const isDisabled = volume === null;
-  const { volumePct = 0, isMuted = false } = volume ?? {};
+  const { volumePct = 0, isRelative = false } = volume ?? {};
+  const isMuted = !isRelative && volume?.isMuted === true;
+  const muteLabel = t(isMuted ? 'remote.audio.unmute' : 'remote.audio.mute');
   const volumeDownProps = useRepeatingPress(() => onStep(-VOLUME_STEP_PCT), isDisabled);
   const volumeUpProps = useRepeatingPress(() => onStep(VOLUME_STEP_PCT), isDisabled);
 
@@ -31,11 +34,17 @@ export function BoxVolumeKeys({ volume, onStep, onMuteChange }: Props) {
         {...volumeDownProps}
       />
       <View style={styles.meter}>
-        <UsageMeter
-          fraction={volumePct / 100}
-          label={t('remote.audio.title')}
-          color={isMuted ? colors.textSecondary : colors.brand}
-        />
+        {isRelative ? (
+          <AppText variant="secondary" isCentered>
+            {t('remote.audio.relativeHint')}
+          </AppText>
+        ) : (
+          <UsageMeter
+            fraction={volumePct / 100}
+            label={t('remote.audio.title')}
+            color={isMuted ? colors.textSecondary : colors.brand}
+          />
+        )}
       </View>
       <IconKey
         icon="plus"
@@ -45,7 +54,7 @@ export function BoxVolumeKeys({ volume, onStep, onMuteChange }: Props) {
       />
       <IconKey
         icon="volume-x"
-        label={t(isMuted ? 'remote.audio.unmute' : 'remote.audio.mute')}
+        label={isRelative ? t('remote.audio.toggleMute') : muteLabel}
         isHighlighted={isMuted}
         isDisabled={isDisabled}
         onPress={() => onMuteChange(!isMuted)}

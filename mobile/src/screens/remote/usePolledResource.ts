@@ -15,7 +15,7 @@ export function usePolledResource<T extends object>(
   const queryKey = [useActiveBox().id, resourceName];
   const { showErrorToast } = useToast();
   const refetchIntervalMs = usePreferencesStore((state) => state.pollSeconds * 1000);
-  const { data, isFetched } = useAgentQuery(resourceName, fetchResource, { refetchIntervalMs });
+  const { data, isError } = useAgentQuery(resourceName, fetchResource, { refetchIntervalMs });
 
   const { mutate: applyChange } = useMutation({
     mutationKey: queryKey,
@@ -30,8 +30,7 @@ export function usePolledResource<T extends object>(
 
   return {
     data,
-    // The query's own `error` is cleared at the start of each poll, so it would flicker.
-    hasLoadFailed: isFetched && data === undefined,
+    hasLoadFailed: isError,
     applyChange,
     countPendingChanges: () => queryClient.isMutating({ mutationKey: queryKey }),
   };

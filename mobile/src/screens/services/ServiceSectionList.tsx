@@ -16,10 +16,11 @@ const RENDERED_SCREEN_COUNT = 5;
 
 interface Props {
   sections: ServiceSection[];
+  areStatesCurrent: boolean;
   emptyState: ReactElement;
 }
 
-export function ServiceSectionList({ sections, emptyState }: Props) {
+export function ServiceSectionList({ sections, areStatesCurrent, emptyState }: Props) {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const watchedUnits = useWatchedUnits();
@@ -37,7 +38,7 @@ export function ServiceSectionList({ sections, emptyState }: Props) {
       renderItem={({ item, index, section }) => (
         <ListGroupCell index={index} rowCount={section.data.length}>
           <ServiceToggleRow
-            service={item}
+            service={areStatesCurrent ? item : { ...item, status: 'unknown' }}
             isWatched={watchedUnits.includes(item.unit)}
             onToggle={() => toggleWatchedUnit(item.unit)}
           />

@@ -2,8 +2,6 @@ import { splitScopedUnit } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { StateIndicator } from '../../components/StateIndicator';
 import { ToggleRow } from '../../components/ToggleRow';
-import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { colors } from '../../theme';
 import { formatUnitName } from '../../utils/formatUnitName';
 import { joinDetails } from '../../utils/joinDetails';
 import type { ServiceItem } from './serviceSections';
@@ -19,14 +17,13 @@ export function ServiceToggleRow({ service, isWatched, onToggle }: Props) {
   const { t } = useTranslation();
   const { unit, status, description } = service;
   const { scope } = splitScopedUnit(unit);
-  const color = useIsBoxAvailable() ? UNIT_STATUS_COLORS[status] : colors.textSecondary;
   const stateText = joinDetails([t(`services.status.${status}`), t(`services.scope.${scope}`)]);
 
   return (
     <ToggleRow
       title={formatUnitName(unit)}
       subtitle={description ? `${stateText}\n${description}` : stateText}
-      leading={<StateIndicator color={color} />}
+      leading={<StateIndicator color={UNIT_STATUS_COLORS[status]} />}
       isOn={isWatched}
       onToggle={onToggle}
     />

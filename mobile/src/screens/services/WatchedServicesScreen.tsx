@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { CautionText } from '../../components/CautionText';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
@@ -19,7 +20,7 @@ import { buildServiceSections } from './serviceSections';
 export function WatchedServicesScreen() {
   const { t } = useTranslation();
   const isAvailable = useIsBoxAvailable();
-  const { data: services, error, refetch } = useServices();
+  const { data, lastData: services, error, refetch } = useServices();
   const watchedUnits = useWatchedUnits();
   // The units that were watched on opening set the order, so that a toggled row does not move.
   const [pinnedUnits] = useState(watchedUnits);
@@ -64,9 +65,11 @@ export function WatchedServicesScreen() {
         >
           {t('services.watchedCount', { watchedCount, maxCount: MAX_WATCHED_UNITS })}
         </AppText>
+        {isAvailable && services && error && <CautionText message={t('services.refreshFailed')} />}
       </View>
       <ServiceSectionList
         sections={isAwaitingServices ? [] : sections}
+        areStatesCurrent={data !== undefined}
         emptyState={renderEmptyState()}
       />
     </ScreenFrame>
