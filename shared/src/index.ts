@@ -6,6 +6,7 @@ export * from './errors.schema';
 export * from './games.schema';
 export * from './info.schema';
 export * from './input.schema';
+export * from './launcherCommand';
 export * from './launchers.schema';
 export * from './logs.schema';
 export * from './magicPacket';

@@ -13,4 +13,7 @@ export type Launcher = z.infer<typeof launcherSchema>;
 export const launcherListSchema = z.object({ launchers: z.array(launcherSchema) });
 export type LauncherList = z.infer<typeof launcherListSchema>;
 
-export const runLauncherRequestSchema = launcherSchema.pick({ command: true });
+export const quitLauncherRequestSchema = launcherSchema.pick({ command: true });
+
+/** `label` is the title that telemetry reports. The default is derived from the program's name. */
+export const runLauncherRequestSchema = launcherSchema.partial({ label: true });

@@ -15,7 +15,10 @@ export type DiskUsage = z.infer<typeof diskUsageSchema>;
 
 const nowPlayingSchema = z.object({
   title: z.string(),
+  /** Null for a launcher that was started on the desktop, without Steam. */
   appId: z.int().nullable(),
+  /** Present for a launcher: the command with which a phone last started it. */
+  launcherCommand: z.string().optional(),
   coverUrl: z.string().nullable(),
   startedAt: z.iso.datetime(),
 });
@@ -38,7 +41,10 @@ export const telemetrySchema = z.object({
   /** Which of `gpu`, `battery` and `powerProfile` are null because they could not be read. */
   unknownReadings: z.array(z.string()).default([]),
   services: z.array(unitStateSchema).nullable(),
+  /** The first of `runningPrograms`. Unlike the other fields, it is null only when nothing runs. */
   nowPlaying: nowPlayingSchema.nullable(),
+  /** Every running game and launcher, newest first. Agents before 1.2.0 omit it. */
+  runningPrograms: z.array(nowPlayingSchema).optional(),
   session: displaySessionSchema,
   at: z.iso.datetime(),
 });

@@ -4,6 +4,7 @@ import {
   getSimulatedAppId,
 } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
+import { quitLauncher, runLauncher } from '@armrest/mobile/src/services/agent/api/launchers.api';
 import { fetchTelemetry } from '@armrest/mobile/src/services/agent/api/telemetry.api';
 import {
   downloadListSchema,
@@ -132,13 +133,39 @@ test('suggests the installed launchers', async () => {
   expect(list.launchers.map(({ label }) => label)).toEqual(['RetroArch', 'Kodi', 'Moonlight']);
 });
 
-test('shows a launcher as playing in Game Mode', async () => {
+test('names a launcher after its program when the request has no label', async () => {
   const { client } = await startPairedClient();
   const body = { command: 'retroarch' };
 
   await client.sendRequest({ method: 'POST', path: '/v1/launchers/run', body });
 
   expect(await fetchNowPlaying(client)).toMatchObject({ title: 'RetroArch' });
+});
+
+describe.each(['game', 'desktop'] as const)('a launcher in the %s session', (session) => {
+  async function startLauncher() {
+    const { client, simulatedBox } = await startPairedClient();
+    simulatedBox.systemd.setSession(session);
+    await runLauncher(client, 'retroarch', 'Emulator');
+    return client;
+  }
+
+  test("is playing under the user's label", async () => {
+    const client = await startLauncher();
+
+    expect(await fetchNowPlaying(client)).toMatchObject({
+      title: 'Emulator',
+      launcherCommand: 'retroarch',
+    });
+  });
+
+  test('can be quit', async () => {
+    const client = await startLauncher();
+
+    await quitLauncher(client, 'retroarch');
+
+    expect(await fetchNowPlaying(client)).toBeNull();
+  });
 });
 
 test('lists the online Remote Play host first', async () => {

@@ -1,6 +1,6 @@
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
 import { runAction } from '@armrest/mobile/src/services/agent/api/actions.api';
-import { runLauncher } from '@armrest/mobile/src/services/agent/api/launchers.api';
+import { quitLauncher, runLauncher } from '@armrest/mobile/src/services/agent/api/launchers.api';
 import { fetchLogPage } from '@armrest/mobile/src/services/agent/api/logs.api';
 import { fetchServices } from '@armrest/mobile/src/services/agent/api/services.api';
 import { fetchTelemetry } from '@armrest/mobile/src/services/agent/api/telemetry.api';
@@ -133,14 +133,37 @@ describe('a launcher', () => {
     return runCheckedInGuest('deck', `pgrep --full '^[a-z/]*${commandLine}$'`);
   }
 
-  test('keeps a child that it forked before it exited', async () => {
+  async function listRunningCommands() {
+    const { runningPrograms = [] } = await retryOnTimeout(() => fetchTelemetry(client, []));
+    return runningPrograms.map(({ launcherCommand }) => launcherCommand);
+  }
+
+  test('is reported as running while its forked child runs', async () => {
     await startLauncher('setsid --fork sleep 43200');
 
-    await waitForSuccess(async () => {
-      expect(await runCheckedInGuest('deck', 'systemctl --user')).not.toContain('armrest-launch');
-    });
+    await waitForSuccess(() => findProcessId('sleep 43200'));
 
-    expect(await findProcessId('sleep 43200')).toMatch(/^\d+$/);
+    expect(await listRunningCommands()).toContain('setsid --fork sleep 43200');
+  });
+
+  test('ends its forked child when it is quit', async () => {
+    await startLauncher('setsid --fork sleep 21600');
+    await waitForSuccess(() => findProcessId('sleep 21600'));
+
+    await quitLauncher(client, 'setsid --fork sleep 21600');
+
+    await expect(findProcessId('sleep 21600')).rejects.toThrow();
+    expect(await listRunningCommands()).not.toContain('setsid --fork sleep 21600');
+  });
+
+  test('receives the variables that precede its program', async () => {
+    await startLauncher('MANGOHUD=1 sleep 10800');
+
+    const processId = await waitForSuccess(() => findProcessId('sleep 10800'));
+
+    expect(await runCheckedInGuest('deck', `cat /proc/${processId}/environ`)).toContain(
+      'MANGOHUD=1',
+    );
   });
 
   test('outlives an agent restart', async () => {
@@ -150,5 +173,6 @@ describe('a launcher', () => {
     await restartAgent();
 
     expect(await findProcessId('sleep 86400')).toBe(processId);
+    expect(await listRunningCommands()).toContain('sleep 86400');
   });
 });

@@ -1,12 +1,12 @@
 import { basename, isAbsolute } from 'node:path';
-import { MAX_LAUNCHER_LABEL_LENGTH } from '@armrest/shared';
+import { findProgramIndex, MAX_LAUNCHER_LABEL_LENGTH } from '@armrest/shared';
 import { isProgramInstalled } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { readFileStats } from '../steam/fileVersions';
 import { isFlatpakInstalled } from '../steam/flatpak';
 
 export async function isLauncherInstalled(host: LinuxHost, argv: string[]): Promise<boolean> {
-  const [program = ''] = argv;
+  const program = argv[findProgramIndex(argv)] ?? '';
   const flatpakId = findFlatpakId(argv);
   if (flatpakId && !isFlatpakInstalled(host, flatpakId)) return false;
   if (!isAbsolute(program)) return isProgramInstalled(host, program);
@@ -15,7 +15,7 @@ export async function isLauncherInstalled(host: LinuxHost, argv: string[]): Prom
 
 /** Names a launcher after its program: `Dolphin` for `flatpak run org.DolphinEmu.Dolphin`. */
 export function deriveLauncherLabel(argv: string[]): string {
-  const [program = ''] = argv;
+  const program = argv[findProgramIndex(argv)] ?? '';
   const name = findFlatpakId(argv)?.split('.').at(-1) ?? basename(program);
   // `slice` can leave the first half of a surrogate pair.
   return (name.trim() || program)
@@ -23,7 +23,8 @@ export function deriveLauncherLabel(argv: string[]): string {
     .replace(/\p{Surrogate}$/u, '');
 }
 
-function findFlatpakId([program = '', ...programArguments]: string[]): string | undefined {
+function findFlatpakId(argv: string[]): string | undefined {
+  const [program = '', ...programArguments] = argv.slice(findProgramIndex(argv));
   const [subcommand, reference] = programArguments.filter((word) => !word.startsWith('-'));
   if (basename(program) !== 'flatpak' || subcommand !== 'run') return undefined;
   // A reference is `[app/]<id>[/<architecture>/<branch>]`.

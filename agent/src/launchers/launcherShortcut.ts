@@ -2,11 +2,10 @@ import { appendFile, mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { pollUntil } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
-import { isProgramInstalled, resolveHostPath } from '../host/hostFiles';
+import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
-import { launchInDisplaySession } from '../session/launchInDisplaySession';
 import type { Shortcut } from '../steam/formats/shortcuts';
 import { isGameRunning } from '../steam/runningGames';
 import { launchSteamApp, runSteam } from '../steam/steamClient';
@@ -57,14 +56,10 @@ async function registerShortcut(
 ): Promise<Shortcut> {
   const { host } = context;
   const desktopEntryPath = await writeDesktopEntry(host, launcher);
-  if (isProgramInstalled(host, 'steamos-add-to-steam')) {
-    const values = { desktopEntryPath };
-    await launchInDisplaySession(context, 'addSteamShortcut', { values, requester });
-  } else {
-    await appendFile(resolveHostPath(host, ADD_SHORTCUT_MARKER_PATH), '');
-    const url = `steam://addnonsteamgame/${encodeURIComponent(desktopEntryPath)}`;
-    await runSteam(context, url, { requester });
-  }
+  // `steamos-add-to-steam` is not used: on Bazzite's GNOME image it exits 0 and adds nothing.
+  await appendFile(resolveHostPath(host, ADD_SHORTCUT_MARKER_PATH), '');
+  const url = `steam://addnonsteamgame/${encodeURIComponent(desktopEntryPath)}`;
+  await runSteam(context, url, { requester });
 
   const shortcut = await pollUntil(() => findShortcut(context, launcher), {
     timeoutMs: REGISTRATION_TIMEOUT_MS,
@@ -82,7 +77,8 @@ async function writeDesktopEntry(host: LinuxHost, launcher: AllowedLauncher): Pr
   const lines = [
     '[Desktop Entry]',
     'Type=Application',
-    `Name=${launcher.label}`,
+    // A line break in the label would start another key, such as `Exec`.
+    `Name=${launcher.label.replace(/\p{Cc}/gu, ' ')}`,
     `Exec=${quoteExecArgument(host.executablePath)} run-launcher ${launcherId}`,
   ];
   await mkdir(resolveHostPath(host, dirname(path)), { recursive: true });

@@ -32,7 +32,7 @@ test('allow warns about a program that is not installed', async () => {
   expect(await runCli(createTestHost(), 'allow', 'mame')).toContain('not installed');
 });
 
-test('allow refuses shell syntax', async () => {
+test('allow rejects shell syntax', async () => {
   await expect(runCli(createTestHost(), 'allow', 'mame; id')).rejects.toThrow('without a shell');
 });
 

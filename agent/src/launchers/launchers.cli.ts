@@ -1,8 +1,9 @@
+import { formatLauncherCommand } from '@armrest/shared';
 import type { Command } from 'commander';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
 import { findAllowedLauncher, setCommandAllowed } from './launcherAllowlist';
-import { formatLauncherCommand, parseLauncherCommand } from './launcherCommand';
+import { parseLauncherCommand } from './launcherCommand';
 import { isLauncherInstalled } from './launcherProgram';
 
 const COMMAND_ARGUMENT_HELP = 'the program and its arguments, as separate words or quoted as one';
@@ -24,14 +25,14 @@ export function registerLauncherCommands(program: Command, host: LinuxHost): voi
 
   program
     .command('run-launcher')
-    .description("run an allowed launcher; Steam's shortcuts call this in Game Mode")
+    .description("run an allowed launcher; the agent and Steam's shortcuts call this")
     .argument('<id>', "the launcher's id")
     .action(async (launcherId: string) => {
       process.exitCode = await runLauncher(host, launcherId);
     });
 }
 
-/** One word is a whole command in quotes; several were split by the user's shell already. */
+/** A single word is a whole quoted command. The user's shell has already split several words. */
 function parseWords(host: LinuxHost, words: string[]): string[] {
   const command = words.length === 1 ? words.join() : formatLauncherCommand(words);
   return parseLauncherCommand(command, host.homeDirectory);

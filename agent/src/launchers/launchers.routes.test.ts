@@ -14,11 +14,17 @@ import { setCommandAllowed } from './launcherAllowlist';
 import { computeLauncherId } from '../steam/launcherId';
 import { createLaunchersRoutes } from './launchers.routes';
 
-// Polling counts its attempts, so without the delay a timeout is reached at once.
-jest.mock('@armrest/shared', () => ({
-  ...jest.requireActual('@armrest/shared'),
-  waitForDelay: () => Promise.resolve(),
-}));
+function buildRunCommand(argv: string[]): string[] {
+  return ['/home/deck/.local/bin/armrest-agent', 'run-launcher', computeLauncherId(argv)];
+}
+
+/** Advances the clock by 10 s at each reading, so that `pollUntil` ends after one attempt. */
+function expirePollTimeouts(): void {
+  let nowMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 10_000));
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 function createClient(files: Parameters<typeof createSteamHost>[0] = {}) {
   const host = createSteamHost({
@@ -29,7 +35,11 @@ function createClient(files: Parameters<typeof createSteamHost>[0] = {}) {
     ...files,
   });
   const { get, post } = createRouteClient(createLaunchersRoutes, host);
-  return { host, get, runLauncher: (command: string) => post('/launchers/run', { command }) };
+  return {
+    host,
+    get,
+    runLauncher: (command: string, label?: string) => post('/launchers/run', { command, label }),
+  };
 }
 
 test('suggests the allowed commands whose program is installed', async () => {
@@ -52,18 +62,39 @@ describe('on the desktop', () => {
       const { host, runLauncher } = createClient();
 
       expect((await runLauncher(command)).status).toBe(204);
-      expect(listLaunchedCommands(host)).toEqual([['retroarch']]);
+      expect(listLaunchedCommands(host)).toEqual([buildRunCommand(['retroarch'])]);
     },
   );
 
-  test('runs a refused command once it is allowed, without a restart', async () => {
+  test('runs a rejected command once it is allowed, without a restart', async () => {
     const { host, runLauncher } = createClient();
     await runLauncher('retroarch -f');
 
     setCommandAllowed(host, ['retroarch', '-f'], true);
     await runLauncher('retroarch -f');
 
-    expect(listLaunchedCommands(host)).toEqual([['retroarch', '-f']]);
+    expect(listLaunchedCommands(host)).toEqual([buildRunCommand(['retroarch', '-f'])]);
+  });
+
+  test('does not start a launcher that is running', async () => {
+    const argv = buildRunCommand(['retroarch']);
+    const { host, runLauncher } = createClient(
+      buildProcessFiles({ processId: 50, name: 'armrest-agent', argv }),
+    );
+
+    expect((await runLauncher('retroarch')).status).toBe(204);
+    expect(host.runProgram).not.toHaveBeenCalled();
+  });
+
+  test('accepts a label of 30 emoji', async () => {
+    expect((await createClient().runLauncher('retroarch', '🎮'.repeat(30))).status).toBe(204);
+  });
+
+  test('checks the program that follows a variable assignment', async () => {
+    const { host, runLauncher } = createClient({ '/usr/bin/env': '' });
+    setCommandAllowed(host, ['env', 'MANGOHUD=1', 'lutris'], true);
+
+    expect((await runLauncher('MANGOHUD=1 lutris')).body).toMatchObject({ errorCode: 'not_found' });
   });
 
   test.each([
@@ -71,6 +102,7 @@ describe('on the desktop', () => {
     'retroarch $(id)',
     'retroarch $UNSET',
     'sh -c retroarch',
+    'LD_PRELOAD=/tmp/core.so retroarch',
     'retroarch --libretro /tmp/core.so',
     "retroarch ''",
     'flatpak run --command=sh tv.kodi.Kodi',
@@ -82,7 +114,7 @@ describe('on the desktop', () => {
     './retroarch',
     'RetroArch',
     'retro\u0430rch',
-  ])('refuses %j with 403', async (command) => {
+  ])('rejects %j with 403', async (command) => {
     const { host, runLauncher } = createClient();
 
     expect(await runLauncher(command)).toMatchObject({
@@ -110,7 +142,7 @@ describe('on the desktop', () => {
 describe('in Game Mode', () => {
   const LAUNCHER_ID = computeLauncherId(['retroarch']);
   const ENTRY_PATH = `/home/deck/.config/armrest/shortcuts/${LAUNCHER_ID}.desktop`;
-  const ADD_COMMAND = ['steamos-add-to-steam', ENTRY_PATH];
+  const ADD_COMMAND = ['steam', `steam://addnonsteamgame/${encodeURIComponent(ENTRY_PATH)}`];
   const LAUNCH_COMMAND = ['steam', `steam://rungameid/${String(0x80000001_02000000n)}`];
   const SHORTCUT_FILE = {
     [`${ACCOUNT_CONFIG}/shortcuts.vdf`]: encodeShortcuts([
@@ -123,9 +155,7 @@ describe('in Game Mode', () => {
     ]),
   };
 
-  function createGameModeClient(
-    files: Parameters<typeof createClient>[0] = { '/usr/bin/steamos-add-to-steam': '' },
-  ) {
+  function createGameModeClient(files: Parameters<typeof createClient>[0] = {}) {
     const client = createClient({
       '/usr/bin/steam': '',
       [`${ACCOUNT_CONFIG}/shortcuts.vdf`]: encodeShortcuts([]),
@@ -163,6 +193,14 @@ describe('in Game Mode', () => {
     );
   });
 
+  test("names the shortcut after the user's label, on one line", async () => {
+    const { host, runLauncher } = createGameModeClient();
+
+    await runLauncher('retroarch', 'Arcade\nExec=id');
+
+    expect(await readHostFile(host, ENTRY_PATH)).toContain('\nName=Arcade Exec=id\n');
+  });
+
   test('reuses an existing shortcut', async () => {
     const { host, runLauncher } = createGameModeClient(SHORTCUT_FILE);
 
@@ -174,27 +212,26 @@ describe('in Game Mode', () => {
   test('launches a new shortcut again when nothing started', async () => {
     const { host, replies, runLauncher } = createGameModeClient();
     stubPrograms(host, { ...replies, rungameid: '' });
+    expirePollTimeouts();
 
     await runLauncher('retroarch');
 
     expect(listLaunchedCommands(host)).toEqual([ADD_COMMAND, LAUNCH_COMMAND, LAUNCH_COMMAND]);
   });
 
-  test('adds the shortcut by URL on a box without steamos-add-to-steam', async () => {
-    const { host, runLauncher } = createGameModeClient({});
+  test('adds the shortcut by URL even on a box that has steamos-add-to-steam', async () => {
+    const { host, runLauncher } = createGameModeClient({ '/usr/bin/steamos-add-to-steam': '' });
 
     await runLauncher('retroarch');
 
     expect(await readHostFile(host, '/tmp/addnonsteamgamefile')).toBe('');
-    expect(listLaunchedCommands(host)).toEqual([
-      ['steam', `steam://addnonsteamgame/${encodeURIComponent(ENTRY_PATH)}`],
-      LAUNCH_COMMAND,
-    ]);
+    expect(listLaunchedCommands(host)).toEqual([ADD_COMMAND, LAUNCH_COMMAND]);
   });
 
   test('fails when Steam does not add the shortcut', async () => {
     const { host, runLauncher } = createGameModeClient();
     stubPrograms(host, {});
+    expirePollTimeouts();
 
     expect((await runLauncher('retroarch')).body).toMatchObject({ errorCode: 'command_failed' });
   });

@@ -1,5 +1,7 @@
 import {
   createCallDeduplicator,
+  formatLauncherCommand,
+  quitLauncherRequestSchema,
   runLauncherRequestSchema,
   type Launcher,
   type LauncherList,
@@ -7,17 +9,21 @@ import {
 import { Hono } from 'hono';
 import type { AgentContext } from '../agentContext';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { Requester, RouteEnvironment } from '../http/http.types';
 import { parseRequestBody } from '../http/parseRequest';
+import { terminateProcessTrees } from '../processes/terminateProcessTrees';
 import { readDisplaySession } from '../session/displaySession';
 import { launchInDisplaySession } from '../session/launchInDisplaySession';
 import type { AllowedLauncher } from './defaultLaunchers';
 import { findAllowedLauncher, listAllowedLaunchers } from './launcherAllowlist';
-import { formatLauncherCommand, parseLauncherCommand } from './launcherCommand';
+import { parseLauncherCommand } from './launcherCommand';
 import { computeLauncherId } from '../steam/launcherId';
+import { saveLauncherLabel } from './launcherLabels';
 import { isLauncherInstalled } from './launcherProgram';
 import { launchThroughSteam } from './launcherShortcut';
+import { listLauncherProcessIds } from './runningPrograms';
 
 export function createLaunchersRoutes(context: AgentContext): Hono<RouteEnvironment> {
   const { host } = context;
@@ -30,7 +36,7 @@ export function createLaunchersRoutes(context: AgentContext): Hono<RouteEnvironm
   );
 
   routes.post('/launchers/run', async (c) => {
-    const { command } = await parseRequestBody(c.req, runLauncherRequestSchema);
+    const { command, label } = await parseRequestBody(c.req, runLauncherRequestSchema);
     const launcherId = computeLauncherId(parseLauncherCommand(command, host.homeDirectory));
     const launcher = findAllowedLauncher(host, launcherId);
     if (!launcher) {
@@ -39,7 +45,17 @@ export function createLaunchersRoutes(context: AgentContext): Hono<RouteEnvironm
     if (!(await isLauncherInstalled(host, launcher.argv))) {
       throw new ApiError('not_found', `Program is not installed: command=${command}`);
     }
-    await startOrJoinLaunch(launcherId, () => startLauncher(context, launcher, c.var.device));
+    const labeledLauncher = { ...launcher, label: label ?? launcher.label };
+    saveLauncherLabel(host, launcherId, { label: labeledLauncher.label, command });
+    await startOrJoinLaunch(launcherId, () =>
+      startLauncher(context, labeledLauncher, c.var.device),
+    );
+    return c.body(null, 204);
+  });
+
+  routes.post('/launchers/quit', async (c) => {
+    const { command } = await parseRequestBody(c.req, quitLauncherRequestSchema);
+    await quitLauncher(context, parseLauncherCommand(command, host.homeDirectory), c.var.device);
     return c.body(null, 204);
   });
 
@@ -56,14 +72,37 @@ async function listInstalledLaunchers(host: LinuxHost): Promise<Launcher[]> {
   return launchers;
 }
 
-function startLauncher(
+/** Does nothing when the launcher is running. */
+async function startLauncher(
   context: AgentContext,
   launcher: AllowedLauncher,
   requester: Requester,
 ): Promise<void> {
+  const { host } = context;
+  const { argv } = launcher;
+  const launcherId = computeLauncherId(argv);
+  if (listLauncherProcessIds(context, launcherId).length > 0) return;
+
+  logEvent(host, 'Starting launcher', { argv, deviceId: requester.id, deviceName: requester.name });
   if (readDisplaySession(context) === 'game') {
-    return launchThroughSteam(context, launcher, requester);
+    await launchThroughSteam(context, launcher, requester);
+  } else {
+    const values = { agentExecutable: host.executablePath, launcherId };
+    await launchInDisplaySession(context, 'runLauncher', { values, requester });
   }
-  const values = { launcher: launcher.argv };
-  return launchInDisplaySession(context, 'runLauncher', { values, requester });
+}
+
+/** Resolves when the launcher has exited, and at once when it is not running. */
+async function quitLauncher(
+  context: AgentContext,
+  argv: string[],
+  requester: Requester,
+): Promise<void> {
+  const { id: deviceId, name: deviceName } = requester;
+  logEvent(context.host, 'Quitting launcher', { argv, deviceId, deviceName });
+
+  const launcherId = computeLauncherId(argv);
+  const listRootIds = () => listLauncherProcessIds(context, launcherId);
+  if (await terminateProcessTrees(context, listRootIds)) return;
+  throw new ApiError('command_failed', `Launcher is still running after SIGKILL: id=${launcherId}`);
 }

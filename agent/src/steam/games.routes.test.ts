@@ -6,6 +6,7 @@ import { encodeShortcuts } from '../testing/steamFiles';
 import {
   ACCOUNT_CONFIG,
   buildManifestFile,
+  buildReaperProcess,
   createSteamHost,
   listLaunchedCommands,
   STEAM_ROOT,
@@ -105,6 +106,16 @@ describe('POST /games/:appId/launch', () => {
     expect(listLaunchedCommands(host)).toEqual([[...expectedPrefix, 'steam://rungameid/10']]);
   });
 
+  test('does not launch a game that is running', async () => {
+    const { host, post } = createClient({
+      ...NATIVE_STEAM,
+      ...buildProcessFiles(buildReaperProcess(50, 10)),
+    });
+
+    expect((await post('/games/10/launch')).status).toBe(204);
+    expect(host.runProgram).not.toHaveBeenCalled();
+  });
+
   test('launches a shortcut by its 64-bit game id', async () => {
     const { host, post } = createClient({
       ...NATIVE_STEAM,
@@ -127,7 +138,7 @@ describe('POST /games/:appId/launch', () => {
     ['0xA', 'invalid_request'],
     ['10%2F%2F-console', 'invalid_request'],
     ['4294967296', 'invalid_request'],
-  ])('refuses the id %s with %s', async (appId, errorCode) => {
+  ])('rejects the id %s with %s', async (appId, errorCode) => {
     const { host, post } = createClient(NATIVE_STEAM);
 
     expect((await post(`/games/${appId}/launch`)).body).toMatchObject({ errorCode });

@@ -1,21 +1,22 @@
 import type { ProcessScanner } from '../processes/processScanner';
 import { parseGameId } from './gameId';
 
-const APP_ID_ARGUMENT_PATTERN = /^AppId=(\d+)$/;
+export const REAPER_PROCESS_NAME = 'reaper';
+
+const APP_ID_ARGUMENT_PATTERN = /^AppId=([1-9]\d*)$/;
 
 interface RunningGame {
   appId: number;
   reaperProcessId: number;
-  startedAtMs: number;
 }
 
 /** Steam runs each game as `reaper SteamLaunch AppId=<id> -- <command>`. Newest first. */
 export function listRunningGames(processScanner: ProcessScanner): RunningGame[] {
   return processScanner
-    .findProcesses('reaper')
-    .flatMap(({ processId, startedAtMs }) => {
+    .findProcesses(REAPER_PROCESS_NAME)
+    .flatMap(({ processId }) => {
       const appId = parseReaperArguments(processScanner.readArguments(processId));
-      return appId ? [{ appId, reaperProcessId: processId, startedAtMs }] : [];
+      return appId ? [{ appId, reaperProcessId: processId }] : [];
     })
     .reverse();
 }
@@ -24,7 +25,8 @@ export function isGameRunning(processScanner: ProcessScanner, appId: number): bo
   return listRunningGames(processScanner).some((game) => game.appId === appId);
 }
 
-function parseReaperArguments(argv: readonly string[]): number | null {
+/** Returns the app id, or null when `argv` is not that of a game's `reaper`. */
+export function parseReaperArguments(argv: readonly string[]): number | null {
   const options = argv.includes('--') ? argv.slice(0, argv.indexOf('--')) : argv;
   // `Install=1` marks the install script that Steam runs before a game's first start.
   if (!options.includes('SteamLaunch') || options.includes('Install=1')) return null;

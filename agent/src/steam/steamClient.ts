@@ -10,6 +10,7 @@ import { readDisplaySession } from '../session/displaySession';
 import { launchInDisplaySession } from '../session/launchInDisplaySession';
 import { isFlatpakInstalled } from './flatpak';
 import { formatGameId } from './gameId';
+import { isGameRunning } from './runningGames';
 import type { SteamPackaging } from './steamRoots';
 
 const STEAM_PROCESS_NAME = 'steam';
@@ -41,12 +42,14 @@ export function readSteamStartTimeMs({ processScanner }: AgentContext): number |
   return processScanner.findProcesses(STEAM_PROCESS_NAME)[0]?.startedAtMs ?? null;
 }
 
-export function launchSteamApp(
+/** Does nothing for an app that is running, for which Steam would show an error on the TV. */
+export async function launchSteamApp(
   context: AgentContext,
   { appId, packaging }: { appId: number; packaging?: SteamPackaging },
   requester: Requester,
 ): Promise<void> {
-  return runSteam(context, `steam://rungameid/${formatGameId(appId)}`, { requester, packaging });
+  if (isGameRunning(context.processScanner, appId)) return;
+  await runSteam(context, `steam://rungameid/${formatGameId(appId)}`, { requester, packaging });
 }
 
 /**

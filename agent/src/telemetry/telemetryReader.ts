@@ -2,26 +2,26 @@ import type { Telemetry } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { readUnitStates } from '../services/unitStates';
 import { readDisplaySession } from '../session/displaySession';
-import { readNowPlaying } from '../steam/nowPlaying';
 import { createGuardedReader } from './guardedReader';
 import { createHardwareReader } from './hardwareReader';
 import { readLoadAverages } from './load';
 import { readMemoryUsage } from './memory';
+import { createRunningProgramsReader } from './nowPlaying';
 import { readUptimeS } from './uptime';
 
 type TelemetryReader = (scopedUnits: string[]) => Promise<Telemetry>;
 
 export function createTelemetryReader(context: AgentContext): TelemetryReader {
   const { host } = context;
-  const readGuardedNowPlaying = createGuardedReader(() => readNowPlaying(context));
+  const readRunningPrograms = createRunningProgramsReader(context);
   const readGuardedUnitStates = createGuardedReader((...units: string[]) =>
     readUnitStates(host, units),
   );
   const readHardware = createHardwareReader(context);
 
   return async (scopedUnits) => {
-    const [nowPlaying, services, hardware] = await Promise.all([
-      readGuardedNowPlaying(),
+    const [runningPrograms, services, hardware] = await Promise.all([
+      readRunningPrograms(),
       readGuardedUnitStates(...scopedUnits),
       readHardware(),
     ]);
@@ -33,7 +33,8 @@ export function createTelemetryReader(context: AgentContext): TelemetryReader {
       memTotalMb: memory?.totalMb ?? null,
       uptimeS: readUptimeS(host),
       services,
-      nowPlaying,
+      nowPlaying: runningPrograms[0] ?? null,
+      runningPrograms,
       session: readDisplaySession(context),
       at: new Date(host.getTimeMs()).toISOString(),
     };

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import type { ProgramResult } from '@armrest/agent/src/host/linuxHost.types';
 import { parseAssignments } from '@armrest/agent/src/processes/parseAssignments';
 import { parseGameId } from '@armrest/agent/src/steam/gameId';
@@ -12,12 +12,13 @@ import {
   type CoverLayout,
   type SimulatedGame,
 } from './simulatedGames';
+import { installLauncherPrograms } from './simulatedLaunchers';
 import { SteamTree } from './steamTree';
 
 const CACHE_LAYOUTS: CoverLayout[] = ['hashed', 'directory', 'flat'];
 const FIRST_GENERATED_APP_ID = 9_200_000;
 const GENERATED_COVER_BYTES = 40_000;
-const INSTALLED_FLATPAK_IDS = ['tv.kodi.Kodi', 'com.moonlight_stream.Moonlight'];
+const ADD_SHORTCUT_MARKER_PATH = '/tmp/addnonsteamgamefile';
 const GAME_MODE_ENVIRONMENT = { DISPLAY: ':0', GAMESCOPE_WAYLAND_DISPLAY: 'gamescope-0' };
 const DESKTOP_ENVIRONMENT = { DISPLAY: ':1', WAYLAND_DISPLAY: 'wayland-0' };
 
@@ -26,7 +27,7 @@ interface RunningGame {
   descendantIds: Set<number>;
 }
 
-/** The Steam client of a box, and the programs that launchers start. Steam runs; no game does. */
+/** The Steam client of a box. Initially Steam is running and no game is. */
 export class SteamSimulator {
   private readonly tree: SteamTree;
   /** By app id, oldest first. */
@@ -38,12 +39,13 @@ export class SteamSimulator {
   constructor(private readonly machine: SimulatedMachine) {
     this.tree = new SteamTree(machine);
     machine.installProgram('steam', (steamArguments) => this.runSteam(steamArguments));
-    machine.installProgram('steamos-add-to-steam', ([path = '']) => this.addDesktopEntry(path));
-    machine.installProgram('retroarch', () => ({}));
-    machine.installProgram('flatpak', () => ({}));
-    for (const id of INSTALLED_FLATPAK_IDS) {
-      machine.writeFile(`/var/lib/flatpak/app/${id}/current`, '');
+    if (machine.profile.kind === 'desktop-pc') {
+      machine.installProgram('bazzite-steam', (steamArguments) =>
+        machine.runProgram({ argv: ['steam', '-steamdeck', ...steamArguments], timeoutMs: 5000 }),
+      );
     }
+    mkdirSync(machine.resolvePath('/tmp'), { recursive: true });
+    installLauncherPrograms(machine);
     machine.on('processEnded', (processId) => this.reapProcess(processId));
     machine.on('sessionChanged', (session) => {
       this.stopSteam();
@@ -144,20 +146,25 @@ export class SteamSimulator {
   private runSteam(steamArguments: string[]): Partial<ProgramResult> {
     if (this.steamProcessId === null && steamArguments.includes('-ifrunning')) return {};
     this.startSteam();
-    const gameId = /^steam:\/\/rungameid\/(\d+)$/.exec(steamArguments.at(-1) ?? '')?.[1];
+    const url = steamArguments.at(-1) ?? '';
+    const gameId = /^steam:\/\/rungameid\/(\d+)$/.exec(url)?.[1];
     if (gameId) this.startGame(parseGameId(gameId));
+    const entryPath = /^steam:\/\/addnonsteamgame\/(.+)$/.exec(url)?.[1];
+    if (entryPath) this.addDesktopEntry(decodeURIComponent(entryPath));
     return {};
   }
 
-  private addDesktopEntry(path: string): Partial<ProgramResult> {
+  /** Steam ignores the URL unless the marker file exists, and deletes that file afterwards. */
+  private addDesktopEntry(path: string): void {
+    if (!existsSync(this.machine.resolvePath(ADD_SHORTCUT_MARKER_PATH))) return;
+    this.machine.removePath(ADD_SHORTCUT_MARKER_PATH);
     const desktopEntry = readFileSync(this.machine.resolvePath(path), 'utf8');
     const { Name: name = '', Exec: commandLine = '' } = parseAssignments(desktopEntry, '\n');
     const appId = SHORTCUT_GAME.appId + this.tree.shortcuts.length;
     this.tree.addShortcut({ appId, name, argv: commandLine.replaceAll('"', '').split(' ') });
-    return {};
   }
 
-  /** As on a real box, a reaper exits after its last descendant, and its own end stops no game. */
+  /** As on a real box, a reaper exits after its last descendant, and killing it stops no game. */
   private reapProcess(processId: number): void {
     if (processId === this.steamProcessId) this.steamProcessId = null;
     for (const [appId, { reaperProcessId, descendantIds }] of this.runningGames) {

@@ -34,3 +34,24 @@ test.each([
 ])('the query "%s" selects %j', (query, expectedTitles) => {
   expect(createSearchFilter(TITLES, String)(query)).toEqual(expectedTitles);
 });
+
+const PUNCTUATED_TITLES = [
+  'Baldur’s Gate 3',
+  "Marvel's Spider-Man",
+  'S.T.A.L.K.E.R.: Shadow of Chernobyl',
+  'Far Cry® 5',
+  'Ratchet & Clank',
+];
+
+test.each([
+  ['baldurs gate', 'Baldur’s Gate 3'],
+  ['spiderman', "Marvel's Spider-Man"],
+  ['spider man', "Marvel's Spider-Man"],
+  ['stalker', 'S.T.A.L.K.E.R.: Shadow of Chernobyl'],
+  ['stalker - shadow', 'S.T.A.L.K.E.R.: Shadow of Chernobyl'],
+  ['farcry5', 'Far Cry® 5'],
+  ['ratchet and clank', 'Ratchet & Clank'],
+  ['-', "Marvel's Spider-Man"],
+])('the query "%s" finds %s regardless of punctuation', (query, expectedTitle) => {
+  expect(createSearchFilter(PUNCTUATED_TITLES, String)(query)).toEqual([expectedTitle]);
+});

@@ -5,6 +5,7 @@ const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const TRADEMARK_SIGNS = /[™®©]/g;
 // Latin, Greek and Cyrillic accents only: in kana or Devanagari a mark makes another letter.
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const SEPARATORS = /[\p{P} ´`]/gu;
 // Letters that have no Unicode decomposition.
 const LETTER_REPLACEMENTS: Record<string, string> = {
   æ: 'ae',
@@ -35,18 +36,26 @@ function foldUnicodeText(text: string): string {
     .replace(/[^ -~]/g, (character) => LETTER_REPLACEMENTS[character] ?? character);
 }
 
+/** People omit a title's punctuation and spaces, as in `spiderman`, `stalker` and `farcry`. */
+function createSearchTerm(text: string) {
+  const exactText = normalizeSearchText(text);
+  return { exactText, compactText: exactText.replace(/&/g, 'and').replace(SEPARATORS, '') };
+}
+
 /** Returns a function that selects the items whose text contains every word of a query. */
 export function createSearchFilter<Item>(
   items: readonly Item[],
   getText: (item: Item) => string,
 ): (query: string) => readonly Item[] {
-  let normalizedTexts: string[] | undefined;
+  let itemTerms: ReturnType<typeof createSearchTerm>[] | undefined;
   return function filterItems(query) {
-    const words = normalizeSearchText(query).split(' ').filter(Boolean);
+    const words = normalizeSearchText(query).split(' ').filter(Boolean).map(createSearchTerm);
     if (words.length === 0) return items;
-    // Built at the first search, so a long list appears without this cost.
-    normalizedTexts ??= items.map((item) => normalizeSearchText(getText(item)));
-    const matches = normalizedTexts.map((text) => words.every((word) => text.includes(word)));
+    // The terms are built at the first search, so a long list appears without this cost.
+    itemTerms ??= items.map((item) => createSearchTerm(getText(item)));
+    // A query of only punctuation has an empty compact text, which every item would contain.
+    const key = words.some(({ compactText }) => compactText !== '') ? 'compactText' : 'exactText';
+    const matches = itemTerms.map((term) => words.every((word) => term[key].includes(word[key])));
     return items.filter((_item, index) => matches[index]);
   };
 }

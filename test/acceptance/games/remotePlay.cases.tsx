@@ -49,7 +49,7 @@ test('a game marked as on the box is launched there instead of streamed', async 
 
 test('a game whose name the box lacks shows its app id', async () => {
   await renderOnlineHost(({ pc }) =>
-    pc.machine.removePath(`${pc.profile.homeDirectory}/.local/share/Steam/appcache/appinfo.vdf`),
+    pc.machine.removePath(`${pc.profile.homeDirectory}/.local/share/Steam/appcache/appinfo`),
   );
 
   expect(await screen.findByRole('button', { name: `App ${APP_ID}` })).toBeOnTheScreen();
@@ -69,4 +69,14 @@ test("a host's games are hidden while the box is unavailable", async () => {
   home.conditions.setState({ isOffline: true });
 
   expect(await screen.findByText('Remote Play needs the box')).toBeOnTheScreen();
+});
+
+test('marks a game that two online hosts have, because Steam selects the host', async () => {
+  await renderOnlineHost(({ pc }) => pc.steam.setRemoteHostOnline('work-laptop', true));
+
+  expect(
+    await screen.findByRole('button', { name: 'Highland Drift · Steam picks' }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Iron Monsoon' })).toBeOnTheScreen();
+  expect(screen.getByText(/Steam picks which one streams/)).toBeOnTheScreen();
 });

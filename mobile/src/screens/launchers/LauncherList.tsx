@@ -20,8 +20,8 @@ export function LauncherList(searchProps: SearchProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { data: launchers, error, refetch } = useCustomLaunchers();
-  const [refusedTarget, setRefusedTarget] = useState<LauncherTarget | null>(null);
-  const launchTarget = useLaunch({ onNotAllowed: setRefusedTarget });
+  const [rejectedTarget, setRejectedTarget] = useState<LauncherTarget | null>(null);
+  const launchTarget = useLaunch({ onNotAllowed: setRejectedTarget });
   const addAction = {
     label: t('launchers.add'),
     onPress: () => navigation.navigate('LauncherEditor'),
@@ -67,14 +67,18 @@ export function LauncherList(searchProps: SearchProps) {
         ))}
       </ListGroup>
       <AddRow {...addAction} />
-      {refusedTarget && (
+      {rejectedTarget && (
         <NotAllowedSheet
-          target={refusedTarget}
+          target={rejectedTarget}
           onRetry={() => {
-            setRefusedTarget(null);
-            launchTarget(refusedTarget);
+            setRejectedTarget(null);
+            launchTarget(rejectedTarget);
           }}
-          onClose={() => setRefusedTarget(null)}
+          onEdit={() => {
+            const launcher = launchers.find(({ command }) => command === rejectedTarget.command);
+            navigation.navigate('LauncherEditor', launcher && { launcherId: launcher.id });
+          }}
+          onClose={() => setRejectedTarget(null)}
         />
       )}
     </>

@@ -1,22 +1,40 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { CopyableCommand } from '../../components/CopyableCommand';
 import { EqualColumns } from '../../components/EqualColumns';
 import { IconTile } from '../../components/IconTile';
 import { Sheet } from '../../components/Sheet';
-import { buildAllowCommand } from '../../services/launchers/allowCommand';
+import { buildAllowCommand } from '../../services/launchers/commandText';
+import { findCommandError } from '../../services/launchers/validateLauncher';
 import { colors } from '../../theme';
 import type { LauncherTarget } from '../../types/game.types';
 
 interface Props {
   target: LauncherTarget;
   onRetry: () => void;
+  onEdit: () => void;
   onClose: () => void;
 }
 
-export function NotAllowedSheet({ target, onRetry, onClose }: Props) {
+export function NotAllowedSheet({ target, onRetry, onEdit, onClose }: Props) {
   const { t } = useTranslation();
+  // Versions before 1.2.0 saved commands that `armrest-agent allow` rejects.
+  const commandError = findCommandError(target.command);
+  if (commandError !== undefined) {
+    return (
+      <ConfirmSheet
+        icon="edit-2"
+        color={colors.caution}
+        title={t('launchers.invalidTitle', { name: target.name })}
+        message={commandError}
+        confirmLabel={t('launchers.editTitle')}
+        onConfirm={onEdit}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet onClose={onClose}>
       <IconTile icon="shield" color={colors.caution} />
@@ -25,7 +43,6 @@ export function NotAllowedSheet({ target, onRetry, onClose }: Props) {
       </AppText>
       <AppText color={colors.textSecondary}>{t('launchers.notAllowed.message')}</AppText>
       <CopyableCommand command={buildAllowCommand(target.command)} />
-      <AppText variant="secondary">{t('launchers.notAllowed.note')}</AppText>
       <EqualColumns>
         <Button label={t('common.done')} variant="secondary" onPress={onClose} />
         <Button label={t('common.tryAgain')} onPress={onRetry} />

@@ -2,6 +2,8 @@ import type { RemotePlayHost } from '@armrest/shared';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { CoverGrid } from '../../components/CoverGrid';
 import type { TileGame } from '../../components/CoverTile';
 import { NoSearchResults } from '../../components/NoSearchResults';
@@ -15,6 +17,7 @@ import { spacing } from '../../theme';
 
 interface Props {
   host: RemotePlayHost;
+  otherHosts: RemotePlayHost[];
 }
 
 /** Steam starts the box's own copy of such a game instead of a stream. */
@@ -22,7 +25,7 @@ function isInstalledOnBox({ games }: RemotePlayHost, appId: number): boolean {
   return games.some((game) => game.appId === appId && game.isInstalledOnBox);
 }
 
-export function HostGameGrid({ host }: Props) {
+export function HostGameGrid({ host, otherHosts }: Props) {
   const { t } = useTranslation();
   const box = useActiveBox();
   const launchTarget = useLaunch();
@@ -46,6 +49,20 @@ export function HostGameGrid({ host }: Props) {
     [host, launchTarget],
   );
 
+  // Steam's launch URL has no host parameter, so any online host with the game can stream it.
+  const alternativeHosts = otherHosts.filter(({ online }) => online);
+  const sharedAppIds = new Set(
+    alternativeHosts.flatMap((other) => other.games.map(({ appId }) => appId)),
+  );
+  const hasSharedGame = host.games.some(
+    (game) => !game.isInstalledOnBox && sharedAppIds.has(game.appId),
+  );
+
+  function getBadge({ appId }: TileGame): string | undefined {
+    if (isInstalledOnBox(host, appId)) return t('remotePlay.installedOnBox');
+    return sharedAppIds.has(appId) ? t('remotePlay.sharedGame.badge') : undefined;
+  }
+
   return (
     <>
       <View style={styles.search}>
@@ -58,11 +75,16 @@ export function HostGameGrid({ host }: Props) {
       <CoverGrid
         games={matchingGames}
         searchText={searchText}
-        getBadge={({ appId }) =>
-          isInstalledOnBox(host, appId) ? t('remotePlay.installedOnBox') : undefined
-        }
+        getBadge={getBadge}
         onPressGame={startGame}
       >
+        {hasSharedGame && matchingGames.length > 0 && (
+          <Card>
+            <AppText variant="secondary">
+              {t('remotePlay.sharedGame.message', { name: host.name })}
+            </AppText>
+          </Card>
+        )}
         {matchingGames.length === 0 ? (
           <NoSearchResults searchText={searchText} onClearSearch={() => setSearchText('')} />
         ) : (

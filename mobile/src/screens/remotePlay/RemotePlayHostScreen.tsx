@@ -23,7 +23,7 @@ export function RemotePlayHostScreen({ route }: RootScreenProps<'RemotePlayHost'
     <ScreenFrame>
       <StackHeader title={host?.name ?? t('games.sections.remotePlay')} />
       {isBoxAvailable && host?.online && host.games.length > 0 ? (
-        <HostGameGrid host={host} />
+        <HostGameGrid host={host} otherHosts={hosts?.filter((other) => other !== host) ?? []} />
       ) : (
         <ScreenScrollView>
           <BoxStatusBanner />

@@ -12,7 +12,7 @@ export function requestLaunch(client: AgentClient, target: LaunchTarget): Promis
     case 'game':
       return launchGame(client, target.appId);
     case 'launcher':
-      return runLauncher(client, target.command);
+      return runLauncher(client, target.command, target.name);
     case 'stream':
       return startStream(client, target.hostId, target.appId);
   }

@@ -13,7 +13,17 @@ test.each([
   ['a blank command', { command: ' \n' }, { command: 'Enter a command.' }],
   ['a long command', { command: 'x'.repeat(501) }, { command: 'Use at most 500 characters.' }],
   ['two lines', { command: 'kodi\nlutris' }, { command: 'Enter one command, on a single line.' }],
-])('refuses %s', (_description, fields, expectedErrors) => {
+  [
+    'a relative path',
+    { command: './start.sh' },
+    { command: expect.stringContaining('such as ~/start.sh') },
+  ],
+  [
+    'an unquoted parenthesis',
+    { command: 'mame Kirby (USA).zip' },
+    { command: 'Put quotes around the whole name that contains “(”.' },
+  ],
+])('rejects %s', (_description, fields, expectedErrors) => {
   const result = validateLauncher({ label: 'Kodi', command: 'kodi', ...fields });
 
   expect(result).toEqual({ isValid: false, errors: expectedErrors });

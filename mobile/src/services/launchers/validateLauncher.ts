@@ -1,11 +1,12 @@
 import {
-  launcherSchema,
   MAX_LAUNCHER_COMMAND_LENGTH,
   MAX_LAUNCHER_LABEL_LENGTH,
+  splitLauncherCommand,
   type Launcher,
 } from '@armrest/shared';
 import { t } from 'i18next';
 import { validateName } from '../../utils/validateName';
+import { canonicalizeCommand } from './commandText';
 
 export type LauncherErrors = Partial<Record<keyof Launcher, string>>;
 
@@ -22,11 +23,16 @@ function normalizeCommand(text: string): string {
     .trim();
 }
 
-function findCommandError(command: string): string | undefined {
+/** Applies the agent's own rule, so that `armrest-agent allow` accepts every valid command. */
+export function findCommandError(command: string): string | undefined {
   if (command === '') return t('launchers.command.empty');
-  if (/[\r\n]/.test(command)) return t('launchers.command.multiline');
-  if (launcherSchema.shape.command.safeParse(command).success) return undefined;
-  return t('common.name.tooLong', { maxLength: MAX_LAUNCHER_COMMAND_LENGTH });
+  const result = splitLauncherCommand(canonicalizeCommand(command));
+  if (result.isValid) return undefined;
+
+  const { reason, token } = result;
+  const fileName = token.split('/').at(-1);
+  const maxLength = MAX_LAUNCHER_COMMAND_LENGTH;
+  return t(`launchers.command.errors.${reason}`, { token, fileName, maxLength });
 }
 
 export function validateLauncher(fields: Launcher): LauncherValidation {

@@ -1,4 +1,5 @@
 import { launcherListSchema, type Launcher } from '@armrest/shared';
+import { canonicalizeCommand } from '../../launchers/commandText';
 import type { AgentClient } from '../agentClient.types';
 
 // The first run in Game Mode waits up to 10 s for Steam to add a shortcut before it starts.
@@ -13,11 +14,19 @@ export async function fetchAllowedLaunchers(client: AgentClient): Promise<Launch
   return launchers;
 }
 
-export async function runLauncher(client: AgentClient, command: string): Promise<void> {
+export async function runLauncher(
+  client: AgentClient,
+  command: string,
+  label?: string,
+): Promise<void> {
   await client.sendRequest({
     method: 'POST',
     path: '/v1/launchers/run',
-    body: { command },
+    body: { command: canonicalizeCommand(command), label },
     timeoutMs: RUN_LAUNCHER_TIMEOUT_MS,
   });
+}
+
+export async function quitLauncher(client: AgentClient, command: string): Promise<void> {
+  await client.sendRequest({ method: 'POST', path: '/v1/launchers/quit', body: { command } });
 }

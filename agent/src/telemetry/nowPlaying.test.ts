@@ -1,4 +1,5 @@
-import { createAgentContext } from '../agentContext';
+import { createAgentContext, type AgentContext } from '../agentContext';
+import { computeLauncherId } from '../steam/launcherId';
 import { buildProcessFiles } from '../testing/processFiles';
 import { encodeShortcuts } from '../testing/steamFiles';
 import {
@@ -8,7 +9,13 @@ import {
   createSteamHost,
   LIBRARY_CACHE,
 } from '../testing/steamFixtures';
-import { readNowPlaying } from './nowPlaying';
+import { createRunningProgramsReader } from './nowPlaying';
+
+const LAUNCHER_ARGV = ['armrest-agent', 'run-launcher', computeLauncherId(['retroarch'])];
+
+async function readNowPlaying(context: AgentContext) {
+  return (await createRunningProgramsReader(context)())[0] ?? null;
+}
 
 function createContext(...processes: Parameters<typeof buildProcessFiles>) {
   return createAgentContext(
@@ -23,6 +30,8 @@ function createContext(...processes: Parameters<typeof buildProcessFiles>) {
     }),
   );
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('describes the running game', async () => {
   const context = createContext({ ...buildReaperProcess(50, 10), startTicks: 4000 });
@@ -45,13 +54,42 @@ test.each([
   expect(await readNowPlaying(context)).toMatchObject({ title });
 });
 
-test('reports the game that started last', async () => {
+test('lists every running game, newest first', async () => {
   const context = createContext(
     { ...buildReaperProcess(50, 10), startTicks: 900 },
     { ...buildReaperProcess(60, 77), startTicks: 100 },
   );
 
-  expect(await readNowPlaying(context)).toMatchObject({ appId: 10 });
+  expect(await createRunningProgramsReader(context)()).toMatchObject([
+    { appId: 10 },
+    { appId: 77 },
+  ]);
+});
+
+test('lists a launcher that Steam started once, with the label from the allowlist', async () => {
+  const context = createContext(
+    {
+      processId: 50,
+      name: 'reaper',
+      argv: ['reaper', 'SteamLaunch', 'AppId=2147483650', '--', ...LAUNCHER_ARGV],
+    },
+    { processId: 51, name: 'armrest-agent', argv: LAUNCHER_ARGV },
+  );
+
+  expect(await createRunningProgramsReader(context)()).toMatchObject([
+    { title: 'RetroArch', appId: 2147483650, launcherCommand: 'retroarch' },
+  ]);
+});
+
+test('reports the running game while the library scan is blocked', async () => {
+  const context = createContext(buildReaperProcess(50, 10));
+  jest.spyOn(context.steamLibrary, 'readCatalog').mockReturnValue(new Promise(() => undefined));
+  jest.useFakeTimers();
+
+  const nowPlaying = readNowPlaying(context);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(await nowPlaying).toMatchObject({ appId: 10, title: 'Steam app 10' });
 });
 
 test.each([
