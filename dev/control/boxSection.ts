@@ -20,6 +20,9 @@ function buildControls(box: SimulatedBox): Control[] {
   return [
     { label: 'Stop agent', runControl: () => box.stopAgent() },
     { label: 'Revoke phones', runControl: () => box.revokeAllDevices() },
+    { label: 'Reinstall agent', runControl: () => box.reinstallAgent() },
+    { label: 'Fail telemetry', runControl: () => box.setTelemetryFailing(true) },
+    { label: 'Recover telemetry', runControl: () => box.setTelemetryFailing(false) },
     { label: 'Sleep', runControl: () => power.shutDownTo('asleep') },
     { label: 'Start Game Mode', runControl: () => systemd.setSession('game') },
     { label: 'Start Desktop', runControl: () => systemd.setSession('desktop') },

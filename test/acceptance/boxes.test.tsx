@@ -1,3 +1,4 @@
+describe('boxStatus', () => void require('./boxes/boxStatus.cases'));
 describe('dashboard', () => void require('./boxes/dashboard.cases'));
 describe('fleet', () => void require('./boxes/fleet.cases'));
 describe('polling', () => void require('./boxes/polling.cases'));

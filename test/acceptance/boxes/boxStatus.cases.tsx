@@ -1,0 +1,48 @@
+import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
+import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
+import { screen } from '@testing-library/react-native';
+import { setAppState } from '../../support/app/appLifecycle';
+import { renderPairedApp } from '../../support/app/renderApp';
+import { enterPin, findEnabledButton, openTab, pressButton } from '../../support/app/userActions';
+
+const TEN_HOURS_MS = 10 * 60 * 60 * 1000;
+
+test('shows no old game or status on a return after ten hours', async () => {
+  const { home } = await renderPairedApp({
+    prepareHome: ({ pc }) => pc.steam.startGame(getSimulatedAppId('Tidewalker')),
+  });
+  await screen.findByText('Now playing');
+  setAppState('background');
+  await home.pc.power.shutDownTo('asleep');
+  home.conditions.setState({ clockOffsetMs: TEN_HOURS_MS });
+
+  setAppState('active');
+
+  expect(screen.getByText('Connecting')).toBeOnTheScreen();
+  expect(screen.getByText('Last readings')).toBeOnTheScreen();
+  expect(screen.queryByText('Now playing')).not.toBeOnTheScreen();
+});
+
+test('a changed key is named, and Pair again restores the same box', async () => {
+  const { simulatedBox } = await renderPairedApp();
+  await simulatedBox.reinstallAgent();
+  await simulatedBox.openPairing();
+  await screen.findByText("This box's key has changed");
+  expect(screen.queryByRole('button', { name: 'Wake' })).not.toBeOnTheScreen();
+
+  await pressButton('Pair again');
+  await enterPin(SIMULATED_PIN);
+
+  expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Living room' })).toBeOnTheScreen();
+});
+
+test('an agent whose telemetry fails is reported as on, and keeps its actions', async () => {
+  const { simulatedBox } = await renderPairedApp();
+
+  simulatedBox.setTelemetryFailing(true);
+  await screen.findByText('The box is on, but sends no readings');
+  await openTab('Actions');
+
+  expect(await findEnabledButton('Reboot')).toBeOnTheScreen();
+});

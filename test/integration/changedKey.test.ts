@@ -1,0 +1,48 @@
+import { createDeviceRuntime } from '@armrest/mobile/src/runtime/deviceRuntime';
+import { fetchTelemetry } from '@armrest/mobile/src/services/agent/api/telemetry.api';
+import { seedPairedAgent } from '../support/agent/seedPairedAgent';
+import { createTestHome } from '../support/createTestHome';
+import { createTestPhone, seedPairedBox } from '../support/phone/seedPhone';
+import { seedPairedTv } from '../support/phone/seedTv';
+
+const WATCHED_UNITS = ['system/cups.service'];
+
+/** Reinstalls the agent of a configured box, and pairs with it as Add box does. */
+async function pairReinstalledAgent() {
+  const home = createTestHome();
+  await home.startBox(home.pc);
+  const phone = createTestPhone(home);
+  const boxId = await seedPairedBox(phone, home.pc, 'Living room');
+  await seedPairedTv(phone, await home.webOsTv.start(), 'HDMI_2');
+  const { boxesStore } = await createDeviceRuntime(phone.platform);
+  const { agentClients, savePairedAgent, setWatchedUnits } = boxesStore.getState();
+  await setWatchedUnits(boxId, WATCHED_UNITS);
+
+  await home.pc.reinstallAgent();
+  await savePairedAgent(await seedPairedAgent(phone.platform, home.pc));
+  return { platform: phone.platform, boxId, previousClient: agentClients[boxId] };
+}
+
+test('the box keeps its name, services and TV, and is not added twice', async () => {
+  const { platform, boxId } = await pairReinstalledAgent();
+
+  const { boxesStore, tvsStore, pollBox } = await createDeviceRuntime(platform);
+
+  expect(boxesStore.getState()).toMatchObject({
+    boxes: [{ id: boxId, name: 'Living room' }],
+    watchedUnits: { [boxId]: WATCHED_UNITS },
+  });
+  expect(tvsStore.getState().tvs).toMatchObject([{ linkedBoxId: boxId }]);
+  expect(await pollBox(boxId)).toMatchObject({ status: 'online' });
+});
+
+test('the earlier token is never sent to the new key', async () => {
+  const { previousClient } = await pairReinstalledAgent();
+
+  // The client closes its connections once its attempt to revoke the token has failed.
+  await fetchTelemetry(previousClient, []).catch(() => undefined);
+
+  await expect(fetchTelemetry(previousClient, [])).rejects.toMatchObject({
+    errorCode: 'fingerprint_mismatch',
+  });
+});

@@ -1,0 +1,51 @@
+import { DISPLAY_MANAGER_UNIT } from '@armrest/dev/simulatedBox/systemd/unitCatalog';
+import { expect } from '@playwright/test';
+import { openTab, pressButton } from '../support/browser/pageActions';
+import { seedPairedBox } from '../support/phone/seedPhone';
+import { seedPairedTv } from '../support/phone/seedTv';
+import { test } from './screenshotFixture';
+
+test.beforeEach(async ({ page, home, phone, openApp }) => {
+  await seedPairedBox(phone, home.handheld, 'Steam Deck');
+  await seedPairedBox(phone, home.pc, 'Living room');
+  await seedPairedTv(phone, home.webOsTv, 'HDMI_2');
+  await openApp();
+  await expect(page.getByText(/^Online/)).toBeVisible();
+});
+
+test(
+  'an agent error and a changed key',
+  { tag: '@main' },
+  async ({ page, home, saveScreenshot }) => {
+    for (const box of home.boxes) box.setTelemetryFailing(true);
+    await expect(page.getByText('The box is on, but sends no readings')).toBeVisible();
+    await saveScreenshot('dashboard-agent-error');
+
+    home.pc.setTelemetryFailing(false);
+    await home.pc.reinstallAgent();
+    await expect(page.getByText("This box's key has changed")).toBeVisible();
+    await saveScreenshot('dashboard-key-changed');
+
+    await pressButton(page, 'Fleet');
+    await expect(page.getByText('1 with errors')).toBeVisible();
+    await saveScreenshot('fleet-faults');
+  },
+);
+
+test('old readings', async ({ page, home, saveScreenshot }) => {
+  await home.pc.power.shutDownTo('asleep');
+  home.conditions.setState({ clockOffsetMs: 10 * 60 * 60 * 1000 });
+  await expect(page.getByText('Connecting')).toBeVisible();
+  await saveScreenshot('dashboard-old-readings');
+});
+
+test('the failed play sheet', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+  await openTab(page, 'Games');
+  home.pc.systemd.setUnitState(DISPLAY_MANAGER_UNIT, 'failed');
+  await pressButton(page, 'Tidewalker');
+  await expect(page.getByRole('button', { name: 'Fix it' })).toBeInViewport({ ratio: 1 });
+  await saveScreenshot('play-display-fault');
+
+  await pressButton(page, 'Fix it');
+  await expect(page.getByRole('button', { name: 'Restart display session' })).toBeVisible();
+});
