@@ -1,4 +1,3 @@
-import { basename } from 'node:path';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { readGpuSensors, type GpuReading } from './gpuSensors';
 import { listSysfsPaths, parseInteger, readAttributeSync } from './sysfs';
@@ -49,8 +48,9 @@ async function inspectCard(host: LinuxHost, card: string): Promise<Gpu | null> {
   const reading = await readGpuSensors(host, device);
   if (!reading) return null;
 
-  const connectors = listSysfsPaths(host, DRM_DIRECTORY, new RegExp(`^${basename(card)}-`));
-  const displayRanks = connectors.map((connector) => readDisplayRank(host, connector));
+  const displayRanks = listSysfsPaths(host, DRM_DIRECTORY)
+    .filter((path) => path.startsWith(`${card}-`))
+    .map((connector) => readDisplayRank(host, connector));
   const vramBytes = parseInteger(readAttributeSync(host, `${device}/mem_info_vram_total`));
   return {
     reading,
