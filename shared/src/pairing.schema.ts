@@ -24,6 +24,13 @@ export type QrPayload = z.infer<typeof qrPayloadSchema>;
 export const showPinResponseSchema = z.object({
   expiresAt: z.iso.datetime(),
   isShownOnScreen: z.boolean(),
+  /** Absent before agent 1.2.0. A reason that this version does not define is dropped. */
+  notShownReason: z
+    .enum(['game_running', 'no_session', 'launch_failed'])
+    .optional()
+    .catch(undefined),
+  /** Present when this request opened no page because an earlier one did less than a minute ago. */
+  retryAfterS: z.number().optional(),
 });
 export type ShowPinResponse = z.infer<typeof showPinResponseSchema>;
 
@@ -31,6 +38,8 @@ export const startPairingRequestSchema = z.object({ publicShare: publicShareSche
 export const startPairingResponseSchema = z.object({
   pairingId: z.string(),
   publicShare: publicShareSchema,
+  /** The number of incorrect PINs that would disable pairing. Absent before agent 1.2.0. */
+  remainingAttemptCount: z.int().optional(),
 });
 export type StartPairingResponse = z.infer<typeof startPairingResponseSchema>;
 

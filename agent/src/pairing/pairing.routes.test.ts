@@ -166,7 +166,7 @@ describe('PIN', () => {
 
     const { body } = await sendRequest(agent, 'POST /v1/pairing/pin');
 
-    expect(body).toEqual({ expiresAt, isShownOnScreen: false });
+    expect(body).toMatchObject({ expiresAt });
   });
 
   test('is not open after a restart', async () => {
@@ -177,6 +177,20 @@ describe('PIN', () => {
 });
 
 describe('lockout', () => {
+  test('reports the lock with the fifth incorrect PIN', async () => {
+    await submitWrongPins(4);
+
+    const { body } = await submitPin(WRONG_PIN);
+
+    expect(body).toMatchObject({ errorCode: 'incorrect_pin', retryAfterS: 60 });
+  });
+
+  test('reports the remaining attempts at the start of an exchange', async () => {
+    await submitWrongPins(2);
+
+    expect((await sendStart()).body).toMatchObject({ remainingAttemptCount: 13 });
+  });
+
   test('locks start after five wrong PINs, and gives the remaining time', async () => {
     await submitWrongPins(5);
 

@@ -15,9 +15,9 @@ export function createPairingRoutes(pairing: PairingService, pinScreen: PinScree
   const routes = new Hono();
   routes.post('/pairing/pin', async (c) => {
     const session = pairing.requestPin();
-    const isShownOnScreen = await pinScreen.showPin(session);
+    const display = await pinScreen.showPin(session);
     const { expiresAt } = session.pairingCode;
-    return c.json({ expiresAt, isShownOnScreen } satisfies ShowPinResponse);
+    return c.json({ expiresAt, ...display } satisfies ShowPinResponse);
   });
   routes.post('/pairing/start', async (c) => {
     const { publicShare } = await parseRequestBody(c.req, startPairingRequestSchema);

@@ -36,7 +36,8 @@ export class PairingService {
 
   startPairing(appShare: string): StartPairingResponse {
     this.lockout.assertUnlocked();
-    return this.getOpenSession().startExchange(appShare);
+    const { remainingAttemptCount } = this.lockout;
+    return { ...this.getOpenSession().startExchange(appShare), remainingAttemptCount };
   }
 
   finishPairing(request: FinishPairingRequest): FinishPairingResponse {
@@ -46,7 +47,8 @@ export class PairingService {
     if (confirmationMac === null) {
       this.lockout.recordFailure();
       if (this.lockout.isDisabled) session.closePin({ status: 'disabled' });
-      throw new ApiError('incorrect_pin', 'confirmationMac does not match the open PIN');
+      const message = 'confirmationMac does not match the open PIN';
+      throw new ApiError('incorrect_pin', message, this.lockout.remainingLockS);
     }
 
     const { device, token } = this.devices.addDevice(request.deviceName);

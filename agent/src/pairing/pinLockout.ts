@@ -19,6 +19,22 @@ export class PinLockout {
     return this.failureCount >= MAX_FAILURES;
   }
 
+  get remainingAttemptCount(): number {
+    return MAX_FAILURES - this.failureCount;
+  }
+
+  /** Undefined while pairing is not locked, or is disabled. */
+  get remainingLockS(): number | undefined {
+    const { pinFailures } = this.store.state;
+    if (!pinFailures || pinFailures.count % FAILURES_PER_LOCK !== 0 || this.isDisabled) {
+      return undefined;
+    }
+    // A negative value means that the clock was set back, which must not extend the lock.
+    const elapsedMs = this.host.getTimeMs() - pinFailures.lastFailedAtMs;
+    if (elapsedMs < 0 || elapsedMs >= LOCK_DURATION_MS) return undefined;
+    return Math.ceil((LOCK_DURATION_MS - elapsedMs) / 1000);
+  }
+
   private get failureCount(): number {
     return this.store.state.pinFailures?.count ?? 0;
   }
@@ -33,17 +49,10 @@ export class PinLockout {
 
   assertUnlocked(): void {
     this.assertEnabled();
-    const { pinFailures } = this.store.state;
-    if (!pinFailures || pinFailures.count % FAILURES_PER_LOCK !== 0) return;
-
-    // A negative value means that the clock was set back, which must not extend the lock.
-    const elapsedMs = this.host.getTimeMs() - pinFailures.lastFailedAtMs;
-    if (elapsedMs < 0 || elapsedMs >= LOCK_DURATION_MS) return;
-    throw new ApiError(
-      'pairing_locked',
-      `Pairing is locked: failureCount=${pinFailures.count}`,
-      Math.ceil((LOCK_DURATION_MS - elapsedMs) / 1000),
-    );
+    const { remainingLockS } = this;
+    if (remainingLockS === undefined) return;
+    const message = `Pairing is locked: failureCount=${this.failureCount}`;
+    throw new ApiError('pairing_locked', message, remainingLockS);
   }
 
   recordFailure(): void {

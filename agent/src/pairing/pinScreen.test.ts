@@ -14,8 +14,7 @@ async function startAgentWithProcesses(...processes: Parameters<typeof buildProc
   const files = { '/usr/bin/steam': '', ...buildProcessFiles(...processes) };
   const host = createTestHost(files, { getTimeMs: () => clock.nowMs });
   const agent = await startTestAgent(host);
-  const requestPin = async () =>
-    (await sendRequest(agent, 'POST /v1/pairing/pin')).body.isShownOnScreen;
+  const requestPin = async () => (await sendRequest(agent, 'POST /v1/pairing/pin')).body;
   return { clock, host, agent, requestPin };
 }
 
@@ -26,7 +25,7 @@ describe.each([
   test(`opens the page with ${program}`, async () => {
     const { host, requestPin } = await startAgentWithProcesses(compositor, STEAM);
 
-    expect(await requestPin()).toBe(true);
+    expect(await requestPin()).toEqual({ expiresAt: expect.any(String), isShownOnScreen: true });
     expect(listLaunchedCommands(host)).toEqual([
       [program, expect.stringMatching(`^${urlPrefix}${URL_PATTERN}`)],
     ]);
@@ -42,33 +41,42 @@ describe.each([
 
     await requestPin();
 
-    expect(host.writeLogLine).toHaveBeenLastCalledWith(expect.stringContaining('[redacted]'));
-    expect(host.writeLogLine).not.toHaveBeenCalledWith(expect.stringMatching(/[0-9a-f]{32}/));
+    const logLines = jest.mocked(host.writeLogLine).mock.calls.map(([line]) => line);
+    expect(logLines.at(-1)).toContain('[redacted]');
+    expect(logLines.join()).not.toMatch(/[0-9a-f]{32}/);
   });
 });
 
 test.each([
-  ['over a running game', [GAMESCOPE, STEAM, GAME]],
-  ['without a display session', []],
-])('opens nothing %s', async (_situation, processes) => {
+  ['over a running game', [GAMESCOPE, STEAM, GAME], 'game_running'],
+  ['without a display session', [], 'no_session'],
+])('opens nothing %s', async (_condition, processes, notShownReason) => {
   const { host, requestPin } = await startAgentWithProcesses(...processes);
 
-  expect(await requestPin()).toBe(false);
+  expect(await requestPin()).toMatchObject({ isShownOnScreen: false, notShownReason });
   expect(listLaunchedCommands(host)).toEqual([]);
 });
 
 test.each([
-  [59_999, 1],
-  [60_000, 2],
-])('with a second request after %i ms, opens %i in total', async (elapsedMs, expectedCount) => {
-  const { clock, host, requestPin } = await startAgentWithProcesses(PLASMA);
-  await requestPin();
+  [18_500, 1, 42],
+  [59_999, 1, 1],
+  [60_000, 2, undefined],
+])(
+  'with a second request after %i ms, opens %i in total',
+  async (elapsedMs, expectedCount, retryAfterS) => {
+    const { clock, host, requestPin } = await startAgentWithProcesses(PLASMA);
+    await requestPin();
 
-  clock.nowMs += elapsedMs;
+    clock.nowMs += elapsedMs;
 
-  expect(await requestPin()).toBe(true);
-  expect(listLaunchedCommands(host)).toHaveLength(expectedCount);
-});
+    expect(await requestPin()).toEqual({
+      expiresAt: expect.any(String),
+      isShownOnScreen: true,
+      retryAfterS,
+    });
+    expect(listLaunchedCommands(host)).toHaveLength(expectedCount);
+  },
+);
 
 test('opens one page for simultaneous requests', async () => {
   const { host, requestPin } = await startAgentWithProcesses(PLASMA);
@@ -84,12 +92,15 @@ test('reports a newer PIN as not shown within the minute', async () => {
 
   await agent.openPairing();
 
-  expect(await requestPin()).toBe(false);
+  expect(await requestPin()).toMatchObject({ isShownOnScreen: false, retryAfterS: 60 });
 });
 
 test('reports the PIN as not shown when the browser does not start', async () => {
   const { host, requestPin } = await startAgentWithProcesses(PLASMA);
   jest.mocked(host.runProgram).mockResolvedValue({ exitCode: 1, stdout: '', stderr: 'failed' });
 
-  expect(await requestPin()).toBe(false);
+  expect(await requestPin()).toMatchObject({
+    isShownOnScreen: false,
+    notShownReason: 'launch_failed',
+  });
 });

@@ -1,5 +1,6 @@
+import type { ShowPinResponse } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
-import { logEvent } from '../host/logEvent';
+import { logError } from '../host/logEvent';
 import { readDisplaySession } from '../session/displaySession';
 import { launchInDisplaySession } from '../session/launchInDisplaySession';
 import { listRunningGames } from '../steam/runningGames';
@@ -15,27 +16,36 @@ interface PageLaunch {
   isShown: Promise<boolean>;
 }
 
-/** Opens the PIN page on the TV. Any device on the LAN can ask, so it must not disturb a player. */
+/** Opens the PIN page on the TV. The request needs no token, so it must not interrupt a game. */
 export class PinScreen {
   private readonly pageUrls = new WeakMap<PinSession, string>();
   private lastLaunch: PageLaunch | null = null;
 
   constructor(private readonly context: AgentContext) {}
 
-  /** Resolves to whether the page of `session` was opened, now or within the last minute. */
-  async showPin(session: PinSession): Promise<boolean> {
+  async showPin(session: PinSession): Promise<Omit<ShowPinResponse, 'expiresAt'>> {
     const displaySession = readDisplaySession(this.context);
-    const hasRunningGame = listRunningGames(this.context.processScanner).length > 0;
-    if (displaySession === 'unknown' || hasRunningGame) return false;
+    if (displaySession === 'unknown')
+      return { isShownOnScreen: false, notShownReason: 'no_session' };
+    if (listRunningGames(this.context.processScanner).length > 0) {
+      return { isShownOnScreen: false, notShownReason: 'game_running' };
+    }
 
+    const { lastLaunch } = this;
     const nowMs = this.context.host.getTimeMs();
     // The absolute value keeps a clock that was set back from blocking the page.
-    if (this.lastLaunch && Math.abs(nowMs - this.lastLaunch.startedAtMs) < MIN_OPEN_INTERVAL_MS) {
-      return this.lastLaunch.session === session && this.lastLaunch.isShown;
+    const elapsedMs = lastLaunch ? Math.abs(nowMs - lastLaunch.startedAtMs) : Infinity;
+    if (lastLaunch && elapsedMs < MIN_OPEN_INTERVAL_MS) {
+      return {
+        isShownOnScreen: lastLaunch.session === session && (await lastLaunch.isShown),
+        retryAfterS: Math.ceil((MIN_OPEN_INTERVAL_MS - elapsedMs) / 1000),
+      };
     }
+
     const isShown = this.openPage(session, displaySession);
     this.lastLaunch = { session, startedAtMs: nowMs, isShown };
-    return isShown;
+    if (await isShown) return { isShownOnScreen: true };
+    return { isShownOnScreen: false, notShownReason: 'launch_failed' };
   }
 
   private async openPage(
@@ -43,7 +53,7 @@ export class PinScreen {
     displaySession: 'game' | 'desktop',
   ): Promise<boolean> {
     try {
-      const url = this.pageUrls.get(session) ?? (await servePinPage(session));
+      const url = this.pageUrls.get(session) ?? (await servePinPage(this.context.host, session));
       this.pageUrls.set(session, url);
       // Whoever knows the path can read the PIN.
       const secret = new URL(url).pathname;
@@ -54,7 +64,7 @@ export class PinScreen {
       }
       return true;
     } catch (error) {
-      logEvent(this.context.host, 'PIN page did not open', { cause: String(error) });
+      logError(this.context.host, 'PIN page did not open', { cause: String(error) });
       return false;
     }
   }

@@ -76,7 +76,12 @@ export class PinSession {
   /** Returns the agent's confirmation, or null when `appMac` does not prove the PIN. */
   finishExchange(pairingId: string, appMac: string): string | null {
     const exchange = this.exchanges.get(pairingId);
-    if (!exchange) throw new ApiError('pin_expired', 'The open PIN has no such pairingId');
+    if (!exchange) {
+      throw new ApiError(
+        'pin_expired',
+        `The open PIN has no such exchange: pairingId=${pairingId}`,
+      );
+    }
     this.exchanges.delete(pairingId);
 
     try {

@@ -1,8 +1,8 @@
 import { DEFAULT_AGENT_PORT } from '@armrest/shared';
 import { isAgentRunning } from '../../control/controlClient';
 import { listLanAddresses } from '../../host/lanAddresses';
-import { readHostFileSync } from '../../host/hostFiles';
 import type { LinuxHost } from '../../host/linuxHost.types';
+import { isPortListening } from '../../host/tcpSockets';
 import { listAllowedLaunchers } from '../../launchers/launcherAllowlist';
 import { readUnitProperties } from '../../services/unitStates';
 import { AGENT_UNIT } from '../../services/wellKnownUnits';
@@ -10,10 +10,6 @@ import { readSavedState } from '../../state/stateStore';
 import { isLingerEnabled } from '../linger';
 import { SERVICE_LOG_COMMAND } from '../userService';
 import type { CheckResult } from './check.types';
-
-const SOCKET_TABLE_PATHS = ['/proc/net/tcp', '/proc/net/tcp6'];
-// A row holds the local address, the remote address and the state in hex. 0A is TCP_LISTEN.
-const LISTENER_PATTERN = new RegExp(`:${DEFAULT_AGENT_PORT.toString(16)} \\S+ 0A `, 'i');
 
 export async function checkService(host: LinuxHost): Promise<CheckResult> {
   const [service] = await readUnitProperties(host, [AGENT_UNIT]);
@@ -51,10 +47,7 @@ export function checkSavedState(host: LinuxHost): CheckResult {
 }
 
 export async function checkPort(host: LinuxHost): Promise<CheckResult> {
-  const isPortBound = SOCKET_TABLE_PATHS.some((path) =>
-    LISTENER_PATTERN.test(readHostFileSync(host, path) ?? ''),
-  );
-  if (!isPortBound) {
+  if (!(await isPortListening(host, DEFAULT_AGENT_PORT))) {
     const summary = `Nothing listens on port ${DEFAULT_AGENT_PORT}`;
     return { status: 'failed', summary, fix: 'Start the service.' };
   }
