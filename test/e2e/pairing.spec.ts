@@ -33,6 +33,7 @@ test.describe('with the compiled agent', () => {
 test('the preview keeps a paired box across a reload', async ({ page, openApp }) => {
   await openApp();
   await pressButton(page, 'Enter PIN');
+  await page.getByRole('radio', { name: /bazzite/ }).click();
   await enterPin(page, SIMULATED_PIN);
   await pressButton(page, 'Open Dashboard');
 

@@ -1,10 +1,15 @@
 import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
-import { pairWithAgent } from '@armrest/mobile/src/services/pairing/pairing.service';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
-import { renderApp } from '../../support/app/renderApp';
-import { enterPin, findEnabledButton, pressButton } from '../../support/app/userActions';
+import { seedPinFailures } from '../../support/agent/seedPinFailures';
+import { renderApp, renderPairedApp } from '../../support/app/renderApp';
+import {
+  enterPin,
+  findEnabledButton,
+  pressButton,
+  pressButtons,
+} from '../../support/app/userActions';
 
 const INCORRECT_PIN = '111111';
 
@@ -19,10 +24,12 @@ async function typeAddress(user, address) {
   await user.paste(screen.getByLabelText('Box name or IP address'), address);
 }
 
-async function lockPairing(home, { platform }) {
-  const target = await home.pc.openPairing();
-  const attempts = Array.from({ length: 5 }, () => pairWithAgent(platform, target, INCORRECT_PIN));
-  await Promise.allSettled(attempts);
+async function renderAfterIncorrectPins(failureCount: number) {
+  const app = await renderPinEntry({
+    prepareHome: ({ pc }) => seedPinFailures(pc, failureCount - 1),
+  });
+  await enterPin(INCORRECT_PIN);
+  return app;
 }
 
 test('keeps the box and its chosen name across a restart', async () => {
@@ -46,10 +53,14 @@ test('pairs with a typed address', async () => {
   expect(await screen.findByText('Box paired')).toBeOnTheScreen();
 });
 
-test('pairs with the box chosen in the discovery list', async () => {
+test('with several boxes, accepts a PIN only for the one that the user chooses', async () => {
   const { user } = await renderPinEntry({ prepareHome: (home) => home.startBox(home.handheld) });
 
-  await user.press(await screen.findByRole('radio', { name: 'steamdeck' }));
+  await screen.findByText('Choose your box, then enter its PIN');
+  expect(screen.getByRole('button', { name: '1' })).toBeDisabled();
+
+  await user.press(screen.getByRole('radio', { name: 'steamdeck' }));
+  await screen.findByText('PIN shown by steamdeck');
   await enterPin(SIMULATED_PIN);
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('steamdeck');
@@ -73,26 +84,88 @@ test('reports an expired PIN after five minutes', async () => {
   expect(await screen.findByText(/That PIN has expired/)).toBeOnTheScreen();
 });
 
-test('counts down while pairing is locked', async () => {
-  await renderPinEntry({ prepareHome: lockPairing });
-
-  await enterPin(SIMULATED_PIN);
-
-  const message = await screen.findByText(/Too many wrong PINs/);
-  const initialText = message.props.children;
-  await waitFor(() =>
-    expect(screen.getByText(/Too many wrong PINs/)).not.toHaveTextContent(initialText),
-  );
-});
-
-test('ends the countdown when the lock has passed in the background', async () => {
-  const { home } = await renderPinEntry({ prepareHome: lockPairing });
-  await enterPin(SIMULATED_PIN);
+test('shows the lock at the fifth incorrect PIN, and keeps it for that box', async () => {
+  const { user } = await renderAfterIncorrectPins(5);
   await screen.findByText(/Too many wrong PINs/);
 
+  await pressButtons('Back', 'Enter PIN');
+  await user.press(await screen.findByRole('radio', { name: 'bazzite' }));
+
+  expect(screen.getByText(/Too many wrong PINs/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '1' })).toBeDisabled();
+});
+
+test('counts the lock down by the clock, which also runs in the background', async () => {
+  const { home } = await renderAfterIncorrectPins(5);
+  await screen.findByText(/Too many wrong PINs/);
+
+  home.conditions.setState({ clockOffsetMs: 31_000 });
+  await screen.findByText(/Try again in [12]\d s/);
   home.conditions.setState({ clockOffsetMs: 60_000 });
 
   expect(await findEnabledButton('1')).toBeOnTheScreen();
+});
+
+test('keeps the warning about the last attempt while the next PIN is typed', async () => {
+  await renderAfterIncorrectPins(14);
+  await screen.findByText('Incorrect PIN');
+
+  await enterPin('4');
+
+  expect(screen.getByText('One try left')).toBeOnTheScreen();
+});
+
+test('keeps the preselected box when another appears while the PIN is typed', async () => {
+  const { home } = await renderPinEntry();
+  await screen.findByText('PIN shown by bazzite');
+  await enterPin(SIMULATED_PIN.slice(0, 3));
+
+  await act(() => home.startBox(home.handheld));
+  await enterPin(SIMULATED_PIN.slice(3));
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('bazzite');
+});
+
+test('keeps the selected box when its mDNS record expires', async () => {
+  const { home } = await renderPinEntry();
+  await screen.findByText('PIN shown by bazzite');
+  await enterPin('4');
+
+  act(() => home.network.setMdnsBlocked(true));
+
+  expect(screen.getByRole('radio', { name: 'bazzite' })).toBeChecked();
+});
+
+test('lists a paired box with its saved name and a mark', async () => {
+  await renderPairedApp();
+
+  await pressButtons('Fleet', 'Add box');
+
+  expect(await screen.findByRole('button', { name: /Paired/ })).toHaveTextContent(/Living room/);
+});
+
+test('Back during pairing cancels it', async () => {
+  const { phone, simulatedBox } = await renderPinEntry();
+  const { sockets } = phone.platform;
+  const connection = await sockets.connectTls({
+    host: simulatedBox.ip,
+    port: 8747,
+    timeoutMs: 5000,
+  });
+  const closeSocket = jest.spyOn(connection.socket, 'close');
+  let finishConnecting;
+  jest
+    .spyOn(sockets, 'connectTls')
+    .mockReturnValueOnce(new Promise((resolve) => (finishConnecting = resolve)));
+  await enterPin(SIMULATED_PIN);
+  await screen.findByText('Pairing…');
+
+  await pressButton('Back');
+  finishConnecting(connection);
+
+  await waitFor(() => expect(closeSocket).toHaveBeenCalled());
+  expect(simulatedBox.agent.listDevices()).toEqual([]);
+  expect(screen.getByText('Set up your box')).toBeOnTheScreen();
 });
 
 test('keeps the PIN for another try when the box is unreachable', async () => {
@@ -138,13 +211,25 @@ test('Show on TV opens the code page on the box', async () => {
   );
 });
 
+test('a second Show on TV within a minute shows how long to wait', async () => {
+  const { simulatedBox } = await renderPinEntry();
+  await pressButton('Show on TV');
+  await screen.findByText('The code is on your TV');
+  simulatedBox.clockOffsetMs = 31_000;
+
+  await pressButton('Show on TV');
+
+  expect(await screen.findByText(/once a minute.*try again in [12]\d s/)).toBeOnTheScreen();
+});
+
 test('shows the pair command when a running game blocks Show on TV', async () => {
   const { user, simulatedBox } = await renderPinEntry();
   simulatedBox.steam.startGame(getSimulatedAppId('Ember Ridge'));
 
   await user.press(await screen.findByRole('button', { name: 'Show on TV' }));
 
-  expect(await screen.findByText('armrest-agent pair')).toBeOnTheScreen();
+  expect(await screen.findByText(/Quit the game/)).toBeOnTheScreen();
+  expect(screen.getByText('armrest-agent pair')).toBeOnTheScreen();
 });
 
 test('links to the system settings when local network access is denied', async () => {

@@ -71,7 +71,7 @@ test('reports a QR code of another product', async () => {
   expect(await screen.findByText("That isn't an Armrest QR code.")).toBeOnTheScreen();
 });
 
-test('tries a rejected code once, however often the camera reports it', async () => {
+test('reports an outdated code, and submits it only once', async () => {
   const app = await renderScanner();
   const outdatedText = JSON.stringify({
     ...(await app.simulatedBox.openPairing()),
@@ -79,10 +79,12 @@ test('tries a rejected code once, however often the camera reports it', async ()
   });
   const connectTls = jest.spyOn(app.phone.platform.sockets, 'connectTls');
   await scanText(app, outdatedText);
-  await screen.findByText('Incorrect PIN');
+  await screen.findByText(/QR code is out of date/);
 
+  await pressButton('Scan again');
   await scanText(app, outdatedText);
 
+  expect(screen.getByText(/QR code is out of date/)).toBeOnTheScreen();
   expect(connectTls).toHaveBeenCalledTimes(1);
 });
 
@@ -110,7 +112,7 @@ test('offers the PIN when camera access is denied', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Enter PIN instead' }));
 
-  expect(await screen.findByText('PIN shown on your TV')).toBeOnTheScreen();
+  expect(await screen.findByText('PIN shown by bazzite')).toBeOnTheScreen();
 });
 
 test('starts the camera on a return from the system settings that allowed it', async () => {

@@ -1,20 +1,22 @@
 import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import type { DiscoveredService } from '../../platform/network.types';
-import { stripLocalSuffix } from '../../services/boxes/createBox';
+import { joinDetails } from '../../utils/joinDetails';
+import type { DiscoveredAgent } from './useDiscoveredAgents';
 
 interface Props extends Omit<ComponentProps<typeof ListRow>, 'title'> {
-  service: DiscoveredService;
+  service: DiscoveredAgent;
 }
 
 export function DiscoveredAgentRow({ service, ...rowProps }: Props) {
+  const { t } = useTranslation();
   return (
     <ListRow
       leading={<IconTile icon="monitor" />}
-      title={stripLocalSuffix(service.hostname)}
+      title={service.boxName}
       // The IP address tells apart two boxes with one hostname.
-      subtitle={service.ip}
+      subtitle={joinDetails([service.ip, service.isPaired && t('pairing.paired')])}
       subtitleVariant="mono"
       {...rowProps}
     />

@@ -7,17 +7,18 @@ import { PAIR_COMMAND } from '../../services/boxes/agentCommands';
 import { colors } from '../../theme';
 
 interface Props {
+  message: string;
   onClose: () => void;
 }
 
-export function PairCommandSheet({ onClose }: Props) {
+export function PairCommandSheet({ message, onClose }: Props) {
   const { t } = useTranslation();
   return (
     <Sheet onClose={onClose}>
       <AppText role="heading" variant="heading">
-        {t('pairing.showCode.fallbackTitle')}
+        {t('pairing.showCode.notShownTitle')}
       </AppText>
-      <AppText color={colors.textSecondary}>{t('pairing.showCode.fallbackMessage')}</AppText>
+      <AppText color={colors.textSecondary}>{message}</AppText>
       <CopyableCommand command={PAIR_COMMAND} />
       <Button label={t('common.done')} variant="secondary" onPress={onClose} />
     </Sheet>

@@ -7,12 +7,19 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { PinPairingPanel } from './PinPairingPanel';
 import { QrPairingPanel } from './QrPairingPanel';
+import { usePairing } from './usePairing';
 
 const PAIRING_METHODS = ['qr', 'pin'] as const;
 
 export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>) {
   const { t } = useTranslation();
   const { method, boxId } = route.params;
+  const pairing = usePairing();
+
+  function selectMethod(nextMethod: typeof method) {
+    pairing.clearError();
+    navigation.setParams({ method: nextMethod });
+  }
 
   return (
     <ScreenFrame isNarrow>
@@ -24,13 +31,13 @@ export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>)
             label: t(`pairing.method.${value}`),
           }))}
           selectedValue={method}
-          onSelect={(value) => navigation.setParams({ method: value })}
+          onSelect={selectMethod}
         />
         <PhoneNetworkNotice />
         {method === 'pin' ? (
-          <PinPairingPanel boxId={boxId} />
+          <PinPairingPanel pairing={pairing} boxId={boxId} />
         ) : (
-          <QrPairingPanel onEnterPin={() => navigation.setParams({ method: 'pin' })} />
+          <QrPairingPanel pairing={pairing} onEnterPin={() => selectMethod('pin')} />
         )}
       </ScreenScrollView>
     </ScreenFrame>

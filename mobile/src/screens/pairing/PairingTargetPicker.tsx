@@ -4,20 +4,27 @@ import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SelectionMark } from '../../components/SelectionMark';
 import { TextField } from '../../components/TextField';
-import type { PairingTargetState } from './usePairingTarget';
 import { DiscoveredAgentRow } from './DiscoveredAgentRow';
+import type { DiscoveredAgent } from './useDiscoveredAgents';
+import type { PairingTargetState } from './usePairingTarget';
 
 interface Props {
   targetState: PairingTargetState;
+  isDisabled: boolean;
   onChange: () => void;
 }
 
-export function PairingTargetPicker({ targetState, onChange }: Props) {
+export function PairingTargetPicker({ targetState, isDisabled, onChange }: Props) {
   const { t } = useTranslation();
   const { services, selectedService, address, addressError } = targetState;
 
-  function selectService(serviceName: string | undefined) {
-    targetState.selectService(serviceName);
+  function selectService(service: DiscoveredAgent) {
+    targetState.selectService(service);
+    onChange();
+  }
+
+  function showList() {
+    targetState.showList();
     onChange();
   }
 
@@ -26,7 +33,7 @@ export function PairingTargetPicker({ targetState, onChange }: Props) {
     onChange();
   }
 
-  if (!selectedService) {
+  if (address !== null) {
     return (
       <>
         <TextField
@@ -36,6 +43,7 @@ export function PairingTargetPicker({ targetState, onChange }: Props) {
           errorMessage={addressError}
           value={address}
           onChangeText={changeAddress}
+          readOnly={isDisabled}
           inputMode="url"
           enterKeyHint="done"
           isVerbatim
@@ -46,7 +54,7 @@ export function PairingTargetPicker({ targetState, onChange }: Props) {
             icon="list"
             variant="secondary"
             isCompact
-            onPress={() => selectService(services[0]?.name)}
+            onPress={showList}
           />
         )}
       </>
@@ -59,7 +67,7 @@ export function PairingTargetPicker({ targetState, onChange }: Props) {
         title={t('pairing.discovered')}
         action={{
           label: t('pairing.enterAddress'),
-          onPress: () => changeAddress(selectedService.hostname),
+          onPress: () => changeAddress(selectedService?.hostname ?? ''),
         }}
       />
       <ListGroup>
@@ -67,10 +75,11 @@ export function PairingTargetPicker({ targetState, onChange }: Props) {
           <DiscoveredAgentRow
             key={service.name}
             service={service}
+            isDisabled={isDisabled}
             role="radio"
             aria-checked={service === selectedService}
             trailing={<SelectionMark isSelected={service === selectedService} />}
-            onPress={() => selectService(service.name)}
+            onPress={() => selectService(service)}
           />
         ))}
       </ListGroup>

@@ -4,43 +4,56 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/SectionHeader';
-import { usePairing } from './usePairing';
-import { usePairingTarget } from './usePairingTarget';
-import { usePinDisplay } from './usePinDisplay';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToast } from '../../hooks/useToast';
 import { hasErrorCode } from '../../services/agent/agentError';
+import { describePairingError } from '../../services/pairing/describePairingError';
 import { parsePastedPin } from '../../services/pairing/pastedPin';
+import { LastAttemptNotice } from './LastAttemptNotice';
 import { PairCommandSheet } from './PairCommandSheet';
 import { PairingStatus } from './PairingStatus';
 import { PairingTargetPicker } from './PairingTargetPicker';
 import { PinDigits } from './PinDigits';
 import { PinKeypad } from './PinKeypad';
+import { useAttemptLimit } from './useAttemptLimit';
+import type { PairingState } from './usePairing';
+import { usePairingTarget } from './usePairingTarget';
+import { usePinDisplay } from './usePinDisplay';
 
 interface Props {
+  pairing: PairingState;
   boxId: string | undefined;
 }
 
-export function PinPairingPanel({ boxId }: Props) {
+export function PinPairingPanel({ pairing, boxId }: Props) {
   const { t } = useTranslation();
   const { showToast, showErrorToast } = useToast();
   const targetState = usePairingTarget(boxId);
-  const { startPairing, isPairing, isLocked, errorMessage, clearError } = usePairing();
-  const { requestDisplay, isDisplayUnavailable, clearResult } = usePinDisplay();
+  const { startPairing, isPairing, clearError } = pairing;
+  const { lockMessage, isLastAttempt } = useAttemptLimit(targetState.target);
+  const { requestDisplay, notShownMessage, clearResult } = usePinDisplay();
   const [pin, setPin] = useState('');
   const [rejectionCount, setRejectionCount] = useState(0);
+  const errorMessage = describePairingError(pairing.error, 'pin');
+  useAnnouncement(errorMessage);
+
+  const { boxName, address, selectedService } = targetState;
+  const needsSelection = address === null && !selectedService;
+  const isInputDisabled = needsSelection || isPairing || lockMessage !== null;
 
   function handlePairingError(error: Error) {
     // The PIN was not used, so it stays for "Try again".
-    if (hasErrorCode(error, 'unreachable')) return;
+    if (hasErrorCode(error, 'unreachable') || hasErrorCode(error, 'cancelled')) return;
     setPin('');
     setRejectionCount((count) => count + 1);
   }
 
   function changePin(nextPin: string) {
+    targetState.confirmSelection();
     setPin(nextPin);
     clearError();
     if (nextPin.length < PIN_LENGTH) return;
-    const target = targetState.resolveTarget();
+    const target = targetState.validateTarget();
     if (target) startPairing({ target, pin: nextPin }, { onError: handlePairingError });
   }
 
@@ -51,29 +64,39 @@ export function PinPairingPanel({ boxId }: Props) {
   }
 
   function showCodeOnTv() {
-    const target = targetState.resolveTarget();
+    targetState.confirmSelection();
+    const target = targetState.validateTarget();
     if (target) requestDisplay(target);
   }
 
   return (
     <>
-      <PairingTargetPicker targetState={targetState} onChange={clearError} />
-      <SectionHeader
-        title={t('pairing.pin.title')}
-        action={{ label: t('pairing.showCode.action'), onPress: showCodeOnTv }}
-      />
+      <PairingTargetPicker targetState={targetState} isDisabled={isPairing} onChange={clearError} />
+      {needsSelection ? (
+        <SectionHeader title={t('pairing.pin.chooseBox')} />
+      ) : (
+        <SectionHeader
+          title={
+            boxName ? t('pairing.pin.titleWithBox', { name: boxName }) : t('pairing.pin.title')
+          }
+          action={{ label: t('pairing.showCode.action'), onPress: showCodeOnTv }}
+        />
+      )}
       <PinDigits pin={pin} rejectionCount={rejectionCount} />
-      <PairingStatus isPairing={isPairing} errorMessage={errorMessage} />
-      {pin.length === PIN_LENGTH && !isPairing && (
+      <PairingStatus isPairing={isPairing} errorMessage={lockMessage ?? errorMessage} />
+      {isLastAttempt && <LastAttemptNotice />}
+      {pin.length === PIN_LENGTH && !isInputDisabled && (
         <Button label={t('common.tryAgain')} isCompact onPress={() => changePin(pin)} />
       )}
       <PinKeypad
-        isDisabled={isPairing || isLocked}
+        isDisabled={isInputDisabled}
         onDigit={(digit) => changePin(pin.length < PIN_LENGTH ? pin + digit : digit)}
         onDelete={() => changePin(pin.slice(0, -1))}
         onPaste={() => void getStringAsync().then(handlePastedText, showErrorToast)}
       />
-      {isDisplayUnavailable && <PairCommandSheet onClose={clearResult} />}
+      {notShownMessage !== null && (
+        <PairCommandSheet message={notShownMessage} onClose={clearResult} />
+      )}
     </>
   );
 }

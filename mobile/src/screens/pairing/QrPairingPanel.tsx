@@ -4,29 +4,37 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePlatform } from '../../hooks/useAppRuntime';
-import { useCameraPermission } from './useCameraPermission';
-import { usePairing } from './usePairing';
+import { hasErrorCode } from '../../services/agent/agentError';
+import { describePairingError } from '../../services/pairing/describePairingError';
 import { parseQrPayload } from '../../services/pairing/qrPayload';
 import { colors } from '../../theme';
 import { CameraDeniedState } from './CameraDeniedState';
+import { LastAttemptNotice } from './LastAttemptNotice';
 import { PairingStatus } from './PairingStatus';
 import { QrViewfinder } from './QrViewfinder';
 import { ShowCodeList } from './ShowCodeList';
+import { useAttemptLimit } from './useAttemptLimit';
+import { useCameraPermission } from './useCameraPermission';
+import type { PairingState } from './usePairing';
 
 interface Props {
+  pairing: PairingState;
   onEnterPin: () => void;
 }
 
-export function QrPairingPanel({ onEnterPin }: Props) {
+export function QrPairingPanel({ pairing, onEnterPin }: Props) {
   const { t } = useTranslation();
   const { ScannerView } = usePlatform().qrScanner;
   const { permission, openCameraSettings } = useCameraPermission();
-  const pairing = usePairing();
+  const { lockMessage, isLastAttempt } = useAttemptLimit(pairing.lastTarget);
   const [codeErrorMessage, setCodeErrorMessage] = useState<string | null>(null);
-  // The camera reports a code at every frame, and each wrong try counts towards the lockout.
+  // The camera reports a code at every frame, and each rejected code counts towards the lockout.
   const handledTextRef = useRef<string | null>(null);
-  const errorMessage = codeErrorMessage ?? pairing.errorMessage;
-  useAnnouncement(codeErrorMessage);
+  const rejectedTextsRef = useRef(new Set<string>());
+  const scanErrorMessage = codeErrorMessage ?? describePairingError(pairing.error, 'qr');
+  const errorMessage = lockMessage ?? scanErrorMessage;
+  const canScanAgain = (codeErrorMessage ?? pairing.error) !== null && lockMessage === null;
+  useAnnouncement(scanErrorMessage);
 
   function resetScan() {
     handledTextRef.current = null;
@@ -43,8 +51,19 @@ export function QrPairingPanel({ onEnterPin }: Props) {
       setCodeErrorMessage(t(`pairing.qr.${result.reason}`));
       return;
     }
+    if (rejectedTextsRef.current.has(text)) {
+      setCodeErrorMessage(t('pairing.qr.outdated'));
+      return;
+    }
     const { ip, port, fp, code } = result.payload;
-    pairing.startPairing({ target: { ip, port, expectedFingerprint: fp }, pin: code });
+    pairing.startPairing(
+      { target: { ip, port, expectedFingerprint: fp }, pin: code },
+      {
+        onError(error) {
+          if (hasErrorCode(error, 'incorrect_pin')) rejectedTextsRef.current.add(text);
+        },
+      },
+    );
   }
 
   if (permission === 'denied') {
@@ -60,7 +79,8 @@ export function QrPairingPanel({ onEnterPin }: Props) {
           {t('pairing.qr.hint')}
         </AppText>
       )}
-      {errorMessage !== null && (
+      {isLastAttempt && <LastAttemptNotice />}
+      {canScanAgain && (
         <Button
           label={t('pairing.qr.scanAgain')}
           variant="secondary"

@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useDiscoveredAgents } from './useDiscoveredAgents';
-import { usePinDisplay } from './usePinDisplay';
 import { buildPairingTarget } from '../../services/pairing/pairingTarget';
 import { colors } from '../../theme';
 import { DiscoveredAgentRow } from './DiscoveredAgentRow';
 import { PairCommandSheet } from './PairCommandSheet';
+import { useDiscoveredAgents } from './useDiscoveredAgents';
+import { usePinDisplay } from './usePinDisplay';
 
 /** The discovered boxes. A press asks one to show its QR code. */
 export function ShowCodeList() {
   const { t } = useTranslation();
   const services = useDiscoveredAgents();
-  const { requestDisplay, isDisplayUnavailable, clearResult } = usePinDisplay();
+  const { requestDisplay, notShownMessage, clearResult } = usePinDisplay();
 
   if (services.length === 0) return null;
   return (
@@ -33,7 +33,9 @@ export function ShowCodeList() {
           />
         ))}
       </ListGroup>
-      {isDisplayUnavailable && <PairCommandSheet onClose={clearResult} />}
+      {notShownMessage !== null && (
+        <PairCommandSheet message={notShownMessage} onClose={clearResult} />
+      )}
     </>
   );
 }

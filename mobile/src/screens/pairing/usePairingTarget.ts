@@ -1,65 +1,89 @@
 import { DEFAULT_AGENT_PORT } from '@armrest/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBoxesStore } from '../../hooks/useStores';
 import type { AgentTarget } from '../../services/agent/agentSocket';
 import { buildPairingTarget, resolvePairingTarget } from '../../services/pairing/pairingTarget';
 import { findBox } from '../../store/boxesStore';
 import type { Box } from '../../types/box.types';
-import { useDiscoveredAgents } from './useDiscoveredAgents';
-import { useBoxesStore } from '../../hooks/useStores';
+import { useDiscoveredAgents, type DiscoveredAgent } from './useDiscoveredAgents';
 
 export type PairingTargetState = ReturnType<typeof usePairingTarget>;
+
+type Selection = { kind: 'list'; service?: DiscoveredAgent } | { kind: 'address'; text: string };
 
 function formatLastAddress({ lastIp, port }: Box): string {
   return port === DEFAULT_AGENT_PORT ? lastIp : `${lastIp}:${port}`;
 }
 
+/** Among several boxes, none is selected. */
+function selectOnlyService(services: DiscoveredAgent[]): Selection {
+  return { kind: 'list', service: services.length === 1 ? services[0] : undefined };
+}
+
+function getDefaultSelection(services: DiscoveredAgent[], savedBox: Box | undefined): Selection {
+  if (savedBox) {
+    const service = services.find(({ name }) => name === savedBox.serviceName);
+    return service
+      ? { kind: 'list', service }
+      : { kind: 'address', text: formatLastAddress(savedBox) };
+  }
+  return services.length > 0 ? selectOnlyService(services) : { kind: 'address', text: '' };
+}
+
 /**
- * The box to pair with: an entry of the discovery list or a typed address. Until the user chooses,
- * it is the saved box `boxId`, or else the first discovered one, preferring a box not yet paired.
+ * The box to pair with: an entry of the discovery list or a typed address. Until the user chooses
+ * or `confirmSelection` runs, it is the saved box `boxId`, or else the only discovered one.
  */
 export function usePairingTarget(boxId: string | undefined) {
   const { t } = useTranslation();
-  const services = useDiscoveredAgents();
-  const boxes = useBoxesStore((state) => state.boxes);
+  const discoveredServices = useDiscoveredAgents();
   const savedBox = useBoxesStore((state) => findBox(state, boxId));
-  const [chosenServiceName, setChosenServiceName] = useState(savedBox?.serviceName);
-  const [typedAddress, setTypedAddress] = useState<string | null>(null);
+  const [confirmedSelection, setSelection] = useState<Selection>();
   const [addressError, setAddressError] = useState<string>();
+  const selection = confirmedSelection ?? getDefaultSelection(discoveredServices, savedBox);
 
-  const unpairedService = services.find(({ name }) =>
-    boxes.every((box) => box.serviceName !== name),
-  );
-  const serviceName = chosenServiceName ?? (unpairedService ?? services[0])?.name;
-  const selectedService =
-    typedAddress === null ? services.find(({ name }) => name === serviceName) : undefined;
-  const address = typedAddress ?? (savedBox ? formatLastAddress(savedBox) : '');
+  const chosenService = selection.kind === 'list' ? selection.service : undefined;
+  const currentService = discoveredServices.find(({ name }) => name === chosenService?.name);
+  const selectedService = currentService ?? chosenService;
+  // The chosen box stays in the list when its mDNS record expires.
+  const services =
+    chosenService && !currentService ? [...discoveredServices, chosenService] : discoveredServices;
 
-  function selectService(name: string | undefined) {
-    setChosenServiceName(name);
-    setTypedAddress(null);
-  }
+  const address = selection.kind === 'address' ? selection.text : null;
+  const addressResult = resolvePairingTarget(address ?? '', services);
+  const addressTarget = addressResult.isValid ? addressResult.target : undefined;
+  const target = selectedService ? buildPairingTarget(selectedService) : addressTarget;
 
   function changeAddress(text: string) {
-    setTypedAddress(text);
+    setSelection({ kind: 'address', text });
     setAddressError(undefined);
   }
 
-  /** Returns null, and sets `addressError`, when the typed address is invalid. */
-  function resolveTarget(): AgentTarget | null {
-    if (selectedService) return buildPairingTarget(selectedService);
-    const result = resolvePairingTarget(address, services);
-    setAddressError(result.isValid ? undefined : t(`pairing.address.${result.reason}`));
-    return result.isValid ? result.target : null;
+  /** Keeps the current target, whichever boxes appear or disappear afterwards. */
+  function confirmSelection() {
+    if (target) setSelection(selection);
+  }
+
+  /** Returns undefined, and sets `addressError`, when the typed address is invalid. */
+  function validateTarget(): AgentTarget | undefined {
+    const hasError = address !== null && !addressResult.isValid;
+    setAddressError(hasError ? t(`pairing.address.${addressResult.reason}`) : undefined);
+    return target;
   }
 
   return {
     services,
     selectedService,
+    /** Null while the list is shown. */
     address,
     addressError,
-    selectService,
+    target,
+    boxName: target && (services.find(({ ip }) => ip === target.ip)?.boxName ?? target.ip),
+    selectService: (service: DiscoveredAgent) => setSelection({ kind: 'list', service }),
+    showList: () => setSelection(selectOnlyService(services)),
     changeAddress,
-    resolveTarget,
+    confirmSelection,
+    validateTarget,
   };
 }

@@ -12,14 +12,16 @@ export function usePinDisplay() {
   const { showToast, showErrorToast } = useToast();
   const { mutate, reset, data } = useMutation({
     mutationFn: (target: AgentTarget) => requestPinDisplay(platform, target),
-    onSuccess({ isShownOnScreen }) {
-      if (isShownOnScreen) showToast('success', t('pairing.showCode.shown'));
+    onSuccess({ isShownOnScreen, retryAfterS }) {
+      if (retryAfterS) showToast('error', t('pairing.showCode.tooSoon', { seconds: retryAfterS }));
+      else if (isShownOnScreen) showToast('success', t('pairing.showCode.shown'));
     },
     onError: showErrorToast,
   });
+  const isNotShown = data !== undefined && !data.isShownOnScreen && !data.retryAfterS;
   return {
     requestDisplay: mutate,
-    isDisplayUnavailable: data?.isShownOnScreen === false,
+    notShownMessage: isNotShown ? t(`pairing.showCode.${data.notShownReason ?? 'unknown'}`) : null,
     clearResult: reset,
   };
 }

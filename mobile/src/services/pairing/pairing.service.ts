@@ -27,6 +27,9 @@ interface PairingConnection extends Pick<AgentClient, 'requestJson'> {
   fingerprint: string;
 }
 
+/** Runs before the agent tests the PIN. When it throws, the attempt is not counted. */
+type AttemptCheck = (remainingAttemptCount: number | undefined) => void;
+
 async function runWithConnection<T>(
   platform: Pick<PlatformServices, 'sockets'>,
   target: AgentTarget,
@@ -58,12 +61,14 @@ async function exchangePinForToken(
   connection: PairingConnection,
   pin: string,
   deviceName: string,
+  checkAttempt?: AttemptCheck,
 ): Promise<string> {
   const party = startSpake2('app', pin, connection.fingerprint);
-  const { pairingId, publicShare } = await connection.requestJson(
+  const { pairingId, publicShare, remainingAttemptCount } = await connection.requestJson(
     { method: 'POST', path: '/v1/pairing/start', body: { publicShare: party.publicShare } },
     startPairingResponseSchema,
   );
+  checkAttempt?.(remainingAttemptCount);
 
   const { confirmationMac, verifyPeerMac } = deriveConfirmation(party, publicShare);
   const body: FinishPairingRequest = {
@@ -97,14 +102,15 @@ export function pairWithAgent(
   platform: Pick<PlatformServices, 'sockets' | 'deviceName'>,
   target: AgentTarget,
   pin: string,
+  checkAttempt?: AttemptCheck,
 ): Promise<PairedAgent> {
   return runWithConnection(platform, target, async (connection) => {
     const { fingerprint } = connection;
-    const token = await exchangePinForToken(connection, pin, platform.deviceName);
+    const token = await exchangePinForToken(connection, pin, platform.deviceName, checkAttempt);
 
     const fetchInfo = (client: PairingConnection): Promise<AgentInfo> =>
       fetchAgentInfo(client, { headers: buildAuthorizationHeader(token) });
-    // The PIN pairs once, so a connection that drops here must not cost the token.
+    // The PIN is used up, so a failed request is repeated on a new connection with the same token.
     const info = await fetchInfo(connection).catch(() =>
       runWithConnection(platform, { ...target, expectedFingerprint: fingerprint }, fetchInfo),
     );
