@@ -27,13 +27,14 @@ export function buildServiceName(hostname: string, fingerprint: string): string 
 
 export function buildAdvertisement(
   { hostname }: LinuxHost,
-  { port, fingerprint }: AgentEndpoint,
+  { address, port, fingerprint }: AgentEndpoint,
 ): ServiceAdvertisement {
   return {
     name: buildServiceName(hostname, fingerprint),
     type: AGENT_SERVICE_TYPE,
     port,
     txt: { v: String(PROTOCOL_VERSION), fp: fingerprint, host: `${hostname}.local` },
+    boundAddress: selectBoundIp(address),
   };
 }
 
@@ -41,7 +42,7 @@ export function buildQrPayload(host: LinuxHost, endpoint: AgentEndpoint, pin: st
   return {
     v: PROTOCOL_VERSION,
     host: `${host.hostname}.local`,
-    ip: selectReachableIp(host, endpoint.address),
+    ip: selectBoundIp(endpoint.address) ?? listLanAddresses(host)[0]?.address ?? LOOPBACK_IP,
     port: endpoint.port,
     fp: endpoint.fingerprint,
     code: pin,
@@ -53,7 +54,7 @@ export function formatTypedAddress({ ip, port }: QrPayload): string {
   return port === DEFAULT_AGENT_PORT ? ip : `${ip}:${port}`;
 }
 
-function selectReachableIp(host: LinuxHost, boundAddress: string): string {
-  if (isIPv4(boundAddress) && boundAddress !== WILDCARD_IP) return boundAddress;
-  return listLanAddresses(host)[0]?.address ?? LOOPBACK_IP;
+/** Returns undefined unless the agent listens on a single IPv4 address. */
+function selectBoundIp(address: string): string | undefined {
+  return isIPv4(address) && address !== WILDCARD_IP ? address : undefined;
 }

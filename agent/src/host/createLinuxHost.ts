@@ -4,11 +4,11 @@ import { homedir, hostname, userInfo } from 'node:os';
 import { delimiter, isAbsolute, join } from 'node:path';
 import { isatty } from 'node:tty';
 import { PIN_LENGTH } from '@armrest/shared';
-import { MdnsAdvertiser } from './mdnsAdvertiser';
 import { runForegroundProgram, runProgram, signalProcess } from './childProcesses';
 import { listInterfaceAddresses, sendBroadcast } from './hostNetwork';
 import type { InputHost } from './inputHost.types';
 import type { FilesystemUsage, LinuxHost } from './linuxHost.types';
+import { MdnsAdvertiser } from './mdns/mdnsAdvertiser';
 
 /** A user service's `$PATH` can lack directories that a login shell has. */
 const SYSTEM_PROGRAM_DIRECTORIES = ['/usr/local/bin', '/usr/bin', '/usr/games', '/snap/bin'];

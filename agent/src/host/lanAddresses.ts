@@ -1,8 +1,8 @@
 import type { InterfaceAddress, LinuxHost } from './linuxHost.types';
 
-/** The interfaces of containers, virtual machines and overlay networks. */
+/** The interfaces of containers, virtual machines and VPNs. */
 const VIRTUAL_INTERFACE_PATTERN =
-  /^(br-|cni|docker|lxc|lxd|podman|vbox|veth|virbr|vmnet|waydroid|zt)/;
+  /^(br-|cni|docker|ham|incus|lxc|lxd|podman|pvpn|tap|vbox|veth|virbr|vmnet|waydroid|zt)/;
 /** What a VPN tunnel reports as its MAC address. */
 const NULL_MAC_ADDRESS = '00:00:00:00:00:00';
 

@@ -32,6 +32,8 @@ export interface ServiceAdvertisement {
   type: string;
   port: number;
   txt: Record<string, string>;
+  /** Set when the service listens on this address alone. */
+  boundAddress?: string;
 }
 
 /**
