@@ -4,6 +4,10 @@ const PROBE_TIMEOUT_MS = 10_000;
 const SERVICE_TIMEOUT_MS = 60_000;
 // Longer than the 5 minutes for which sudo waits for a password by default.
 const SUDO_TIMEOUT_MS = 10 * 60_000;
+// An equal rule that the user added stays: `prepend` skips it, and `delete` compares the comment.
+const UFW_RULE = 'allow from {subnet} to any port {port} proto tcp comment armrest-agent'.split(
+  ' ',
+);
 
 /** Only `setup`, `status` and `uninstall` run these; no route does. */
 export const SETUP_COMMANDS = {
@@ -106,8 +110,46 @@ export const SETUP_COMMANDS = {
   },
   queryFirewalldPort: {
     purpose: "Status: check whether firewalld opens the agent's port",
-    argv: ['firewall-cmd', '--query-port={port}/tcp'],
+    argv: ['firewall-cmd', '--zone={zone}', '--query-port={port}/tcp'],
     timeoutMs: PROBE_TIMEOUT_MS,
     isReadOnly: true,
+  },
+  queryFirewalldRule: {
+    purpose: 'Status: check whether firewalld has the rule that setup adds',
+    argv: ['firewall-cmd', '--zone={zone}', '--query-rich-rule={richRule}'],
+    timeoutMs: PROBE_TIMEOUT_MS,
+    isReadOnly: true,
+  },
+  readInterfaceZone: {
+    purpose: 'Status: read the firewalld zone of a network interface',
+    argv: ['firewall-cmd', '--get-zone-of-interface={interfaceName}'],
+    timeoutMs: PROBE_TIMEOUT_MS,
+    isReadOnly: true,
+  },
+  readDefaultZone: {
+    purpose: "Status: read firewalld's default zone",
+    argv: ['firewall-cmd', '--get-default-zone'],
+    timeoutMs: PROBE_TIMEOUT_MS,
+    isReadOnly: true,
+  },
+  addFirewalldRules: {
+    purpose: "Setup: open the agent's port and mDNS to the home network in firewalld",
+    argv: ['sudo', 'firewall-cmd', '{options}', '--zone={zone}', '--add-rich-rule={richRules}'],
+    timeoutMs: SUDO_TIMEOUT_MS,
+  },
+  removeFirewalldRules: {
+    purpose: 'Uninstall: remove the firewalld rules that setup added',
+    argv: ['sudo', 'firewall-cmd', '{options}', '--zone={zone}', '--remove-rich-rule={richRules}'],
+    timeoutMs: SUDO_TIMEOUT_MS,
+  },
+  addUfwRule: {
+    purpose: "Setup: open the agent's port to the home network in ufw",
+    argv: ['sudo', 'ufw', 'prepend', ...UFW_RULE],
+    timeoutMs: SUDO_TIMEOUT_MS,
+  },
+  removeUfwRule: {
+    purpose: 'Uninstall: remove the ufw rule that setup added',
+    argv: ['sudo', 'ufw', 'delete', ...UFW_RULE],
+    timeoutMs: SUDO_TIMEOUT_MS,
   },
 } satisfies CommandGroup;

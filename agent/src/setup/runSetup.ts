@@ -1,3 +1,4 @@
+import { DEFAULT_AGENT_PORT } from '@armrest/shared';
 import { AGENT_VERSION } from '../agentVersion';
 import { requestPairingCode } from '../control/controlClient';
 import type { LinuxHost } from '../host/linuxHost.types';
@@ -6,9 +7,11 @@ import { readSavedState } from '../state/stateStore';
 import { readWakeOnLanStatus } from '../wakeOnLan/wakeOnLanStatus';
 import { findSudoError } from './account';
 import type { AskConfirmation } from './askConfirmation';
+import { addFirewallRules, type FirewallRule } from './firewall/firewallRules';
+import { readFirewallState } from './firewall/firewallState';
 import { grantPermissions } from './permissions';
 import { addPathLine, isInstallDirectoryOnPath } from './shellPath';
-import { printStatusReport } from './statusReport';
+import { printFirewallWarning, printStatusReport } from './statusReport';
 import { buildSystemFiles, type SystemFile } from './systemFiles';
 import { getInstallPaths, INSTALL_DIRECTORY, installService } from './userService';
 
@@ -22,15 +25,17 @@ export async function runSetup(host: LinuxHost, askConfirmation: AskConfirmation
   if (!isInstallDirectoryOnPath(host, process.env.PATH ?? '')) extendSearchPath(host);
   console.log();
 
-  const problem = (await findSudoError(host)) ?? (await runSudoStep(host, askConfirmation));
-  if (problem) {
+  const errorMessage = (await findSudoError(host)) ?? (await runSudoStep(host, askConfirmation));
+  if (errorMessage) {
     console.log(
-      `${problem}\nThe agent is running. Run "armrest-agent setup" again to add permissions.`,
+      `${errorMessage}\nThe agent is running. Run "armrest-agent setup" again to add permissions.`,
     );
   }
   console.log();
   await printStatusReport(host);
   console.log(formatPairingCode(await requestPairingCode(host)));
+  // The QR code scrolls the report out of view, and it is useless while the port is blocked.
+  await printFirewallWarning(host);
 }
 
 /** The app's messages name `armrest-agent` without a directory. */
@@ -45,7 +50,7 @@ function extendSearchPath(host: LinuxHost): void {
   console.log(`Until you open a new terminal, type ${command} to run it.`);
 }
 
-/** Resolves to the reason why the permissions were not granted, or to null. */
+/** Resolves to the reason why the step did not finish, or to null. */
 async function runSudoStep(
   host: LinuxHost,
   askConfirmation: AskConfirmation,
@@ -55,14 +60,34 @@ async function runSudoStep(
     state === 'disabled' &&
     isWired === true &&
     (await askConfirmation('Turn on Wake-on-LAN, so that your phone can wake this box?', true));
+  const firewallRules = await confirmFirewallRules(host, askConfirmation);
 
   const files = await buildSystemFiles(host, { enablesWakeOnLan });
-  console.log(describeSudoStep(host, files));
+  console.log(describeSudoStep(host, files, firewallRules));
   if (!(await askConfirmation('Continue with sudo?', true))) return 'Skipped the sudo step.';
-  return grantPermissions(host, files, enablesWakeOnLan ? interfaceName : null);
+  return (
+    (await grantPermissions(host, files, enablesWakeOnLan ? interfaceName : null)) ??
+    (await addFirewallRules(host, firewallRules))
+  );
 }
 
-function describeSudoStep({ userName }: LinuxHost, files: SystemFile[]): string {
+/** Resolves to the rules that the user agrees to add. */
+async function confirmFirewallRules(
+  host: LinuxHost,
+  askConfirmation: AskConfirmation,
+): Promise<FirewallRule[]> {
+  // The status report prints this error later, and the permissions do not depend on the firewall.
+  const firewall = await readFirewallState(host).catch(() => null);
+  if (!firewall || firewall.missingRules.length === 0) return [];
+  const question = `Open port ${DEFAULT_AGENT_PORT} in ${firewall.name} to your home network, so that your phone can connect?`;
+  return (await askConfirmation(question, true)) ? firewall.missingRules : [];
+}
+
+function describeSudoStep(
+  { userName }: LinuxHost,
+  files: SystemFile[],
+  firewallRules: FirewallRule[],
+): string {
   return [
     `One step needs sudo. It allows ${userName} to:`,
     '  • create a virtual controller, mouse and keyboard',
@@ -70,6 +95,9 @@ function describeSudoStep({ userName }: LinuxHost, files: SystemFile[]): string 
     '  • suspend, reboot and power off the box, and restart its display manager',
     'It installs no package, and writes these files:',
     ...files.map(({ path }) => `  ${path}`),
+    ...firewallRules.map(
+      ({ firewall, subnet }) => `It lets ${subnet} reach the agent through ${firewall}.`,
+    ),
     '',
   ].join('\n');
 }

@@ -6,6 +6,7 @@ import { formatLauncherCommand } from '../launchers/launcherCommand';
 import { resolveStatePath } from '../state/stateFile';
 import { findSudoError } from './account';
 import type { AskConfirmation } from './askConfirmation';
+import { listRuleRemovalCalls } from './firewall/firewallRules';
 import {
   hasPermissionFiles,
   listRevocationCalls,
@@ -19,7 +20,11 @@ export async function runUninstall(
   host: LinuxHost,
   askConfirmation: AskConfirmation,
 ): Promise<void> {
-  const needsSudo = hasPermissionFiles(host);
+  const sudoCalls = [
+    ...(hasPermissionFiles(host) ? await listRevocationCalls(host) : []),
+    ...listRuleRemovalCalls(host),
+  ];
+  const needsSudo = sudoCalls.length > 0;
   console.log('This removes the agent, its service, its allowed launchers and every pairing.');
   if (needsSudo) console.log('It uses sudo to revoke the permissions that setup granted.');
   if (!(await askConfirmation('Uninstall armrest-agent?', false))) {
@@ -29,16 +34,15 @@ export async function runUninstall(
   await removeService(host);
   removePathLine(host);
   rmSync(resolveStatePath(host), { recursive: true, force: true });
-  if (needsSudo) await revokePermissions(host);
+  if (needsSudo) await revokePermissions(host, sudoCalls);
   console.log('armrest-agent is uninstalled.');
 }
 
-async function revokePermissions(host: LinuxHost): Promise<void> {
-  const calls = await listRevocationCalls(host);
-  const problem = (await findSudoError(host)) ?? (await runSudoCalls(host, calls));
-  if (!problem) return;
+async function revokePermissions(host: LinuxHost, calls: SudoCall[]): Promise<void> {
+  const errorMessage = (await findSudoError(host)) ?? (await runSudoCalls(host, calls));
+  if (!errorMessage) return;
   const instructions = 'The agent is removed, but not all of its permissions. To revoke them, run:';
-  throw new Error([problem, instructions, ...calls.map(formatSudoCall)].join('\n'));
+  throw new Error([errorMessage, instructions, ...calls.map(formatSudoCall)].join('\n'));
 }
 
 function formatSudoCall({ commandId, values }: SudoCall): string {

@@ -19,7 +19,7 @@ export function registerSetupCommands(program: Command, linuxHost: LinuxHost): v
 
   addCommand('setup')
     .description('install or upgrade the agent, then show a PIN and QR code')
-    .option('-y, --yes', 'agree to the sudo step and to Wake-on-LAN without asking')
+    .option('-y, --yes', 'agree to the sudo step, Wake-on-LAN and the firewall rule')
     .action((options: ConfirmationOptions) => runSetup(host, selectConfirmation(options)));
 
   addCommand('status')

@@ -37,6 +37,12 @@ export async function printStatusReport(host: LinuxHost): Promise<number> {
   return failureCount;
 }
 
+/** Prints the firewall check, unless it passes. */
+export async function printFirewallWarning(host: LinuxHost): Promise<void> {
+  const result = await runCheck(host, checkFirewall);
+  if (result.status !== 'passed') console.log(formatResult('Firewall', result));
+}
+
 async function runCheck(host: LinuxHost, check: Check): Promise<CheckResult> {
   try {
     return await check(host);
