@@ -23,7 +23,10 @@ function selectOnlyService(services: DiscoveredAgent[]): Selection {
 
 function getDefaultSelection(services: DiscoveredAgent[], savedBox: Box | undefined): Selection {
   if (savedBox) {
-    const service = services.find(({ name }) => name === savedBox.serviceName);
+    // A reinstalled agent has a new key, and with it a new service name.
+    const service =
+      services.find(({ name }) => name === savedBox.serviceName) ??
+      services.find(({ ip }) => ip === savedBox.lastIp);
     return service
       ? { kind: 'list', service }
       : { kind: 'address', text: formatLastAddress(savedBox) };
