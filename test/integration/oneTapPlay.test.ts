@@ -49,6 +49,8 @@ async function startPairedHome({ tvName = 'webOsTv', linkedInputId = 'HDMI_2' } 
     tvClient: Object.values(tvsStore.getState().tvClients)[0],
     client: boxesStore.getState().agentClients[boxId],
     playController,
+    runtime,
+    pollBox: () => pollBox(boxId),
     tapTarget,
     leaveAppBriefly,
     getLastSequence: () => sequences.at(-1),
@@ -259,5 +261,92 @@ describe('while the launch request awaits its response', () => {
     await home.result;
 
     expect(home.pc.steam.getRunningAppId()).toBe(APP_ID);
+  });
+});
+
+describe('while another game runs', () => {
+  async function openQuitPrompt({ isAsleep = false } = {}) {
+    const home = await startPairedHome({ tvName: null });
+    const { playStore, launchGuard } = home.runtime;
+    home.pc.steam.startGame(getSimulatedAppId('Mosswood'), Date.now() - 60_000);
+    await (isAsleep ? home.pc.power.shutDownTo('asleep') : home.pollBox());
+    const result = home.tapTarget();
+    await waitUntil(() => playStore.getState().quitPrompt);
+
+    async function listRunningTitles() {
+      return (await home.pollBox()).telemetry.runningPrograms.map(({ title }) => title);
+    }
+    return { ...home, launchGuard, result, listRunningTitles };
+  }
+
+  test.each([
+    ['quit', false, ['Tidewalker']],
+    ['keep', false, ['Tidewalker', 'Mosswood']],
+    ['cancel', false, ['Mosswood']],
+    ['quit', true, ['Tidewalker']],
+    ['cancel', true, ['Mosswood']],
+  ])(
+    'the choice %s with isAsleep=%s leaves %j running',
+    async (choice, isAsleep, expectedTitles) => {
+      const { launchGuard, result, listRunningTitles } = await openQuitPrompt({ isAsleep });
+
+      launchGuard.submitChoice(choice);
+      await result;
+
+      expect(await listRunningTitles()).toEqual(expectedTitles);
+    },
+  );
+
+  test('launches nothing when the quit fails', async () => {
+    const { client, launchGuard, result, listRunningTitles } = await openQuitPrompt();
+    jest.spyOn(client, 'sendRequest').mockRejectedValueOnce(new Error('Quit failed'));
+
+    launchGuard.submitChoice('quit');
+
+    await expect(result).rejects.toThrow('Quit failed');
+    expect(await listRunningTitles()).toEqual(['Mosswood']);
+  });
+
+  test('launches nothing after a Cancel during the quit', async () => {
+    const { runtime, launchGuard, result, listRunningTitles } = await openQuitPrompt();
+    runtime.playStore.subscribe(
+      ({ quitPrompt }) => quitPrompt?.isQuitting && launchGuard.submitChoice('cancel'),
+    );
+
+    launchGuard.submitChoice('quit');
+
+    expect(await result).toBe('cancelled');
+    expect(await listRunningTitles()).toEqual([]);
+  });
+});
+
+describe('a second tap', () => {
+  async function tapOnce({ isStarted }) {
+    installSkippableTimers();
+    const listLaunchRequests = recordAgentRequests('/v1/games/');
+    const home = await startPairedHome({ tvName: null });
+    await home.tapTarget();
+    if (!isStarted) home.pc.steam.stopGame(APP_ID);
+    return { ...home, listLaunchRequests };
+  }
+
+  test.each([
+    ['Tidewalker is already playing', true],
+    ['Tidewalker is still starting', false],
+  ])('sends no launch and shows "%s"', async (message, isStarted) => {
+    const { runtime, tapTarget, listLaunchRequests } = await tapOnce({ isStarted });
+
+    await tapTarget();
+
+    expect(listLaunchRequests()).toHaveLength(1);
+    expect(runtime.toastStore.getState().toast).toMatchObject({ message });
+  });
+
+  test('launches again when the game has not appeared within 20 s', async () => {
+    const { tapTarget } = await tapOnce({ isStarted: false });
+
+    jest.advanceTimersByTime(20_000);
+
+    expect(await tapTarget()).toBe('launched');
   });
 });

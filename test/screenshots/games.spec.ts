@@ -99,6 +99,39 @@ test('now playing', { tag: '@main' }, async ({ page, home, openPairedApp, saveSc
   await saveScreenshot('now-playing-no-cover');
 });
 
+test(
+  'several running programs',
+  { tag: '@main' },
+  async ({ page, home, openPairedApp, saveScreenshot }) => {
+    home.pc.steam.startGame(getSimulatedAppId('Tidewalker'), Date.now() - 42 * 60_000);
+    await openPairedApp();
+    await openTab(page, 'Games');
+    await waitForCover(page, 'Ember Ridge');
+    await pressButton(page, 'Ember Ridge');
+    await expect(page.getByRole('button', { name: 'Keep both' })).toBeInViewport();
+    await saveScreenshot('games-quit-first');
+
+    await pressButton(page, 'Keep both');
+    await expect(page.getByRole('button', { name: 'Ember Ridge · Playing' })).toBeVisible();
+    await openTab(page, 'Launchers');
+    await addLauncher(page, 'Emulator', './start.sh');
+    await saveScreenshot('launcher-editor-relative-path');
+
+    await page.getByLabel('Command').fill('retroarch');
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Emulator');
+    await expect(page.getByRole('button', { name: 'Keep all' })).toBeInViewport();
+    await saveScreenshot('games-quit-several-first');
+
+    await pressButton(page, 'Keep all');
+    await expect(page.getByRole('button', { name: 'Emulator · Playing' })).toBeVisible();
+    await saveScreenshot('launchers-playing');
+
+    await openTab(page, 'Dashboard');
+    await saveScreenshot('now-playing-several');
+  },
+);
+
 test('custom launchers', { tag: '@main' }, async ({ page, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
   await openTab(page, 'Games');
@@ -155,6 +188,10 @@ test('Remote Play', { tag: '@main' }, async ({ page, home, openPairedApp, saveSc
   await page.getByText('study-pc').click();
   await waitForCover(page, 'Starlit Armada');
   await saveScreenshot('remote-play-host');
+
+  home.pc.steam.setRemoteHostOnline('work-laptop', true);
+  await expect(page.getByText('Steam picks which one streams')).toBeVisible();
+  await saveScreenshot('remote-play-two-hosts');
 
   home.pc.steam.setRemoteHostOnline('study-pc', false);
   await expect(page.getByText('This computer is offline')).toBeVisible();

@@ -36,6 +36,7 @@ test('gives null for every source that is missing', async () => {
     unknownReadings: [],
     services: [],
     nowPlaying: null,
+    runningPrograms: [],
     session: 'unknown',
     at: '1970-01-01T00:00:00.000Z',
   });

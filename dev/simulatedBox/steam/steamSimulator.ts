@@ -17,7 +17,6 @@ import { SteamTree } from './steamTree';
 
 const CACHE_LAYOUTS: CoverLayout[] = ['hashed', 'directory', 'flat'];
 const FIRST_GENERATED_APP_ID = 9_200_000;
-const GENERATED_COVER_BYTES = 40_000;
 const ADD_SHORTCUT_MARKER_PATH = '/tmp/addnonsteamgamefile';
 const GAME_MODE_ENVIRONMENT = { DISPLAY: ':0', GAMESCOPE_WAYLAND_DISPLAY: 'gamescope-0' };
 const DESKTOP_ENVIRONMENT = { DISPLAY: ':1', WAYLAND_DISPLAY: 'wayland-0' };
@@ -123,9 +122,9 @@ export class SteamSimulator {
     this.tree.addLibrary(directory);
   }
 
-  /** For benchmarks. Each cover has a realistic size, but is not a decodable image. */
-  generateGames(gameCount: number): void {
-    const cover = Buffer.alloc(GENERATED_COVER_BYTES);
+  /** Installs `gameCount` more games, whose covers are not decodable images. */
+  generateGames(gameCount: number, coverBytes = 1): void {
+    const cover = Buffer.alloc(coverBytes);
     const games = Array.from({ length: gameCount }, (_value, index) => ({
       appId: this.nextGeneratedAppId++,
       name: `${ALL_GAMES[index % ALL_GAMES.length]?.name ?? ''} ${index + 1}`,

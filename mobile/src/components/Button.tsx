@@ -20,6 +20,8 @@ export type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 interface Props {
   label: string;
+  /** Distinguishes buttons that share a `label`. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -31,6 +33,7 @@ interface Props {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   icon,
@@ -42,7 +45,7 @@ export function Button({
   const { fill, border, text } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <PressableScale
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}

@@ -7,6 +7,7 @@ import { createPlayStore } from '../store/playStore';
 import { createWakeStore } from '../store/wakeStore';
 import { createDeviceRuntime } from './deviceRuntime';
 import { createInputChannels } from './inputChannels';
+import { LaunchGuard } from './launchGuard';
 import { PlayController } from './playController';
 import { createWakeController } from './wakeController';
 
@@ -17,6 +18,7 @@ export async function createAppRuntime(platform: PlatformServices) {
   const runtime = await createDeviceRuntime(platform);
   const playStore = createPlayStore();
   const wakeStore = createWakeStore();
+  const launchGuard = new LaunchGuard(runtime, playStore);
   return {
     ...runtime,
     coverStore: createCoverStore(runtime),
@@ -26,7 +28,8 @@ export async function createAppRuntime(platform: PlatformServices) {
     playStore,
     wakeStore,
     inputChannels: createInputChannels(),
-    playController: new PlayController(runtime, playStore),
+    launchGuard,
+    playController: new PlayController(runtime, playStore, launchGuard),
     wakeController: createWakeController(runtime, wakeStore),
   };
 }

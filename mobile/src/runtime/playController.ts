@@ -16,6 +16,7 @@ import type { LaunchTarget } from '../types/game.types';
 import { getPairedBox } from './boxLookup';
 import type { DeviceRuntime } from './deviceRuntime';
 import { launchIfReady, needsPreparation } from './directLaunch';
+import type { LaunchGuard } from './launchGuard';
 import { confirmLaunch, findPlayTv, runPreparationStep } from './playSteps';
 
 type PlayResult = 'launched' | 'cancelled';
@@ -30,6 +31,7 @@ export class PlayController {
   constructor(
     private readonly runtime: DeviceRuntime,
     private readonly store: StoreApi<PlayState>,
+    private readonly launchGuard: LaunchGuard,
   ) {
     runtime.phoneStore.subscribe((phoneState) => {
       if (!canPhoneConnect(phoneState)) this.interruptStep();
@@ -43,11 +45,9 @@ export class PlayController {
   async playTarget(request: PlayRequest): Promise<PlayResult> {
     // The second tap of a double tap can arrive before the sheet covers the grid.
     if (this.sequence) return 'cancelled';
-    if (!needsPreparation(this.runtime, request.boxId)) {
-      this.showLaunchToast(request.target);
-      if (await launchIfReady(this.runtime, request)) return 'launched';
-    }
-    return this.openSequence(request);
+    const result = await this.launchOrPrepare(request);
+    if (result === 'launched') this.launchGuard.recordLaunch(request);
+    return result;
   }
 
   /** Starts again at the first step, because a device can have turned off since its step ended. */
@@ -73,12 +73,22 @@ export class PlayController {
   /** A launch request cannot be recalled, so a pending one goes on and reports its result. */
   closeSequence(): void {
     const { sequence, pendingLaunch } = this;
+    this.launchGuard.submitChoice('cancel');
     if (sequence && pendingLaunch) this.showLaunchToast(sequence.target);
     this.endSequence(pendingLaunch ? pendingLaunch.then(() => 'launched') : 'cancelled');
   }
 
   private get sequence(): PlaySequence | null {
     return this.store.getState().sequence;
+  }
+
+  private async launchOrPrepare(request: PlayRequest): Promise<PlayResult> {
+    if (!needsPreparation(this.runtime, request.boxId)) {
+      if (!(await this.launchGuard.approveLaunch(request))) return 'cancelled';
+      this.showLaunchToast(request.target);
+      if (await launchIfReady(this.runtime, request)) return 'launched';
+    }
+    return this.openSequence(request);
   }
 
   private openSequence(request: PlayRequest): Promise<PlayResult> {
@@ -134,6 +144,14 @@ export class PlayController {
   }
 
   private async sendLaunch({ boxId, target }: PlayRequest, signal: AbortSignal): Promise<void> {
+    // A box that was asleep can have resumed a game.
+    const isApproved = await this.launchGuard.approveLaunch({ boxId, target }, signal);
+    if (signal.aborted) return;
+    if (!isApproved) {
+      this.endSequence('cancelled');
+      return;
+    }
+
     const launch = requestLaunch(getPairedBox(this.runtime, boxId).client, target);
     this.pendingLaunch = launch;
     this.updateSequence({ isLaunchSent: true });
@@ -161,6 +179,7 @@ export class PlayController {
   /** Fails the current step, so that no game starts by itself when the app is opened again. */
   private interruptStep(): void {
     this.abortController.abort();
+    this.launchGuard.submitChoice('cancel');
     if (this.sequence?.failure !== null) return;
     this.updateSequence({ failure: { message: t('play.errors.interrupted'), recovery: 'retry' } });
   }

@@ -6,6 +6,7 @@ import { HttpConnection } from '@armrest/mobile/src/services/network/httpConnect
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { recordAgentRequests, stubAgentResponse } from '../../support/agent/agentRequests';
 import { renderPairedApp } from '../../support/app/renderApp';
+import { pressButton } from '../../support/app/userActions';
 import { registerCleanup } from '../../support/cleanup';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -93,19 +94,17 @@ test('a double tap sends one launch request', async () => {
   expect(getLaunchRequests()).toEqual([`/v1/games/${getSimulatedAppId('Tidewalker')}/launch`]);
 });
 
-test('right after a launch, a tap on the same game is ignored and one on another is sent', async () => {
+test('a tap while another game runs offers to quit that game first', async () => {
   await renderLibrary();
-  const getLaunchRequests = recordAgentRequests('/v1/games/');
-  const frozenTimeMs = performance.now();
-  const frozenClock = jest.replaceProperty(globalThis, 'performance', { now: () => frozenTimeMs });
-  registerCleanup(() => frozenClock.restore());
+  await pressButton('Tidewalker');
+  await findButton('Tidewalker · Playing');
 
-  fireEvent.press(await findButton('Tidewalker'));
-  fireEvent.press(await findButton('Tidewalker · Playing'));
-  fireEvent.press(await findButton('Mosswood'));
+  await pressButton('Mosswood');
+  await screen.findByText('Quit Tidewalker first?');
+  await pressButton('Quit and play');
 
-  await waitUntil(() => getLaunchRequests().length > 1);
-  expect(getLaunchRequests()[1]).toBe(`/v1/games/${getSimulatedAppId('Mosswood')}/launch`);
+  expect(await findButton('Mosswood · Playing')).toBeOnTheScreen();
+  expect(await findButton('Tidewalker')).toBeOnTheScreen();
 });
 
 test('a tap while offline reports that the box is unreachable', async () => {

@@ -1,5 +1,5 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { recordAgentRequests } from '../../support/agent/agentRequests';
 import { renderPairedApp } from '../../support/app/renderApp';
 
@@ -53,4 +53,15 @@ test('"Nothing playing" leads to Games', async () => {
   await user.press(await screen.findByRole('button', { name: /Nothing playing/ }));
 
   expect(await screen.findByRole('button', { name: 'Ember Ridge' })).toBeOnTheScreen();
+});
+
+test('a game that runs beside the newest one can be quit', async () => {
+  const { simulatedBox, user } = await renderRunningGame();
+  simulatedBox.steam.startGame(getSimulatedAppId('Tidewalker'));
+
+  await user.press(await screen.findByRole('button', { name: 'Quit Ember Ridge' }));
+  await user.press(await screen.findByRole('button', { name: 'Quit game' }));
+
+  await waitFor(() => expect(screen.queryByText('Ember Ridge')).not.toBeOnTheScreen());
+  expect(screen.getByText('Tidewalker')).toBeOnTheScreen();
 });

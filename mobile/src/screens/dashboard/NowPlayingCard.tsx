@@ -13,11 +13,13 @@ import { SkeletonList } from '../../components/Skeleton';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { getProgramKey } from '../../services/games/runningPrograms';
 import { colors, spacing } from '../../theme';
 import { formatClockTime, formatElapsedTime } from '../../utils/formatTime';
 import { joinDetails } from '../../utils/joinDetails';
 import { CoverBackdrop } from './CoverBackdrop';
-import { QuitGameButton } from './QuitGameButton';
+import { OtherProgramList } from './OtherProgramList';
+import { QuitProgramButton } from './QuitProgramButton';
 
 export function NowPlayingCard() {
   const { t } = useTranslation();
@@ -27,7 +29,14 @@ export function NowPlayingCard() {
   const nowPlaying = useLiveState(boxId, (state) => state.telemetry?.nowPlaying);
 
   if (nowPlaying === undefined) return <SkeletonList rowCount={1} />;
-  if (nowPlaying) return <RunningGameCard boxId={boxId} game={nowPlaying} />;
+  if (nowPlaying) {
+    return (
+      <View style={styles.programs}>
+        <RunningGameCard boxId={boxId} game={nowPlaying} />
+        <OtherProgramList />
+      </View>
+    );
+  }
   return (
     <ListGroup>
       <ListRow
@@ -77,8 +86,8 @@ function RunningGameCard({ boxId, game }: { boxId: string; game: NowPlaying }) {
             isCompact
             onPress={() => navigation.navigate('BoxTabs', { screen: 'Controller' })}
           />
-          {/* The key closes an open confirmation when another game takes over. */}
-          {appId !== null && <QuitGameButton key={appId} appId={appId} title={title} />}
+          {/* The key closes an open confirmation when the card shows another program. */}
+          <QuitProgramButton key={getProgramKey(game)} program={game} />
         </View>
       </View>
     </Card>
@@ -86,6 +95,7 @@ function RunningGameCard({ boxId, game }: { boxId: string; game: NowPlaying }) {
 }
 
 const styles = StyleSheet.create({
+  programs: { gap: spacing.gap },
   card: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   cover: { width: '24%', maxWidth: 84 },
   details: { flex: 1, gap: 10 },

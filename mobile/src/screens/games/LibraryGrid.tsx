@@ -6,11 +6,10 @@ import { CoverGrid } from '../../components/CoverGrid';
 import type { TileGame } from '../../components/CoverTile';
 import { NoSearchResults, type SearchProps } from '../../components/NoSearchResults';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useActiveBox } from '../../hooks/useActiveBox';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useLaunch } from '../../hooks/useLaunch';
-import { useLiveState } from '../../hooks/useLiveState';
 import { useNameSearch } from '../../hooks/useNameSearch';
+import { useProgramBadge } from '../../hooks/useRunningPrograms';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
 import { sortByName } from '../../services/games/gameOrder';
@@ -24,10 +23,7 @@ interface Props extends SearchProps {
 export function LibraryGrid({ games, searchText, onClearSearch }: Props) {
   const { t } = useTranslation();
   const isBoxAvailable = useIsBoxAvailable();
-  const playingAppId = useLiveState(
-    useActiveBox().id,
-    (state) => state.telemetry?.nowPlaying?.appId,
-  );
+  const getProgramBadge = useProgramBadge();
   const gameOrder = usePreferencesStore((state) => state.gameOrder);
   const updatePreferences = useUpdatePreferences();
   const launchTarget = useLaunch();
@@ -52,9 +48,7 @@ export function LibraryGrid({ games, searchText, onClearSearch }: Props) {
     <CoverGrid
       games={matchingGames}
       searchText={searchText}
-      getBadge={({ appId }) =>
-        isBoxAvailable && appId === playingAppId ? t('games.playing') : undefined
-      }
+      getBadge={({ appId }) => getProgramBadge(appId)}
       onPressGame={launchGame}
     >
       <BoxStatusBanner />

@@ -10,6 +10,8 @@ import { SkeletonList } from '../../components/Skeleton';
 import { useLaunch } from '../../hooks/useLaunch';
 import { useCustomLaunchers } from './useLaunchers';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useProgramBadge } from '../../hooks/useRunningPrograms';
+import { canonicalizeCommand } from '../../services/launchers/commandText';
 import { colors } from '../../theme';
 import type { LauncherTarget } from '../../types/game.types';
 import { createSearchFilter } from '../../utils/searchText';
@@ -22,6 +24,7 @@ export function LauncherList(searchProps: SearchProps) {
   const { data: launchers, error, refetch } = useCustomLaunchers();
   const [rejectedTarget, setRejectedTarget] = useState<LauncherTarget | null>(null);
   const launchTarget = useLaunch({ onNotAllowed: setRejectedTarget });
+  const getProgramBadge = useProgramBadge();
   const addAction = {
     label: t('launchers.add'),
     onPress: () => navigation.navigate('LauncherEditor'),
@@ -61,6 +64,7 @@ export function LauncherList(searchProps: SearchProps) {
             key={id}
             label={label}
             command={command}
+            badge={getProgramBadge(canonicalizeCommand(command))}
             onLaunch={() => launchTarget({ kind: 'launcher', name: label, command })}
             onEdit={() => navigation.navigate('LauncherEditor', { launcherId: id })}
           />

@@ -1,30 +1,39 @@
 import type { Launcher } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { colors, spacing } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 
 interface Props extends Launcher {
+  badge: string | undefined;
   onLaunch: () => void;
   onEdit: () => void;
 }
 
-export function LauncherRow({ label, command, onLaunch, onEdit }: Props) {
+export function LauncherRow({ label, command, badge, onLaunch, onEdit }: Props) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <View style={styles.launchArea}>
         <ListRow
-          aria-label={label}
+          aria-label={joinDetails([label, badge])}
           accessibilityHint={t('games.launch.hint')}
           title={label}
           subtitle={command}
           subtitleVariant="mono"
           subtitleLineLimit={2}
           leading={<IconTile icon="play" color={colors.positive} />}
-          trailing={null}
+          trailing={
+            badge !== undefined && (
+              <AppText variant="caption" color={colors.positive}>
+                {badge}
+              </AppText>
+            )
+          }
           onPress={onLaunch}
         />
       </View>

@@ -15,15 +15,17 @@ import { canSkipStep } from '../../services/play/playRules';
 import { spacing } from '../../theme';
 import { PlayHeading } from './PlayHeading';
 import { PlayStepList } from './PlayStepList';
+import { QuitFirstSheet } from './QuitFirstSheet';
 
 /** Shows the steps of one-tap play while a sequence is open, whichever screen started it. */
 export function PlaySheet() {
   const { playStore, playController } = useAppRuntime();
-  const { sequence } = useStore(playStore);
+  const { sequence, quitPrompt } = useStore(playStore);
   const closeSequence = useCallback(() => playController.closeSequence(), [playController]);
 
   useEffect(() => closeSequence, [closeSequence]);
 
+  if (quitPrompt) return <QuitFirstSheet {...quitPrompt} />;
   return sequence && <SequenceSheet sequence={sequence} onClose={closeSequence} />;
 }
 

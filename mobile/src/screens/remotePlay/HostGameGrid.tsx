@@ -12,6 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useLaunch } from '../../hooks/useLaunch';
 import { useNameSearch } from '../../hooks/useNameSearch';
+import { useProgramBadge } from '../../hooks/useRunningPrograms';
 import { sortByName } from '../../services/games/gameOrder';
 import { spacing } from '../../theme';
 
@@ -29,6 +30,7 @@ export function HostGameGrid({ host, otherHosts }: Props) {
   const { t } = useTranslation();
   const box = useActiveBox();
   const launchTarget = useLaunch();
+  const getProgramBadge = useProgramBadge();
   const [searchText, setSearchText] = useState('');
 
   const games = useMemo(() => {
@@ -58,7 +60,7 @@ export function HostGameGrid({ host, otherHosts }: Props) {
     (game) => !game.isInstalledOnBox && sharedAppIds.has(game.appId),
   );
 
-  function getBadge({ appId }: TileGame): string | undefined {
+  function getSourceBadge(appId: number): string | undefined {
     if (isInstalledOnBox(host, appId)) return t('remotePlay.installedOnBox');
     return sharedAppIds.has(appId) ? t('remotePlay.sharedGame.badge') : undefined;
   }
@@ -75,7 +77,7 @@ export function HostGameGrid({ host, otherHosts }: Props) {
       <CoverGrid
         games={matchingGames}
         searchText={searchText}
-        getBadge={getBadge}
+        getBadge={({ appId }) => getProgramBadge(appId) ?? getSourceBadge(appId)}
         onPressGame={startGame}
       >
         {hasSharedGame && matchingGames.length > 0 && (

@@ -1,3 +1,4 @@
+import type { NowPlaying } from '@armrest/shared';
 import type { LaunchTarget } from '../../types/game.types';
 import type { Tv, TvClient } from '../tv/tv.types';
 
@@ -15,6 +16,20 @@ export interface PlayRequest {
   boxId: string;
   target: LaunchTarget;
 }
+
+/** A launch that the box has accepted, and whose program no poll has reported yet. */
+export interface StartingLaunch extends PlayRequest {
+  /** By `performance.now`. */
+  deadlineMs: number;
+}
+
+/** Asks whether to quit `programs` before `target` starts. */
+export interface QuitPrompt extends PlayRequest {
+  programs: NowPlaying[];
+  isQuitting: boolean;
+}
+
+export type QuitChoice = 'quit' | 'keep' | 'cancel';
 
 export interface PlayFailure {
   /** In the user's words. */

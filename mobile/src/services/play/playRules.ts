@@ -1,5 +1,6 @@
 import type { DisplaySession, SteamStatus, Telemetry } from '@armrest/shared';
 import type { LaunchTarget } from '../../types/game.types';
+import { getProgramKey, getTargetKey, listRunningPrograms } from '../games/runningPrograms';
 import { checkLinkedInput } from '../tv/linkedInput';
 import type { Tv, TvState } from '../tv/tv.types';
 import { canControlTv } from '../tv/tvStatus';
@@ -12,9 +13,8 @@ export function listPlayStepIds(tv: Tv | undefined): PlayStepId[] {
   return [...tvStepIds, 'box', 'steam', 'launch'];
 }
 
-export function isTargetPlaying(target: LaunchTarget, { nowPlaying }: Telemetry): boolean {
-  if (target.kind === 'launcher') return nowPlaying?.title === target.name;
-  return nowPlaying?.appId === target.appId;
+export function isTargetPlaying(target: LaunchTarget, telemetry: Telemetry | null): boolean {
+  return listRunningPrograms(telemetry).map(getProgramKey).includes(getTargetKey(target));
 }
 
 /** A TV that is on counts as ready when no input is linked, or when it reports no input. */

@@ -1,23 +1,26 @@
+import type { NowPlaying } from '@armrest/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { colors } from '../../theme';
-import { useQuitGame } from './useQuitGame';
+import { useQuitProgram } from './useQuitProgram';
 
 interface Props {
-  appId: number;
-  title: string;
+  program: NowPlaying;
+  accessibilityLabel?: string;
 }
 
-export function QuitGameButton({ appId, title }: Props) {
+export function QuitProgramButton({ program, accessibilityLabel }: Props) {
   const { t } = useTranslation();
-  const quitMutation = useQuitGame(title);
+  const quitMutation = useQuitProgram(program);
+  const kind = program.launcherCommand === undefined ? 'game' : 'launcher';
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Button
         label={t('games.quit.button')}
+        accessibilityLabel={accessibilityLabel}
         variant="secondary"
         isCompact
         isLoading={quitMutation.isPending}
@@ -27,11 +30,11 @@ export function QuitGameButton({ appId, title }: Props) {
         <ConfirmSheet
           icon="x-octagon"
           color={colors.danger}
-          title={t('games.quit.title', { title })}
-          message={t('games.quit.message')}
-          confirmLabel={t('games.quit.confirm')}
+          title={t('games.quit.title', { title: program.title })}
+          message={t(`games.quit.message.${kind}`)}
+          confirmLabel={t(`games.quit.confirm.${kind}`)}
           isDestructive
-          onConfirm={() => quitMutation.mutate(appId)}
+          onConfirm={() => quitMutation.mutate()}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,20 +1,21 @@
+import type { NowPlaying } from '@armrest/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useToast } from '../../hooks/useToast';
-import { quitGame } from '../../services/agent/api/games.api';
+import { quitProgram } from '../../services/games/runningPrograms';
 
-export function useQuitGame(title: string) {
+export function useQuitProgram(program: NowPlaying) {
   const { t } = useTranslation();
   const { pollBox } = useAppRuntime();
   const boxId = useActiveBox().id;
   const client = useAgentClient();
   const { showToast, showErrorToast } = useToast();
   return useMutation({
-    mutationFn: (appId: number) => quitGame(client, appId),
+    mutationFn: () => quitProgram(client, program),
     async onSuccess() {
-      showToast('success', t('games.quit.done', { title }));
+      showToast('success', t('games.quit.done', { title: program.title }));
       await pollBox(boxId);
     },
     onError: showErrorToast,
