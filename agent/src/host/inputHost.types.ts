@@ -30,11 +30,14 @@ export interface InputDevice {
 }
 
 /** XKB names, such as `de`, `nodeadkeys` and `compose:ralt`. An unset name is empty. */
-export interface KeyboardLayout {
+export interface LayoutNames {
   layout: string;
   variant: string;
   options: string;
 }
+
+/** A layout's names, or a whole keymap in XKB's text format, whose first layout is used. */
+export type KeyboardLayout = LayoutNames | { keymapText: string };
 
 /** The evdev codes of keys that are held together, modifiers first. */
 export type Keystroke = readonly number[];

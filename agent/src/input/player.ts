@@ -1,7 +1,7 @@
 import { createCallDeduplicator, type ChannelEvent, type DisplaySession } from '@armrest/shared';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
-import type { KeymapReader } from './keyboardLayout';
+import type { KeymapReader } from './layout/keyboardLayout';
 import { PhoneChannel, type ChannelSocket, type PlayerMessage } from './phoneChannel';
 import { createHostDevices, VirtualDevices } from './virtualDevices';
 

@@ -1,6 +1,6 @@
 import type { AgentContext } from '../agentContext';
 import { findCompositor, readDisplaySession } from '../session/displaySession';
-import { createKeymapReader, type KeymapReader } from './keyboardLayout';
+import { createKeymapReader, type KeymapReader } from './layout/keyboardLayout';
 import type { ChannelSocket, PhoneChannel } from './phoneChannel';
 import { Player } from './player';
 

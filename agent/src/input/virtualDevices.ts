@@ -6,7 +6,7 @@ import {
   KEYBOARD_MODEL,
   MOUSE_MODEL,
 } from './deviceDescriptors';
-import type { KeymapReader } from './keyboardLayout';
+import type { KeymapReader } from './layout/keyboardLayout';
 import { VirtualGamepad } from './virtualGamepad';
 import { VirtualKeyboard } from './virtualKeyboard';
 import { VirtualMouse } from './virtualMouse';

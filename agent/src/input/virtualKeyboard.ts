@@ -9,7 +9,7 @@ import {
 import { EV_KEY } from '../host/evdevCodes';
 import type { InputDevice, KeySequence, Keystroke } from '../host/inputHost.types';
 import { SPECIAL_KEY_CODES } from './deviceDescriptors';
-import type { KeymapReader } from './keyboardLayout';
+import type { KeymapReader } from './layout/keyboardLayout';
 import { convertTextToKeySequences } from './keySequences';
 
 // evdev buffers 64 events per reader and discards them all on overflow. A keystroke has at most 8,

@@ -1,4 +1,3 @@
-import { appendFileSync } from 'node:fs';
 import { performance } from 'node:perf_hooks';
 import { KEY_LEFTSHIFT, KEY_RIGHTALT } from '@armrest/agent/src/host/evdevCodes';
 import { buildKeymap } from '@armrest/agent/src/host/ffi/buildKeymap';
@@ -12,6 +11,7 @@ import {
 import type { GamepadButton, MouseButton, SpecialKey } from '@armrest/shared';
 import type { SimulatedMachine } from '../simulatedMachine';
 import { DeviceState, type MouseState, type PadState } from './deviceState';
+import { installLayoutPrograms } from './layoutPrograms';
 import { createLayoutTranslator } from './simulatedLayouts';
 import { SimulatedTextField } from './simulatedTextField';
 
@@ -23,7 +23,7 @@ interface ButtonEdge {
   isPressed: boolean;
 }
 
-/** Stands in for /dev/uinput, libxkbcommon and `localectl`, and records what the agent writes. */
+/** Stands in for /dev/uinput, libxkbcommon and the session's layout, and records what the agent writes. */
 export class InputSimulator implements InputHost {
   /** When false, creating a device fails as it does before `armrest-agent setup`. */
   hasUinputAccess = true;
@@ -33,11 +33,8 @@ export class InputSimulator implements InputHost {
   private readonly textField = new SimulatedTextField();
   private createdCount = 0;
 
-  constructor(private readonly machine: SimulatedMachine) {
-    machine.installProgram('localectl', () => ({
-      stdout: `System Locale: LANG=en_US.UTF-8\n   X11 Layout: ${this.textField.layoutName}\n`,
-    }));
-    machine.on('sessionChanged', () => this.exportLayoutVariable());
+  constructor(machine: SimulatedMachine) {
+    installLayoutPrograms(machine, () => this.textField.layoutName);
   }
 
   /**
@@ -69,10 +66,9 @@ export class InputSimulator implements InputHost {
   readonly loadKeymap: InputHost['loadKeymap'] = ({ layout }) =>
     buildKeymap(createLayoutTranslator(layout));
 
-  /** Sets the layout of Game Mode and of the desktop. */
+  /** Sets the active layout of Game Mode and of the desktop. */
   setKeyboardLayout(layoutName: 'us' | 'de' | 'fr'): void {
     this.textField.layoutName = layoutName;
-    this.exportLayoutVariable();
   }
 
   /** Returns null while the player has no pad. */
@@ -103,11 +99,6 @@ export class InputSimulator implements InputHost {
   getDeviceCounts(): { createdCount: number; destroyedCount: number } {
     const { createdCount } = this;
     return { createdCount, destroyedCount: createdCount - this.devices.size };
-  }
-
-  private exportLayoutVariable(): void {
-    const path = this.machine.resolvePath(`${this.machine.runtimeDirectory}/gamescope-environment`);
-    appendFileSync(path, `XKB_DEFAULT_LAYOUT=${this.textField.layoutName}\n`);
   }
 
   private findDevice(name: string, playerNumber: number): DeviceState | undefined {

@@ -10,6 +10,7 @@ export function openXkbCommon() {
     xkb_context_new: { args: ['i32'], returns: 'ptr' },
     xkb_context_unref: { args: ['ptr'] },
     xkb_keymap_new_from_names: { args: ['ptr', 'ptr', 'i32'], returns: 'ptr' },
+    xkb_keymap_new_from_string: { args: ['ptr', 'cstring', 'i32', 'i32'], returns: 'ptr' },
     xkb_keymap_unref: { args: ['ptr'] },
     xkb_state_new: { args: ['ptr'], returns: 'ptr' },
     xkb_state_update_key: { args: ['ptr', 'u32', 'i32'], returns: 'i32' },

@@ -6,6 +6,7 @@ import { packRuleNames } from './xkbRuleNames';
 
 const NO_FLAGS = 0;
 const NO_SYMBOL = 0;
+const XKB_KEYMAP_FORMAT_TEXT_V1 = 1;
 const XKB_KEY_DOWN = 1;
 const XKB_COMPOSE_NOTHING = 0;
 const XKB_COMPOSE_COMPOSING = 1;
@@ -18,13 +19,21 @@ type Handle = Pointer | bigint;
 export function compileKeymap(xkb: Xkb, layout: KeyboardLayout): Keymap {
   const context = xkb.xkb_context_new(NO_FLAGS);
   if (!context) throw new Error('xkb_context_new failed: the XKB data directory is missing');
-  const keymap = xkb.xkb_keymap_new_from_names(context, packRuleNames(layout, ptr), NO_FLAGS);
+  const keymap =
+    'keymapText' in layout
+      ? xkb.xkb_keymap_new_from_string(
+          context,
+          layout.keymapText,
+          XKB_KEYMAP_FORMAT_TEXT_V1,
+          NO_FLAGS,
+        )
+      : xkb.xkb_keymap_new_from_names(context, packRuleNames(layout, ptr), NO_FLAGS);
   // Null when the locale has no Compose file; dead keys then type nothing.
   const locale = process.env.LANG ?? 'C';
   const composeTable = xkb.xkb_compose_table_new_from_locale(context, locale, NO_FLAGS);
   try {
     if (!keymap) {
-      throw new Error(`Unknown XKB layout: layout=${layout.layout} variant=${layout.variant}`);
+      throw new Error(`XKB keymap does not compile: ${describeLayout(layout)}`);
     }
     return buildKeymap((keystrokes) => {
       const keysyms = keystrokes.map((keystroke) => resolveKeysym(xkb, keymap, keystroke));
@@ -38,6 +47,11 @@ export function compileKeymap(xkb: Xkb, layout: KeyboardLayout): Keymap {
     xkb.xkb_keymap_unref(keymap);
     xkb.xkb_context_unref(context);
   }
+}
+
+function describeLayout(layout: KeyboardLayout): string {
+  if ('keymapText' in layout) return `textLength=${layout.keymapText.length}`;
+  return `layout=${layout.layout} variant=${layout.variant}`;
 }
 
 /** Presses the keys in a new keyboard state, as a compositor does. Returns the last key's keysym. */

@@ -1,4 +1,4 @@
-import type { KeyboardLayout } from '../inputHost.types';
+import type { LayoutNames } from '../inputHost.types';
 
 const POINTER_BYTES = 8;
 
@@ -7,7 +7,7 @@ const POINTER_BYTES = 8;
  * buffer, so the garbage collector cannot free them while the struct is in use.
  */
 export function packRuleNames(
-  { layout, variant, options }: KeyboardLayout,
+  { layout, variant, options }: LayoutNames,
   getAddress: (buffer: Buffer) => number,
 ): Buffer {
   const names = ['evdev', 'pc105', layout, variant, options].map((name) => `${name}\0`);
