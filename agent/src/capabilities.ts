@@ -4,6 +4,7 @@ import { createAudioRoutes } from './audio/audio.routes';
 import { createDisplayRoutes } from './display/display.routes';
 import { createInputRoutes } from './input/input.routes';
 import { createLaunchersRoutes } from './launchers/launchers.routes';
+import { createLinksRoutes } from './links/links.routes';
 import { createLogsRoutes } from './logs/logs.routes';
 import { createMediaRoutes } from './media/media.routes';
 import { createRemotePlayRoutes } from './remotePlay/remotePlay.routes';
@@ -23,6 +24,7 @@ export const CAPABILITIES: Record<string, RouteFactory> = {
   display: createDisplayRoutes,
   input: createInputRoutes,
   launchers: createLaunchersRoutes,
+  links: createLinksRoutes,
   logs: createLogsRoutes,
   media: createMediaRoutes,
   'remote-play': createRemotePlayRoutes,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
+import { MAX_INPUT_TEXT_LENGTH, shortcutSchema, specialKeySchema } from './keyboard.schema';
 import { displaySessionSchema } from './telemetry.schema';
 
-export const MAX_INPUT_TEXT_LENGTH = 2000;
 export const HEARTBEAT_INTERVAL_MS = 2000;
 export const HEARTBEAT_TIMEOUT_MS = 4000;
 /** The agent drops a press, a click or motion whose `sentAtMs` shows a longer delay. */
@@ -15,6 +15,7 @@ export const TAP_HOLD_MS = 60;
 export const EDGE_GAP_MS = 40;
 
 const MAX_RELATIVE_DISTANCE = 100_000;
+const MAX_TEXT_ID_LENGTH = 64;
 
 // prettier-ignore
 export const gamepadButtonSchema = z.enum([
@@ -34,17 +35,14 @@ export function isTriggerAxis(axis: GamepadAxis): boolean {
 export const mouseButtonSchema = z.enum(['left', 'right', 'middle']);
 export type MouseButton = z.infer<typeof mouseButtonSchema>;
 
-// prettier-ignore
-export const specialKeySchema = z.enum([
-  'Enter', 'Backspace', 'Esc', 'Tab', 'Home', 'ArrowUp', 'ArrowDown', 'ArrowLeft', 'ArrowRight',
-]);
-export type SpecialKey = z.infer<typeof specialKeySchema>;
-
 /** 1 is pressed and 0 is released. */
 const buttonStateSchema = z.literal([0, 1]);
 
 /** Bounded, because an evdev value is a 32-bit integer. */
 const distanceSchema = z.number().min(-MAX_RELATIVE_DISTANCE).max(MAX_RELATIVE_DISTANCE);
+
+const textSchema = z.string().max(MAX_INPUT_TEXT_LENGTH);
+const textIdSchema = z.string().max(MAX_TEXT_ID_LENGTH);
 
 /** A message from the app to the agent. */
 export const inputMessageSchema = z.discriminatedUnion('t', [
@@ -60,8 +58,16 @@ export const inputMessageSchema = z.discriminatedUnion('t', [
   z.object({ t: z.literal('mouse_button'), b: mouseButtonSchema, d: buttonStateSchema }),
   // `dy` is in wheel detents and can be fractional. Positive scrolls up, as REL_WHEEL does.
   z.object({ t: z.literal('scroll'), dy: distanceSchema }),
-  z.object({ t: z.literal('text'), s: z.string().max(MAX_INPUT_TEXT_LENGTH) }),
+  z.object({ t: z.literal('text'), s: textSchema }),
   z.object({ t: z.literal('key'), k: specialKeySchema }),
+  z.object({ t: z.literal('shortcut'), ...shortcutSchema.shape }),
+  z.object({
+    t: z.literal('type_text'),
+    id: textIdSchema,
+    s: textSchema,
+    shortcut: shortcutSchema.optional(),
+  }),
+  z.object({ t: z.literal('query_text'), id: textIdSchema }),
   z.object({ t: z.literal('ping'), id: z.number() }),
   z.object({ t: z.literal('release_inputs') }),
   z.object({ t: z.literal('recreate_devices') }),
@@ -80,22 +86,41 @@ const inputErrorCodeSchema = z
     'payload_too_large',
     'rate_limited',
     'untypable_character',
+    'late_input',
+    'interrupted',
+    'not_found',
     'permission_denied',
     'internal_error',
   ])
   .catch('internal_error');
 
+/** With `untypable_character`: the characters that the keyboard layout lacks. */
+const untypableCharactersSchema = z.array(z.string()).optional();
+
+const textResultSchema = z.object({
+  /** The UTF-16 code units that were typed, from the start of the text. */
+  typedLength: z.int().nonnegative(),
+  /** Absent when the whole text was typed and its shortcut was pressed. */
+  errorCode: inputErrorCodeSchema.optional(),
+  characters: untypableCharactersSchema,
+});
+export type TextResult = z.infer<typeof textResultSchema>;
+
 /** A message from the agent to the app. */
 export const channelEventSchema = z.discriminatedUnion('t', [
   z.object({ t: z.literal('pong'), id: z.number() }),
-  z.object({ t: z.literal('ready'), playerNumber: z.int() }),
+  z.object({
+    t: z.literal('ready'),
+    playerNumber: z.int(),
+    features: z.array(z.string()).optional(),
+  }),
+  z.object({ t: z.literal('text_result'), id: textIdSchema, result: textResultSchema }),
   z.object({ t: z.literal('session'), session: displaySessionSchema }),
   z.object({
     t: z.literal('error'),
     errorCode: inputErrorCodeSchema,
     message: z.string(),
-    /** With `untypable_character`: the characters that the keyboard layout lacks. */
-    characters: z.array(z.string()).optional(),
+    characters: untypableCharactersSchema,
   }),
 ]);
 export type ChannelEvent = z.infer<typeof channelEventSchema>;

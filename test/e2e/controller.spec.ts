@@ -67,12 +67,12 @@ test('the left mouse button stays held across two trackpad strokes', async ({ pa
     .toMatchObject({ pressedButtons: ['left'], x: 60, y: 60 });
 });
 
-test('unsent text is still there when the keyboard sheet opens again', async ({ page }) => {
+test('unsent text is still there when the keyboard opens again', async ({ page }) => {
   const field = page.getByLabel('Text to type on the box');
   await pressButton(page, 'Keyboard');
   await field.fill('ember');
 
-  await pressButton(page, 'Done');
+  await pressButton(page, 'Close keyboard');
   await expect(field).toHaveCount(0);
   await pressButton(page, 'Keyboard');
 

@@ -76,29 +76,31 @@ describe.each(['game', 'desktop'] as const)('in the %s session', (session) => {
     simulatedBox.systemd.setSession(session);
     const channel = await openChannel(client);
 
-    channel.typeText(text);
-    channel.pressKey('Esc');
-    await waitUntil(() => simulatedBox.input.getSpecialKeys().includes('Esc'));
+    await channel.typeText({ id: 'first', text });
 
     expect(simulatedBox.input.getTypedText()).toBe(text);
   });
 });
 
-test('reports the characters that the layout lacks, and types the rest', async () => {
-  const { channel, input } = await startConnectedChannel();
+test('the `text` message reports the characters that the layout lacks, and types the rest', async () => {
+  const { client, simulatedBox } = await startPairedClient();
+  const webSocket = await client.openWebSocket('/v1/input');
+  const events: unknown[] = [];
+  webSocket.setListener({ onText: (text) => events.push(JSON.parse(text)), onClose: jest.fn() });
+  await waitUntil(() => events.length === 1);
 
-  channel.typeText('“Pokémon” 🎮\n');
-  await waitUntil(() => input.getSpecialKeys().includes('Enter'));
+  webSocket.sendText(JSON.stringify({ t: 'text', s: '“Pokémon” 🎮\n' }));
+  await waitUntil(() => events.length === 2);
 
-  expect(input.getTypedText()).toBe('"Pokmon" \n');
-  expect(channel.statusStore.getState().inputError?.characters).toEqual(['é', '🎮']);
+  expect(simulatedBox.input.getTypedText()).toBe('"Pokmon" \n');
+  expect(events[1]).toMatchObject({ errorCode: 'untypable_character', characters: ['é', '🎮'] });
 });
 
 test('logs neither typed text nor its untypable characters', async () => {
-  const { channel, client, input } = await startConnectedChannel();
+  const { channel, client } = await startConnectedChannel();
 
-  channel.typeText('hunter2🎮\n');
-  await waitUntil(() => input.getSpecialKeys().includes('Enter'));
+  await channel.typeText({ id: 'first', text: 'hunter2' });
+  await channel.typeText({ id: 'second', text: '🎮' });
 
   const page = await fetchLogPage(client, { unit: 'user/armrest-agent.service', cursor: null });
   expect(JSON.stringify(page)).toContain('Test phone');
@@ -108,7 +110,7 @@ test('logs neither typed text nor its untypable characters', async () => {
 test('applies a button press while a long text is still being typed', async () => {
   const { channel, input } = await startConnectedChannel();
 
-  channel.typeText('A'.repeat(2000));
+  void channel.typeText({ id: 'first', text: 'A'.repeat(2000) });
   channel.setButton('A', true);
   await waitUntil(() => input.getButtonEdges().length === 1);
 

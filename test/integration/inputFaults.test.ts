@@ -1,50 +1,27 @@
-import { createAgentContext } from '@armrest/agent/src/agentContext';
-import { PlayerRegistry } from '@armrest/agent/src/input/playerRegistry';
-import { createTestHost } from '@armrest/agent/src/testing/createTestHost';
-import { BAZZITE_PC } from '@armrest/dev/simulatedBox/boxProfiles';
 import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
-import { InputSimulator } from '@armrest/dev/simulatedBox/input/inputSimulator';
-import { SimulatedMachine } from '@armrest/dev/simulatedBox/simulatedMachine';
-import { SystemdSimulator } from '@armrest/dev/simulatedBox/systemd/systemdSimulator';
 import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
 import {
   gamepadAxisSchema,
   gamepadButtonSchema,
   HEARTBEAT_INTERVAL_MS,
   mouseButtonSchema,
-  waitForDelay,
   type GamepadAxis,
   type GamepadButton,
   type MouseButton,
 } from '@armrest/shared';
 import fc from 'fast-check';
+import { createInMemoryBox, DEVICE_CREATION_MS } from '../support/agent/createInMemoryBox';
 import { InMemoryInputClient } from '../support/agent/inMemoryInputClient';
 
 const SEED = 20_360;
-const DEVICE_CREATION_MS = 500;
 // Covers a heartbeat timeout, the longest backoff and a device creation.
 const RECOVERY_MS = 10_000;
 const NEUTRAL_INPUTS = { pad: NEUTRAL_PAD_STATE, mouseButtons: [] };
 
-const machine = new SimulatedMachine(BAZZITE_PC);
-const systemd = new SystemdSimulator(machine);
-const input = new InputSimulator(machine);
-const host = createTestHost(
-  {},
-  {
-    rootDirectory: machine.rootDirectory,
-    runProgram: (request) => machine.runProgram(request),
-    loadKeymap: input.loadKeymap,
-    createInputDevice: async (descriptor) => {
-      const device = await input.createInputDevice(descriptor);
-      await waitForDelay(DEVICE_CREATION_MS);
-      return device;
-    },
-  },
-);
+const { machine, systemd, input, createRegistry } = createInMemoryBox();
 
 async function startScenario() {
-  const client = new InMemoryInputClient(new PlayerRegistry(createAgentContext(host)));
+  const client = new InMemoryInputClient(createRegistry());
   const channel = new InputChannel(client);
   /** One function per finger on the screen, which sends what lifting that finger sends. */
   const pendingReleases: (() => void)[] = [];

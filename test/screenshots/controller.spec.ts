@@ -14,6 +14,10 @@ async function rotateToLandscape(page: Page) {
   await page.setViewportSize({ width: height, height: width });
 }
 
+async function toggleSwitch(page: Page, name: string) {
+  await page.getByRole('switch', { name }).click();
+}
+
 async function holdControls(page: Page) {
   const { touchControl, cancelTouches } = await createTouchscreen(page);
   await (await touchControl('Left stick')).moveBy(30, -28);
@@ -34,12 +38,33 @@ test('Controller', { tag: '@main' }, async ({ page, openPairedApp, saveScreensho
   await saveScreenshot('controller-swipe');
   await openTab(page, 'Trackpad');
   await saveScreenshot('controller-trackpad');
+});
 
+test('keyboard', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+  const field = page.getByLabel('Text to type on the box');
+  await openPairedApp();
+  await openController(page);
   await pressButton(page, 'Keyboard');
-  await page.getByLabel('Text to type on the box').fill('ember é');
-  await pressButton(page, 'Send');
-  await expect(page.getByText(/can't type/)).toBeVisible();
-  await saveScreenshot('controller-keyboard');
+  await toggleSwitch(page, 'Ctrl');
+  await saveScreenshot('keyboard');
+
+  await toggleSwitch(page, 'More keys');
+  await saveScreenshot('keyboard-more-keys');
+
+  await field.fill('https://example.com/ember-ridge/guide');
+  await expect(page.getByRole('button', { name: 'Open on the box' })).toBeVisible();
+  await saveScreenshot('keyboard-link');
+
+  await field.fill('Pässwort1');
+  await pressButton(page, 'Enter');
+  await expect(page.getByRole('alert')).toContainText("can't type ä");
+  await saveScreenshot('keyboard-untypable');
+
+  await toggleSwitch(page, 'Hide text');
+  await field.fill('Passwort1');
+  await home.pc.stopAgent();
+  await expect(page.getByText('Your text is kept here')).toBeVisible();
+  await saveScreenshot('keyboard-hidden-disconnected');
 });
 
 test('large gamepad', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
@@ -50,10 +75,18 @@ test('large gamepad', { tag: '@main' }, async ({ page, home, openPairedApp, save
   await saveScreenshot('large-pad-idle');
 
   await pressButton(page, 'Keyboard');
-  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
+  await toggleSwitch(page, 'More keys');
+  await saveScreenshot('large-pad-more-keys');
+
+  // A desktop browser shows no keyboard, so the viewport shrinks by the height of one.
+  const { width, height } = page.viewportSize();
+  await toggleSwitch(page, 'More keys');
+  await page.setViewportSize({ width, height: Math.round(height * 0.48) });
+  await expect(page.getByRole('button', { name: 'Send' })).toBeInViewport({ ratio: 1 });
   await saveScreenshot('large-pad-keyboard');
 
-  await pressButton(page, 'Done');
+  await page.setViewportSize({ width, height });
+  await pressButton(page, 'Close keyboard');
   await holdControls(page);
   await saveScreenshot('large-pad');
 

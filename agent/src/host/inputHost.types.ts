@@ -24,6 +24,8 @@ export interface InputDeviceDescriptor {
 }
 
 export interface InputDevice {
+  /** The value of `performance.now()` when the kernel registered the device. */
+  createdAtMs: number;
   /** Writes `events`, followed by SYN_REPORT. */
   writeEvents: (events: readonly InputEvent[]) => void;
   destroyDevice: () => void;

@@ -1,10 +1,17 @@
-import type { GamepadAxis, GamepadButton, MouseButton, SpecialKey } from '@armrest/shared';
+import type {
+  GamepadAxis,
+  GamepadButton,
+  Modifier,
+  MouseButton,
+  SpecialKey,
+} from '@armrest/shared';
 import {
   BUS_USB,
   BUS_VIRTUAL,
   EV_ABS,
   EV_KEY,
   KEY_ENTER,
+  KEY_LEFTSHIFT,
   KEY_RIGHTALT,
   KEY_SPACE,
   KEY_TAB,
@@ -68,11 +75,35 @@ export const SPECIAL_KEY_CODES: Record<SpecialKey, number> = {
   Backspace: 14,
   Tab: KEY_TAB,
   Enter: KEY_ENTER,
+  F1: 59,
+  F2: 60,
+  F3: 61,
+  F4: 62,
+  F5: 63,
+  F6: 64,
+  F7: 65,
+  F8: 66,
+  F9: 67,
+  F10: 68,
+  F11: 87,
+  F12: 88,
   Home: 102,
   ArrowUp: 103,
+  PageUp: 104,
   ArrowLeft: 105,
   ArrowRight: 106,
+  End: 107,
   ArrowDown: 108,
+  PageDown: 109,
+  Delete: 111,
+};
+
+/** The left key of each pair. */
+export const MODIFIER_KEY_CODES: Record<Modifier, number> = {
+  Ctrl: 29,
+  Shift: KEY_LEFTSHIFT,
+  Alt: 56,
+  Super: 125,
 };
 
 /** SDL selects its mapping by this identity and maps by index, so the codes must equal xpad's. */
@@ -107,6 +138,7 @@ export const KEYBOARD_MODEL: DeviceModel = {
     ...Object.values(SPECIAL_KEY_CODES).filter((code) => code > KEY_SPACE),
     ...REGIONAL_CHARACTER_KEY_CODES,
     KEY_RIGHTALT,
+    MODIFIER_KEY_CODES.Super,
   ],
   relativeAxisCodes: [],
   absoluteAxes: [],

@@ -7,8 +7,9 @@ const KEYMAP: Keymap = new Map(
 );
 
 function convertText(text: string) {
-  const { sequences, untypableCharacters } = convertTextToKeySequences(text, KEYMAP);
-  return { typedText: String.fromCharCode(...sequences.flat(2)), untypableCharacters };
+  const { characters, untypableCharacters } = convertTextToKeySequences(text, KEYMAP);
+  const keyCodes = characters.flatMap(({ sequence }) => sequence.flat());
+  return { typedText: String.fromCharCode(...keyCodes), untypableCharacters };
 }
 
 test.each([
@@ -31,3 +32,9 @@ test.each(['語', '👍🏽', '👩‍💻', '🇩🇪', '1️⃣', 'q\u0301', '
     });
   },
 );
+
+test('measures each character in the original text', () => {
+  const { characters } = convertTextToKeySequences('a…\r\ne\u0301', KEYMAP);
+
+  expect(characters.map(({ length }) => length)).toEqual([1, 1, 2, 2]);
+});

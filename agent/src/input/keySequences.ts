@@ -1,32 +1,40 @@
+import { splitGraphemes } from '@armrest/shared';
 import type { Keymap, KeySequence } from '../host/inputHost.types';
 
+export interface TypableCharacter {
+  /** In UTF-16 code units of the original text. */
+  length: number;
+  sequence: KeySequence;
+}
+
 interface ConvertedText {
-  sequences: KeySequence[];
-  /** The distinct characters that `keymap` lacks. `sequences` omits them. */
+  characters: TypableCharacter[];
+  /** The distinct characters that `keymap` lacks. `characters` omits them. */
   untypableCharacters: string[];
 }
 
-// Splits by grapheme, so a letter is never typed without its accent and an emoji is reported whole.
-const CHARACTER_PATTERN = /\p{Regional_Indicator}{2}|.(?:[\p{Mark}\p{Emoji_Modifier}]|\u200d.)*/gsu;
-
 /** Reverts the substitutions that a phone's keyboard and clipboard make. */
-function normalizeText(text: string): string {
-  return text
+function normalizeCharacter(character: string): string {
+  return character
     .normalize('NFC')
-    .replace(/\r\n?/g, '\n')
-    .replace(/[‘’‚‛]/g, "'")
-    .replace(/[“”„‟]/g, '"')
-    .replace(/[‐‑‒–—―]/g, '-')
-    .replace(/…/g, '...')
-    .replace(/\p{Space_Separator}/gu, ' ');
+    .replace(/\r\n?/, '\n')
+    .replace(/[‘’‚‛]/, "'")
+    .replace(/[“”„‟]/, '"')
+    .replace(/[‐‑‒–—―]/, '-')
+    .replace(/…/, '...')
+    .replace(/\p{Space_Separator}/u, ' ');
 }
 
 export function convertTextToKeySequences(text: string, keymap: Keymap): ConvertedText {
-  const characters = normalizeText(text).match(CHARACTER_PATTERN) ?? [];
-  return {
-    sequences: characters
-      .map((character) => keymap.get(character))
-      .filter((sequence) => sequence !== undefined),
-    untypableCharacters: [...new Set(characters)].filter((character) => !keymap.has(character)),
-  };
+  const characters: TypableCharacter[] = [];
+  const untypableCharacters = new Set<string>();
+  for (const character of splitGraphemes(text)) {
+    const sequences = splitGraphemes(normalizeCharacter(character)).map((part) => keymap.get(part));
+    if (sequences.every((sequence) => sequence !== undefined)) {
+      characters.push({ length: character.length, sequence: sequences.flat() });
+    } else {
+      untypableCharacters.add(character);
+    }
+  }
+  return { characters, untypableCharacters: [...untypableCharacters] };
 }

@@ -26,6 +26,7 @@ test.each<InputMessage>([
   { t: 'scroll', dy: 1 },
   { t: 'click', b: 'left' },
   { t: 'key', k: 'Enter' },
+  { t: 'shortcut', k: 'F4', m: ['Alt'] },
 ])('drops the late message %j', (message) => {
   expect(isDroppedWhenLate(message)).toBe(true);
 });

@@ -18,7 +18,10 @@ export function createDelayEstimator(): (sentAtMs: number, receivedAtMs: number)
   };
 }
 
-/** True for presses, clicks and motion. A release is applied however late it is. */
+/**
+ * True for presses, clicks and motion, and for a text that the phone keeps until it is confirmed. A
+ * release is applied however late it is.
+ */
 export function isDroppedWhenLate(message: InputMessage): boolean {
   switch (message.t) {
     case 'btn':
@@ -30,8 +33,11 @@ export function isDroppedWhenLate(message: InputMessage): boolean {
     case 'scroll':
     case 'click':
     case 'key':
+    case 'shortcut':
+    case 'type_text':
       return true;
     case 'text':
+    case 'query_text':
     case 'ping':
     case 'release_inputs':
     case 'recreate_devices':

@@ -19,6 +19,8 @@ test.each([
   ['a stick beyond its range', { t: 'axis', a: 'LX', v: 1.1 }, 'v'],
   ['a negative trigger', { t: 'axis', a: 'LT', v: -0.1 }, 'v'],
   ['motion that overflows an evdev value', { t: 'rel', dx: 2 ** 31, dy: 0 }, 'dx'],
+  ['an unknown modifier', { t: 'shortcut', m: ['Hyper'], k: 'a' }, 'm.0'],
+  ['a shortcut with two characters', { t: 'shortcut', m: ['Ctrl'], k: 'ab' }, 'k'],
   ['a text of 2,001 characters', { t: 'text', s: 'a'.repeat(2001) }, 's'],
 ])('refuses %s and names the field', (_description, message, field) => {
   expect(parseInputMessage(JSON.stringify(message))).toMatchObject({

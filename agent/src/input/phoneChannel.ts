@@ -66,13 +66,21 @@ export class PhoneChannel {
   }
 
   private handleMessage(message: TimedInputMessage): void {
-    if (message.sentAtMs !== undefined) {
-      this.restartHoldTimer();
-      const delayMs = this.estimateDelayMs(message.sentAtMs, this.getMonotonicTimeMs());
-      if (delayMs > MAX_INPUT_DELAY_MS && isDroppedWhenLate(message)) return;
-    }
-    if (message.t === 'ping') this.sendEvent({ t: 'pong', id: message.id });
+    if (message.sentAtMs !== undefined) this.restartHoldTimer();
+    if (this.isLate(message) && isDroppedWhenLate(message)) this.reportDroppedMessage(message);
+    else if (message.t === 'ping') this.sendEvent({ t: 'pong', id: message.id });
     else this.listener.onMessage(message);
+  }
+
+  private isLate({ sentAtMs }: TimedInputMessage): boolean {
+    if (sentAtMs === undefined) return false;
+    return this.estimateDelayMs(sentAtMs, this.getMonotonicTimeMs()) > MAX_INPUT_DELAY_MS;
+  }
+
+  private reportDroppedMessage(message: InputMessage): void {
+    if (message.t !== 'type_text') return;
+    const result = { typedLength: 0, errorCode: 'late_input' } as const;
+    this.sendEvent({ t: 'text_result', id: message.id, result });
   }
 
   /** A release cannot arrive during an outage, so the absence of messages counts as one. */

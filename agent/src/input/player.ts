@@ -1,16 +1,27 @@
-import { createCallDeduplicator, type ChannelEvent, type DisplaySession } from '@armrest/shared';
+import {
+  createCallDeduplicator,
+  FULL_KEYBOARD_FEATURE,
+  type ChannelEvent,
+  type DisplaySession,
+  type TextResult,
+} from '@armrest/shared';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { logEvent } from '../host/logEvent';
-import type { KeymapReader } from './layout/keyboardLayout';
+import { logError } from '../host/logEvent';
+import type { KeyboardSession } from './keyboardSession';
+import type { LatestText } from './latestText';
 import { PhoneChannel, type ChannelSocket, type PlayerMessage } from './phoneChannel';
+import type { TypingJob } from './typingPlan';
 import { createHostDevices, VirtualDevices } from './virtualDevices';
 
-// A game pauses or drops the player when its pad is unplugged, so the pad outlives a reconnect.
+// A game pauses or drops the player when its pad is unplugged, so the devices remain during a reconnect.
 const DEVICE_RETENTION_MS = 30_000;
+const FEATURES = [FULL_KEYBOARD_FEATURE];
+const NO_KEYBOARD_RESULT: TextResult = { typedLength: 0, errorCode: 'interrupted' };
 
 interface PlayerOptions {
   host: LinuxHost;
-  readKeymap: KeymapReader;
+  keyboardSession: KeyboardSession;
+  latestText: LatestText;
   onDispose: () => void;
 }
 
@@ -39,7 +50,7 @@ export class Player {
       onMessage: (message) => this.handleMessage(message),
       onClose: () => this.handleChannelClose(),
     });
-    if (this.devices) this.sendEvent({ t: 'ready', playerNumber: this.playerNumber });
+    if (this.devices) this.sendReadyEvent();
     else void this.recreateDevices();
     return this.channel;
   }
@@ -49,7 +60,7 @@ export class Player {
     this.sendEvent({ t: 'session', session });
   }
 
-  dispose(): void {
+  disposePlayer(): void {
     this.isDisposed = true;
     this.channel?.closeChannel();
     clearTimeout(this.retentionTimer);
@@ -59,12 +70,26 @@ export class Player {
 
   private handleMessage(message: PlayerMessage): void {
     if (message.t === 'recreate_devices') void this.recreateDevices();
+    else if (message.t === 'type_text')
+      this.typeText(message.id, { text: message.s, shortcut: message.shortcut });
+    else if (message.t === 'query_text') void this.sendTextResult(message.id);
     else this.devices?.applyMessage(message);
+  }
+
+  private typeText(id: string, job: TypingJob): void {
+    const result = this.devices?.typeText(job) ?? Promise.resolve(NO_KEYBOARD_RESULT);
+    this.options.latestText.recordResult(id, result);
+    void this.sendTextResult(id);
+  }
+
+  private async sendTextResult(id: string): Promise<void> {
+    const result = await this.options.latestText.readResult(id);
+    this.sendEvent({ t: 'text_result', id, result });
   }
 
   private handleChannelClose(): void {
     this.channel = null;
-    this.retentionTimer = setTimeout(() => this.dispose(), DEVICE_RETENTION_MS);
+    this.retentionTimer = setTimeout(() => this.disposePlayer(), DEVICE_RETENTION_MS);
     this.devices?.resetDevices();
   }
 
@@ -75,15 +100,17 @@ export class Player {
   }
 
   private async createDevices(): Promise<void> {
-    const { host, readKeymap } = this.options;
+    const { host, keyboardSession } = this.options;
     try {
       const hostDevices = await createHostDevices(host, this.playerNumber);
-      this.devices = new VirtualDevices(hostDevices, readKeymap, (event) => this.sendEvent(event));
+      this.devices = new VirtualDevices(hostDevices, keyboardSession, (event) =>
+        this.sendEvent(event),
+      );
       if (this.isDisposed) this.destroyDevices();
-      else this.sendEvent({ t: 'ready', playerNumber: this.playerNumber });
+      else this.sendReadyEvent();
     } catch (error) {
       const cause = String(error);
-      logEvent(host, 'Input device creation failed', { playerNumber: this.playerNumber, cause });
+      logError(host, 'Input device creation failed', { playerNumber: this.playerNumber, cause });
       this.sendEvent({
         t: 'error',
         errorCode: 'permission_denied',
@@ -95,6 +122,10 @@ export class Player {
   private destroyDevices(): void {
     this.devices?.destroyDevices();
     this.devices = null;
+  }
+
+  private sendReadyEvent(): void {
+    this.sendEvent({ t: 'ready', playerNumber: this.playerNumber, features: FEATURES });
   }
 
   private sendEvent(event: ChannelEvent): void {

@@ -1,6 +1,7 @@
 import type { AgentContext } from '../agentContext';
 import { findCompositor, readDisplaySession } from '../session/displaySession';
-import { createKeymapReader, type KeymapReader } from './layout/keyboardLayout';
+import { createKeyboardSession, type KeyboardSession } from './keyboardSession';
+import { LatestText } from './latestText';
 import type { ChannelSocket, PhoneChannel } from './phoneChannel';
 import { Player } from './player';
 
@@ -10,16 +11,19 @@ const SESSION_POLL_INTERVAL_MS = 1000;
 /** Assigns player numbers to paired phones, and watches the display session while any has one. */
 export class PlayerRegistry {
   private readonly playersByDeviceId = new Map<string, Player>();
-  private readonly readKeymap: KeymapReader;
+  /** An entry remains after its player is disposed, because the phone can return much later. */
+  private readonly latestTextsByDeviceId = new Map<string, LatestText>();
+  private readonly keyboardSession: KeyboardSession;
   private sessionTimer: ReturnType<typeof setInterval> | undefined;
 
   constructor(private readonly context: AgentContext) {
-    this.readKeymap = createKeymapReader(context);
-    context.events.on('deviceRevoked', (deviceId) =>
-      this.playersByDeviceId.get(deviceId)?.dispose(),
-    );
+    this.keyboardSession = createKeyboardSession(context);
+    context.events.on('deviceRevoked', (deviceId) => {
+      this.playersByDeviceId.get(deviceId)?.disposePlayer();
+      this.latestTextsByDeviceId.delete(deviceId);
+    });
     context.events.on('stopping', () => {
-      for (const player of this.listPlayers()) player.dispose();
+      for (const player of this.listPlayers()) player.disposePlayer();
     });
   }
 
@@ -39,9 +43,12 @@ export class PlayerRegistry {
   }
 
   private addPlayer(deviceId: string): Player {
+    const latestText = this.latestTextsByDeviceId.get(deviceId) ?? new LatestText();
+    this.latestTextsByDeviceId.set(deviceId, latestText);
     const player = new Player(this.allocatePlayerNumber(), {
       host: this.context.host,
-      readKeymap: this.readKeymap,
+      keyboardSession: this.keyboardSession,
+      latestText,
       onDispose: () => this.removePlayer(deviceId),
     });
     if (this.playersByDeviceId.size === 0) this.watchDisplaySession();
@@ -54,11 +61,11 @@ export class PlayerRegistry {
     if (this.playersByDeviceId.size === 0) clearInterval(this.sessionTimer);
   }
 
-  /** Returns the lowest free number. When none is free, a disconnected player loses its own. */
+  /** Returns the lowest free number. When all are assigned, it first disposes a player without a channel. */
   private allocatePlayerNumber(): number {
     if (this.playersByDeviceId.size === MAX_PLAYER_COUNT) {
       const disconnectedPlayer = this.listPlayers().find((player) => !player.hasChannel());
-      disconnectedPlayer?.dispose();
+      disconnectedPlayer?.disposePlayer();
     }
     const usedNumbers = this.listPlayers().map((player) => player.playerNumber);
     let playerNumber = 1;
@@ -66,7 +73,7 @@ export class PlayerRegistry {
     return playerNumber;
   }
 
-  /** Compares the compositor's process id, since a restarted session is of the same kind. */
+  /** Compares the compositor's process id, because a restart does not change the session type. */
   private watchDisplaySession(): void {
     let previousProcessId = findCompositor(this.context)?.processId;
     this.sessionTimer = setInterval(() => {

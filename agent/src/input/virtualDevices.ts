@@ -1,4 +1,4 @@
-import type { ChannelErrorEvent, InputMessage } from '@armrest/shared';
+import type { ChannelErrorEvent, InputMessage, TextResult } from '@armrest/shared';
 import type { InputDevice, InputHost } from '../host/inputHost.types';
 import {
   formatPhysicalPath,
@@ -6,12 +6,16 @@ import {
   KEYBOARD_MODEL,
   MOUSE_MODEL,
 } from './deviceDescriptors';
-import type { KeymapReader } from './layout/keyboardLayout';
+import type { KeyboardSession } from './keyboardSession';
+import type { TypingJob } from './typingPlan';
 import { VirtualGamepad } from './virtualGamepad';
 import { VirtualKeyboard } from './virtualKeyboard';
 import { VirtualMouse } from './virtualMouse';
 
-type DeviceMessage = Exclude<InputMessage, { t: 'ping' | 'recreate_devices' }>;
+type DeviceMessage = Exclude<
+  InputMessage,
+  { t: 'ping' | 'recreate_devices' | 'type_text' | 'query_text' }
+>;
 type HostDevices = Record<'gamepad' | 'mouse' | 'keyboard', InputDevice>;
 
 /** Creates the three devices concurrently. If one fails, the others are destroyed. */
@@ -44,12 +48,12 @@ export class VirtualDevices {
 
   constructor(
     private readonly hostDevices: HostDevices,
-    readKeymap: KeymapReader,
+    keyboardSession: KeyboardSession,
     reportError: (event: ChannelErrorEvent) => void,
   ) {
     this.gamepad = new VirtualGamepad(hostDevices.gamepad);
     this.mouse = new VirtualMouse(hostDevices.mouse);
-    this.keyboard = new VirtualKeyboard(hostDevices.keyboard, readKeymap, reportError);
+    this.keyboard = new VirtualKeyboard(hostDevices.keyboard, keyboardSession, reportError);
   }
 
   applyMessage(message: DeviceMessage): void {
@@ -73,8 +77,13 @@ export class VirtualDevices {
         this.mouse.scrollWheel(message.dy);
         break;
       case 'text':
+        void this.keyboard.runUnconfirmedJob({ text: message.s, skipsUntypableCharacters: true });
+        break;
       case 'key':
-        this.keyboard.enqueueMessage(message);
+        void this.keyboard.runUnconfirmedJob({ text: '', shortcut: { k: message.k, m: [] } });
+        break;
+      case 'shortcut':
+        void this.keyboard.runUnconfirmedJob({ text: '', shortcut: message });
         break;
       case 'release_inputs':
         this.releaseInputs();
@@ -82,14 +91,19 @@ export class VirtualDevices {
     }
   }
 
-  /** Releases every input and discards the text that is not typed yet. */
+  typeText(job: TypingJob): Promise<TextResult> {
+    return this.keyboard.runConfirmedJob(job);
+  }
+
+  /** Releases every input and discards the queued keys. Only a job of `typeText` continues. */
   resetDevices(): void {
-    this.keyboard.cancelTyping();
+    this.keyboard.cancelUnconfirmedJobs();
     this.releaseInputs();
   }
 
   destroyDevices(): void {
-    this.resetDevices();
+    this.keyboard.cancelAllJobs();
+    this.releaseInputs();
     for (const device of Object.values(this.hostDevices)) device.destroyDevice();
   }
 

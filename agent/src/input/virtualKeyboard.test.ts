@@ -1,19 +1,31 @@
 import { MAX_INPUT_TEXT_LENGTH } from '@armrest/shared';
+import pLimit from 'p-limit';
 import type { Keymap } from '../host/inputHost.types';
 import { createMockDevice } from '../testing/createMockDevice';
+import type { KeyboardSession } from './keyboardSession';
+import type { TypingJob } from './typingPlan';
 import { VirtualKeyboard } from './virtualKeyboard';
 
 const KEYMAP: Keymap = new Map([
   ['a', [[30]]],
   ['Ê', [[41], [42, 18]]],
 ]);
-const LONGEST_TEXT = { t: 'text', s: 'a'.repeat(MAX_INPUT_TEXT_LENGTH) } as const;
+const LONGEST_TEXT: TypingJob = { text: 'a'.repeat(MAX_INPUT_TEXT_LENGTH) };
+const ESCAPE: TypingJob = { text: '', shortcut: { k: 'Esc', m: [] } };
 
-function createKeyboard(readKeymap = () => Promise.resolve(KEYMAP)) {
+function createKeyboard(overrides: Partial<KeyboardSession> = {}) {
   const device = createMockDevice();
   const reportError = jest.fn();
+  const session: KeyboardSession = {
+    readKeymap: () => Promise.resolve(KEYMAP),
+    runExclusively: pLimit(1),
+    readAdoptionDelayMs: () => 0,
+    logFailure: jest.fn(),
+    ...overrides,
+  };
   return {
-    keyboard: new VirtualKeyboard(device, readKeymap, reportError),
+    keyboard: new VirtualKeyboard(device, session, reportError),
+    session,
     reportError,
     formatEvents: () => device.events.map(([, code, value]) => `${code}=${value}`).join(' '),
   };
@@ -22,20 +34,20 @@ function createKeyboard(readKeymap = () => Promise.resolve(KEYMAP)) {
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
-test('types a special key after the text that preceded it', async () => {
+test('presses the shortcut after the text, and then confirms the length', async () => {
   const { keyboard, formatEvents } = createKeyboard();
 
-  keyboard.enqueueMessage({ t: 'text', s: 'aa' });
-  keyboard.enqueueMessage({ t: 'key', k: 'Enter' });
+  const result = keyboard.runConfirmedJob({ ...ESCAPE, text: 'aa' });
   await jest.runAllTimersAsync();
 
-  expect(formatEvents()).toBe('30=1 30=0 30=1 30=0 28=1 28=0');
+  expect(formatEvents()).toBe('30=1 30=0 30=1 30=0 1=1 1=0');
+  expect(await result).toEqual({ typedLength: 2 });
 });
 
 test('writes one keystroke every 8 ms', async () => {
   const { keyboard, formatEvents } = createKeyboard();
 
-  keyboard.enqueueMessage(LONGEST_TEXT);
+  void keyboard.runConfirmedJob(LONGEST_TEXT);
   await jest.advanceTimersByTimeAsync(15);
 
   expect(formatEvents()).toBe('30=1 30=0 30=1 30=0');
@@ -50,8 +62,8 @@ test.each([
   async (elapsedMs, expected) => {
     const { keyboard, formatEvents } = createKeyboard();
 
-    keyboard.enqueueMessage({ t: 'key', k: 'Esc' });
-    keyboard.enqueueMessage({ t: 'text', s: 'a' });
+    void keyboard.runUnconfirmedJob(ESCAPE);
+    void keyboard.runUnconfirmedJob({ text: 'a' });
     await jest.advanceTimersByTimeAsync(elapsedMs);
 
     expect(formatEvents()).toBe(expected);
@@ -59,75 +71,85 @@ test.each([
 );
 
 test.each([0, 1000])(
-  'has released a held key once, %d ms after a cancellation',
+  'has released a held shortcut once, %d ms after a cancellation',
   async (elapsedMs) => {
     const { keyboard, formatEvents } = createKeyboard();
-    keyboard.enqueueMessage({ t: 'key', k: 'Esc' });
+    void keyboard.runUnconfirmedJob({ text: '', shortcut: { k: 'a', m: ['Ctrl'] } });
     await jest.advanceTimersByTimeAsync(10);
 
-    keyboard.cancelTyping();
+    keyboard.cancelUnconfirmedJobs();
     await jest.advanceTimersByTimeAsync(elapsedMs);
 
-    expect(formatEvents()).toBe('1=1 1=0');
+    expect(formatEvents()).toBe('29=1 30=1 30=0 29=0');
   },
 );
 
-test('leaves no modifier down and no dead key pending when typing is cancelled', async () => {
+test('stops after a whole character when cancelled, and reports the typed length', async () => {
   const { keyboard, formatEvents } = createKeyboard();
-  keyboard.enqueueMessage({ t: 'text', s: 'ÊÊÊ' });
-  keyboard.enqueueMessage({ t: 'key', k: 'Enter' });
+  const result = keyboard.runConfirmedJob({ ...ESCAPE, text: 'E\u0302ÊÊ' });
   await jest.advanceTimersByTimeAsync(0);
 
-  keyboard.cancelTyping();
+  keyboard.cancelAllJobs();
   await jest.runAllTimersAsync();
 
   expect(formatEvents()).toBe('41=1 41=0 42=1 18=1 18=0 42=0');
+  expect(await result).toEqual({ typedLength: 2, errorCode: 'interrupted' });
 });
 
-test('types a message that follows a cancellation', async () => {
+test('runs a job that follows a cancellation', async () => {
   const { keyboard, formatEvents } = createKeyboard();
-  keyboard.enqueueMessage(LONGEST_TEXT);
-  keyboard.cancelTyping();
+  void keyboard.runUnconfirmedJob(LONGEST_TEXT);
+  keyboard.cancelUnconfirmedJobs();
 
-  keyboard.enqueueMessage({ t: 'key', k: 'Esc' });
+  void keyboard.runUnconfirmedJob(ESCAPE);
   await jest.runAllTimersAsync();
 
   expect(formatEvents()).toBe('1=1 1=0');
 });
 
-test('reports untypable characters without quoting them in the message', async () => {
-  const { keyboard, reportError } = createKeyboard();
+test('types neither the text nor its shortcut when a character is untypable', async () => {
+  const { keyboard, formatEvents } = createKeyboard();
 
-  keyboard.enqueueMessage({ t: 'text', s: 'a語' });
+  const result = await keyboard.runConfirmedJob({ ...ESCAPE, text: 'a語' });
+
+  expect(result).toEqual({ typedLength: 0, errorCode: 'untypable_character', characters: ['語'] });
+  expect(formatEvents()).toBe('');
+});
+
+test('can skip untypable characters, and reports them outside the message', async () => {
+  const { keyboard, reportError, formatEvents } = createKeyboard();
+
+  void keyboard.runUnconfirmedJob({ text: 'a語', skipsUntypableCharacters: true });
   await jest.runAllTimersAsync();
 
+  expect(formatEvents()).toBe('30=1 30=0');
   expect(reportError).toHaveBeenCalledWith({
     t: 'error',
     errorCode: 'untypable_character',
-    message: 'Keyboard layout lacks characters: characterCount=1',
+    message: expect.not.stringContaining('語'),
     characters: ['語'],
   });
 });
 
-test('refuses a message while the queue is full', () => {
-  const { keyboard, reportError } = createKeyboard();
-  keyboard.enqueueMessage(LONGEST_TEXT);
-  keyboard.enqueueMessage(LONGEST_TEXT);
+test('refuses a job while the queue is full', async () => {
+  const { keyboard } = createKeyboard();
+  void keyboard.runConfirmedJob(LONGEST_TEXT);
+  void keyboard.runConfirmedJob(LONGEST_TEXT);
 
-  keyboard.enqueueMessage({ t: 'text', s: 'a' });
-
-  expect(reportError.mock.calls).toMatchObject([[{ errorCode: 'rate_limited' }]]);
+  expect(await keyboard.runConfirmedJob(ESCAPE)).toMatchObject({ errorCode: 'rate_limited' });
 });
 
-test('reports a keymap that fails to load, and still types special keys', async () => {
-  const { keyboard, reportError, formatEvents } = createKeyboard(() =>
-    Promise.reject(new Error('Unknown XKB layout')),
-  );
+test('reports and logs a layout that cannot be read, and still presses special keys', async () => {
+  const error = new Error('XKB keymap does not compile');
+  const { keyboard, session, reportError, formatEvents } = createKeyboard({
+    readKeymap: () => Promise.reject(error),
+  });
 
-  keyboard.enqueueMessage({ t: 'text', s: 'a' });
-  keyboard.enqueueMessage({ t: 'key', k: 'Tab' });
+  void keyboard.runUnconfirmedJob({ text: 'a' });
+  void keyboard.runUnconfirmedJob(ESCAPE);
   await jest.runAllTimersAsync();
 
   expect(reportError.mock.calls).toMatchObject([[{ errorCode: 'internal_error' }]]);
-  expect(formatEvents()).toBe('15=1 15=0');
+  expect(session.logFailure).toHaveBeenCalledWith(error);
+  expect(formatEvents()).toBe('1=1 1=0');
 });

@@ -1,126 +1,107 @@
 import {
-  EDGE_GAP_MS,
   MAX_INPUT_TEXT_LENGTH,
-  TAP_HOLD_MS,
   waitForDelay,
   type ChannelErrorEvent,
-  type InputMessage,
+  type TextResult,
 } from '@armrest/shared';
-import { EV_KEY } from '../host/evdevCodes';
-import type { InputDevice, KeySequence, Keystroke } from '../host/inputHost.types';
-import { SPECIAL_KEY_CODES } from './deviceDescriptors';
-import type { KeymapReader } from './layout/keyboardLayout';
-import { convertTextToKeySequences } from './keySequences';
+import type { InputDevice } from '../host/inputHost.types';
+import type { KeyboardSession } from './keyboardSession';
+import { KeystrokeWriter } from './keystrokeWriter';
+import { createTypingPlan, type TypingJob, type TypingPlan } from './typingPlan';
 
-// evdev buffers 64 events per reader and discards them all on overflow. A keystroke has at most 8,
-// so a compositor can stall for three frames without losing one.
-const KEYSTROKE_INTERVAL_MS = 8;
 const MAX_QUEUED_CHARACTER_COUNT = 2 * MAX_INPUT_TEXT_LENGTH;
 
-type KeyboardMessage = Extract<InputMessage, { t: 'text' | 'key' }>;
-
-/** Types texts and special keys in the order of arrival, without blocking other input. */
+/** Types texts and shortcuts in the order of arrival, without blocking other input. */
 export class VirtualKeyboard {
-  private queue = Promise.resolve();
+  private readonly writer: KeystrokeWriter;
+  private readonly confirmedJobsController = new AbortController();
+  private unconfirmedJobsController = new AbortController();
   private queuedCharacterCount = 0;
-  private abortController = new AbortController();
-  private heldKeystroke: Keystroke | null = null;
 
   constructor(
     private readonly device: InputDevice,
-    private readonly readKeymap: KeymapReader,
+    private readonly session: KeyboardSession,
     private readonly reportError: (event: ChannelErrorEvent) => void,
-  ) {}
+  ) {
+    this.writer = new KeystrokeWriter(device);
+  }
 
-  enqueueMessage(message: KeyboardMessage): void {
-    const characterCount = message.t === 'text' ? message.s.length : 1;
-    if (characterCount === 0) return;
+  /** Continues when the channel closes, because the phone can query the result later. */
+  runConfirmedJob(job: TypingJob): Promise<TextResult> {
+    return this.enqueueJob(job, this.confirmedJobsController.signal);
+  }
+
+  /** Reports only a failure, through `reportError`. */
+  async runUnconfirmedJob(job: TypingJob): Promise<void> {
+    const { signal } = this.unconfirmedJobsController;
+    const { typedLength, errorCode, characters } = await this.enqueueJob(job, signal);
+    if (!errorCode || signal.aborted) return;
+    const message = `Typing failed: errorCode=${errorCode} typedLength=${typedLength}`;
+    this.reportError({ t: 'error', errorCode, message, characters });
+  }
+
+  cancelUnconfirmedJobs(): void {
+    this.unconfirmedJobsController.abort();
+    this.unconfirmedJobsController = new AbortController();
+    this.writer.releaseKeystroke();
+  }
+
+  /** Call this before the device is destroyed. */
+  cancelAllJobs(): void {
+    this.confirmedJobsController.abort();
+    this.cancelUnconfirmedJobs();
+  }
+
+  private async enqueueJob(job: TypingJob, signal: AbortSignal): Promise<TextResult> {
+    const characterCount = Math.max(job.text.length, 1);
     if (this.queuedCharacterCount + characterCount > MAX_QUEUED_CHARACTER_COUNT) {
-      this.reportError({
-        t: 'error',
-        errorCode: 'rate_limited',
-        message: `Keyboard queue is full: maxCharacterCount=${MAX_QUEUED_CHARACTER_COUNT}`,
-      });
-      return;
+      return { typedLength: 0, errorCode: 'rate_limited' };
     }
-    const { signal } = this.abortController;
     this.queuedCharacterCount += characterCount;
-    this.queue = this.queue.then(async () => {
-      if (!signal.aborted) await this.typeMessage(message, signal);
-      this.queuedCharacterCount -= characterCount;
-    });
-  }
-
-  cancelTyping(): void {
-    this.abortController.abort();
-    this.abortController = new AbortController();
-    this.releaseKeystroke();
-  }
-
-  private async typeMessage(message: KeyboardMessage, signal: AbortSignal): Promise<void> {
     try {
-      const sequences = await this.resolveKeySequences(message);
-      // A text field reads events, but a single key can be meant for a game that polls.
-      const isSingleKeystroke = sequences.flat().length === 1;
-      for (const sequence of sequences) {
-        if (signal.aborted) return;
-        if (isSingleKeystroke) await this.tapKeystroke(sequence.flat());
-        else await this.typeKeySequence(sequence);
-      }
+      return await this.session.runExclusively(() => this.runJob(job, signal));
     } catch (error) {
-      this.reportError({
-        t: 'error',
-        errorCode: 'internal_error',
-        message: `Typing failed: cause=${String(error)}`,
-      });
+      this.session.logFailure(error);
+      return { typedLength: 0, errorCode: 'internal_error' };
+    } finally {
+      this.queuedCharacterCount -= characterCount;
     }
   }
 
-  private async resolveKeySequences(message: KeyboardMessage): Promise<KeySequence[]> {
-    if (message.t === 'key') {
-      const sequence = [[SPECIAL_KEY_CODES[message.k]]];
-      return [sequence];
+  private async runJob(job: TypingJob, signal: AbortSignal): Promise<TextResult> {
+    if (signal.aborted) return { typedLength: 0, errorCode: 'interrupted' };
+    await this.waitForAdoption();
+    const plan = await createTypingPlan(job, this.session.readKeymap);
+    if (plan.untypableCharacters.length === 0) return this.typePlan(plan, signal);
+
+    const result = job.skipsUntypableCharacters
+      ? await this.typePlan(plan, signal)
+      : { typedLength: 0 };
+    return { ...result, errorCode: 'untypable_character', characters: plan.untypableCharacters };
+  }
+
+  private async waitForAdoption(): Promise<void> {
+    const ageMs = performance.now() - this.device.createdAtMs;
+    const remainingMs = this.session.readAdoptionDelayMs() - ageMs;
+    if (remainingMs > 0) await waitForDelay(remainingMs);
+  }
+
+  private async typePlan(
+    { characters, shortcutKeystroke }: TypingPlan,
+    signal: AbortSignal,
+  ): Promise<TextResult> {
+    // A text field reads events, but a single key can be meant for a game that polls.
+    const isSingleKeystroke = characters.flatMap(({ sequence }) => sequence).length === 1;
+    let typedLength = 0;
+    for (const { sequence, length } of characters) {
+      if (signal.aborted) return { typedLength, errorCode: 'interrupted' };
+      if (isSingleKeystroke) await this.writer.tapKeystroke(sequence.flat());
+      else await this.writer.typeKeySequence(sequence);
+      typedLength += length;
     }
-    const keymap = await this.readKeymap();
-    const { sequences, untypableCharacters } = convertTextToKeySequences(message.s, keymap);
-    if (untypableCharacters.length > 0) {
-      this.reportError({
-        t: 'error',
-        errorCode: 'untypable_character',
-        message: `Keyboard layout lacks characters: characterCount=${untypableCharacters.length}`,
-        characters: untypableCharacters,
-      });
-    }
-    return sequences;
-  }
-
-  private async tapKeystroke(keystroke: Keystroke): Promise<void> {
-    this.pressKeystroke(keystroke);
-    await waitForDelay(TAP_HOLD_MS);
-    this.releaseKeystroke();
-    await waitForDelay(EDGE_GAP_MS);
-  }
-
-  /** Writes synchronously, so no interruption can leave a dead key pending. */
-  private async typeKeySequence(sequence: KeySequence): Promise<void> {
-    for (const keystroke of sequence) {
-      this.pressKeystroke(keystroke);
-      this.releaseKeystroke();
-    }
-    await waitForDelay(sequence.length * KEYSTROKE_INTERVAL_MS);
-  }
-
-  private pressKeystroke(keystroke: Keystroke): void {
-    this.heldKeystroke = keystroke;
-    this.writeKeys(keystroke, 1);
-  }
-
-  private releaseKeystroke(): void {
-    if (this.heldKeystroke) this.writeKeys(this.heldKeystroke.toReversed(), 0);
-    this.heldKeystroke = null;
-  }
-
-  private writeKeys(codes: readonly number[], value: number): void {
-    this.device.writeEvents(codes.map((code) => ({ type: EV_KEY, code, value })));
+    if (!shortcutKeystroke) return { typedLength };
+    if (signal.aborted) return { typedLength, errorCode: 'interrupted' };
+    await this.writer.tapKeystroke(shortcutKeystroke);
+    return { typedLength };
   }
 }

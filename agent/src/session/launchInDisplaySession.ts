@@ -23,7 +23,7 @@ export async function launchInDisplaySession(
       command: [program, ...programArguments.map(escapeVariableExpansion)],
     },
     requester,
-    secret,
+    secret: secret && escapeVariableExpansion(secret),
   });
 }
 

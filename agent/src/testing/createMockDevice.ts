@@ -9,6 +9,7 @@ export function createMockDevice(): MockDevice {
   const events: number[][] = [];
   return {
     events,
+    createdAtMs: performance.now(),
     writeEvents: (report) => {
       events.push(...report.map(({ type, code, value }) => [type, code, value]));
     },

@@ -1,11 +1,12 @@
-import { performance } from 'node:perf_hooks';
-import { KEY_LEFTSHIFT, KEY_RIGHTALT } from '@armrest/agent/src/host/evdevCodes';
+import { performance as nodePerformance } from 'node:perf_hooks';
+import { KEY_RIGHTALT } from '@armrest/agent/src/host/evdevCodes';
 import { buildKeymap } from '@armrest/agent/src/host/ffi/buildKeymap';
 import type { InputEvent, InputHost } from '@armrest/agent/src/host/inputHost.types';
 import {
   formatPhysicalPath,
   GAMEPAD_MODEL,
   KEYBOARD_MODEL,
+  MODIFIER_KEY_CODES,
   MOUSE_MODEL,
 } from '@armrest/agent/src/input/deviceDescriptors';
 import type { GamepadButton, MouseButton, SpecialKey } from '@armrest/shared';
@@ -16,7 +17,8 @@ import { createLayoutTranslator } from './simulatedLayouts';
 import { SimulatedTextField } from './simulatedTextField';
 
 const MAX_RECORDED_EDGE_COUNT = 1000;
-const MODIFIER_KEY_CODES = [KEY_LEFTSHIFT, KEY_RIGHTALT];
+const ALL_MODIFIER_KEY_CODES = [...Object.values(MODIFIER_KEY_CODES), KEY_RIGHTALT];
+const KEYBOARD_ADOPTION_DELAY_MS = 2000;
 
 interface ButtonEdge {
   button: GamepadButton | MouseButton;
@@ -27,6 +29,11 @@ interface ButtonEdge {
 export class InputSimulator implements InputHost {
   /** When false, creating a device fails as it does before `armrest-agent setup`. */
   hasUinputAccess = true;
+  /**
+   * When true, a keyboard's events are lost for its first 2 s, as in gamescope. Otherwise each
+   * device reports a creation time in the distant past, so that the agent does not wait.
+   */
+  hasAdoptionDelay = false;
 
   private readonly devices = new Set<DeviceState>();
   private readonly edgesByPhysicalPath = new Map<string, ButtonEdge[]>();
@@ -41,7 +48,7 @@ export class InputSimulator implements InputHost {
    * Counts only the time in which the event loop is idle. A simulated agent can share its thread
    * with the app, whose slow render would otherwise count as network delay.
    */
-  readonly getMonotonicTimeMs = () => performance.nodeTiming.idleTime;
+  readonly getMonotonicTimeMs = () => nodePerformance.nodeTiming.idleTime;
 
   readonly createInputDevice: InputHost['createInputDevice'] = (descriptor) => {
     if (!this.hasUinputAccess) {
@@ -50,11 +57,16 @@ export class InputSimulator implements InputHost {
     const device = new DeviceState(descriptor);
     this.devices.add(device);
     this.createdCount += 1;
+    const createdAtMs = this.hasAdoptionDelay ? performance.now() : -Infinity;
+    const adoptionDelayMs =
+      descriptor.name === KEYBOARD_MODEL.name ? KEYBOARD_ADOPTION_DELAY_MS : 0;
     return Promise.resolve({
+      createdAtMs,
       writeEvents: (events) => {
         if (!this.devices.has(device)) {
           throw new Error(`Write to a destroyed device: name=${descriptor.name}`);
         }
+        if (performance.now() - createdAtMs < adoptionDelayMs) return;
         for (const event of events) this.recordEvent(device, event);
       },
       destroyDevice: () => {
@@ -63,8 +75,12 @@ export class InputSimulator implements InputHost {
     });
   };
 
-  readonly loadKeymap: InputHost['loadKeymap'] = ({ layout }) =>
-    buildKeymap(createLayoutTranslator(layout));
+  readonly loadKeymap: InputHost['loadKeymap'] = (layout) => {
+    if ('keymapText' in layout) {
+      throw new Error(`Keymap text is not simulated: textLength=${layout.keymapText.length}`);
+    }
+    return buildKeymap(createLayoutTranslator(layout.layout));
+  };
 
   /** Sets the active layout of Game Mode and of the desktop. */
   setKeyboardLayout(layoutName: 'us' | 'de' | 'fr'): void {
@@ -95,6 +111,11 @@ export class InputSimulator implements InputHost {
     return [...this.textField.specialKeys];
   }
 
+  /** Every keystroke with Ctrl, Alt or Super, such as `Ctrl+a`, oldest first. */
+  getShortcuts(): string[] {
+    return [...this.textField.shortcuts];
+  }
+
   /** Each player has three devices: a pad, a mouse and a keyboard. */
   getDeviceCounts(): { createdCount: number; destroyedCount: number } {
     const { createdCount } = this;
@@ -114,7 +135,7 @@ export class InputSimulator implements InputHost {
   }
 
   private recordKeyboardEvent(device: DeviceState, event: InputEvent): void {
-    if (event.value === 1 && !MODIFIER_KEY_CODES.includes(event.code)) {
+    if (event.value === 1 && !ALL_MODIFIER_KEY_CODES.includes(event.code)) {
       this.textField.applyKeystroke([...device.listPressedKeyCodes(), event.code]);
     }
     device.applyEvent(event);

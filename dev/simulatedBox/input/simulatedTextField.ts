@@ -1,6 +1,6 @@
 import type { Keystroke } from '@armrest/agent/src/host/inputHost.types';
-import { SPECIAL_KEY_CODES } from '@armrest/agent/src/input/deviceDescriptors';
-import { specialKeySchema, type SpecialKey } from '@armrest/shared';
+import { MODIFIER_KEY_CODES, SPECIAL_KEY_CODES } from '@armrest/agent/src/input/deviceDescriptors';
+import { modifierSchema, specialKeySchema, type SpecialKey } from '@armrest/shared';
 import { createLayoutTranslator } from './simulatedLayouts';
 
 /** A focused text field. It decodes with the box's layout, whichever keymap the agent loaded. */
@@ -8,6 +8,8 @@ export class SimulatedTextField {
   layoutName = 'us';
   text = '';
   readonly specialKeys: SpecialKey[] = [];
+  /** Keystrokes with Ctrl, Alt or Super, such as `Ctrl+a`. */
+  readonly shortcuts: string[] = [];
 
   private pendingKeystrokes: Keystroke[] = [];
 
@@ -15,10 +17,20 @@ export class SimulatedTextField {
     const key = specialKeySchema.options.find((name) =>
       keystroke.includes(SPECIAL_KEY_CODES[name]),
     );
-    if (key) {
+    const modifiers = modifierSchema.options.filter((name) =>
+      keystroke.includes(MODIFIER_KEY_CODES[name]),
+    );
+    if (modifiers.some((modifier) => modifier !== 'Shift')) {
+      const keyName = key ?? createLayoutTranslator(this.layoutName)([keystroke.slice(-1)]);
+      this.shortcuts.push([...modifiers, keyName].join('+'));
+    } else if (key) {
       this.applySpecialKey(key);
-      return;
+    } else {
+      this.applyCharacterKey(keystroke);
     }
+  }
+
+  private applyCharacterKey(keystroke: Keystroke): void {
     this.pendingKeystrokes.push(keystroke);
     const character = createLayoutTranslator(this.layoutName)(this.pendingKeystrokes);
     if (character === null) return;

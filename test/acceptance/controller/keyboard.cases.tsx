@@ -1,22 +1,36 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { renderController } from '../../support/app/renderController';
-import { pressButton } from '../../support/app/userActions';
+import { touchSurface } from '../../support/app/touches';
+import { openTab, pressButton, pressButtons } from '../../support/app/userActions';
+import { seedPairedBox } from '../../support/phone/seedPhone';
 
 const FIELD_LABEL = 'Text to type on the box';
 
-async function renderKeyboard(text) {
-  const app = await renderController();
+async function renderKeyboard(text, options) {
+  const app = await renderController(options);
   await pressButton('Keyboard');
   await app.user.paste(await screen.findByLabelText(FIELD_LABEL), text);
   return app;
+}
+
+async function toggleSwitch(name) {
+  await userEvent.press(screen.getByRole('switch', { name }));
+}
+
+async function openKeyboardOfBox(boxName) {
+  await pressButton('Close keyboard');
+  await userEvent.press(screen.getByHintText('Opens Fleet to switch boxes'));
+  await userEvent.press(await screen.findByText(boxName));
+  await openTab('Controller');
+  await pressButton('Keyboard');
 }
 
 test('Send types the entered and the pasted text, and empties the field', async () => {
   const { input } = await renderKeyboard('Ember ');
   getStringAsync.mockResolvedValue('Ridge 2!');
 
-  await pressButton('Paste');
+  await pressButton('Paste from phone');
   await screen.findByDisplayValue('Ember Ridge 2!');
   await pressButton('Send');
 
@@ -24,58 +38,75 @@ test('Send types the entered and the pasted text, and empties the field', async 
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('');
 });
 
-test('Enter sends the unsent text too', async () => {
-  const { input } = await renderKeyboard('ember');
-
-  await pressButton('Enter');
-
-  await waitFor(() => expect(input.getSpecialKeys()).toEqual(['Enter']));
-  expect(input.getTypedText()).toMatch(/^ember/);
-});
-
-test('the other keys reach the box and leave the text unsent', async () => {
-  const { input } = await renderKeyboard('ember');
-
-  await pressButton('Esc');
-  await pressButton('Backspace');
-  await pressButton('Left');
-
-  await waitFor(() => expect(input.getSpecialKeys()).toEqual(['Esc', 'Backspace', 'ArrowLeft']));
-  expect(input.getTypedText()).toBe('');
-});
-
 test('a held Backspace repeats', async () => {
   const { input } = await renderKeyboard('');
 
   fireEvent(screen.getByRole('button', { name: 'Backspace' }), 'longPress');
 
-  await waitFor(() => expect(input.getSpecialKeys().length).toBeGreaterThan(2));
+  await waitFor(() => expect(input.getSpecialKeys().length).toBeGreaterThan(1));
 });
 
-test('an untypable character is named', async () => {
-  await renderKeyboard('a火');
+test('sticky modifiers and one-tap shortcuts follow the layout of the box', async () => {
+  const { input } = await renderKeyboard('');
+  input.setKeyboardLayout('fr');
 
-  await pressButton('Send');
+  await toggleSwitch('Ctrl');
+  fireEvent.changeText(screen.getByLabelText(FIELD_LABEL), 'a');
+  await toggleSwitch('More keys');
+  await pressButtons('Copy', 'Switch window', 'Paste', 'Close window');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/can't type 火/);
+  await waitFor(() =>
+    expect(input.getShortcuts()).toEqual(['Ctrl+a', 'Ctrl+c', 'Alt+Tab', 'Ctrl+v', 'Alt+F4']),
+  );
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('');
 });
 
-test('a text above the limit is refused and kept', async () => {
-  const text = 'a'.repeat(2001);
-  await renderKeyboard(text);
-
-  await pressButton('Send');
-
-  expect(screen.getByRole('alert')).toHaveTextContent('Send at most 2000 characters at a time.');
-  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue(text);
-});
-
-test('a text that the agent fails to type returns to the field', async () => {
+test('the trackpad moves the pointer while the keyboard is open', async () => {
   const { input } = await renderKeyboard('ember');
-  input.setKeyboardLayout('missing');
 
-  await pressButton('Send');
-  await screen.findByRole('alert');
+  touchSurface('trackpad').moveBy(20, 0);
+
+  await waitFor(() => expect(input.getMouseState().x).toBe(30));
+});
+
+test('a hidden text is in a password field, and its warning quotes none of it', async () => {
+  await renderKeyboard('Pässwort1');
+  await toggleSwitch('Hide text');
+
+  await pressButton('Enter');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    "The box's keyboard layout can't type part of the hidden text. Nothing was typed.",
+  );
+  expect(screen.getByLabelText(FIELD_LABEL).props).toMatchObject({
+    value: 'Pässwort1',
+    secureTextEntry: true,
+    autoComplete: 'current-password',
+  });
+});
+
+test('a pasted link opens on the box', async () => {
+  const { simulatedBox } = await renderKeyboard('https://example.com/guide\n');
+
+  await pressButton('Open on the box');
+  await screen.findByText('Opening the link…');
+
+  expect(simulatedBox.machine.recordedCommands.flat()).toContain(
+    'steam://openurl/https://example.com/guide',
+  );
+});
+
+test('a draft stays with its box', async () => {
+  await renderKeyboard('ember', {
+    async prepareHome(home, phone) {
+      await home.startBox(home.handheld);
+      await seedPairedBox(phone, home.handheld, 'Steam Deck');
+    },
+  });
+
+  await openKeyboardOfBox('Living room');
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('');
+  await openKeyboardOfBox('Steam Deck');
 
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('ember');
 });

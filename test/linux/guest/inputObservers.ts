@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { registerCleanup } from '../../support/cleanup';
 import { runCheckedInGuest, startOnTerminal } from './guestShell';
 
@@ -19,18 +21,35 @@ export async function startSdlObserver() {
   };
 }
 
-/** Runs evtest until the test ends. Resolves to a reader of its events, such as `KEY_A 1`. */
-export async function startEvtest(deviceName: string): Promise<() => string[]> {
+async function findDevicePath(deviceName: string): Promise<string> {
   const namePath = await runCheckedInGuest(
     'root',
     `grep --files-with-matches '${deviceName}' /sys/class/input/event*/device/name`,
   );
-  const evtest = startOnTerminal(
-    'root',
-    `evtest ${namePath.replace(/.*(event\d+).*/, '/dev/input/$1')}`,
-  );
+  return namePath.replace(/.*(event\d+).*/, '/dev/input/$1');
+}
+
+/** Runs evtest until the test ends. Resolves to a reader of its events, such as `KEY_A 1`. */
+export async function startEvtest(deviceName: string): Promise<() => string[]> {
+  const evtest = startOnTerminal('root', `evtest ${await findDevicePath(deviceName)}`);
   registerCleanup(() => evtest.stopProcess());
   await evtest.waitForOutput('Testing ...');
   return () =>
     [...evtest.output.matchAll(EVTEST_EVENT_PATTERN)].map((match) => match.slice(1).join(' '));
+}
+
+/** Runs decodeKeyEvents.py until the test ends. Resolves to a reader of the decoded text. */
+export async function startKeyDecoder(layoutName: string): Promise<() => string> {
+  const script = readFileSync(join(__dirname, 'decodeKeyEvents.py'), 'base64');
+  const devicePath = await findDevicePath('Armrest keyboard');
+  const decoder = startOnTerminal(
+    'root',
+    `python3 -c "$(echo ${script} | base64 --decode)" ${layoutName} ${devicePath}`,
+  );
+  registerCleanup(() => decoder.stopProcess());
+  await decoder.waitForOutput('Decoding\n');
+  return () =>
+    Array.from(decoder.output.matchAll(/^".*"\n/gm), ([line]) => JSON.parse(line) as string).join(
+      '',
+    );
 }

@@ -20,8 +20,8 @@ class InMemorySocket implements WebSocketConnection {
   private listener: WebSocketListener | undefined;
   private readonly agentChannel: PhoneChannel | null;
 
-  constructor(registry: PlayerRegistry) {
-    this.agentChannel = registry.openChannel('phone', {
+  constructor(registry: PlayerRegistry, deviceId: string) {
+    this.agentChannel = registry.openChannel(deviceId, {
       bufferedAmount: 0,
       send: (text) => this.scheduleDelivery(() => this.listener?.onText(text)),
       terminate: () => {
@@ -62,11 +62,14 @@ class InMemorySocket implements WebSocketConnection {
 export class InMemoryInputClient implements InputClient {
   private readonly sockets: InMemorySocket[] = [];
 
-  constructor(private readonly registry: PlayerRegistry) {}
+  constructor(
+    private readonly registry: PlayerRegistry,
+    private readonly deviceId = 'phone',
+  ) {}
 
   async openWebSocket(): Promise<WebSocketConnection> {
     await waitForDelay(ONE_WAY_LATENCY_MS);
-    const socket = new InMemorySocket(this.registry);
+    const socket = new InMemorySocket(this.registry, this.deviceId);
     this.sockets.push(socket);
     return socket;
   }

@@ -33,8 +33,10 @@ export async function createUinputDevice(
     closeSync(fileDescriptor);
     throw error;
   }
+  const createdAtMs = performance.now();
   await waitForDelay(DEVICE_ENUMERATION_DELAY_MS);
   return {
+    createdAtMs,
     writeEvents: (events) => {
       writeSync(fileDescriptor, packEventReport(events));
     },

@@ -8,7 +8,6 @@ import { IconButton } from '../../components/IconButton';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useActiveBox } from '../../hooks/useActiveBox';
-import { useBackGuard } from './useBackGuard';
 import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { usePreferencesStore } from '../../hooks/useStores';
@@ -19,7 +18,11 @@ import type { BoxTabScreenProps } from '../../types/navigation.types';
 import { DETAIL_SEPARATOR } from '../../utils/joinDetails';
 import { ChannelSummary } from './ChannelSummary';
 import { ControllerSurface } from './ControllerSurface';
-import { KeyboardButton } from './KeyboardButton';
+import { KeyboardButton } from './keyboard/KeyboardButton';
+import { KeyboardDock } from './keyboard/KeyboardDock';
+import { useKeyboardDock } from './keyboard/useKeyboardDock';
+import { useBackGuard } from './useBackGuard';
+import { useVisibleMode } from './useVisibleMode';
 
 const MODES = ['gamepad', 'swipe', 'trackpad'] as const;
 
@@ -28,12 +31,15 @@ export function ControllerScreen({ navigation }: BoxTabScreenProps<'Controller'>
   const box = useActiveBox();
   const channel = useInputChannel();
   const channelState = useChannelStatus((status) => status.state);
-  const mode = usePreferencesStore((state) => state.controllerMode);
   const isLargePad = usePreferencesStore((state) => state.largePad);
   const updatePreferences = useUpdatePreferences();
-  const paddingBottom = useBottomPadding();
+  const tabBarPadding = useBottomPadding();
   const isNarrowWindow = useIsNarrowWindow();
   useBackGuard();
+  const dock = useKeyboardDock();
+  const mode = useVisibleMode(dock.isOpen);
+  // The phone's keyboard covers the tab bar.
+  const paddingBottom = dock.isPhoneKeyboardVisible ? spacing.sm : tabBarPadding;
 
   useFocusEffect(
     useCallback(() => {
@@ -41,38 +47,51 @@ export function ControllerScreen({ navigation }: BoxTabScreenProps<'Controller'>
     }, [isLargePad, navigation]),
   );
 
+  function selectMode(controllerMode: typeof mode) {
+    if (controllerMode === 'gamepad') dock.setIsOpen(false);
+    updatePreferences({ controllerMode });
+  }
+
   return (
     <ScreenFrame isFlat>
-      <BoxHeader
-        title={t('tabs.Controller')}
-        indicatorColor={CHANNEL_STATE_COLORS[channelState]}
-        subtitle={
-          <>
-            <ChannelSummary isAbbreviated={isNarrowWindow} />
-            {DETAIL_SEPARATOR}
-            {box.name}
-          </>
-        }
-      >
-        <KeyboardButton channel={channel} />
-        <IconButton
-          icon="maximize"
-          label={t('controller.largePad')}
-          onPress={() => updatePreferences({ largePad: true })}
-        />
-        <IconButton
-          icon="wifi"
-          label={t('diagnostics.title')}
-          onPress={() => navigation.navigate('Diagnostics')}
-        />
-      </BoxHeader>
+      {!dock.isOpen && (
+        <BoxHeader
+          title={t('tabs.Controller')}
+          indicatorColor={CHANNEL_STATE_COLORS[channelState]}
+          subtitle={
+            <>
+              <ChannelSummary isAbbreviated={isNarrowWindow} />
+              {DETAIL_SEPARATOR}
+              {box.name}
+            </>
+          }
+        >
+          <KeyboardButton isOpen={false} onChange={dock.setIsOpen} />
+          <IconButton
+            icon="maximize"
+            label={t('controller.largePad')}
+            onPress={() => updatePreferences({ largePad: true })}
+          />
+          <IconButton
+            icon="wifi"
+            label={t('diagnostics.title')}
+            onPress={() => navigation.navigate('Diagnostics')}
+          />
+        </BoxHeader>
+      )}
       <View style={[styles.content, { paddingBottom }]}>
-        <SegmentedControl
-          segments={MODES.map((value) => ({ value, label: t(`controller.modes.${value}`) }))}
-          selectedValue={mode}
-          onSelect={(controllerMode) => updatePreferences({ controllerMode })}
-        />
-        <ControllerSurface channel={channel} />
+        <View style={styles.modeRow}>
+          <View style={styles.modes}>
+            <SegmentedControl
+              segments={MODES.map((value) => ({ value, label: t(`controller.modes.${value}`) }))}
+              selectedValue={mode}
+              onSelect={selectMode}
+            />
+          </View>
+          {dock.isOpen && <KeyboardButton isOpen onChange={dock.setIsOpen} />}
+        </View>
+        <ControllerSurface channel={channel} isKeyboardOpen={dock.isOpen} />
+        {dock.isOpen && <KeyboardDock />}
       </View>
     </ScreenFrame>
   );
@@ -80,4 +99,6 @@ export function ControllerScreen({ navigation }: BoxTabScreenProps<'Controller'>
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.gap, paddingHorizontal: spacing.gutter },
+  modeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  modes: { flex: 1 },
 });

@@ -5,7 +5,6 @@ import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { InputChannelNotice } from '../../components/box/InputChannelNotice';
 import { useChannelStatus } from '../../hooks/useInputChannel';
 import { useWakeLock } from '../../hooks/useWakeLock';
-import { usePreferencesStore } from '../../hooks/useStores';
 import type { Size } from '../../services/input/gestures/gamepadLayout';
 import type { InputChannel } from '../../services/input/inputChannel';
 import { sizes, spacing } from '../../theme';
@@ -13,21 +12,25 @@ import { GamepadSurface } from './gamepad/GamepadSurface';
 import { MenuKeys } from './MenuKeys';
 import { SwipeSurface } from './SwipeSurface';
 import { TrackpadSurface } from './TrackpadSurface';
+import { useVisibleMode } from './useVisibleMode';
 
 interface Props {
   channel: InputChannel;
+  isKeyboardOpen: boolean;
 }
 
 /** The controls of the selected mode. A notice covers them, so that they never shift in a game. */
-export function ControllerSurface({ channel }: Props) {
-  const mode = usePreferencesStore((state) => state.controllerMode);
+export function ControllerSurface({ channel, isKeyboardOpen }: Props) {
+  const mode = useVisibleMode(isKeyboardOpen);
   const isConnected = useChannelStatus(({ state }) => state === 'connected');
   const isActive = useIsFocused() && isConnected;
   const [size, setSize] = useState<Size | null>(null);
   useWakeLock(isActive);
 
   // A change remounts the controls, so a finger that is still down has no effect until it lifts.
-  const resetKey = [mode, isActive, size?.width, size?.height].join();
+  // The trackpad keeps its fingers when the keyboard resizes it.
+  const padSize = mode === 'gamepad' ? size : null;
+  const resetKey = [mode, isActive, isKeyboardOpen, padSize?.width, padSize?.height].join();
   useEffect(() => {
     if (isActive) return () => channel.releaseInputs();
   }, [channel, isActive, resetKey]);
@@ -45,9 +48,9 @@ export function ControllerSurface({ channel }: Props) {
         style={[styles.controls, !isConnected && styles.disabledControls]}
       >
         {mode === 'gamepad' && size && <GamepadSurface channel={channel} size={size} />}
-        {mode === 'swipe' && <SwipeSurface channel={channel} />}
-        {mode === 'trackpad' && <TrackpadSurface channel={channel} />}
-        {mode !== 'gamepad' && <MenuKeys channel={channel} />}
+        {mode === 'swipe' && <SwipeSurface channel={channel} isCompact={isKeyboardOpen} />}
+        {mode === 'trackpad' && <TrackpadSurface channel={channel} isCompact={isKeyboardOpen} />}
+        {mode !== 'gamepad' && !isKeyboardOpen && <MenuKeys channel={channel} />}
       </View>
       {!isConnected && (
         <ScrollView alwaysBounceVertical={false} style={styles.notices}>
@@ -60,7 +63,7 @@ export function ControllerSurface({ channel }: Props) {
 }
 
 const styles = StyleSheet.create({
-  surface: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  surface: { flex: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center' },
   controls: { ...StyleSheet.absoluteFill, gap: spacing.gap },
   disabledControls: { opacity: 0.4, pointerEvents: 'none' },
   notices: { flexGrow: 0, width: '100%', maxWidth: sizes.formMaxWidth },

@@ -4,7 +4,7 @@ import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { advanceSequence, type TouchSequence } from '../../services/input/gestures/touchSequence';
 import type { TouchUpdate } from '../../services/input/gestures/touchTracking';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { TouchSurface } from './TouchSurface';
 
 const DOT_SPACING_PT = 22;
@@ -12,7 +12,8 @@ const DOT_SPACING_PT = 22;
 interface Props extends ViewProps {
   testID: string;
   title: string;
-  hint: string;
+  /** Omitted on a small surface, which then shows only `title`, as secondary text. */
+  hint?: string;
   /** `sequence` is the state before `update`. */
   onGestureUpdate: (sequence: TouchSequence, update: TouchUpdate) => void;
 }
@@ -52,12 +53,14 @@ export function GesturePanel({ title, hint, onGestureUpdate, children, ...viewPr
         </Svg>
       </View>
       <View style={styles.texts}>
-        <AppText variant="row" isCentered>
+        <AppText variant={hint ? 'row' : 'secondary'} isCentered>
           {title}
         </AppText>
-        <AppText variant="secondary" isCentered>
-          {hint}
-        </AppText>
+        {hint && (
+          <AppText variant="secondary" isCentered>
+            {hint}
+          </AppText>
+        )}
       </View>
       {children}
     </TouchSurface>
@@ -75,5 +78,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.screen,
     overflow: 'hidden',
   },
-  texts: { gap: spacing.xs, paddingHorizontal: sizes.touchTarget },
+  texts: { gap: spacing.xs, maxWidth: '70%' },
 });

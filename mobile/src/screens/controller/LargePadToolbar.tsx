@@ -7,19 +7,19 @@ import { PressableScale } from '../../components/PressableScale';
 import { StateIndicator } from '../../components/StateIndicator';
 import { useChannelStatus } from '../../hooks/useInputChannel';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import type { InputChannel } from '../../services/input/inputChannel';
 import { colors, radii, spacing } from '../../theme';
 import { ChannelSummary } from './ChannelSummary';
-import { KeyboardButton } from './KeyboardButton';
+import { KeyboardButton } from './keyboard/KeyboardButton';
 
 interface Props {
-  channel: InputChannel;
   /** Lays the toolbar over the gap between the landscape gamepad's bumpers. */
   isOverlay: boolean;
+  isKeyboardOpen: boolean;
+  onKeyboardChange: (isOpen: boolean) => void;
   onExit: () => void;
 }
 
-export function LargePadToolbar({ channel, isOverlay, onExit }: Props) {
+export function LargePadToolbar({ isOverlay, isKeyboardOpen, onKeyboardChange, onExit }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const state = useChannelStatus((status) => status.state);
@@ -36,7 +36,7 @@ export function LargePadToolbar({ channel, isOverlay, onExit }: Props) {
           <ChannelSummary isAbbreviated />
         </AppText>
       </PressableScale>
-      <KeyboardButton channel={channel} />
+      <KeyboardButton isOpen={isKeyboardOpen} onChange={onKeyboardChange} />
       <IconButton icon="minimize" label={t('controller.exitLargePad')} onPress={onExit} />
     </View>
   );

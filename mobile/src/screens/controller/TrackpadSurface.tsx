@@ -11,9 +11,11 @@ import { MouseButtonKey } from './MouseButtonKey';
 
 interface Props {
   channel: InputChannel;
+  /** Omits the hint and the mouse buttons. */
+  isCompact: boolean;
 }
 
-export function TrackpadSurface({ channel }: Props) {
+export function TrackpadSurface({ channel, isCompact }: Props) {
   const { t } = useTranslation();
   const playHaptic = useHaptics();
 
@@ -32,14 +34,16 @@ export function TrackpadSurface({ channel }: Props) {
       <GesturePanel
         testID="trackpad"
         title={t('controller.trackpad.title')}
-        hint={t('controller.trackpad.hint')}
+        hint={isCompact ? undefined : t('controller.trackpad.hint')}
         onGestureUpdate={handleGestureUpdate}
         {...buildAccessibilityActions(() => channel.clickMouseButton('left'))}
       />
-      <EqualColumns>
-        <MouseButtonKey button="left" channel={channel} />
-        <MouseButtonKey button="right" channel={channel} />
-      </EqualColumns>
+      {!isCompact && (
+        <EqualColumns>
+          <MouseButtonKey button="left" channel={channel} />
+          <MouseButtonKey button="right" channel={channel} />
+        </EqualColumns>
+      )}
     </>
   );
 }

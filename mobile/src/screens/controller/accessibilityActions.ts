@@ -9,7 +9,7 @@ interface CustomAction {
   onPerform: () => void;
 }
 
-/** A screen reader takes the touches, so a control that reads them needs these actions too. */
+/** A screen reader intercepts touches, so a control that handles raw touches needs these actions. */
 export function buildAccessibilityActions(
   onActivate: () => void,
   customActions: CustomAction[] = [],
@@ -32,7 +32,7 @@ export function buildAccessibilityActions(
 export function buildDirectionActions(channel: InputChannel): AccessibilityProps {
   return buildAccessibilityActions(
     () => channel.tapButton('A'),
-    DIRECTIONS.map(({ button }) => ({
+    DIRECTIONS.map((button) => ({
       name: button,
       label: t(`controller.directions.${button}`),
       onPerform: () => channel.tapButton(button),

@@ -1,8 +1,8 @@
-export const DIRECTIONS = [
-  { button: 'UP', icon: 'chevron-up' },
-  { button: 'DOWN', icon: 'chevron-down' },
-  { button: 'LEFT', icon: 'chevron-left' },
-  { button: 'RIGHT', icon: 'chevron-right' },
-] as const;
+export const DIRECTIONS = ['UP', 'DOWN', 'LEFT', 'RIGHT'] as const;
 
-export type Direction = (typeof DIRECTIONS)[number];
+export const DIRECTION_ICONS = {
+  UP: 'chevron-up',
+  DOWN: 'chevron-down',
+  LEFT: 'chevron-left',
+  RIGHT: 'chevron-right',
+} as const;

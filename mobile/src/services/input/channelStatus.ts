@@ -1,4 +1,4 @@
-import type { ChannelErrorEvent } from '@armrest/shared';
+import { FULL_KEYBOARD_FEATURE, type ChannelErrorEvent } from '@armrest/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AgentError } from '../agent/agentError';
 
@@ -11,6 +11,8 @@ type ChannelState = 'closed' | 'connecting' | 'connected' | 'reconnecting' | 'un
 export interface ChannelStatus {
   state: ChannelState;
   playerNumber: number | null;
+  /** The optional parts of the protocol that the agent announced at the latest connection. */
+  features: string[];
   /** The round-trip times of the latest pings, oldest first. */
   latencyHistoryMs: number[];
   /** The connections that were opened to replace another. */
@@ -29,6 +31,7 @@ export function createChannelStatusStore(): ChannelStatusStore {
   return createStore<ChannelStatus>(() => ({
     state: 'closed',
     playerNumber: null,
+    features: [],
     latencyHistoryMs: [],
     reconnectCount: 0,
     isRetrying: false,
@@ -46,4 +49,8 @@ export function getChannelFault({
   if (state === 'unavailable') return 'noAccess';
   if (!isRetrying) return null;
   return lastError?.errorCode === 'rate_limited' ? 'playerLimit' : 'noResponse';
+}
+
+export function hasFullKeyboard({ features }: ChannelStatus): boolean {
+  return features.includes(FULL_KEYBOARD_FEATURE);
 }

@@ -9,7 +9,7 @@ function sendEveryInput(channel: InputChannel): void {
   channel.openQuickAccess();
   channel.clickMouseButton('left');
   channel.setMouseButton('right', true);
-  channel.typeText('a');
+  void channel.typeText({ id: 'first', text: 'a' });
   channel.pressKey('Enter');
   channel.setAxes({ LX: 1 });
   channel.movePointer(1, 1);
@@ -144,22 +144,6 @@ test('notifies no status listener when input is sent', async () => {
   jest.advanceTimersByTime(1000);
 
   expect(listener).not.toHaveBeenCalled();
-});
-
-test.each([
-  [2000, 'sent'],
-  [2001, 'too_long'],
-])('reports a text of %d characters as %s', async (characterCount, expected) => {
-  const { channel } = await connectTestChannel();
-
-  expect(channel.typeText('a'.repeat(characterCount))).toBe(expected);
-});
-
-test('reports that a text was not sent while disconnected', async () => {
-  const { channel, socket } = await connectTestChannel();
-  socket.listener?.onClose();
-
-  expect(channel.typeText('a')).toBe('disconnected');
 });
 
 test('leaves no timer when it closes with pending input', async () => {

@@ -1,15 +1,21 @@
-import {
-  MAX_INPUT_TEXT_LENGTH,
-  type GamepadButton,
-  type InputMessage,
-  type MouseButton,
-  type SpecialKey,
+import type {
+  GamepadButton,
+  InputMessage,
+  MouseButton,
+  Shortcut,
+  SpecialKey,
 } from '@armrest/shared';
 import { ButtonSequencer, createTapSteps, QUICK_ACCESS_STEPS } from './buttonSequencer';
 import { createChannelStatusStore } from './channelStatus';
 import { FollowUpSender } from './followUpSender';
 import { InputCoalescer, type AxisPositions } from './inputCoalescer';
 import { InputConnection, type InputClient } from './inputConnection';
+import {
+  encodeShortcut,
+  TextSender,
+  type TextOutcome,
+  type TextRequest,
+} from './keyboard/textSender';
 
 /** The phone's pad, mouse and keyboard on one box. Input is dropped unless it is connected. */
 export class InputChannel {
@@ -20,9 +26,13 @@ export class InputChannel {
   private readonly followUpSender: FollowUpSender;
   private readonly coalescer: InputCoalescer;
   private readonly sequencer: ButtonSequencer;
+  private readonly textSender: TextSender;
 
   constructor(client: InputClient) {
-    this.connection = new InputConnection(client, this.statusStore);
+    this.textSender = new TextSender(this.statusStore, (message) => this.sendMessage(message));
+    this.connection = new InputConnection(client, this.statusStore, (id, result) =>
+      this.textSender.resolveText(id, result),
+    );
     this.followUpSender = new FollowUpSender((messages) => this.connection.sendMessages(messages));
     this.coalescer = new InputCoalescer((messages) => this.followUpSender.sendInput(messages));
     this.sequencer = new ButtonSequencer((button, isPressed) => this.setButton(button, isPressed));
@@ -91,16 +101,23 @@ export class InputChannel {
     this.sendMessage({ t: 'mouse_button', b: button, d: isPressed ? 1 : 0 });
   }
 
-  /** The caller keeps a text that was not sent. Untypable characters arrive as `inputError`. */
-  typeText(text: string): 'sent' | 'too_long' | 'disconnected' {
-    if (text.length > MAX_INPUT_TEXT_LENGTH) return 'too_long';
-    if (!this.isConnected()) return 'disconnected';
-    this.sendMessage({ t: 'text', s: text });
-    return 'sent';
+  /** Resolves when the agent has typed the text, has refused it, or can no longer respond. */
+  typeText(request: TextRequest): Promise<TextOutcome> {
+    return this.textSender.typeText(request);
+  }
+
+  /** Reads the outcome of the latest text after a reconnect. The channel must be connected. */
+  queryText(id: string): Promise<TextOutcome> {
+    return this.textSender.queryText(id);
   }
 
   pressKey(key: SpecialKey): void {
-    this.sendMessage({ t: 'key', k: key });
+    this.pressShortcut({ k: key, m: [] });
+  }
+
+  /** A failure arrives as `inputError`. */
+  pressShortcut(shortcut: Shortcut): void {
+    this.sendMessage(encodeShortcut(shortcut));
   }
 
   private isConnected(): boolean {

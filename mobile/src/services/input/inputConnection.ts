@@ -1,4 +1,4 @@
-import type { ChannelErrorEvent, InputMessage } from '@armrest/shared';
+import type { ChannelErrorEvent, InputMessage, TextResult } from '@armrest/shared';
 import type { AgentClient } from '../agent/agentClient.types';
 import { AgentError } from '../agent/agentError';
 import { getReconnectDelayMs } from '../network/reconnectDelay';
@@ -23,6 +23,7 @@ export class InputConnection {
   constructor(
     private readonly client: InputClient,
     private readonly statusStore: ChannelStatusStore,
+    private readonly onTextResult: (id: string, result: TextResult) => void,
   ) {}
 
   openConnection(): void {
@@ -112,14 +113,15 @@ export class InputConnection {
 
   private handleEvent(event: AgentEvent): void {
     this.retryCount = 0;
-    if (event.t === 'ready') this.handleReady(event.playerNumber);
+    if (event.t === 'ready') this.handleReady(event.playerNumber, event.features);
+    else if (event.t === 'text_result') this.onTextResult(event.id, event.result);
     else if (event.t === 'session') this.replaceSocket('reconnecting');
     else this.handleAgentError(event);
   }
 
-  private handleReady(playerNumber: number): void {
+  private handleReady(playerNumber: number, features: string[] = []): void {
     if (!this.mustRecreateDevices) {
-      this.statusStore.setState({ state: 'connected', isRetrying: false, playerNumber });
+      this.statusStore.setState({ state: 'connected', isRetrying: false, playerNumber, features });
       return;
     }
     // Sent after the first `ready`, so that the next one can only announce the new devices.

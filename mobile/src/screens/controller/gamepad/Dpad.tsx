@@ -4,7 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '../../../components/Icon';
 import { colors, radii } from '../../../theme';
-import { DIRECTIONS } from '../directions';
+import { DIRECTION_ICONS, DIRECTIONS } from '../directions';
 import { keyStyles } from '../keyStyles';
 import { PressHighlight } from './PressHighlight';
 
@@ -21,14 +21,14 @@ export function Dpad({ pressedButtons }: Props) {
       <Svg width="100%" height="100%" viewBox="0 0 144 144">
         <Path d={CROSS_PATH} fill={colors.key} stroke={colors.borderStrong} />
       </Svg>
-      {DIRECTIONS.map(({ button, icon }) => (
+      {DIRECTIONS.map((button) => (
         <View key={button} style={[styles.cell, styles[button]]}>
           <PressHighlight
             button={button}
             pressedButtons={pressedButtons}
             style={[keyStyles.key, keyStyles.pressedKey, styles.highlight]}
           />
-          <Icon name={icon} size={22} />
+          <Icon name={DIRECTION_ICONS[button]} size={22} />
         </View>
       ))}
     </>

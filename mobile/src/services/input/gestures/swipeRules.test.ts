@@ -1,5 +1,5 @@
 import { collectResults, createUpdate, TWO_FINGER_TAP } from '../testing/touchUpdates';
-import { getSwipeButton } from './swipeRules';
+import { getSwipeButton, layOutArrows } from './swipeRules';
 
 test.each([
   { x: 41, y: 0, expected: ['RIGHT'] },
@@ -55,14 +55,48 @@ test.each([
     expected: ['A', 'A'],
   },
   {
-    title: 'a two-finger swipe presses nothing',
+    title: 'a two-finger swipe presses once',
     updates: [
       createUpdate('down'),
       createUpdate('down', { id: 1 }),
       createUpdate('move', { x: 60 }),
+      createUpdate('move', { id: 1, x: 60 }),
     ],
-    expected: [],
+    expected: ['RIGHT'],
+  },
+  {
+    title: 'a finger swipes and taps while another one rests',
+    updates: [
+      createUpdate('down'),
+      createUpdate('down', { id: 1, timeMs: 600 }),
+      createUpdate('up', { id: 1, x: 60, timeMs: 650 }),
+      createUpdate('down', { id: 1, timeMs: 700 }),
+      createUpdate('up', { id: 1, y: 60, timeMs: 750 }),
+      createUpdate('down', { id: 1, timeMs: 800 }),
+      createUpdate('up', { id: 1, timeMs: 850 }),
+      createUpdate('move', { x: 1, timeMs: 860 }),
+    ],
+    expected: ['RIGHT', 'DOWN', 'A'],
   },
 ])('$title', ({ updates, expected }) => {
   expect(collectResults(getSwipeButton, updates)).toEqual(expected);
 });
+
+test.each([
+  { x: 150, y: 25, deltaY: 0, expected: 'UP' },
+  { x: 160, y: 380, deltaY: 0, expected: 'DOWN' },
+  { x: 20, y: 200, deltaY: 0, expected: 'LEFT' },
+  { x: 280, y: 190, deltaY: 0, expected: 'RIGHT' },
+  { x: 150, y: 200, deltaY: 0, expected: 'A' },
+  { x: 150, y: 380, deltaY: -60, expected: 'UP' },
+])(
+  'among the arrows, a touch at ($x, $y) that moves $deltaY pt presses $expected',
+  ({ x, y, deltaY, expected }) => {
+    const arrows = layOutArrows({ width: 300, height: 400 });
+    const updates = [createUpdate('down', { x, y }), createUpdate('up', { x, y: y + deltaY })];
+
+    expect(
+      collectResults((sequence, update) => getSwipeButton(sequence, update, arrows), updates),
+    ).toEqual([expected]);
+  },
+);

@@ -29,13 +29,17 @@ export function subtractPoints(point: Point, origin: Point): Point {
   return { x: point.x - origin.x, y: point.y - origin.y };
 }
 
+export function measureDistance(point: Point, origin: Point): number {
+  return Math.hypot(point.x - origin.x, point.y - origin.y);
+}
+
 export function startTouch({ id, position, timeMs }: TouchUpdate): TrackedTouch {
   return { id, origin: position, position, startedAtMs: timeMs, maxDistancePt: 0 };
 }
 
 export function moveTouch<Touch extends TrackedTouch>(touch: Touch, position: Point): Touch {
-  const { x, y } = subtractPoints(position, touch.origin);
-  return { ...touch, position, maxDistancePt: Math.max(touch.maxDistancePt, Math.hypot(x, y)) };
+  const distancePt = measureDistance(position, touch.origin);
+  return { ...touch, position, maxDistancePt: Math.max(touch.maxDistancePt, distancePt) };
 }
 
 export function isTap(

@@ -55,3 +55,54 @@ test('two fingers that slide up scroll down and leave the pointer still', () => 
     { kind: 'scroll', detents: -1 },
   ]);
 });
+
+test.each([
+  {
+    title: 'a drag keeps moving the pointer during and after the brush of a second finger',
+    updates: [
+      createUpdate('down'),
+      createUpdate('move', { y: 20, timeMs: 100 }),
+      createUpdate('down', { id: 1, timeMs: 300 }),
+      createUpdate('move', { y: 40, timeMs: 320 }),
+      createUpdate('up', { id: 1, timeMs: 340 }),
+      createUpdate('move', { y: 60, timeMs: 360 }),
+    ],
+    expected: [{ kind: 'move' }, { kind: 'move' }, { kind: 'move' }],
+  },
+  {
+    title: 'the finger that remains after a scroll moves the pointer',
+    updates: [
+      createUpdate('down'),
+      createUpdate('down', { id: 1 }),
+      createUpdate('move', { id: 1, y: 20 }),
+      createUpdate('up', { id: 1, y: 20 }),
+      createUpdate('move', { y: 20 }),
+    ],
+    expected: [{ kind: 'scroll' }, { kind: 'move' }],
+  },
+  {
+    title: 'a second finger that joins a drag and moves with it scrolls',
+    updates: [
+      createUpdate('down'),
+      createUpdate('down', { id: 1, timeMs: 500 }),
+      createUpdate('move', { y: 10 }),
+      createUpdate('move', { id: 1, y: 10 }),
+      createUpdate('move', { y: 20 }),
+    ],
+    expected: [{ kind: 'move' }, { kind: 'scroll' }, { kind: 'scroll' }],
+  },
+  {
+    title: 'a finger moves the pointer and clicks while another one rests',
+    updates: [
+      createUpdate('down'),
+      createUpdate('down', { id: 1, timeMs: 500 }),
+      createUpdate('move', { id: 1, y: 60, timeMs: 600 }),
+      createUpdate('up', { id: 1, y: 60, timeMs: 650 }),
+      createUpdate('down', { id: 1, timeMs: 700 }),
+      createUpdate('up', { id: 1, timeMs: 750 }),
+    ],
+    expected: [{ kind: 'move' }, { kind: 'click', button: 'left' }],
+  },
+])('$title', ({ updates, expected }) => {
+  expect(collectResults(getTrackpadAction, updates)).toMatchObject(expected);
+});

@@ -1,7 +1,13 @@
 import type { MouseButton } from '@armrest/shared';
-import { countTapFingers, findActiveTouch, type TouchSequence } from './touchSequence';
 import {
-  moveTouch,
+  applyTouchUpdate,
+  countTapFingers,
+  findActiveTouch,
+  isActive,
+  type SequenceTouch,
+  type TouchSequence,
+} from './touchSequence';
+import {
   subtractPoints,
   TAP_MAX_DISTANCE_PT,
   TAP_MAX_DURATION_MS,
@@ -10,6 +16,8 @@ import {
 
 const POINTER_SENSITIVITY = 1.5;
 const SCROLL_DETENT_DISTANCE_PT = 30;
+// How far one finger of a scroll can move before the other one starts.
+const SCROLL_MAX_LEAD_PT = 16;
 
 type TrackpadAction =
   | { kind: 'move'; deltaX: number; deltaY: number }
@@ -29,10 +37,18 @@ export function getTrackpadAction(
   if (!touch || update.phase !== 'move') return null;
 
   const { x, y } = subtractPoints(update.position, touch.position);
-  if (sequence.length === 1) {
+  const otherTouches = sequence.filter((other) => other !== touch && isActive(other));
+  if (!otherTouches.some((other) => isScrollPair(touch, other))) {
     return { kind: 'move', deltaX: x * POINTER_SENSITIVITY, deltaY: y * POINTER_SENSITIVITY };
   }
-  if (moveTouch(touch, update.position).maxDistancePt < TAP_MAX_DISTANCE_PT) return null;
+  if (applyTouchUpdate(touch, update).maxAnchorDistancePt < TAP_MAX_DISTANCE_PT) return null;
   // Each of the two fingers contributes half. The content follows them, as it does on the phone.
   return { kind: 'scroll', detents: y / 2 / SCROLL_DETENT_DISTANCE_PT };
+}
+
+/** A second finger scrolls only if it moves too, or landed with `touch` and may still follow it. */
+function isScrollPair(touch: SequenceTouch, other: SequenceTouch): boolean {
+  if (other.maxAnchorDistancePt >= TAP_MAX_DISTANCE_PT) return true;
+  const haveLandedTogether = Math.abs(touch.startedAtMs - other.startedAtMs) < TAP_MAX_DURATION_MS;
+  return haveLandedTogether && touch.maxDistancePt < SCROLL_MAX_LEAD_PT;
 }

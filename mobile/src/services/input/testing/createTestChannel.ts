@@ -1,4 +1,9 @@
-import { inputMessageSchema, type ChannelEvent, type InputMessage } from '@armrest/shared';
+import {
+  FULL_KEYBOARD_FEATURE,
+  inputMessageSchema,
+  type ChannelEvent,
+  type InputMessage,
+} from '@armrest/shared';
 import type { WebSocketConnection, WebSocketListener } from '../../network/webSocket.types';
 import { InputChannel } from '../inputChannel';
 import { UNMEASURED_PING } from '../inputSocket';
@@ -45,7 +50,7 @@ export function createTestChannel() {
     await jest.advanceTimersByTimeAsync(0);
     const socket = sockets.at(-1);
     if (!socket) throw new Error('No connection was attempted: socketCount=0');
-    socket.receiveEvent({ t: 'ready', playerNumber: 2 });
+    socket.receiveEvent({ t: 'ready', playerNumber: 2, features: [FULL_KEYBOARD_FEATURE] });
     return socket;
   }
 
