@@ -25,3 +25,9 @@ export async function connectInputChannel(
     throw error;
   }
 }
+
+/** Resolves at the next heartbeat. The agent responds to a ping after the messages that precede it. */
+export function waitForPong({ statusStore }: InputChannel): Promise<void> {
+  const previousHistory = statusStore.getState().latencyHistoryMs;
+  return waitUntil(() => statusStore.getState().latencyHistoryMs !== previousHistory);
+}
