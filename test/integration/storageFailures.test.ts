@@ -103,6 +103,16 @@ test('an unreadable token affects only its box', async () => {
   expect(await pollStatus(runtime, otherBoxId)).toBe('online');
 });
 
+test('a malformed entitlement does not restart a trial that has ended', async () => {
+  const { home, phone, startRuntime } = await startPairedPhone();
+  await phone.platform.keychain.setSecret('entitlement', '{"format');
+  home.conditions.setState({ clockOffsetMs: 8 * 24 * 60 * 60 * 1000 });
+
+  const { entitlementStore } = await startRuntime();
+
+  expect(entitlementStore.getState().remainingTrialDays).toBe(0);
+});
+
 test('an unavailable keychain fails the startup instead of unpairing every box', async () => {
   const { home, startRuntime } = await startPairedPhone();
   home.conditions.setState({ isKeychainFailing: true });

@@ -19,10 +19,11 @@ export async function createAppRuntime(platform: PlatformServices) {
   const playStore = createPlayStore();
   const wakeStore = createWakeStore();
   const launchGuard = new LaunchGuard(runtime, playStore);
+  const firstPairedAt = runtime.boxesStore.getState().boxes[0]?.createdAt;
   return {
     ...runtime,
     coverStore: createCoverStore(runtime),
-    entitlementStore: await createEntitlementStore(platform),
+    entitlementStore: await createEntitlementStore(platform, firstPairedAt),
     keyboardDraftStore: createKeyboardDraftStore(),
     pinAttemptsStore: createPinAttemptsStore(),
     playStore,

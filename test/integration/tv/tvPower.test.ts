@@ -1,5 +1,7 @@
 import { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
 import { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
+import { createPhoneConditions } from '@armrest/dev/phone/phoneConditions';
+import { restrictNetworkServices } from '@armrest/dev/phone/restrictNetworkServices';
 import { POWER_ON_TIMEOUT_MS } from '@armrest/mobile/src/services/tv/tvTimeouts';
 import { waitUntil } from '../../support/waitUntil';
 import { startTvAndPhone, type TvTestPhone } from './tvTestPhone';
@@ -82,6 +84,18 @@ describe.each([
       await jest.advanceTimersByTimeAsync(POWER_ON_TIMEOUT_MS);
 
       await expect(result).resolves.toMatchObject({ errorCode: 'power_on_failed' });
+    });
+
+    test('names the cause when the phone cannot broadcast', async () => {
+      const { client } = await pairAndPowerOff();
+      const conditions = createPhoneConditions();
+      conditions.setState({ isBroadcastRefused: true });
+      Object.assign(phone.platform, restrictNetworkServices(phone.platform, conditions));
+
+      const result = client.setPower(true).catch((error: unknown) => error);
+      await jest.advanceTimersByTimeAsync(POWER_ON_TIMEOUT_MS);
+
+      await expect(result).resolves.toMatchObject({ errorCode: 'broadcast_refused' });
     });
 
     test('fails early without a MAC address', async () => {

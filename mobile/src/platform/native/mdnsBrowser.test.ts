@@ -201,7 +201,7 @@ describe('resolveService', () => {
     expect(await mdns.resolveService('armrest', 'steamdeck', 1500)).toBeNull();
   });
 
-  test('returns null after timeoutMs when the native module does not answer', async () => {
+  test('returns null after timeoutMs when the native module does not respond', async () => {
     fakeZeroconfModule.resolveService.mockReturnValueOnce(new Promise(() => undefined));
 
     const resolution = mdns.resolveService('armrest', 'steamdeck', 1500);

@@ -13,7 +13,7 @@ const BROWSE_RESTART_DELAY_MS = 2000;
 const MAX_PENDING_RESOLUTION_MS = 60_000;
 const MS_PER_SECOND = 1000;
 
-/** A box also advertises the addresses of its container bridges, which a phone cannot reach. */
+/** An agent before 1.2.0 also advertises the addresses of its container bridges, which a phone cannot reach. */
 function selectIp(ips: string[], phoneCidr: string | null): string | undefined {
   const isInPhoneSubnet = (ip: string) =>
     phoneCidr !== null && IPv4.parse(ip).match(IPv4.parseCIDR(phoneCidr));
@@ -73,7 +73,7 @@ export function createMdnsBrowser(
   });
 
   const zeroconf = new Zeroconf();
-  // An instance that has not scanned would collect the results of every other instance.
+  // This instance only resolves. Without a scan id, its listeners would store every scan's results.
   zeroconf.removeDeviceListeners();
   const startOrJoinResolution = createCallDeduplicator<string, Service>();
 

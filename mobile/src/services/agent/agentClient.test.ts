@@ -43,7 +43,7 @@ function formatErrorBody(errorCode: string) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('polls lastIp after 1.5 s when mDNS does not answer', async () => {
+test('polls lastIp after 1.5 s when mDNS does not respond', async () => {
   const { client, socket, resolveService, onConnected } = createClient();
   resolveService.mockImplementation(resolveAfterTimeout);
 

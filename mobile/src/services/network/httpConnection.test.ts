@@ -47,7 +47,7 @@ test('refuses a second request while one is in flight', async () => {
   await expect(connection.sendRequest(REQUEST)).rejects.toThrow('Connection is busy');
 });
 
-test('does not answer a request with the late response to one that timed out', async () => {
+test('does not resolve a request with the late response to one that timed out', async () => {
   const { socket, connection } = createConnection();
   const firstResponse = connection.sendRequest(REQUEST);
   jest.advanceTimersByTime(REQUEST.timeoutMs);

@@ -18,7 +18,7 @@ interface Exchange {
 
 /**
  * An HTTP/1.1 keep-alive connection that carries one request at a time. A failed exchange closes
- * the socket, so a late response never answers a later request.
+ * the socket, so a late response is never matched with a later request.
  */
 export class HttpConnection {
   private readonly upgradedEvents = new SocketEventBuffer();

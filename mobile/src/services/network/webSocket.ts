@@ -12,7 +12,7 @@ import { WebSocketClient } from './webSocketClient';
 const ACCEPT_GUID = '258EAFA5-E914-47DA-95CA-C5AB0DC85B11';
 const HANDSHAKE_KEY_BYTES = 16;
 
-/** The server answered the handshake with something other than a valid upgrade. */
+/** The response to the handshake is not a valid upgrade. */
 export class WebSocketUpgradeError extends Error {
   override readonly name = 'WebSocketUpgradeError';
 

@@ -1,6 +1,6 @@
 export interface WebSocketListener {
   onText: (text: string) => void;
-  /** Called for the pong frame that answers `sendPing`. */
+  /** Called for each pong frame, which is the reply to `sendPing`. */
   onPong?: () => void;
   /** Called once, when the peer closes or the connection fails. Not called after `close()`. */
   onClose: (error?: Error) => void;

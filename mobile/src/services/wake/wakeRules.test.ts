@@ -8,7 +8,6 @@ test.each([
   ['disabled_wireless', { state: 'disabled', isWired: false }, MAC_ADDRESSES],
   ['unsupported', { state: 'unsupported', isWired: false }, MAC_ADDRESSES],
   ['unknown', { state: 'enabled', isWired: true }, []],
-  ['unknown', undefined, MAC_ADDRESSES],
 ])('wake support is %s for status=%j macAddresses=%j', (expected, status, macAddresses) => {
   expect(getWakeSupport(status, macAddresses)).toBe(expected);
 });

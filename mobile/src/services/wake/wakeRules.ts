@@ -11,11 +11,8 @@ export type WakeSupport =
   | 'unknown';
 
 /** Classifies the box's own Wake-on-LAN setup. */
-export function getWakeSupport(
-  status: WakeOnLanStatus | undefined,
-  macAddresses: string[],
-): WakeSupport {
-  if (!status || macAddresses.length === 0) return 'unknown';
+export function getWakeSupport(status: WakeOnLanStatus, macAddresses: string[]): WakeSupport {
+  if (macAddresses.length === 0) return 'unknown';
   if (status.state !== 'disabled') return status.state;
   return status.isWired ? 'disabled_wired' : 'disabled_wireless';
 }

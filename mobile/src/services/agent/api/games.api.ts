@@ -10,7 +10,7 @@ import type { AgentClient } from '../agentClient.types';
 import { parseJsonResponse } from '../agentRequest';
 
 const STATUS_NOT_MODIFIED = 304;
-// One-tap play learns from this request that a box has just fallen asleep.
+// Short, because one-tap play treats a timeout of this request as a box that is asleep.
 const STEAM_STATUS_TIMEOUT_MS = 3000;
 
 /** Returns `cachedLibrary` itself when the box's library has not changed. */
