@@ -4,9 +4,13 @@ import { unitStateSchema } from './services.schema';
 export const displaySessionSchema = z.enum(['game', 'desktop', 'unknown']).catch('unknown');
 export type DisplaySession = z.infer<typeof displaySessionSchema>;
 
-const diskUsageSchema = z.object({
+const diskSchema = z.object({
   mount: z.string(),
   role: z.enum(['home', 'sd-card', 'library']).catch('library'),
+});
+export type Disk = z.infer<typeof diskSchema>;
+
+const diskUsageSchema = diskSchema.extend({
   /** In units of 10^9 bytes. `totalGb` excludes the blocks reserved for root. */
   usedGb: z.number(),
   totalGb: z.number(),
@@ -34,6 +38,8 @@ export const telemetrySchema = z.object({
   memUsedMb: z.int().nullable(),
   memTotalMb: z.int().nullable(),
   disks: z.array(diskUsageSchema).nullable(),
+  /** The disks that are missing from `disks` because a read failed or timed out. */
+  unresponsiveDisks: z.array(diskSchema).default([]),
   uptimeS: z.int().nullable(),
   batteryPct: z.int().nullable(),
   isCharging: z.boolean().nullable(),

@@ -11,8 +11,6 @@ const SAMPLE_INTERVAL_S = 3;
 /** Returns the new one-minute load, as the Dashboard shows it. */
 function advanceToNextSample({ pc }: SimulatedHome): string {
   for (let second = 0; second < SAMPLE_INTERVAL_S; second++) pc.hardware.advanceReadings();
-  // Polls in quick succession would share their sensor readings.
-  pc.clockOffsetMs += 1000;
   return readFileSync(pc.machine.resolvePath('/proc/loadavg'), 'utf8').split(' ')[0];
 }
 
@@ -109,4 +107,12 @@ test('Dashboard with no sensors and eight disks', async ({
 
   await page.getByText('Disks').evaluate((heading) => heading.scrollIntoView());
   await saveScreenshot('dashboard-eight-disks');
+});
+
+test('an unreadable GPU and a hung disk', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.hardware.setGpuDriver('outdated-nvidia');
+  home.pc.hardware.setMountHung(true);
+  await openPairedApp();
+  await page.getByText('Not responding').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await saveScreenshot('dashboard-unknown-readings');
 });

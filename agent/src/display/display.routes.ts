@@ -16,13 +16,14 @@ export function createDisplayRoutes(context: AgentContext): Hono<RouteEnvironmen
   const routes = new Hono<RouteEnvironment>();
 
   routes.get('/display', async (c) => {
-    const [connectors, displayManager, gameModeSession, steam, [homeDisk]] = await Promise.all([
+    const [connectors, displayManager, gameModeSession, steam, { disks }] = await Promise.all([
       readGuardedConnectors(),
       readDisplayManagerUnit(host),
       readGameModeUnit(host),
       readSteamHealth(context),
       readDisks([]),
     ]);
+    const [homeDisk] = disks;
     return c.json({
       connectors,
       displayManager,

@@ -1,4 +1,5 @@
 import { symlinkSync } from 'node:fs';
+import fsPromises from 'node:fs/promises';
 import { resolveHostPath } from '../host/hostFiles';
 import { createTestHost } from '../testing/createTestHost';
 import { createDiskReader } from './disks';
@@ -24,7 +25,7 @@ function createFixture() {
       '/proc/self/mountinfo': MOUNT_INFO,
       '/var/home/deck/Steam/steamapps/file': '',
       '/var/library/steamapps/file': '',
-      '/var/mnt/games/steamapps/file': '',
+      '/var/mnt/games/SteamApps/file': '',
       '/mnt/unmounted/file': '',
       [`${HUNG_MOUNT}/steamapps/file`]: '',
       [`${SD_CARD}/steamapps/file`]: '',
@@ -35,14 +36,16 @@ function createFixture() {
   return { readDisks: createDiskReader(host), readFilesystemUsage };
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('reports the filesystem behind a symbolic link to home', async () => {
-  expect(await createFixture().readDisks([])).toEqual([
+  expect((await createFixture().readDisks([])).disks).toEqual([
     { mount: '/var/home', role: 'home', usedGb: 300, totalGb: 500 },
   ]);
 });
 
 test('distinguishes an SD card from another library disk', async () => {
-  expect(await createFixture().readDisks([SD_CARD, '/var/mnt/games'])).toMatchObject([
+  expect((await createFixture().readDisks([SD_CARD, '/var/mnt/games'])).disks).toMatchObject([
     { role: 'home' },
     { role: 'sd-card', mount: SD_CARD },
     { role: 'library', mount: '/var/mnt/games' },
@@ -54,13 +57,41 @@ test.each([
   ["on another subvolume of home's filesystem", '/var/library'],
   ['whose disk is unmounted', '/mnt/unmounted'],
 ])('adds no disk for a library %s', async (_, libraryDirectory) => {
-  expect(await createFixture().readDisks([libraryDirectory])).toMatchObject([{ role: 'home' }]);
+  expect(await createFixture().readDisks([libraryDirectory])).toMatchObject({
+    disks: [{ role: 'home' }],
+    unresponsiveDisks: [],
+  });
 });
 
-test('reports the other disks while a mount hangs', async () => {
-  const disks = await createFixture().readDisks([HUNG_MOUNT, SD_CARD]);
+test('reports a hung mount as unresponsive, beside the other disks', async () => {
+  expect(await createFixture().readDisks([HUNG_MOUNT, SD_CARD])).toMatchObject({
+    disks: [{ role: 'home' }, { role: 'sd-card' }],
+    unresponsiveDisks: [{ role: 'library', mount: HUNG_MOUNT }],
+  });
+});
 
-  expect(disks).toMatchObject([{ role: 'home' }, { role: 'sd-card' }]);
+describe("when a library's directory gives an I/O error", () => {
+  function failDirectoryReads() {
+    jest.spyOn(fsPromises, 'readdir').mockRejectedValue({ code: 'EIO' });
+  }
+
+  test('keeps the role that its disk had', async () => {
+    const { readDisks } = createFixture();
+    await readDisks([SD_CARD]);
+    failDirectoryReads();
+
+    const { unresponsiveDisks } = await readDisks([SD_CARD]);
+
+    expect(unresponsiveDisks).toEqual([{ role: 'sd-card', mount: SD_CARD }]);
+  });
+
+  test('reports the directory if its mount was never resolved', async () => {
+    failDirectoryReads();
+
+    const { unresponsiveDisks } = await createFixture().readDisks(['/var/library']);
+
+    expect(unresponsiveDisks).toEqual([{ role: 'library', mount: '/var/library' }]);
+  });
 });
 
 test('leaves only one call blocked on a hung mount', async () => {

@@ -13,6 +13,7 @@ type HardwareReading = Pick<
   | 'gpuTempC'
   | 'gpuBusyPct'
   | 'disks'
+  | 'unresponsiveDisks'
   | 'batteryPct'
   | 'isCharging'
   | 'powerProfile'
@@ -30,20 +31,28 @@ export function createHardwareReader(context: AgentContext): () => Promise<Hardw
     listLibraryDirectories: createGuardedReader(() => steamLibrary.listLibraryDirectories()),
   };
   const readDisks = createDiskReader(host);
+  let libraryDirectories: string[] = [];
+
+  async function readLibraryDisks() {
+    // The list is a file in home, so the previous one applies while that filesystem hangs.
+    libraryDirectories = (await guarded.listLibraryDirectories()) ?? libraryDirectories;
+    return readDisks(libraryDirectories);
+  }
 
   return async () => {
-    const [cpuTempC, gpu, battery, powerProfile, disks] = await Promise.all([
+    const [cpuTempC, gpu, battery, powerProfile, { disks, unresponsiveDisks }] = await Promise.all([
       guarded.readCpuTemperatureC(),
       guarded.readGpu(),
       guarded.readBattery(),
       guarded.readPowerProfile(),
-      guarded.listLibraryDirectories().then((directories) => readDisks(directories ?? [])),
+      readLibraryDisks(),
     ]);
     return {
       cpuTempC,
       gpuTempC: gpu?.value?.temperatureC ?? null,
       gpuBusyPct: gpu?.value?.busyPct ?? null,
       disks: disks.length > 0 ? disks : null,
+      unresponsiveDisks,
       batteryPct: battery?.value?.chargePct ?? null,
       isCharging: battery?.value?.isCharging ?? null,
       powerProfile: powerProfile?.value ?? null,

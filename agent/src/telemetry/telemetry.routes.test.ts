@@ -29,6 +29,7 @@ test('gives null for every source that is missing', async () => {
     memUsedMb: null,
     memTotalMb: null,
     disks: null,
+    unresponsiveDisks: [],
     uptimeS: null,
     batteryPct: null,
     isCharging: null,

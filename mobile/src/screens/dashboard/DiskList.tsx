@@ -1,4 +1,4 @@
-import type { DiskUsage } from '@armrest/shared';
+import type { Disk, DiskUsage } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -24,6 +24,11 @@ export function DiskList({ boxId, isStale }: Props) {
   const { t } = useTranslation();
   // Undefined before the first poll, and null when the box could not read its disks.
   const disks = useFocusedLiveState(boxId, (state) => getLastTelemetry(state)?.disks);
+  const unresponsiveDisks = useFocusedLiveState(
+    boxId,
+    (state) => getLastTelemetry(state)?.unresponsiveDisks,
+  );
+  const rows = [...(disks ?? []), ...(unresponsiveDisks ?? [])].sort(compareDisks);
 
   if (disks === undefined && isStale) return null;
   return (
@@ -33,23 +38,31 @@ export function DiskList({ boxId, isStale }: Props) {
         <SkeletonList rowCount={2} />
       ) : (
         <ListGroup>
-          {disks?.map((disk) => (
+          {rows.map((disk) => (
             <DiskRow key={disk.mount} disk={disk} isStale={isStale} />
           ))}
-          {!disks?.length && <ListRow title={t('dashboard.noReading')} isDisabled />}
+          {rows.length === 0 && <ListRow title={t('dashboard.noReading')} isDisabled />}
         </ListGroup>
       )}
     </>
   );
 }
 
-function DiskRow({ disk, isStale }: { disk: DiskUsage; isStale: boolean }) {
+/** Home comes first. Sorting keeps a row in its position when its disk stops responding. */
+function compareDisks(first: Disk, second: Disk): number {
+  const homeOrder = Number(second.role === 'home') - Number(first.role === 'home');
+  return homeOrder || first.mount.localeCompare(second.mount);
+}
+
+function DiskRow({ disk, isStale }: { disk: Disk | DiskUsage; isStale: boolean }) {
   const { t } = useTranslation();
-  const { mount, role, usedGb, totalGb } = disk;
+  const { mount, role } = disk;
   const directoryName = mount.slice(mount.lastIndexOf('/') + 1) || mount;
   const name = role === 'library' ? directoryName : t(`dashboard.disks.${role}`);
-  const fraction = totalGb > 0 ? usedGb / totalGb : 0;
-  const liveColor = fraction >= NEARLY_FULL_FRACTION ? colors.caution : colors.brand;
+  const usage = 'totalGb' in disk ? disk : null;
+  const fraction = usage?.totalGb ? usage.usedGb / usage.totalGb : 0;
+  const liveColor = !usage || fraction >= NEARLY_FULL_FRACTION ? colors.caution : colors.brand;
+  const color = isStale ? colors.textSecondary : liveColor;
 
   return (
     <View accessible style={styles.row}>
@@ -58,18 +71,20 @@ function DiskRow({ disk, isStale }: { disk: DiskUsage; isStale: boolean }) {
         <AppText variant="row" numberOfLines={1} style={styles.name}>
           {name}
         </AppText>
-        <AppText variant="secondary">
-          {t('dashboard.disks.free', {
-            free: formatGigabytes(totalGb - usedGb),
-            total: formatGigabytes(totalGb),
-          })}
-        </AppText>
+        {usage ? (
+          <AppText variant="secondary">
+            {t('dashboard.disks.free', {
+              free: formatGigabytes(usage.totalGb - usage.usedGb),
+              total: formatGigabytes(usage.totalGb),
+            })}
+          </AppText>
+        ) : (
+          <AppText variant="secondary" color={color}>
+            {t('dashboard.disks.unresponsive')}
+          </AppText>
+        )}
       </View>
-      <UsageMeter
-        fraction={fraction}
-        label={name}
-        color={isStale ? colors.textSecondary : liveColor}
-      />
+      {usage && <UsageMeter fraction={fraction} label={name} color={color} />}
     </View>
   );
 }
