@@ -19,7 +19,7 @@ export const SESSION_COMMANDS = {
     timeoutMs: 5000,
   },
   openUrlOnDesktop: {
-    purpose: "Open the pairing page in the desktop's browser",
+    purpose: "Open the pairing page or a phone's web link in the desktop's browser",
     argv: ['xdg-open', '{url}'],
     timeoutMs: 5000,
   },

@@ -2,9 +2,8 @@ import type { ShowPinResponse } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { logError } from '../host/logEvent';
 import { readDisplaySession } from '../session/displaySession';
-import { launchInDisplaySession } from '../session/launchInDisplaySession';
+import { openWebPage } from '../steam/openWebPage';
 import { listRunningGames } from '../steam/runningGames';
-import { runSteam } from '../steam/steamClient';
 import { servePinPage } from './pinPageServer';
 import type { PinSession } from './pinSession';
 
@@ -42,26 +41,19 @@ export class PinScreen {
       };
     }
 
-    const isShown = this.openPage(session, displaySession);
+    const isShown = this.openPage(session);
     this.lastLaunch = { session, startedAtMs: nowMs, isShown };
     if (await isShown) return { isShownOnScreen: true };
     return { isShownOnScreen: false, notShownReason: 'launch_failed' };
   }
 
-  private async openPage(
-    session: PinSession,
-    displaySession: 'game' | 'desktop',
-  ): Promise<boolean> {
+  private async openPage(session: PinSession): Promise<boolean> {
     try {
       const url = this.pageUrls.get(session) ?? (await servePinPage(this.context.host, session));
       this.pageUrls.set(session, url);
       // Whoever knows the path can read the PIN.
       const secret = new URL(url).pathname;
-      if (displaySession === 'game') {
-        await runSteam(this.context, `steam://openurl/${url}`, { secret });
-      } else {
-        await launchInDisplaySession(this.context, 'openUrlOnDesktop', { values: { url }, secret });
-      }
+      await openWebPage(this.context, url, { secret });
       return true;
     } catch (error) {
       logError(this.context.host, 'PIN page did not open', { cause: String(error) });
