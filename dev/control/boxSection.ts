@@ -46,6 +46,10 @@ function buildControls(box: SimulatedBox): Control[] {
     { label: 'Recover game disk', runControl: () => hardware.setMountHung(false) },
     { label: 'Fill home disk', runControl: () => hardware.setHomeNearlyFull(true) },
     { label: 'Free home disk', runControl: () => hardware.setHomeNearlyFull(false) },
+    ...(['us', 'fr', 'de'] as const).map((layoutName) => ({
+      label: `Keyboard layout: ${layoutName}`,
+      runControl: () => input.setKeyboardLayout(layoutName),
+    })),
     { label: 'Start media player', runControl: () => audio.startMediaPlayer() },
     { label: 'Stop media player', runControl: () => audio.stopMediaPlayer() },
     {
@@ -71,6 +75,7 @@ export function buildBoxSection(box: SimulatedBox): ControlSection {
       'CEC volume': JSON.stringify(box.audio.cecDeviceVolume),
       Pad: JSON.stringify(box.input.getPadState()),
       Mouse: JSON.stringify(box.input.getMouseState()),
+      Shortcuts: JSON.stringify(box.input.getShortcuts()),
       'Typed text': JSON.stringify(box.input.getTypedText()),
     },
     controls: buildControls(box),
