@@ -4,6 +4,8 @@ import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { installAppStateMock } from './app/appLifecycle';
 import type * as MeasuredViewModule from './app/MeasuredView';
+// Registers its `afterEach` for the whole suite, before a `describe` block can import it.
+import './cleanup';
 
 jest.mock('react-native/Libraries/Components/View/View', () => ({
   __esModule: true,
