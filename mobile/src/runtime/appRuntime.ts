@@ -1,7 +1,6 @@
 import type { PlatformServices } from '../platform/platform.types';
 import { createCoverStore } from '../store/coverStore';
 import { createEntitlementStore } from '../store/entitlementStore';
-import { createKeyboardDraftStore } from '../store/keyboardDraftStore';
 import { createPinAttemptsStore } from '../store/pinAttemptsStore';
 import { createPlayStore } from '../store/playStore';
 import { createWakeStore } from '../store/wakeStore';
@@ -24,7 +23,6 @@ export async function createAppRuntime(platform: PlatformServices) {
     ...runtime,
     coverStore: createCoverStore(runtime),
     entitlementStore: await createEntitlementStore(platform, firstPairedAt),
-    keyboardDraftStore: createKeyboardDraftStore(),
     pinAttemptsStore: createPinAttemptsStore(),
     playStore,
     wakeStore,
