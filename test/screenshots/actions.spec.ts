@@ -38,10 +38,26 @@ test('running an action', async ({ page, home, openPairedApp, saveScreenshot }) 
   await expect(page.getByText('Display session restarted')).toBeVisible();
   await saveScreenshot('actions-result');
 
+  // The agent rate-limits a switch within 90 s of the restart.
+  home.pc.clockOffsetMs = 90_000;
   await openConfirmation(page, 'Switch to Desktop');
   await pressButton(page, 'Go to Desktop');
   await expect(page.getByText(/^[1-9]\d* s$/)).toBeVisible();
   await saveScreenshot('actions-progress');
+});
+
+test('a failed action', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.systemd.logind.inhibitor = { name: 'Backup', reason: 'Copying saves' };
+  await openPairedApp();
+  await openTab(page, 'Actions');
+  await openConfirmation(page, 'Sleep');
+  await pressButton(page, 'Put to sleep');
+  await expect(page.getByText('is still on')).toBeVisible();
+  await saveScreenshot('actions-failure');
+
+  await pressButton(page, 'Show log');
+  await expect(page.getByText('active block inhibitor')).toBeVisible();
+  await saveScreenshot('actions-failure-log');
 });
 
 test('disabled actions', async ({ page, home, phone, openApp, saveScreenshot }) => {

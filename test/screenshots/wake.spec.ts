@@ -39,7 +39,7 @@ test('black-screen faults of the box', async ({ page, home, saveScreenshot }) =>
   await saveScreenshot('black-screen-starting');
 
   home.conditions.setState({ isOffline: true });
-  await expect(page.getByText('Not checked: no home network')).toHaveCount(6);
+  await expect(page.getByText('Not checked: no home network')).toHaveCount(7);
   await saveScreenshot('black-screen-offline');
 });
 

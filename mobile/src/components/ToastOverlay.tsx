@@ -6,6 +6,7 @@ import { useTabBarClearance } from '../hooks/useTabBarLayout';
 import { colors, radii, shadows, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { TextButton } from './TextButton';
 
 // An error names a cause and a next step, which takes longer to read.
 const TOAST_KINDS = {
@@ -14,6 +15,7 @@ const TOAST_KINDS = {
   info: { icon: 'info', color: colors.brand, durationMs: 2400 },
   error: { icon: 'alert-triangle', color: colors.caution, durationMs: 5000 },
 } as const;
+const ACTION_TOAST_DURATION_MS = 10_000;
 
 export function ToastOverlay() {
   const toast = useToastStore((state) => state.toast);
@@ -23,9 +25,15 @@ export function ToastOverlay() {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, TOAST_KINDS[toast.kind].durationMs);
+    const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_KINDS[toast.kind].durationMs;
+    const timer = setTimeout(hideToast, durationMs);
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
+
+  function runToastAction(): void {
+    hideToast();
+    toast?.action?.onPress();
+  }
 
   // The view stays mounted, because it learns of the keyboard only when that opens.
   return (
@@ -35,7 +43,7 @@ export function ToastOverlay() {
           key={toast.message}
           role="status"
           entering={FadeInDown}
-          style={[styles.toast, { marginBottom }]}
+          style={[styles.toast, { marginBottom, pointerEvents: toast.action ? 'auto' : 'none' }]}
         >
           <Icon
             name={TOAST_KINDS[toast.kind].icon}
@@ -45,6 +53,7 @@ export function ToastOverlay() {
           <AppText variant="label" style={styles.message}>
             {toast.message}
           </AppText>
+          {toast.action && <TextButton label={toast.action.label} onPress={runToastAction} />}
         </Animated.View>
       )}
     </KeyboardAvoidingView>
@@ -58,7 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.gutter,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     maxWidth: sizes.formMaxWidth,

@@ -1,6 +1,9 @@
 import type { ActionId, ActionOutcome } from '@armrest/shared';
+import { runPowerAction } from '../services/actions/powerAction';
 import { runAction } from '../services/agent/api/actions.api';
 import { applyAction } from '../services/polling/liveState';
+import { isShutdownAction } from '../services/polling/shutdown';
+import { canPhoneConnect } from '../store/phoneStore';
 import type { RecentAction } from '../types/action.types';
 import { getPairedBox } from './boxLookup';
 import type { CoreRuntime } from './coreRuntime';
@@ -22,11 +25,27 @@ export async function runBoxAction(
 
   recordStatus('pending');
   try {
-    const outcome = await runAction(getPairedBox(runtime, boxId).client, actionId);
+    const outcome = await sendAction(runtime, boxId, actionId);
     recordStatus('success');
     return outcome;
   } catch (error) {
     recordStatus('error', error);
     throw error;
   }
+}
+
+/** The agent confirms an action's effect, except for a shutdown, which only the phone can observe. */
+async function sendAction(
+  runtime: CoreRuntime,
+  boxId: string,
+  actionId: ActionId,
+): Promise<ActionOutcome> {
+  const { client } = getPairedBox(runtime, boxId);
+  if (!isShutdownAction(actionId)) return runAction(client, actionId);
+
+  const abortController = new AbortController();
+  const unsubscribe = runtime.phoneStore.subscribe((phoneState) => {
+    if (!canPhoneConnect(phoneState)) abortController.abort();
+  });
+  return runPowerAction(client, actionId, abortController.signal).finally(unsubscribe);
 }

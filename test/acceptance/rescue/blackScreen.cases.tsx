@@ -1,8 +1,10 @@
+import { startSteamCrashLoop } from '@armrest/dev/simulatedBox/systemd/steamCrashLoop';
 import {
   DISPLAY_MANAGER_UNIT,
   GAME_MODE_UNIT,
 } from '@armrest/dev/simulatedBox/systemd/unitCatalog';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { stubAgentResponse } from '../../support/agent/agentRequests';
 import { renderAppWithTv } from '../../support/app/renderAppWithTv';
 import { pressButton, pressButtons } from '../../support/app/userActions';
 
@@ -54,6 +56,8 @@ test.each([
     ({ pc }) => pc.systemd.setUnitState(GAME_MODE_UNIT, 'crash-looping'),
     RESTART_BUTTONS,
   ],
+  ['Steam keeps crashing', ({ pc }) => startSteamCrashLoop(pc), RESTART_BUTTONS],
+  ["Steam isn't running", ({ pc }) => pc.steam.stopSteam(), RESTART_BUTTONS],
   ['Nothing is running on screen', ({ pc }) => pc.systemd.setSession('unknown'), RESTART_BUTTONS],
 ])('finds "%s", and every check passes after its fix', async (cause, injectFault, fixButtons) => {
   await openCheck(injectFault);
@@ -135,4 +139,57 @@ test.each([
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   expect(screen.queryByText(ALL_PASSED)).not.toBeOnTheScreen();
+});
+
+test('offers the restart again for a new fault 100 s after a restart that worked', async () => {
+  const { home } = await openCheck(({ pc }) => pc.hardware.setConnectorDisabled(true));
+  await pressButtons(...RESTART_BUTTONS);
+  await screen.findByText(ALL_PASSED);
+
+  home.conditions.setState({ clockOffsetMs: 100_000 });
+  home.pc.hardware.setConnectorDisabled(true);
+  await pressButton('Check again');
+
+  await screen.findByText("The box isn't sending a picture");
+  expect(await screen.findByRole('button', { name: 'Restart display session' })).toBeOnTheScreen();
+});
+
+test('offers the restart after the input switch of a TV that reports no input', async () => {
+  await openCheck(undefined, { tvName: 'googleTv' });
+
+  await pressButton(/^Switch to HDMI/);
+
+  expect(await screen.findByRole('button', { name: 'Restart display session' })).toBeOnTheScreen();
+});
+
+describe('with an agent that lacks the Steam check', () => {
+  function stubOlderAgent() {
+    return stubAgentResponse('/v1/info', {
+      hostname: 'bazzite',
+      serviceName: 'bazzite',
+      agentVersion: '1.1.0',
+      capabilities: ['actions', 'display', 'telemetry'],
+      macAddresses: [],
+    });
+  }
+
+  test('shows the steps of the update', async () => {
+    stubOlderAgent();
+    await openCheck();
+
+    await pressButton('Show the steps');
+
+    expect(await screen.findByText(/runs agent 1\.1\.0/)).toBeOnTheScreen();
+    expect(screen.getByText(/armrest-agent setup$/)).toBeOnTheScreen();
+  });
+
+  test('removes the notice after an upgrade during which no poll failed', async () => {
+    const removeStub = stubOlderAgent();
+    await openCheck();
+    await screen.findByText('Update the agent');
+
+    removeStub();
+
+    await waitFor(() => expect(screen.queryByText('Update the agent')).not.toBeOnTheScreen());
+  });
 });

@@ -93,3 +93,28 @@ test('withdraws the offer when the TV shows another input', async () => {
 
   await waitFor(() => expect(screen.queryByRole('switch', TV_OFFER)).not.toBeOnTheScreen());
 });
+
+test('reports "still on" and leaves the TV on when an accepted sleep fails', async () => {
+  const { home } = await renderAppWithTv('Actions');
+  home.pc.systemd.logind.powerFault = 'command_fails';
+  await pressButton('Sleep');
+  await screen.findByRole('switch', TV_OFFER);
+
+  await pressButton('Put to sleep');
+
+  await screen.findByText("Living room is still on. It didn't go to sleep.");
+  await waitUntil(() => home.webOsTv.openSocketCount === 0);
+  expect(home.webOsTv.getState().power).toBe('on');
+});
+
+test("names an inhibitor, and links to the cause in the agent's log", async () => {
+  const { home } = await renderPairedApp({ initialTab: 'Actions' });
+  home.pc.systemd.logind.inhibitor = { name: 'Backup', reason: 'Copying saves' };
+  await pressButton('Sleep');
+  await pressButton('Put to sleep');
+  await screen.findByText('Living room is still on. Backup is keeping it on: Copying saves');
+
+  await pressButton('Show log');
+
+  expect(await screen.findByText(/active block inhibitor/)).toBeOnTheScreen();
+});

@@ -3,16 +3,27 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useToast } from '../../hooks/useToast';
 import { runBoxAction } from '../../runtime/runBoxAction';
-import { describeError } from '../../services/agent/describeError';
+import { describeActionError } from '../../services/actions/describeActionError';
+import { hasErrorCode } from '../../services/agent/agentError';
+
+const AGENT_ERROR_LOG = { unit: 'user/armrest-agent.service', showsErrorsOnly: true };
 
 /** Sends the action once. The result toast and `onSettled` also follow after the caller unmounts. */
 export function useRunAction(actionId: ActionId, onSettled?: () => void) {
   const { t } = useTranslation();
   const { id: boxId, name } = useActiveBox();
   const runtime = useAppRuntime();
+  const navigation = useRootNavigation();
   const { showToast } = useToast();
+
+  function openAgentLog(): void {
+    // The user can have switched to another box while the action was pending.
+    runtime.boxesStore.getState().activateBox(boxId);
+    navigation.popTo('BoxTabs', { screen: 'Logs', params: AGENT_ERROR_LOG });
+  }
 
   return useMutation({
     mutationFn: () => runBoxAction(runtime, boxId, actionId),
@@ -25,8 +36,10 @@ export function useRunAction(actionId: ActionId, onSettled?: () => void) {
       if (outcome === 'completed') void runtime.pollBox(boxId);
     },
     onError(error) {
-      const title = t(`actions.${actionId}.title`);
-      showToast('error', t('actions.failure', { title, cause: describeError(error) }));
+      const logAction = hasErrorCode(error, 'command_failed')
+        ? { label: t('actions.showLog'), onPress: openAgentLog }
+        : undefined;
+      showToast('error', describeActionError(error, actionId, name), logAction);
     },
     onSettled: () => onSettled?.(),
   });

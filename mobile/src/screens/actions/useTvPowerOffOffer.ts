@@ -6,7 +6,7 @@ import { describeTvError } from '../../services/tv/describeTvError';
 import { useToast } from '../../hooks/useToast';
 import { useLinkedTv, useTvClient, useTvsStore, useTvState } from '../../hooks/useTvs';
 
-/** Null unless `actionId` leaves the active box dark while its TV is known to show it. */
+/** Null unless `actionId` suspends or powers off the active box while its TV is on that input. */
 export function useTvPowerOffOffer(actionId: ActionId) {
   const { t } = useTranslation();
   const { showToast } = useToast();
@@ -21,10 +21,12 @@ export function useTvPowerOffOffer(actionId: ActionId) {
   /** Leaves the TV on when the offer is declined or the action fails. Never rejects. */
   const turnOffTvAfter = async (hasActionSucceeded: Promise<boolean>) => {
     if (!isAccepted) return;
-    // The sheet's own lease ends when it closes, which is before the box answers.
+    // The sheet's own lease ends when it closes, which is before the action has finished.
     const releaseClient = retainClient(client);
     try {
-      if (await hasActionSucceeded) await client.setPower(false);
+      if (!(await hasActionSucceeded)) return;
+      // The user can have selected another input while the box was shutting down.
+      if (checkLinkedInput(tv, client.getState()) === 'showing') await client.setPower(false);
     } catch (error) {
       showToast('error', t('wake.tvOff.failed', { cause: describeTvError(error, tv.kind) }));
     } finally {

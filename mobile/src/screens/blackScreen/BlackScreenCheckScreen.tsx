@@ -2,13 +2,14 @@ import type { BoxAction } from '@armrest/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
+import { UpdateAgentNotice } from '../../components/box/UpdateAgentNotice';
 import type { ButtonVariant } from '../../components/Button';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useBlackScreenCheck } from './useBlackScreenCheck';
+import { useHasCapability } from '../../hooks/useHasCapability';
 import type { CheckId, Fix } from '../../services/blackScreen/blackScreen.types';
 import { chooseFallbackFix, chooseFix } from '../../services/blackScreen/fixes';
 import { RunActionSheet } from '../actions/RunActionSheet';
@@ -16,15 +17,18 @@ import { CauseCard } from './CauseCard';
 import { CheckRow } from './CheckRow';
 import { FixButton } from './FixButton';
 import { SummaryCard } from './SummaryCard';
+import { useBlackScreenCheck } from './useBlackScreenCheck';
 
-const CHECK_IDS: CheckId[] = ['box', 'tvPower', 'tvInput', 'connector', 'session', 'disk'];
+const CHECK_IDS: CheckId[] = ['box', 'tvPower', 'tvInput', 'connector', 'session', 'steam', 'disk'];
 
 export function BlackScreenCheckScreen() {
   const { t } = useTranslation();
   const { results, verdict, fixOptions, checkAgain } = useBlackScreenCheck();
   const [selectedAction, setSelectedAction] = useState<BoxAction | null>(null);
-  // With several failures, the user can open another one than the most likely.
+  // With several failures, the user can select one other than the most likely.
   const [selectedCheckId, setSelectedCheckId] = useState<CheckId | null>(null);
+  const [hasSelectedInput, setHasSelectedInput] = useState(false);
+  const canCheckSteam = useHasCapability('steam-health');
 
   const selectedResult = selectedCheckId && results[selectedCheckId];
   const shownVerdict =
@@ -38,7 +42,16 @@ export function BlackScreenCheckScreen() {
   }
 
   function renderFixButton(fix: Fix | null, variant: ButtonVariant) {
-    return fix && <FixButton fix={fix} variant={variant} onSelectAction={setSelectedAction} />;
+    return (
+      fix && (
+        <FixButton
+          fix={fix}
+          variant={variant}
+          onSelectAction={setSelectedAction}
+          onInputSelected={() => setHasSelectedInput(true)}
+        />
+      )
+    );
   }
 
   function renderVerdict() {
@@ -47,7 +60,7 @@ export function BlackScreenCheckScreen() {
       return <CauseCard failure={shownVerdict} fixButton={renderFixButton(fix, 'primary')} />;
     }
     if (!isBoxStatusKnown) return null;
-    const fix = chooseFallbackFix(results, fixOptions);
+    const fix = chooseFallbackFix(results, fixOptions, hasSelectedInput);
     return <SummaryCard verdict={shownVerdict} fixButton={renderFixButton(fix, 'secondary')} />;
   }
 
@@ -57,6 +70,9 @@ export function BlackScreenCheckScreen() {
       <ScreenScrollView>
         {!isBoxStatusKnown && <BoxStatusBanner />}
         {renderVerdict()}
+        {!canCheckSteam && results.box.status === 'passed' && (
+          <UpdateAgentNotice message={t('blackScreen.needsNewerAgent')} />
+        )}
         <SectionHeader
           title={t('blackScreen.listTitle')}
           action={{ label: t('blackScreen.checkAgain'), onPress: checkAgain }}

@@ -12,6 +12,7 @@ const CHECK_ICONS: Record<CheckId, IconName> = {
   tvInput: 'log-in',
   connector: 'link',
   session: 'monitor',
+  steam: 'gamepad',
   disk: 'hard-drive',
 };
 const TV_SETUP_REASONS = ['no_tv', 'tv_unpaired', 'no_linked_input'];

@@ -19,9 +19,11 @@ interface Props {
   variant: ButtonVariant;
   /** Opens the action's confirmation. */
   onSelectAction: (action: BoxAction) => void;
+  /** Called when a switch of the TV's input has been sent or has failed. */
+  onInputSelected: () => void;
 }
 
-export function FixButton({ fix, variant, onSelectAction }: Props) {
+export function FixButton({ fix, variant, onSelectAction, onInputSelected }: Props) {
   const tv = useLinkedTv();
   const client = useTvClient(tv?.id);
 
@@ -32,10 +34,18 @@ export function FixButton({ fix, variant, onSelectAction }: Props) {
   if (!tv || !client) return null;
   if (fix.kind === 'turn_on_tv') return <TurnOnTvButton tv={tv} client={client} />;
   if (tv.linkedInputId === null) return null;
-  return <InputButton tv={tv} client={client} inputId={tv.linkedInputId} variant={variant} />;
+  return (
+    <InputButton
+      tv={tv}
+      client={client}
+      inputId={tv.linkedInputId}
+      variant={variant}
+      onSettled={onInputSelected}
+    />
+  );
 }
 
-interface ActionButtonProps extends Omit<Props, 'fix'> {
+interface ActionButtonProps extends Pick<Props, 'variant' | 'onSelectAction'> {
   action: BoxAction;
 }
 
@@ -87,9 +97,10 @@ function TurnOnTvButton({ tv, client }: TvButtonProps) {
 interface InputButtonProps extends TvButtonProps {
   inputId: string;
   variant: ButtonVariant;
+  onSettled: () => void;
 }
 
-function InputButton({ tv, client, inputId, variant }: InputButtonProps) {
+function InputButton({ tv, client, inputId, variant, onSettled }: InputButtonProps) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const input = useTvState(client, ({ inputs }) => getInputLabel(inputs, inputId));
@@ -99,6 +110,7 @@ function InputButton({ tv, client, inputId, variant }: InputButtonProps) {
       if (result === 'sent') showToast('info', t('blackScreen.inputSent'));
     },
     onError: useTvErrorToast(tv.kind),
+    onSettled,
   });
   const label = t('blackScreen.selectInput', { input });
   return <Button label={label} variant={variant} isLoading={isPending} onPress={() => mutate()} />;

@@ -4,7 +4,7 @@ import { fetchDisplayStatus } from '../../services/agent/api/display.api';
 import type { BoxReading } from '../../services/blackScreen/blackScreen.types';
 import { evaluateChecks } from '../../services/blackScreen/checks';
 import type { FixOptions } from '../../services/blackScreen/fixes';
-import { getVerdict, isBoxRecovering } from '../../services/blackScreen/verdict';
+import { getVerdict, hasDisplayFault, isBoxRecovering } from '../../services/blackScreen/verdict';
 import { findPairingError, hasAgentResponded } from '../../services/polling/liveState';
 import { useActions } from '../../hooks/useActions';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
@@ -15,6 +15,7 @@ import { useLiveState } from '../../hooks/useLiveState';
 import { useCanConnect } from '../../hooks/usePhoneMonitor';
 import { usePhoneStore } from '../../hooks/useStores';
 import { useLinkedTv, useTvClient, useTvState } from '../../hooks/useTvs';
+import { useFixEvaluation } from './useFixEvaluation';
 
 const REFETCH_INTERVAL_MS = 3000;
 // An older action no longer counts as a fix that has been tried.
@@ -63,7 +64,7 @@ export function useBlackScreenCheck() {
   const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
   const isUnreachable = box.status === 'unreachable';
   const isAccessDenied = useIsLocalNetworkDenied({ isEnabled: isUnreachable }) && isUnreachable;
-  const { data: actions = [] } = useActions();
+  const { lastData: actions = [] } = useActions();
   const session = useLiveState(boxId, (state) => state.telemetry?.session);
   const currentTimeMs = useCurrentTimeMs(REFETCH_INTERVAL_MS);
   const recentActions = useLiveState(boxId, (state) => state.recentActions).filter(
@@ -72,7 +73,9 @@ export function useBlackScreenCheck() {
 
   const hasNetworkAccess = isOnLocalNetwork && !isAccessDenied;
   const results = evaluateChecks({ hasNetworkAccess, box, tv, tvState });
-  const fixOptions: FixOptions = { actions, recentActions, session };
+  const fixOptions: FixOptions = { actions, recentActions, session, currentTimeMs };
+  const isRecovering = isBoxRecovering(box, recentActions, currentTimeMs);
+  useFixEvaluation(boxId, hasDisplayFault(results) && !isRecovering, currentTimeMs);
 
   function checkAgain(): void {
     resetReading();
@@ -81,7 +84,7 @@ export function useBlackScreenCheck() {
 
   return {
     results,
-    verdict: getVerdict(results, isBoxRecovering(box, recentActions, currentTimeMs)),
+    verdict: getVerdict(results, isRecovering),
     fixOptions,
     checkAgain,
   };

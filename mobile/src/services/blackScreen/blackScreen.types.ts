@@ -1,7 +1,7 @@
 import type { BoxAction, DisplayStatus } from '@armrest/shared';
 import type { Tv, TvState } from '../tv/tv.types';
 
-export type CheckId = 'box' | 'tvPower' | 'tvInput' | 'connector' | 'session' | 'disk';
+export type CheckId = 'box' | 'tvPower' | 'tvInput' | 'connector' | 'session' | 'steam' | 'disk';
 
 export type CauseId =
   | 'box_unreachable'
@@ -15,6 +15,8 @@ export type CauseId =
   | 'game_mode_crash_loop'
   | 'game_mode_failed'
   | 'no_session'
+  | 'steam_crash_loop'
+  | 'steam_stopped'
   | 'disk_full';
 
 type UnknownReason =
@@ -28,7 +30,10 @@ type UnknownReason =
   | 'not_reported'
   | 'no_linked_input'
   | 'mixed_connectors'
-  | 'unrecognized_session';
+  | 'unrecognized_session'
+  | 'no_game_mode'
+  | 'steam_starting'
+  | 'agent_outdated';
 
 /** The placeholders of a result's text. `context` selects a variant of that text. */
 type TextValues = Record<string, string | number | undefined>;

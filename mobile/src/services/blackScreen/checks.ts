@@ -2,7 +2,7 @@ import type { DisplayStatus } from '@armrest/shared';
 import { checkLinkedInput } from '../tv/linkedInput';
 import { canControlTv, getInputLabel } from '../tv/tvStatus';
 import type { CheckResult, CheckResults, Readings } from './blackScreen.types';
-import { checkConnectors, checkDisk, checkSession, UNREADABLE } from './displayChecks';
+import { checkConnectors, checkDisk, checkSession, checkSteam, UNREADABLE } from './displayChecks';
 
 const RUNNING: CheckResult = { status: 'running' };
 const OFFLINE: CheckResult = { status: 'unknown', reason: 'offline' };
@@ -14,6 +14,7 @@ export function evaluateChecks(readings: Readings): CheckResults {
     tvInput: checkTvInput(readings),
     connector: checkDisplay(readings, checkConnectors),
     session: checkDisplay(readings, checkSession),
+    steam: checkDisplay(readings, checkSteam),
     disk: checkDisplay(readings, checkDisk),
   };
 }
@@ -43,7 +44,7 @@ function checkDisplay(
   return box.status === 'online' && box.display ? checkStatus(box.display) : UNREADABLE;
 }
 
-/** The result of both TV checks while the TV cannot be asked, else null. */
+/** The result of both TV checks while the TV cannot be queried, else null. */
 function checkTvAccess({ hasNetworkAccess, tv, tvState }: Readings): CheckResult | null {
   const { connection } = tvState;
   if (!tv) return { status: 'unknown', reason: 'no_tv' };

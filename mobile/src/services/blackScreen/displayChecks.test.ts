@@ -1,5 +1,5 @@
 import '../../locales/i18n';
-import { checkConnectors, checkDisk, checkSession } from './displayChecks';
+import { checkConnectors, checkDisk, checkSession, checkSteam } from './displayChecks';
 
 const ENABLED = { name: 'HDMI-A-1', isConnected: true, isEnabled: true };
 const DISABLED = { ...ENABLED, isEnabled: false };
@@ -47,4 +47,17 @@ test.each([
   [null, 'unreadable'],
 ])('with homeFreeGb=%s the disk check gives %s', (homeFreeGb, expected) => {
   expect(summarizeResult(checkDisk({ homeFreeGb }))).toBe(expected);
+});
+
+test.each([
+  ['game', { state: 'running' }, 'passed'],
+  ['game', { state: 'starting' }, 'steam_starting'],
+  ['game', { state: 'stopped' }, 'steam_stopped'],
+  ['game', { state: 'crash_looping' }, 'steam_crash_loop'],
+  ['game', null, 'agent_outdated'],
+  ['unknown', { state: 'crash_looping' }, 'steam_crash_loop'],
+  ['unknown', { state: 'stopped' }, 'no_game_mode'],
+  ['desktop', { state: 'stopped' }, 'passed'],
+])('with session=%s and steam=%j the Steam check gives %s', (session, steam, expected) => {
+  expect(summarizeResult(checkSteam({ session, steam, gameModeSession: RUNNING }))).toBe(expected);
 });

@@ -61,6 +61,28 @@ function explainMissingSession({ displayManager, gameModeSession }: DisplayStatu
   );
 }
 
+export function checkSteam({ steam, session, gameModeSession }: DisplayStatus): CheckResult {
+  const hasNoGameMode = session === 'unknown' && gameModeSession?.isInstalled === false;
+  if (session === 'desktop' || hasNoGameMode)
+    return { status: 'passed', values: { context: 'desktop' } };
+  if (steam === null) return { status: 'unknown', reason: 'agent_outdated' };
+
+  const unit = steam.unit ?? gameModeSession?.unit;
+  // On Bazzite no session runs between two crashes of Steam.
+  if (steam.state === 'crash_looping') return { status: 'failed', cause: 'steam_crash_loop', unit };
+  if (session === 'unknown') return { status: 'unknown', reason: 'no_game_mode' };
+  switch (steam.state) {
+    case 'running':
+      return { status: 'passed' };
+    case 'starting':
+      return { status: 'unknown', reason: 'steam_starting' };
+    case 'stopped':
+      return { status: 'failed', cause: 'steam_stopped', unit };
+    case 'unknown':
+      return UNREADABLE;
+  }
+}
+
 export function checkDisk({ homeFreeGb }: DisplayStatus): CheckResult {
   if (homeFreeGb === null) return UNREADABLE;
   const values = { freeSpace: formatGigabytes(homeFreeGb) };

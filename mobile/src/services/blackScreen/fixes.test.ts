@@ -2,6 +2,7 @@ import { AgentError } from '../agent/agentError';
 import { chooseFallbackFix, chooseFix } from './fixes';
 
 const RESTART = 'restart-display-session';
+const CURRENT_TIME_MS = 1_000_000;
 const ACTION_IDS = ['reboot', 'switch-to-desktop', RESTART];
 
 function createOptions({
@@ -10,7 +11,7 @@ function createOptions({
   session = 'unknown',
 } = {}) {
   const actions = ACTION_IDS.map((id) => ({ id, isSupported: supportedIds.includes(id) }));
-  return { actions, recentActions, session };
+  return { actions, recentActions, session, currentTimeMs: CURRENT_TIME_MS };
 }
 
 test.each([
@@ -19,7 +20,11 @@ test.each([
   ['reboot', [RESTART, 'switch-to-desktop']],
   ['reboot', ACTION_IDS],
 ])('offers %s for a crash loop that outlasted %j', (expectedId, triedIds) => {
-  const recentActions = triedIds.map((id) => ({ id, status: 'success' }));
+  const recentActions = triedIds.map((id) => ({
+    id,
+    status: 'success',
+    sentAtMs: CURRENT_TIME_MS - 30_000,
+  }));
 
   const fix = chooseFix('game_mode_crash_loop', createOptions({ recentActions }));
 
@@ -32,6 +37,16 @@ test.each([
 ])('offers %s after a restart failed with %s', (expectedId, errorCode) => {
   const error = new AgentError(errorCode, 'Restart failed');
   const options = createOptions({ recentActions: [{ id: RESTART, status: 'error', error }] });
+
+  expect(chooseFix('no_signal', options).action.id).toBe(expectedId);
+});
+
+test.each([
+  [RESTART, false],
+  ['reboot', true],
+])('offers %s 100 s after a restart with isIneffective=%s', (expectedId, isIneffective) => {
+  const restart = { id: RESTART, status: 'success', sentAtMs: CURRENT_TIME_MS - 100_000 };
+  const options = createOptions({ recentActions: [{ ...restart, isIneffective }] });
 
   expect(chooseFix('no_signal', options).action.id).toBe(expectedId);
 });
@@ -50,7 +65,7 @@ test.each([
   ['select_input', { status: 'unknown', reason: 'not_reported' }],
   ['run_action', { status: 'passed' }],
 ])('without a failure, offers %s when the input check gave %j', (expectedKind, tvInput) => {
-  const fix = chooseFallbackFix({ box: { status: 'passed' }, tvInput }, createOptions());
+  const fix = chooseFallbackFix({ box: { status: 'passed' }, tvInput }, createOptions(), false);
 
   expect(fix.kind).toBe(expectedKind);
 });

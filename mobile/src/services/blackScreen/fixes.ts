@@ -6,11 +6,15 @@ import type { CauseId, CheckResults, Fix } from './blackScreen.types';
 // Each list starts with its least disruptive action.
 const RESTART_ACTION_IDS: ActionId[] = ['restart-display-session', 'reboot'];
 const GAME_MODE_ACTION_IDS: ActionId[] = ['restart-display-session', 'switch-to-desktop', 'reboot'];
+// A fault within this time of an action shows that it did not help; a later fault is a new one.
+// The agent allows the next restart after the same time.
+const FIX_EVALUATION_MS = 90_000;
 
 export interface FixOptions {
   actions: BoxAction[];
   recentActions: RecentAction[];
   session: DisplaySession | undefined;
+  currentTimeMs: number;
 }
 
 /** Returns null when only the user can fix `cause`. */
@@ -29,6 +33,8 @@ export function chooseFix(cause: CauseId, options: FixOptions): Fix | null {
       return options.session === 'desktop' ? null : chooseAction(['switch-to-desktop'], options);
     case 'game_mode_crash_loop':
     case 'game_mode_failed':
+    case 'steam_crash_loop':
+    case 'steam_stopped':
       return chooseAction(GAME_MODE_ACTION_IDS, options);
     case 'display_manager_crash_loop':
     case 'display_manager_stopped':
@@ -38,22 +44,36 @@ export function chooseFix(cause: CauseId, options: FixOptions): Fix | null {
   }
 }
 
-/** What to try when no check has failed. */
-export function chooseFallbackFix({ box, tvInput }: CheckResults, options: FixOptions): Fix | null {
-  if (tvInput.status === 'unknown' && tvInput.reason === 'not_reported') {
-    return { kind: 'select_input' };
-  }
+/** The fix to offer when no check has failed. */
+export function chooseFallbackFix(
+  { box, tvInput }: CheckResults,
+  options: FixOptions,
+  hasSelectedInput: boolean,
+): Fix | null {
+  const isInputUnknown = tvInput.status === 'unknown' && tvInput.reason === 'not_reported';
+  if (isInputUnknown && !hasSelectedInput) return { kind: 'select_input' };
   return box.status === 'passed' ? chooseAction(RESTART_ACTION_IDS, options) : null;
 }
 
-/** The first supported action that has not just been tried, else the last supported one. */
-function chooseAction(actionIds: ActionId[], { actions, recentActions }: FixOptions): Fix | null {
-  const triedIds = recentActions
-    .filter(({ status, error }) => status === 'success' || hasErrorCode(error, 'command_failed'))
+/** Whether a fault that is observed at `faultAtMs` shows that the successful `action` did not help. */
+export function isUnderEvaluation({ status, sentAtMs }: RecentAction, faultAtMs: number): boolean {
+  return status === 'success' && faultAtMs - sentAtMs < FIX_EVALUATION_MS;
+}
+
+function hasFixFailed(action: RecentAction, currentTimeMs: number): boolean {
+  if (action.isIneffective || hasErrorCode(action.error, 'command_failed')) return true;
+  return isUnderEvaluation(action, currentTimeMs);
+}
+
+/** The first supported action that has not just failed, else the last supported one. */
+function chooseAction(actionIds: ActionId[], options: FixOptions): Fix | null {
+  const { actions, recentActions, currentTimeMs } = options;
+  const failedIds = recentActions
+    .filter((action) => hasFixFailed(action, currentTimeMs))
     .map(({ id }) => id);
   const candidates = actionIds.flatMap((actionId) =>
     actions.filter(({ id, isSupported }) => id === actionId && isSupported),
   );
-  const action = candidates.find(({ id }) => !triedIds.includes(id)) ?? candidates.at(-1);
+  const action = candidates.find(({ id }) => !failedIds.includes(id)) ?? candidates.at(-1);
   return action ? { kind: 'run_action', action } : null;
 }

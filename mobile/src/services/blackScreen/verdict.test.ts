@@ -2,7 +2,7 @@ import { getVerdict, isBoxRecovering } from './verdict';
 
 function createResults(causes) {
   return Object.fromEntries(
-    ['box', 'tvPower', 'tvInput', 'connector', 'session', 'disk'].map((checkId) => [
+    ['box', 'tvPower', 'tvInput', 'connector', 'session', 'steam', 'disk'].map((checkId) => [
       checkId,
       causes[checkId] ? { status: 'failed', cause: causes[checkId] } : { status: 'passed' },
     ]),
@@ -19,6 +19,8 @@ test.each([
   ['game_mode_failed', { tvPower: 'tv_unreachable', session: 'game_mode_failed' }],
   ['no_session', { connector: 'no_signal', session: 'no_session' }],
   ['disk_full', { session: 'game_mode_crash_loop', disk: 'disk_full' }],
+  ['disk_full', { steam: 'steam_crash_loop', disk: 'disk_full' }],
+  ['steam_crash_loop', { session: 'no_session', steam: 'steam_crash_loop' }],
   ['cable_unplugged', { connector: 'cable_unplugged', disk: 'disk_full' }],
 ])('names %s among %j', (expectedCause, causes) => {
   expect(getVerdict(createResults(causes), false)).toMatchObject({ cause: expectedCause });

@@ -14,8 +14,10 @@ const CAUSE_ORDER: CauseId[] = [
   'display_manager_crash_loop',
   'display_manager_stopped',
   'game_mode_crash_loop',
+  'steam_crash_loop',
   'game_mode_failed',
   'no_session',
+  'steam_stopped',
   'tv_unreachable',
   'box_unreachable',
   'cable_unplugged',
@@ -23,10 +25,15 @@ const CAUSE_ORDER: CauseId[] = [
   'disk_full',
 ];
 
+/** Whether a check has failed that an action on the box can fix. */
+export function hasDisplayFault({ connector, session, steam }: CheckResults): boolean {
+  return [connector, session, steam].some(({ status }) => status === 'failed');
+}
+
 export function getVerdict(results: CheckResults, isRecovering: boolean): Verdict {
-  const { box, connector, session, disk } = results;
+  const { box, session, steam, disk } = results;
   const allResults = Object.values(results);
-  const hasBoxFault = [box, connector, session].some(({ status }) => status === 'failed');
+  const hasBoxFault = box.status === 'failed' || hasDisplayFault(results);
   if (isRecovering && hasBoxFault) return { status: 'recovering' };
   if (allResults.some(({ status }) => status === 'running')) return { status: 'running' };
 
@@ -35,9 +42,11 @@ export function getVerdict(results: CheckResults, isRecovering: boolean): Verdic
     .sort((a, b) => CAUSE_ORDER.indexOf(a.cause) - CAUSE_ORDER.indexOf(b.cause));
   if (failure) {
     // A session that fails on a full disk would fail again after a restart.
-    const isCausedByDisk = failure === session && disk.status === 'failed';
+    const isCausedByDisk = (failure === session || failure === steam) && disk.status === 'failed';
     return isCausedByDisk ? { ...disk, unit: failure.unit } : failure;
   }
+  if (steam.status === 'unknown' && steam.reason === 'steam_starting')
+    return { status: 'recovering' };
   const unknownCount = allResults.filter(({ status }) => status === 'unknown').length;
   return unknownCount === 0 ? { status: 'passed' } : { status: 'incomplete', unknownCount };
 }

@@ -2,9 +2,11 @@ import {
   ACTION_TIMEOUT_MS,
   actionListSchema,
   actionResultSchema,
+  powerStatusSchema,
   type ActionId,
   type ActionOutcome,
   type BoxAction,
+  type PowerStatus,
 } from '@armrest/shared';
 import type { AgentClient } from '../agentClient.types';
 
@@ -22,4 +24,8 @@ export async function runAction(client: AgentClient, actionId: ActionId): Promis
     actionResultSchema,
   );
   return outcome;
+}
+
+export function fetchPowerStatus(client: AgentClient, timeoutMs?: number): Promise<PowerStatus> {
+  return client.requestJson({ method: 'GET', path: '/v1/power', timeoutMs }, powerStatusSchema);
 }

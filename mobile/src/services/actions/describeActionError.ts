@@ -1,0 +1,23 @@
+import type { ActionId } from '@armrest/shared';
+import { t } from 'i18next';
+import { hasErrorCode } from '../agent/agentError';
+import { describeError } from '../agent/describeError';
+import { BoxStillOnError } from './powerAction';
+
+/** What went wrong with an action on the box `name`, in the user's words. */
+export function describeActionError(error: unknown, actionId: ActionId, name: string): string {
+  const [inhibitor] = error instanceof BoxStillOnError ? error.inhibitors : [];
+  if (inhibitor) {
+    const { name: program, reason } = inhibitor;
+    return t(reason ? 'actions.inhibitedWithReason' : 'actions.inhibited', {
+      name,
+      program,
+      reason,
+    });
+  }
+  if (hasErrorCode(error, 'command_failed')) return t(`actions.${actionId}.failure`, { name });
+  return t('actions.failure', {
+    title: t(`actions.${actionId}.title`),
+    cause: describeError(error),
+  });
+}

@@ -1,0 +1,78 @@
+import { pollUntil, type ActionId, type ActionOutcome, type Inhibitor } from '@armrest/shared';
+import type { AgentClient } from '../agent/agentClient.types';
+import { AgentError, hasErrorCode } from '../agent/agentError';
+import { fetchPowerStatus, runAction } from '../agent/api/actions.api';
+
+const SHUTDOWN_TIMEOUT_MS = 30_000;
+const PROBE_TIMEOUT_MS = 2000;
+const PROBE_INTERVAL_MS = 250;
+// A single unanswered probe can be packet loss.
+const MIN_UNANSWERED_PROBE_COUNT = 2;
+
+/** The box kept running after a request to sleep, reboot or power off. */
+export class BoxStillOnError extends AgentError {
+  constructor(
+    actionId: ActionId,
+    readonly inhibitors: Inhibitor[] = [],
+  ) {
+    super('command_failed', `Box is still on: actionId=${actionId}`);
+  }
+}
+
+/**
+ * Sends a power action, and resolves once the box has stopped responding. `signal` must abort when
+ * the phone can no longer connect, because a missing response then does not show the box's state.
+ */
+export async function runPowerAction(
+  client: AgentClient,
+  actionId: ActionId,
+  signal: AbortSignal,
+): Promise<ActionOutcome> {
+  const outcome = await sendPowerRequest(client, actionId);
+  let unansweredProbeCount = 0;
+
+  async function hasShutDown(): Promise<boolean> {
+    const agentState = await probeAgent(client, actionId);
+    unansweredProbeCount = agentState === 'unreachable' ? unansweredProbeCount + 1 : 0;
+    if (agentState === 'restarted' && actionId !== 'reboot') throw new BoxStillOnError(actionId);
+    return agentState === 'restarted' || unansweredProbeCount >= MIN_UNANSWERED_PROBE_COUNT;
+  }
+
+  const isConfirmed = await pollUntil(() => signal.aborted || hasShutDown(), {
+    timeoutMs: SHUTDOWN_TIMEOUT_MS,
+    intervalMs: PROBE_INTERVAL_MS,
+  });
+  if (signal.aborted) {
+    throw new AgentError('cancelled', `Shutdown was not confirmed: actionId=${actionId}`);
+  }
+  if (!isConfirmed) throw new BoxStillOnError(actionId);
+  return outcome;
+}
+
+async function sendPowerRequest(client: AgentClient, actionId: ActionId): Promise<ActionOutcome> {
+  try {
+    return await runAction(client, actionId);
+  } catch (error) {
+    if (!hasErrorCode(error, 'command_failed')) throw error;
+    const powerStatus = await fetchPowerStatus(client).catch(() => null);
+    throw new BoxStillOnError(actionId, powerStatus?.lastRequest?.inhibitors);
+  }
+}
+
+/** Throws a `BoxStillOnError` when the agent reports that its command has failed. */
+async function probeAgent(
+  client: AgentClient,
+  actionId: ActionId,
+): Promise<'running' | 'restarted' | 'unreachable'> {
+  try {
+    const { lastRequest } = await fetchPowerStatus(client, PROBE_TIMEOUT_MS);
+    if (lastRequest?.hasFailed) throw new BoxStillOnError(actionId, lastRequest.inhibitors);
+    return lastRequest ? 'running' : 'restarted';
+  } catch (error) {
+    // Agent 1.1.0 lacks the route, and its error response still shows that it runs.
+    if (hasErrorCode(error, 'not_found')) return 'running';
+    if (hasErrorCode(error, 'unreachable') || hasErrorCode(error, 'no_response'))
+      return 'unreachable';
+    throw error;
+  }
+}
