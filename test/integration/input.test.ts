@@ -8,10 +8,6 @@ import { startPairedClient } from '../support/agent/startPairedClient';
 import { registerCleanup } from '../support/cleanup';
 import { waitUntil } from '../support/waitUntil';
 
-const PRINTABLE_ASCII = String.fromCharCode(
-  ...Array.from({ length: 95 }, (_, index) => 32 + index),
-);
-
 async function openChannel(client: AgentClient, expectedState?: ChannelStatus['state']) {
   const channel = await connectInputChannel(client, expectedState);
   registerCleanup(() => channel.closeChannel());
@@ -63,23 +59,6 @@ test('moves, scrolls and clicks the mouse', async () => {
 
   expect(input.getMouseState()).toEqual({ pressedButtons: [], x: 12, y: -7, scrollDetents: -1.5 });
   expect(input.getButtonEdges()[0]).toEqual({ button: 'right', isPressed: true });
-});
-
-describe.each(['game', 'desktop'] as const)('in the %s session', (session) => {
-  test.each([
-    ['us', PRINTABLE_ASCII],
-    ['de', `${PRINTABLE_ASCII}äÖüß€éê`],
-    ['fr', `${PRINTABLE_ASCII}éèçàù€êÏ`],
-  ] as const)('text arrives as typed on the layout %s', async (layoutName, text) => {
-    const { simulatedBox, client } = await startPairedClient();
-    simulatedBox.input.setKeyboardLayout(layoutName);
-    simulatedBox.systemd.setSession(session);
-    const channel = await openChannel(client);
-
-    await channel.typeText({ id: 'first', text });
-
-    expect(simulatedBox.input.getTypedText()).toBe(text);
-  });
 });
 
 test('the `text` message reports the characters that the layout lacks, and types the rest', async () => {
@@ -208,7 +187,7 @@ test('connects on a deep reset once uinput access is granted', async () => {
 test.each([
   ['invalid_request', '{"t":"btn"'],
   ['payload_too_large', ' '.repeat(17 * 1024)],
-])('answers with %s and keeps the channel open', async (errorCode, payload) => {
+])('responds with %s and keeps the channel open', async (errorCode, payload) => {
   const { client } = await startPairedClient();
   const webSocket = await client.openWebSocket('/v1/input');
   const events: unknown[] = [];

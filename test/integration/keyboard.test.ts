@@ -1,18 +1,22 @@
 import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
 import { createKeyboardDraftStore } from '@armrest/mobile/src/services/input/keyboard/keyboardDraft';
 import { RemoteKeyboard } from '@armrest/mobile/src/services/input/keyboard/remoteKeyboard';
-import type { Shortcut } from '@armrest/shared';
+import type { DisplaySession, Shortcut } from '@armrest/shared';
 import { createInMemoryBox, DEVICE_CREATION_MS } from '../support/agent/createInMemoryBox';
 import { InMemoryInputClient } from '../support/agent/inMemoryInputClient';
 import { registerCleanup } from '../support/cleanup';
 
+const PRINTABLE_ASCII = String.fromCharCode(
+  ...Array.from({ length: 95 }, (_, index) => 32 + index),
+);
 const LONG_TEXT = 'Ember Ridge 2, again. '.repeat(30).slice(0, 630);
 
 /** Covers a heartbeat timeout, a reconnect and the typing of `LONG_TEXT`. */
 const finishTyping = () => jest.advanceTimersByTimeAsync(15_000);
 
-async function connectKeyboard() {
+async function connectKeyboard(session: DisplaySession = 'game') {
   const box = createInMemoryBox();
+  box.systemd.setSession(session);
   const registry = box.createRegistry();
   registerCleanup(() => box.machine.removePath('/'));
 
@@ -35,6 +39,22 @@ async function connectKeyboard() {
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
+
+describe.each(['game', 'desktop'] as const)('in the %s session', (session) => {
+  test.each([
+    ['us', PRINTABLE_ASCII],
+    ['de', `${PRINTABLE_ASCII}äÖüß€éê`],
+    ['fr', `${PRINTABLE_ASCII}éèçàù€êÏ`],
+  ] as const)('text arrives as typed on the active layout %s', async (layoutName, text) => {
+    const { sendText, input } = await connectKeyboard(session);
+    input.setKeyboardLayout(layoutName);
+
+    sendText(text);
+    await finishTyping();
+
+    expect(input.getTypedText()).toBe(text);
+  });
+});
 
 test('Backspace edits the draft, not the text that was sent before it', async () => {
   const { keyboard, sendText, getDraft, input } = await connectKeyboard();
@@ -205,6 +225,16 @@ test.each(['us', 'fr', 'de'] as const)(
     expect(input.getTypedText()).toBe('az');
   },
 );
+
+test('a text keeps its case while Caps Lock is on at the box', async () => {
+  const { sendText, input } = await connectKeyboard();
+  input.setCapsLock(true);
+
+  sendText('Ember');
+  await finishTyping();
+
+  expect(input.getTypedText()).toBe('Ember');
+});
 
 test('no modifier survives a disconnect', async () => {
   const { client, keyboard, getDraft } = await connectKeyboard();

@@ -9,6 +9,8 @@ import { waitForSuccess } from './guest/retry';
 const ASCII_TEXT = 'azerty m1 QWZ 09 !"#$%&\'()*+,-./:;<=>?@[\\]^_`{|}~';
 // evdev buffers 64 events for the decoder, which an emulated processor can suspend for a long time.
 const CHUNK_PATTERN = /.{1,5}/g;
+// The ioctl is KDSKBLED, and its argument K_CAPSLOCK.
+const LOCK_CAPS_SCRIPT = 'import fcntl; fcntl.ioctl(0, 0x4B65, 4)';
 
 let channel: InputChannel;
 
@@ -97,4 +99,15 @@ test('no key is pressed for a text with a character that the layout lacks', asyn
   await typeText('w');
 
   await waitForSuccess(() => expect(readDecodedText()).toBe('w'));
+});
+
+test("Caps Lock is turned off before a text, as the kernel's console shows on the LED", async () => {
+  const readLeds = () => runCheckedInGuest('deck', 'sort -u /sys/class/leds/*capslock/brightness');
+  await runCheckedInGuest('root', `python3 -c '${LOCK_CAPS_SCRIPT}' < /dev/tty0`);
+  await waitForSuccess(async () => expect(await readLeds()).toBe('1'));
+
+  await waitForSuccess(async () => {
+    await typeText('w');
+    expect(await readLeds()).toBe('0');
+  });
 });

@@ -17,6 +17,7 @@ export const KEY_TAB = 15;
 export const KEY_ENTER = 28;
 export const KEY_LEFTSHIFT = 42;
 export const KEY_SPACE = 57;
+export const KEY_CAPSLOCK = 58;
 export const KEY_102ND = 86;
 export const KEY_RIGHTALT = 100;
 const KEY_RO = 89;

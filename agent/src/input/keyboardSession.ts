@@ -1,7 +1,9 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { AgentContext } from '../agentContext';
+import type { LinuxHost } from '../host/linuxHost.types';
 import { logError } from '../host/logEvent';
 import { readDisplaySession } from '../session/displaySession';
+import { listSysfsPaths, readAttributeSync } from '../telemetry/sysfs';
 import { createKeymapReader, type KeymapReader } from './layout/keyboardLayout';
 
 // gamescope ignores a new keyboard for about 2 s.
@@ -14,6 +16,7 @@ export interface KeyboardSession {
   runExclusively: LimitFunction;
   /** The time from a keyboard's creation until the session reads its events. */
   readAdoptionDelayMs: () => number;
+  isCapsLockOn: () => boolean;
   logFailure: (error: unknown) => void;
 }
 
@@ -23,6 +26,14 @@ export function createKeyboardSession(context: AgentContext): KeyboardSession {
     runExclusively: pLimit(1),
     readAdoptionDelayMs: () =>
       readDisplaySession(context) === 'game' ? GAMESCOPE_ADOPTION_DELAY_MS : 0,
+    isCapsLockOn: () => isCapsLockLedOn(context.host),
     logFailure: (error) => logError(context.host, 'Typing failed', { cause: String(error) }),
   };
+}
+
+/** A compositor shows its Caps Lock state on the LED of each physical keyboard. */
+function isCapsLockLedOn(host: LinuxHost): boolean {
+  return listSysfsPaths(host, '/sys/class/leds', /^input\d+::capslock$/).some(
+    (path) => readAttributeSync(host, `${path}/brightness`) === '1',
+  );
 }

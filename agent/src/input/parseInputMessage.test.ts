@@ -53,7 +53,7 @@ test.each(['secret', '{"t":"secret"}', '{"t":"key","k":"secret"}', '{"t":"text",
   },
 );
 
-test('answers any text that is no input message with an error', () => {
+test('returns an error for any text that is not an input message', () => {
   const property = fc.property(fc.oneof(fc.json(), fc.string({ unit: 'binary' })), (payload) => {
     expect(parseInputMessage(payload).t).toBe('error');
   });

@@ -6,7 +6,7 @@ import {
 
 const MAX_MESSAGE_BYTES = 16 * 1024;
 
-/** Returns the message, or the error event that answers it. No error quotes a value of `payload`. */
+/** Returns the message, or the error event to respond with. No error quotes a value of `payload`. */
 export function parseInputMessage(payload: unknown): TimedInputMessage | ChannelErrorEvent {
   if (typeof payload !== 'string') return createInvalidRequestError('Message is not a text frame');
   const byteCount = Buffer.byteLength(payload);

@@ -76,7 +76,7 @@ describe('player numbers', () => {
     expect((await connectPhone('fifth')).socket.terminate).toHaveBeenCalled();
   });
 
-  test('pass from a disconnected phone to a fifth phone', async () => {
+  test('are reassigned from a disconnected phone to a fifth phone', async () => {
     const { connectPhone, phones } = await connectFourPhones();
 
     phones[1].closeChannel();

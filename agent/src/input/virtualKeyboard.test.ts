@@ -20,6 +20,7 @@ function createKeyboard(overrides: Partial<KeyboardSession> = {}) {
     readKeymap: () => Promise.resolve(KEYMAP),
     runExclusively: pLimit(1),
     readAdoptionDelayMs: () => 0,
+    isCapsLockOn: () => false,
     logFailure: jest.fn(),
     ...overrides,
   };
@@ -129,6 +130,15 @@ test('can skip untypable characters, and reports them outside the message', asyn
     message: expect.not.stringContaining('語'),
     characters: ['語'],
   });
+});
+
+test('reverts its Caps Lock press when that does not change the LED', async () => {
+  const { keyboard, formatEvents } = createKeyboard({ isCapsLockOn: () => true });
+
+  void keyboard.runConfirmedJob({ text: 'a' });
+  await jest.runAllTimersAsync();
+
+  expect(formatEvents()).toBe('58=1 58=0 58=1 58=0 30=1 30=0');
 });
 
 test('refuses a job while the queue is full', async () => {

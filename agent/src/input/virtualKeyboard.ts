@@ -1,15 +1,18 @@
 import {
   MAX_INPUT_TEXT_LENGTH,
+  pollUntil,
   waitForDelay,
   type ChannelErrorEvent,
   type TextResult,
 } from '@armrest/shared';
+import { KEY_CAPSLOCK } from '../host/evdevCodes';
 import type { InputDevice } from '../host/inputHost.types';
 import type { KeyboardSession } from './keyboardSession';
 import { KeystrokeWriter } from './keystrokeWriter';
 import { createTypingPlan, type TypingJob, type TypingPlan } from './typingPlan';
 
 const MAX_QUEUED_CHARACTER_COUNT = 2 * MAX_INPUT_TEXT_LENGTH;
+const CAPS_LOCK_LED_TIMEOUT_MS = 500;
 
 /** Types texts and shortcuts in the order of arrival, without blocking other input. */
 export class VirtualKeyboard {
@@ -86,10 +89,25 @@ export class VirtualKeyboard {
     if (remainingMs > 0) await waitForDelay(remainingMs);
   }
 
+  /**
+   * When the LED stays on, the compositor keeps one state per keyboard, so the first press has
+   * locked this keyboard and a second one unlocks it.
+   */
+  private async turnOffCapsLock(signal: AbortSignal): Promise<void> {
+    const isOff = () => !this.session.isCapsLockOn();
+    const pressCapsLock = async () => {
+      if (!signal.aborted) await this.writer.tapKeystroke([KEY_CAPSLOCK]);
+    };
+    if (isOff()) return;
+    await pressCapsLock();
+    if (!(await pollUntil(isOff, { timeoutMs: CAPS_LOCK_LED_TIMEOUT_MS }))) await pressCapsLock();
+  }
+
   private async typePlan(
     { characters, shortcutKeystroke }: TypingPlan,
     signal: AbortSignal,
   ): Promise<TextResult> {
+    if (characters.length > 0) await this.turnOffCapsLock(signal);
     // A text field reads events, but a single key can be meant for a game that polls.
     const isSingleKeystroke = characters.flatMap(({ sequence }) => sequence).length === 1;
     let typedLength = 0;

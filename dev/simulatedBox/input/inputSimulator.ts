@@ -1,5 +1,4 @@
-import { performance as nodePerformance } from 'node:perf_hooks';
-import { KEY_RIGHTALT } from '@armrest/agent/src/host/evdevCodes';
+import { KEY_CAPSLOCK, KEY_RIGHTALT } from '@armrest/agent/src/host/evdevCodes';
 import { buildKeymap } from '@armrest/agent/src/host/ffi/buildKeymap';
 import type { InputEvent, InputHost } from '@armrest/agent/src/host/inputHost.types';
 import {
@@ -12,6 +11,7 @@ import {
 import type { GamepadButton, MouseButton, SpecialKey } from '@armrest/shared';
 import type { SimulatedMachine } from '../simulatedMachine';
 import { DeviceState, type MouseState, type PadState } from './deviceState';
+import { createIdleClock } from './idleClock';
 import { installLayoutPrograms } from './layoutPrograms';
 import { createLayoutTranslator } from './simulatedLayouts';
 import { SimulatedTextField } from './simulatedTextField';
@@ -40,15 +40,11 @@ export class InputSimulator implements InputHost {
   private readonly textField = new SimulatedTextField();
   private createdCount = 0;
 
-  constructor(machine: SimulatedMachine) {
+  constructor(private readonly machine: SimulatedMachine) {
     installLayoutPrograms(machine, () => this.textField.layoutName);
   }
 
-  /**
-   * Counts only the time in which the event loop is idle. A simulated agent can share its thread
-   * with the app, whose slow render would otherwise count as network delay.
-   */
-  readonly getMonotonicTimeMs = () => nodePerformance.nodeTiming.idleTime;
+  readonly getMonotonicTimeMs = createIdleClock();
 
   readonly createInputDevice: InputHost['createInputDevice'] = (descriptor) => {
     if (!this.hasUinputAccess) {
@@ -85,6 +81,12 @@ export class InputSimulator implements InputHost {
   /** Sets the active layout of Game Mode and of the desktop. */
   setKeyboardLayout(layoutName: 'us' | 'de' | 'fr'): void {
     this.textField.layoutName = layoutName;
+  }
+
+  /** As the Caps Lock key of a physical keyboard does. */
+  setCapsLock(isOn: boolean): void {
+    this.textField.isCapsLockOn = isOn;
+    this.machine.writeFile('/sys/class/leds/input3::capslock/brightness', `${Number(isOn)}\n`);
   }
 
   /** Returns null while the player has no pad. */
@@ -135,7 +137,9 @@ export class InputSimulator implements InputHost {
   }
 
   private recordKeyboardEvent(device: DeviceState, event: InputEvent): void {
-    if (event.value === 1 && !ALL_MODIFIER_KEY_CODES.includes(event.code)) {
+    if (event.value === 1 && event.code === KEY_CAPSLOCK) {
+      this.setCapsLock(!this.textField.isCapsLockOn);
+    } else if (event.value === 1 && !ALL_MODIFIER_KEY_CODES.includes(event.code)) {
       this.textField.applyKeystroke([...device.listPressedKeyCodes(), event.code]);
     }
     device.applyEvent(event);

@@ -6,6 +6,7 @@ import { createLayoutTranslator } from './simulatedLayouts';
 /** A focused text field. It decodes with the box's layout, whichever keymap the agent loaded. */
 export class SimulatedTextField {
   layoutName = 'us';
+  isCapsLockOn = false;
   text = '';
   readonly specialKeys: SpecialKey[] = [];
   /** Keystrokes with Ctrl, Alt or Super, such as `Ctrl+a`. */
@@ -34,7 +35,7 @@ export class SimulatedTextField {
     this.pendingKeystrokes.push(keystroke);
     const character = createLayoutTranslator(this.layoutName)(this.pendingKeystrokes);
     if (character === null) return;
-    this.text += character;
+    this.text += this.isCapsLockOn ? invertCase(character) : character;
     this.pendingKeystrokes = [];
   }
 
@@ -44,4 +45,9 @@ export class SimulatedTextField {
     if (key === 'Tab') this.text += '\t';
     if (key === 'Backspace') this.text = this.text.slice(0, -1);
   }
+}
+
+function invertCase(character: string): string {
+  const upperCase = character.toUpperCase();
+  return character === upperCase ? character.toLowerCase() : upperCase;
 }

@@ -27,8 +27,8 @@ export function ControllerSurface({ channel, isKeyboardOpen }: Props) {
   const [size, setSize] = useState<Size | null>(null);
   useWakeLock(isActive);
 
-  // A change remounts the controls, so a finger that is still down has no effect until it lifts.
-  // The trackpad keeps its fingers when the keyboard resizes it.
+  // A change of `resetKey` remounts the controls, which discards the active touches. The size counts
+  // only for the gamepad, because the keyboard dock can resize the trackpad during a drag.
   const padSize = mode === 'gamepad' ? size : null;
   const resetKey = [mode, isActive, isKeyboardOpen, padSize?.width, padSize?.height].join();
   useEffect(() => {

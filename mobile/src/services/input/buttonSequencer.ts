@@ -35,7 +35,7 @@ export class ButtonSequencer {
     if (this.stepTimer === undefined) this.runNextStep();
   }
 
-  /** Leaves a pressed button to the caller, which releases all inputs. */
+  /** Does not release a pressed button; the caller releases all inputs afterwards. */
   discardSteps(): void {
     clearTimeout(this.stepTimer);
     this.stepTimer = undefined;

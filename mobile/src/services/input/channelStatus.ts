@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AgentError } from '../agent/agentError';
 
 /**
- * Input is sent only while `connected`. In `unavailable` the agent answers but cannot create its
+ * Input is sent only while `connected`. In `unavailable` the agent responds but cannot create its
  * devices; `armrest-agent setup` grants the access.
  */
 type ChannelState = 'closed' | 'connecting' | 'connected' | 'reconnecting' | 'unavailable';
@@ -17,7 +17,7 @@ export interface ChannelStatus {
   latencyHistoryMs: number[];
   /** The connections that were opened to replace another. */
   reconnectCount: number;
-  /** True from a failure until the agent answers again or the user resets the channel. */
+  /** True from a failure until the agent responds again or the user resets the channel. */
   isRetrying: boolean;
   /** Why the channel last failed. It remains after a recovery. */
   lastError: AgentError | null;
@@ -40,7 +40,7 @@ export function createChannelStatusStore(): ChannelStatusStore {
   }));
 }
 
-/** Why the channel takes no input. Null also while it connects or follows a session change. */
+/** Why the channel accepts no input. Also null while it connects or reopens after a session change. */
 export function getChannelFault({
   state,
   isRetrying,

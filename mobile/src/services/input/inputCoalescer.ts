@@ -36,7 +36,7 @@ export class InputCoalescer {
     this.scheduleFrame();
   }
 
-  /** Sends the pending frame first, so that a click lands where the pointer was moved. */
+  /** Sends the pending frame first, so that a click follows the motion that preceded it. */
   sendImmediately(message: InputMessage): void {
     const isFramePending = this.frameTimer !== undefined;
     this.sendMessages(isFramePending ? [...this.takeFrameMessages(), message] : [message]);

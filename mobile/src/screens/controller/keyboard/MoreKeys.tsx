@@ -1,6 +1,7 @@
 import { FUNCTION_KEYS, type Shortcut, type SpecialKey } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { UpdateAgentNotice } from '../../../components/box/UpdateAgentNotice';
 import { EqualColumns } from '../../../components/EqualColumns';
 import type { IconName } from '../../../components/Icon';
 import { KeyTile } from '../../../components/KeyTile';
@@ -26,20 +27,23 @@ const KEY_ROWS: SpecialKey[][] = [
 export function MoreKeys() {
   const { t } = useTranslation();
   const keyboard = useRemoteKeyboard();
-  const hasAllKeys = useAvailableKeys() === 'all';
+  const availableKeys = useAvailableKeys();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       style={styles.panel}
       contentContainerStyle={styles.rows}
     >
+      {availableKeys === 'basic' && (
+        <UpdateAgentNotice message={t('controller.keyboard.needsNewerAgent')} />
+      )}
       <EqualColumns gap={KEY_GAP_PT}>
         {SHORTCUTS.map(({ name, icon, shortcut }) => (
           <KeyTile
             key={name}
             icon={icon}
             label={t(`controller.keyboard.shortcuts.${name}`)}
-            isDisabled={!hasAllKeys}
+            isDisabled={availableKeys !== 'all'}
             onPress={() => keyboard.pressShortcut(shortcut)}
           />
         ))}

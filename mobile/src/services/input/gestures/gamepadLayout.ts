@@ -11,7 +11,7 @@ const MIN_REGULAR_SCALE = 44 / 50;
 // A larger control would be beyond a thumb's reach on a tablet.
 const MAX_SCALE = 1.4;
 const FACE_BUTTON_SIZE_RATIO = 0.36;
-// The player watches the TV, so a near miss still counts.
+// The player watches the TV, so a touch this far outside a control still hits it.
 const HIT_SLOP_PT = 16;
 
 const FACE_BUTTON_DIRECTIONS = [
@@ -81,7 +81,7 @@ export function buildGamepadLayout(surface: Size): GamepadControl[] {
   ];
 }
 
-/** Negative inside the control. A control with equal sides counts as a circle. */
+/** The distance is negative inside the control. A control with equal sides counts as a circle. */
 function getEdgeDistance({ center, width, height }: GamepadControl, position: Point): number {
   const { x, y } = subtractPoints(position, center);
   if (width === height) return Math.hypot(x, y) - width / 2;

@@ -23,7 +23,7 @@ export const STICKS = {
   rightStick: { xAxis: 'RX', yAxis: 'RY', button: 'R3' },
 } as const;
 
-/** A finger keeps its control until it lifts, also outside the control's frame. */
+/** A touch remains bound to its control until it ends, also outside the control's frame. */
 export interface GamepadTouch extends TrackedTouch {
   control: GamepadControl;
 }
@@ -78,7 +78,7 @@ export function getStickClick(
   return isStick && isFirstOnControl(touches, touch) ? STICKS[id].button : null;
 }
 
-/** The pad's state follows from the fingers alone, so no finger means a neutral pad. */
+/** Derives the state from the active touches alone, so the pad is neutral when there are none. */
 export function getGamepadInput(touches: readonly GamepadTouch[]): GamepadInput {
   const buttons: GamepadButton[] = [];
   const axes = { ...NEUTRAL_INPUT.axes };
@@ -102,7 +102,7 @@ function isFirstOnControl(touches: readonly GamepadTouch[], touch: GamepadTouch)
   return touches.find(({ control }) => control.id === touch.control.id) === touch;
 }
 
-/** Measured from where the thumb landed, because it cannot feel the centre on glass. */
+/** Measures from the touch's origin, because the player cannot feel the stick's centre. */
 function getStickDeflection({ control, origin, position }: GamepadTouch): Point {
   const { x, y } = subtractPoints(position, origin);
   const distancePt = Math.hypot(x, y);

@@ -14,7 +14,7 @@ export type SlotId =
 
 type Slot = readonly [id: SlotId, centerX: number, centerY: number, width: number, height: number];
 
-/** An arrangement in points. On a wider surface, `left` and `right` stay under the thumbs. */
+/** An arrangement in points. On a wider surface, `left` and `right` align with its edges. */
 export interface GamepadTemplate {
   width: number;
   height: number;

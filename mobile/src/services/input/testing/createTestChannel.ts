@@ -45,7 +45,7 @@ export function createTestChannel() {
   };
   const channel = new InputChannel(client);
 
-  /** Completes the pending connection attempt and answers it with `ready`. */
+  /** Completes the pending connection attempt and delivers `ready` on its socket. */
   async function acceptSocket(): Promise<MockWebSocket> {
     await jest.advanceTimersByTimeAsync(0);
     const socket = sockets.at(-1);
