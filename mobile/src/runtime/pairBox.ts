@@ -12,6 +12,8 @@ type PairingRuntime = Pick<AppRuntime, 'platform' | 'boxesStore' | 'pinAttemptsS
 export interface PairingRequest {
   target: AgentTarget;
   pin: string;
+  /** The saved box whose Pair again opened the screen. */
+  expectedBoxId?: string;
   signal: AbortSignal;
 }
 
@@ -22,7 +24,9 @@ export interface PairingRequest {
 export async function pairBox(runtime: PairingRuntime, request: PairingRequest) {
   const { platform, boxesStore } = runtime;
   const pairedAgent = await submitPin(runtime, request);
-  if (!request.signal.aborted) return boxesStore.getState().savePairedAgent(pairedAgent);
+  if (!request.signal.aborted) {
+    return boxesStore.getState().savePairedAgent(pairedAgent, request.expectedBoxId);
+  }
 
   const { token } = pairedAgent;
   const client = createAgentClient({ platform, token, getEndpoint: () => pairedAgent });

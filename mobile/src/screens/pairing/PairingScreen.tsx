@@ -14,7 +14,7 @@ const PAIRING_METHODS = ['qr', 'pin'] as const;
 export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>) {
   const { t } = useTranslation();
   const { method, boxId } = route.params;
-  const pairing = usePairing();
+  const pairing = usePairing(boxId);
 
   function selectMethod(nextMethod: typeof method) {
     pairing.clearError();

@@ -10,7 +10,7 @@ import { pairBox, type PairingRequest } from '../../runtime/pairBox';
 export type PairingState = ReturnType<typeof usePairing>;
 
 /** Pairs, saves the box and leaves the Pairing screen. Leaving it earlier cancels the pairing. */
-export function usePairing() {
+export function usePairing(expectedBoxId: string | undefined) {
   const { t } = useTranslation();
   const runtime = useAppRuntime();
   const navigation = useRootNavigation();
@@ -23,7 +23,7 @@ export function usePairing() {
     async mutationFn(request: Omit<PairingRequest, 'signal'>) {
       abortControllerRef.current = new AbortController();
       const { signal } = abortControllerRef.current;
-      const { box, isNewBox } = await pairBox(runtime, { ...request, signal });
+      const { box, isNewBox } = await pairBox(runtime, { ...request, expectedBoxId, signal });
       if (signal.aborted) return;
       if (!isNewBox) showToast('success', t('pairing.pairedAgain', { name: box.name }));
       navigation.reset({ routes: [{ name: isNewBox ? 'NameBox' : 'BoxTabs' }] });
