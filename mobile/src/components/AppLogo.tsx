@@ -13,7 +13,7 @@ interface Props {
 
 export function AppLogo({ size }: Props) {
   const borderRadius = size / 4;
-  // The glow falls downwards, since a scroll view would clip it above the logo.
+  // The shadow is offset downwards, because a scroll view would clip it above the logo.
   const boxShadow = `0 ${size / 6}px ${size / 3}px ${applyOpacity(colors.brand, 0.3)}`;
   return (
     <View aria-hidden style={{ width: size, height: size, borderRadius, boxShadow }}>

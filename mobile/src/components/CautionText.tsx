@@ -6,7 +6,7 @@ interface Props {
   message: string | null;
 }
 
-/** A failure that stays beside the control that caused it. Renders nothing without `message`. */
+/** An error message beside the control that caused it. Renders nothing without `message`. */
 export function CautionText({ message }: Props) {
   useAnnouncement(message);
   if (message === null) return null;

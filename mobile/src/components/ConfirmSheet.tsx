@@ -32,23 +32,23 @@ export function ConfirmSheet(props: Props) {
   const { icon, color, isDestructive = false, finalStep, onConfirm, onClose, children } = props;
   const { t } = useTranslation();
   const [isFinalStep, setIsFinalStep] = useState(false);
-  // A second answer, such as Android's Back, can arrive before the sheet unmounts.
-  const isAnsweredRef = useRef(false);
+  // A second event, such as Android's Back, can arrive before the sheet unmounts.
+  const isResolvedRef = useRef(false);
 
   const step = finalStep && isFinalStep ? finalStep : props;
   const hasNextStep = finalStep !== undefined && !isFinalStep;
   const destructiveVariant: ButtonVariant = hasNextStep ? 'dangerTinted' : 'danger';
   useAnnouncement(step.title);
 
-  function submitAnswer(isConfirmed: boolean) {
-    if (isAnsweredRef.current) return;
-    isAnsweredRef.current = true;
+  function resolveConfirmation(isConfirmed: boolean) {
+    if (isResolvedRef.current) return;
+    isResolvedRef.current = true;
     onClose();
     if (isConfirmed) onConfirm();
   }
 
   return (
-    <Sheet onClose={() => submitAnswer(false)}>
+    <Sheet onClose={() => resolveConfirmation(false)}>
       <View style={styles.summary}>
         <IconTile icon={icon} color={color} shape="large" />
         {finalStep && (
@@ -67,9 +67,13 @@ export function ConfirmSheet(props: Props) {
       <Button
         label={step.confirmLabel}
         variant={isDestructive ? destructiveVariant : 'primary'}
-        onPress={() => (hasNextStep ? setIsFinalStep(true) : submitAnswer(true))}
+        onPress={() => (hasNextStep ? setIsFinalStep(true) : resolveConfirmation(true))}
       />
-      <Button label={t('common.cancel')} variant="secondary" onPress={() => submitAnswer(false)} />
+      <Button
+        label={t('common.cancel')}
+        variant="secondary"
+        onPress={() => resolveConfirmation(false)}
+      />
     </Sheet>
   );
 }

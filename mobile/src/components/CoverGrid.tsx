@@ -11,17 +11,17 @@ import { Skeleton, SkeletonGroup } from './Skeleton';
 const MIN_COLUMN_COUNT = 3;
 const PREFERRED_COLUMN_WIDTH = 140;
 const SKELETON_ROW_COUNT = 3;
-// A cover that a fling passes is not downloaded.
+// Skip the download for a cover that scrolls out of view within 100 ms.
 const VIEWABILITY_CONFIG = { minimumViewTime: 100 };
-// The default would follow the top game to its new index when the order changes.
+// By default, a change of order would scroll the list to the new index of its top visible game.
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
 interface Props {
   games: readonly TileGame[];
-  /** A change scrolls to the top. */
+  /** The grid scrolls to the top when this value changes. */
   searchText: string;
   getBadge: (game: TileGame) => string | undefined;
-  /** Must be stable, or every tile renders with the grid. */
+  /** Must keep its identity, or each render of the grid renders every tile again. */
   onPressGame: (game: TileGame) => void;
   /** Scrolls with the grid, above its first row. */
   children: ReactNode;

@@ -49,7 +49,8 @@ export function GameCover({ boxId, appId, title, coverUrl, isThumbnail, isVisibl
           testID={`cover-${title}`}
           source={{ uri }}
           recyclingKey={uri}
-          // The source is a file already; the default policy would store a second copy.
+          // The image is a cached file already, so the default `cachePolicy` would store a second
+          // copy.
           cachePolicy="memory"
           transition={FADE_DURATION_MS}
           onError={() => setUndecodableUri(uri)}

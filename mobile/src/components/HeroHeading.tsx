@@ -9,7 +9,7 @@ interface Props {
   message: string;
 }
 
-/** The centred opening of a screen that has no title bar. */
+/** The centred heading of a screen that has no title bar. */
 export function HeroHeading({ graphic, title, message }: Props) {
   return (
     <View style={styles.container}>

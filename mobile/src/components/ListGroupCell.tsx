@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   flatCell: { backgroundColor: colors.panel },
   topCorners: { borderTopLeftRadius: radii.list, borderTopRightRadius: radii.list },
   bottomCorners: { borderBottomLeftRadius: radii.list, borderBottomRightRadius: radii.list },
-  // An overlay keeps a row's measured height the same at every index.
+  // The border is an overlay, so that a row's measured height does not depend on its index.
   outline: {
     position: 'absolute',
     inset: 0,

@@ -20,7 +20,7 @@ export function RenameSheet(props: Props) {
   );
 }
 
-// The text's state is inside the sheet: state above it reaches the field one render late.
+// Holds the text inside the portal, because state outside it reaches the field one render late.
 function RenameForm({ currentName, saveName, onClose }: Props) {
   const { t } = useTranslation();
   const { fieldProps, submitName } = useNameField({

@@ -41,7 +41,7 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
   const registerSheet = use(RegisterSheetContext);
 
   useEffect(() => {
-    // A sheet rises only above the keyboard of its own fields.
+    // The sheet avoids the keyboard only for its own fields, so any other keyboard would cover it.
     Keyboard.dismiss();
     return registerSheet?.();
   }, [registerSheet]);

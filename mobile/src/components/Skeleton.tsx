@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from
 import { colors, radii, spacing } from '../theme';
 import { ListGroup } from './ListGroup';
 
-/** A block that stands in for content while it loads. `style` gives its size. */
+/** A placeholder for content that is loading. `style` gives its size. */
 export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
   return <View style={[styles.block, style]} />;
 }

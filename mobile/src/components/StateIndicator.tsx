@@ -4,7 +4,7 @@ interface Props {
   color: string;
 }
 
-/** A coloured dot. It always stands beside text that states the same thing. */
+/** A coloured dot. The adjacent text must name the same state. */
 export function StateIndicator({ color }: Props) {
   return <View style={[styles.dot, { backgroundColor: color }]} />;
 }

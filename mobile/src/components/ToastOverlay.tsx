@@ -35,7 +35,7 @@ export function ToastOverlay() {
     toast?.action?.onPress();
   }
 
-  // The view stays mounted, because it learns of the keyboard only when that opens.
+  // The view stays mounted, because it would miss the event of a keyboard that is already open.
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
       {toast && (

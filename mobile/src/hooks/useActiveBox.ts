@@ -8,7 +8,7 @@ const NO_UNITS: string[] = [];
 /** For the screens that the navigator registers only while a box exists. */
 export function useActiveBox(): Box {
   const box = useBoxesStore((state) => findBox(state, state.activeBoxId));
-  if (!box) throw new Error('useActiveBox was called without an active box');
+  if (!box) throw new Error('useActiveBox was called without an active box: activeBoxId=null');
   return box;
 }
 

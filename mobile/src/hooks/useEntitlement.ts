@@ -63,7 +63,9 @@ export function usePurchase() {
   return {
     requestPurchase: mutate,
     pendingRequest: isPending ? variables : null,
-    /** Why the app is still locked. A toast would cover the Buy button and pass a tap on to it. */
+    /**
+     * Why the app is still locked. A toast would cover the Buy button without blocking its taps.
+     */
     outcomeMessage: data ?? null,
   };
 }

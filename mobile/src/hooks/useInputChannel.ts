@@ -42,7 +42,7 @@ export function useDeepReset() {
   return useMutation({
     async mutationFn() {
       channel.performDeepReset();
-      // The first call can join a poll that the reset has just interrupted.
+      // Poll twice, because the first call can join a poll that the reset has just cancelled.
       await pollBox(boxId);
       await pollBox(boxId);
     },

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { usePlatform } from './useAppRuntime';
 
-/** Checks again each time the app regains focus: an unanswered iOS prompt reads as denied. */
+/** Checks again each time the app regains focus: iOS reports `denied` while its prompt is open. */
 export function useIsLocalNetworkDenied({ isEnabled = true } = {}): boolean {
   const { mdns } = usePlatform();
   const { data: access } = useQuery({

@@ -28,7 +28,8 @@ export function usePhoneMonitor(): void {
 
   useEffect(() => {
     if (!canConnect) return;
-    // iOS leaves a socket that died in the background looking open, so none is kept.
+    // Close every socket, because iOS emits no close event for one that it reclaims in the
+    // background.
     return () => {
       for (const client of Object.values(boxesStore.getState().agentClients)) {
         client.closeConnections();

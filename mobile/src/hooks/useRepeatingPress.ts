@@ -16,7 +16,7 @@ export function useRepeatingPress(onStep: () => void, isDisabled: boolean) {
   const canRepeat = useCanConnect() && isFocused && !isDisabled;
   const timerRef = useRef<ReturnType<typeof setInterval>>(undefined);
 
-  // No release event is certain after a blur, a move to the background or an unmount.
+  // Stop on blur, backgrounding and unmount, because the release event can be lost then.
   useEffect(() => () => clearInterval(timerRef.current), [canRepeat]);
 
   function stopRepeating() {

@@ -12,7 +12,7 @@ function selectPolledBoxIds({ boxes, activeBoxId }: BoxesState, scope: PollingSc
   return scope === 'activeBox' && activeBoxId !== null ? [activeBoxId] : [];
 }
 
-/** Polls the boxes of `scope` side by side: at once, then at the preferred interval. */
+/** Polls the boxes of `scope` concurrently: at once, then at the preferred interval. */
 export function useTelemetryPolling(scope: PollingScope): void {
   const { pollBox } = useAppRuntime();
   const canConnect = useCanConnect();

@@ -42,7 +42,10 @@ export function useTvClient(tvId: string | undefined): TvClient | undefined {
   return client;
 }
 
-/** Selects from the live state of `client`, without connecting it. No client reads as closed. */
+/**
+ * Selects from the live state of `client`, without connecting it. Without a client, the state is
+ * `closed`.
+ */
 export function useTvState<T>(client: TvClient | undefined, selector: (state: TvState) => T): T {
   const { subscribe, getState } = client ?? NO_CLIENT_STORE;
   return useSyncExternalStore(subscribe, () => selector(getState()));

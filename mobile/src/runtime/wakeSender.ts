@@ -5,11 +5,13 @@ import { sendWakePackets } from '../services/network/wakeOnLan';
 import type { WakeSender } from '../services/wake/wake.service';
 import type { CoreRuntime } from './coreRuntime';
 
-/** Sends from the phone and through every paired agent, since iOS can refuse a phone's broadcasts. */
+/**
+ * Sends from the phone and through every paired agent, since iOS can refuse a phone's broadcasts.
+ */
 export function createWakeSender({ platform, boxesStore, phoneStore }: CoreRuntime): WakeSender {
   const startOrJoinRequest = createCallDeduplicator<string>();
 
-  /** Joins a pending request: repeats to a sleeping box would queue ahead of its polls. */
+  /** Joins a pending request, because repeated requests to a sleeping box would delay its polls. */
   function relayPacket(boxId: string, client: AgentClient, macAddress: string): Promise<void> {
     return startOrJoinRequest(`${boxId} ${macAddress}`, () =>
       requestWakePacket(client, macAddress),
@@ -19,7 +21,7 @@ export function createWakeSender({ platform, boxesStore, phoneStore }: CoreRunti
   return async function sendWakeOnLan({ macAddresses, targetIp }) {
     const { boxes, agentClients } = boxesStore.getState();
     const { subnet } = phoneStore.getState();
-    // No status is checked: only the active box is polled, so another's can be stale.
+    // Every box is tried regardless of its status, because only the active box is polled.
     const relayedRequests = boxes.flatMap((box) => {
       const client = agentClients[box.id];
       if (!client) return [];

@@ -158,7 +158,8 @@ export async function createBoxesStore({
     const client = createAgentClient({
       platform,
       token,
-      // The token is sent only to the key that issued it, also after the box has got a new key.
+      // The token is sent only to the key that issued it, even after the box is paired with a new
+      // key.
       getEndpoint: () => ({
         ...(findBox(store.getState(), box.id) ?? box),
         certFingerprint: box.certFingerprint,

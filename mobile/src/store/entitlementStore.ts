@@ -16,7 +16,9 @@ export interface EntitlementState {
   /** Never increases, even when the clock is set back. */
   remainingTrialDays: number;
   refreshTrial: () => void;
-  /** Unlocks when the store knows of a purchase, such as one that was pending. It never locks. */
+  /**
+   * Unlocks when the app store reports a purchase, such as one that was pending. It never locks.
+   */
   syncWithStore: () => Promise<void>;
   /** Rejects when an unlock, which then holds until the app closes, could not be saved. */
   requestPurchase: (request: PurchaseRequest) => Promise<PurchaseResult['outcome']>;
@@ -24,7 +26,9 @@ export interface EntitlementState {
 
 const STORE_UNAVAILABLE: PurchaseResult = { outcome: 'store-unavailable' };
 
-/** The trial counts from `firstPairedAt` when the keychain has lost the time of the first launch. */
+/**
+ * The trial counts from `firstPairedAt` when the keychain has lost the time of the first launch.
+ */
 export async function createEntitlementStore(
   { billing, keychain, getTimeMs }: PlatformServices,
   firstPairedAt?: string,

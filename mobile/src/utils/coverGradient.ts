@@ -1,4 +1,4 @@
-// Steam's app ids are multiples of 10. This step gives neighbouring ids distant hues.
+// Steam's app ids are multiples of 10. This multiplier maps adjacent ids to distant hues.
 const HUE_STEP_DEGREES = 13.75;
 
 /** The top and bottom colours of a missing cover. White text has 4.5:1 contrast at its middle. */

@@ -3,7 +3,8 @@ import { normalizeTypedText } from './typedText';
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 // NFKC would expand ™ to the letters TM in the middle of a title.
 const TRADEMARK_SIGNS = /[™®©]/g;
-// Latin, Greek and Cyrillic accents only: in kana or Devanagari a mark makes another letter.
+// Matches only Latin, Greek and Cyrillic accents, because in kana or Devanagari a combining mark
+// changes the letter.
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const SEPARATORS = /[\p{P} ´`]/gu;
 // Letters that have no Unicode decomposition.

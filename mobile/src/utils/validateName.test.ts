@@ -17,6 +17,6 @@ test.each([
   ['\ufe0f\u034f', 'empty'],
   ['\u3164\u2800', 'empty'],
   ['x'.repeat(41), 'tooLong'],
-])('refuses %j as %s', (text, expectedReason) => {
+])('rejects %j as %s', (text, expectedReason) => {
   expect(validateName(text)).toEqual({ isValid: false, reason: expectedReason });
 });

@@ -11,7 +11,7 @@ interface Props {
   fixButton: ReactNode;
 }
 
-/** The verdict while there is no cause to name. */
+/** The verdict while no check has failed. */
 export function SummaryCard({ verdict, fixButton }: Props) {
   const { t } = useTranslation();
   const { name } = useActiveBox();

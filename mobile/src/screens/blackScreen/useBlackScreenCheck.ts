@@ -22,7 +22,10 @@ const REFETCH_INTERVAL_MS = 3000;
 const MAX_ACTION_AGE_MS = 5 * 60 * 1000;
 const PENDING_READING: BoxReading = { status: 'pending' };
 
-/** Unlike `useAgentQuery`, this also queries an unreachable box, and keeps no reading between visits. */
+/**
+ * Unlike `useAgentQuery`, this also queries an unreachable box, and keeps no reading between
+ * visits.
+ */
 function useBoxReading(boxId: string) {
   const { pollBox, queryClient } = useAppRuntime();
   const client = useAgentClient();
@@ -54,7 +57,7 @@ function useBoxReading(boxId: string) {
   };
 }
 
-/** Checks the active box and its TV side by side, for as long as the screen is visible. */
+/** Checks the active box and its TV concurrently, for as long as the screen is visible. */
 export function useBlackScreenCheck() {
   const boxId = useActiveBox().id;
   const { box, resetReading } = useBoxReading(boxId);

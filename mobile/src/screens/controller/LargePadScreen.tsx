@@ -18,7 +18,9 @@ import { useBackGuard } from './useBackGuard';
 // Keeps the controls out of the strip in which Android's back gesture starts.
 const LANDSCAPE_SIDE_MARGIN_PT = 32;
 
-/** Open exactly while the `largePad` preference is on, so leaving it means turning that off. */
+/**
+ * The screen is open while the `largePad` preference is true, and closes by setting it to false.
+ */
 export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
   const channel = useInputChannel();
   const isFocused = useIsFocused();

@@ -47,6 +47,6 @@ export function CoverBackdrop({ boxId, appId, coverUrl }: Props) {
 }
 
 const styles = StyleSheet.create({
-  // The blur fades at the image's edges, so they lie outside the parent.
+  // A blur makes the image's edges transparent, so the image extends beyond its parent.
   image: { position: 'absolute', inset: -BLUR_RADIUS },
 });

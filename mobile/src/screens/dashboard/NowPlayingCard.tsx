@@ -25,7 +25,7 @@ export function NowPlayingCard() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const boxId = useActiveBox().id;
-  // Undefined before the first poll.
+  // Undefined while the box is connecting.
   const nowPlaying = useLiveState(boxId, (state) => state.telemetry?.nowPlaying);
 
   if (nowPlaying === undefined) return <SkeletonList rowCount={1} />;

@@ -113,7 +113,8 @@ function buildPowerProfileTile(telemetry: Telemetry): ReadingTileModel | null {
     color: colors.brand,
   } as const;
   if (powerProfile === null) return keepTileIfUnknown(tile, telemetry, 'powerProfile');
-  // The kernel's names, such as `low-power`, are an open set.
+  // The kernel can add profile names to those such as `low-power`, so the label is derived from the
+  // name.
   const value = powerProfile.charAt(0).toUpperCase() + powerProfile.slice(1).replaceAll('-', ' ');
   return { ...tile, value };
 }

@@ -48,7 +48,7 @@ export function SwipeableBoxCard(cardProps: ComponentProps<typeof BoxCard>) {
   return (
     <Swipeable
       overshootRight={false}
-      // A closed card leaves a rightward drag to the back gesture of iOS.
+      // A closed card ignores a rightward drag, so that the iOS back gesture receives it.
       dragOffsetFromLeftEdge={isSwiped ? undefined : windowWidth}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}

@@ -11,7 +11,7 @@ interface Props {
   onOpenLaunchers: () => void;
 }
 
-/** Stands in for the grid while the library has no game to show. */
+/** Replaces the grid while the library has no game to show. */
 export function LibraryPlaceholder({ library, onOpenLaunchers }: Props) {
   const { games, isReadingCache, error, refetch } = library;
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ const REFETCH_OPTIONS = { refetchIntervalMs: 5000 };
 
 export type GameLibraryState = ReturnType<typeof useGameLibrary>;
 
-/** `games` are the cached ones until the box answers, and undefined when there are neither. */
+/** `games` are the cached ones until the box responds, and undefined when there are neither. */
 export function useGameLibrary() {
   const { database, queryClient } = useAppRuntime();
   const boxId = useActiveBox().id;

@@ -16,7 +16,7 @@ const SHAKE_STEP_MS = 55;
 
 interface Props {
   pin: string;
-  /** The digits shake each time this grows. */
+  /** The digits shake each time this count increases. */
   rejectionCount: number;
 }
 

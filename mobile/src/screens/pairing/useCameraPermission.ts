@@ -4,8 +4,8 @@ import { runBestEffort } from '../../utils/runBestEffort';
 import { usePlatform } from '../../hooks/useAppRuntime';
 
 /**
- * Asks on mount, and again after `openCameraSettings`. Android's prompt sends the app to the
- * background too, so asking at every return would repeat it.
+ * Requests the permission on mount, and again after `openCameraSettings`. Android's prompt sends
+ * the app to the background too, so a request at every return would repeat it.
  */
 export function useCameraPermission() {
   const { qrScanner, openSystemSettings } = usePlatform();

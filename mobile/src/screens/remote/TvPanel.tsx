@@ -40,7 +40,7 @@ export function TvPanel({ tv, client, onSwitchTv, onUseDirectionKeys }: Props) {
       {warning !== null && (
         <>
           <CautionText message={warning} />
-          {/* A TV whose address has changed also seems to stay off. */}
+          {/* A TV with a new IP address is unreachable, like one that is off. */}
           <Button
             label={t(needsPairing ? 'tv.pairAgain' : 'remote.tv.alreadyOn')}
             variant={needsPairing ? 'primary' : 'secondary'}

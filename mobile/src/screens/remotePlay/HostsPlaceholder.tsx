@@ -10,7 +10,7 @@ interface Props {
   onRetry: () => void;
 }
 
-/** Stands in for Remote Play content while the hosts' current state is unknown. */
+/** Replaces the Remote Play content while the hosts' current state is unknown. */
 export function HostsPlaceholder({ error, onRetry }: Props) {
   const { t } = useTranslation();
   const isBoxAvailable = useIsBoxAvailable();

@@ -30,8 +30,8 @@ test.each([
   ['the desktop has replaced a crash loop', 'passed', RUNNING, CRASH_LOOPING, 'desktop'],
   ['a desktop runs without a display manager', 'passed', NOT_INSTALLED, NOT_INSTALLED, 'desktop'],
   ['a plain PC runs no known desktop', 'unrecognized_session', RUNNING, NOT_INSTALLED, 'unknown'],
-  ["the user's systemd does not answer", 'unreadable', RUNNING, null, 'game'],
-  ['nothing runs and systemd does not answer', 'unreadable', null, null, 'unknown'],
+  ["the user's systemd does not respond", 'unreadable', RUNNING, null, 'game'],
+  ['nothing runs and systemd does not respond', 'unreadable', null, null, 'unknown'],
 ])(
   'when %s the session check gives %s',
   (_, expected, displayManager, gameModeSession, session) => {

@@ -17,7 +17,7 @@ export function checkConnectors({ connectors }: DisplayStatus): CheckResult {
 
   const disabledConnector = attachedConnectors.find(({ isEnabled }) => !isEnabled);
   if (!disabledConnector) return { status: 'passed' };
-  // With a monitor beside the TV, nothing tells which of the two is the disabled one.
+  // With a monitor beside the TV, the connectors do not identify which display is the TV.
   return attachedConnectors.some(({ isEnabled }) => isEnabled)
     ? { status: 'unknown', reason: 'mixed_connectors', values: { name: disabledConnector.name } }
     : { status: 'failed', cause: 'no_signal' };
@@ -40,12 +40,12 @@ export function checkSession(display: DisplayStatus): CheckResult {
   if (session !== 'desktop' && gameModeSession?.isCrashLooping) {
     return createUnitFailure('game_mode_crash_loop', gameModeSession);
   }
-  if (session === 'unknown') return explainMissingSession(display);
+  if (session === 'unknown') return diagnoseMissingSession(display);
   if (!displayManager || !gameModeSession) return UNREADABLE;
   return { status: 'passed', values: { context: session } };
 }
 
-function explainMissingSession({ displayManager, gameModeSession }: DisplayStatus): CheckResult {
+function diagnoseMissingSession({ displayManager, gameModeSession }: DisplayStatus): CheckResult {
   if (displayManager && isStopped(displayManager)) {
     return createUnitFailure('display_manager_stopped', displayManager);
   }

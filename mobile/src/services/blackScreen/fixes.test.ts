@@ -19,7 +19,7 @@ test.each([
   ['switch-to-desktop', [RESTART]],
   ['reboot', [RESTART, 'switch-to-desktop']],
   ['reboot', ACTION_IDS],
-])('offers %s for a crash loop that outlasted %j', (expectedId, triedIds) => {
+])('offers %s for a crash loop that persists after %j', (expectedId, triedIds) => {
   const recentActions = triedIds.map((id) => ({
     id,
     status: 'success',

@@ -22,11 +22,11 @@ test.each([
   ['disk_full', { steam: 'steam_crash_loop', disk: 'disk_full' }],
   ['steam_crash_loop', { session: 'no_session', steam: 'steam_crash_loop' }],
   ['cable_unplugged', { connector: 'cable_unplugged', disk: 'disk_full' }],
-])('names %s among %j', (expectedCause, causes) => {
+])('selects %s among %j', (expectedCause, causes) => {
   expect(getVerdict(createResults(causes), false)).toMatchObject({ cause: expectedCause });
 });
 
-test('names no cause while a check is running', () => {
+test('selects no cause while a check is running', () => {
   const results = { ...createResults({ disk: 'disk_full' }), tvPower: { status: 'running' } };
 
   expect(getVerdict(results, false)).toEqual({ status: 'running' });

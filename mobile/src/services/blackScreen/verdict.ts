@@ -5,7 +5,7 @@ const SESSION_START_TIMEOUT_MS = 20_000;
 const REBOOT_TIMEOUT_MS = 90_000;
 const BOOT_DURATION_S = 45;
 
-// Most likely first. A fault that a device reports outranks a device that does not answer. The TV
+// Most likely first. A fault that a device reports outranks a device that does not respond. The TV
 // precedes the box, which often stays black when it wakes first, and the cable, which reads as
 // unplugged while some TVs are off.
 const CAUSE_ORDER: CauseId[] = [

@@ -16,7 +16,7 @@ export function createTv(endpoint: TvEndpoint, name: string): Tv {
   return { ...endpoint, ...NO_TV_LINK, id: createUuid(), name };
 }
 
-/** MAC addresses decide where both sides have one, because a router can reassign an IP address. */
+/** Compares MAC addresses when both TVs have one, because a router can reassign an IP address. */
 export function findSavedTv(
   tvs: Tv[],
   { kind, ip, macAddresses }: Omit<TvPairingTarget, 'name'>,

@@ -94,7 +94,7 @@ export type TvPlatform = Pick<
 export interface TvClientOptions {
   platform: TvPlatform;
   endpoint: TvEndpoint;
-  /** Sends Wake-on-LAN by every available route. It is called each second until the TV answers. */
+  /** Sends Wake-on-LAN by every available route. It is called each second until the TV responds. */
   sendWakePackets: WakeSender;
   /** Receives the values to save when a connection finds that they have changed. */
   onEndpointChange?: (changes: TvEndpointChanges) => void;

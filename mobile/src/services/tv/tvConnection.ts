@@ -8,7 +8,10 @@ import { hasTvErrorCode, TvError } from './tvError';
 import type { TvSession, TvSessionListener } from './tvProtocol.types';
 
 const SESSION_OPEN_TIMEOUT_MS = 20_000;
-/** A shorter session keeps the backoff, so a TV that accepts and then closes is not flooded. */
+/**
+ * A shorter session does not reset the backoff, so a TV that accepts and then closes is not
+ * flooded.
+ */
 const STABLE_SESSION_MS = 10_000;
 
 /** Omits `inputs`: the last known list still labels the linked input while the TV is off. */

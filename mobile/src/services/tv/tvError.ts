@@ -1,16 +1,16 @@
 /**
  * Any call:
- * - `unreachable`: the TV did not answer, or the connection closed.
- * - `rejected`: the TV answered with an error, or with a message outside its protocol.
+ * - `unreachable`: the TV did not respond, or the connection closed.
+ * - `rejected`: the TV responded with an error, or with a message outside its protocol.
  * - `pairing_required`: the TV no longer accepts this phone, or the phone has no key.
  * - `cancelled`: the caller aborted, or closed the client.
  *
  * Pairing:
  * - `denied`: the prompt or the code dialog was dismissed on the TV.
- * - `timed_out`: nobody answered within `PAIRING_TIMEOUT_MS`.
+ * - `timed_out`: the user did not confirm within `PAIRING_TIMEOUT_MS`.
  * - `malformed_code`: the code is not six hexadecimal characters.
  * - `wrong_code`: the code differs from the one on the TV.
- * - `wrong_kind`: a TV of the other kind answers at the address.
+ * - `wrong_kind`: a TV of the other kind responds at the address.
  *
  * Turning on:
  * - `wake_unavailable`: the TV is unreachable and no MAC address is known.

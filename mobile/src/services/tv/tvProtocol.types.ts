@@ -33,9 +33,9 @@ export interface TvSession {
 
 /** The part of a `TvClient` that differs by `TvKind`. */
 export interface TvProtocol {
-  /** False where each attempt with a forgotten key makes the TV show a prompt. */
+  /** False where each attempt with a key that the TV has deleted makes the TV show a prompt. */
   canRetryUnpaired: boolean;
-  /** Rejects unless a TV of this kind answers. Nothing appears on the TV. */
+  /** Rejects unless a TV of this kind responds. Nothing appears on the TV. */
   probeTv: (context: TvContext) => Promise<void>;
   pairTv: (context: TvContext, onStep: TvPairingOptions['onStep']) => Promise<TvEndpointChanges>;
   openSession: (context: TvContext, listener: TvSessionListener) => Promise<TvSession>;

@@ -26,6 +26,6 @@ test('accepts an IP address that discovery missed', () => {
 test.each([
   ['kitchen-tv', 'unknown_hostname'],
   ['127.0.1', 'invalid_address'],
-])('refuses %j as %s', (text, reason) => {
+])('rejects %j as %s', (text, reason) => {
   expect(resolveText(text)).toEqual({ isValid: false, reason });
 });

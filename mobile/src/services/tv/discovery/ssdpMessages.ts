@@ -34,8 +34,8 @@ function parseLocation(url: string, senderIp: string): DescriptionLocation | nul
 }
 
 /**
- * Returns null unless `bytes` is a webOS TV's answer. `location` is null unless it is on `senderIp`,
- * so that a datagram cannot direct the phone to another host.
+ * Returns null unless `bytes` is a webOS TV's response. `location` is null unless it is on
+ * `senderIp`, so that a datagram cannot direct the phone to another host.
  */
 export function parseSearchResponse(
   bytes: Uint8Array,

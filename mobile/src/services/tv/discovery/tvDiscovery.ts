@@ -10,7 +10,7 @@ const GOOGLE_TV_SERVICE_TYPE = 'androidtvremote2';
 const AIRPLAY_SERVICE_TYPE = 'airplay';
 
 export interface DiscoveredTv extends TvPairingTarget {
-  /** In lowercase. Null for a TV that answered only SSDP. */
+  /** In lowercase. Null for a TV that responded only to SSDP. */
   hostname: string | null;
 }
 
@@ -27,7 +27,10 @@ function describeService(kind: DiscoveredTv['kind'], service: DiscoveredService)
   return { kind, ip, name, hostname: hostname.toLowerCase(), macAddresses };
 }
 
-/** Reports all TVs, one per IP address, on each change. Returns the function that stops. */
+/**
+ * Reports all TVs, one per IP address, on each change. Returns the function that stops the
+ * discovery.
+ */
 export function discoverTvs(
   platform: Pick<PlatformServices, 'sockets' | 'openUdpSocket' | 'mdns'>,
   onChange: (tvs: DiscoveredTv[]) => void,
@@ -67,7 +70,10 @@ export function discoverTvs(
   };
 }
 
-/** Gives a typed `.local` name its IP address, and a typed IP address its name and MAC address. */
+/**
+ * Resolves a typed `.local` name to its IP address, or a typed IP address to its name and MAC
+ * address.
+ */
 export function findDiscoveredTv(tvs: DiscoveredTv[], address: HostAddress): DiscoveredTv | null {
   const isMatch = (tv: DiscoveredTv) =>
     address.kind === 'ip' ? tv.ip === address.ip : tv.hostname === address.hostname;

@@ -73,7 +73,10 @@ export async function openGoogleTvChannel(
   }
 }
 
-/** Stops at TCP, because the TLS handshake needs a client identity that may not exist yet. */
+/**
+ * Opens only a TCP connection, because the TLS handshake needs a client identity that may not exist
+ * yet.
+ */
 export async function probeGoogleTv({ platform, endpoint }: TvContext): Promise<void> {
   try {
     const options = { host: endpoint.ip, port: REMOTE_PORT, timeoutMs: CONNECT_TIMEOUT_MS };

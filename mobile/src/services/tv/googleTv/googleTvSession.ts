@@ -16,12 +16,12 @@ import {
 /** The TV pings every 5 s, so this is three missed pings. */
 const IDLE_TIMEOUT_MS = 16_000;
 
-/** TLS alert 46 as OpenSSL, BoringSSL and iOS (errSSLPeerCertUnknown) word it. */
+/** TLS alert 46 as OpenSSL, BoringSSL and iOS (errSSLPeerCertUnknown) report it. */
 const UNKNOWN_CERTIFICATE_PATTERN = /certificate[ _]unknown|-9829/i;
 
 // Values of android.view.KeyEvent.
 const KEYCODE_POWER = 26;
-// KEYCODE_MUTE (91) is the microphone's.
+// KEYCODE_MUTE (91) would mute the microphone instead of the speakers.
 const KEYCODE_VOLUME_MUTE = 164;
 const KEYCODE_TV_INPUT_HDMI_1 = 243;
 const VOLUME_KEY_CODES: Record<VolumeDirection, number> = { up: 24, down: 25 };
@@ -121,7 +121,8 @@ export async function openGoogleTvSession(
     await session.completeHandshake();
     return session;
   } catch (error) {
-    // A reset without the alert stays `unreachable`: a TV that is shutting down resets too.
+    // A reset without the alert stays `unreachable`: a TV that is shutting down also resets the
+    // connection.
     if (hasTvErrorCode(error, 'unreachable') && UNKNOWN_CERTIFICATE_PATTERN.test(error.message)) {
       throw new TvError('pairing_required', error.message);
     }

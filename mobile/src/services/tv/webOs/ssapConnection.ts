@@ -52,7 +52,7 @@ export class SsapConnection {
     this.schedulePing();
   }
 
-  /** Returns the message's id. `listener` receives every reply that repeats it. */
+  /** Returns the message's id. `listener` receives every reply with that id. */
   sendMessage(message: SsapMessage, listener?: ReplyListener): string {
     if (this.closeError) throw this.closeError;
     this.messageCount += 1;

@@ -17,7 +17,7 @@ export interface SsapReply {
   errorText: string | null;
 }
 
-/** Returns null for text that answers no request, such as an unsolicited `hello`. */
+/** Returns null for a message that is no reply to a request, such as an unsolicited `hello`. */
 export function parseSsapReply(text: string): SsapReply | null {
   const envelope = envelopeSchema.safeParse(parseJsonText(text)).data;
   if (!envelope) return null;

@@ -32,11 +32,11 @@ const MANIFEST = {
 
 function classifyRegistrationError(errorText: string): TvErrorCode {
   if (/^403 .*(denied|cancel)/i.test(errorText)) return 'denied';
-  // A booting TV answers 400, and accepts the same key a few seconds later.
+  // A booting TV responds with 400, and accepts the same key a few seconds later.
   return errorText.startsWith('400') ? 'unreachable' : 'rejected';
 }
 
-/** Resolves to the client key. `onPrompt` is called when the TV asks its user instead. */
+/** Resolves to the client key. `onPrompt` is called when the TV shows its pairing prompt. */
 function registerClient(
   connection: SsapConnection,
   storedKey: string | undefined,

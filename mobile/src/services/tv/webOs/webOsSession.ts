@@ -99,7 +99,10 @@ class WebOsSession implements TvSession {
     socket.sendText(`type:button\nname:${BUTTON_NAMES[key]}\n\n`);
   }
 
-  /** Asks again where the TV has a power service, because a subscription update can be late. */
+  /**
+   * Requests the state again where the TV has a power service, because a subscription update can be
+   * late.
+   */
   private async readPowerState(): Promise<WebOsPowerState> {
     const status = this.status.powerState
       ? parsePowerPayload(await this.connection.sendRequest(SSAP_URI.getPowerState))
