@@ -35,7 +35,12 @@ export function ReadingTile({ tile, isStale, isInline, style }: Props) {
         </AppText>
       ) : (
         <View style={styles.valueLine}>
-          <FittedText variant={isInline ? 'heading' : 'reading'}>{value}</FittedText>
+          <FittedText
+            variant={isInline ? 'heading' : 'reading'}
+            color={isStale ? colors.textSecondary : undefined}
+          >
+            {value}
+          </FittedText>
           {unit !== undefined && (
             <AppText variant="secondary" style={styles.unit}>
               {unit}
