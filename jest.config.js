@@ -1,4 +1,6 @@
+const { readFileSync, statfsSync } = require('node:fs');
 const { availableParallelism } = require('node:os');
+const process = require('node:process');
 
 // Packages that ship ES modules or untranspiled React Native source.
 const ES_MODULE_PACKAGES = ['@noble', 'p-limit', 'p-timeout', 'pbf', 'uqr', 'uuid', 'yocto-queue'];
@@ -28,6 +30,22 @@ const FILES_WITHOUT_BABEL = [
 ];
 
 const REUSED_TLS_IDENTITIES = '<rootDir>/test/support/agent/reusedTlsIdentities.ts';
+
+const RAM_DISK_PATH = '/dev/shm';
+const MIN_RAM_DISK_BYTES = 2 ** 30;
+
+function hasRamDisk() {
+  if (process.platform !== 'linux') return false;
+  const mounts = readFileSync('/proc/mounts', 'utf8').split('\n');
+  const mount = mounts.findLast((line) => line.includes(` ${RAM_DISK_PATH} `));
+  // Some tests run a script from the temporary directory.
+  if (!mount || mount.includes('noexec')) return false;
+  const { bavail, bsize } = statfsSync(RAM_DISK_PATH);
+  return bavail * bsize >= MIN_RAM_DISK_BYTES;
+}
+
+// Each simulated box creates and deletes about 200 files, which can take 300 ms on a disk.
+if (hasRamDisk()) process.env.TMPDIR ??= RAM_DISK_PATH;
 
 function matchOtherPackages(packagePatterns) {
   return [`/node_modules/(?!${packagePatterns.join('|')})`];
@@ -91,6 +109,7 @@ module.exports = {
   testTimeout: 60_000,
   // The default leaves one core to the main process, which is almost idle.
   maxWorkers: Math.min(availableParallelism(), 8),
+  testSequencer: '<rootDir>/test/support/acceptanceFirstSequencer.js',
   projects: [
     nodeProject,
     createPhoneProject('ios', ['<rootDir>/test/**/*.test.tsx']),

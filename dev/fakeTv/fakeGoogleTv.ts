@@ -52,7 +52,7 @@ export class FakeGoogleTv extends FakeTv {
   frameMode: FrameMode = 'separate';
   /** Many real models ignore the input keys. An ignored key is still recorded. */
   ignoresInputKeys = false;
-  answeredPingCount = 0;
+  acknowledgedPingCount = 0;
   private codeDialog: { code: string; socket: tls.TLSSocket } | null = null;
   private pairedCertificates: Buffer[] = [];
   private readonly peers = new Set<RemotePeer>();
@@ -122,7 +122,7 @@ export class FakeGoogleTv extends FakeTv {
       tv: this,
       frameWriter: new FrameWriter(socket, this),
       onKeyCode: (keyCode) => this.handleKey(KEY_NAMES[keyCode] ?? String(keyCode)),
-      onPingResponse: () => (this.answeredPingCount += 1),
+      onPingResponse: () => (this.acknowledgedPingCount += 1),
       onPingTimeout: () => socket.destroy(),
     });
     this.peers.add(peer);

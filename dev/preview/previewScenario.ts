@@ -19,7 +19,7 @@ function persistAgentState({ machine, profile }: SimulatedBox): void {
   symlinkSync(stateDirectory, join(configDirectory, 'armrest'));
 }
 
-/** A PIN pairs once and lasts five minutes; the printed one has to work at any time. */
+/** Reopens the PIN after each pairing and before it expires, so the printed PIN is always valid. */
 function keepPinOpen(box: SimulatedBox): void {
   let lastOpening = { port: 0, deviceIds: '', timeMs: 0 };
   setInterval(() => {

@@ -7,7 +7,12 @@ const MOBILE_DIRECTORY = path.join(__dirname, '../../mobile');
 const MULTICAST_ENTITLEMENT = 'com.apple.developer.networking.multicast';
 const PNG_WIDTH_OFFSET = 16;
 
+// Each run of a tool takes a second, and several tests read the same output.
+const outputsByCommand = new Map<string, unknown>();
+
 function runExpoTool(toolName: 'cli' | 'autolinking', argv: string[], buildSettings = {}) {
+  const commandKey = JSON.stringify([toolName, argv, buildSettings]);
+  if (outputsByCommand.has(commandKey)) return outputsByCommand.get(commandKey);
   const toolPath = require.resolve(`expo/bin/${toolName}`, { paths: [MOBILE_DIRECTORY] });
   const output = execFileSync(process.execPath, [toolPath, ...argv, '--json'], {
     cwd: MOBILE_DIRECTORY,
@@ -16,7 +21,8 @@ function runExpoTool(toolName: 'cli' | 'autolinking', argv: string[], buildSetti
     encoding: 'utf8',
     stdio: 'pipe',
   });
-  return JSON.parse(output);
+  outputsByCommand.set(commandKey, JSON.parse(output));
+  return outputsByCommand.get(commandKey);
 }
 
 function introspectConfig(buildSettings = {}) {

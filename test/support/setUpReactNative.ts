@@ -57,13 +57,13 @@ Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
 // The preset's `performance.now` is a mock, which would record React's calls for each component.
 performance.now = () => Date.now();
-// React captures a stack for each element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 10;
+// React captures a stack for each element. At Jest's limit of 100 frames, that dominates a render.
+Error.stackTraceLimit = 3;
 
 setUpTests();
 installAppStateMock();
 
-// Three failed polls take 6 s, and a busy machine adds to that.
+// The timeout is in real time, and the first render of a suite also loads modules.
 configure({ asyncUtilTimeout: 20_000 });
 
 // The query cache's five-minute eviction timers must not keep a Jest worker alive.

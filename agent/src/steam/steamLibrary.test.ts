@@ -214,7 +214,7 @@ describe('cache', () => {
     ['an installed game', buildManifestFile(20, 'Beta')],
     ['a mounted library', buildManifestFile(20, 'Beta', {}, SD_CARD)],
     ['a shortcut', { [`${ACCOUNT_CONFIG}/shortcuts.vdf`]: encodeShortcuts([{ AppName: 'Beta' }]) }],
-  ])('notices %s', async (_description, files) => {
+  ])('detects %s', async (_description, files) => {
     const { host, listNames } = createLibrary(TWO_LIBRARIES);
     await listNames();
 
@@ -235,7 +235,7 @@ describe('cache', () => {
     expect(await listNames()).toEqual(['Alpha']);
   });
 
-  test('notices a removed game', async () => {
+  test('detects a removed game', async () => {
     const { host, listNames } = createLibrary(TWO_LIBRARIES);
     await listNames();
 

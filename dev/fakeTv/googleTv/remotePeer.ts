@@ -14,7 +14,7 @@ const SUPPORTED_FEATURES = 639;
 const FEATURE_KEY = 2;
 const DIRECTION_SHORT = 3;
 const PING_INTERVAL_MS = 5000;
-const MAX_UNANSWERED_PINGS = 3;
+const MAX_UNACKNOWLEDGED_PINGS = 3;
 
 interface RemotePeerOptions {
   tv: FakeTv;
@@ -28,7 +28,7 @@ interface RemotePeerOptions {
 export class RemotePeer {
   private activeFeatures: number | null = null;
   private lastSentPing = 0;
-  private lastAnsweredPing = 0;
+  private lastAcknowledgedPing = 0;
 
   constructor(private readonly options: RemotePeerOptions) {}
 
@@ -71,8 +71,8 @@ export class RemotePeer {
       this.sendVolume();
       this.sendPing();
     } else if (findField(message, PING_RESPONSE)) {
-      this.lastAnsweredPing = readVarint(PING_RESPONSE, 1) ?? 0;
-      if (this.lastAnsweredPing === this.lastSentPing) this.options.onPingResponse();
+      this.lastAcknowledgedPing = readVarint(PING_RESPONSE, 1) ?? 0;
+      if (this.lastAcknowledgedPing === this.lastSentPing) this.options.onPingResponse();
     } else if (findField(message, KEY_INJECT)) {
       const keyCode = readVarint(KEY_INJECT, 1) ?? 0;
       const direction = readVarint(KEY_INJECT, 2);
@@ -82,7 +82,7 @@ export class RemotePeer {
   }
 
   private sendPing(): void {
-    if (this.lastSentPing - this.lastAnsweredPing >= MAX_UNANSWERED_PINGS) {
+    if (this.lastSentPing - this.lastAcknowledgedPing >= MAX_UNACKNOWLEDGED_PINGS) {
       this.options.onPingTimeout();
       return;
     }

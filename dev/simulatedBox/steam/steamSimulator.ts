@@ -135,7 +135,7 @@ export class SteamSimulator {
     games.forEach(({ appId }, index) => this.tree.writeCover(appId, getCacheLayout(index), cover));
   }
 
-  /** Holds until Steam restarts. */
+  /** The setting applies until Steam restarts. */
   setRemoteHostOnline(name: string, isOnline: boolean): void {
     const remoteHost = REMOTE_HOSTS.find((candidate) => candidate.name === name);
     if (!remoteHost) throw new Error(`No Remote Play host has that name: name=${name}`);

@@ -43,7 +43,7 @@ test('"Start over" reports a failure to archive the database', async () => {
   expect(await screen.findByText(/couldn't start over/)).toBeOnTheScreen();
 });
 
-test('a database of a newer version asks for an update', async () => {
+test('a database of a newer version prompts for an update', async () => {
   const { phone, restartApp } = await renderPairedApp();
   const database = await phone.platform.openDatabase();
   await database.runStatement('PRAGMA user_version = 99');

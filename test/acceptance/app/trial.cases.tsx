@@ -34,7 +34,7 @@ test.each([
   ],
   ['an unavailable store', { isStoreUnavailable: true }, 'Buy the unlock', /store isn't available/],
   ['nothing to restore', {}, 'Restore purchase', /No purchase was found/],
-])('explains %s and stays locked', async (_outcome, conditions, buttonName, expectedMessage) => {
+])('reports %s and stays locked', async (_outcome, conditions, buttonName, expectedMessage) => {
   const { user } = await renderEndedTrial(conditions);
 
   await user.press(screen.getByRole('button', { name: buttonName }));
@@ -64,7 +64,7 @@ test('a purchase that was approved in the background unlocks on foreground', asy
   expect(await screen.findByRole('heading', { name: 'Living room' })).toBeOnTheScreen();
 });
 
-test('the end of the trial is noticed on foreground', async () => {
+test('the end of the trial is detected on foreground', async () => {
   const { home } = await renderPairedApp();
   setAppState('background');
   home.conditions.setState({ clockOffsetMs: 7 * DAY_MS });
@@ -108,7 +108,7 @@ test('Settings shows the days left', async () => {
   expect(await screen.findByText('5 days left in your trial')).toBeOnTheScreen();
 });
 
-test('a build from source is unlocked and says so', async () => {
+test('a build from source is shown as unlocked', async () => {
   const { user } = await renderPairedApp({ prepareHome: installSourceBuild });
 
   await user.press(screen.getByRole('button', { name: 'Settings' }));

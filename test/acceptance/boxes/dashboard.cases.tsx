@@ -4,15 +4,13 @@ import { renderPairedApp } from '../../support/app/renderApp';
 import { enterPin } from '../../support/app/userActions';
 import { seedPairedBox } from '../../support/phone/seedPhone';
 
-test.each([
-  ['CPU temperature', '64'],
-  ['load averages', '1.98 · 1.20'],
-  ['memory total', 'of 32 GB'],
-  ['home disk', '412 GB free of 1 TB'],
-])('shows the %s', async (_reading, expectedText) => {
+test('shows the temperature, load, memory and disk readings', async () => {
   await renderPairedApp();
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(await screen.findByText('64')).toBeOnTheScreen();
+  expect(screen.getByText('1.98 · 1.20')).toBeOnTheScreen();
+  expect(screen.getByText('of 32 GB')).toBeOnTheScreen();
+  expect(screen.getByText('412 GB free of 1 TB')).toBeOnTheScreen();
 });
 
 test('shows the battery and power profile of a handheld', async () => {

@@ -10,9 +10,17 @@ const SAMPLED_POLL_COUNT = 5;
 // The spy's result is the runtime of the rendered app.
 beforeEach(() => jest.spyOn(appRuntime, 'createAppRuntime'));
 
+/** Fails unless the poll stores a new reading, because a poll that does nothing renders nothing. */
 async function pollActiveBox(): Promise<void> {
-  const { pollBox, boxesStore } = await appRuntime.createAppRuntime.mock.results.at(-1).value;
-  await pollBox(boxesStore.getState().activeBoxId);
+  const { pollBox, boxesStore, telemetryStore } =
+    await appRuntime.createAppRuntime.mock.results.at(-1).value;
+  const { activeBoxId } = boxesStore.getState();
+  const getLatestSample = () => telemetryStore.getState().liveStates[activeBoxId].history.at(-1);
+  const previousSample = getLatestSample();
+
+  await pollBox(activeBoxId);
+
+  expect(getLatestSample()).not.toBe(previousSample);
 }
 
 /**

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderPairedApp } from '../../support/app/renderApp';
 import { pressButton } from '../../support/app/userActions';
-import { registerCleanup } from '../../support/cleanup';
 import { seedPairedBox } from '../../support/phone/seedPhone';
 
 async function renderSleepingBox(prepareHome = undefined) {
@@ -12,12 +11,6 @@ async function renderSleepingBox(prepareHome = undefined) {
 
 function refuseUdpSockets(phone) {
   phone.platform.openUdpSocket = () => Promise.reject(new Error('UDP socket was refused'));
-}
-
-/** React Native's Jest preset defines `performance.now` as a mock of `Date.now`. */
-function skipMonotonicTime(durationMs) {
-  performance.now.mockImplementation(() => Date.now() + durationMs);
-  registerCleanup(() => performance.now.mockImplementation(Date.now));
 }
 
 test('Wake on the banner shows progress until the box answers', async () => {
@@ -59,7 +52,7 @@ test('shows troubleshooting steps when the box does not answer within the timeou
   await pressButton('Wake');
   await screen.findByText('Waking Living room…');
 
-  skipMonotonicTime(60_000);
+  jest.advanceTimersByTime(60_000);
 
   expect(await screen.findByText(/^No answer after a minute. Check/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Wake' })).toBeEnabled();

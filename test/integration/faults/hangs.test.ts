@@ -2,10 +2,13 @@ import { fetchLogPage } from '@armrest/mobile/src/services/agent/api/logs.api';
 import { fetchServices } from '@armrest/mobile/src/services/agent/api/services.api';
 import { fetchTelemetry } from '@armrest/mobile/src/services/agent/api/telemetry.api';
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
+import { installVirtualClock } from '../../support/virtualClock';
 import { waitUntil } from '../../support/waitUntil';
-import { startPlayingPhone, UNINTERRUPTED_PRESS } from './startPlayingPhone';
+import { startClientWithInput, UNINTERRUPTED_PRESS } from './startClientWithInput';
 
 const UNIT = 'system/sddm.service';
+
+beforeEach(installVirtualClock);
 
 async function fetchLogLines(client: AgentClient) {
   return (await fetchLogPage(client, { unit: UNIT, cursor: null })).lines;
@@ -16,7 +19,7 @@ describe.each([
   ['journalctl', fetchLogLines],
 ] as const)('while %s hangs', (program, fetchRows) => {
   async function startHungRequest() {
-    const phone = await startPlayingPhone();
+    const phone = await startClientWithInput();
     const { systemd, machine } = phone.simulatedBox;
     const onSettled = jest.fn();
     systemd.setProgramHung(program, true);
@@ -47,7 +50,7 @@ describe.each([
 });
 
 test('polls report the unit states again after systemctl has hung', async () => {
-  const { client, simulatedBox } = await startPlayingPhone();
+  const { client, simulatedBox } = await startClientWithInput();
   const fetchUnitStates = async () => (await fetchTelemetry(client, [UNIT])).services;
   simulatedBox.systemd.setProgramHung('systemctl', true);
   expect(await fetchUnitStates()).toBeNull();
@@ -64,7 +67,7 @@ describe('while a mount hangs', () => {
   }
 
   test('input flows, and a poll reports the other disk', async () => {
-    const { client, simulatedBox, pressButton } = await startPlayingPhone();
+    const { client, simulatedBox, pressButton } = await startClientWithInput();
     simulatedBox.hardware.setMountHung(true);
 
     const results = await Promise.all([fetchDiskRoles(client), pressButton()]);
@@ -73,7 +76,7 @@ describe('while a mount hangs', () => {
   });
 
   test('polls report it again after the recovery', async () => {
-    const { client, simulatedBox } = await startPlayingPhone();
+    const { client, simulatedBox } = await startClientWithInput();
     simulatedBox.hardware.setMountHung(true);
     await fetchDiskRoles(client);
 

@@ -5,13 +5,13 @@ import { connectRawSocket } from '../../support/agent/connectRawSocket';
 import { pairClient } from '../../support/agent/pairClient';
 import { registerCleanup } from '../../support/cleanup';
 import { waitUntil } from '../../support/waitUntil';
-import { startPlayingPhone, UNINTERRUPTED_PRESS } from './startPlayingPhone';
+import { startClientWithInput, UNINTERRUPTED_PRESS } from './startClientWithInput';
 
 const REQUEST_HEAD = 'GET /v1/info HTTP/1.1\r\nHost: box\r\n';
 const PAIRING_HEAD = 'POST /v1/pairing/start HTTP/1.1\r\nHost: box\r\nContent-Length: 99\r\n';
 
 async function startWithRawClient() {
-  const phone = await startPlayingPhone();
+  const phone = await startClientWithInput();
   async function sendBytes(bytes: string) {
     const socket = await connectRawSocket(phone.simulatedBox.agent.port);
     registerCleanup(() => socket.destroy());
@@ -24,7 +24,7 @@ async function startWithRawClient() {
 }
 
 async function startWithSecondChannel() {
-  const phone = await startPlayingPhone();
+  const phone = await startClientWithInput();
   const { client } = await pairClient(phone.network, await phone.simulatedBox.openPairing());
   const webSocket = await client.openWebSocket('/v1/input');
   const listener = { onText: jest.fn(), onClose: jest.fn() };

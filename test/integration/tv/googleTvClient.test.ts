@@ -115,10 +115,10 @@ test.each(['split', 'joined'] as const)('pairs and controls with %s frames', asy
 
 test('answers each ping', async () => {
   const client = await phone.connectTv(tv);
-  await waitUntil(() => tv.answeredPingCount >= 1);
+  await waitUntil(() => tv.acknowledgedPingCount >= 1);
 
   jest.advanceTimersByTime(5000);
-  await waitUntil(() => tv.answeredPingCount >= 2);
+  await waitUntil(() => tv.acknowledgedPingCount >= 2);
 
   expect(client.getState().connection).toBe('connected');
 });

@@ -57,7 +57,7 @@ test('androidtv-remote pairs with and controls the fake Google TV', async () => 
   await once(clientProcess, 'message');
   clientProcess.send(googleTv.pairingCode ?? '');
   const [report] = await once(clientProcess, 'message');
-  await waitUntil(() => googleTv.answeredPingCount > 0);
+  await waitUntil(() => googleTv.acknowledgedPingCount > 0);
 
   expect(report).toEqual(EXPECTED_REPORT);
   expect(googleTv.getState()).toEqual(EXPECTED_TV_STATE);

@@ -11,7 +11,7 @@ import type { TvClient, TvEndpoint, TvPairingStep } from '@armrest/mobile/src/se
 import { createTvClient } from '@armrest/mobile/src/services/tv/tvClient';
 import { createTvEndpoint } from '@armrest/mobile/src/services/tv/tvPairing';
 import { registerCleanup } from '../../support/cleanup';
-import { answerPairingStep } from '../../support/phone/seedTv';
+import { submitShownCode } from '../../support/phone/seedTv';
 import { installSkippableTimers } from '../../support/skippableTimers';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -46,7 +46,7 @@ export class TvTestPhone {
     client = this.createClient({ kind: tv.kind, ip: tv.ip, macAddresses: tv.macAddresses }),
   ): Promise<{ client: TvClient; endpoint: TvEndpoint }> {
     if (tv.kind === 'googletv') await seedGoogleTvIdentity(this.platform.keychain);
-    const onStep = (step: TvPairingStep) => answerPairingStep(tv, step);
+    const onStep = (step: TvPairingStep) => submitShownCode(tv, step);
     return { client, endpoint: await client.pairTv({ onStep }) };
   }
 

@@ -4,7 +4,7 @@ import { createWakeSender } from '@armrest/mobile/src/runtime/wakeSender';
 import { registerCleanup } from '../../support/cleanup';
 import { createTestHome } from '../../support/createTestHome';
 import { createTestPhone, seedPairedBox } from '../../support/phone/seedPhone';
-import { answerPairingStep, seedPairedTv } from '../../support/phone/seedTv';
+import { submitShownCode, seedPairedTv } from '../../support/phone/seedTv';
 import { waitUntil } from '../../support/waitUntil';
 
 const NO_LINK = { linkedBoxId: null, linkedInputId: null };
@@ -72,7 +72,7 @@ test('keeps the MAC address of a Google TV that is paired again by a typed addre
 
   const { tv } = await getState().pairTv(
     { ...googleTv, macAddresses: [] },
-    { tvId: googleTv.id, onStep: (step) => answerPairingStep(home.googleTv, step) },
+    { tvId: googleTv.id, onStep: (step) => submitShownCode(home.googleTv, step) },
   );
 
   expect(tv.macAddresses).toEqual(home.googleTv.macAddresses);

@@ -8,7 +8,7 @@ import { createWakeSender } from '@armrest/mobile/src/runtime/wakeSender';
 import type { TestPhone } from './seedPhone';
 
 /** Types the code that a Google TV shows. The fake LG TV accepts its own prompt. */
-export function answerPairingStep(fakeTv: FakeWebOsTv | FakeGoogleTv, step: TvPairingStep): void {
+export function submitShownCode(fakeTv: FakeWebOsTv | FakeGoogleTv, step: TvPairingStep): void {
   if (step.name === 'awaiting_code' && fakeTv.kind === 'googletv') {
     step.submitCode(fakeTv.pairingCode ?? '');
   }
@@ -26,7 +26,7 @@ export async function seedPairedTv(
   if (fakeTv.kind === 'googletv') await seedGoogleTvIdentity(platform.keychain);
   const core = await createCoreRuntime(platform);
   const { pairTv, linkTv } = (await createTvsStore(core, createWakeSender(core))).getState();
-  const { tv } = await pairTv(fakeTv, { onStep: (step) => answerPairingStep(fakeTv, step) });
+  const { tv } = await pairTv(fakeTv, { onStep: (step) => submitShownCode(fakeTv, step) });
   if (linkedInputId !== undefined) {
     await linkTv(tv.id, { linkedBoxId: core.boxesStore.getState().activeBoxId, linkedInputId });
   }

@@ -6,7 +6,7 @@ import { waitUntil } from '../../support/waitUntil';
 export const UNINTERRUPTED_PRESS = { pressedButtons: ['A'], reconnectCount: 0 };
 
 /** A paired client with a connected input channel. */
-export async function startPlayingPhone() {
+export async function startClientWithInput() {
   const fixture = await startPairedClient();
   const { input } = fixture.simulatedBox;
   const channel = await connectInputChannel(fixture.client);
