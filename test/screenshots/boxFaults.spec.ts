@@ -12,17 +12,21 @@ test('a crashing Steam', async ({ page, home, openPairedApp, saveScreenshot }) =
   await saveScreenshot('black-screen-steam');
 });
 
-test('box volume without a level', async ({ page, home, openPairedApp, saveScreenshot }) => {
-  home.pc.audio.hasCecVolume = true;
-  await openPairedApp();
-  await openTab(page, 'Remote');
-  await page.getByText('Level is on the TV').evaluate((text) => text.scrollIntoView());
-  await saveScreenshot('remote-cec-volume');
+test(
+  'box volume without a level',
+  { tag: '@main' },
+  async ({ page, home, openPairedApp, saveScreenshot }) => {
+    home.pc.audio.hasCecVolume = true;
+    await openPairedApp();
+    await openTab(page, 'Remote');
+    await page.getByText('Level is on the TV').evaluate((text) => text.scrollIntoView());
+    await saveScreenshot('remote-cec-volume');
 
-  home.pc.audio.isPipeWireRunning = false;
-  await page.getByText("isn't reporting its volume").evaluate((text) => text.scrollIntoView());
-  await saveScreenshot('remote-pipewire-stopped');
-});
+    home.pc.audio.isPipeWireRunning = false;
+    await page.getByText("isn't reporting its volume").evaluate((text) => text.scrollIntoView());
+    await saveScreenshot('remote-pipewire-stopped');
+  },
+);
 
 test('services that stop refreshing', async ({ page, home, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
@@ -42,7 +46,7 @@ test.describe('with an agent that lacks a capability', () => {
     CAPABILITY_NAMES.push('steam-health');
   });
 
-  test('Update the agent', async ({ page, openPairedApp, saveScreenshot }) => {
+  test('Update the agent', { tag: '@main' }, async ({ page, openPairedApp, saveScreenshot }) => {
     await openPairedApp();
     await pressButton(page, 'Why is my TV black?');
     await expect(page.getByText('Update the agent')).toBeVisible();

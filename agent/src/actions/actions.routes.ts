@@ -8,7 +8,7 @@ import {
 } from '@armrest/shared';
 import { Hono } from 'hono';
 import type { AgentContext } from '../agentContext';
-import { logEvent } from '../host/logEvent';
+import { logError, logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { RouteEnvironment } from '../http/http.types';
 import { createActionCatalog } from './actionCatalog';
@@ -25,8 +25,8 @@ export function createActionsRoutes(context: AgentContext): Hono<RouteEnvironmen
       const unsupportedReason = (await findUnsupportedReason?.()) ?? null;
       return { id, danger, isSupported: unsupportedReason === null, unsupportedReason };
     } catch (error) {
-      // A check fails when the box is unhealthy, which is when its actions are needed.
-      logEvent(host, 'Support check failed', { actionId: id, cause: String(error) });
+      // A support check can fail on an unhealthy box, so the action stays available for its repair.
+      logError(host, 'Support check failed', { actionId: id, cause: String(error) });
       return { id, danger, isSupported: true, unsupportedReason: null };
     }
   }

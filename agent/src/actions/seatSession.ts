@@ -18,7 +18,7 @@ export async function createSeatSessionCheck(host: LinuxHost): Promise<() => Pro
   };
 }
 
-/** Empty when no session is active or logind does not answer. */
+/** Empty when no session is active or logind does not respond. */
 async function readSeatSessionId(host: LinuxHost): Promise<string> {
   const stdout = await runCheckedCommand(host, 'showActiveSeatSession').catch(() => '');
   return stdout.trim();

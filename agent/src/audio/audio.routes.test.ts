@@ -45,7 +45,7 @@ test.each([
   expect(listExecutedCommands(host)).toContainEqual(['wpctl', ...expectedArguments]);
 });
 
-test('answers a change with the level that the box reports', async () => {
+test('responds to a change with the level that the box reports', async () => {
   const { body } = await setUpAudio().client.post('/audio/volume', { volumePct: 46 });
 
   expect(body).toEqual({ volumePct: 45, isMuted: false });
@@ -84,7 +84,7 @@ test.each(['unplugged', '52', '--help'])('refuses the unlisted output %s', async
   expect(listExecutedCommands(host)).toEqual([['pw-dump', '--no-colors']]);
 });
 
-test('answers unsupported on a box without wpctl', async () => {
+test('responds with unsupported on a box without wpctl', async () => {
   const { body } = await createRouteClient(createAudioRoutes, createTestHost()).get('/audio');
 
   expect(body).toMatchObject({ errorCode: 'unsupported' });

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { parseJsonOutput } from '../commands/parseJsonOutput';
 
 export interface AudioSink {
-  /** PipeWire reuses this number after a device is unplugged, so it never leaves the agent. */
+  /** PipeWire reuses this number after a device is unplugged, so the API does not expose it. */
   nodeId: number;
   output: AudioOutput;
 }
@@ -29,7 +29,7 @@ const defaultSinkEntrySchema = z.object({
 });
 
 export function parseAudioSinks(pwDumpOutput: string): AudioSink[] {
-  // pw-dump prints a further top-level array when an object disappears while it runs.
+  // pw-dump prints an additional top-level array when an object disappears while it runs.
   const objects = pwDumpOutput
     .split(/\n(?=\[)/)
     .flatMap((json) => parseJsonOutput('pw-dump', json, z.array(z.unknown())));

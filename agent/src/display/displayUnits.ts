@@ -19,17 +19,17 @@ const GAME_MODE_UNITS = [
 /** SteamOS and CachyOS run Steam in this unit, and start it again whenever it stops. */
 const STEAM_LAUNCHER_UNIT = 'user/steam-launcher.service';
 
-/** Resolves to null when systemd does not answer. */
+/** Resolves to null when systemd does not respond. */
 export function readDisplayManagerUnit(host: LinuxHost): Promise<DisplayUnit | null> {
   return readDisplayUnit(host, [DISPLAY_MANAGER_UNIT]);
 }
 
-/** Resolves to null when the user's systemd does not answer. */
+/** Resolves to null when the user's systemd does not respond. */
 export function readGameModeUnit(host: LinuxHost): Promise<DisplayUnit | null> {
   return readDisplayUnit(host, GAME_MODE_UNITS);
 }
 
-/** Resolves to null when the user's systemd does not answer. */
+/** Resolves to null when the user's systemd does not respond. */
 export function readSteamLauncherUnit(host: LinuxHost): Promise<DisplayUnit | null> {
   return readDisplayUnit(host, [STEAM_LAUNCHER_UNIT]);
 }
@@ -63,7 +63,7 @@ async function isCrashLooping(host: LinuxHost, unit: UnitProperties): Promise<bo
   return hasCrashLoopInJournal(host, unit).catch(() => false);
 }
 
-/** Ignores the failures from before a manual restart of the display manager, which is the fix. */
+/** Counts only the failures since the last manual restart of the display manager. */
 async function hasCrashLoopInJournal(host: LinuxHost, unit: UnitProperties): Promise<boolean> {
   const failures = await listRecentFailures(host, unit.resolvedUnit);
   if (!isOngoingCrashLoop(failures, host.getTimeMs())) return false;

@@ -36,7 +36,7 @@ export async function listRecentFailures(
     }));
 }
 
-/** By the monotonic clock. 0 when the display manager has not started in this boot. */
+/** Resolves to a CLOCK_MONOTONIC time, or to 0 when the display manager has not started. */
 export async function readDisplayManagerStartUs(host: LinuxHost): Promise<number> {
   return Number(await runCheckedCommand(host, 'showDisplayManagerStartTime'));
 }

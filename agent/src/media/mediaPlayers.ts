@@ -60,7 +60,7 @@ async function listPlayerIds(host: LinuxHost): Promise<string[]> {
     .slice(0, MAX_PLAYER_COUNT);
 }
 
-/** Resolves to null when the player has exited or does not answer. */
+/** Resolves to null when the player has exited or does not respond. */
 async function readPlayer(host: LinuxHost, playerId: string): Promise<MediaPlayer | null> {
   const { exitCode, stdout } = await runCommand(host, 'readMediaPlayer', { values: { playerId } });
   return exitCode === 0 ? parseMediaPlayer(stdout, playerId) : null;

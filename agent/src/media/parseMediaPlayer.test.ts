@@ -6,7 +6,7 @@ function parseProperties(properties: object) {
   return parseMediaPlayer(JSON.stringify({ type: 'a{sv}', data: [properties] }), 'vlc');
 }
 
-test('reads the status, title, artists and abilities', () => {
+test('reads the status, title, artists and capabilities', () => {
   const metadata = {
     'xesam:title': { type: 's', data: '夜のフェリー' },
     'xesam:artist': { type: 'as', data: ['Ana', 'Bo'] },
