@@ -96,6 +96,8 @@ function SheetBackdrop(backdropProps: ComponentProps<typeof BottomSheetBackdrop>
       disappearsOnIndex={-1}
       opacity={0.62}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       pressBehavior="none"
     />
   );
