@@ -10,13 +10,14 @@ import { registerCleanup } from '../support/cleanup';
 import { createTestHome } from '../support/createTestHome';
 import { createTestPhone, seedPairedBox } from '../support/phone/seedPhone';
 import { seedPairedTv } from '../support/phone/seedTv';
-import { installSkippableTimers } from '../support/skippableTimers';
+import { installVirtualClock } from '../support/virtualClock';
 import { waitUntil } from '../support/waitUntil';
 
 const APP_ID = getSimulatedAppId('Tidewalker');
 const GAME = { kind: 'game', name: 'Tidewalker', appId: APP_ID, coverUrl: null };
 
 async function startPairedHome({ tvName = 'webOsTv', linkedInputId = 'HDMI_2' } = {}) {
+  installVirtualClock();
   const home = createTestHome();
   await home.startBox(home.pc);
   const phone = createTestPhone(home);
@@ -150,6 +151,7 @@ test.each([
 ])('a %s %s leads to the black-screen check without a wait', async (condition, unit, cause) => {
   const { pc, tapTarget, getLastSequence } = await startPairedHome({ tvName: null });
   pc.systemd.setUnitState(unit, condition);
+  const listDisplayRequests = recordAgentRequests('/v1/display');
 
   void tapTarget();
   await waitUntil(() => getLastSequence()?.failure);
@@ -158,11 +160,11 @@ test.each([
     message: `${cause}, so Steam can't start.`,
     recovery: 'checkScreen',
   });
+  expect(listDisplayRequests()).toHaveLength(1);
 });
 
 describe('while Steam has not started', () => {
   async function startWaitingForSteam(tvName = null) {
-    installSkippableTimers();
     const home = await startPairedHome({ tvName });
     home.pc.steam.stopSteam();
     const result = home.tapTarget();
@@ -212,7 +214,6 @@ describe('while Steam has not started', () => {
 describe('while the launch request awaits its response', () => {
   /** Holds back the first launch's response, or with `isDelivered` false the request itself. */
   async function startLaunching({ isDelivered = true } = {}) {
-    installSkippableTimers();
     const listLaunchRequests = recordAgentRequests('/v1/games/');
     const home = await startPairedHome({ tvName: null });
     const { sendRequest } = home.client;
@@ -322,7 +323,6 @@ describe('while another game runs', () => {
 
 describe('a second tap', () => {
   async function tapOnce({ isStarted }) {
-    installSkippableTimers();
     const listLaunchRequests = recordAgentRequests('/v1/games/');
     const home = await startPairedHome({ tvName: null });
     await home.tapTarget();

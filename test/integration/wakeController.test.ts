@@ -4,11 +4,13 @@ import { registerCleanup } from '../support/cleanup';
 import { createTestHome } from '../support/createTestHome';
 import { createTestPhone, seedPairedBox } from '../support/phone/seedPhone';
 import { seedPairedTv } from '../support/phone/seedTv';
+import { installVirtualClock } from '../support/virtualClock';
 
 const TEN_HOURS_MS = 10 * 60 * 60 * 1000;
 
 /** The box and its TV are off, and ignore magic packets until `enableWakeOnLan` is called. */
 async function startSleepingHome() {
+  installVirtualClock();
   const home = createTestHome();
   const { pc, webOsTv } = home;
   await home.startBox(pc);
