@@ -77,8 +77,10 @@ test('lists 2,000 more games with their covers', async () => {
   expect(games.filter(({ coverUrl }) => coverUrl !== null)).toHaveLength(2000);
 });
 
-test('reports the active download', async () => {
-  const { client } = await startPairedClient();
+test('reports the current progress of the active download', async () => {
+  const { client, simulatedBox } = await startPairedClient();
+  await fetchGames(client);
+  simulatedBox.steam.setDownloadedBytes(20e9);
 
   const list = await client.requestJson(
     { method: 'GET', path: '/v1/downloads' },
@@ -86,7 +88,7 @@ test('reports the active download', async () => {
   );
 
   expect(list.downloads).toMatchObject([
-    { name: 'Low Orbit', state: 'downloading', downloadedBytes: 12.4e9, totalBytes: 31e9 },
+    { name: 'Low Orbit', state: 'downloading', downloadedBytes: 20e9, totalBytes: 31e9 },
   ]);
 });
 

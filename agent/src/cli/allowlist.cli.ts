@@ -1,8 +1,8 @@
+import { formatLauncherCommand } from '@armrest/shared';
 import type { Command } from 'commander';
 import { COMMAND_TABLE } from '../commands/commandTable';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { listAllowedLaunchers } from '../launchers/launcherAllowlist';
-import { formatLauncherCommand } from '../launchers/launcherCommand';
 
 export function registerAllowlistCommand(program: Command, host: LinuxHost): void {
   program

@@ -6,8 +6,6 @@ import {
 } from '@armrest/shared';
 import { ApiError } from '../http/apiError';
 
-export { formatLauncherCommand } from '@armrest/shared';
-
 const ERROR_MESSAGES: Record<LauncherCommandError['reason'], string> = {
   tooLong: `Command is longer than ${MAX_LAUNCHER_COMMAND_LENGTH} characters`,
   controlCharacter: 'Command has a line break or another control character',

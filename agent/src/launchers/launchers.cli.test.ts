@@ -80,7 +80,7 @@ test("run-launcher runs the command and exits with the program's code", async ()
   expect(process.exitCode).toBe(3);
 });
 
-test('run-launcher refuses a launcher that was disallowed since', async () => {
+test('run-launcher rejects a launcher that was disallowed since', async () => {
   const host = createTestHost();
   await runCli(host, 'disallow', 'kodi');
 

@@ -29,11 +29,12 @@ function listProgramProcesses({ host, processScanner }: AgentContext): ProgramPr
 
 /** Lists each game and launcher once, by its oldest process. The newest program is first. */
 export function listRunningPrograms(context: AgentContext): ProgramProcess[] {
-  const processes = listProgramProcesses(context);
-  const keys = processes.map(({ appId, launcherId }) => launcherId ?? appId);
-  return processes
-    .filter((_process, index) => keys.indexOf(keys[index] ?? null) === index)
-    .reverse();
+  const programs = new Map<string | number | null, ProgramProcess>();
+  for (const program of listProgramProcesses(context)) {
+    const key = program.launcherId ?? program.appId;
+    if (!programs.has(key)) programs.set(key, program);
+  }
+  return [...programs.values()].reverse();
 }
 
 export function listLauncherProcessIds(context: AgentContext, launcherId: string): number[] {

@@ -26,7 +26,7 @@ test("keeps each client's last event, regardless of its name", () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test('reads a line that is cut at any byte correctly or not at all', () => {
+test('reads a line that is truncated at any byte correctly or not at all', () => {
   const property = fc.property(eventArbitrary, fc.nat(), (event, offset) => {
     const line = encodeLog([event]);
     expect([new Map(), parseConnectionLog(line)]).toContainEqual(

@@ -115,7 +115,7 @@ test.each([
   ['an unknown host', 'not_found', '7', 20, {}],
   ['a game that the host lacks', 'not_found', STUDY_PC.id, 30, {}],
   ['an id that is text', 'invalid_request', STUDY_PC.id, '20//-console', {}],
-])('refuses %s with %s', async (_description, errorCode, hostId, appId, files) => {
+])('rejects %s with %s', async (_description, errorCode, hostId, appId, files) => {
   const { host, post } = createClient(files);
 
   const { body } = await post(`/remote-play/hosts/${hostId}/stream`, { appId });

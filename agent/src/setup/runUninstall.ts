@@ -1,8 +1,8 @@
 import { rmSync } from 'node:fs';
+import { formatLauncherCommand } from '@armrest/shared';
 import { buildArgv } from '../commands/buildArgv';
 import { COMMAND_TABLE } from '../commands/commandTable';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { formatLauncherCommand } from '../launchers/launcherCommand';
 import { resolveStatePath } from '../state/stateFile';
 import { findSudoError } from './account';
 import type { AskConfirmation } from './askConfirmation';

@@ -5,7 +5,7 @@ import { readFileStats } from './fileVersions';
 
 /**
  * Resolves to the spelling of `path` on disk, or to null when it does not exist. Steam ignores case
- * in a library's path, and libraries from before 2015 or from Windows have a `SteamApps` directory.
+ * in a library's path, and an old library can have a directory that is spelled `SteamApps`.
  */
 export async function findPathIgnoringCase(host: LinuxHost, path: string): Promise<string | null> {
   if (path === '/' || (await readFileStats(host, path))) return path;

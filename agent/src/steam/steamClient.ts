@@ -42,7 +42,7 @@ export function readSteamStartTimeMs({ processScanner }: AgentContext): number |
   return processScanner.findProcesses(STEAM_PROCESS_NAME)[0]?.startedAtMs ?? null;
 }
 
-/** Does nothing for an app that is running, for which Steam would show an error on the TV. */
+/** Does nothing when the app is running, so a repeated request is harmless. */
 export async function launchSteamApp(
   context: AgentContext,
   { appId, packaging }: { appId: number; packaging?: SteamPackaging },

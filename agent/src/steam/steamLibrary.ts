@@ -15,7 +15,9 @@ import { findSteamRoots, type SteamRoot } from './steamRoots';
 
 // Each tracked cover costs one system call per request, so only the most recent games have one.
 const MAX_TRACKED_COVERS = 12;
-const RESCAN_INTERVAL_MS = 30_000;
+const MIN_RESCAN_INTERVAL_MS = 30_000;
+// Above 2,000 games the interval grows with the library, so rescans use a constant share of the CPU.
+const RESCAN_INTERVAL_MS_PER_GAME = 15;
 
 interface AppDescription {
   appId: number;
@@ -68,7 +70,11 @@ export class SteamLibrary {
    */
   async readCatalog(): Promise<GameCatalog> {
     const { catalog, scannedAtMs } = await this.revalidateSnapshot();
-    if (Math.abs(this.host.getTimeMs() - scannedAtMs) >= RESCAN_INTERVAL_MS) {
+    const intervalMs = Math.max(
+      MIN_RESCAN_INTERVAL_MS,
+      catalog.games.size * RESCAN_INTERVAL_MS_PER_GAME,
+    );
+    if (Math.abs(this.host.getTimeMs() - scannedAtMs) >= intervalMs) {
       this.startScan().catch((error: unknown) => {
         logEvent(this.host, 'Steam library rescan failed', { cause: String(error) });
       });

@@ -39,6 +39,8 @@ export class SteamSimulator {
     this.tree = new SteamTree(machine);
     machine.installProgram('steam', (steamArguments) => this.runSteam(steamArguments));
     if (machine.profile.kind === 'desktop-pc') {
+      // On Bazzite's GNOME image, this program exits 0 in Game Mode and adds no shortcut.
+      machine.installProgram('steamos-add-to-steam', () => ({}));
       machine.installProgram('bazzite-steam', (steamArguments) =>
         machine.runProgram({ argv: ['steam', '-steamdeck', ...steamArguments], timeoutMs: 5000 }),
       );
@@ -122,7 +124,7 @@ export class SteamSimulator {
     this.tree.addLibrary(directory);
   }
 
-  /** Installs `gameCount` more games, whose covers are not decodable images. */
+  /** Installs `gameCount` more games, with undecodable covers, or none when `coverBytes` is 0. */
   generateGames(gameCount: number, coverBytes = 1): void {
     const cover = Buffer.alloc(coverBytes);
     const games = Array.from({ length: gameCount }, (_value, index) => ({
@@ -132,6 +134,7 @@ export class SteamSimulator {
     }));
     this.tree.installGames(games);
     this.tree.addAppInfo(games);
+    if (coverBytes === 0) return;
     games.forEach(({ appId }, index) => this.tree.writeCover(appId, getCacheLayout(index), cover));
   }
 
@@ -153,7 +156,7 @@ export class SteamSimulator {
     return {};
   }
 
-  /** Steam ignores the URL unless the marker file exists, and deletes that file afterwards. */
+  /** Steam ignores the URL without the marker file. Deleting it makes each addition need its own. */
   private addDesktopEntry(path: string): void {
     if (!existsSync(this.machine.resolvePath(ADD_SHORTCUT_MARKER_PATH))) return;
     this.machine.removePath(ADD_SHORTCUT_MARKER_PATH);

@@ -46,7 +46,7 @@ test('a tap starts an allowed launcher', async () => {
   await waitFor(() => expect(simulatedBox.steam.getRunningAppId()).not.toBeNull());
 });
 
-test('a refused launcher offers its quoted allow command to copy', async () => {
+test('a rejected launcher offers its quoted allow command to copy', async () => {
   await renderSavedLauncher('retroarch --menu');
   await pressButton('Emulator');
 
@@ -55,7 +55,7 @@ test('a refused launcher offers its quoted allow command to copy', async () => {
   expect(setStringAsync).toHaveBeenCalledWith("armrest-agent allow 'retroarch --menu'");
 });
 
-test('"Try again" sends a refused launcher again', async () => {
+test('"Try again" sends a rejected launcher again', async () => {
   await renderSavedLauncher('retroarch --menu');
   const getRunRequests = recordAgentRequests('/v1/launchers/run');
   await pressButton('Emulator');

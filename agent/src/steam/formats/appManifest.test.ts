@@ -44,7 +44,7 @@ test('names a game after its directory when the name is empty', () => {
   expect(parseText(formatAppManifest(70, '', { installdir: 'Cafe' })).name).toBe('Cafe');
 });
 
-test('rejects a manifest that is cut at any character', () => {
+test('rejects a manifest that is truncated at any character', () => {
   const property = fc.property(fc.nat(MANIFEST.lastIndexOf('}')), (length) => {
     expect(() => parseText(MANIFEST.slice(0, length))).toThrow('truncated');
   });

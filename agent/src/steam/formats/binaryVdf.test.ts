@@ -36,7 +36,7 @@ test('reads back any tree whose keys are in a table', () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test('rejects a tree that is cut at any byte', () => {
+test('rejects a tree that is truncated at any byte', () => {
   const property = fc.property(treeArbitrary, fc.nat(), (tree, offset) => {
     const bytes = encodeBinaryVdf(tree);
     expect(() => parseBinaryVdf(bytes.subarray(0, offset % bytes.length))).toThrow('truncated');

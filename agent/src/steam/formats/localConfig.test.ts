@@ -16,7 +16,7 @@ test('finds the time after any launch options and nested settings', async () => 
   await fc.assert(property, { seed: 8747 });
 });
 
-test('rejects a file that is cut at any character', async () => {
+test('rejects a file that is truncated at any character', async () => {
   const text = formatLocalConfig({ 70: { LastPlayed: 500 } });
   const property = fc.asyncProperty(fc.nat(text.lastIndexOf('}')), async (length) => {
     await expect(parseText(text.slice(0, length))).rejects.toThrow('truncated');

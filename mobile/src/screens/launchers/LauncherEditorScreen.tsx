@@ -32,7 +32,7 @@ function LauncherForm({ savedLauncher }: { savedLauncher: CustomLauncher | undef
   const box = useActiveBox();
   const form = useLauncherForm(savedLauncher);
 
-  // Leaves in an effect, so that the guard below is already off.
+  // Navigating from an effect ensures that `DiscardChangesGuard` has been disabled by then.
   useEffect(() => {
     if (form.isFinished) navigation.goBack();
   }, [form.isFinished, navigation]);
