@@ -6,7 +6,7 @@ import { runCheckedInGuest, runInGuest } from './guest/guestShell';
 import { retryOnTimeout, waitForSuccess } from './guest/retry';
 
 const TARGET = { ip: '127.0.0.1', port: DEFAULT_AGENT_PORT };
-// The agent takes a process named sway for a desktop. The browser stays open, as a real one does.
+// The agent detects a desktop by the process name `sway`. The stand-in browser keeps running.
 const START_DESKTOP_COMMAND = `
   printf '#!/bin/sh\\nsleep 300\\n' >~/.local/bin/xdg-open && chmod +x ~/.local/bin/xdg-open &&
   cp /usr/bin/sleep ~/sway && systemd-run --user --unit=test-desktop --service-type=exec ~/sway 300`;

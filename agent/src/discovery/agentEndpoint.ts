@@ -19,7 +19,7 @@ export interface AgentEndpoint extends Pick<AddressInfo, 'address' | 'port'> {
   fingerprint: string;
 }
 
-/** The fingerprint's first digits tell apart two boxes with one hostname. */
+/** The fingerprint's first digits distinguish two boxes that have the same hostname. */
 export function buildServiceName(hostname: string, fingerprint: string): string {
   const suffix = `-${fingerprint.slice(0, FINGERPRINT_PREFIX_LENGTH)}`;
   return hostname.slice(0, MAX_DNS_LABEL_LENGTH - suffix.length) + suffix;
@@ -49,7 +49,7 @@ export function buildQrPayload(host: LinuxHost, endpoint: AgentEndpoint, pin: st
   };
 }
 
-/** The address as a person types it into the app. */
+/** The address as the user types it into the app. */
 export function formatTypedAddress({ ip, port }: QrPayload): string {
   return port === DEFAULT_AGENT_PORT ? ip : `${ip}:${port}`;
 }

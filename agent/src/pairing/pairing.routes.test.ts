@@ -9,9 +9,9 @@ import { failFileWrites } from '../testing/failFileWrites';
 import { pairDevice, sendRequest, startExchange, startTestAgent } from '../testing/startTestAgent';
 
 const PIN = '135790';
-const WRONG_PIN = '000000';
+const INCORRECT_PIN = '000000';
 const PUBLIC_SHARE = startSpake2('app', PIN, '').publicShare;
-const INCORRECT_PIN = { status: 403, body: { errorCode: 'incorrect_pin' } };
+const PIN_REJECTED = { status: 403, body: { errorCode: 'incorrect_pin' } };
 const PIN_EXPIRED = { status: 410, body: { errorCode: 'pin_expired' } };
 const LOCKED = { status: 429, body: { errorCode: 'pairing_locked' } };
 const DISABLED = { status: 403, body: { errorCode: 'pairing_disabled' } };
@@ -38,13 +38,13 @@ async function submitPin(pin: string) {
   return (await startExchange(agent, pin)).finishExchange();
 }
 
-async function submitWrongPins(attemptCount: number): Promise<void> {
-  await Promise.all(Array.from({ length: attemptCount }, () => submitPin(WRONG_PIN)));
+async function submitIncorrectPins(attemptCount: number): Promise<void> {
+  await Promise.all(Array.from({ length: attemptCount }, () => submitPin(INCORRECT_PIN)));
 }
 
-async function submitFifteenWrongPins(): Promise<void> {
+async function submitFifteenIncorrectPins(): Promise<void> {
   for (let lockIndex = 0; lockIndex < 3; lockIndex++) {
-    await submitWrongPins(5);
+    await submitIncorrectPins(5);
     nowMs += 60_000;
   }
 }
@@ -66,7 +66,7 @@ function computeMaskShare(parityPrefix: string): string {
 }
 
 describe('exchange', () => {
-  test('returns a 256-bit token and a valid confirmation for the right PIN', async () => {
+  test('returns a 256-bit token and a valid confirmation for the correct PIN', async () => {
     const { finishExchange, verifyPeerMac } = await startExchange(agent, PIN);
 
     const { body } = await finishExchange();
@@ -75,18 +75,18 @@ describe('exchange', () => {
     expect(verifyPeerMac(body.confirmationMac)).toBe(true);
   });
 
-  test('returns no confirmation for a wrong PIN', async () => {
-    expect(await submitPin(WRONG_PIN)).toEqual({
+  test('returns no confirmation for an incorrect PIN', async () => {
+    expect(await submitPin(INCORRECT_PIN)).toEqual({
       status: 403,
       body: { errorCode: 'incorrect_pin', message: expect.any(String) },
     });
     expect(agent.listDevices()).toEqual([]);
   });
 
-  test('refuses the right PIN from a phone that saw another key', async () => {
+  test('rejects the correct PIN from a phone that saw another key', async () => {
     const { finishExchange } = await startExchange({ ...agent, fingerprint: '0'.repeat(64) }, PIN);
 
-    expect(await finishExchange()).toMatchObject(INCORRECT_PIN);
+    expect(await finishExchange()).toMatchObject(PIN_REJECTED);
   });
 
   test.each(['02', '03'])('does not reveal that a share is the mask (%s)', async (parityPrefix) => {
@@ -95,15 +95,15 @@ describe('exchange', () => {
     const body = { pairingId, confirmationMac: '0'.repeat(64), deviceName: 'Phone' };
     const response = await sendRequest(agent, 'POST /v1/pairing/finish', { body });
 
-    expect(response).toEqual(await submitPin(WRONG_PIN));
+    expect(response).toEqual(await submitPin(INCORRECT_PIN));
   });
 
-  test.each(['', 'zz', `04${'01'.repeat(64)}`])('refuses the share "%s"', async (publicShare) => {
+  test.each(['', 'zz', `04${'01'.repeat(64)}`])('rejects the share "%s"', async (publicShare) => {
     expect((await sendStart(publicShare)).body).toMatchObject({ errorCode: 'invalid_request' });
   });
 
   test('finishes a pairingId once', async () => {
-    const { finishExchange } = await startExchange(agent, WRONG_PIN);
+    const { finishExchange } = await startExchange(agent, INCORRECT_PIN);
     await finishExchange();
 
     expect(await finishExchange()).toMatchObject(PIN_EXPIRED);
@@ -112,7 +112,7 @@ describe('exchange', () => {
   test.each([
     [29_999, { status: 429, body: { errorCode: 'rate_limited', retryAfterS: 30 } }],
     [30_000, SUCCESS],
-  ])('%i ms after 16 unfinished exchanges, answers %j', async (elapsedMs, expected) => {
+  ])('%i ms after 16 unfinished exchanges, responds with %j', async (elapsedMs, expected) => {
     await Promise.all(Array.from({ length: 16 }, () => sendStart()));
 
     nowMs += elapsedMs;
@@ -140,7 +140,7 @@ describe('PIN', () => {
   test.each([
     [299_999, SUCCESS],
     [300_000, PIN_EXPIRED],
-  ])('after %i ms, start answers %j', async (elapsedMs, expected) => {
+  ])('after %i ms, start responds with %j', async (elapsedMs, expected) => {
     nowMs += elapsedMs;
 
     expect(await sendStart()).toMatchObject(expected);
@@ -178,21 +178,21 @@ describe('PIN', () => {
 
 describe('lockout', () => {
   test('reports the lock with the fifth incorrect PIN', async () => {
-    await submitWrongPins(4);
+    await submitIncorrectPins(4);
 
-    const { body } = await submitPin(WRONG_PIN);
+    const { body } = await submitPin(INCORRECT_PIN);
 
     expect(body).toMatchObject({ errorCode: 'incorrect_pin', retryAfterS: 60 });
   });
 
   test('reports the remaining attempts at the start of an exchange', async () => {
-    await submitWrongPins(2);
+    await submitIncorrectPins(2);
 
     expect((await sendStart()).body).toMatchObject({ remainingAttemptCount: 13 });
   });
 
-  test('locks start after five wrong PINs, and gives the remaining time', async () => {
-    await submitWrongPins(5);
+  test('locks start after five incorrect PINs, and gives the remaining time', async () => {
+    await submitIncorrectPins(5);
 
     nowMs += 18_500;
 
@@ -205,13 +205,13 @@ describe('lockout', () => {
   test('locks the finish of an exchange that started earlier', async () => {
     const { finishExchange } = await startExchange(agent, PIN);
 
-    await submitWrongPins(5);
+    await submitIncorrectPins(5);
 
     expect(await finishExchange()).toMatchObject(LOCKED);
   });
 
   test('unlocks after 60 s', async () => {
-    await submitWrongPins(5);
+    await submitIncorrectPins(5);
 
     nowMs += 60_000;
 
@@ -219,27 +219,27 @@ describe('lockout', () => {
   });
 
   test('counts across PINs and restarts', async () => {
-    await submitWrongPins(3);
+    await submitIncorrectPins(3);
     await restartAgent();
     await agent.openPairing();
 
-    await submitWrongPins(2);
+    await submitIncorrectPins(2);
 
     expect(await sendStart()).toMatchObject(LOCKED);
   });
 
   test('counts from zero after a success', async () => {
-    await submitWrongPins(4);
+    await submitIncorrectPins(4);
     await submitPin(PIN);
     await agent.openPairing();
 
-    await submitWrongPins(1);
+    await submitIncorrectPins(1);
 
     expect(await sendStart()).toMatchObject(SUCCESS);
   });
 
-  test('stays disabled after 15 wrong PINs and a restart', async () => {
-    await submitFifteenWrongPins();
+  test('stays disabled after 15 incorrect PINs and a restart', async () => {
+    await submitFifteenIncorrectPins();
 
     await restartAgent();
 
@@ -248,7 +248,7 @@ describe('lockout', () => {
   });
 
   test('is lifted by opening a PIN on the box', async () => {
-    await submitFifteenWrongPins();
+    await submitFifteenIncorrectPins();
 
     await agent.openPairing();
 
@@ -277,10 +277,10 @@ describe('on a full disk', () => {
     expect(await submitPin(PIN)).toMatchObject(SUCCESS);
   });
 
-  test('still locks after five wrong PINs', async () => {
+  test('still locks after five incorrect PINs', async () => {
     failFileWrites();
 
-    await submitWrongPins(5);
+    await submitIncorrectPins(5);
 
     expect(await sendStart()).toMatchObject(LOCKED);
   });

@@ -22,7 +22,7 @@ export class PairingService {
     private readonly buildQrPayload: (pin: string) => QrPayload,
   ) {}
 
-  /** For a person at the box: replaces the open PIN, and enables pairing if it was disabled. */
+  /** For the CLI: replaces the open PIN, and enables pairing if it was disabled. */
   openPairing(): PairingCode {
     if (this.lockout.isDisabled) this.lockout.clearFailures();
     return this.replaceSession().pairingCode;

@@ -8,7 +8,7 @@ const LOCK_DURATION_MS = 60_000;
 // With the 60 s lock alone, a device on the LAN would have 7,200 guesses a day.
 const MAX_FAILURES = 15;
 
-/** Counts wrong PINs, across PINs and restarts. */
+/** Counts incorrect PINs. The count persists across new PINs and restarts of the agent. */
 export class PinLockout {
   constructor(
     private readonly host: LinuxHost,
@@ -58,7 +58,7 @@ export class PinLockout {
   recordFailure(): void {
     const count = this.failureCount + 1;
     this.store.applyChanges({ pinFailures: { count, lastFailedAtMs: this.host.getTimeMs() } });
-    logEvent(this.host, 'Refused an incorrect PIN', { failureCount: count });
+    logEvent(this.host, 'Rejected an incorrect PIN', { failureCount: count });
   }
 
   clearFailures(): void {

@@ -64,7 +64,7 @@ test.each([
   expect((await fetchUrl(pageUrl)).body).toContain(expectedMarkup);
 });
 
-test('refuses another Host', async () => {
+test('rejects another Host', async () => {
   expect(await fetchUrl(pageUrl, { Host: 'rebound.example' })).toEqual({ status: 403, body: '' });
 });
 

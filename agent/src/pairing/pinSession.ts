@@ -88,8 +88,8 @@ export class PinSession {
       const confirmation = exchange.party.deriveConfirmation(exchange.appShare);
       return confirmation.verifyPeerMac(appMac) ? confirmation.confirmationMac : null;
     } catch {
-      // The derivation fails exactly when the share is the PIN's mask. Any answer other than that
-      // for a wrong PIN would confirm a guess.
+      // The derivation fails exactly when the share is the PIN's mask. Any response other than
+      // `incorrect_pin` would confirm the guess.
       return null;
     }
   }

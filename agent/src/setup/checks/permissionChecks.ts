@@ -22,11 +22,11 @@ export async function checkJournal(host: LinuxHost): Promise<CheckResult> {
   return { status: 'failed', summary: 'Cannot read the system logs', fix: GRANT_FIX };
 }
 
-/** polkit lets only root ask about a named unit, so the answer for a reboot stands for the rule. */
+/** Only root may query polkit for a named unit, so this checks the rule through `CanReboot`. */
 export async function checkPolkit(host: LinuxHost): Promise<CheckResult> {
-  const answer = await readLogindCapability(host, 'Reboot');
-  if (answer === null) throw new Error('logind did not answer: method=CanReboot');
-  if (!isCapabilityAuthorized(answer)) {
+  const capability = await readLogindCapability(host, 'Reboot');
+  if (capability === null) throw new Error('logind did not respond: method=CanReboot');
+  if (!isCapabilityAuthorized(capability)) {
     const summary = 'Cannot sleep, reboot, power off or restart the display';
     return { status: 'failed', summary, fix: GRANT_FIX };
   }

@@ -29,7 +29,7 @@ test.each(['bazzite.lan', '127.0.1.10'])(
   },
 );
 
-test('refuses a hostname that two boxes share', () => {
+test('rejects a hostname that two boxes share', () => {
   const secondBox = { ...BAZZITE, name: 'bazzite-cdcdcd', ip: '127.0.1.11' };
 
   const result = resolvePairingTarget('bazzite', [BAZZITE, secondBox]);
@@ -40,7 +40,7 @@ test('refuses a hostname that two boxes share', () => {
 test.each([
   ['bazz', 'unknown_hostname'],
   ['203.0.113.7', 'not_home_network'],
-])('refuses %j as %s', (text, reason) => {
+])('rejects %j as %s', (text, reason) => {
   expect(resolvePairingTarget(text, [BAZZITE])).toEqual({ isValid: false, reason });
 });
 

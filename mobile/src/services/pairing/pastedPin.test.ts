@@ -16,7 +16,7 @@ test.each([
   expect(parsePastedPin(text)).toBe('017365');
 });
 
-test.each(['', '01736', '0173650', '01736a', 'Order 017365'])('refuses %j', (text) => {
+test.each(['', '01736', '0173650', '01736a', 'Order 017365'])('rejects %j', (text) => {
   expect(parsePastedPin(text)).toBeNull();
 });
 

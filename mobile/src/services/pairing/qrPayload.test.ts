@@ -29,11 +29,11 @@ test.each([
   ['a PIN of five digits', 'foreign_code', formatPayload({ code: '12345' })],
   ['version 2', 'newer_version', formatPayload({ v: 2, code: undefined })],
   ['a public address', 'not_home_network', formatPayload({ ip: '203.0.113.7' })],
-])('refuses %s as %s', (_title, reason, text) => {
+])('rejects %s as %s', (_title, reason, text) => {
   expect(parseQrPayload(text)).toEqual({ isValid: false, reason });
 });
 
-test('refuses arbitrary text, arbitrary JSON and a code truncated at any character', () => {
+test('rejects arbitrary text, arbitrary JSON and a code truncated at any character', () => {
   const code = formatPayload();
   const truncatedCodes = fc.nat(code.length - 1).map((length) => code.slice(0, length));
   const property = fc.property(fc.oneof(fc.string(), fc.json(), truncatedCodes), (text) => {
