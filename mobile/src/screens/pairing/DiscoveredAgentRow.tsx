@@ -15,7 +15,7 @@ export function DiscoveredAgentRow({ service, ...rowProps }: Props) {
     <ListRow
       leading={<IconTile icon="monitor" />}
       title={service.boxName}
-      // The IP address tells apart two boxes with one hostname.
+      // The IP address distinguishes two boxes that have the same hostname.
       subtitle={joinDetails([service.ip, service.isPaired && t('pairing.paired')])}
       subtitleVariant="mono"
       {...rowProps}

@@ -16,11 +16,12 @@ const SHAKE_STEP_MS = 55;
 
 interface Props {
   pin: string;
+  isDisabled: boolean;
   /** The digits shake each time this count increases. */
   rejectionCount: number;
 }
 
-export function PinDigits({ pin, rejectionCount }: Props) {
+export function PinDigits({ pin, isDisabled, rejectionCount }: Props) {
   const { t } = useTranslation();
   const offset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -39,7 +40,10 @@ export function PinDigits({ pin, rejectionCount }: Props) {
       style={[styles.row, shakeStyle]}
     >
       {Array.from({ length: PIN_LENGTH }, (_, index) => (
-        <View key={index} style={[styles.cell, index === pin.length && styles.currentCell]}>
+        <View
+          key={index}
+          style={[styles.cell, index === pin.length && !isDisabled && styles.currentCell]}
+        >
           <AppText variant="mono" color={colors.text} style={styles.digit}>
             {pin[index]}
           </AppText>

@@ -14,39 +14,33 @@ const ROUND_KEY_MIN_WINDOW_HEIGHT = 780;
 
 interface Props {
   isDisabled: boolean;
+  /** Uses short keys at any window height, to leave room for a notice. */
+  isCompact: boolean;
   onDigit: (digit: string) => void;
   onDelete: () => void;
   onPaste: () => void;
 }
 
-export function PinKeypad({ isDisabled, onDigit, onDelete, onPaste }: Props) {
+export function PinKeypad({ isDisabled, isCompact, onDigit, onDelete, onPaste }: Props) {
   const { t } = useTranslation();
+  const isShortWindow = useWindowDimensions().height < ROUND_KEY_MIN_WINDOW_HEIGHT;
+  const keyProps = { isDisabled, isShort: isCompact || isShortWindow };
   return (
     <View style={[styles.keypad, isDisabled && styles.disabledKeypad]}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits.join('')} style={styles.row}>
           {digits.map((digit) => (
-            <PinKey
-              key={digit}
-              label={digit}
-              isDisabled={isDisabled}
-              onPress={() => onDigit(digit)}
-            />
+            <PinKey key={digit} label={digit} {...keyProps} onPress={() => onDigit(digit)} />
           ))}
         </View>
       ))}
       <View style={styles.row}>
-        <PinKey
-          label={t('pairing.pin.paste')}
-          icon="clipboard"
-          isDisabled={isDisabled}
-          onPress={onPaste}
-        />
-        <PinKey label="0" isDisabled={isDisabled} onPress={() => onDigit('0')} />
+        <PinKey label={t('pairing.pin.paste')} icon="clipboard" {...keyProps} onPress={onPaste} />
+        <PinKey label="0" {...keyProps} onPress={() => onDigit('0')} />
         <PinKey
           label={t('pairing.pin.deleteDigit')}
           icon="delete"
-          isDisabled={isDisabled}
+          {...keyProps}
           onPress={onDelete}
         />
       </View>
@@ -59,18 +53,18 @@ interface KeyProps {
   /** Shown instead of `label`. */
   icon?: IconName;
   isDisabled: boolean;
+  isShort: boolean;
   onPress: () => void;
 }
 
-function PinKey({ label, icon, isDisabled, onPress }: KeyProps) {
-  const isShortWindow = useWindowDimensions().height < ROUND_KEY_MIN_WINDOW_HEIGHT;
+function PinKey({ label, icon, isDisabled, isShort, onPress }: KeyProps) {
   return (
     <PressableScale
       isRepeatable
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.key, isShortWindow && styles.shortKey]}
+      style={[styles.key, isShort && styles.shortKey]}
     >
       {icon ? <Icon name={icon} size={22} /> : <AppText style={styles.digit}>{label}</AppText>}
     </PressableScale>

@@ -82,7 +82,7 @@ export function PinPairingPanel({ pairing, boxId }: Props) {
           action={{ label: t('pairing.showCode.action'), onPress: showCodeOnTv }}
         />
       )}
-      <PinDigits pin={pin} rejectionCount={rejectionCount} />
+      <PinDigits pin={pin} isDisabled={isInputDisabled} rejectionCount={rejectionCount} />
       <PairingStatus isPairing={isPairing} errorMessage={lockMessage ?? errorMessage} />
       {isLastAttempt && <LastAttemptNotice />}
       {pin.length === PIN_LENGTH && !isInputDisabled && (
@@ -90,6 +90,7 @@ export function PinPairingPanel({ pairing, boxId }: Props) {
       )}
       <PinKeypad
         isDisabled={isInputDisabled}
+        isCompact={isLastAttempt}
         onDigit={(digit) => changePin(pin.length < PIN_LENGTH ? pin + digit : digit)}
         onDelete={() => changePin(pin.slice(0, -1))}
         onPaste={() => void getStringAsync().then(handlePastedText, showErrorToast)}
