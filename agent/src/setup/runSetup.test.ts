@@ -13,19 +13,22 @@ import {
 import { captureOutput, runCli } from '../testing/runCli';
 import { startTestAgent } from '../testing/startTestAgent';
 import { formatUnitBlock } from '../testing/unitBlock';
-import type { AskConfirmation } from './askConfirmation';
+import type { ConfirmationPrompt } from './confirmationPrompt';
 import { runSetup } from './runSetup';
 
 const NO_PASSWORD_REPLIES = { 'passwd --status': 'deck NP 2026-01-01 0 99999 7 -1\n' };
 
-const confirmEveryPrompt: AskConfirmation = () => Promise.resolve(true);
+const confirmEveryPrompt: ConfirmationPrompt = () => Promise.resolve(true);
 
 afterEach(() => jest.restoreAllMocks());
 
 /** The in-process agent replaces the service that systemd would start. */
-async function setUpBox(host: LinuxHost, askConfirmation = confirmEveryPrompt): Promise<string> {
+async function setUpBox(
+  host: LinuxHost,
+  requestConfirmation = confirmEveryPrompt,
+): Promise<string> {
   await startTestAgent(host);
-  return captureOutput(() => runSetup(host, askConfirmation));
+  return captureOutput(() => runSetup(host, requestConfirmation));
 }
 
 describe('the service', () => {
@@ -156,10 +159,10 @@ describe('Wake-on-LAN', () => {
     ['already on', { [WAKEUP_PATH]: 'enabled\n' }],
     ['on Wi-Fi', { [WAKEUP_PATH]: 'disabled\n', '/sys/class/net/eth0/phy80211/name': 'phy0' }],
   ])('is not offered when %s', async (_, files) => {
-    const askConfirmation = jest.fn(confirmEveryPrompt);
+    const requestConfirmation = jest.fn(confirmEveryPrompt);
 
-    await setUpBox(createSetupHost(files), askConfirmation);
+    await setUpBox(createSetupHost(files), requestConfirmation);
 
-    expect(askConfirmation.mock.calls).toEqual([['Continue with sudo?', true]]);
+    expect(requestConfirmation.mock.calls).toEqual([['Continue with sudo?', true]]);
   });
 });

@@ -6,7 +6,7 @@ import { formatPairingCode } from '../pairing/formatPairingCode';
 import { readSavedState } from '../state/stateStore';
 import { readWakeOnLanStatus } from '../wakeOnLan/wakeOnLanStatus';
 import { findSudoError } from './account';
-import type { AskConfirmation } from './askConfirmation';
+import type { ConfirmationPrompt } from './confirmationPrompt';
 import { addFirewallRules, type FirewallRule } from './firewall/firewallRules';
 import { readFirewallState } from './firewall/firewallState';
 import { grantPermissions } from './permissions';
@@ -15,7 +15,10 @@ import { printFirewallWarning, printStatusReport } from './statusReport';
 import { buildSystemFiles, type SystemFile } from './systemFiles';
 import { getInstallPaths, INSTALL_DIRECTORY, installService } from './userService';
 
-export async function runSetup(host: LinuxHost, askConfirmation: AskConfirmation): Promise<void> {
+export async function runSetup(
+  host: LinuxHost,
+  requestConfirmation: ConfirmationPrompt,
+): Promise<void> {
   // Throws for a state file that this version cannot read, before a running agent is replaced.
   readSavedState(host);
 
@@ -25,7 +28,8 @@ export async function runSetup(host: LinuxHost, askConfirmation: AskConfirmation
   if (!isInstallDirectoryOnPath(host, process.env.PATH ?? '')) extendSearchPath(host);
   console.log();
 
-  const errorMessage = (await findSudoError(host)) ?? (await runSudoStep(host, askConfirmation));
+  const errorMessage =
+    (await findSudoError(host)) ?? (await runSudoStep(host, requestConfirmation));
   if (errorMessage) {
     console.log(
       `${errorMessage}\nThe agent is running. Run "armrest-agent setup" again to add permissions.`,
@@ -53,18 +57,18 @@ function extendSearchPath(host: LinuxHost): void {
 /** Resolves to the reason why the step did not finish, or to null. */
 async function runSudoStep(
   host: LinuxHost,
-  askConfirmation: AskConfirmation,
+  requestConfirmation: ConfirmationPrompt,
 ): Promise<string | null> {
   const { state, isWired, interfaceName } = await readWakeOnLanStatus(host);
   const enablesWakeOnLan =
     state === 'disabled' &&
     isWired === true &&
-    (await askConfirmation('Turn on Wake-on-LAN, so that your phone can wake this box?', true));
-  const firewallRules = await confirmFirewallRules(host, askConfirmation);
+    (await requestConfirmation('Turn on Wake-on-LAN, so that your phone can wake this box?', true));
+  const firewallRules = await confirmFirewallRules(host, requestConfirmation);
 
   const files = await buildSystemFiles(host, { enablesWakeOnLan });
   console.log(describeSudoStep(host, files, firewallRules));
-  if (!(await askConfirmation('Continue with sudo?', true))) return 'Skipped the sudo step.';
+  if (!(await requestConfirmation('Continue with sudo?', true))) return 'Skipped the sudo step.';
   return (
     (await grantPermissions(host, files, enablesWakeOnLan ? interfaceName : null)) ??
     (await addFirewallRules(host, firewallRules))
@@ -74,13 +78,13 @@ async function runSudoStep(
 /** Resolves to the rules that the user agrees to add. */
 async function confirmFirewallRules(
   host: LinuxHost,
-  askConfirmation: AskConfirmation,
+  requestConfirmation: ConfirmationPrompt,
 ): Promise<FirewallRule[]> {
   // The status report prints this error later, and the permissions do not depend on the firewall.
   const firewall = await readFirewallState(host).catch(() => null);
   if (!firewall || firewall.missingRules.length === 0) return [];
   const question = `Open port ${DEFAULT_AGENT_PORT} in ${firewall.name} to your home network, so that your phone can connect?`;
-  return (await askConfirmation(question, true)) ? firewall.missingRules : [];
+  return (await requestConfirmation(question, true)) ? firewall.missingRules : [];
 }
 
 function describeSudoStep(

@@ -5,7 +5,7 @@ import { COMMAND_TABLE } from '../commands/commandTable';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { resolveStatePath } from '../state/stateFile';
 import { findSudoError } from './account';
-import type { AskConfirmation } from './askConfirmation';
+import type { ConfirmationPrompt } from './confirmationPrompt';
 import { listRuleRemovalCalls } from './firewall/firewallRules';
 import {
   hasPermissionFiles,
@@ -18,7 +18,7 @@ import { removeService } from './userService';
 
 export async function runUninstall(
   host: LinuxHost,
-  askConfirmation: AskConfirmation,
+  requestConfirmation: ConfirmationPrompt,
 ): Promise<void> {
   const sudoCalls = [
     ...(hasPermissionFiles(host) ? await listRevocationCalls(host) : []),
@@ -27,7 +27,7 @@ export async function runUninstall(
   const needsSudo = sudoCalls.length > 0;
   console.log('This removes the agent, its service, its allowed launchers and every pairing.');
   if (needsSudo) console.log('It uses sudo to revoke the permissions that setup granted.');
-  if (!(await askConfirmation('Uninstall armrest-agent?', false))) {
+  if (!(await requestConfirmation('Uninstall armrest-agent?', false))) {
     throw new Error('Nothing was removed.');
   }
 

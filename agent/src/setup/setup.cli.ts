@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 import { AGENT_VERSION } from '../agentVersion';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { validateUserName } from './account';
-import { askOnTerminal, type AskConfirmation } from './askConfirmation';
+import { promptOnTerminal, type ConfirmationPrompt } from './confirmationPrompt';
 import { runSetup } from './runSetup';
 import { runUninstall } from './runUninstall';
 import { printStatusReport } from './statusReport';
@@ -20,7 +20,7 @@ export function registerSetupCommands(program: Command, linuxHost: LinuxHost): v
   addCommand('setup')
     .description('install or upgrade the agent, then show a PIN and QR code')
     .option('-y, --yes', 'agree to the sudo step, Wake-on-LAN and the firewall rule')
-    .action((options: ConfirmationOptions) => runSetup(host, selectConfirmation(options)));
+    .action((options: ConfirmationOptions) => runSetup(host, selectPrompt(options)));
 
   addCommand('status')
     .description('check the service, network and permissions, and show each fix')
@@ -33,9 +33,9 @@ export function registerSetupCommands(program: Command, linuxHost: LinuxHost): v
   addCommand('uninstall')
     .description('remove the agent, its permissions and every pairing')
     .option('-y, --yes', 'do not ask for confirmation')
-    .action((options: ConfirmationOptions) => runUninstall(host, selectConfirmation(options)));
+    .action((options: ConfirmationOptions) => runUninstall(host, selectPrompt(options)));
 }
 
-function selectConfirmation({ yes }: ConfirmationOptions): AskConfirmation {
-  return yes ? () => Promise.resolve(true) : askOnTerminal;
+function selectPrompt({ yes }: ConfirmationOptions): ConfirmationPrompt {
+  return yes ? () => Promise.resolve(true) : promptOnTerminal;
 }

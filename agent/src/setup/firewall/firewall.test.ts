@@ -5,7 +5,7 @@ import { createSetupHost, listCommandLines } from '../../testing/createSetupHost
 import { captureOutput, runCli } from '../../testing/runCli';
 import { startTestAgent } from '../../testing/startTestAgent';
 import { formatUnitBlock } from '../../testing/unitBlock';
-import type { AskConfirmation } from '../askConfirmation';
+import type { ConfirmationPrompt } from '../confirmationPrompt';
 import { checkFirewall } from '../checks/firewallCheck';
 import { runSetup } from '../runSetup';
 
@@ -42,10 +42,10 @@ function createFirewalldHost(replies = {}): LinuxHost {
 
 async function setUpBox(
   host: LinuxHost,
-  askConfirmation: AskConfirmation = () => Promise.resolve(true),
+  requestConfirmation: ConfirmationPrompt = () => Promise.resolve(true),
 ): Promise<string> {
   await startTestAgent(host);
-  return captureOutput(() => runSetup(host, askConfirmation));
+  return captureOutput(() => runSetup(host, requestConfirmation));
 }
 
 function listFirewallCalls(host: LinuxHost): string[] {

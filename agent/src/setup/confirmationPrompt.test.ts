@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { askOnTerminal } from './askConfirmation';
+import { promptOnTerminal } from './confirmationPrompt';
 
 function stubInput(text: string, { isTTY }: { isTTY: boolean }): void {
   const input = Object.assign(Readable.from([text]), { isTTY });
@@ -17,14 +17,14 @@ test.each([
   ['\n', false, false],
   ['yikes\nn\n', true, false],
   ['', true, false],
-])('reads %j with the default %s as %s', async (text, defaultAnswer, expected) => {
+])('reads %j with the default %s as %s', async (text, isConfirmedByDefault, expected) => {
   stubInput(text, { isTTY: true });
 
-  expect(await askOnTerminal('Continue?', defaultAnswer)).toBe(expected);
+  expect(await promptOnTerminal('Continue?', isConfirmedByDefault)).toBe(expected);
 });
 
 test('does not read a confirmation from a pipe', async () => {
   stubInput('y\n', { isTTY: false });
 
-  expect(await askOnTerminal('Continue?', true)).toBe(false);
+  expect(await promptOnTerminal('Continue?', true)).toBe(false);
 });
