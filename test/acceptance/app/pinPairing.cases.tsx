@@ -88,7 +88,7 @@ test('shows the lock at the fifth incorrect PIN, and keeps it for that box', asy
   const { user } = await renderAfterIncorrectPins(5);
   await screen.findByText(/Too many wrong PINs/);
 
-  await pressButtons('Back', 'Enter PIN');
+  await pressButtons('Go back', 'Enter PIN');
   await user.press(await screen.findByRole('radio', { name: 'bazzite' }));
 
   expect(screen.getByText(/Too many wrong PINs/)).toBeOnTheScreen();
@@ -141,7 +141,7 @@ test('lists a paired box with its saved name and a mark', async () => {
 
   await pressButtons('Fleet', 'Add box');
 
-  expect(await screen.findByRole('button', { name: /Paired/ })).toHaveTextContent(/Living room/);
+  expect(await screen.findByRole('radio', { name: /Paired/ })).toHaveTextContent(/Living room/);
 });
 
 test('Back during pairing cancels it', async () => {
@@ -160,7 +160,7 @@ test('Back during pairing cancels it', async () => {
   await enterPin(SIMULATED_PIN);
   await screen.findByText('Pairing…');
 
-  await pressButton('Back');
+  await pressButton('Go back');
   finishConnecting(connection);
 
   await waitFor(() => expect(closeSocket).toHaveBeenCalled());
