@@ -31,7 +31,20 @@ async function connectKeyboard(session: DisplaySession = 'game') {
       keyboard.changeText(text);
       keyboard.sendDraft();
     }
-    return { client, channel, keyboard, sendText, getDraft: keyboard.draftStore.getState };
+
+    /** Also waits for a real file read, which no amount of fake time completes. */
+    async function waitForResult() {
+      while (keyboard.draftStore.getState().isSending) await jest.advanceTimersByTimeAsync(100);
+    }
+
+    return {
+      client,
+      channel,
+      keyboard,
+      sendText,
+      waitForResult,
+      getDraft: keyboard.draftStore.getState,
+    };
   }
 
   return { ...box, ...(await connectPhone('first')), connectPhone };
@@ -46,11 +59,11 @@ describe.each(['game', 'desktop'] as const)('in the %s session', (session) => {
     ['de', `${PRINTABLE_ASCII}äÖüß€éê`],
     ['fr', `${PRINTABLE_ASCII}éèçàù€êÏ`],
   ] as const)('text arrives as typed on the active layout %s', async (layoutName, text) => {
-    const { sendText, input } = await connectKeyboard(session);
+    const { sendText, waitForResult, input } = await connectKeyboard(session);
     input.setKeyboardLayout(layoutName);
 
     sendText(text);
-    await finishTyping();
+    await waitForResult();
 
     expect(input.getTypedText()).toBe(text);
   });

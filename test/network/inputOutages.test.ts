@@ -72,6 +72,7 @@ test('controls whose releases are lost return to neutral within one heartbeat', 
   const { channel, runOutage, readEvents } = await startConnectedChannel();
   channel.setAxes({ RT: 1 });
   channel.setButton('A', true);
+  await waitForPong(channel);
 
   const { startTimeMs } = await runOutage(3000, () => channel.releaseInputs());
 

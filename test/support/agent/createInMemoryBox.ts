@@ -18,6 +18,7 @@ export function createInMemoryBox() {
     {},
     {
       rootDirectory: machine.rootDirectory,
+      configDirectory: `${machine.profile.homeDirectory}/.config`,
       runProgram: (request) => machine.runProgram(request),
       loadKeymap: input.loadKeymap,
       createInputDevice: async (descriptor) => {

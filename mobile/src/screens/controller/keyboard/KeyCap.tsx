@@ -4,7 +4,6 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { colors, radii, sizes } from '../../../theme';
 
-// Seven keys of 44 pt fit between the gutters of a 375 pt phone.
 export const KEY_GAP_PT = 5;
 const MAX_FONT_SCALE = 1.3;
 

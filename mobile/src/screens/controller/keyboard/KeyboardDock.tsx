@@ -34,5 +34,5 @@ export function KeyboardDock({ isBesideSurface = false }: Props) {
 
 const styles = StyleSheet.create({
   dock: { flexShrink: 1, gap: spacing.sm },
-  sideDock: { width: '56%', maxWidth: sizes.formMaxWidth, justifyContent: 'flex-end' },
+  sideDock: { width: '58%', maxWidth: sizes.formMaxWidth, justifyContent: 'flex-end' },
 });
