@@ -53,10 +53,11 @@ export class PowerController {
       const inhibitors = await listInhibitors(this.host, logindMethod);
       this.lastRequest = { actionId, hasFailed: true, inhibitors };
       if (inhibitors.length === 0) throw error;
+      const descriptions = inhibitors.map(({ name, reason }) => `${name} (${reason})`);
       // Older versions of logind report a lock as a missing permission, which `setup` cannot grant.
       throw new ApiError(
         'command_failed',
-        `Inhibitor locks block the action: actionId=${actionId} inhibitors=${JSON.stringify(inhibitors)}`,
+        `Inhibitor locks block the action: actionId=${actionId} inhibitors=${descriptions.join(', ')}`,
       );
     }
   }

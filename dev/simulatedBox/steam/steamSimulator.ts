@@ -18,6 +18,8 @@ import { SteamTree } from './steamTree';
 const CACHE_LAYOUTS: CoverLayout[] = ['hashed', 'directory', 'flat'];
 const FIRST_GENERATED_APP_ID = 9_200_000;
 const ADD_SHORTCUT_MARKER_PATH = '/tmp/addnonsteamgamefile';
+// The agent reports a younger Steam as still starting.
+const INITIAL_STEAM_AGE_MS = 10_000;
 const GAME_MODE_ENVIRONMENT = { DISPLAY: ':0', GAMESCOPE_WAYLAND_DISPLAY: 'gamescope-0' };
 const DESKTOP_ENVIRONMENT = { DISPLAY: ':1', WAYLAND_DISPLAY: 'wayland-0' };
 
@@ -53,7 +55,7 @@ export class SteamSimulator {
       this.session = session;
       if (session !== 'unknown') this.startSteam();
     });
-    this.startSteam();
+    machine.backdateProcesses(INITIAL_STEAM_AGE_MS, () => this.startSteam());
   }
 
   /** Until this resolves, no game has a cover. The first call in a process takes about a second. */
