@@ -4,7 +4,6 @@ import { useEffect } from 'react';
 import { fetchActions } from '../services/agent/api/actions.api';
 import { useActiveBox } from './useActiveBox';
 import { useAgentQuery, type AgentQuery } from './useAgentQuery';
-import { useAppRuntime } from './useAppRuntime';
 import { useLiveState } from './useLiveState';
 
 const RESOURCE_NAME = 'actions';

@@ -16,10 +16,6 @@ export function useEntitlementStore<T>(selector: (state: EntitlementState) => T)
   return useStore(useAppRuntime().entitlementStore, selector);
 }
 
-export function useHasTrialEnded(): boolean {
-  return useEntitlementStore((state) => !state.isUnlocked && state.remainingTrialDays === 0);
-}
-
 /** Detects the end of the trial, and a purchase that was completed outside the app. */
 export function useEntitlementMonitor(): void {
   const { entitlementStore } = useAppRuntime();

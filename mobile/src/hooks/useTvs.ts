@@ -3,7 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { Tv, TvClient, TvState } from '../services/tv/tv.types';
 import { CLOSED_TV_STATE } from '../services/tv/tvConnection';
-import { findLinkedTv, findTv, type TvsState } from '../store/tvsStore';
+import { findLinkedTv, type TvsState } from '../store/tvsStore';
 import { useAppRuntime } from './useAppRuntime';
 import { useCanConnect } from './usePhoneMonitor';
 import { useBoxesStore } from './useStores';
@@ -16,10 +16,6 @@ export function useTvsStore<T>(selector: (state: TvsState) => T): T {
 
 export function useSavedTvs(): Tv[] {
   return useTvsStore((state) => state.tvs);
-}
-
-export function useSavedTv(tvId: string | undefined): Tv | undefined {
-  return useTvsStore((state) => findTv(state, tvId));
 }
 
 /** The TV that the active box is connected to. */

@@ -139,19 +139,22 @@ export class PlayController {
     const { runtime } = this;
     if (stepId !== 'launch') return runPreparationStep(runtime, sequence.boxId, stepId, signal);
     if (sequence.isLaunchSent) await confirmLaunch(runtime, sequence, signal);
-    else await this.sendLaunch(sequence, signal);
+    else await this.launchIfApproved(sequence, signal);
     return 'done';
   }
 
-  private async sendLaunch({ boxId, target }: PlayRequest, signal: AbortSignal): Promise<void> {
+  private async launchIfApproved(
+    { boxId, target }: PlayRequest,
+    signal: AbortSignal,
+  ): Promise<void> {
     // A box that was asleep can have resumed a game.
     const isApproved = await this.launchGuard.approveLaunch({ boxId, target }, signal);
     if (signal.aborted) return;
-    if (!isApproved) {
-      this.endSequence('cancelled');
-      return;
-    }
+    if (isApproved) await this.sendLaunch({ boxId, target }, signal);
+    else this.endSequence('cancelled');
+  }
 
+  private async sendLaunch({ boxId, target }: PlayRequest, signal: AbortSignal): Promise<void> {
     const launch = requestLaunch(getPairedBox(this.runtime, boxId).client, target);
     this.pendingLaunch = launch;
     this.updateSequence({ isLaunchSent: true });

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
-import { useFocusedLiveState } from '../../hooks/useLiveState';
 import { DETAIL_SEPARATOR, joinDetails } from '../../utils/joinDetails';
+import { useFocusedLiveState } from './useFocusedLiveState';
 
 interface Props {
   boxId: string;

@@ -8,10 +8,10 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
 import { UsageMeter } from '../../components/UsageMeter';
-import { useFocusedLiveState } from '../../hooks/useLiveState';
 import { getLastTelemetry } from '../../services/polling/liveState';
 import { colors, spacing } from '../../theme';
 import { formatGigabytes } from '../../utils/formatSize';
+import { useFocusedLiveState } from './useFocusedLiveState';
 
 const NEARLY_FULL_FRACTION = 0.9;
 

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonGroup } from '../../components/Skeleton';
-import { useFocusedLiveState } from '../../hooks/useLiveState';
 import { getLastTelemetry } from '../../services/polling/liveState';
 import { sizes, spacing } from '../../theme';
 import { ReadingTile, ReadingTileSkeleton } from './ReadingTile';
 import { buildReadingTiles } from './readingTiles';
+import { useFocusedLiveState } from './useFocusedLiveState';
 
 const SKELETON_TILE_COUNT = 4;
 

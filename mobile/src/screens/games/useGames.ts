@@ -7,7 +7,7 @@ import {
   fetchSteamStatus,
 } from '../../services/agent/api/games.api';
 import { runBestEffort } from '../../utils/runBestEffort';
-import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
+import { useActiveBox } from '../../hooks/useActiveBox';
 import { useAgentQuery } from '../../hooks/useAgentQuery';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useRecentCoverPrefetch } from './useRecentCoverPrefetch';

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { useWatchedUnits } from '../../hooks/useActiveBox';
-import { useToggleWatchedUnit } from '../../hooks/useServices';
+import { useToggleWatchedUnit } from '../../hooks/useToggleWatchedUnit';
 import type { BoxTabScreenProps } from '../../types/navigation.types';
 import { formatUnitName } from '../../utils/formatUnitName';
 import { UnitLog } from './UnitLog';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useHasTrialEnded } from '../../hooks/useEntitlement';
+import { useEntitlementStore } from '../../hooks/useEntitlement';
 import { PaywallScreen } from './PaywallScreen';
 
 interface Props {
@@ -8,5 +8,8 @@ interface Props {
 
 /** Replaces its screen when the trial ends. Unmounting the controller releases held input. */
 export function PaywallGate({ children }: Props) {
-  return useHasTrialEnded() ? <PaywallScreen /> : children;
+  const hasTrialEnded = useEntitlementStore(
+    (state) => !state.isUnlocked && state.remainingTrialDays === 0,
+  );
+  return hasTrialEnded ? <PaywallScreen /> : children;
 }

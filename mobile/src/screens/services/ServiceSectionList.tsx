@@ -5,7 +5,7 @@ import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { ListGroupCell } from '../../components/ListGroupCell';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useWatchedUnits } from '../../hooks/useActiveBox';
-import { useToggleWatchedUnit } from '../../hooks/useServices';
+import { useToggleWatchedUnit } from '../../hooks/useToggleWatchedUnit';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { spacing } from '../../theme';
 import type { ServiceSection } from './serviceSections';

@@ -12,10 +12,10 @@ import { SearchField } from '../../components/SearchField';
 import { SkeletonList } from '../../components/Skeleton';
 import { useWatchedUnits } from '../../hooks/useActiveBox';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { useServices } from '../../hooks/useServices';
 import { colors, spacing } from '../../theme';
 import { ServiceSectionList } from './ServiceSectionList';
 import { buildServiceSections } from './serviceSections';
+import { useServices } from './useServices';
 
 export function WatchedServicesScreen() {
   const { t } = useTranslation();

@@ -8,7 +8,6 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { useDiscoveredTvs } from './useDiscoveredTvs';
 import { usePhoneStore } from '../../hooks/useStores';
 import { useTvPairing } from './useTvPairing';
-import { useSavedTv } from '../../hooks/useTvs';
 import type { TypedTvAddress } from '../../services/tv/typedTvAddress';
 import { colors } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
@@ -16,6 +15,7 @@ import { DiscoveredTvList } from './DiscoveredTvList';
 import { TvAddressForm } from './TvAddressForm';
 import { TvPairingErrorNotice } from './TvPairingErrorNotice';
 import { TvPairingProgress } from './TvPairingProgress';
+import { useSavedTv } from './useSavedTv';
 
 export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useSaveMutation } from '../../hooks/useSaveMutation';
 import { usePhoneStore } from '../../hooks/useStores';
-import { useSavedTv, useTvClient, useTvsStore, useTvState } from '../../hooks/useTvs';
+import { useTvClient, useTvsStore, useTvState } from '../../hooks/useTvs';
 import type { TvLink } from '../../services/tv/tv.types';
 import { canControlTv, describeTvState } from '../../services/tv/tvStatus';
 import { colors } from '../../theme';
@@ -16,6 +16,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { LinkedInputPicker } from './LinkedInputPicker';
 import { TvBoxPicker } from './TvBoxPicker';
 import { TvManagementList } from './TvManagementList';
+import { useSavedTv } from './useSavedTv';
 
 export function TvDetailsScreen({ navigation, route }: RootScreenProps<'TvDetails'>) {
   const { t } = useTranslation();

@@ -1,17 +1,9 @@
-import { MAX_WATCHED_UNITS, type ServiceSummary } from '@armrest/shared';
+import { MAX_WATCHED_UNITS } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
-import { fetchServices } from '../services/agent/api/services.api';
 import { useActiveBox, useWatchedUnits } from './useActiveBox';
-import { useAgentQuery, type AgentQuery } from './useAgentQuery';
 import { useSaveMutation } from './useSaveMutation';
 import { useBoxesStore } from './useStores';
 import { useToast } from './useToast';
-
-const REFETCH_INTERVAL_MS = 5000;
-
-export function useServices(): AgentQuery<ServiceSummary[]> {
-  return useAgentQuery('services', fetchServices, { refetchIntervalMs: REFETCH_INTERVAL_MS });
-}
 
 /** Returns a function that watches or unwatches `unit`. At the limit it shows a toast instead. */
 export function useToggleWatchedUnit(): (unit: string) => void {
