@@ -4,7 +4,7 @@ import { useEntitlementMonitor } from '../hooks/useEntitlement';
 import { usePhoneMonitor } from '../hooks/usePhoneMonitor';
 import { useBoxesStore, usePreferencesStore } from '../hooks/useStores';
 import { useTelemetryPolling } from '../hooks/useTelemetryPolling';
-import { BlackScreenCheckScreen } from '../screens/blackScreen/BlackScreenCheckScreen';
+import { BlackScreenCheckScreen } from '../screens/diagnosis/BlackScreenCheckScreen';
 import { LargePadScreen } from '../screens/controller/LargePadScreen';
 import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { FleetScreen } from '../screens/fleet/FleetScreen';

@@ -1,9 +1,9 @@
 import actions from './actions.json';
-import blackScreen from './blackScreen.json';
 import box from './box.json';
 import common from './common.json';
 import controller from './controller.json';
 import dashboard from './dashboard.json';
+import diagnosis from './diagnosis.json';
 import diagnostics from './diagnostics.json';
 import errors from './errors.json';
 import fleet from './fleet.json';
@@ -26,11 +26,11 @@ import welcome from './welcome.json';
 
 export const ENGLISH_STRINGS = {
   actions,
-  blackScreen,
   box,
   common,
   controller,
   dashboard,
+  diagnosis,
   diagnostics,
   errors,
   fleet,

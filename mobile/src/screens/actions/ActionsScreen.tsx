@@ -11,7 +11,7 @@ import { SkeletonList } from '../../components/Skeleton';
 import { useActions } from '../../hooks/useActions';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { colors } from '../../theme';
-import { BlackScreenLink } from '../blackScreen/BlackScreenLink';
+import { BlackScreenLink } from '../diagnosis/BlackScreenLink';
 import { ActionGroups } from './ActionGroups';
 import { RunActionSheet } from './RunActionSheet';
 

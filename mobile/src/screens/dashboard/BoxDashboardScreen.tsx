@@ -6,7 +6,7 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useLiveState } from '../../hooks/useLiveState';
-import { BlackScreenLink } from '../blackScreen/BlackScreenLink';
+import { BlackScreenLink } from '../diagnosis/BlackScreenLink';
 import { AgentErrorNotice } from './AgentErrorNotice';
 import { ConnectionSummary } from './ConnectionSummary';
 import { DiskList } from './DiskList';

@@ -1,7 +1,7 @@
 import { TimeoutError } from '@armrest/shared';
 import { t } from 'i18next';
 import { hasErrorCode, type AgentErrorCode } from '../agent/agentError';
-import type { CauseId } from '../blackScreen/blackScreen.types';
+import type { CauseId } from '../diagnosis/diagnosis.types';
 import { describeLaunchError } from '../games/launch.service';
 import { describeTvError } from '../tv/describeTvError';
 import type { Tv } from '../tv/tv.types';
@@ -36,7 +36,7 @@ export function createPlayFailure(
   tv: Tv | undefined,
 ): PlayFailure {
   if (error instanceof DisplayFaultError) {
-    const cause = t(`blackScreen.causes.${error.causeId}.title`);
+    const cause = t(`diagnosis.causes.${error.causeId}.title`);
     return { message: t('play.errors.displayFault', { cause }), recovery: 'checkScreen' };
   }
   if (error instanceof UnconfirmedLaunchError) {

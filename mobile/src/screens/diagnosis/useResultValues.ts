@@ -1,6 +1,6 @@
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useLinkedTv } from '../../hooks/useTvs';
-import type { CheckResult } from '../../services/blackScreen/blackScreen.types';
+import type { CheckResult } from '../../services/diagnosis/diagnosis.types';
 import { formatUnitName } from '../../utils/formatUnitName';
 
 /** The values for the placeholders in the texts about `result`. */

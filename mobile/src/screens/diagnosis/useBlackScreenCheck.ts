@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { fetchDisplayStatus } from '../../services/agent/api/display.api';
-import type { BoxReading } from '../../services/blackScreen/blackScreen.types';
-import { evaluateChecks } from '../../services/blackScreen/checks';
-import type { FixOptions } from '../../services/blackScreen/fixes';
-import { getVerdict, hasDisplayFault, isBoxRecovering } from '../../services/blackScreen/verdict';
+import type { BoxReading } from '../../services/diagnosis/diagnosis.types';
+import { evaluateChecks } from '../../services/diagnosis/checks';
+import type { FixOptions } from '../../services/diagnosis/fixes';
+import { getVerdict, hasDisplayFault, isBoxRecovering } from '../../services/diagnosis/verdict';
 import { findPairingError, hasAgentResponded } from '../../services/polling/liveState';
 import { useActions } from '../../hooks/useActions';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';

@@ -1,6 +1,9 @@
 import type { BoxAction, DisplayStatus } from '@armrest/shared';
 import type { Tv, TvState } from '../tv/tv.types';
 
+/** The problem that the user reports. Each has its own list of checks. */
+export type Symptom = 'blackScreen';
+
 export type CheckId = 'box' | 'tvPower' | 'tvInput' | 'connector' | 'session' | 'steam' | 'disk';
 
 export type CauseId =

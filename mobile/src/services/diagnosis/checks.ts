@@ -1,7 +1,7 @@
 import type { DisplayStatus } from '@armrest/shared';
 import { checkLinkedInput } from '../tv/linkedInput';
 import { canControlTv, getInputLabel } from '../tv/tvStatus';
-import type { CheckResult, CheckResults, Readings } from './blackScreen.types';
+import type { CheckResult, CheckResults, Readings } from './diagnosis.types';
 import { checkConnectors, checkDisk, checkSession, checkSteam, UNREADABLE } from './displayChecks';
 
 const RUNNING: CheckResult = { status: 'running' };

@@ -11,10 +11,10 @@ export function BlackScreenLink() {
   return (
     <ListGroup>
       <ListRow
-        title={t('blackScreen.title')}
-        subtitle={t('blackScreen.linkHint')}
-        aria-label={t('blackScreen.title')}
-        accessibilityHint={t('blackScreen.linkHint')}
+        title={t('diagnosis.blackScreen.title')}
+        subtitle={t('diagnosis.blackScreen.linkHint')}
+        aria-label={t('diagnosis.blackScreen.title')}
+        accessibilityHint={t('diagnosis.blackScreen.linkHint')}
         leading={<IconTile icon="help-circle" color={colors.violet} />}
         onPress={() => navigation.navigate('BlackScreenCheck')}
       />

@@ -1,6 +1,6 @@
 import type { DisplayStatus, DisplayUnit } from '@armrest/shared';
 import { formatGigabytes } from '../../utils/formatSize';
-import type { CauseId, CheckResult } from './blackScreen.types';
+import type { CauseId, CheckResult } from './diagnosis.types';
 
 // An estimate of the space that Steam needs to update itself and start.
 const MIN_HOME_FREE_GB = 1;

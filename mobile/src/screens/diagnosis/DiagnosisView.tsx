@@ -1,42 +1,65 @@
 import type { BoxAction } from '@armrest/shared';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
-import { UpdateAgentNotice } from '../../components/box/UpdateAgentNotice';
 import type { ButtonVariant } from '../../components/Button';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useHasCapability } from '../../hooks/useHasCapability';
-import type { CheckId, Fix } from '../../services/blackScreen/blackScreen.types';
-import { chooseFallbackFix, chooseFix } from '../../services/blackScreen/fixes';
+import type {
+  CheckId,
+  CheckResult,
+  Fix,
+  Symptom,
+  Verdict,
+} from '../../services/diagnosis/diagnosis.types';
+import { chooseFix, type FixOptions } from '../../services/diagnosis/fixes';
 import { RunActionSheet } from '../actions/RunActionSheet';
 import { CauseCard } from './CauseCard';
 import { CheckRow } from './CheckRow';
 import { FixButton } from './FixButton';
 import { SummaryCard } from './SummaryCard';
-import { useBlackScreenCheck } from './useBlackScreenCheck';
 
-const CHECK_IDS: CheckId[] = ['box', 'tvPower', 'tvInput', 'connector', 'session', 'steam', 'disk'];
+interface Props<Id extends CheckId> {
+  symptom: Symptom;
+  /** In display order. */
+  checkIds: Id[];
+  results: Record<Id | 'box', CheckResult>;
+  verdict: Verdict;
+  fixOptions: FixOptions;
+  /** The fix to offer when no check has failed. */
+  fallbackFix: Fix | null;
+  /** Rendered between the verdict and the checks. */
+  children?: ReactNode;
+  onCheckAgain: () => void;
+  onInputSelected?: () => void;
+}
 
-export function BlackScreenCheckScreen() {
+/** A screen with a list of checks, their verdict and its fix. */
+export function DiagnosisView<Id extends CheckId>({
+  symptom,
+  checkIds,
+  results,
+  verdict,
+  fixOptions,
+  fallbackFix,
+  children,
+  onCheckAgain,
+  onInputSelected,
+}: Props<Id>) {
   const { t } = useTranslation();
-  const { results, verdict, fixOptions, checkAgain } = useBlackScreenCheck();
   const [selectedAction, setSelectedAction] = useState<BoxAction | null>(null);
   // With several failures, the user can select one other than the most likely.
-  const [selectedCheckId, setSelectedCheckId] = useState<CheckId | null>(null);
-  const [hasSelectedInput, setHasSelectedInput] = useState(false);
-  const canCheckSteam = useHasCapability('steam-health');
+  const [selectedCheckId, setSelectedCheckId] = useState<Id | null>(null);
 
-  const selectedResult = selectedCheckId && results[selectedCheckId];
+  const selectedResult: CheckResult | null = selectedCheckId && results[selectedCheckId];
   const shownVerdict =
     verdict.status === 'failed' && selectedResult?.status === 'failed' ? selectedResult : verdict;
   const isBoxStatusKnown = results.box.status !== 'unknown';
 
-  function isOtherFailure(checkId: CheckId): boolean {
-    const result = results[checkId];
+  function isOtherFailure(result: CheckResult): boolean {
     if (result.status !== 'failed' || shownVerdict.status !== 'failed') return false;
     return result.cause !== shownVerdict.cause;
   }
@@ -48,7 +71,7 @@ export function BlackScreenCheckScreen() {
           fix={fix}
           variant={variant}
           onSelectAction={setSelectedAction}
-          onInputSelected={() => setHasSelectedInput(true)}
+          onInputSelected={onInputSelected}
         />
       )
     );
@@ -60,30 +83,30 @@ export function BlackScreenCheckScreen() {
       return <CauseCard failure={shownVerdict} fixButton={renderFixButton(fix, 'primary')} />;
     }
     if (!isBoxStatusKnown) return null;
-    const fix = chooseFallbackFix(results, fixOptions, hasSelectedInput);
-    return <SummaryCard verdict={shownVerdict} fixButton={renderFixButton(fix, 'secondary')} />;
+    const fixButton = renderFixButton(fallbackFix, 'secondary');
+    return <SummaryCard symptom={symptom} verdict={shownVerdict} fixButton={fixButton} />;
   }
 
   return (
     <ScreenFrame isNarrow>
-      <StackHeader title={t('blackScreen.title')} />
+      <StackHeader title={t(`diagnosis.${symptom}.title`)} />
       <ScreenScrollView>
         {!isBoxStatusKnown && <BoxStatusBanner />}
         {renderVerdict()}
-        {!canCheckSteam && results.box.status === 'passed' && (
-          <UpdateAgentNotice message={t('blackScreen.needsNewerAgent')} />
-        )}
+        {children}
         <SectionHeader
-          title={t('blackScreen.listTitle')}
-          action={{ label: t('blackScreen.checkAgain'), onPress: checkAgain }}
+          title={t('diagnosis.listTitle')}
+          action={{ label: t('diagnosis.checkAgain'), onPress: onCheckAgain }}
         />
         <ListGroup>
-          {CHECK_IDS.map((id) => (
+          {checkIds.map((id) => (
             <CheckRow
               key={id}
               checkId={id}
               result={results[id]}
-              onSelectFailure={isOtherFailure(id) ? () => setSelectedCheckId(id) : undefined}
+              onSelectFailure={
+                isOtherFailure(results[id]) ? () => setSelectedCheckId(id) : undefined
+              }
             />
           ))}
         </ListGroup>
@@ -92,7 +115,7 @@ export function BlackScreenCheckScreen() {
         <RunActionSheet
           action={selectedAction}
           onClose={() => setSelectedAction(null)}
-          onSettled={checkAgain}
+          onSettled={onCheckAgain}
         />
       )}
     </ScreenFrame>

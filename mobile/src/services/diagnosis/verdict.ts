@@ -1,5 +1,5 @@
 import type { RecentAction } from '../../types/action.types';
-import type { BoxReading, CauseId, CheckResults, Verdict } from './blackScreen.types';
+import type { BoxReading, CauseId, CheckResult, CheckResults, Verdict } from './diagnosis.types';
 
 const SESSION_START_TIMEOUT_MS = 20_000;
 const REBOOT_TIMEOUT_MS = 90_000;
@@ -30,25 +30,31 @@ export function hasDisplayFault({ connector, session, steam }: CheckResults): bo
   return [connector, session, steam].some(({ status }) => status === 'failed');
 }
 
-export function getVerdict(results: CheckResults, isRecovering: boolean): Verdict {
-  const { box, session, steam, disk } = results;
-  const allResults = Object.values(results);
-  const hasBoxFault = box.status === 'failed' || hasDisplayFault(results);
-  if (isRecovering && hasBoxFault) return { status: 'recovering' };
-  if (allResults.some(({ status }) => status === 'running')) return { status: 'running' };
+/** The most likely failure among `results`, once every check has finished. */
+function summarizeResults(results: CheckResult[]): Verdict {
+  if (results.some(({ status }) => status === 'running')) return { status: 'running' };
 
-  const [failure] = allResults
+  const [failure] = results
     .filter((result) => result.status === 'failed')
     .sort((a, b) => CAUSE_ORDER.indexOf(a.cause) - CAUSE_ORDER.indexOf(b.cause));
-  if (failure) {
-    // A session that fails on a full disk would fail again after a restart.
-    const isCausedByDisk = (failure === session || failure === steam) && disk.status === 'failed';
-    return isCausedByDisk ? { ...disk, unit: failure.unit } : failure;
-  }
-  if (steam.status === 'unknown' && steam.reason === 'steam_starting')
-    return { status: 'recovering' };
-  const unknownCount = allResults.filter(({ status }) => status === 'unknown').length;
+  if (failure) return failure;
+  const unknownCount = results.filter(({ status }) => status === 'unknown').length;
   return unknownCount === 0 ? { status: 'passed' } : { status: 'incomplete', unknownCount };
+}
+
+export function getVerdict(results: CheckResults, isRecovering: boolean): Verdict {
+  const { box, session, steam, disk } = results;
+  const hasBoxFault = box.status === 'failed' || hasDisplayFault(results);
+  if (isRecovering && hasBoxFault) return { status: 'recovering' };
+
+  const verdict = summarizeResults(Object.values(results));
+  if (verdict.status === 'failed') {
+    // A session that fails on a full disk would fail again after a restart.
+    const isCausedByDisk = (verdict === session || verdict === steam) && disk.status === 'failed';
+    return isCausedByDisk ? { ...disk, unit: verdict.unit } : verdict;
+  }
+  const isSteamStarting = steam.status === 'unknown' && steam.reason === 'steam_starting';
+  return verdict.status === 'incomplete' && isSteamStarting ? { status: 'recovering' } : verdict;
 }
 
 /** True while a missing picture is expected: the box is booting, or an action is taking effect. */

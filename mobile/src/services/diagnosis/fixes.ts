@@ -1,7 +1,7 @@
 import type { ActionId, BoxAction, DisplaySession } from '@armrest/shared';
 import type { RecentAction } from '../../types/action.types';
 import { hasErrorCode } from '../agent/agentError';
-import type { CauseId, CheckResults, Fix } from './blackScreen.types';
+import type { CauseId, CheckResults, Fix } from './diagnosis.types';
 
 // Each list starts with its least disruptive action.
 const RESTART_ACTION_IDS: ActionId[] = ['restart-display-session', 'reboot'];

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import type { CheckFailure } from '../../services/blackScreen/blackScreen.types';
+import type { CheckFailure } from '../../services/diagnosis/diagnosis.types';
 import { colors } from '../../theme';
 import { useResultValues } from './useResultValues';
 import { VerdictCard } from './VerdictCard';
@@ -21,12 +21,12 @@ export function CauseCard({ failure, fixButton }: Props) {
   return (
     <VerdictCard
       color={colors.caution}
-      title={t(`blackScreen.causes.${cause}.title`)}
-      message={t(`blackScreen.causes.${cause}.message`, values)}
+      title={t(`diagnosis.causes.${cause}.title`)}
+      message={t(`diagnosis.causes.${cause}.message`, values)}
     >
       {cause === 'no_signal' && (
         <Button
-          label={t('blackScreen.openController')}
+          label={t('diagnosis.openController')}
           icon="gamepad"
           variant="secondary"
           onPress={() => navigation.popTo('BoxTabs', { screen: 'Controller' })}
@@ -35,7 +35,7 @@ export function CauseCard({ failure, fixButton }: Props) {
       {fixButton}
       {unit !== undefined && (
         <Button
-          label={t('blackScreen.showErrors')}
+          label={t('diagnosis.showErrors')}
           icon="file-text"
           variant="secondary"
           onPress={() =>

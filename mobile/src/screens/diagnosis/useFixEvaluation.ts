@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTelemetryStore } from '../../hooks/useStores';
-import { isUnderEvaluation } from '../../services/blackScreen/fixes';
+import { isUnderEvaluation } from '../../services/diagnosis/fixes';
 
 /** While `hasFault`, records that the actions that just ran on `boxId` have not fixed it. */
 export function useFixEvaluation(boxId: string, hasFault: boolean, currentTimeMs: number): void {

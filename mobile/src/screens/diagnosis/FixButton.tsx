@@ -10,7 +10,7 @@ import { useToast } from '../../hooks/useToast';
 import { useTvErrorToast } from '../../hooks/useTvCommands';
 import { useLinkedTv, useTvClient, useTvState } from '../../hooks/useTvs';
 import { useTvPowerOn, useWake } from '../../hooks/useWake';
-import type { Fix } from '../../services/blackScreen/blackScreen.types';
+import type { Fix } from '../../services/diagnosis/diagnosis.types';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { getInputLabel } from '../../services/tv/tvStatus';
 
@@ -20,7 +20,7 @@ interface Props {
   /** Opens the action's confirmation. */
   onSelectAction: (action: BoxAction) => void;
   /** Called when a switch of the TV's input has been sent or has failed. */
-  onInputSelected: () => void;
+  onInputSelected?: () => void;
 }
 
 export function FixButton({ fix, variant, onSelectAction, onInputSelected }: Props) {
@@ -85,7 +85,7 @@ interface TvButtonProps {
 function TurnOnTvButton({ tv, client }: TvButtonProps) {
   const { t } = useTranslation();
   const { turnOnTv, isTurningOn, errorMessage } = useTvPowerOn(tv, client);
-  const label = t(isTurningOn ? 'tv.status.turningOn' : 'blackScreen.turnOnTv');
+  const label = t(isTurningOn ? 'tv.status.turningOn' : 'diagnosis.turnOnTv');
   return (
     <>
       <CautionText message={errorMessage} />
@@ -97,7 +97,7 @@ function TurnOnTvButton({ tv, client }: TvButtonProps) {
 interface InputButtonProps extends TvButtonProps {
   inputId: string;
   variant: ButtonVariant;
-  onSettled: () => void;
+  onSettled?: () => void;
 }
 
 function InputButton({ tv, client, inputId, variant, onSettled }: InputButtonProps) {
@@ -107,11 +107,11 @@ function InputButton({ tv, client, inputId, variant, onSettled }: InputButtonPro
   const { mutate, isPending } = useMutation({
     mutationFn: () => client.setInput(inputId),
     onSuccess(result) {
-      if (result === 'sent') showToast('info', t('blackScreen.inputSent'));
+      if (result === 'sent') showToast('info', t('diagnosis.inputSent'));
     },
     onError: useTvErrorToast(tv.kind),
     onSettled,
   });
-  const label = t('blackScreen.selectInput', { input });
+  const label = t('diagnosis.selectInput', { input });
   return <Button label={label} variant={variant} isLoading={isPending} onPress={() => mutate()} />;
 }

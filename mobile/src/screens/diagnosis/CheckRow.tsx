@@ -3,7 +3,7 @@ import type { IconName } from '../../components/Icon';
 import { StepRow } from '../../components/StepRow';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useLinkedTv } from '../../hooks/useTvs';
-import type { CheckId, CheckResult } from '../../services/blackScreen/blackScreen.types';
+import type { CheckId, CheckResult } from '../../services/diagnosis/diagnosis.types';
 import { useResultValues } from './useResultValues';
 
 const CHECK_ICONS: Record<CheckId, IconName> = {
@@ -34,13 +34,13 @@ export function CheckRow({ checkId, result, onSelectFailure }: Props) {
   function getSubtitle(): string {
     switch (result.status) {
       case 'running':
-        return t('blackScreen.checking');
+        return t('diagnosis.checking');
       case 'passed':
-        return t(`blackScreen.checks.${checkId}.detail`, values);
+        return t(`diagnosis.checks.${checkId}.detail`, values);
       case 'unknown':
-        return t(`blackScreen.unknown.${result.reason}`, values);
+        return t(`diagnosis.unknown.${result.reason}`, values);
       case 'failed':
-        return t(`blackScreen.causes.${result.cause}.detail`, values);
+        return t(`diagnosis.causes.${result.cause}.detail`, values);
     }
   }
 
@@ -54,7 +54,7 @@ export function CheckRow({ checkId, result, onSelectFailure }: Props) {
     <StepRow
       status={result.status}
       icon={CHECK_ICONS[checkId]}
-      title={t(`blackScreen.checks.${checkId}.${titleKey}`, values)}
+      title={t(`diagnosis.checks.${checkId}.${titleKey}`, values)}
       subtitle={getSubtitle()}
       onPress={needsTvSetup ? openTvSettings : onSelectFailure}
     />
