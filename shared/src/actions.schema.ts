@@ -41,7 +41,7 @@ const boxActionSchema = z.object({
 export type BoxAction = z.infer<typeof boxActionSchema>;
 
 export const actionListSchema = z.object({
-  // An action that a newer agent adds is dropped, since the app has no wording for it.
+  // An action that a newer agent adds is dropped, because the app has no label for it.
   actions: z
     .array(z.looseObject({ id: z.string() }))
     .transform((actions): unknown[] =>

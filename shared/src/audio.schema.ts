@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 export const boxVolumeSchema = z.object({
-  /** Above 100 only when another program amplified it. */
+  /** Exceeds 100 only when another program has set a higher volume. */
   volumePct: z.int().min(0),
   isMuted: z.boolean(),
   /**

@@ -7,7 +7,7 @@ const displayConnectorSchema = z.object({
   name: z.string(),
   /** Null when the driver cannot detect a display on this connector. */
   isConnected: z.boolean().nullable(),
-  /** Whether the box sends a picture through it. */
+  /** Whether the connector outputs a video signal. */
   isEnabled: z.boolean(),
 });
 export type DisplayConnector = z.infer<typeof displayConnectorSchema>;

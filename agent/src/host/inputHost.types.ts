@@ -15,7 +15,7 @@ export interface AbsoluteAxisRange {
 
 export interface InputDeviceDescriptor {
   name: string;
-  /** The `Phys` line of /proc/bus/input/devices, which tells identical devices apart. */
+  /** The `Phys` line of /proc/bus/input/devices, which distinguishes identical devices. */
   physicalPath: string;
   identity: { busType: number; vendor: number; product: number; version: number };
   keyCodes: readonly number[];

@@ -3,7 +3,7 @@ import type { InterfaceAddress, LinuxHost } from './linuxHost.types';
 /** The interfaces of containers, virtual machines and VPNs. */
 const VIRTUAL_INTERFACE_PATTERN =
   /^(br-|cni|docker|ham|incus|lxc|lxd|podman|pvpn|tap|vbox|veth|virbr|vmnet|waydroid|zt)/;
-/** What a VPN tunnel reports as its MAC address. */
+/** A VPN tunnel interface reports this MAC address. */
 const NULL_MAC_ADDRESS = '00:00:00:00:00:00';
 
 /** The IPv4 addresses at which a phone on the home network can reach the box. */

@@ -84,7 +84,7 @@ test.each(['spotify', 'org.kde.KWin', '--help'])(
   },
 );
 
-test('refuses an unknown command', async () => {
+test('rejects an unknown command', async () => {
   const { body } = await setUpPlayers().client.post('/media/OpenUri', { playerId: 'vlc' });
 
   expect(body).toMatchObject({ errorCode: 'invalid_request' });

@@ -8,7 +8,7 @@ import type { Requester } from '../http/http.types';
 import { parseMediaPlayer } from './parseMediaPlayer';
 
 const MPRIS_NAME_PREFIX = 'org.mpris.MediaPlayer2.';
-// Each player costs one busctl process per read.
+// Each read starts one busctl process per player.
 const MAX_PLAYER_COUNT = 8;
 const MPRIS_METHODS: Record<MediaCommand, string> = {
   'play-pause': 'PlayPause',

@@ -33,7 +33,7 @@ export async function checkPolkit(host: LinuxHost): Promise<CheckResult> {
   return checkPermissionFiles(host, 'Can sleep, reboot, power off and restart the display');
 }
 
-/** The user at the screen has some access without `setup`, and loses it when the session fails. */
+/** logind grants the active session's user some access without `setup`, until that session fails. */
 function checkPermissionFiles(host: LinuxHost, passedSummary: string): CheckResult {
   if (hasPermissionFiles(host)) return { status: 'passed', summary: passedSummary };
   const summary = 'Allowed for now, but maybe not when the display session has failed';
