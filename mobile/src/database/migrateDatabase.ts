@@ -3,9 +3,15 @@ import type { SqlDatabase } from '../platform/storage.types';
 import { CREATE_BOX_TABLES } from './migrations/001_boxes';
 import { CREATE_GAME_TABLES } from './migrations/002_games';
 import { CREATE_TV_TABLES } from './migrations/003_tvs';
+import { ADD_TV_IDENTITY } from './migrations/004_tvIdentity';
 
 /** The schema version is the number of applied entries. A released entry never changes. */
-const MIGRATIONS: string[][] = [CREATE_BOX_TABLES, CREATE_GAME_TABLES, CREATE_TV_TABLES];
+const MIGRATIONS: string[][] = [
+  CREATE_BOX_TABLES,
+  CREATE_GAME_TABLES,
+  CREATE_TV_TABLES,
+  ADD_TV_IDENTITY,
+];
 
 const versionRowsSchema = z.tuple([z.object({ user_version: z.int() })]);
 

@@ -8,6 +8,10 @@ const tvRowSchema = z.object({
   name: z.string(),
   kind: z.enum(TV_KINDS),
   ip: z.string(),
+  adapterBoxId: z.string().nullable(),
+  deviceId: z.string().nullable(),
+  certFingerprint: z.string().nullable(),
+  isKeyRevoked: booleanColumnSchema,
   clientKeyRef: z.string(),
   macAddresses: stringArrayColumnSchema,
   requiresTls: booleanColumnSchema,
@@ -15,8 +19,16 @@ const tvRowSchema = z.object({
   linkedInputId: z.string().nullable(),
 });
 
-function listEndpointValues({ ip, clientKeyRef, macAddresses, requiresTls }: TvEndpoint) {
-  return [ip, clientKeyRef, JSON.stringify(macAddresses), Number(requiresTls)];
+function listEndpointValues(endpoint: TvEndpoint) {
+  return [
+    endpoint.ip,
+    endpoint.clientKeyRef,
+    JSON.stringify(endpoint.macAddresses),
+    Number(endpoint.requiresTls),
+    endpoint.deviceId,
+    endpoint.certFingerprint,
+    Number(endpoint.isKeyRevoked),
+  ];
 }
 
 /** In the order of pairing. */
@@ -29,9 +41,10 @@ export async function selectTvs(database: SqlDatabase): Promise<Tv[]> {
 
 export function insertTv(database: SqlDatabase, tv: Tv): Promise<void> {
   return database.runStatement(
-    `INSERT INTO tvs (id, name, kind, ip, clientKeyRef, macAddresses, requiresTls)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [tv.id, tv.name, tv.kind, ...listEndpointValues(tv)],
+    `INSERT INTO tvs (id, name, kind, adapterBoxId, ip, clientKeyRef, macAddresses, requiresTls,
+       deviceId, certFingerprint, isKeyRevoked)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [tv.id, tv.name, tv.kind, tv.adapterBoxId, ...listEndpointValues(tv)],
   );
 }
 
@@ -41,7 +54,8 @@ export function updateTvEndpoint(
   endpoint: TvEndpoint,
 ): Promise<void> {
   return database.runStatement(
-    'UPDATE tvs SET ip = ?, clientKeyRef = ?, macAddresses = ?, requiresTls = ? WHERE id = ?',
+    `UPDATE tvs SET ip = ?, clientKeyRef = ?, macAddresses = ?, requiresTls = ?, deviceId = ?,
+       certFingerprint = ?, isKeyRevoked = ? WHERE id = ?`,
     [...listEndpointValues(endpoint), tvId],
   );
 }

@@ -63,7 +63,7 @@ export async function createTvsStore(
   const storedTvs = await selectTvs(database);
   const acquireLease = createLeaseRegistry((client: TvClient) => client.close());
 
-  const store = createStore<TvsState>((set, get) => ({
+  const store = createStore<TvsState>((_set, get) => ({
     tvs: storedTvs,
     tvClients: {},
 
@@ -107,11 +107,18 @@ export async function createTvsStore(
     async deleteTv({ id: tvId, clientKeyRef }) {
       await deleteTvRow(database, tvId);
       runBestEffort(platform.keychain.deleteSecret(clientKeyRef));
-      const { tvs, tvClients } = get();
-      tvClients[tvId]?.close();
-      set({ tvs: tvs.filter(({ id }) => id !== tvId), tvClients: omitKey(tvClients, tvId) });
+      removeTv(tvId);
     },
   }));
+
+  function removeTv(tvId: string): void {
+    const { tvs, tvClients } = store.getState();
+    tvClients[tvId]?.close();
+    store.setState({
+      tvs: tvs.filter(({ id }) => id !== tvId),
+      tvClients: omitKey(tvClients, tvId),
+    });
+  }
 
   function mergeIntoTv(tvId: string, changes: Partial<Tv>): void {
     store.setState(({ tvs }) => ({
@@ -155,9 +162,10 @@ export async function createTvsStore(
   }
 
   for (const tv of storedTvs) attachTvClient(tv);
-  // In the database, a foreign key deletes the link with its box.
+  // In the database, foreign keys delete a box's link and the TV behind its adapter.
   boxesStore.subscribe((boxesState) => {
-    for (const { id, linkedBoxId } of store.getState().tvs) {
+    for (const { id, linkedBoxId, adapterBoxId } of store.getState().tvs) {
+      if (adapterBoxId !== null && !findBox(boxesState, adapterBoxId)) removeTv(id);
       if (linkedBoxId !== null && !findBox(boxesState, linkedBoxId)) mergeIntoTv(id, NO_TV_LINK);
     }
   });

@@ -7,7 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import type { DiscoveredTv } from '../../services/tv/discovery/tvDiscovery';
-import { TV_KINDS, type TvPairingTarget } from '../../services/tv/tv.types';
+import { NETWORK_TV_KINDS, type TvPairingTarget } from '../../services/tv/tv.types';
 import { resolveTypedTvAddress, type TypedTvAddress } from '../../services/tv/typedTvAddress';
 import { spacing } from '../../theme';
 
@@ -41,7 +41,7 @@ export function TvAddressForm(props: Props) {
       <Card style={styles.card}>
         {canChangeKind && (
           <SegmentedControl
-            segments={TV_KINDS.map((value) => ({ value, label: t(`tv.kind.${value}`) }))}
+            segments={NETWORK_TV_KINDS.map((value) => ({ value, label: t(`tv.kind.${value}`) }))}
             selectedValue={address.kind}
             onSelect={(kind) => onChange({ ...address, kind })}
           />

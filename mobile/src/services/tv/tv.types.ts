@@ -1,13 +1,24 @@
 import type { PlatformServices } from '../../platform/platform.types';
 import type { WakeSender } from '../wake/wake.service';
 
-export const TV_KINDS = ['webos', 'googletv'] as const;
+/** The kinds that the phone reaches by itself, at an IP address. */
+export const NETWORK_TV_KINDS = ['webos', 'googletv'] as const;
+export const TV_KINDS = [...NETWORK_TV_KINDS] as const;
 export type TvKind = (typeof TV_KINDS)[number];
 
 /** What a `TvClient` needs to reach a TV. */
 export interface TvEndpoint {
   kind: TvKind;
+  /** Empty for a TV with an `adapterBoxId`. */
   ip: string;
+  /** The box whose HDMI-CEC adapter reaches the TV. The TV is deleted with that box. */
+  adapterBoxId: string | null;
+  /** The identifier that the TV announces, in lowercase. Null until it has been read. */
+  deviceId: string | null;
+  /** Of the public key in the TV's certificate. Null until the first TLS session. */
+  certFingerprint: string | null;
+  /** True once the TV has rejected the client key. Each further attempt would prompt on the TV. */
+  isKeyRevoked: boolean;
   /**
    * The keychain key of this TV's client key; delete it with the TV. It stays empty for Google TV,
    * because all Google TVs share the phone's client identity.
@@ -37,12 +48,24 @@ export interface TvPairingTarget extends Pick<TvEndpoint, 'kind' | 'ip' | 'macAd
 }
 
 /** The fields of a `TvEndpoint` that are learned from the TV. */
-export type TvEndpointChanges = Partial<Pick<TvEndpoint, 'macAddresses' | 'requiresTls'>>;
+export type TvEndpointChanges = Partial<Omit<TvEndpoint, 'kind' | 'adapterBoxId' | 'clientKeyRef'>>;
 
 export interface TvInput {
   /** Such as `HDMI_2`. */
   id: string;
   label: string;
+}
+
+export interface TvApp {
+  id: string;
+  name: string;
+}
+
+/** What a TV can do besides power, volume and mute. Its apps are in `TvReadings.apps`. */
+export interface TvFeatures {
+  keys: readonly TvKey[];
+  canSelectInput: boolean;
+  canSendText: boolean;
 }
 
 /** Holds only what the TV has reported. */
@@ -57,6 +80,8 @@ export interface TvReadings {
   currentInputId: string | null;
   /** Always false for Google TV. */
   isInputKnown: boolean;
+  /** Empty for a TV that does not list its apps. */
+  apps: TvApp[];
 }
 
 export interface TvState extends TvReadings {
@@ -67,7 +92,25 @@ export interface TvState extends TvReadings {
 /** `confirmed`: the TV reported the requested state. `sent`: the effect is unknown. */
 export type TvCommandResult = 'confirmed' | 'sent';
 
-export type TvKey = 'up' | 'down' | 'left' | 'right' | 'ok' | 'back' | 'home';
+export type TvKey =
+  | 'up'
+  | 'down'
+  | 'left'
+  | 'right'
+  | 'ok'
+  | 'back'
+  | 'home'
+  | 'play'
+  | 'pause'
+  | 'rewind'
+  | 'fastForward'
+  | 'channelUp'
+  | 'channelDown'
+  | `digit${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}`
+  | 'info'
+  | 'settings'
+  /** Opens the TV's own list of inputs. */
+  | 'source';
 
 export type VolumeDirection = 'up' | 'down';
 
@@ -102,6 +145,8 @@ export interface TvClientOptions {
 
 /** Every rejection that the TV or the network causes is a `TvError`. */
 export interface TvClient {
+  /** A command outside these rejects with `unsupported`. */
+  features: TvFeatures;
   /** Returns the same object until the state changes. */
   getState: () => TvState;
   subscribe: (onChange: (state: TvState) => void) => () => void;
@@ -119,6 +164,9 @@ export interface TvClient {
   stepVolume: (direction: VolumeDirection) => Promise<TvCommandResult>;
   setMute: (isMuted: boolean) => Promise<TvCommandResult>;
   setInput: (inputId: string) => Promise<TvCommandResult>;
-  /** Neither protocol acknowledges a key. */
+  /** No network protocol acknowledges a key. */
   pressKey: (key: TvKey) => Promise<void>;
+  launchApp: (appId: string) => Promise<void>;
+  /** Replaces the text of the field that has the focus on the TV, and submits it. */
+  sendText: (text: string) => Promise<void>;
 }

@@ -2,6 +2,7 @@ import { createCallDeduplicator } from '@armrest/shared';
 import type { TvClient, TvClientOptions, TvCommandResult, TvState } from './tv.types';
 import { turnOnTv } from './turnOnTv';
 import { TvConnection } from './tvConnection';
+import { createUnsupportedError } from './tvError';
 import { runPairing } from './tvPairing';
 import { TV_PROTOCOLS } from './tvProtocols';
 
@@ -12,13 +13,11 @@ const INPUT_REPORT_TIMEOUT_MS = 5000;
 /** Opens no socket until `connect`, `pairTv` or `setPower(true)` is called. */
 export function createTvClient(options: TvClientOptions): TvClient {
   const { platform, sendWakePackets, onEndpointChange } = options;
-  // A copy, so that the result of `pairTv` holds no stale field of a `Tv`, such as its name.
-  const { kind, ip, clientKeyRef, macAddresses, requiresTls } = options.endpoint;
-  let endpoint = { kind, ip, clientKeyRef, macAddresses, requiresTls };
+  let { endpoint } = options;
   // A toggle that is sent twice undoes itself.
   const startOrJoinToggle = createCallDeduplicator<string, TvCommandResult>();
 
-  const protocol = TV_PROTOCOLS[kind];
+  const protocol = TV_PROTOCOLS[endpoint.kind];
   const connection = new TvConnection({
     canRetryUnpaired: protocol.canRetryUnpaired,
     async openSession(signal, listener) {
@@ -39,6 +38,7 @@ export function createTvClient(options: TvClientOptions): TvClient {
   }
 
   return {
+    features: protocol.features,
     getState: connection.getState,
     subscribe: connection.subscribe,
     connect: () => connection.connect(),
@@ -78,17 +78,32 @@ export function createTvClient(options: TvClientOptions): TvClient {
     setMute: (isMuted) =>
       startOrJoinToggle(`mute=${String(isMuted)}`, async () => {
         await connection.getSession().setMute(isMuted);
+        if (connection.getState().isMuted === null) return 'sent';
         return waitForReport((state) => state.isMuted === isMuted, AUDIO_REPORT_TIMEOUT_MS);
       }),
 
     async setInput(inputId) {
-      await connection.getSession().setInput(inputId);
+      const session = connection.getSession();
+      if (!session.setInput) throw createUnsupportedError('setInput');
+      await session.setInput(inputId);
       if (!connection.getState().isInputKnown) return 'sent';
       return waitForReport((state) => state.currentInputId === inputId, INPUT_REPORT_TIMEOUT_MS);
     },
 
     async pressKey(key) {
       await connection.getSession().pressKey(key);
+    },
+
+    async launchApp(appId) {
+      const session = connection.getSession();
+      if (!session.launchApp) throw createUnsupportedError('launchApp');
+      await session.launchApp(appId);
+    },
+
+    async sendText(text) {
+      const session = connection.getSession();
+      if (!session.sendText) throw createUnsupportedError('sendText');
+      await session.sendText(text);
     },
   };
 }

@@ -14,8 +14,8 @@ const SESSION_OPEN_TIMEOUT_MS = 20_000;
  */
 const STABLE_SESSION_MS = 10_000;
 
-/** Omits `inputs`: the last known list still labels the linked input while the TV is off. */
-const UNKNOWN_READINGS: Omit<TvReadings, 'inputs'> = {
+/** Omits `inputs` and `apps`, because the last known lists still apply while the TV is off. */
+const UNKNOWN_READINGS: Omit<TvReadings, 'inputs' | 'apps'> = {
   power: 'unknown',
   volume: null,
   isMuted: null,
@@ -23,7 +23,12 @@ const UNKNOWN_READINGS: Omit<TvReadings, 'inputs'> = {
   isInputKnown: false,
 };
 
-export const CLOSED_TV_STATE: TvState = { ...UNKNOWN_READINGS, inputs: [], connection: 'closed' };
+export const CLOSED_TV_STATE: TvState = {
+  ...UNKNOWN_READINGS,
+  inputs: [],
+  apps: [],
+  connection: 'closed',
+};
 
 interface TvConnectionOptions {
   canRetryUnpaired: boolean;

@@ -3,6 +3,7 @@
  * - `unreachable`: the TV did not respond, or the connection closed.
  * - `rejected`: the TV responded with an error, or with a message outside its protocol.
  * - `pairing_required`: the TV no longer accepts this phone, or the phone has no key.
+ * - `unsupported`: the command is outside the TV's `TvFeatures`.
  * - `cancelled`: the caller aborted, or closed the client.
  *
  * Pairing:
@@ -21,6 +22,7 @@ export type TvErrorCode =
   | 'unreachable'
   | 'rejected'
   | 'pairing_required'
+  | 'unsupported'
   | 'cancelled'
   | 'denied'
   | 'timed_out'
@@ -46,6 +48,10 @@ export class TvError extends Error {
 
 export function hasTvErrorCode(error: unknown, errorCode: TvErrorCode): error is TvError {
   return error instanceof TvError && error.errorCode === errorCode;
+}
+
+export function createUnsupportedError(commandName: string): TvError {
+  return new TvError('unsupported', `TV does not support the command: commandName=${commandName}`);
 }
 
 /** Keeps a `TvError`, and reports a socket error or timeout as `unreachable`. */

@@ -17,7 +17,17 @@ export function createTvEndpoint({
   ip,
   macAddresses,
 }: Pick<TvEndpoint, 'kind' | 'ip' | 'macAddresses'>): TvEndpoint {
-  return { kind, ip, macAddresses, clientKeyRef: `tvKey.${createUuid()}`, requiresTls: false };
+  return {
+    kind,
+    ip,
+    macAddresses,
+    clientKeyRef: `tvKey.${createUuid()}`,
+    requiresTls: false,
+    adapterBoxId: null,
+    deviceId: null,
+    certFingerprint: null,
+    isKeyRevoked: false,
+  };
 }
 
 export function getOtherTvKind(kind: TvKind): TvKind {

@@ -1,6 +1,7 @@
 import type {
   TvEndpoint,
   TvEndpointChanges,
+  TvFeatures,
   TvKey,
   TvPairingOptions,
   TvPlatform,
@@ -27,12 +28,15 @@ export interface TvSession {
   setPower: (isOn: boolean) => Promise<boolean>;
   stepVolume: (direction: VolumeDirection) => Promise<unknown>;
   setMute: (isMuted: boolean) => Promise<unknown>;
-  setInput: (inputId: string) => Promise<unknown>;
   pressKey: (key: TvKey) => Promise<void>;
+  setInput?: (inputId: string) => Promise<unknown>;
+  launchApp?: (appId: string) => Promise<unknown>;
+  sendText?: (text: string) => Promise<unknown>;
 }
 
 /** The part of a `TvClient` that differs by `TvKind`. */
 export interface TvProtocol {
+  features: TvFeatures;
   /** False where each attempt with a key that the TV has deleted makes the TV show a prompt. */
   canRetryUnpaired: boolean;
   /** Rejects unless a TV of this kind responds. Nothing appears on the TV. */

@@ -1,9 +1,17 @@
 import type { TvKey, TvReadings, VolumeDirection } from '../tv.types';
 import { hasTvErrorCode, TvError } from '../tvError';
+import { getKeyCode } from '../tvKeyMap';
 import type { TvContext, TvSession, TvSessionListener } from '../tvProtocol.types';
 import { REPLY_TIMEOUT_MS } from '../tvTimeouts';
 import { loadClientIdentity } from './clientIdentity';
 import { openGoogleTvChannel, REMOTE_PORT, type GoogleTvChannel } from './googleTvChannel';
+import {
+  GOOGLE_TV_KEY_CODES,
+  KEYCODE_POWER,
+  KEYCODE_TV_INPUT_HDMI_1,
+  KEYCODE_VOLUME_MUTE,
+  VOLUME_KEY_CODES,
+} from './googleTvKeyCodes';
 import {
   buildConfigureMessage,
   buildKeyMessage,
@@ -18,22 +26,6 @@ const IDLE_TIMEOUT_MS = 16_000;
 
 /** TLS alert 46 as OpenSSL, BoringSSL and iOS (errSSLPeerCertUnknown) report it. */
 const UNKNOWN_CERTIFICATE_PATTERN = /certificate[ _]unknown|-9829/i;
-
-// Values of android.view.KeyEvent.
-const KEYCODE_POWER = 26;
-// KEYCODE_MUTE (91) would mute the microphone instead of the speakers.
-const KEYCODE_VOLUME_MUTE = 164;
-const KEYCODE_TV_INPUT_HDMI_1 = 243;
-const VOLUME_KEY_CODES: Record<VolumeDirection, number> = { up: 24, down: 25 };
-const NAVIGATION_KEY_CODES: Record<TvKey, number> = {
-  up: 19,
-  down: 20,
-  left: 21,
-  right: 22,
-  ok: 23,
-  back: 4,
-  home: 3,
-};
 
 const HDMI_INPUTS = [1, 2, 3, 4].map((port) => ({ id: `HDMI_${port}`, label: `HDMI ${port}` }));
 
@@ -74,7 +66,7 @@ class GoogleTvSession implements TvSession {
   }
 
   pressKey(key: TvKey): Promise<void> {
-    return this.sendKeyCode(NAVIGATION_KEY_CODES[key]);
+    return this.sendKeyCode(getKeyCode(GOOGLE_TV_KEY_CODES, key));
   }
 
   private sendKeyCode(keyCode: number): Promise<void> {

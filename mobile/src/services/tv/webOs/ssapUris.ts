@@ -10,6 +10,10 @@ export const SSAP_URI = {
   getInputList: 'ssap://tv/getExternalInputList',
   switchInput: 'ssap://tv/switchInput',
   getForegroundApp: 'ssap://com.webos.applicationManager/getForegroundAppInfo',
+  listApps: 'ssap://com.webos.applicationManager/listLaunchPoints',
+  launchApp: 'ssap://system.launcher/launch',
+  insertText: 'ssap://com.webos.service.ime/insertText',
+  sendEnterKey: 'ssap://com.webos.service.ime/sendEnterKey',
   getNetworkInfo: 'ssap://com.webos.service.connectionmanager/getinfo',
   getPointerSocket: 'ssap://com.webos.service.networkinput/getPointerInputSocket',
 };

@@ -1,6 +1,6 @@
 import { macAddressSchema } from '@armrest/shared';
 import * as z from 'zod';
-import type { TvInput, TvReadings } from '../tv.types';
+import type { TvApp, TvInput, TvReadings } from '../tv.types';
 
 const UNASSIGNED_MAC_ADDRESS = '00:00:00:00:00:00';
 
@@ -34,6 +34,10 @@ const inputListSchema = z.object({
 });
 
 const foregroundAppSchema = z.object({ appId: z.string() });
+
+const appListSchema = z.object({
+  launchPoints: z.array(z.object({ id: z.string(), title: z.string().trim().catch('') })),
+});
 
 const interfaceSchema = z.object({ macAddress: macAddressSchema }).nullable().catch(null);
 const networkInfoSchema = z.object({ wiredInfo: interfaceSchema, wifiInfo: interfaceSchema });
@@ -85,6 +89,14 @@ export function parseForegroundAppPayload(payload: unknown): WebOsStatus {
   return foregroundApp ? { foregroundAppId: foregroundApp.appId } : {};
 }
 
+export function parseAppList(payload: unknown): TvApp[] {
+  const launchPoints = appListSchema.safeParse(payload).data?.launchPoints ?? [];
+  // A bookmark is a further launch point with its app's `id`.
+  return launchPoints
+    .filter(({ id }, index) => launchPoints.findIndex((other) => other.id === id) === index)
+    .map(({ id, title }) => ({ id, name: title || id }));
+}
+
 export function parseMacAddresses(payload: unknown): string[] {
   const networkInfo = networkInfoSchema.safeParse(payload).data;
   return [networkInfo?.wiredInfo, networkInfo?.wifiInfo]
@@ -104,7 +116,7 @@ export function derivePowerState(status: WebOsStatus): WebOsPowerState | undefin
   return status.foregroundAppId === '' ? 'off' : 'on';
 }
 
-export function deriveReadings(status: WebOsStatus): TvReadings {
+export function deriveReadings(status: WebOsStatus): Omit<TvReadings, 'apps'> {
   const { volume = null, isMuted = null, inputs = [], inputIdsByAppId, foregroundAppId } = status;
   const powerState = derivePowerState(status);
   const reportedPower = powerState === 'on' ? 'on' : 'off';

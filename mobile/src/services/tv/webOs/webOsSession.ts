@@ -1,14 +1,18 @@
+import { runBestEffort } from '../../../utils/runBestEffort';
 import { readSecret } from '../../keychain/readSecret';
 import type { WebSocketConnection } from '../../network/webSocket.types';
 import { watchAbort } from '../cancellation';
 import type { TvEndpointChanges, TvKey, VolumeDirection } from '../tv.types';
 import { TvError } from '../tvError';
+import { getKeyCode } from '../tvKeyMap';
 import type { TvContext, TvSession, TvSessionListener } from '../tvProtocol.types';
 import { openSsapConnection, type SsapConnection } from './ssapConnection';
 import { SSAP_URI } from './ssapUris';
+import { WEBOS_BUTTONS } from './webOsButtons';
 import {
   derivePowerState,
   deriveReadings,
+  parseAppList,
   parseAudioPayload,
   parseForegroundAppPayload,
   parseInputListPayload,
@@ -27,16 +31,6 @@ const SUBSCRIPTIONS = [
   { uri: SSAP_URI.getInputList, parsePayload: parseInputListPayload },
   { uri: SSAP_URI.getForegroundApp, parsePayload: parseForegroundAppPayload },
 ];
-
-const BUTTON_NAMES: Record<TvKey, string> = {
-  up: 'UP',
-  down: 'DOWN',
-  left: 'LEFT',
-  right: 'RIGHT',
-  ok: 'ENTER',
-  back: 'BACK',
-  home: 'HOME',
-};
 
 class WebOsSession implements TvSession {
   endpointChanges: TvEndpointChanges = {};
@@ -61,6 +55,9 @@ class WebOsSession implements TvSession {
       Promise.allSettled(subscriptions),
     ]);
     this.connection.watchClose(listener.onClose);
+    // The list is large, so the keys do not wait for it. A key without the permission gets error 401.
+    const appList = this.connection.sendRequest(SSAP_URI.listApps);
+    runBestEffort(appList.then((payload) => listener.onReadings({ apps: parseAppList(payload) })));
   }
 
   async setPower(isOn: boolean): Promise<boolean> {
@@ -90,13 +87,23 @@ class WebOsSession implements TvSession {
     return this.connection.sendRequest(SSAP_URI.switchInput, { inputId });
   }
 
+  launchApp(appId: string): Promise<unknown> {
+    return this.connection.sendRequest(SSAP_URI.launchApp, { id: appId });
+  }
+
+  async sendText(text: string): Promise<void> {
+    await this.connection.sendRequest(SSAP_URI.insertText, { text, replace: true });
+    await this.connection.sendRequest(SSAP_URI.sendEnterKey);
+  }
+
   async pressKey(key: TvKey): Promise<void> {
+    const buttonName = getKeyCode(WEBOS_BUTTONS, key);
     this.pointerSocket ??= this.openPointerSocket().catch((error: unknown) => {
       this.pointerSocket = null;
       throw error;
     });
     const socket = await this.pointerSocket;
-    socket.sendText(`type:button\nname:${BUTTON_NAMES[key]}\n\n`);
+    socket.sendText(`type:button\nname:${buttonName}\n\n`);
   }
 
   /**

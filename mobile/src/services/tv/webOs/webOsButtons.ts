@@ -1,0 +1,30 @@
+import type { TvKeyMap } from '../tvKeyMap';
+
+/** The button names of the pointer socket. */
+export const WEBOS_BUTTONS: TvKeyMap<string> = {
+  up: 'UP',
+  down: 'DOWN',
+  left: 'LEFT',
+  right: 'RIGHT',
+  ok: 'ENTER',
+  back: 'BACK',
+  home: 'HOME',
+  play: 'PLAY',
+  pause: 'PAUSE',
+  rewind: 'REWIND',
+  fastForward: 'FASTFORWARD',
+  channelUp: 'CHANNELUP',
+  channelDown: 'CHANNELDOWN',
+  digit0: '0',
+  digit1: '1',
+  digit2: '2',
+  digit3: '3',
+  digit4: '4',
+  digit5: '5',
+  digit6: '6',
+  digit7: '7',
+  digit8: '8',
+  digit9: '9',
+  info: 'INFO',
+  settings: 'MENU',
+};
