@@ -78,7 +78,7 @@ test('a phone that cannot broadcast', async ({ page, home, saveScreenshot }) => 
   home.conditions.setState({ isBroadcastRefused: true });
   await openTab(page, 'Actions');
   await pressButton(page, 'Sleep');
-  await expect(page.getByText(/Waking works for a few minutes/)).toBeVisible();
+  await expect(page.getByText(/Waking can fail after a few minutes/)).toBeVisible();
   await saveScreenshot('sleep-without-broadcast');
 
   await pressButton(page, 'Put to sleep');
