@@ -1,13 +1,15 @@
 import { mkdirSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import type { SimulatedBox } from '../simulatedBox/simulatedBox';
-import { getSimulatedAppId } from '../simulatedBox/steam/simulatedGames';
+import { DOWNLOADING_GAME, getSimulatedAppId } from '../simulatedBox/steam/simulatedGames';
 import type { SimulatedHome } from '../simulatedHome';
 
 const STATE_DIRECTORY = join(__dirname, '../../output/agent-state');
 const TICK_INTERVAL_MS = 1000;
 const PIN_RENEWAL_MS = 4 * 60 * 1000;
 const STARTUP_DELAY_MS = 8000;
+const RATE_LOG_INTERVAL_MS = 60_000;
+const DOWNLOAD_DURATION_MS = 25 * 60 * 1000;
 const INITIAL_PLAY_TIME_MS = 42 * 60 * 1000;
 
 /** Keeps the agent's key and pairings, so a box in the preview stays paired across restarts. */
@@ -36,11 +38,21 @@ function keepPinOpen(box: SimulatedBox): void {
   }, TICK_INTERVAL_MS);
 }
 
+function runDownload({ steam }: SimulatedBox): void {
+  steam.logDownloadRate();
+  const rateTimer = setInterval(() => steam.logDownloadRate(), RATE_LOG_INTERVAL_MS);
+  setTimeout(() => {
+    clearInterval(rateTimer);
+    steam.installGame(DOWNLOADING_GAME);
+  }, DOWNLOAD_DURATION_MS);
+}
+
 /** Starts `home` as a person sees it in the preview: covers, moving readings and a running game. */
 export async function startPreviewScenario(home: SimulatedHome): Promise<void> {
   for (const box of home.boxes) {
     persistAgentState(box);
     keepPinOpen(box);
+    runDownload(box);
     box.power.startupDelayMs = STARTUP_DELAY_MS;
     box.systemd.initialSessionAgeMs = 0;
     setInterval(() => box.hardware.advanceReadings(), TICK_INTERVAL_MS);

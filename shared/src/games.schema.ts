@@ -23,6 +23,9 @@ const downloadSchema = z.object({
   downloadedBytes: z.number(),
   /** 0 until Steam has determined the size. */
   totalBytes: z.number(),
+  /** Both are estimates, and absent while Steam has logged no recent rate above 0. */
+  bytesPerSecond: z.number().optional(),
+  remainingS: z.number().optional(),
 });
 export type Download = z.infer<typeof downloadSchema>;
 

@@ -1,3 +1,5 @@
+import { parseLogTimestamp } from '../steam/formats/contentLog';
+
 const EVENT_PATTERN =
   /^\[(\d{4}-\d\d-\d\d \d\d:\d\d:\d\d)\] Client (\d+) \(.*\) (connected|disconnected)\b/gm;
 
@@ -12,7 +14,7 @@ export function parseConnectionLog(bytes: Buffer): Map<string, ConnectionEvent> 
   for (const [, timestamp = '', clientId = '', verb] of bytes.toString().matchAll(EVENT_PATTERN)) {
     events.set(clientId, {
       isConnected: verb === 'connected',
-      timeMs: Date.parse(timestamp.replace(' ', 'T')),
+      timeMs: parseLogTimestamp(timestamp),
     });
   }
   return events;

@@ -6,7 +6,9 @@ import { AccountScanner } from './accountScanner';
 import { AppInfoCache } from './appInfoCache';
 import { isPlayableApp } from './appTypes';
 import { findCover, formatCoverUrl, readImageDirectory, type Cover } from './covers';
-import { ChangeTracker } from './fileVersions';
+import { estimateProgress } from './downloadProgress';
+import { ChangeTracker, ParsedFileCache } from './fileVersions';
+import { parseContentLog, type Transfer } from './formats/contentLog';
 import { buildGameCatalog, indexByAppId, type GameCatalog, type RootScan } from './gameCatalog';
 import { LibraryListReader } from './libraryListReader';
 import { LibraryScanner, type LibraryScan } from './libraryScanner';
@@ -42,6 +44,7 @@ export class SteamLibrary {
   private readonly libraryListReader: LibraryListReader;
   private readonly accountScanner: AccountScanner;
   private readonly appInfoCache: AppInfoCache;
+  private readonly contentLogs: ParsedFileCache<Transfer | null>;
   private readonly scannersByDirectory = new Map<string, LibraryScanner>();
   private readonly unlistedRunningApps = new Map<number, AppAppearance | undefined>();
   private readonly startOrJoinScan = createCallDeduplicator<'scan', CatalogSnapshot>();
@@ -53,6 +56,7 @@ export class SteamLibrary {
     this.libraryListReader = new LibraryListReader(host);
     this.accountScanner = new AccountScanner(host);
     this.appInfoCache = new AppInfoCache(host);
+    this.contentLogs = new ParsedFileCache(host, parseContentLog);
   }
 
   /** Lists the configured libraries without accessing them, so one may be unmounted. */
@@ -89,7 +93,16 @@ export class SteamLibrary {
       .flatMap((library) => library.listDownloads())
       .filter(({ appId }) => !catalog.hiddenAppIds.has(appId))
       .sort((first, second) => first.appId - second.appId);
-    return [...indexByAppId(downloads).values()];
+    const transfers = await Promise.all(
+      catalog.roots.map((root) =>
+        this.contentLogs.readContent(`${root.directory}/logs/content_log.txt`),
+      ),
+    );
+    return [...indexByAppId(downloads).values()].map((download) => {
+      const transfer = transfers.find((candidate) => candidate?.appId === download.appId);
+      if (!transfer || download.state !== 'downloading') return download;
+      return estimateProgress(download, transfer, this.host.getTimeMs());
+    });
   }
 
   /** Finds the cover of any app, installed or not. */

@@ -73,15 +73,19 @@ export function formatRemoteClients(
   return formatTextVdf({ RemoteClientCache: Object.fromEntries(entries) });
 }
 
+export function formatLogLine(message: string, timeMs: number): string {
+  const localTimeMs = timeMs - new Date(timeMs).getTimezoneOffset() * 60_000;
+  const timestamp = new Date(localTimeMs).toISOString().slice(0, 19).replace('T', ' ');
+  return `[${timestamp}] ${message}\n`;
+}
+
 export function formatConnectionLogLine(
   client: { id: string; name: string },
   isConnected: boolean,
   timeMs: number,
 ): string {
-  const localTimeMs = timeMs - new Date(timeMs).getTimezoneOffset() * 60_000;
-  const timestamp = new Date(localTimeMs).toISOString().slice(0, 19).replace('T', ' ');
   const event = isConnected ? 'connected via direct connection' : 'disconnected: ping timeout';
-  return `[${timestamp}] Client ${client.id} (${client.name}) ${event}\n`;
+  return formatLogLine(`Client ${client.id} (${client.name}) ${event}`, timeMs);
 }
 
 export function encodeAppInfo(apps: readonly AppInfoFields[], version: 28 | 29 = 29): Buffer {

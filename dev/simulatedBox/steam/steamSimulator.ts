@@ -7,6 +7,7 @@ import type { SimulatedMachine } from '../simulatedMachine';
 import { renderCover } from './covers/renderCover';
 import {
   ALL_GAMES,
+  REMOTE_GAMES,
   REMOTE_HOSTS,
   SHORTCUT_GAME,
   type CoverLayout,
@@ -116,6 +117,15 @@ export class SteamSimulator {
   /** Rewrites the manifest of `DOWNLOADING_GAME`, as Steam does during a download. */
   setDownloadedBytes(downloadedBytes: number): void {
     this.tree.setDownloadedBytes(downloadedBytes);
+  }
+
+  /** Steam logs the rate once a minute. At the default, `DOWNLOADING_GAME` needs 25 minutes. */
+  logDownloadRate(megabitsPerSecond = 99): void {
+    this.tree.logDownloadRate(megabitsPerSecond);
+  }
+
+  queueDownloads(downloadCount: number): void {
+    for (const game of REMOTE_GAMES.slice(0, downloadCount)) this.tree.queueDownload(game);
   }
 
   removeGame(appId: number): void {

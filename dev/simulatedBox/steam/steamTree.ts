@@ -8,6 +8,7 @@ import {
   formatConnectionLogLine,
   formatLibraryFolders,
   formatLocalConfig,
+  formatLogLine,
   formatRemoteClients,
   formatTextVdf,
   type VdfTree,
@@ -72,6 +73,7 @@ export class SteamTree {
   private readonly appSettings: VdfTree = {};
   private knownApps: SimulatedGame[] = [];
   private connectionLog = '';
+  private contentLog = '';
 
   constructor(private readonly machine: SimulatedMachine) {
     const root = `${machine.profile.homeDirectory}/.local/share/Steam`;
@@ -133,6 +135,20 @@ export class SteamTree {
   setDownloadedBytes(downloadedBytes: number): void {
     const fields = { ...DOWNLOAD_FIELDS, BytesDownloaded: downloadedBytes };
     this.writeManifest(DOWNLOADING_GAME, this.rootDirectory, fields);
+  }
+
+  /** As Steam does, this leaves the manifest unchanged. */
+  logDownloadRate(megabitsPerSecond: number): void {
+    const progress = `${INITIAL_DOWNLOADED_BYTES}/${DOWNLOAD_FIELDS.BytesToDownload}`;
+    const startMessage = `AppID ${DOWNLOADING_GAME.appId} update started : download ${progress}`;
+    const rateMessage = `Current download rate: ${megabitsPerSecond.toFixed(3)} Mbps`;
+    this.contentLog ||= formatLogLine(startMessage, Date.now());
+    this.contentLog += formatLogLine(rateMessage, Date.now());
+    this.machine.writeFile(`${this.rootDirectory}/logs/content_log.txt`, this.contentLog);
+  }
+
+  queueDownload(game: SimulatedGame): void {
+    this.writeManifest(game, this.rootDirectory, DOWNLOAD_FIELDS);
   }
 
   removeGame(appId: number): void {

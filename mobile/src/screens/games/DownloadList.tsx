@@ -1,12 +1,22 @@
 import type { Download } from '@armrest/shared';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
 import { UsageMeter } from '../../components/UsageMeter';
-import { describeDownload, sortDownloads } from '../../services/games/downloads';
+import {
+  describeDownload,
+  describeDownloadSpeed,
+  describeRemainingTime,
+  sortDownloads,
+} from '../../services/games/downloads';
 import { colors, spacing } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { useDownloads } from './useGames';
 
 // A long queue would push the library off the screen.
@@ -16,18 +26,36 @@ const STATE_ICONS = { downloading: 'download', paused: 'pause', queued: 'clock' 
 export function DownloadList() {
   const { t } = useTranslation();
   const downloads = sortDownloads(useDownloads().data ?? []);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // Otherwise the sheet would reappear with the next download.
+  if (downloads.length === 0 && isSheetOpen) setIsSheetOpen(false);
   if (downloads.length === 0) return null;
+
+  const rows = downloads.map((download) => (
+    <DownloadRow key={download.appId} download={download} />
+  ));
+  const closeSheet = () => setIsSheetOpen(false);
   return (
-    <ListGroup>
-      {downloads.slice(0, MAX_ROW_COUNT).map((download) => (
-        <DownloadRow key={download.appId} download={download} />
-      ))}
-      {downloads.length > MAX_ROW_COUNT && (
-        <AppText variant="secondary" isCentered style={styles.overflowCount}>
-          {t('games.downloads.more', { count: downloads.length - MAX_ROW_COUNT })}
-        </AppText>
+    <>
+      <ListGroup>
+        {rows.slice(0, MAX_ROW_COUNT)}
+        {rows.length > MAX_ROW_COUNT && (
+          <ListRow
+            title={t('games.downloads.more', { count: rows.length - MAX_ROW_COUNT })}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </ListGroup>
+      {isSheetOpen && (
+        <Sheet onClose={closeSheet}>
+          <AppText role="heading" variant="heading">
+            {t('games.downloads.title')}
+          </AppText>
+          <ListGroup>{rows}</ListGroup>
+          <Button label={t('common.done')} variant="secondary" onPress={closeSheet} />
+        </Sheet>
       )}
-    </ListGroup>
+    </>
   );
 }
 
@@ -35,6 +63,7 @@ function DownloadRow({ download }: { download: Download }) {
   const { t } = useTranslation();
   const { name, state, downloadedBytes, totalBytes } = download;
   const color = state === 'downloading' ? colors.brand : colors.textSecondary;
+  const estimate = joinDetails([describeDownloadSpeed(download), describeRemainingTime(download)]);
   return (
     <View accessible style={styles.row}>
       <IconTile icon={STATE_ICONS[state]} color={color} />
@@ -52,6 +81,11 @@ function DownloadRow({ download }: { download: Download }) {
           label={t('games.downloads.progress', { name })}
           color={color}
         />
+        {estimate !== '' && (
+          <AppText variant="secondary" style={styles.size}>
+            {estimate}
+          </AppText>
+        )}
       </View>
     </View>
   );
@@ -69,5 +103,4 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexGrow: 1, maxWidth: '100%' },
   size: { fontVariant: ['tabular-nums'] },
-  overflowCount: { padding: spacing.sm },
 });

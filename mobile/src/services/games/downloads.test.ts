@@ -1,5 +1,10 @@
 import '../../locales/i18n';
-import { describeDownload, sortDownloads } from './downloads';
+import {
+  describeDownload,
+  describeDownloadSpeed,
+  describeRemainingTime,
+  sortDownloads,
+} from './downloads';
 
 test.each([
   ['downloading', 12.4e9, 31e9, '12.4 of 31 GB'],
@@ -19,4 +24,21 @@ test('lists the active download first', () => {
   const states = sortDownloads(downloads).map(({ state }) => state);
 
   expect(states).toEqual(['downloading', 'paused', 'queued']);
+});
+
+test.each([
+  [12_375_000, '12 MB/s'],
+  [2_440_000, '2.4 MB/s'],
+  [40_000, '40 kB/s'],
+  [undefined, undefined],
+])('describes %s bytes per second as %p', (bytesPerSecond, expectedText) => {
+  expect(describeDownloadSpeed({ bytesPerSecond })).toBe(expectedText);
+});
+
+test.each([
+  [1510, 'about 25 min left'],
+  [59, 'almost done'],
+  [undefined, undefined],
+])('describes %s remaining seconds as %p', (remainingS, expectedText) => {
+  expect(describeRemainingTime({ remainingS })).toBe(expectedText);
 });

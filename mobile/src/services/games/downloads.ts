@@ -1,6 +1,7 @@
 import type { Download } from '@armrest/shared';
 import { t } from 'i18next';
 import { formatGigabytes, roundToTenth } from '../../utils/formatSize';
+import { formatElapsedTime } from '../../utils/formatTime';
 
 const BYTES_PER_MB = 1e6;
 const BYTES_PER_GB = 1e9;
@@ -27,4 +28,21 @@ export function describeDownload({ state, downloadedBytes, totalBytes }: Downloa
     downloaded: downloadedGb < 1 ? formatGigabytes(downloadedGb) : roundToTenth(downloadedGb),
     total: roundToTenth(totalBytes / BYTES_PER_GB),
   });
+}
+
+/** `12 MB/s`, or undefined while the speed is unknown. */
+export function describeDownloadSpeed({ bytesPerSecond }: Download): string | undefined {
+  if (bytesPerSecond === undefined) return undefined;
+  const megabytes = bytesPerSecond / BYTES_PER_MB;
+  if (megabytes < 1)
+    return t('games.downloads.kilobytesPerSecond', { value: Math.ceil(megabytes * 1000) });
+  const value = megabytes < 10 ? roundToTenth(megabytes) : Math.round(megabytes);
+  return t('games.downloads.megabytesPerSecond', { value });
+}
+
+/** `about 25 min left`, or undefined while the speed is unknown. */
+export function describeRemainingTime({ remainingS }: Download): string | undefined {
+  if (remainingS === undefined) return undefined;
+  if (remainingS < 60) return t('games.downloads.almostDone');
+  return t('games.downloads.remainingTime', { duration: formatElapsedTime(remainingS) });
 }
