@@ -76,7 +76,7 @@ test('controls whose releases are lost return to neutral within one heartbeat', 
 
   const { startTimeMs } = await runOutage(3000, () => channel.releaseInputs());
 
-  const [, , buttonRelease, triggerRelease] = await readEvents();
+  const [buttonRelease, triggerRelease] = (await readEvents()).filter(({ value }) => value === 0);
   expect(buttonRelease).toMatchObject({ code: GAMEPAD_BUTTON_EVENTS.A.code, value: 0 });
   expect(triggerRelease).toMatchObject({ code: GAMEPAD_AXIS_RANGES.RT.code, value: 0 });
   expect(triggerRelease?.timeMs).toBeLessThan(startTimeMs + HEARTBEAT_INTERVAL_MS);
