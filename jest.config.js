@@ -16,14 +16,27 @@ const REACT_NATIVE_PACKAGES = [
 ];
 
 // Jest's sandbox makes each lookup of a global slow; these are the ones that hot code uses.
-const INJECTED_GLOBALS = ['Array', 'BigInt', 'Math', 'Object'];
+const INJECTED_GLOBALS = [
+  'Array',
+  'BigInt',
+  'Error',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Promise',
+  'Set',
+  'String',
+  'Uint8Array',
+  'WeakMap',
+];
 
 // Sucrase only rewrites types, JSX and imports, in a tenth of Babel's time.
 const SUCRASE = ['@sucrase/jest-plugin', { jsxRuntime: 'automatic', production: true }];
 // Under a phone preset, these files have no Flow syntax, worklet, codegen spec or Expo constant.
 const FILES_WITHOUT_BABEL = [
   `^${__dirname}/(agent|dev|shared|test)/`,
-  '/mobile/src/(database|runtime|store|utils|services/(?!input/))',
+  '/mobile/src/(database|runtime|services|store|utils)/',
   `/node_modules/(${ES_MODULE_PACKAGES.join('|')})/`,
   '/node_modules/(@react-navigation|@shopify|react-error-boundary|standard-navigation)/',
   '/node_modules/react-native-(reanimated|worklets)/',
@@ -66,15 +79,11 @@ const nodeProject = {
   sandboxInjectedGlobals: INJECTED_GLOBALS,
 };
 
-function createPhoneProject(platformName, acceptanceTests) {
+function createPhoneProject(platformName, testPatterns) {
   return {
     displayName: platformName,
     preset: `jest-expo/${platformName}`,
-    testMatch: [
-      ...acceptanceTests,
-      '<rootDir>/mobile/**/*.test.tsx',
-      '<rootDir>/mobile/src/platform/native/**/*.test.ts',
-    ],
+    testMatch: [...testPatterns, '<rootDir>/mobile/src/platform/native/**/*.test.{ts,tsx}'],
     transform: {
       [`(${FILES_WITHOUT_BABEL.join('|')}).*\\.[jt]sx?$`]: SUCRASE,
       '\\.[jt]sx?$': [
@@ -100,7 +109,8 @@ function createPhoneProject(platformName, acceptanceTests) {
     },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts', REUSED_TLS_IDENTITIES],
-    sandboxInjectedGlobals: INJECTED_GLOBALS,
+    globals: { __DEV__: true },
+    sandboxInjectedGlobals: [...INJECTED_GLOBALS, '__DEV__'],
     transformIgnorePatterns: matchOtherPackages([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
   };
 }
@@ -112,7 +122,10 @@ module.exports = {
   testSequencer: '<rootDir>/test/support/acceptanceFirstSequencer.js',
   projects: [
     nodeProject,
-    createPhoneProject('ios', ['<rootDir>/test/**/*.test.tsx']),
-    createPhoneProject('android', ['<rootDir>/test/acceptance/bothPlatforms.test.tsx']),
+    createPhoneProject('ios', ['<rootDir>/{mobile,test}/**/*.test.tsx']),
+    createPhoneProject('android', [
+      '<rootDir>/mobile/index.test.tsx',
+      '<rootDir>/test/acceptance/bothPlatforms.test.tsx',
+    ]),
   ],
 };

@@ -1,7 +1,6 @@
 import { timeoutManager } from '@tanstack/react-query';
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
 import { installAppStateMock } from './app/appLifecycle';
 import type * as MeasuredViewModule from './app/MeasuredView';
 // Registers its `afterEach` for the whole suite, before a `describe` block can import it.
@@ -60,7 +59,6 @@ performance.now = () => Date.now();
 // React captures a stack for each element. At Jest's limit of 100 frames, that dominates a render.
 Error.stackTraceLimit = 3;
 
-setUpTests();
 installAppStateMock();
 
 // The timeout is in real time, and the first render of a suite also loads modules.

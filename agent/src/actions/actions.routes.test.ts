@@ -140,7 +140,7 @@ test.each(['hibernate', 'constructor'])('answers not_found for the id %s', async
   expect(body).toMatchObject({ errorCode: 'not_found' });
 });
 
-test('logs an action with the device that asked', async () => {
+test('logs an action with the requesting device', async () => {
   const { host, client } = createActionBox();
 
   await client.post('/actions/restart-display-session');

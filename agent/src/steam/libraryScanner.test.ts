@@ -130,7 +130,7 @@ describe('during a download in a library of 100 games', () => {
     expect(readStats.mock.calls.filter(([path]) => String(path).endsWith('.acf'))).toHaveLength(16);
   });
 
-  test('notices an update of a game whose manifest is not tracked', async () => {
+  test('detects an update of a game whose manifest is not tracked', async () => {
     const { library, replaceManifest } = await createScannedLibrary();
 
     replaceManifest(199, { StateFlags: 1030 });
@@ -138,7 +138,7 @@ describe('during a download in a library of 100 games', () => {
     expect(await library.readDownloads()).toMatchObject([{ appId: 199 }, { appId: 500 }]);
   });
 
-  test('notices a game that is installed together with a progress write', async () => {
+  test('detects a game that is installed together with a progress write', async () => {
     const { library, replaceManifest } = await createScannedLibrary();
 
     replaceManifest(500, { ...DOWNLOAD_FIELDS, BytesDownloaded: 300 });

@@ -64,7 +64,7 @@ test("shows the time of the input channel's last error", async () => {
   await simulatedBox.stopAgent();
 
   // One time belongs to the failed poll, and one to the channel.
-  await waitFor(() => expect(screen.getAllByText(/\d\d:\d\d:\d\d$/)).toHaveLength(2));
+  await waitFor(() => expect(screen.queryAllByText(/\d\d:\d\d:\d\d$/).length).toBe(2));
 });
 
 test('after the trial ends Diagnostics connects and offers no input', async () => {

@@ -3,6 +3,7 @@ import { GamepadSurface } from '@armrest/mobile/src/screens/controller/gamepad/G
 import { connectTestChannel } from '@armrest/mobile/src/services/input/testing/createTestChannel';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { setUpTests } from 'react-native-reanimated';
 import { touchControl } from '../../support/app/touches';
 
 async function renderGamepad() {
@@ -21,6 +22,9 @@ async function renderGamepad() {
 function advanceFrames() {
   return act(() => jest.advanceTimersByTimeAsync(50));
 }
+
+// Adds the `toHaveAnimatedStyle` matcher.
+setUpTests();
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -182,7 +182,7 @@ test.each([
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
-test('a revoked phone is asked to pair again above its library', async () => {
+test('a revoked phone is prompted to pair again above its library', async () => {
   const { simulatedBox } = await renderLibrary();
 
   simulatedBox.revokeAllDevices();

@@ -160,7 +160,7 @@ describe('shows no unit of the previous box', () => {
 
     await user.press(await screen.findByRole('button', { name: 'Delete Steam Deck' }));
     await user.press(await screen.findByRole('button', { name: 'Delete box' }));
-    await waitFor(() => expect(screen.queryAllByText('Steam Deck')).toHaveLength(0));
+    await waitFor(() => expect(screen.queryAllByText('Steam Deck').length).toBe(0));
     await user.press(screen.getByRole('button', { name: 'Go back' }));
     await user.press(await screen.findByRole('tab', { name: 'Logs' }));
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -25,6 +25,7 @@ interface Props {
 /** The header of a box tab. A press on its title opens Fleet. */
 export function BoxHeader({ title, subtitle, indicatorColor, children }: Props) {
   const { t } = useTranslation();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const navigation = useRootNavigation();
   const box = useActiveBox();
   const status = useBoxStatus(box.id);
@@ -41,7 +42,7 @@ export function BoxHeader({ title, subtitle, indicatorColor, children }: Props) 
         </AppText>
         <View style={styles.statusLine}>
           <StateIndicator color={indicatorColor ?? BOX_STATUS_COLORS[status]} />
-          <AppText variant="secondary" numberOfLines={1} style={styles.subtitle}>
+          <AppText variant="secondary" numberOfLines={hasLargeText ? 2 : 1} style={styles.subtitle}>
             {subtitle ?? box.name}
           </AppText>
           {subtitle === undefined && (

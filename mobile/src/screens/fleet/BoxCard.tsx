@@ -61,7 +61,7 @@ export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
           )}
           <View style={styles.names}>
             <AppText variant="subheading">{box.name}</AppText>
-            <AppText variant="mono" numberOfLines={1}>
+            <AppText variant="mono" numberOfLines={2}>
               {box.hostname}
             </AppText>
           </View>
