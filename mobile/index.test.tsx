@@ -20,9 +20,11 @@ const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 // Hermes has no `crypto` global.
 Reflect.deleteProperty(globalThis, 'crypto');
 jest.requireActual('./index');
+// Mock calls are cleared after each test.
+const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main');
+const cryptoAtForgeLoad = mockRecordCryptoAtForgeLoad.mock.calls.flat();
 
 function renderRegisteredComponent() {
-  const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main');
   const RootComponent = getRootComponent();
   render(<RootComponent />);
 }
@@ -30,7 +32,7 @@ function renderRegisteredComponent() {
 afterEach(cleanup);
 
 test('installs the native random source before node-forge loads', () => {
-  expect(mockRecordCryptoAtForgeLoad.mock.calls).toEqual([[{ getRandomValues }]]);
+  expect(cryptoAtForgeLoad).toEqual([{ getRandomValues }]);
 });
 
 test('boots to Welcome on the native adapters', async () => {

@@ -56,8 +56,6 @@ Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
 // The preset's `performance.now` is a mock, which would record React's calls for each component.
 performance.now = () => Date.now();
-// React captures a stack for each element. At Jest's limit of 100 frames, that dominates a render.
-Error.stackTraceLimit = 3;
 
 installAppStateMock();
 

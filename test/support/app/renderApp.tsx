@@ -10,6 +10,7 @@ import { installVirtualClock } from '../virtualClock';
 import { openTab } from './userActions';
 
 const FINAL_FRAMES_MS = 100;
+const STACK_FRAME_COUNT = 3;
 
 interface RenderOptions {
   /** Runs before the app starts. Only the Bazzite PC, `home.pc`, is running. */
@@ -20,8 +21,14 @@ interface PairedRenderOptions extends RenderOptions {
   initialTab?: keyof BoxTabRoutes;
 }
 
+/** React captures a stack for each element. At Jest's limit of 100 frames, that dominates a render. */
+function shortenStackTraces(): void {
+  jest.replaceProperty(Error, 'stackTraceLimit', STACK_FRAME_COUNT);
+}
+
 /** Renders the real app on a phone with no data, beside a simulated box with an open PIN. */
 export async function renderApp({ prepareHome }: RenderOptions = {}) {
+  shortenStackTraces();
   installVirtualClock();
   // Reanimated's queues would stay blocked in later tests if their scheduled frame never ran.
   registerCleanup(() => jest.advanceTimersByTimeAsync(FINAL_FRAMES_MS));

@@ -9,12 +9,12 @@ import { watchNetworkStatus } from './networkStatus';
 
 const HOME_SUBNET = { ipAddress: '192.168.1.20', subnetMask: '255.255.255.0' };
 
-const addAppStateListener = jest.spyOn(AppState, 'addEventListener');
 const onChange = jest.fn();
 let stopWatching: () => void;
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  jest.spyOn(AppState, 'addEventListener');
   jest.clearAllMocks();
   globalThis.fetch = jest.fn();
   stopWatching = watchNetworkStatus(onChange);
@@ -67,7 +67,7 @@ test('sends no reachability request', () => {
 
 test('reads the status again on foreground', async () => {
   fakeNetInfoModule.getCurrentState.mockResolvedValueOnce(buildNativeState('cellular'));
-  const [, onAppStateChange] = addAppStateListener.mock.calls[0];
+  const [, onAppStateChange] = jest.mocked(AppState.addEventListener).mock.calls[0];
 
   onAppStateChange('active');
   await jest.runAllTimersAsync();
