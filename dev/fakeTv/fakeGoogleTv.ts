@@ -1,22 +1,39 @@
 import tls from 'node:tls';
 import type { SimulatedNetwork } from '../network/simulatedNetwork';
-import { FakeTv, type FakeTvState } from './fakeTv';
+import { FakeTv, type FakeTvProfile, type FakeTvState } from './fakeTv';
 import type { Unregister } from './fakeTvNetworkInterface';
 import { createCertificateFilter } from './googleTv/certificateFilter';
 import { FrameWriter, readFrames, type FrameMode } from './googleTv/frameStream';
 import { runPairingExchange } from './googleTv/pairingExchange';
 import { RemotePeer } from './googleTv/remotePeer';
-import { getTlsIdentity } from './tlsIdentities';
+import { registerSsdpResponder } from './upnpDevice';
 
 const REMOTE_PORT = 6466;
 const PAIRING_PORT = 6467;
-const MAC_ADDRESS = '02:00:00:00:15:0a';
+const DIAL_SERVICE_TYPE = 'urn:dial-multiscreen-org:service:dial:1';
 const INPUT_KEY_PREFIX = 'TV_INPUT_';
+
+const DEFAULT_PROFILE: FakeTvProfile = {
+  name: 'Bedroom TV',
+  deviceId: '02:00:00:00:15:0a',
+  ip: '127.0.1.21',
+  macAddresses: ['02:00:00:00:15:09'],
+};
 
 /** The names in android.view.KeyEvent, without `KEYCODE_`. */
 const KEY_NAMES: Record<number, string> = {
   3: 'HOME',
   4: 'BACK',
+  7: '0',
+  8: '1',
+  9: '2',
+  10: '3',
+  11: '4',
+  12: '5',
+  13: '6',
+  14: '7',
+  15: '8',
+  16: '9',
   19: 'DPAD_UP',
   20: 'DPAD_DOWN',
   21: 'DPAD_LEFT',
@@ -25,7 +42,16 @@ const KEY_NAMES: Record<number, string> = {
   24: 'VOLUME_UP',
   25: 'VOLUME_DOWN',
   26: 'POWER',
+  89: 'MEDIA_REWIND',
+  90: 'MEDIA_FAST_FORWARD',
+  126: 'MEDIA_PLAY',
+  127: 'MEDIA_PAUSE',
   164: 'VOLUME_MUTE',
+  165: 'INFO',
+  166: 'CHANNEL_UP',
+  167: 'CHANNEL_DOWN',
+  176: 'SETTINGS',
+  178: 'TV_INPUT',
   243: 'TV_INPUT_HDMI_1',
   244: 'TV_INPUT_HDMI_2',
   245: 'TV_INPUT_HDMI_3',
@@ -33,10 +59,12 @@ const KEY_NAMES: Record<number, string> = {
 };
 
 /** The socket closes when `serveClient` settles, so a malformed frame ends only its connection. */
-function createMutualTlsServer(serveClient: (socket: tls.TLSSocket) => Promise<void>): tls.Server {
-  const { certificatePem: cert, privateKeyPem: key } = getTlsIdentity('tv');
+function createMutualTlsServer(
+  options: tls.TlsOptions,
+  serveClient: (socket: tls.TLSSocket) => Promise<void>,
+): tls.Server {
   return tls.createServer(
-    { cert, key, requestCert: true, rejectUnauthorized: false, maxVersion: 'TLSv1.2' },
+    { ...options, requestCert: true, rejectUnauthorized: false },
     (socket) => {
       const closeSocket = () => socket.destroy();
       socket.on('error', closeSocket);
@@ -52,13 +80,15 @@ export class FakeGoogleTv extends FakeTv {
   frameMode: FrameMode = 'separate';
   /** Many real models ignore the input keys. An ignored key is still recorded. */
   ignoresInputKeys = false;
+  /** Only some models send DIAL's `WAKEUP` header. */
+  announcesMacAddress = true;
   acknowledgedPingCount = 0;
   private codeDialog: { code: string; socket: tls.TLSSocket } | null = null;
   private pairedCertificates: Buffer[] = [];
   private readonly peers = new Set<RemotePeer>();
 
-  constructor(network: SimulatedNetwork) {
-    super(network, { name: 'Bedroom TV', ip: '127.0.1.21', macAddresses: [MAC_ADDRESS] });
+  constructor(network: SimulatedNetwork, profile = DEFAULT_PROFILE) {
+    super(network, profile);
   }
 
   /** The code on the screen, or null when no pairing is open. */
@@ -77,9 +107,13 @@ export class FakeGoogleTv extends FakeTv {
   }
 
   protected async bindServers(): Promise<void> {
-    const pairingServer = createMutualTlsServer((socket) => this.servePairing(socket));
+    const pairingServer = this.createTlsServer((options) =>
+      createMutualTlsServer(options, (socket) => this.servePairing(socket)),
+    );
     const remoteServer = createCertificateFilter(
-      createMutualTlsServer((socket) => this.serveRemote(socket)),
+      this.createTlsServer((options) =>
+        createMutualTlsServer(options, (socket) => this.serveRemote(socket)),
+      ),
       () => this.pairedCertificates,
     );
     await Promise.all([
@@ -97,8 +131,13 @@ export class FakeGoogleTv extends FakeTv {
         hostname: 'bedroom-tv.local',
         ip: this.ip,
         port: REMOTE_PORT,
-        txt: { bt: MAC_ADDRESS.toUpperCase() },
+        txt: { bt: this.deviceId.toUpperCase() },
       }),
+      registerSsdpResponder(this.network, this, DIAL_SERVICE_TYPE, () =>
+        this.announcesMacAddress
+          ? this.macAddresses.map((mac) => `WAKEUP: MAC=${mac};Timeout=10`)
+          : [],
+      ),
     ];
   }
 
@@ -121,7 +160,7 @@ export class FakeGoogleTv extends FakeTv {
     const peer = new RemotePeer({
       tv: this,
       frameWriter: new FrameWriter(socket, this),
-      onKeyCode: (keyCode) => this.handleKey(KEY_NAMES[keyCode] ?? String(keyCode)),
+      onKeyCode: (keyCode) => this.handleKey(KEY_NAMES[keyCode] ?? `UNKNOWN_${keyCode}`),
       onPingResponse: () => (this.acknowledgedPingCount += 1),
       onPingTimeout: () => socket.destroy(),
     });

@@ -1,5 +1,7 @@
+import type tls from 'node:tls';
 import type { SimulatedNetwork } from '../network/simulatedNetwork';
 import { FakeTvNetworkInterface, type Unregister } from './fakeTvNetworkInterface';
+import { getTlsIdentity } from './tlsIdentities';
 
 export const MAX_VOLUME = 100;
 const SHUTDOWN_DURATION_MS = 50;
@@ -15,18 +17,23 @@ export interface FakeTvState {
   inputId: string | null;
 }
 
-interface FakeTvProfile {
+export interface FakeTvProfile {
   name: string;
+  /** A UUID on LG and Samsung, and the Bluetooth address on Google TV. */
+  deviceId: string;
   ip: string;
   macAddresses: string[];
 }
 
-/** The hardware that both fake TVs share. A subclass adds the protocol. */
+/** The hardware that all fake TVs share. A subclass adds the protocol. */
 export abstract class FakeTv {
   readonly name: string;
+  readonly deviceId: string;
   readonly macAddresses: string[];
   /** The protocol's own names: `ENTER` on LG, `DPAD_CENTER` on Google TV. */
   readonly recordedKeys: string[] = [];
+  readonly launchedAppIds: string[] = [];
+  readonly submittedTexts: string[] = [];
   magicPacketCount = 0;
 
   wakesOnMagicPacket = true;
@@ -37,6 +44,9 @@ export abstract class FakeTv {
 
   protected readonly networkInterface: FakeTvNetworkInterface;
   private state: FakeTvState = { power: 'on', volume: 18, isMuted: false, inputId: 'HDMI_2' };
+  /** The text of the field that has the focus, or null when no field has it. */
+  private fieldText: string | null = '';
+  private readonly tlsServers: tls.Server[] = [];
   private unregisterFunctions: Unregister[] = [];
   private shutdownTimer: NodeJS.Timeout | undefined;
 
@@ -45,6 +55,7 @@ export abstract class FakeTv {
     profile: FakeTvProfile,
   ) {
     this.name = profile.name;
+    this.deviceId = profile.deviceId;
     this.macAddresses = profile.macAddresses;
     this.networkInterface = new FakeTvNetworkInterface(network, profile.ip);
   }
@@ -57,13 +68,13 @@ export abstract class FakeTv {
     return this.networkInterface.openSocketCount;
   }
 
+  get hasTextFocus(): boolean {
+    return this.fieldText !== null;
+  }
+
   async start(): Promise<this> {
     await this.bindServers();
-    this.networkInterface.watchMagicPackets(this.macAddresses, () => {
-      this.magicPacketCount += 1;
-      const isAsleep = this.state.power === 'off' || this.state.power === 'standby';
-      if (isAsleep && this.wakesOnMagicPacket) this.setState({ power: 'on' });
-    });
+    this.watchMagicPackets();
     this.restartNetworking();
     return this;
   }
@@ -87,7 +98,7 @@ export abstract class FakeTv {
     else this.reportState(previousState);
   }
 
-  /** The power command of both protocols is a toggle. */
+  /** The power command of every protocol is a toggle. */
   togglePower(): void {
     if (this.state.power === 'standby') {
       this.setState({ power: 'on' });
@@ -103,9 +114,37 @@ export abstract class FakeTv {
     this.setState({ volume: Math.max(0, Math.min(MAX_VOLUME, this.state.volume + delta)) });
   }
 
+  launchApp(appId: string): void {
+    this.launchedAppIds.push(appId);
+    this.setState({ inputId: null });
+  }
+
+  setTextFocus(hasFocus: boolean): void {
+    this.fieldText = hasFocus ? '' : null;
+    this.reportState(this.state);
+  }
+
+  /** Without a focused field the text is dropped, and no protocol reports an error. */
+  insertText(text: string, replacesText: boolean): void {
+    if (this.fieldText !== null) this.fieldText = replacesText ? text : this.fieldText + text;
+  }
+
+  submitText(): void {
+    if (this.fieldText !== null) this.submittedTexts.push(this.fieldText);
+  }
+
+  /** Installs a certificate with another key, and keeps the identifier and the pairings. */
+  replaceCertificate(): void {
+    const { certificatePem: cert, privateKeyPem: key } = getTlsIdentity('otherTv');
+    for (const server of this.tlsServers)
+      server.setSecureContext({ cert, key, maxVersion: 'TLSv1.2' });
+    this.restartNetworking();
+  }
+
   /** Simulates a new DHCP lease. A unicast magic packet to the old address no longer arrives. */
   setIp(ip: string): void {
     this.networkInterface.ip = ip;
+    this.watchMagicPackets();
     this.restartNetworking();
   }
 
@@ -119,9 +158,25 @@ export abstract class FakeTv {
 
   protected abstract reportState(previousState: FakeTvState): void;
 
+  /** Calls `createServer` with the TV's certificate, and keeps the server for `replaceCertificate`. */
+  protected createTlsServer<T extends tls.Server>(createServer: (options: tls.TlsOptions) => T): T {
+    const { certificatePem: cert, privateKeyPem: key } = getTlsIdentity('tv');
+    const server = createServer({ cert, key, maxVersion: 'TLSv1.2' });
+    this.tlsServers.push(server);
+    return server;
+  }
+
   protected restartNetworking(): void {
     this.leaveNetwork();
     if (this.state.power !== 'off') this.unregisterFunctions = this.joinNetwork();
+  }
+
+  private watchMagicPackets(): void {
+    this.networkInterface.watchMagicPackets(this.macAddresses, () => {
+      this.magicPacketCount += 1;
+      const isAsleep = this.state.power === 'off' || this.state.power === 'standby';
+      if (isAsleep && this.wakesOnMagicPacket) this.setState({ power: 'on' });
+    });
   }
 
   private leaveNetwork(): void {

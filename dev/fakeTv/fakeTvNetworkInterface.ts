@@ -37,8 +37,9 @@ export class FakeTvNetworkInterface {
     return this.network.registerTcpPort(this.ip, port, (server.address() as AddressInfo).port);
   }
 
-  /** The receiver stays registered while the TV is offline. */
+  /** Replaces the previous receiver. It stays registered while the TV is offline. */
   watchMagicPackets(macAddresses: string[], onMagicPacket: () => void): void {
+    this.unregisterWakePort?.();
     const macPattern = macAddresses.join('|').replaceAll(':', '');
     const packetPattern = new RegExp(`^f{12}(${macPattern})\\1{15}$`);
     this.unregisterWakePort = this.network.registerUdpPort(this.ip, WAKE_ON_LAN_PORT, (bytes) => {

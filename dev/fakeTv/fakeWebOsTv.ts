@@ -2,22 +2,25 @@ import http from 'node:http';
 import https from 'node:https';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { SimulatedNetwork } from '../network/simulatedNetwork';
-import { FakeTv } from './fakeTv';
+import { FakeTv, type FakeTvProfile } from './fakeTv';
 import type { Unregister } from './fakeTvNetworkInterface';
-import { getTlsIdentity } from './tlsIdentities';
-import { PairingPrompt } from './webOs/pairingPrompt';
+import { PairingPrompt } from './pairingPrompt';
 import { SsapPeer } from './webOs/ssapPeer';
 import { createSsapServices, POINTER_SOCKET_PATH, type WebOsFirmware } from './webOs/ssapServices';
-import {
-  createDescriptionServer,
-  DESCRIPTION_PORT,
-  registerSsdpResponder,
-} from './webOs/upnpDevice';
+import { createDescriptionServer, DESCRIPTION_PORT, registerSsdpResponder } from './upnpDevice';
 
 const PLAINTEXT_PORT = 3000;
 const TLS_PORT = 3001;
 const AIRPLAY_PORT = 7000;
 const CLOSE_CODE_POLICY_VIOLATION = 1008;
+const SSDP_SERVICE_TYPE = 'urn:lge-com:service:webos-second-screen:1';
+
+const DEFAULT_PROFILE: FakeTvProfile = {
+  name: 'LG OLED',
+  deviceId: '6f3b0c52-7d1e-4a89-b0c4-2e5a91d7f014',
+  ip: '127.0.1.20',
+  macAddresses: ['02:00:00:00:14:0a', '02:00:00:00:14:0b'],
+};
 
 const OPEN_PORTS: Record<WebOsFirmware, number[]> = {
   old: [PLAINTEXT_PORT, DESCRIPTION_PORT],
@@ -31,15 +34,15 @@ export class FakeWebOsTv extends FakeTv {
   readonly prompt = new PairingPrompt();
   /** While true, every registration gets error 400. */
   isBooting = false;
+  /** While set, every registration gets error 403 with this text. */
+  refusalReason: string | null = null;
+  /** With a soundbar on ARC, the TV forwards the volume keys and its own level never moves. */
+  hasSoundbar = false;
   private firmware: WebOsFirmware = 'new';
   private readonly peers = new Set<SsapPeer>();
 
-  constructor(network: SimulatedNetwork) {
-    super(network, {
-      name: 'LG OLED',
-      ip: '127.0.1.20',
-      macAddresses: ['02:00:00:00:14:0a', '02:00:00:00:14:0b'],
-    });
+  constructor(network: SimulatedNetwork, profile = DEFAULT_PROFILE) {
+    super(network, profile);
   }
 
   /** Drops the current connections and keeps the pairings. */
@@ -48,16 +51,21 @@ export class FakeWebOsTv extends FakeTv {
     this.restartNetworking();
   }
 
+  setSoundbar(hasSoundbar: boolean): void {
+    this.hasSoundbar = hasSoundbar;
+    this.reportState();
+  }
+
   clearPairings(): void {
     this.prompt.clientKeys.clear();
     this.restartNetworking();
   }
 
   protected async bindServers(): Promise<void> {
-    const { certificatePem: cert, privateKeyPem: key } = getTlsIdentity('tv');
+    const tlsServer = this.createTlsServer((options) => https.createServer(options));
     await Promise.all([
       this.bindSsapServer(http.createServer(), 'ws', PLAINTEXT_PORT),
-      this.bindSsapServer(https.createServer({ cert, key }), 'wss', TLS_PORT),
+      this.bindSsapServer(tlsServer, 'wss', TLS_PORT),
       this.networkInterface.bindServer(createDescriptionServer(this.name), DESCRIPTION_PORT),
     ]);
   }
@@ -67,7 +75,7 @@ export class FakeWebOsTv extends FakeTv {
     const airPlayService = { name, ip, hostname: 'LGwebOSTV.local', port: AIRPLAY_PORT, txt: {} };
     const unregisterFunctions = [
       ...OPEN_PORTS[this.firmware].map((port) => this.networkInterface.registerPort(port)),
-      registerSsdpResponder(network, ip),
+      registerSsdpResponder(network, this, SSDP_SERVICE_TYPE),
     ];
     if (this.firmware === 'old') return unregisterFunctions;
     return [...unregisterFunctions, network.advertiseService('airplay', airPlayService)];
@@ -94,8 +102,7 @@ export class FakeWebOsTv extends FakeTv {
     const peer = new SsapPeer({
       firmware: this.firmware,
       services: createSsapServices(this, this.firmware, socketOrigin),
-      prompt: this.prompt,
-      isBooting: () => this.isBooting,
+      tv: this,
       sendMessage: (message) => {
         if (!this.isUnresponsive) socket.send(JSON.stringify(message));
       },
@@ -111,7 +118,9 @@ export class FakeWebOsTv extends FakeTv {
   private acceptPointerSocket(socket: WebSocket): void {
     socket.on('message', (data: Buffer) => {
       const buttonName = /^type:button\nname:(\w+)\n\n$/.exec(data.toString())?.[1];
-      if (buttonName) this.recordedKeys.push(buttonName);
+      if (!buttonName) return;
+      this.recordedKeys.push(buttonName);
+      if (this.getState().power === 'screen_off') this.setState({ power: 'on' });
     });
   }
 }

@@ -18,7 +18,7 @@ function generateTlsIdentity(): ClientIdentity {
 }
 
 /** A self-signed identity that is generated natively, once per process. */
-export function getTlsIdentity(owner: 'tv' | 'phone'): ClientIdentity {
+export function getTlsIdentity(owner: 'tv' | 'otherTv' | 'phone'): ClientIdentity {
   const identity = identitiesByOwner.get(owner) ?? generateTlsIdentity();
   identitiesByOwner.set(owner, identity);
   return identity;

@@ -27,6 +27,7 @@ interface RemotePeerOptions {
 /** The TV's side of one client's remote channel. */
 export class RemotePeer {
   private activeFeatures: number | null = null;
+  private pingTimer: NodeJS.Timeout | undefined;
   private lastSentPing = 0;
   private lastAcknowledgedPing = 0;
 
@@ -34,12 +35,15 @@ export class RemotePeer {
 
   /** Resolves when `frames` ends. */
   async serveClient(frames: AsyncIterable<Buffer>): Promise<void> {
-    const pingTimer = setInterval(() => this.sendPing(), PING_INTERVAL_MS);
+    this.restartPingTimer();
     this.sendMessage(CONFIGURE, (writer) => writer.writeVarintField(1, SUPPORTED_FEATURES));
     try {
-      for await (const message of frames) this.handleMessage(message);
+      for await (const message of frames) {
+        this.restartPingTimer();
+        this.handleMessage(message);
+      }
     } finally {
-      clearInterval(pingTimer);
+      clearInterval(this.pingTimer);
     }
   }
 
@@ -79,6 +83,12 @@ export class RemotePeer {
       const acceptsKeys = ((this.activeFeatures ?? 0) & FEATURE_KEY) !== 0;
       if (acceptsKeys && direction === DIRECTION_SHORT) this.options.onKeyCode(keyCode);
     }
+  }
+
+  /** A real TV pings only while the client sends nothing. */
+  private restartPingTimer(): void {
+    clearInterval(this.pingTimer);
+    this.pingTimer = setInterval(() => this.sendPing(), PING_INTERVAL_MS);
   }
 
   private sendPing(): void {

@@ -1,6 +1,6 @@
 import { parseJsonText } from '@armrest/mobile/src/services/network/jsonText';
 import * as z from 'zod';
-import type { PairingPrompt } from './pairingPrompt';
+import type { PairingPrompt } from '../pairingPrompt';
 import type { SsapService, WebOsFirmware } from './ssapServices';
 
 const messageSchema = z.object({
@@ -25,6 +25,9 @@ const PERMISSION_RULES = [
   { uriPattern: /turnOff$/, permission: 'CONTROL_POWER' },
   { uriPattern: /getPowerState$/, permission: 'READ_POWER_STATE' },
   { uriPattern: /getExternalInputList$/, permission: 'READ_INPUT_DEVICE_LIST' },
+  { uriPattern: /listLaunchPoints$/, permission: 'READ_INSTALLED_APPS' },
+  { uriPattern: /launch$/, permission: 'LAUNCH' },
+  { uriPattern: /\.ime\//, permission: 'CONTROL_INPUT_TEXT' },
   { uriPattern: /getPointerInputSocket$/, permission: 'CONTROL_INPUT_TEXT' },
   { uriPattern: /getPointerInputSocket$/, permission: 'CONTROL_MOUSE_AND_KEYBOARD' },
 ];
@@ -32,8 +35,7 @@ const PERMISSION_RULES = [
 interface SsapPeerOptions {
   firmware: WebOsFirmware;
   services: Map<string, SsapService>;
-  prompt: PairingPrompt;
-  isBooting: () => boolean;
+  tv: { deviceId: string; prompt: PairingPrompt; isBooting: boolean; refusalReason: string | null };
   sendMessage: (message: object) => void;
 }
 
@@ -52,7 +54,10 @@ export class SsapPeer {
         this.options.sendMessage({ type: 'error', error: '400 bad request' });
         break;
       case 'hello':
-        this.options.sendMessage({ type: 'hello', payload: { pairingTypes: ['PROMPT'] } });
+        this.options.sendMessage({
+          type: 'hello',
+          payload: { deviceUUID: this.options.tv.deviceId, pairingTypes: ['PROMPT'] },
+        });
         break;
       case 'register':
         this.handleRegistration(message);
@@ -80,14 +85,18 @@ export class SsapPeer {
   }
 
   private handleRegistration({ id, payload }: SsapMessage): void {
-    const { firmware, prompt, isBooting } = this.options;
+    const { prompt, isBooting, refusalReason } = this.options.tv;
     const registration = registrationSchema.safeParse(payload).data;
-    if (!registration || isBooting()) {
+    if (!registration || isBooting) {
       this.sendError(id, '400 prevent registering your device with TV');
       return;
     }
+    if (refusalReason !== null) {
+      this.sendError(id, `403 ${refusalReason}`);
+      return;
+    }
     const { manifest, 'client-key': storedKey } = registration;
-    if (firmware === 'new' && manifest.signed && manifest.signatures) {
+    if (this.options.firmware === 'new' && manifest.signed && manifest.signatures) {
       this.sendError(id, '403 Pairing rejected: blacklisted certificate detected');
       return;
     }
@@ -95,7 +104,7 @@ export class SsapPeer {
       this.grantedPermissions = [...manifest.permissions, ...(manifest.signed?.permissions ?? [])];
       this.options.sendMessage({ id, type: 'registered', payload: { 'client-key': clientKey } });
     };
-    if (storedKey && prompt.clientKeys.has(storedKey)) {
+    if (storedKey && prompt.checkKey(storedKey)) {
       grantAccess(storedKey);
       return;
     }

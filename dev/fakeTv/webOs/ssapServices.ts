@@ -11,6 +11,16 @@ export const POINTER_SOCKET_PATH = '/resources/5f1c0de7/netinput.pointer.sock';
 
 export type SsapService = (payload: Record<string, unknown>) => object;
 
+type WebOsDevice = FakeTv & { hasSoundbar: boolean };
+
+const LAUNCH_POINTS = [
+  { id: 'com.webos.app.livetv', title: 'Live TV' },
+  { id: 'netflix', title: 'Netflix' },
+  { id: 'youtube.leanback.v4', title: 'YouTube' },
+  { id: 'amazon', title: 'Prime Video' },
+  { id: 'com.webos.app.browser', title: 'Web Browser' },
+];
+
 const INPUT_DEVICES = [1, 2, 3, 4].map((port) => ({
   id: `HDMI_${port}`,
   label: `HDMI ${port}`,
@@ -32,12 +42,28 @@ function getForegroundAppId(tv: FakeTv): string {
   return INPUT_DEVICES.find(({ id }) => id === inputId)?.appId ?? 'com.webos.app.home';
 }
 
-function buildVolumePayload(tv: FakeTv, firmware: WebOsFirmware): object {
+function buildVolumePayload(tv: WebOsDevice, firmware: WebOsFirmware): object {
   const { volume, isMuted } = tv.getState();
-  if (firmware === 'old') return { volume, muted: isMuted };
+  if (firmware === 'old') {
+    const scenario = tv.hasSoundbar ? 'mastervolume_ext_speaker_arc' : 'mastervolume_tv_speaker';
+    return { volume, muted: isMuted, scenario };
+  }
   return {
-    volumeStatus: { volume, muteStatus: isMuted, soundOutput: 'tv_speaker', maxVolume: MAX_VOLUME },
+    volumeStatus: {
+      volume,
+      muteStatus: isMuted,
+      maxVolume: MAX_VOLUME,
+      soundOutput: tv.hasSoundbar ? 'external_arc' : 'tv_speaker',
+      volumeSyncable: !tv.hasSoundbar,
+    },
   };
+}
+
+function launchApp(tv: FakeTv, appId: unknown): object {
+  const app = LAUNCH_POINTS.find(({ id }) => id === appId);
+  if (!app) return { returnValue: false, errorCode: -101, errorText: 'not exist' };
+  tv.launchApp(app.id);
+  return {};
 }
 
 function switchInput(tv: FakeTv, inputId: unknown): object {
@@ -56,21 +82,30 @@ function createCommandService(runCommand: (payload: Record<string, unknown>) => 
 
 /** Keyed by URI. `socketOrigin` is the scheme, host and port that the client connected to. */
 export function createSsapServices(
-  tv: FakeTv,
+  tv: WebOsDevice,
   firmware: WebOsFirmware,
   socketOrigin: string,
 ): Map<string, SsapService> {
   const [wiredMacAddress, wifiMacAddress] = tv.macAddresses.map((mac) => mac.toUpperCase());
   const commonServices: Record<string, SsapService> = {
     'system/turnOff': createCommandService(() => tv.togglePower()),
-    'audio/volumeUp': createCommandService(() => tv.stepVolume(1)),
-    'audio/volumeDown': createCommandService(() => tv.stepVolume(-1)),
+    'audio/volumeUp': createCommandService(() => tv.stepVolume(tv.hasSoundbar ? 0 : 1)),
+    'audio/volumeDown': createCommandService(() => tv.stepVolume(tv.hasSoundbar ? 0 : -1)),
     'audio/setMute': createCommandService(({ mute }) => tv.setState({ isMuted: mute === true })),
     'audio/getVolume': () => buildVolumePayload(tv, firmware),
-    'audio/getStatus': () => ({ mute: tv.getState().isMuted }),
+    'audio/getStatus': () => ({ mute: tv.getState().isMuted, volume: tv.getState().volume }),
     'tv/getExternalInputList': () => ({ devices: INPUT_DEVICES }),
     'tv/switchInput': ({ inputId }) => switchInput(tv, inputId),
     'com.webos.applicationManager/getForegroundAppInfo': () => ({ appId: getForegroundAppId(tv) }),
+    'com.webos.applicationManager/listLaunchPoints': () => ({ launchPoints: LAUNCH_POINTS }),
+    'system.launcher/launch': ({ id }) => launchApp(tv, id),
+    'com.webos.service.ime/registerRemoteKeyboard': () => ({
+      currentWidget: { focus: tv.hasTextFocus },
+    }),
+    'com.webos.service.ime/insertText': createCommandService(({ text, replace }) =>
+      tv.insertText(String(text), replace === true),
+    ),
+    'com.webos.service.ime/sendEnterKey': createCommandService(() => tv.submitText()),
     'com.webos.service.connectionmanager/getinfo': () => ({
       wiredInfo: { macAddress: wiredMacAddress },
       wifiInfo: { macAddress: wifiMacAddress },

@@ -43,7 +43,7 @@ test('lists both kinds of TV', async () => {
 
   expect(discoveredTvs).toMatchObject([
     { kind: 'webos', name: 'LG OLED', ip: '127.0.1.20' },
-    { kind: 'googletv', name: 'Bedroom TV', ip: '127.0.1.21', macAddresses: googleTv.macAddresses },
+    { kind: 'googletv', name: 'Bedroom TV', ip: '127.0.1.21', macAddresses: [googleTv.deviceId] },
   ]);
 });
 

@@ -1,10 +1,8 @@
 import http from 'node:http';
-import type { SimulatedNetwork } from '../../network/simulatedNetwork';
+import type { SimulatedNetwork } from '../network/simulatedNetwork';
 
 export const DESCRIPTION_PORT = 1871;
 const SSDP_PORT = 1900;
-const SERVICE_TYPE = 'urn:lge-com:service:webos-second-screen:1';
-const UNIQUE_DEVICE_NAME = 'uuid:6f3b0c52-7d1e-4a89-b0c4-2e5a91d7f014';
 
 export function createDescriptionServer(friendlyName: string): http.Server {
   return http.createServer((_request, response) => {
@@ -13,27 +11,31 @@ export function createDescriptionServer(friendlyName: string): http.Server {
 <root xmlns="urn:schemas-upnp-org:device-1-0">
   <device>
     <friendlyName>${friendlyName}</friendlyName>
-    <UDN>${UNIQUE_DEVICE_NAME}</UDN>
   </device>
 </root>`);
   });
 }
 
-/** Returns the function that unregisters. */
-export function registerSsdpResponder(network: SimulatedNetwork, ip: string): () => void {
-  const requiredLines = ['M-SEARCH * HTTP/1.1', 'MAN: "ssdp:discover"', `ST: ${SERVICE_TYPE}`];
+/** Returns the function that unregisters. `listExtraHeaders` is called for each response. */
+export function registerSsdpResponder(
+  network: SimulatedNetwork,
+  { ip, deviceId }: { ip: string; deviceId: string },
+  serviceType: string,
+  listExtraHeaders: () => string[] = () => [],
+): () => void {
+  const requiredLines = ['M-SEARCH * HTTP/1.1', 'MAN: "ssdp:discover"', `ST: ${serviceType}`];
   const responseLines = [
     'HTTP/1.1 200 OK',
     'CACHE-CONTROL: max-age=1800',
     'EXT:',
     `Location: http://${ip}:${DESCRIPTION_PORT}/`,
-    `ST: ${SERVICE_TYPE}`,
-    `USN: ${UNIQUE_DEVICE_NAME}::${SERVICE_TYPE}`,
+    `ST: ${serviceType}`,
+    `USN: uuid:${deviceId}::${serviceType}`,
   ];
   return network.registerUdpPort(ip, SSDP_PORT, (bytes, sendReply) => {
     const request = Buffer.from(bytes).toString();
     const isSearch = requiredLines.every((line) => request.includes(`${line}\r\n`));
     if (!isSearch || !request.endsWith('\r\n\r\n')) return;
-    sendReply(Buffer.from(`${responseLines.join('\r\n')}\r\n\r\n`));
+    sendReply(Buffer.from([...responseLines, ...listExtraHeaders(), '\r\n'].join('\r\n')));
   });
 }

@@ -7,16 +7,23 @@ interface PromptRequest {
   onDeny: () => void;
 }
 
-/** The dialog in which an LG TV asks whether to accept a phone, and the keys that it has issued. */
+/** The dialog in which an LG or Samsung TV asks whether to accept a phone, and the keys that it has issued. */
 export class PairingPrompt {
   /** With `ignore`, the prompt stays visible until `accept` or `deny` is called. */
   automaticAnswer: 'accept' | 'deny' | 'ignore' = 'accept';
   shownCount = 0;
   readonly clientKeys = new Set<string>();
+  /** Every key that a client has presented, whether valid or not. */
+  readonly presentedKeys: string[] = [];
   private request: PromptRequest | null = null;
 
   get isVisible(): boolean {
     return this.request !== null;
+  }
+
+  checkKey(clientKey: string): boolean {
+    this.presentedKeys.push(clientKey);
+    return this.clientKeys.has(clientKey);
   }
 
   /** Returns the function that dismisses this prompt without an answer. */
