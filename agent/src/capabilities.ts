@@ -1,13 +1,17 @@
 import type { Hono } from 'hono';
 import { createActionsRoutes } from './actions/actions.routes';
+import { createOsRoutes } from './actions/rollback/os.routes';
 import { createAudioRoutes } from './audio/audio.routes';
 import { createDisplayRoutes } from './display/display.routes';
 import { createInputRoutes } from './input/input.routes';
 import { createLaunchersRoutes } from './launchers/launchers.routes';
 import { createLinksRoutes } from './links/links.routes';
+import { createLastShutdownRoutes } from './logs/lastShutdown.routes';
 import { createLogsRoutes } from './logs/logs.routes';
+import { createReportRoutes } from './logs/report/report.routes';
 import { createMediaRoutes } from './media/media.routes';
 import { createRemotePlayRoutes } from './remotePlay/remotePlay.routes';
+import { createServiceRestartRoutes } from './services/serviceRestart.routes';
 import { createServicesRoutes } from './services/services.routes';
 import { createGamesRoutes } from './steam/games.routes';
 import { createTelemetryRoutes } from './telemetry/telemetry.routes';
@@ -23,11 +27,15 @@ export const CAPABILITIES: Record<string, RouteFactory> = {
   audio: createAudioRoutes,
   display: createDisplayRoutes,
   input: createInputRoutes,
+  'last-shutdown': createLastShutdownRoutes,
   launchers: createLaunchersRoutes,
   links: createLinksRoutes,
   logs: createLogsRoutes,
   media: createMediaRoutes,
+  'os-rollback': createOsRoutes,
   'remote-play': createRemotePlayRoutes,
+  report: createReportRoutes,
+  'service-restart': createServiceRestartRoutes,
   services: createServicesRoutes,
   games: createGamesRoutes,
   telemetry: createTelemetryRoutes,

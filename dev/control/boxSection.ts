@@ -3,6 +3,7 @@ import type { SimulatedBox } from '../simulatedBox/simulatedBox';
 import { DISPLAY_MANAGER_UNIT, GAME_MODE_UNIT } from '../simulatedBox/systemd/unitCatalog';
 import { buildActionFaultControls } from './actionFaultControls';
 import type { Control, ControlSection } from './control.types';
+import { buildRescueControls } from './rescueControls';
 
 function buildControls(box: SimulatedBox): Control[] {
   const { power, systemd, hardware, audio, input } = box;
@@ -35,6 +36,7 @@ function buildControls(box: SimulatedBox): Control[] {
       runControl: () => systemd.setUnitState(GAME_MODE_UNIT, 'crash-looping'),
     },
     ...buildActionFaultControls(box),
+    ...buildRescueControls(box),
     { label: 'Disable HDMI output', runControl: () => hardware.setConnectorDisabled(true) },
     { label: 'Unplug HDMI', runControl: () => hardware.setCableUnplugged(true) },
     { label: 'Plug in HDMI', runControl: () => hardware.setCableUnplugged(false) },
@@ -70,6 +72,7 @@ export function buildBoxSection(box: SimulatedBox): ControlSection {
       Address: box.ip,
       PIN: SIMULATED_PIN,
       Power: box.power.state,
+      'OS build': box.os.images.booted.buildDate,
       Session: box.systemd.getSession(),
       'Recorded actions': JSON.stringify(box.systemd.getRecordedActions()),
       'CEC volume': JSON.stringify(box.audio.cecDeviceVolume),

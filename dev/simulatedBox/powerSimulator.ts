@@ -23,6 +23,11 @@ export class PowerSimulator {
       if (request === 'reboot') this.pressPowerButton();
     });
 
+    box.machine.on('serviceRestarted', (unit) => {
+      if (unit !== 'user/armrest-agent.service') return;
+      void this.queueTransition(() => box.stopAgent().then(() => box.startAgent()));
+    });
+
     const magicPacket = Buffer.from(buildMagicPacket(box.profile.macAddress));
     this.closeWakePort = network.registerUdpPort(box.ip, WAKE_ON_LAN_PORT, (bytes) => {
       if (box.hardware.isWakeOnLanEnabled && magicPacket.equals(bytes)) this.pressPowerButton();
@@ -36,7 +41,10 @@ export class PowerSimulator {
   shutDownTo(powerState: 'asleep' | 'off'): Promise<void> {
     clearTimeout(this.startupTimer);
     this.powerState = powerState;
-    if (powerState === 'off') this.box.systemd.setSession('unknown');
+    if (powerState === 'off') {
+      this.box.systemd.setSession('unknown');
+      this.box.systemd.previousBoot = { ending: 'shutdown', endedAtMs: Date.now() };
+    }
     return this.queueTransition(() => this.box.stopAgent());
   }
 
@@ -46,6 +54,7 @@ export class PowerSimulator {
     if (this.powerState === 'off') {
       this.box.machine.bootedAtMs = Date.now();
       this.box.hardware.advanceReadings();
+      this.box.os.startBoot();
       this.box.systemd.startDisplayManager();
     }
     this.powerState = 'starting';

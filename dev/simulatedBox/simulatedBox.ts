@@ -6,6 +6,7 @@ import { AudioSimulator } from './audio/audioSimulator';
 import type { BoxProfile } from './boxProfiles';
 import { HardwareSimulator } from './hardware/hardwareSimulator';
 import { InputSimulator } from './input/inputSimulator';
+import { OsSimulator } from './os/osSimulator';
 import { PowerSimulator } from './powerSimulator';
 import { createSimulatedHost } from './simulatedHost';
 import { SimulatedMachine } from './simulatedMachine';
@@ -21,6 +22,7 @@ export class SimulatedBox {
   readonly audio: AudioSimulator;
   readonly input: InputSimulator;
   readonly power: PowerSimulator;
+  readonly os: OsSimulator;
   /** A change takes effect when the agent next starts. */
   ip: string;
   /** Added to the agent's clock. */
@@ -41,6 +43,7 @@ export class SimulatedBox {
     this.audio = new AudioSimulator(this.machine);
     this.input = new InputSimulator(this.machine);
     this.power = new PowerSimulator(this, network);
+    this.os = new OsSimulator(this);
   }
 
   get isAgentRunning(): boolean {

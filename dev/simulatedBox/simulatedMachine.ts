@@ -26,6 +26,7 @@ interface MachineEvents {
   /** The display session was replaced; `unknown` means that none runs. */
   sessionChanged: [session: DisplaySession];
   powerRequested: [request: 'reboot' | 'poweroff' | 'suspend'];
+  serviceRestarted: [scopedUnit: string];
   processEnded: [processId: number];
 }
 

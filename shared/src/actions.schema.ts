@@ -12,6 +12,7 @@ export const actionIdSchema = z.enum([
   'suspend',
   'reboot',
   'power-off',
+  'roll-back-os',
 ]);
 export type ActionId = z.infer<typeof actionIdSchema>;
 
@@ -26,17 +27,30 @@ const unsupportedReasonSchema = z
     'no_game_mode',
     'no_display_manager',
     'no_sleep_support',
+    'update_staged',
     'unknown',
   ])
   .catch('unknown');
 export type UnsupportedReason = z.infer<typeof unsupportedReasonSchema>;
 
-const boxActionSchema = z.object({
+/** The body of `roll-back-os`. It names its target, so that a repeated request changes nothing. */
+export const rollbackRequestSchema = z.object({ targetId: z.string().min(1).max(256) });
+export type RollbackRequest = z.infer<typeof rollbackRequestSchema>;
+
+const versionChangeSchema = rollbackRequestSchema.extend({
+  osName: z.string(),
+  bootedVersion: z.string(),
+  targetVersion: z.string(),
+});
+
+export const boxActionSchema = z.object({
   id: actionIdSchema,
   danger: dangerLevelSchema,
   isSupported: z.boolean(),
   /** Null when the action is supported. */
   unsupportedReason: unsupportedReasonSchema.nullable().default(null),
+  /** Only `roll-back-os` has it. */
+  versionChange: versionChangeSchema.optional(),
 });
 export type BoxAction = z.infer<typeof boxActionSchema>;
 

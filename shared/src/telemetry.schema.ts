@@ -52,6 +52,12 @@ export const telemetrySchema = z.object({
   /** Every running game and launcher, newest first. Agents before 1.2.0 omit it. */
   runningPrograms: z.array(nowPlayingSchema).optional(),
   session: displaySessionSchema,
+  /**
+   * The compositor, and in Game Mode also Steam, has run for a minute, so no crash loop is under
+   * way. Agents before 1.2.0 omit it and `bootId`.
+   */
+  isSessionStable: z.boolean().optional(),
+  bootId: z.string().nullish(),
   at: z.iso.datetime(),
 });
 export type Telemetry = z.infer<typeof telemetrySchema>;

@@ -1,4 +1,5 @@
 import type { ActionOutcome, DangerLevel, UnsupportedReason } from '@armrest/shared';
+import type { HonoRequest } from 'hono';
 import type { Requester } from '../http/http.types';
 
 export interface ActionRequest {
@@ -11,5 +12,5 @@ export interface ActionDefinition {
   danger: DangerLevel;
   /** Null when the box supports the action. Omitted when every box does. */
   findUnsupportedReason?: () => UnsupportedReason | null | Promise<UnsupportedReason | null>;
-  runAction: (request: ActionRequest) => Promise<ActionOutcome>;
+  runAction: (request: ActionRequest, httpRequest: HonoRequest) => Promise<ActionOutcome>;
 }

@@ -1,6 +1,8 @@
-import type { ActionId, UnsupportedReason } from '@armrest/shared';
+import { rollbackRequestSchema, type ActionId, type UnsupportedReason } from '@armrest/shared';
+import pLimit from 'p-limit';
 import type { AgentContext } from '../agentContext';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { parseRequestBody } from '../http/parseRequest';
 import { readUnitProperties } from '../services/unitStates';
 import { DISPLAY_MANAGER_UNIT } from '../services/wellKnownUnits';
 import { readDisplaySession } from '../session/displaySession';
@@ -10,6 +12,7 @@ import { closeBigPicture, openBigPicture } from './bigPicture';
 import { DisplaySessionController } from './displaySessionController';
 import { readLogindCapability } from './logind';
 import type { PowerController } from './powerController';
+import { rollBackOs } from './rollback/rollBackOs';
 import { detectSessionSwitcher } from './sessionSwitcher';
 
 export function createActionCatalog(
@@ -18,6 +21,8 @@ export function createActionCatalog(
 ): Record<ActionId, ActionDefinition> {
   const { host } = context;
   const sessionController = new DisplaySessionController(context);
+  // Two concurrent requests would both run the rollback, and the second would undo the first.
+  const queueRollback = pLimit(1);
   return {
     'open-big-picture': {
       danger: 'safe',
@@ -56,6 +61,13 @@ export function createActionCatalog(
     'power-off': {
       danger: 'destructive',
       runAction: (request) => powerController.runPowerAction('power-off', request),
+    },
+    'roll-back-os': {
+      danger: 'destructive',
+      async runAction(request, httpRequest) {
+        const { targetId } = await parseRequestBody(httpRequest, rollbackRequestSchema);
+        return queueRollback(() => rollBackOs(host, powerController, targetId, request));
+      },
     },
   };
 }

@@ -11,8 +11,12 @@ import type { AgentContext } from '../agentContext';
 import { logError, logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { RouteEnvironment } from '../http/http.types';
+import type { ActionRequest } from './action.types';
 import { createActionCatalog } from './actionCatalog';
 import { PowerController } from './powerController';
+
+// `GET /v1/os` describes the rollback, so that a slow rpm-ostree cannot delay the other actions.
+const LISTED_ACTION_IDS = actionIdSchema.options.filter((id) => id !== 'roll-back-os');
 
 export function createActionsRoutes(context: AgentContext): Hono<RouteEnvironment> {
   const { host } = context;
@@ -34,7 +38,7 @@ export function createActionsRoutes(context: AgentContext): Hono<RouteEnvironmen
   const routes = new Hono<RouteEnvironment>();
 
   routes.get('/actions', async (c) => {
-    const actions = await Promise.all(actionIdSchema.options.map(describeAction));
+    const actions = await Promise.all(LISTED_ACTION_IDS.map(describeAction));
     return c.json({ actions } satisfies ActionList);
   });
 
@@ -51,10 +55,11 @@ export function createActionsRoutes(context: AgentContext): Hono<RouteEnvironmen
       const message = `Unsupported action: id=${actionId} reason=${unsupportedReason}`;
       throw new ApiError('unsupported', message);
     }
-    const outcome = await catalog[actionId].runAction({
+    const request: ActionRequest = {
       requester,
       runAfterResponse: (task) => finished(c.env.outgoing, task),
-    });
+    };
+    const outcome = await catalog[actionId].runAction(request, c.req);
     return c.json({ outcome } satisfies ActionResult);
   });
 

@@ -1,6 +1,6 @@
 import type { ActionOutcome } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
-import { MIN_STABLE_AGE_MS, readSteamAgeMs } from '../display/stableSession';
+import { MIN_STABLE_AGE_MS, readSteamAgeMs } from '../steam/stableSession';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
 import { readDisplaySession } from '../session/displaySession';

@@ -2,7 +2,7 @@ import type { ActionOutcome } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import type { CommandId } from '../commands/commandTable';
 import { runPrivilegedCommand } from '../commands/runPrivilegedCommand';
-import { MIN_STABLE_AGE_MS, readStableSession } from '../display/stableSession';
+import { MIN_STABLE_AGE_MS, readStableSession } from '../steam/stableSession';
 import { readSteamHealth } from '../display/steamHealth';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';

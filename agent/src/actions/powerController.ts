@@ -1,4 +1,5 @@
 import type { ActionOutcome, PowerStatus } from '@armrest/shared';
+import type { CommandId } from '../commands/commandTable';
 import { runPrivilegedCommand } from '../commands/runPrivilegedCommand';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logError } from '../host/logEvent';
@@ -31,22 +32,27 @@ export class PowerController {
   async runPowerAction(
     actionId: PowerActionId,
     { requester, runAfterResponse }: ActionRequest,
+    commandId: CommandId = POWER_ACTIONS[actionId].commandId,
   ): Promise<ActionOutcome> {
     this.lastRequest = { actionId, hasFailed: false, inhibitors: [] };
     if ((await readLogindCapability(this.host, POWER_ACTIONS[actionId].logindMethod)) !== 'yes') {
-      await this.runPowerCommand(actionId, requester);
+      await this.runPowerCommand(actionId, commandId, requester);
       return 'accepted';
     }
     runAfterResponse(() => {
-      this.runPowerCommand(actionId, requester).catch((error: unknown) => {
+      this.runPowerCommand(actionId, commandId, requester).catch((error: unknown) => {
         logError(this.host, 'Accepted power action failed', { actionId, cause: String(error) });
       });
     });
     return 'accepted';
   }
 
-  private async runPowerCommand(actionId: PowerActionId, requester: Requester): Promise<void> {
-    const { commandId, logindMethod } = POWER_ACTIONS[actionId];
+  private async runPowerCommand(
+    actionId: PowerActionId,
+    commandId: CommandId,
+    requester: Requester,
+  ): Promise<void> {
+    const { logindMethod } = POWER_ACTIONS[actionId];
     try {
       await runPrivilegedCommand(this.host, commandId, { requester });
     } catch (error) {

@@ -1,5 +1,5 @@
 import { runCheckedCommand } from '../commands/runCommand';
-import { MIN_STABLE_AGE_MS } from '../display/stableSession';
+import { MIN_STABLE_AGE_MS } from '../steam/stableSession';
 import type { LinuxHost } from '../host/linuxHost.types';
 
 /**

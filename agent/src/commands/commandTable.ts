@@ -3,6 +3,7 @@ import { AUDIO_COMMANDS } from './audio.commands';
 import { DISPLAY_COMMANDS } from './display.commands';
 import { INPUT_COMMANDS } from './input.commands';
 import { LAUNCHER_COMMANDS } from './launcher.commands';
+import { RESCUE_COMMANDS } from './rescue.commands';
 import { SESSION_COMMANDS } from './session.commands';
 import { SETUP_COMMANDS } from './setup.commands';
 import { STEAM_COMMANDS } from './steam.commands';
@@ -17,6 +18,7 @@ export const COMMAND_TABLE = {
   ...DISPLAY_COMMANDS,
   ...INPUT_COMMANDS,
   ...LAUNCHER_COMMANDS,
+  ...RESCUE_COMMANDS,
   ...SESSION_COMMANDS,
   ...STEAM_COMMANDS,
   ...SYSTEMD_COMMANDS,

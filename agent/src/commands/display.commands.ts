@@ -1,7 +1,7 @@
 import type { CommandGroup } from './command.types';
 
 /** SD_MESSAGE_UNIT_FAILURE_RESULT: systemd's "Failed with result" entry. */
-const UNIT_FAILURE_MESSAGE_ID = 'd9b373ed55a64feb8242e02dbe79a49c';
+export const UNIT_FAILURE_MESSAGE_ID = 'd9b373ed55a64feb8242e02dbe79a49c';
 
 export const DISPLAY_COMMANDS = {
   listRecentUnitFailures: {

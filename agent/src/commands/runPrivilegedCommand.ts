@@ -3,9 +3,9 @@ import { ApiError } from '../http/apiError';
 import type { CommandId } from './commandTable';
 import { runCheckedCommand, type CommandOptions } from './runCommand';
 
-// systemctl, pkexec and journalctl have no exit code that identifies denied access.
+// systemctl, pkexec, rpm-ostree and journalctl have no exit code that identifies denied access.
 const ACCESS_DENIED_PATTERN =
-  /access denied|interactive authentication|not authorized|authentication agent|insufficient permissions/i;
+  /access denied|interactive authentication|not authorized|not allowed for user|authentication agent|insufficient permissions/i;
 // logind also reports an inhibitor lock as "Access denied", although `setup` cannot fix that.
 const INHIBITOR_PATTERN = /block inhibitor/;
 

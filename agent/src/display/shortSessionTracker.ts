@@ -4,10 +4,10 @@ import { runCheckedCommand } from '../commands/runCommand';
 import { readHostFile, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { findCompositor } from '../session/displaySession';
+import { SHORT_SESSION_DURATION_MS } from '../steam/stableSession';
 
-/** The session scripts append a line to their tracker file for each shorter run of Steam. */
-export const SHORT_SESSION_DURATION_MS = 60_000;
-// SteamOS deletes its tracker at 3 lines, so a higher count would never be observed there.
+// The session scripts append a line to their tracker file for each short run of Steam. SteamOS
+// deletes its tracker at 3 lines, so a higher count would never be observed there.
 const CRASH_LOOP_LINE_COUNT = 2;
 // The kernel's boot time and systemd's timestamps are both truncated to whole seconds.
 const START_TIME_RESOLUTION_MS = 1000;

@@ -1,8 +1,13 @@
 import type { DisplayUnit, SteamHealth } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { readSteamLauncherUnit } from './displayUnits';
-import { hasRepeatedShortSessions, SHORT_SESSION_DURATION_MS } from './shortSessionTracker';
-import { MIN_STABLE_AGE_MS, readCompositorAgeMs, readSteamAgeMs } from './stableSession';
+import { hasRepeatedShortSessions } from './shortSessionTracker';
+import {
+  MIN_STABLE_AGE_MS,
+  readCompositorAgeMs,
+  readSteamAgeMs,
+  SHORT_SESSION_DURATION_MS,
+} from '../steam/stableSession';
 
 const STEAM_START_TIMEOUT_MS = 30_000;
 

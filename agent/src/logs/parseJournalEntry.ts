@@ -1,5 +1,5 @@
 import { stripVTControlCharacters } from 'node:util';
-import type { LogLine } from '@armrest/shared';
+import type { ErrorLine, LogLine } from '@armrest/shared';
 import * as z from 'zod';
 import { parseJsonOutput } from '../commands/parseJsonOutput';
 
@@ -27,19 +27,29 @@ const entrySchema = z.object({
   __REALTIME_TIMESTAMP: z.string().regex(/^\d{1,17}$/),
   PRIORITY: fieldSchema,
   MESSAGE: fieldSchema,
+  SYSLOG_IDENTIFIER: fieldSchema,
 });
 
-/** Parses one line of `journalctl --output=json`. */
-export function parseJournalEntry(jsonLine: string, unit: string): LogLine {
+/** Parses one line of `journalctl --output=json`. `unit` defaults to the logging program. */
+export function parseJournalEntry(jsonLine: string, unit?: string): LogLine {
   const entry = parseJsonOutput('journalctl', jsonLine, entrySchema);
   return {
     ts: new Date(Number(entry.__REALTIME_TIMESTAMP) / 1000).toISOString(),
     // The journal does not validate PRIORITY, so it can hold any text.
     priority: Number(entry.PRIORITY.find((value) => /^[0-7]$/.test(value)) ?? INFO_PRIORITY),
-    unit,
+    unit: unit ?? convertToPlainText(entry.SYSLOG_IDENTIFIER[0] ?? 'unknown'),
     message: truncateMessage(convertToPlainText(entry.MESSAGE.join('\n'))),
     cursor: entry.__CURSOR,
   };
+}
+
+/** Parses the output of a query across all units. */
+export function parseErrorLines(stdout: string): ErrorLine[] {
+  return stdout
+    .split('\n')
+    .filter(Boolean)
+    .map((jsonLine) => parseJournalEntry(jsonLine))
+    .map(({ ts, unit, message }) => ({ ts, source: unit, message }));
 }
 
 function convertToPlainText(message: string): string {
@@ -49,8 +59,8 @@ function convertToPlainText(message: string): string {
     .trimEnd();
 }
 
-function truncateMessage(message: string): string {
-  if (message.length <= MAX_MESSAGE_LENGTH) return message;
+export function truncateMessage(message: string, maxLength = MAX_MESSAGE_LENGTH): string {
+  if (message.length <= maxLength) return message;
   // Truncation can leave the first half of a surrogate pair.
-  return `${message.slice(0, MAX_MESSAGE_LENGTH).replace(/\p{Surrogate}$/u, '')}…`;
+  return `${message.slice(0, maxLength).replace(/\p{Surrogate}$/u, '')}…`;
 }

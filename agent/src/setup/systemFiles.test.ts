@@ -16,7 +16,11 @@ test.each([
   ['deck', MANAGE_UNITS, { unit: 'sddm.service', verb: 'restart' }, 'yes'],
   ['deck', MANAGE_UNITS, { unit: 'sddm.service', verb: 'stop' }, undefined],
   ['deck', MANAGE_UNITS, { unit: 'sshd.service', verb: 'restart' }, undefined],
+  ['deck', MANAGE_UNITS, { unit: 'bluetooth.service', verb: 'restart' }, 'yes'],
+  ['deck', MANAGE_UNITS, { unit: 'bluetooth.service', verb: 'stop' }, undefined],
   ['deck', MANAGE_UNITS, {}, undefined],
+  ['deck', 'org.projectatomic.rpmostree1.rollback', {}, 'yes'],
+  ['deck', 'org.projectatomic.rpmostree1.rebase', {}, undefined],
   ['deck', 'org.freedesktop.login1.reboot-ignore-inhibit', {}, undefined],
   ['guest', 'org.freedesktop.login1.reboot', {}, undefined],
 ])('the polkit rule maps %s, %s, %j to %s', async (user, id, details, expectedResult) => {

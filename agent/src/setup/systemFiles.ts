@@ -1,21 +1,21 @@
-import { splitScopedUnit } from '@armrest/shared';
+import { BLUETOOTH_UNIT, splitScopedUnit } from '@armrest/shared';
 import { UINPUT_PATH } from '../host/evdevCodes';
-import { readHostFile } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { readUnitProperties } from '../services/unitStates';
 import { DISPLAY_MANAGER_UNIT } from '../services/wellKnownUnits';
+import { readOsRelease } from '../telemetry/osRelease';
 import { readAccount, type Account } from './account';
 
 /** The persistent and the volatile journal. A box can lack either. */
 export const JOURNAL_DIRECTORIES = ['/var/log/journal', '/run/log/journal'];
 
 const HEADER = 'Written by "armrest-agent setup". "armrest-agent uninstall" removes it.';
-const STEAMOS_PATTERN = /^ID="?steamos"?$/m;
 // logind checks the second action of each pair while another user is logged in.
 const POWER_ACTION_IDS = ['suspend', 'reboot', 'power-off'].flatMap((actionName) => [
   `org.freedesktop.login1.${actionName}`,
   `org.freedesktop.login1.${actionName}-multiple-sessions`,
 ]);
+const GRANTED_ACTION_IDS = [...POWER_ACTION_IDS, 'org.projectatomic.rpmostree1.rollback'];
 
 export interface SystemFile {
   path: string;
@@ -40,13 +40,13 @@ export async function buildSystemFiles(
   const { accessLists, polkitRule, wakeOnLan, keepList } = getSystemPaths(host);
   const files = [
     { path: accessLists, content: formatAccessLists(await readAccount(host)) },
-    { path: polkitRule, content: formatPolkitRule(host, await listDisplayManagerNames(host)) },
+    { path: polkitRule, content: formatPolkitRule(host, await listRestartableUnitNames(host)) },
   ];
   if (enablesWakeOnLan) {
     files.push({ path: wakeOnLan, content: formatConfigFile(['[Link]', 'WakeOnLan=magic']) });
   }
   // A SteamOS update drops each file under /etc that no keep-list names.
-  if (STEAMOS_PATTERN.test((await readHostFile(host, '/etc/os-release')) ?? '')) {
+  if (readOsRelease(host).id === 'steamos') {
     files.push({ path: keepList, content: formatConfigFile([accessLists, polkitRule, wakeOnLan]) });
   }
   return files;
@@ -75,24 +75,25 @@ function formatAccessLists({ userId, uinputAclSubject }: Account): string {
 }
 
 /** systemd gives polkit the unit's real name, such as `sddm.service`, not its alias. */
-async function listDisplayManagerNames(host: LinuxHost): Promise<string[]> {
+async function listRestartableUnitNames(host: LinuxHost): Promise<string[]> {
   const units = await readUnitProperties(host, [DISPLAY_MANAGER_UNIT]);
-  return units.map(({ resolvedUnit }) => splitScopedUnit(resolvedUnit).unitName);
+  const scopedUnits = [...units.map(({ resolvedUnit }) => resolvedUnit), BLUETOOTH_UNIT];
+  return scopedUnits.map((unit) => splitScopedUnit(unit).unitName);
 }
 
 /** polkit's interpreter supports only ECMAScript 5. */
-function formatPolkitRule({ userName }: LinuxHost, displayManagerNames: string[]): string {
+function formatPolkitRule({ userName }: LinuxHost, unitNames: string[]): string {
   return `// ${HEADER}
 polkit.addRule(function (action, subject) {
-  var powerActionIds = [
-    ${POWER_ACTION_IDS.map((actionId) => JSON.stringify(actionId)).join(',\n    ')}
+  var actionIds = [
+    ${GRANTED_ACTION_IDS.map((actionId) => JSON.stringify(actionId)).join(',\n    ')}
   ];
-  var isPowerAction = powerActionIds.indexOf(action.id) !== -1;
-  var isDisplayRestart =
+  var isListedAction = actionIds.indexOf(action.id) !== -1;
+  var isListedRestart =
     action.id === "org.freedesktop.systemd1.manage-units" &&
     action.lookup("verb") === "restart" &&
-    ${JSON.stringify(displayManagerNames)}.indexOf(action.lookup("unit")) !== -1;
-  if (subject.user === ${JSON.stringify(userName)} && (isPowerAction || isDisplayRestart)) {
+    ${JSON.stringify(unitNames)}.indexOf(action.lookup("unit")) !== -1;
+  if (subject.user === ${JSON.stringify(userName)} && (isListedAction || isListedRestart)) {
     return polkit.Result.YES;
   }
 });

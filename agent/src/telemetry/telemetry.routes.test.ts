@@ -35,6 +35,8 @@ test('gives null for every source that is missing', async () => {
     isCharging: null,
     powerProfile: null,
     unknownReadings: [],
+    isSessionStable: false,
+    bootId: null,
     services: [],
     nowPlaying: null,
     runningPrograms: [],

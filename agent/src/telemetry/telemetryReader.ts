@@ -2,6 +2,8 @@ import type { Telemetry } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { readUnitStates } from '../services/unitStates';
 import { readDisplaySession } from '../session/displaySession';
+import { readStableSession, SHORT_SESSION_DURATION_MS } from '../steam/stableSession';
+import { readBootId } from './currentBoot';
 import { createGuardedReader } from './guardedReader';
 import { createHardwareReader } from './hardwareReader';
 import { readLoadAverages } from './load';
@@ -18,6 +20,7 @@ export function createTelemetryReader(context: AgentContext): TelemetryReader {
     readUnitStates(host, units),
   );
   const readHardware = createHardwareReader(context);
+  const bootId = readBootId(host);
 
   return async (scopedUnits) => {
     const [runningPrograms, services, hardware] = await Promise.all([
@@ -26,6 +29,8 @@ export function createTelemetryReader(context: AgentContext): TelemetryReader {
       readHardware(),
     ]);
     const memory = readMemoryUsage(host);
+    const stableSession = readStableSession(context, SHORT_SESSION_DURATION_MS);
+    const isSessionStable = stableSession !== 'unknown';
     return {
       ...hardware,
       load: readLoadAverages(host),
@@ -35,7 +40,9 @@ export function createTelemetryReader(context: AgentContext): TelemetryReader {
       services,
       nowPlaying: runningPrograms[0] ?? null,
       runningPrograms,
-      session: readDisplaySession(context),
+      session: isSessionStable ? stableSession : readDisplaySession(context),
+      isSessionStable,
+      bootId,
       at: new Date(host.getTimeMs()).toISOString(),
     };
   };

@@ -9,6 +9,13 @@ const PCI_ADDRESS = '0000:03:00.0';
 /** `outdated-nvidia` is the state between an update of the driver and the next boot. */
 export type GpuDriver = 'amdgpu' | 'xe' | 'nvidia' | 'outdated-nvidia';
 
+const DEVICE_IDS: Record<GpuDriver, string> = {
+  amdgpu: 'DRIVER=amdgpu\nPCI_ID=1002:747E',
+  xe: 'DRIVER=xe\nPCI_ID=8086:E20B',
+  nvidia: 'DRIVER=nvidia\nPCI_ID=10DE:2786',
+  'outdated-nvidia': 'DRIVER=nvidia\nPCI_ID=10DE:2786',
+};
+
 interface GpuLoad {
   temperatureC: number;
   busyPct: number;
@@ -23,7 +30,7 @@ export function computeGpuLoad(hardware: HardwareProfile, stepIndex: number): Gp
 
 export function buildGpuFiles(driver: GpuDriver, load: GpuLoad): KernelFiles {
   const attributes = {
-    uevent: `PCI_SLOT_NAME=${PCI_ADDRESS}`,
+    uevent: `${DEVICE_IDS[driver]}\nPCI_SLOT_NAME=${PCI_ADDRESS}`,
     'power/runtime_status': 'active',
     ...buildDriverAttributes(driver, load),
   };

@@ -10,6 +10,7 @@ const COMMAND_PATTERNS: [ActionId, RegExp][] = [
   ['suspend', /^systemctl .*suspend$/],
   ['reboot', /^systemctl .*reboot$/],
   ['power-off', /^systemctl .*poweroff$/],
+  ['roll-back-os', /^rpm-ostree rollback$|-reboot-other$/],
 ];
 
 export function findRecordedActions(recordedCommands: string[][]): ActionId[] {

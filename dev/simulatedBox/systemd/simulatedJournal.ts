@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import type { ProgramResult } from '@armrest/agent/src/host/linuxHost.types';
+import { splitScopedUnit } from '@armrest/shared';
 import { buildJournalEntries, PRIORITY, type JournalEntry } from './journalFixtures';
 
 const SEQUENCE_ID = '5f0c1d7e9a2b4c6d8e0f1a2b3c4d5e6f';
@@ -38,6 +39,17 @@ export class SimulatedJournal {
     this.entries.push({ ...entry, cursor });
   }
 
+  /** The errors of all units, newest first. */
+  formatRecentErrors(): string {
+    return this.entries
+      .filter(({ priority }) => priority <= PRIORITY.error)
+      .filter(({ unit }) => this.isSystemJournalReadable || unit.startsWith('user/'))
+      .reverse()
+      .sort((first, second) => second.timeMs - first.timeMs)
+      .map(formatEntry)
+      .join('');
+  }
+
   runJournalctl(args: string[]): Partial<ProgramResult> {
     const { values } = parseArgs({ args, options: JOURNALCTL_OPTIONS });
     if (!this.isSystemJournalReadable && values.system) {
@@ -65,12 +77,13 @@ export class SimulatedJournal {
   }
 }
 
-function formatEntry({ cursor, timeMs, priority, message }: StoredEntry): string {
+function formatEntry({ unit, cursor, timeMs, priority, message }: StoredEntry): string {
   const fields = {
     __CURSOR: cursor,
     __REALTIME_TIMESTAMP: String(timeMs * 1000),
     _BOOT_ID: BOOT_ID,
     PRIORITY: String(priority),
+    SYSLOG_IDENTIFIER: splitScopedUnit(unit).unitName.replace('.service', ''),
     // journalctl prints a value that holds an escape character as an array of bytes.
     MESSAGE: message.includes('\u001b') ? [...Buffer.from(message)] : message,
   };

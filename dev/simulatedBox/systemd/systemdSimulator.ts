@@ -4,6 +4,7 @@ import { splitScopedUnit, type ActionId, type DisplaySession } from '@armrest/sh
 import type { ProgramHandler, SimulatedMachine } from '../simulatedMachine';
 import { FailureHistory } from './failureHistory';
 import { PRIORITY } from './journalFixtures';
+import { queryPreviousBoot, type PreviousBoot } from './previousBoot';
 import { findRecordedActions } from './recordedActions';
 import { installSessionPrograms, startSessionProcesses } from './sessionPrograms';
 import { SimulatedJournal } from './simulatedJournal';
@@ -19,6 +20,7 @@ import {
 } from './unitCatalog';
 
 const SHORT_SESSION_DURATION_MS = 3000;
+const SERVICE_FAILURE_DELAY_MS = 1000;
 
 type SystemdProgram = 'systemctl' | 'journalctl';
 
@@ -28,6 +30,11 @@ export class SystemdSimulator {
   initialSessionAgeMs = 60_000;
   /** What follows a switch or a restart, whose command exits with 0 in each case. */
   sessionFault: 'none' | 'no_session' | 'game_mode_exits' = 'none';
+  /** Game Mode crashes in a loop after every start, as it does on a bad OS version. */
+  isGameModeBroken = false;
+  /** A restarted service fails soon after `systemctl` has exited with 0. */
+  failsRestartedServices = false;
+  previousBoot: PreviousBoot | null = null;
   readonly logind: SimulatedLogind;
 
   private readonly units = createUnitCatalog();
@@ -117,6 +124,9 @@ export class SystemdSimulator {
 
   private startSession(session: DisplaySession): void {
     this.setSession(this.sessionFault === 'no_session' ? 'unknown' : session);
+    if (this.session === 'game' && this.isGameModeBroken) {
+      this.setUnitState(GAME_MODE_UNIT, 'crash-looping');
+    }
     if (this.session !== 'game' || this.sessionFault !== 'game_mode_exits') return;
     const exitTimer = setTimeout(() => {
       if (!existsSync(this.machine.rootDirectory)) return;
@@ -124,6 +134,22 @@ export class SystemdSimulator {
       this.setSession('desktop');
     }, SHORT_SESSION_DURATION_MS);
     this.machine.once('sessionChanged', () => clearTimeout(exitTimer));
+  }
+
+  private restartUnits(scope: string, unitNames: string[]): Partial<ProgramResult> {
+    for (const unitName of unitNames) {
+      if (unitName === 'display-manager.service') this.startDisplayManager();
+      else this.restartService(`${scope}/${unitName}`);
+    }
+    return {};
+  }
+
+  private restartService(unit: string): void {
+    this.updateUnit(unit, 'running');
+    this.appendJournalLines(unit, [`Started ${splitScopedUnit(unit).unitName}`]);
+    this.machine.emit('serviceRestarted', unit);
+    if (!this.failsRestartedServices) return;
+    setTimeout(() => this.setUnitState(unit, 'failed'), SERVICE_FAILURE_DELAY_MS).unref();
   }
 
   private updateUnit(unit: string, condition: UnitCondition): void {
@@ -138,6 +164,13 @@ export class SystemdSimulator {
   }
 
   private runJournalctl(args: string[]): Partial<ProgramResult> {
+    if (args.includes('--boot=-1')) {
+      return queryPreviousBoot(
+        this.journal.isSystemJournalReadable ? this.previousBoot : null,
+        args,
+      );
+    }
+    if (args.includes('--boot=0')) return { stdout: this.journal.formatRecentErrors() };
     const isFailureQuery = args.some((arg) => arg.startsWith('MESSAGE_ID='));
     if (!isFailureQuery) return this.journal.runJournalctl(args);
     return { stdout: this.failureHistory.formatRecentFailures(args.at(-1) ?? '') };
@@ -156,11 +189,14 @@ export class SystemdSimulator {
         return { stdout: formatLoadedUnits(this.units, scope) };
       case 'list-unit-files':
         return { stdout: formatUnitFiles(this.units, scope) };
+      case 'reset-failed':
+        for (const unitName of unitNames) this.updateUnit(`${scope}/${unitName}`, 'stopped');
+        return {};
       case 'restart':
-        return this.runPrivileged(`restart ${unitNames.join(' ')}`, () => {
-          this.startDisplayManager();
-          return {};
-        });
+        if (scope === 'user') return this.restartUnits(scope, unitNames);
+        return this.runPrivileged(`restart ${unitNames.join(' ')}`, () =>
+          this.restartUnits(scope, unitNames),
+        );
       case 'reboot':
       case 'poweroff':
       case 'suspend':

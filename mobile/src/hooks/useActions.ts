@@ -5,6 +5,7 @@ import { fetchActions } from '../services/agent/api/actions.api';
 import { useActiveBox } from './useActiveBox';
 import { useAgentQuery, type AgentQuery } from './useAgentQuery';
 import { useLiveState } from './useLiveState';
+import { useOsStatus } from './useOsStatus';
 
 const RESOURCE_NAME = 'actions';
 
@@ -18,7 +19,13 @@ export function useActions(): AgentQuery<BoxAction[]> {
     void queryClient.invalidateQueries({ queryKey: [boxId, RESOURCE_NAME] });
   }, [boxId, queryClient, session]);
 
-  return useAgentQuery(RESOURCE_NAME, fetchActions);
+  const query = useAgentQuery(RESOURCE_NAME, fetchActions);
+  const rollbackAction = useOsStatus()?.rollbackAction ?? [];
+  return {
+    ...query,
+    data: query.data?.concat(rollbackAction),
+    lastData: query.lastData?.concat(rollbackAction),
+  };
 }
 
 /** True while a request for `actionId` awaits its response, whichever screen sent it. */

@@ -9,10 +9,12 @@ import { LargePadScreen } from '../screens/controller/LargePadScreen';
 import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { FleetScreen } from '../screens/fleet/FleetScreen';
 import { LauncherEditorScreen } from '../screens/launchers/LauncherEditorScreen';
+import { ErrorLinesScreen } from '../screens/logs/ErrorLinesScreen';
 import { NameBoxScreen } from '../screens/pairing/NameBoxScreen';
 import { PairingScreen } from '../screens/pairing/PairingScreen';
 import { PaywallGate } from '../screens/paywall/PaywallGate';
 import { RemotePlayHostScreen } from '../screens/remotePlay/RemotePlayHostScreen';
+import { ReportScreen } from '../screens/report/ReportScreen';
 import { WatchedServicesScreen } from '../screens/services/WatchedServicesScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { AppSettingsScreen } from '../screens/settings/AppSettingsScreen';
@@ -61,6 +63,8 @@ export function RootNavigator() {
           <Stack.Screen name="LauncherEditor" component={LauncherEditorScreen} />
           <Stack.Screen name="RemotePlayHost" component={RemotePlayHostScreen} />
           <Stack.Screen name="BlackScreenCheck" component={BlackScreenCheckScreen} />
+          <Stack.Screen name="ErrorLines" component={ErrorLinesScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

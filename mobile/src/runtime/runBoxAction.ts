@@ -1,8 +1,8 @@
-import type { ActionId, ActionOutcome } from '@armrest/shared';
+import type { ActionId, ActionOutcome, RollbackRequest } from '@armrest/shared';
 import { runPowerAction } from '../services/actions/powerAction';
 import { runAction } from '../services/agent/api/actions.api';
 import { applyAction } from '../services/polling/liveState';
-import { isShutdownAction } from '../services/polling/shutdown';
+import { getShutdownActionId } from '../services/polling/shutdown';
 import { canPhoneConnect } from '../store/phoneStore';
 import type { RecentAction } from '../types/action.types';
 import { getPairedBox } from './boxLookup';
@@ -13,6 +13,7 @@ export async function runBoxAction(
   runtime: CoreRuntime,
   boxId: string,
   actionId: ActionId,
+  body?: RollbackRequest,
 ): Promise<ActionOutcome> {
   const { updateLiveState } = runtime.telemetryStore.getState();
   const sentAtMs = runtime.platform.getTimeMs();
@@ -25,7 +26,7 @@ export async function runBoxAction(
 
   recordStatus('pending');
   try {
-    const outcome = await sendAction(runtime, boxId, actionId);
+    const outcome = await sendAction(runtime, boxId, actionId, body);
     recordStatus('success');
     return outcome;
   } catch (error) {
@@ -39,13 +40,14 @@ async function sendAction(
   runtime: CoreRuntime,
   boxId: string,
   actionId: ActionId,
+  body?: RollbackRequest,
 ): Promise<ActionOutcome> {
   const { client } = getPairedBox(runtime, boxId);
-  if (!isShutdownAction(actionId)) return runAction(client, actionId);
+  if (!getShutdownActionId(actionId)) return runAction(client, actionId, body);
 
   const abortController = new AbortController();
   const unsubscribe = runtime.phoneStore.subscribe((phoneState) => {
     if (!canPhoneConnect(phoneState)) abortController.abort();
   });
-  return runPowerAction(client, actionId, abortController.signal).finally(unsubscribe);
+  return runPowerAction(client, actionId, abortController.signal, body).finally(unsubscribe);
 }

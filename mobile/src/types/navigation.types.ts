@@ -29,6 +29,8 @@ export type RootRoutes = {
   /** `tvId` names a saved TV that is paired again. */
   AddTv: { tvId: string } | undefined;
   BlackScreenCheck: undefined;
+  ErrorLines: { unit: string };
+  Report: undefined;
   AppSettings: undefined;
   About: undefined;
 };

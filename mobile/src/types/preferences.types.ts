@@ -10,5 +10,7 @@ export const preferencesSchema = z.object({
   controllerMode: z.enum(['gamepad', 'swipe', 'trackpad']).default('gamepad'),
   largePad: z.boolean().default(false),
   gameOrder: z.enum(['recent', 'name']).default('recent'),
+  /** Oldest first. Each names a kind of notice and a boot id. */
+  dismissedNoticeIds: z.array(z.string()).default([]),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -16,10 +16,12 @@ import purchase from './purchase.json';
 import recovery from './recovery.json';
 import remote from './remote.json';
 import remotePlay from './remotePlay.json';
+import report from './report.json';
 import services from './services.json';
 import settings from './settings.json';
 import tabs from './tabs.json';
 import tv from './tv.json';
+import uncleanShutdown from './uncleanShutdown.json';
 import updateAgent from './updateAgent.json';
 import wake from './wake.json';
 import welcome from './welcome.json';
@@ -43,10 +45,12 @@ export const ENGLISH_STRINGS = {
   recovery,
   remote,
   remotePlay,
+  report,
   services,
   settings,
   tabs,
   tv,
+  uncleanShutdown,
   updateAgent,
   wake,
   welcome,

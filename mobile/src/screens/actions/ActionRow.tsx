@@ -27,7 +27,9 @@ export function ActionRow({ action, returnToDesktopAction, onSelect }: Props) {
     if (isPending) return t('actions.progress');
     if (!isSupported) return t(`actions.unsupported.${unsupportedReason ?? 'unknown'}`);
     if (id === 'suspend' && wakeSupport) return t(`wake.sleepSummary.${wakeSupport}`);
-    return returnToDesktopAction ? t('actions.returnToDesktopHint') : t(`actions.${id}.summary`);
+    return returnToDesktopAction
+      ? t('actions.returnToDesktopHint')
+      : t(`actions.${id}.summary`, { ...action.versionChange });
   }
 
   const title = t(`actions.${id}.title`);

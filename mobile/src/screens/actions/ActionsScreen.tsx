@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoxHeader } from '../../components/box/BoxHeader';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
+import { UpdateAgentNotice } from '../../components/box/UpdateAgentNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
@@ -10,14 +11,18 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { SkeletonList } from '../../components/Skeleton';
 import { useActions } from '../../hooks/useActions';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
+import { useHasCapability } from '../../hooks/useHasCapability';
 import { colors } from '../../theme';
 import { BlackScreenLink } from '../diagnosis/BlackScreenLink';
+import { ReportLink } from '../report/ReportLink';
 import { ActionGroups } from './ActionGroups';
+import { RollbackNotice } from './RollbackNotice';
 import { RunActionSheet } from './RunActionSheet';
 
 export function ActionsScreen() {
   const { t } = useTranslation();
   const isAvailable = useIsBoxAvailable();
+  const canRollBack = useHasCapability('os-rollback');
   // The agent checks support again for each request, so a failed refresh need not hide Reboot.
   const { lastData: actions, error, refetch } = useActions();
   const [selectedAction, setSelectedAction] = useState<BoxAction | null>(null);
@@ -45,8 +50,13 @@ export function ActionsScreen() {
       <BoxHeader title={t('tabs.Actions')} />
       <ScreenScrollView>
         <BoxStatusBanner />
+        <RollbackNotice />
         {!isAvailable && <BlackScreenLink />}
+        <ReportLink />
         {renderActions()}
+        {isAvailable && !canRollBack && (
+          <UpdateAgentNotice message={t('actions.needsNewerAgent')} />
+        )}
         {isAvailable && <BlackScreenLink />}
       </ScreenScrollView>
       {selectedAction && (

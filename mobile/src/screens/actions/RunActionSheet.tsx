@@ -20,20 +20,21 @@ interface Props {
 }
 
 /** Confirms an action on the active box, twice when it is destructive, and then sends it. */
-export function RunActionSheet({ action: { id, danger }, onClose, onSettled }: Props) {
+export function RunActionSheet({ action, onClose, onSettled }: Props) {
+  const { id, danger, versionChange } = action;
   const { t } = useTranslation();
   const { id: boxId, name } = useActiveBox();
   const game = useLiveState(boxId, (state) => state.telemetry?.nowPlaying?.title);
   const session = useLiveState(boxId, (state) => state.telemetry?.session ?? 'unknown');
-  const request = useRunAction(id, onSettled);
+  const request = useRunAction(action, onSettled);
   const wakeSupport = useWakeSupport();
   const tvOffer = useTvPowerOffOffer(id);
 
   const isDestructive = danger === 'destructive';
-  const consequence = t(`actions.${id}.consequence`);
+  const consequence = t(`actions.${id}.consequence`, { ...versionChange });
   const gameWarning = game ? t(`actions.gameEffect.${getGameEffect(id, session)}`, { game }) : null;
   const finalStep = {
-    title: t('actions.finalQuestion', { name, context: id }),
+    title: t('actions.finalQuestion', { name, ...versionChange, context: id }),
     message: gameWarning ?? t('actions.finalWarning'),
     confirmLabel: t('actions.finalConfirm', { context: id }),
   };

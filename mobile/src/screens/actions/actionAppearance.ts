@@ -11,6 +11,7 @@ export const ACTION_ICONS: Record<ActionId, IconName> = {
   suspend: 'moon',
   reboot: 'rotate-cw',
   'power-off': 'power',
+  'roll-back-os': 'corner-up-left',
 };
 
 export const DANGER_COLORS: Record<DangerLevel, string> = {

@@ -1,4 +1,4 @@
-import type { ActionId } from '@armrest/shared';
+import type { BoxAction } from '@armrest/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useActiveBox } from '../../hooks/useActiveBox';
@@ -12,12 +12,13 @@ import { hasErrorCode } from '../../services/agent/agentError';
 const AGENT_ERROR_LOG = { unit: 'user/armrest-agent.service', showsErrorsOnly: true };
 
 /** Sends the action once. The result toast and `onSettled` also follow after the caller unmounts. */
-export function useRunAction(actionId: ActionId, onSettled?: () => void) {
+export function useRunAction({ id: actionId, versionChange }: BoxAction, onSettled?: () => void) {
   const { t } = useTranslation();
   const { id: boxId, name } = useActiveBox();
   const runtime = useAppRuntime();
   const navigation = useRootNavigation();
   const { showToast } = useToast();
+  const body = versionChange && { targetId: versionChange.targetId };
 
   function openAgentLog(): void {
     // The user can have switched to another box while the action was pending.
@@ -26,7 +27,7 @@ export function useRunAction(actionId: ActionId, onSettled?: () => void) {
   }
 
   return useMutation({
-    mutationFn: () => runBoxAction(runtime, boxId, actionId),
+    mutationFn: () => runBoxAction(runtime, boxId, actionId, body),
     onSuccess(outcome) {
       if (outcome === 'unchanged') {
         showToast('info', t('actions.unchanged', { name, context: actionId }));

@@ -4,6 +4,7 @@ import { UpdateAgentNotice } from '../../components/box/UpdateAgentNotice';
 import { useHasCapability } from '../../hooks/useHasCapability';
 import type { CheckResults } from '../../services/diagnosis/diagnosis.types';
 import { chooseFallbackFix } from '../../services/diagnosis/fixes';
+import { RollbackNotice } from '../actions/RollbackNotice';
 import { DiagnosisView } from './DiagnosisView';
 import { useBlackScreenCheck } from './useBlackScreenCheck';
 
@@ -34,6 +35,7 @@ export function BlackScreenCheckScreen() {
       onCheckAgain={checkAgain}
       onInputSelected={() => setHasSelectedInput(true)}
     >
+      <RollbackNotice />
       {!canCheckSteam && results.box.status === 'passed' && (
         <UpdateAgentNotice message={t('diagnosis.blackScreen.needsNewerAgent')} />
       )}

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { CheckFailure } from '../../services/diagnosis/diagnosis.types';
 import { colors } from '../../theme';
-import { useResultValues } from './useResultValues';
+import { useCauseText } from './useCauseText';
 import { VerdictCard } from './VerdictCard';
 
 interface Props {
@@ -15,15 +15,11 @@ interface Props {
 export function CauseCard({ failure, fixButton }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const values = useResultValues(failure);
+  const { title, message } = useCauseText(failure);
   const { cause, unit } = failure;
 
   return (
-    <VerdictCard
-      color={colors.caution}
-      title={t(`diagnosis.causes.${cause}.title`)}
-      message={t(`diagnosis.causes.${cause}.message`, values)}
-    >
+    <VerdictCard color={colors.caution} title={title} message={message}>
       {cause === 'no_signal' && (
         <Button
           label={t('diagnosis.openController')}
@@ -38,9 +34,7 @@ export function CauseCard({ failure, fixButton }: Props) {
           label={t('diagnosis.showErrors')}
           icon="file-text"
           variant="secondary"
-          onPress={() =>
-            navigation.popTo('BoxTabs', { screen: 'Logs', params: { unit, showsErrorsOnly: true } })
-          }
+          onPress={() => navigation.navigate('ErrorLines', { unit })}
         />
       )}
     </VerdictCard>

@@ -17,6 +17,7 @@ import type {
 } from '../../services/diagnosis/diagnosis.types';
 import { chooseFix, type FixOptions } from '../../services/diagnosis/fixes';
 import { RunActionSheet } from '../actions/RunActionSheet';
+import { ReportLink } from '../report/ReportLink';
 import { CauseCard } from './CauseCard';
 import { CheckRow } from './CheckRow';
 import { FixButton } from './FixButton';
@@ -110,6 +111,7 @@ export function DiagnosisView<Id extends CheckId>({
             />
           ))}
         </ListGroup>
+        <ReportLink />
       </ScreenScrollView>
       {selectedAction && (
         <RunActionSheet

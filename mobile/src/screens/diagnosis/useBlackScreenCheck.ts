@@ -3,23 +3,19 @@ import { useQuery } from '@tanstack/react-query';
 import { fetchDisplayStatus } from '../../services/agent/api/display.api';
 import type { BoxReading } from '../../services/diagnosis/diagnosis.types';
 import { evaluateChecks } from '../../services/diagnosis/checks';
-import type { FixOptions } from '../../services/diagnosis/fixes';
 import { getVerdict, hasDisplayFault, isBoxRecovering } from '../../services/diagnosis/verdict';
 import { findPairingError, hasAgentResponded } from '../../services/polling/liveState';
-import { useActions } from '../../hooks/useActions';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
-import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useIsLocalNetworkDenied } from '../../hooks/useIsLocalNetworkDenied';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useCanConnect } from '../../hooks/usePhoneMonitor';
 import { usePhoneStore } from '../../hooks/useStores';
 import { useLinkedTv, useTvClient, useTvState } from '../../hooks/useTvs';
 import { useFixEvaluation } from './useFixEvaluation';
+import { useFixOptions } from './useFixOptions';
 
 const REFETCH_INTERVAL_MS = 3000;
-// An older action no longer counts as a fix that has been tried.
-const MAX_ACTION_AGE_MS = 5 * 60 * 1000;
 const PENDING_READING: BoxReading = { status: 'pending' };
 
 /**
@@ -67,16 +63,11 @@ export function useBlackScreenCheck() {
   const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
   const isUnreachable = box.status === 'unreachable';
   const isAccessDenied = useIsLocalNetworkDenied({ isEnabled: isUnreachable }) && isUnreachable;
-  const { lastData: actions = [] } = useActions();
-  const session = useLiveState(boxId, (state) => state.telemetry?.session);
-  const currentTimeMs = useCurrentTimeMs(REFETCH_INTERVAL_MS);
-  const recentActions = useLiveState(boxId, (state) => state.recentActions).filter(
-    ({ sentAtMs }) => currentTimeMs - sentAtMs < MAX_ACTION_AGE_MS,
-  );
+  const fixOptions = useFixOptions();
+  const { recentActions, currentTimeMs } = fixOptions;
 
   const hasNetworkAccess = isOnLocalNetwork && !isAccessDenied;
   const results = evaluateChecks({ hasNetworkAccess, box, tv, tvState });
-  const fixOptions: FixOptions = { actions, recentActions, session, currentTimeMs };
   const isRecovering = isBoxRecovering(box, recentActions, currentTimeMs);
   useFixEvaluation(boxId, hasDisplayFault(results) && !isRecovering, currentTimeMs);
 

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { BoxHeader } from '../../components/box/BoxHeader';
-import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
-import { EmptyState } from '../../components/EmptyState';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { useWatchedUnits } from '../../hooks/useActiveBox';
 import { useToggleWatchedUnit } from '../../hooks/useToggleWatchedUnit';
 import type { BoxTabScreenProps } from '../../types/navigation.types';
 import { formatUnitName } from '../../utils/formatUnitName';
 import { UnitLog } from './UnitLog';
 import { UnitPicker } from './UnitPicker';
+import { WatchUnitPrompt } from './WatchUnitPrompt';
 
 export function LogsScreen({ navigation, route: { params } }: BoxTabScreenProps<'Logs'>) {
   const { t } = useTranslation();
@@ -55,26 +53,5 @@ export function LogsScreen({ navigation, route: { params } }: BoxTabScreenProps<
         />
       )}
     </ScreenFrame>
-  );
-}
-
-interface WatchPromptProps {
-  cause: 'noServices' | 'notWatched';
-  name?: string;
-  onPress: () => void;
-}
-
-function WatchUnitPrompt({ cause, name, onPress }: WatchPromptProps) {
-  const { t } = useTranslation();
-  return (
-    <ScreenScrollView>
-      <BoxStatusBanner />
-      <EmptyState
-        icon="eye"
-        title={t(`logs.${cause}.title`, { name })}
-        message={t(`logs.${cause}.message`)}
-        action={{ label: t(`logs.${cause}.action`), onPress }}
-      />
-    </ScreenScrollView>
   );
 }

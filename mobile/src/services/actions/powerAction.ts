@@ -1,7 +1,14 @@
-import { pollUntil, type ActionId, type ActionOutcome, type Inhibitor } from '@armrest/shared';
+import {
+  pollUntil,
+  type ActionId,
+  type ActionOutcome,
+  type Inhibitor,
+  type RollbackRequest,
+} from '@armrest/shared';
 import type { AgentClient } from '../agent/agentClient.types';
 import { AgentError, hasErrorCode } from '../agent/agentError';
 import { fetchPowerStatus, runAction } from '../agent/api/actions.api';
+import { getShutdownActionId } from '../polling/shutdown';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 const PROBE_TIMEOUT_MS = 2000;
@@ -27,14 +34,17 @@ export async function runPowerAction(
   client: AgentClient,
   actionId: ActionId,
   signal: AbortSignal,
+  body?: RollbackRequest,
 ): Promise<ActionOutcome> {
-  const outcome = await sendPowerRequest(client, actionId);
+  const outcome = await sendPowerRequest(client, actionId, body);
+  if (outcome === 'unchanged') return outcome;
+  const isReboot = getShutdownActionId(actionId) === 'reboot';
   let unansweredProbeCount = 0;
 
   async function hasShutDown(): Promise<boolean> {
     const agentState = await probeAgent(client, actionId);
     unansweredProbeCount = agentState === 'unreachable' ? unansweredProbeCount + 1 : 0;
-    if (agentState === 'restarted' && actionId !== 'reboot') throw new BoxStillOnError(actionId);
+    if (agentState === 'restarted' && !isReboot) throw new BoxStillOnError(actionId);
     return agentState === 'restarted' || unansweredProbeCount >= MIN_UNANSWERED_PROBE_COUNT;
   }
 
@@ -49,9 +59,13 @@ export async function runPowerAction(
   return outcome;
 }
 
-async function sendPowerRequest(client: AgentClient, actionId: ActionId): Promise<ActionOutcome> {
+async function sendPowerRequest(
+  client: AgentClient,
+  actionId: ActionId,
+  body?: RollbackRequest,
+): Promise<ActionOutcome> {
   try {
-    return await runAction(client, actionId);
+    return await runAction(client, actionId, body);
   } catch (error) {
     if (!hasErrorCode(error, 'command_failed')) throw error;
     const powerStatus = await fetchPowerStatus(client).catch(() => null);

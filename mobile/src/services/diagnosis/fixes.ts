@@ -14,6 +14,8 @@ export interface FixOptions {
   actions: BoxAction[];
   recentActions: RecentAction[];
   session: DisplaySession | undefined;
+  /** The display session has not worked since the last OS update. */
+  hasUnverifiedUpdate: boolean;
   currentTimeMs: number;
 }
 
@@ -35,13 +37,21 @@ export function chooseFix(cause: CauseId, options: FixOptions): Fix | null {
     case 'game_mode_failed':
     case 'steam_crash_loop':
     case 'steam_stopped':
-      return chooseAction(GAME_MODE_ACTION_IDS, options);
+      return chooseAction([...listUpdateActionIds(options), ...GAME_MODE_ACTION_IDS], options);
     case 'display_manager_crash_loop':
     case 'display_manager_stopped':
     case 'no_session':
+      return chooseAction([...listUpdateActionIds(options), ...RESTART_ACTION_IDS], options);
     case 'no_signal':
       return chooseAction(RESTART_ACTION_IDS, options);
   }
+}
+
+/** The action that leaves a bad OS version. A staged update blocks the rollback, and can fix it. */
+function listUpdateActionIds({ actions, hasUnverifiedUpdate }: FixOptions): ActionId[] {
+  if (!hasUnverifiedUpdate) return [];
+  const isUpdateStaged = actions.some((action) => action.unsupportedReason === 'update_staged');
+  return [isUpdateStaged ? 'reboot' : 'roll-back-os'];
 }
 
 /** The fix to offer when no check has failed. */

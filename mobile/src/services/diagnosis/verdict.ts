@@ -1,16 +1,12 @@
 import type { RecentAction } from '../../types/action.types';
+import { getShutdownActionId } from '../polling/shutdown';
 import type { BoxReading, CauseId, CheckResult, CheckResults, Verdict } from './diagnosis.types';
 
 const SESSION_START_TIMEOUT_MS = 20_000;
 const REBOOT_TIMEOUT_MS = 90_000;
 const BOOT_DURATION_S = 45;
 
-// Most likely first. A fault that a device reports outranks a device that does not respond. The TV
-// precedes the box, which often stays black when it wakes first, and the cable, which reads as
-// unplugged while some TVs are off.
-const CAUSE_ORDER: CauseId[] = [
-  'tv_off',
-  'wrong_input',
+const SESSION_CAUSES: CauseId[] = [
   'display_manager_crash_loop',
   'display_manager_stopped',
   'game_mode_crash_loop',
@@ -18,12 +14,25 @@ const CAUSE_ORDER: CauseId[] = [
   'game_mode_failed',
   'no_session',
   'steam_stopped',
+];
+
+// Most likely first. A fault that a device reports outranks a device that does not respond. The TV
+// precedes the box, which often stays black when it wakes first, and the cable, which reads as
+// unplugged while some TVs are off.
+const CAUSE_ORDER: CauseId[] = [
+  'tv_off',
+  'wrong_input',
+  ...SESSION_CAUSES,
   'tv_unreachable',
   'box_unreachable',
   'cable_unplugged',
   'no_signal',
   'disk_full',
 ];
+
+export function isSessionCause(cause: CauseId): boolean {
+  return SESSION_CAUSES.includes(cause);
+}
 
 /** Whether a check has failed that an action on the box can fix. */
 export function hasDisplayFault({ connector, session, steam }: CheckResults): boolean {
@@ -72,6 +81,6 @@ export function isBoxRecovering(
     const elapsedMs = readAtMs - sentAtMs;
     if (id === 'restart-display-session') return elapsedMs < SESSION_START_TIMEOUT_MS;
     const hasRebooted = uptimeS * 1000 <= elapsedMs;
-    return id === 'reboot' && !hasRebooted && elapsedMs < REBOOT_TIMEOUT_MS;
+    return getShutdownActionId(id) === 'reboot' && !hasRebooted && elapsedMs < REBOOT_TIMEOUT_MS;
   });
 }

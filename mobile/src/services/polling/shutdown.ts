@@ -19,8 +19,14 @@ export interface Shutdown {
   isComplete: boolean;
 }
 
-export function isShutdownAction(actionId: ActionId): actionId is ShutdownActionId {
+function isShutdownAction(actionId: ActionId): actionId is ShutdownActionId {
   return actionId in SHUTDOWN_DURATIONS_MS;
+}
+
+/** How `actionId` takes the box off the network, or null when the box stays on. */
+export function getShutdownActionId(actionId: ActionId): ShutdownActionId | null {
+  if (actionId === 'roll-back-os') return 'reboot';
+  return isShutdownAction(actionId) ? actionId : null;
 }
 
 /** How much longer the box can respond before it goes down. 0 unless it is shutting down. */

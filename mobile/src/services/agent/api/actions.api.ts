@@ -7,6 +7,7 @@ import {
   type ActionOutcome,
   type BoxAction,
   type PowerStatus,
+  type RollbackRequest,
 } from '@armrest/shared';
 import type { AgentClient } from '../agentClient.types';
 
@@ -18,9 +19,13 @@ export async function fetchActions(client: AgentClient): Promise<BoxAction[]> {
   return actions;
 }
 
-export async function runAction(client: AgentClient, actionId: ActionId): Promise<ActionOutcome> {
+export async function runAction(
+  client: AgentClient,
+  actionId: ActionId,
+  body?: RollbackRequest,
+): Promise<ActionOutcome> {
   const { outcome } = await client.requestJson(
-    { method: 'POST', path: `/v1/actions/${actionId}`, timeoutMs: ACTION_TIMEOUT_MS },
+    { method: 'POST', path: `/v1/actions/${actionId}`, body, timeoutMs: ACTION_TIMEOUT_MS },
     actionResultSchema,
   );
   return outcome;

@@ -1,4 +1,11 @@
-import { serviceListSchema, type ServiceSummary } from '@armrest/shared';
+import {
+  ACTION_TIMEOUT_MS,
+  actionResultSchema,
+  serviceListSchema,
+  type ActionOutcome,
+  type RestartServiceRequest,
+  type ServiceSummary,
+} from '@armrest/shared';
 import type { AgentClient } from '../agentClient.types';
 
 export async function fetchServices(client: AgentClient): Promise<ServiceSummary[]> {
@@ -7,4 +14,13 @@ export async function fetchServices(client: AgentClient): Promise<ServiceSummary
     serviceListSchema,
   );
   return services;
+}
+
+export async function restartService(client: AgentClient, unit: string): Promise<ActionOutcome> {
+  const body: RestartServiceRequest = { unit };
+  const { outcome } = await client.requestJson(
+    { method: 'POST', path: '/v1/services/restart', body, timeoutMs: ACTION_TIMEOUT_MS },
+    actionResultSchema,
+  );
+  return outcome;
 }

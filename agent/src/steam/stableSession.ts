@@ -1,10 +1,12 @@
 import type { DisplaySession } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { findCompositor, readDisplaySession } from '../session/displaySession';
-import { readSteamStartTimeMs } from '../steam/steamClient';
+import { readSteamStartTimeMs } from './steamClient';
 
 /** A compositor or a Steam that fails at startup exits within this time. */
 export const MIN_STABLE_AGE_MS = 10_000;
+/** The session scripts of SteamOS and Bazzite count each shorter run of Steam as a crash. */
+export const SHORT_SESSION_DURATION_MS = 60_000;
 
 /** Null when no compositor runs. */
 export function readCompositorAgeMs(context: AgentContext): number | null {
@@ -18,10 +20,13 @@ export function readSteamAgeMs(context: AgentContext): number | null {
   return startTimeMs === null ? null : context.host.getTimeMs() - startTimeMs;
 }
 
-/** `unknown` until the compositor, and in Game Mode also Steam, has run for `MIN_STABLE_AGE_MS`. */
-export function readStableSession(context: AgentContext): DisplaySession {
+/** `unknown` until the compositor, and in Game Mode also Steam, has run for `minAgeMs`. */
+export function readStableSession(
+  context: AgentContext,
+  minAgeMs = MIN_STABLE_AGE_MS,
+): DisplaySession {
   const session = readDisplaySession(context);
-  if ((readCompositorAgeMs(context) ?? 0) < MIN_STABLE_AGE_MS) return 'unknown';
-  if (session === 'game' && (readSteamAgeMs(context) ?? 0) < MIN_STABLE_AGE_MS) return 'unknown';
+  if ((readCompositorAgeMs(context) ?? 0) < minAgeMs) return 'unknown';
+  if (session === 'game' && (readSteamAgeMs(context) ?? 0) < minAgeMs) return 'unknown';
   return session;
 }

@@ -1,0 +1,54 @@
+export interface PrivateNames {
+  userNames: string[];
+  hostNames: string[];
+  steamAccountIds: string[];
+}
+
+type Replacement = [pattern: RegExp, placeholder: string];
+
+const HEX_GROUPS = '[0-9a-f]{1,4}(?::[0-9a-f]{1,4}){0,6}';
+// Either eight groups or a `::`, which excludes a time of day and a PCI address.
+const IPV6_ADDRESS = `(?:[0-9a-f]{1,4}:){7}[0-9a-f]{1,4}|${HEX_GROUPS}::(?:${HEX_GROUPS})?`;
+
+const FORMAT_REPLACEMENTS: Replacement[] = [
+  // An instance of a systemd template, such as `user@1000.service`, is not an email address.
+  [/\b[\w.+-]{1,64}@(?:[\w-]+\.)+(?!service|socket|target|scope|slice)[a-z]{2,}\b/gi, '[email]'],
+  [/(?<![\d.])(?:\d{1,3}\.){3}\d{1,3}(?!\.?\d)/g, '[address]'],
+  [new RegExp(`(?<![0-9a-z])(?:${IPV6_ADDRESS})(?![0-9a-z])`, 'gi'), '[address]'],
+  // BlueZ and PipeWire write a MAC address with underscores.
+  [/(?<![0-9a-z])[0-9a-f]{2}([:_-])[0-9a-f]{2}(?:\1[0-9a-f]{2}){4,}/gi, '[address]'],
+  // udev names a USB network adapter after its MAC address.
+  [/\b(enx|wlx)[0-9a-f]{12}\b/g, '$1[address]'],
+  [/(?<!\d)7656\d{13}(?!\d)|\[U:1:\d+\]|STEAM_\d:\d:\d+|(?<=userdata\/)\d+/g, '[steam-id]'],
+  [/(?<=\/(?:home|run\/media)\/)[^\s/'":]+/g, '[user]'],
+  [/\b\w[\w-]{0,62}\.(?:local|lan|home\.arpa|internal|fritz\.box|[\w-]+\.ts\.net)\b/gi, '[host]'],
+  // The agent logs a phone's name, and NetworkManager a Wi-Fi network's name.
+  [/\b(deviceName|ssid|connection)([= ])(?:"(?:[^"\\]|\\.)*"|'.*?'(?!\w))/gi, '$1$2[name]'],
+];
+
+/** Returns a function that replaces names, addresses and Steam ids with placeholders. */
+export function createRedactor(names: PrivateNames): (text: string) => string {
+  const namedValues = [
+    ...names.hostNames.map((name) => ({ name, placeholder: '[host]' })),
+    ...names.userNames.map((name) => ({ name, placeholder: '[user]' })),
+    ...names.steamAccountIds.map((name) => ({ name, placeholder: '[steam-id]' })),
+  ];
+  // A name can contain a shorter one, as the host `sam-pc` contains the user `sam`.
+  const nameReplacements = namedValues
+    .filter(({ name }) => name !== '')
+    .sort((first, second) => second.name.length - first.name.length)
+    .map(({ name, placeholder }): Replacement => [createWordPattern(name), placeholder]);
+
+  return (text) =>
+    [...FORMAT_REPLACEMENTS, ...nameReplacements].reduce(
+      (result, [pattern, placeholder]) => result.replace(pattern, placeholder),
+      text,
+    );
+}
+
+/** Matches `name` in any case, unless it is part of a longer word or is itself a placeholder. */
+function createWordPattern(name: string): RegExp {
+  const escapedName = name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  const placeholderText = String.raw`(?<=\[)(?:user|host|name|email|address|steam-id)\]`;
+  return new RegExp(`(?<![a-z])(?!${placeholderText})${escapedName}(?![a-z])`, 'giu');
+}

@@ -1,0 +1,47 @@
+import type { AgentClient } from '../services/agent/agentClient.types';
+import { getLastTelemetry } from '../services/polling/liveState';
+import { useActiveBox } from './useActiveBox';
+import { useAgentQuery, type AgentQuery } from './useAgentQuery';
+import { useLiveState } from './useLiveState';
+import { usePreferencesStore } from './useStores';
+import { useUpdatePreferences } from './useUpdatePreferences';
+
+const MAX_DISMISSED_NOTICE_COUNT = 100;
+
+/** `resourceName` with the id of the active box's current boot. */
+function useBootResourceName(resourceName: string): string {
+  const bootId = useLiveState(useActiveBox().id, (state) => getLastTelemetry(state)?.bootId);
+  return `${resourceName}/${bootId ?? 'unknown'}`;
+}
+
+/** As `useAgentQuery`, for a resource that a reboot replaces. Without `capability` it has no data. */
+export function useBootQuery<T>(
+  capability: string,
+  resourceName: string,
+  fetchResource: (client: AgentClient) => Promise<T>,
+): AgentQuery<T> {
+  const { id: boxId, capabilities } = useActiveBox();
+  const hasPollResult = useLiveState(boxId, ({ status }) => status !== 'connecting');
+  return useAgentQuery(useBootResourceName(resourceName), fetchResource, {
+    isEnabled: hasPollResult && capabilities.includes(capability),
+  });
+}
+
+/** A fact about the active box's current boot. `notice` is null once the user has dismissed it. */
+export function useBootNotice<T>(
+  capability: string,
+  resourceName: string,
+  fetchNotice: (client: AgentClient) => Promise<T | null>,
+): { notice: T | null; dismissNotice: () => void } {
+  const { data = null } = useBootQuery(capability, resourceName, fetchNotice);
+  const noticeId = useBootResourceName(resourceName);
+  const dismissedIds = usePreferencesStore((state) => state.dismissedNoticeIds);
+  const updatePreferences = useUpdatePreferences();
+
+  function dismissNotice(): void {
+    const dismissedNoticeIds = [...dismissedIds, noticeId].slice(-MAX_DISMISSED_NOTICE_COUNT);
+    updatePreferences({ dismissedNoticeIds });
+  }
+
+  return { notice: dismissedIds.includes(noticeId) ? null : data, dismissNotice };
+}

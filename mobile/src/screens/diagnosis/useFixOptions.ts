@@ -1,0 +1,23 @@
+import { useActions } from '../../hooks/useActions';
+import { useActiveBox } from '../../hooks/useActiveBox';
+import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
+import { useLiveState } from '../../hooks/useLiveState';
+import { useOsStatus } from '../../hooks/useOsStatus';
+import type { FixOptions } from '../../services/diagnosis/fixes';
+
+const CLOCK_INTERVAL_MS = 3000;
+// An older action no longer counts as a fix that has been tried.
+const MAX_ACTION_AGE_MS = 5 * 60 * 1000;
+
+/** What `chooseFix` needs to know about the active box. */
+export function useFixOptions(): FixOptions {
+  const boxId = useActiveBox().id;
+  const { lastData: actions = [] } = useActions();
+  const session = useLiveState(boxId, (state) => state.telemetry?.session);
+  const hasUnverifiedUpdate = Boolean(useOsStatus()?.unverifiedUpdateAt);
+  const currentTimeMs = useCurrentTimeMs(CLOCK_INTERVAL_MS);
+  const recentActions = useLiveState(boxId, (state) => state.recentActions).filter(
+    ({ sentAtMs }) => currentTimeMs - sentAtMs < MAX_ACTION_AGE_MS,
+  );
+  return { actions, recentActions, session, hasUnverifiedUpdate, currentTimeMs };
+}
