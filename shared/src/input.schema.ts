@@ -13,6 +13,12 @@ export const HOLD_TIMEOUT_MS = 1500;
 // A game that polls at 30 frames per second misses a state that lasts less than 34 ms.
 export const TAP_HOLD_MS = 60;
 export const EDGE_GAP_MS = 40;
+/** The agent repeats `rumble` this often while a motor runs. */
+export const RUMBLE_REFRESH_INTERVAL_MS = 250;
+/** A client stops vibrating after this long without `rumble`. */
+export const RUMBLE_TIMEOUT_MS = 1000;
+/** In the `features` of an agent that accepts `pad_mode`. */
+export const PAD_MODE_FEATURE = 'pad_mode';
 
 const MAX_RELATIVE_DISTANCE = 100_000;
 const MAX_TEXT_ID_LENGTH = 64;
@@ -31,6 +37,21 @@ export type GamepadAxis = z.infer<typeof gamepadAxisSchema>;
 export function isTriggerAxis(axis: GamepadAxis): boolean {
   return axis === 'LT' || axis === 'RT';
 }
+
+/** With `on_demand`, the first press plugs the pad in, and it is unplugged when unused. */
+const padModeSchema = z.enum(['always', 'on_demand']);
+export type PadMode = z.infer<typeof padModeSchema>;
+
+/** The query of `GET /v1/input`. The defaults are what a client of 1.1.0 expects. */
+export const channelQuerySchema = z.object({
+  padMode: padModeSchema.default('always'),
+  rumble: z.stringbool().default(false),
+});
+export type ChannelQuery = z.infer<typeof channelQuerySchema>;
+
+const motorLevelSchema = z.number().min(0).max(1);
+const rumbleSchema = z.object({ strong: motorLevelSchema, weak: motorLevelSchema });
+export type Rumble = z.infer<typeof rumbleSchema>;
 
 export const mouseButtonSchema = z.enum(['left', 'right', 'middle']);
 export type MouseButton = z.infer<typeof mouseButtonSchema>;
@@ -69,6 +90,7 @@ export const inputMessageSchema = z.discriminatedUnion('t', [
   }),
   z.object({ t: z.literal('query_text'), id: textIdSchema }),
   z.object({ t: z.literal('ping'), id: z.number() }),
+  z.object({ t: z.literal('pad_mode'), mode: padModeSchema }),
   z.object({ t: z.literal('release_inputs') }),
   z.object({ t: z.literal('recreate_devices') }),
 ]);
@@ -115,6 +137,7 @@ export const channelEventSchema = z.discriminatedUnion('t', [
     features: z.array(z.string()).optional(),
   }),
   z.object({ t: z.literal('text_result'), id: textIdSchema, result: textResultSchema }),
+  z.object({ t: z.literal('rumble'), ...rumbleSchema.shape }),
   z.object({ t: z.literal('session'), session: displaySessionSchema }),
   z.object({
     t: z.literal('error'),

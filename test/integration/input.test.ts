@@ -14,6 +14,13 @@ async function openChannel(client: AgentClient, expectedState?: ChannelStatus['s
   return channel;
 }
 
+async function openPlainWebSocket(client: AgentClient) {
+  const webSocket = await client.openWebSocket('/v1/input');
+  const events: unknown[] = [];
+  webSocket.setListener({ onText: (text) => events.push(JSON.parse(text)), onClose: jest.fn() });
+  return { webSocket, events };
+}
+
 async function startConnectedChannel() {
   const { network, simulatedBox, client } = await startPairedClient();
   return {
@@ -63,9 +70,7 @@ test('moves, scrolls and clicks the mouse', async () => {
 
 test('the `text` message reports the characters that the layout lacks, and types the rest', async () => {
   const { client, simulatedBox } = await startPairedClient();
-  const webSocket = await client.openWebSocket('/v1/input');
-  const events: unknown[] = [];
-  webSocket.setListener({ onText: (text) => events.push(JSON.parse(text)), onClose: jest.fn() });
+  const { webSocket, events } = await openPlainWebSocket(client);
   await waitUntil(() => events.length === 1);
 
   webSocket.sendText(JSON.stringify({ t: 'text', s: '“Pokémon” 🎮\n' }));
@@ -189,14 +194,33 @@ test.each([
   ['payload_too_large', ' '.repeat(17 * 1024)],
 ])('responds with %s and keeps the channel open', async (errorCode, payload) => {
   const { client } = await startPairedClient();
-  const webSocket = await client.openWebSocket('/v1/input');
-  const events: unknown[] = [];
-  webSocket.setListener({ onText: (text) => events.push(JSON.parse(text)), onClose: jest.fn() });
+  const { webSocket, events } = await openPlainWebSocket(client);
 
   webSocket.sendText(payload, '{"t":"ping","id":7}');
   await waitUntil(() => events.length === 3);
 
   expect(events).toMatchObject([{ t: 'ready' }, { t: 'error', errorCode }, { t: 'pong', id: 7 }]);
+});
+
+test('a client that sends no query has a pad at once, and receives no rumble', async () => {
+  const { client, simulatedBox } = await startPairedClient();
+  const { webSocket, events } = await openPlainWebSocket(client);
+  await waitUntil(() => events.length === 1);
+
+  simulatedBox.input.setRumble(0xffff, 0);
+  webSocket.sendText('{"t":"ping","id":7}');
+  await waitUntil(() => events.length >= 2);
+
+  expect(simulatedBox.input.getPadState()).toEqual(NEUTRAL_PAD_STATE);
+  expect(events).toMatchObject([{ t: 'ready' }, { t: 'pong' }]);
+});
+
+test('refuses an unknown pad mode', async () => {
+  const { client } = await startPairedClient();
+
+  await expect(
+    client.sendRequest({ method: 'GET', path: '/v1/input?padMode=never' }),
+  ).rejects.toThrow('padMode');
 });
 
 test('refuses a request that is no WebSocket upgrade', async () => {

@@ -25,6 +25,7 @@ async function startScenario() {
   const channel = new InputChannel(client);
   /** One function per finger on the screen, which sends what lifting that finger sends. */
   const pendingReleases: (() => void)[] = [];
+  channel.setPadMode('always');
   channel.openChannel();
   await jest.advanceTimersByTimeAsync(2 * DEVICE_CREATION_MS);
   return { client, channel, pendingReleases };

@@ -7,6 +7,9 @@ export const BUS_VIRTUAL = 0x06;
 export const EV_KEY = 0x01;
 export const EV_REL = 0x02;
 export const EV_ABS = 0x03;
+export const EV_FF = 0x15;
+
+export const FF_RUMBLE = 0x50;
 
 export const REL_X = 0x00;
 export const REL_Y = 0x01;

@@ -13,6 +13,27 @@ export interface AbsoluteAxisRange {
   flat: number;
 }
 
+/** A `struct ff_effect` of the type FF_RUMBLE. A magnitude ranges from 0 to 65535. */
+export interface RumbleEffect {
+  strongMagnitude: number;
+  weakMagnitude: number;
+  /** 0 plays until the effect is stopped. */
+  durationMs: number;
+  delayMs: number;
+}
+
+/** What a game asks of a device. A `repeatCount` of 0 stops the effect. */
+export type ForceFeedbackRequest =
+  | { kind: 'upload'; effectId: number; effect: RumbleEffect }
+  | { kind: 'play'; effectId: number; repeatCount: number }
+  | { kind: 'erase'; effectId: number };
+
+export interface ForceFeedbackListener {
+  /** Called after the game has received its response. */
+  onRequest: (request: ForceFeedbackRequest) => void;
+  onError: (error: unknown) => void;
+}
+
 export interface InputDeviceDescriptor {
   name: string;
   /** The `Phys` line of /proc/bus/input/devices, which distinguishes identical devices. */
@@ -21,6 +42,8 @@ export interface InputDeviceDescriptor {
   keyCodes: readonly number[];
   relativeAxisCodes: readonly number[];
   absoluteAxes: readonly AbsoluteAxisRange[];
+  /** A device with a listener accepts rumble effects. */
+  forceFeedbackListener?: ForceFeedbackListener;
 }
 
 export interface InputDevice {

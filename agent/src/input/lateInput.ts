@@ -39,6 +39,7 @@ export function isDroppedWhenLate(message: InputMessage): boolean {
     case 'text':
     case 'query_text':
     case 'ping':
+    case 'pad_mode':
     case 'release_inputs':
     case 'recreate_devices':
       return false;

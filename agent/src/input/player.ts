@@ -1,27 +1,33 @@
 import {
   createCallDeduplicator,
   FULL_KEYBOARD_FEATURE,
+  PAD_MODE_FEATURE,
   type ChannelEvent,
+  type ChannelQuery,
   type DisplaySession,
+  type PadMode,
+  type Rumble,
   type TextResult,
 } from '@armrest/shared';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logError } from '../host/logEvent';
+import { formatPhysicalPath } from './deviceDescriptors';
+import { DEVICE_RETENTION_MS, HotplugGamepad } from './hotplugGamepad';
 import type { KeyboardSession } from './keyboardSession';
 import type { LatestText } from './latestText';
 import { PhoneChannel, type ChannelSocket, type PlayerMessage } from './phoneChannel';
 import type { TypingJob } from './typingPlan';
 import { createHostDevices, VirtualDevices } from './virtualDevices';
 
-// A game pauses or drops the player when its pad is unplugged, so the devices remain during a reconnect.
-const DEVICE_RETENTION_MS = 30_000;
-const FEATURES = [FULL_KEYBOARD_FEATURE];
+const FEATURES = [FULL_KEYBOARD_FEATURE, PAD_MODE_FEATURE];
 const NO_KEYBOARD_RESULT: TextResult = { typedLength: 0, errorCode: 'interrupted' };
 
 interface PlayerOptions {
   host: LinuxHost;
   keyboardSession: KeyboardSession;
   latestText: LatestText;
+  /** Resolves when this player's pad would not overtake that of a lower player number. */
+  waitForPrecedingPlayers: () => Promise<unknown>;
   onDispose: () => void;
 }
 
@@ -31,6 +37,8 @@ export class Player {
   private devices: VirtualDevices | null = null;
   private readonly startOrJoinCreation = createCallDeduplicator<number>();
   private retentionTimer: ReturnType<typeof setTimeout> | undefined;
+  private padMode: PadMode = 'on_demand';
+  private acceptsRumble = false;
   private isDisposed = false;
 
   constructor(
@@ -42,14 +50,20 @@ export class Player {
     return this.channel !== null;
   }
 
+  hasDevices(): boolean {
+    return this.devices !== null;
+  }
+
   /** Replaces the current channel, which is half-open if the phone reconnects before it closed. */
-  openChannel(socket: ChannelSocket): PhoneChannel {
+  openChannel(socket: ChannelSocket, { padMode, rumble }: ChannelQuery): PhoneChannel {
     this.channel?.closeChannel();
     clearTimeout(this.retentionTimer);
     this.channel = new PhoneChannel(socket, this.options.host.getMonotonicTimeMs, {
       onMessage: (message) => this.handleMessage(message),
       onClose: () => this.handleChannelClose(),
     });
+    this.acceptsRumble = rumble;
+    this.setPadMode(padMode);
     if (this.devices) this.sendReadyEvent();
     else void this.recreateDevices();
     return this.channel;
@@ -73,7 +87,13 @@ export class Player {
     else if (message.t === 'type_text')
       this.typeText(message.id, { text: message.s, shortcut: message.shortcut });
     else if (message.t === 'query_text') void this.sendTextResult(message.id);
+    else if (message.t === 'pad_mode') this.setPadMode(message.mode);
     else this.devices?.applyMessage(message);
+  }
+
+  private setPadMode(mode: PadMode): void {
+    this.padMode = mode;
+    this.devices?.applyMessage({ t: 'pad_mode', mode });
   }
 
   private typeText(id: string, job: TypingJob): void {
@@ -100,28 +120,47 @@ export class Player {
   }
 
   private async createDevices(): Promise<void> {
-    const { host, keyboardSession } = this.options;
+    const { host, keyboardSession, waitForPrecedingPlayers } = this.options;
+    const gamepad = new HotplugGamepad(host, formatPhysicalPath(this.playerNumber), {
+      onRumble: (rumble) => this.sendRumble(rumble),
+      onCreationError: (error) => this.reportCreationError(error),
+    });
     try {
-      const hostDevices = await createHostDevices(host, this.playerNumber);
+      if (this.padMode === 'always') await waitForPrecedingPlayers();
+      const hostDevices = await createHostDevices(host, gamepad, this.padMode);
       this.devices = new VirtualDevices(hostDevices, keyboardSession, (event) =>
         this.sendEvent(event),
       );
-      if (this.isDisposed) this.destroyDevices();
-      else this.sendReadyEvent();
     } catch (error) {
-      const cause = String(error);
-      logError(host, 'Input device creation failed', { playerNumber: this.playerNumber, cause });
-      this.sendEvent({
-        t: 'error',
-        errorCode: 'permission_denied',
-        message: `Input device creation failed; run "armrest-agent setup": cause=${cause}`,
-      });
+      this.reportCreationError(error);
+      return;
     }
+    if (this.isDisposed) {
+      this.destroyDevices();
+      return;
+    }
+    this.setPadMode(this.padMode);
+    this.sendReadyEvent();
+  }
+
+  private reportCreationError(error: unknown): void {
+    const cause = String(error);
+    const { playerNumber } = this;
+    logError(this.options.host, 'Input device creation failed', { playerNumber, cause });
+    this.sendEvent({
+      t: 'error',
+      errorCode: 'permission_denied',
+      message: `Input device creation failed; run "armrest-agent setup": cause=${cause}`,
+    });
   }
 
   private destroyDevices(): void {
     this.devices?.destroyDevices();
     this.devices = null;
+  }
+
+  private sendRumble(rumble: Rumble): void {
+    if (this.acceptsRumble) this.sendEvent({ t: 'rumble', ...rumble });
   }
 
   private sendReadyEvent(): void {

@@ -31,7 +31,7 @@ function createRegistry() {
     const events: ChannelEvent[] = [];
     const recordEvent = (text: string) => events.push(JSON.parse(text));
     const socket = { bufferedAmount: 0, send: recordEvent, terminate: jest.fn() };
-    const channel = registry.openChannel(deviceId, socket);
+    const channel = registry.openChannel(deviceId, socket, { padMode: 'always', rumble: false });
     await jest.advanceTimersByTimeAsync(elapsedMs);
     return {
       events,

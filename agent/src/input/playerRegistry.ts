@@ -1,11 +1,14 @@
+import { pollUntil, type ChannelQuery } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { findCompositor, readDisplaySession } from '../session/displaySession';
 import { createKeyboardSession, type KeyboardSession } from './keyboardSession';
 import { LatestText } from './latestText';
 import type { ChannelSocket, PhoneChannel } from './phoneChannel';
 import { Player } from './player';
+import { MAX_PLAYER_COUNT, PlayerNumbers } from './playerNumbers';
 
-export const MAX_PLAYER_COUNT = 4;
+// After a restart of the agent, each phone reconnects within its longest backoff of 4 s.
+const RECONNECT_PERIOD_MS = 6000;
 const SESSION_POLL_INTERVAL_MS = 1000;
 
 /** Assigns player numbers to paired phones, and watches the display session while any has one. */
@@ -14,13 +17,17 @@ export class PlayerRegistry {
   /** An entry remains after its player is disposed, because the phone can return much later. */
   private readonly latestTextsByDeviceId = new Map<string, LatestText>();
   private readonly keyboardSession: KeyboardSession;
+  private readonly playerNumbers: PlayerNumbers;
+  private readonly reconnectDeadlineMs = performance.now() + RECONNECT_PERIOD_MS;
   private sessionTimer: ReturnType<typeof setInterval> | undefined;
 
   constructor(private readonly context: AgentContext) {
     this.keyboardSession = createKeyboardSession(context);
+    this.playerNumbers = new PlayerNumbers(context.host);
     context.events.on('deviceRevoked', (deviceId) => {
       this.playersByDeviceId.get(deviceId)?.disposePlayer();
       this.latestTextsByDeviceId.delete(deviceId);
+      this.playerNumbers.removeDevice(deviceId);
     });
     context.events.on('stopping', () => {
       for (const player of this.listPlayers()) player.disposePlayer();
@@ -33,22 +40,24 @@ export class PlayerRegistry {
   }
 
   /** Terminates `socket` and returns null when `MAX_PLAYER_COUNT` other phones have a channel. */
-  openChannel(deviceId: string, socket: ChannelSocket): PhoneChannel | null {
+  openChannel(deviceId: string, socket: ChannelSocket, query: ChannelQuery): PhoneChannel | null {
     if (!this.canOpenChannel(deviceId)) {
       socket.terminate();
       return null;
     }
     const player = this.playersByDeviceId.get(deviceId) ?? this.addPlayer(deviceId);
-    return player.openChannel(socket);
+    return player.openChannel(socket, query);
   }
 
   private addPlayer(deviceId: string): Player {
     const latestText = this.latestTextsByDeviceId.get(deviceId) ?? new LatestText();
     this.latestTextsByDeviceId.set(deviceId, latestText);
-    const player = new Player(this.allocatePlayerNumber(), {
+    const playerNumber = this.allocatePlayerNumber(deviceId);
+    const player = new Player(playerNumber, {
       host: this.context.host,
       keyboardSession: this.keyboardSession,
       latestText,
+      waitForPrecedingPlayers: () => this.waitForPrecedingPlayers(playerNumber),
       onDispose: () => this.removePlayer(deviceId),
     });
     if (this.playersByDeviceId.size === 0) this.watchDisplaySession();
@@ -61,16 +70,21 @@ export class PlayerRegistry {
     if (this.playersByDeviceId.size === 0) clearInterval(this.sessionTimer);
   }
 
-  /** Returns the lowest free number. When all are assigned, it first disposes a player without a channel. */
-  private allocatePlayerNumber(): number {
+  /** When all numbers are assigned, it first disposes a player without a channel. */
+  private allocatePlayerNumber(deviceId: string): number {
     if (this.playersByDeviceId.size === MAX_PLAYER_COUNT) {
       const disconnectedPlayer = this.listPlayers().find((player) => !player.hasChannel());
       disconnectedPlayer?.disposePlayer();
     }
-    const usedNumbers = this.listPlayers().map((player) => player.playerNumber);
-    let playerNumber = 1;
-    while (usedNumbers.includes(playerNumber)) playerNumber += 1;
-    return playerNumber;
+    return this.playerNumbers.assignNumber(deviceId, [...this.playersByDeviceId.keys()]);
+  }
+
+  /** A game numbers pads in the order of their creation, and phones reconnect in any order. */
+  private waitForPrecedingPlayers(playerNumber: number): Promise<boolean> {
+    const deviceIds = this.playerNumbers.listPrecedingDeviceIds(playerNumber);
+    return pollUntil(() => deviceIds.every((id) => this.playersByDeviceId.get(id)?.hasDevices()), {
+      timeoutMs: this.reconnectDeadlineMs - performance.now(),
+    });
   }
 
   /** Compares the compositor's process id, because a restart does not change the session type. */
@@ -85,7 +99,8 @@ export class PlayerRegistry {
     }, SESSION_POLL_INTERVAL_MS);
   }
 
+  /** Sorted by player number, which is the order in which a session change recreates the pads. */
   private listPlayers(): Player[] {
-    return [...this.playersByDeviceId.values()];
+    return [...this.playersByDeviceId.values()].sort((a, b) => a.playerNumber - b.playerNumber);
   }
 }

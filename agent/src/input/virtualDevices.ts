@@ -1,14 +1,9 @@
-import type { ChannelErrorEvent, InputMessage, TextResult } from '@armrest/shared';
+import type { ChannelErrorEvent, InputMessage, PadMode, TextResult } from '@armrest/shared';
 import type { InputDevice, InputHost } from '../host/inputHost.types';
-import {
-  formatPhysicalPath,
-  GAMEPAD_MODEL,
-  KEYBOARD_MODEL,
-  MOUSE_MODEL,
-} from './deviceDescriptors';
+import { KEYBOARD_MODEL, MOUSE_MODEL } from './deviceDescriptors';
+import type { HotplugGamepad } from './hotplugGamepad';
 import type { KeyboardSession } from './keyboardSession';
 import type { TypingJob } from './typingPlan';
-import { VirtualGamepad } from './virtualGamepad';
 import { VirtualKeyboard } from './virtualKeyboard';
 import { VirtualMouse } from './virtualMouse';
 
@@ -16,23 +11,30 @@ type DeviceMessage = Exclude<
   InputMessage,
   { t: 'ping' | 'recreate_devices' | 'type_text' | 'query_text' }
 >;
-type HostDevices = Record<'gamepad' | 'mouse' | 'keyboard', InputDevice>;
 
-/** Creates the three devices concurrently. If one fails, the others are destroyed. */
+interface HostDevices {
+  gamepad: HotplugGamepad;
+  mouse: InputDevice;
+  keyboard: InputDevice;
+}
+
+/** Creates the devices that `padMode` needs concurrently. If one fails, the others are destroyed. */
 export async function createHostDevices(
   host: InputHost,
-  playerNumber: number,
+  gamepad: HotplugGamepad,
+  padMode: PadMode,
 ): Promise<HostDevices> {
-  const physicalPath = formatPhysicalPath(playerNumber);
+  const { physicalPath } = gamepad;
+  const padAttachment = padMode === 'always' ? gamepad.attachDevice() : Promise.resolve();
   const creations = [
-    host.createInputDevice({ ...GAMEPAD_MODEL, physicalPath }),
     host.createInputDevice({ ...MOUSE_MODEL, physicalPath }),
     host.createInputDevice({ ...KEYBOARD_MODEL, physicalPath }),
   ] as const;
   try {
-    const [gamepad, mouse, keyboard] = await Promise.all(creations);
+    const [mouse, keyboard] = await Promise.all([...creations, padAttachment]);
     return { gamepad, mouse, keyboard };
   } catch (error) {
+    gamepad.detachDevice();
     for (const result of await Promise.allSettled(creations)) {
       if (result.status === 'fulfilled') result.value.destroyDevice();
     }
@@ -42,7 +44,7 @@ export async function createHostDevices(
 
 /** The pad, mouse and keyboard of one player. */
 export class VirtualDevices {
-  private readonly gamepad: VirtualGamepad;
+  private readonly gamepad: HotplugGamepad;
   private readonly mouse: VirtualMouse;
   private readonly keyboard: VirtualKeyboard;
 
@@ -51,7 +53,7 @@ export class VirtualDevices {
     keyboardSession: KeyboardSession,
     reportError: (event: ChannelErrorEvent) => void,
   ) {
-    this.gamepad = new VirtualGamepad(hostDevices.gamepad);
+    this.gamepad = hostDevices.gamepad;
     this.mouse = new VirtualMouse(hostDevices.mouse);
     this.keyboard = new VirtualKeyboard(hostDevices.keyboard, keyboardSession, reportError);
   }
@@ -59,10 +61,11 @@ export class VirtualDevices {
   applyMessage(message: DeviceMessage): void {
     switch (message.t) {
       case 'btn':
-        this.gamepad.setButton(message.b, message.d === 1);
-        break;
       case 'axis':
-        this.gamepad.setAxis(message.a, message.v);
+        this.gamepad.applyMessage(message);
+        break;
+      case 'pad_mode':
+        this.gamepad.setMode(message.mode);
         break;
       case 'rel':
         this.mouse.movePointer(message.dx, message.dy);
@@ -104,12 +107,14 @@ export class VirtualDevices {
   destroyDevices(): void {
     this.keyboard.cancelAllJobs();
     this.releaseInputs();
-    for (const device of Object.values(this.hostDevices)) device.destroyDevice();
+    this.gamepad.detachDevice();
+    this.hostDevices.mouse.destroyDevice();
+    this.hostDevices.keyboard.destroyDevice();
   }
 
   /** The keyboard releases each key by itself, so a pasted text continues. */
   private releaseInputs(): void {
-    this.gamepad.releaseInputs();
+    this.gamepad.applyMessage({ t: 'release_inputs' });
     this.mouse.releaseInputs();
   }
 }

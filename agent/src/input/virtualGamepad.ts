@@ -1,13 +1,25 @@
-import type { GamepadAxis, GamepadButton } from '@armrest/shared';
+import type { GamepadAxis, GamepadButton, InputMessage } from '@armrest/shared';
 import { EV_ABS } from '../host/evdevCodes';
 import type { InputDevice, InputEvent } from '../host/inputHost.types';
 import { GAMEPAD_AXIS_RANGES, GAMEPAD_BUTTON_EVENTS } from './deviceDescriptors';
+
+export type PadMessage = Extract<InputMessage, { t: 'btn' | 'axis' | 'release_inputs' }>;
 
 export class VirtualGamepad {
   private readonly pressedButtons = new Set<GamepadButton>();
   private readonly deflectedAxes = new Set<GamepadAxis>();
 
   constructor(private readonly device: InputDevice) {}
+
+  applyMessage(message: PadMessage): void {
+    if (message.t === 'btn') this.setButton(message.b, message.d === 1);
+    else if (message.t === 'axis') this.setAxis(message.a, message.v);
+    else this.releaseInputs();
+  }
+
+  hasHeldInput(): boolean {
+    return this.pressedButtons.size > 0 || this.deflectedAxes.size > 0;
+  }
 
   setButton(button: GamepadButton, isPressed: boolean): void {
     if (isPressed) this.pressedButtons.add(button);

@@ -19,6 +19,7 @@ import { SimulatedTextField } from './simulatedTextField';
 const MAX_RECORDED_EDGE_COUNT = 1000;
 const ALL_MODIFIER_KEY_CODES = [...Object.values(MODIFIER_KEY_CODES), KEY_RIGHTALT];
 const KEYBOARD_ADOPTION_DELAY_MS = 2000;
+const SDL_EFFECT_DURATION_MS = 65_535;
 
 interface ButtonEdge {
   button: GamepadButton | MouseButton;
@@ -89,6 +90,20 @@ export class InputSimulator implements InputHost {
     this.machine.writeFile('/sys/class/leds/input3::capslock/brightness', `${Number(isOn)}\n`);
   }
 
+  /** Sends what SDL_GameControllerRumble sends. SDL also stops with magnitudes of 0. */
+  setRumble(strongMagnitude: number, weakMagnitude: number, playerNumber = 1): void {
+    const pad = this.findDevice(GAMEPAD_MODEL.name, playerNumber);
+    const listener = pad?.descriptor.forceFeedbackListener;
+    const effect = {
+      strongMagnitude,
+      weakMagnitude,
+      durationMs: SDL_EFFECT_DURATION_MS,
+      delayMs: 0,
+    };
+    listener?.onRequest({ kind: 'upload', effectId: 0, effect });
+    listener?.onRequest({ kind: 'play', effectId: 0, repeatCount: 1 });
+  }
+
   /** Returns null while the player has no pad. */
   getPadState(playerNumber = 1): PadState | null {
     return this.findDevice(GAMEPAD_MODEL.name, playerNumber)?.getPadState() ?? null;
@@ -118,7 +133,7 @@ export class InputSimulator implements InputHost {
     return [...this.textField.shortcuts];
   }
 
-  /** Each player has three devices: a pad, a mouse and a keyboard. */
+  /** Each player has a mouse, a keyboard and, while it is plugged in, a pad. */
   getDeviceCounts(): { createdCount: number; destroyedCount: number } {
     const { createdCount } = this;
     return { createdCount, destroyedCount: createdCount - this.devices.size };

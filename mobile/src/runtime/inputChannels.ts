@@ -14,6 +14,8 @@ interface InputChannels {
   getKeyboard: (boxId: string, client: InputClient) => RemoteKeyboard;
   /** Keeps `channel` open until the returned function, which also releases its inputs, is called. */
   retainChannel: (channel: InputChannel) => () => void;
+  /** Keeps the pad of `channel` plugged in until the returned function is called. */
+  retainPad: (channel: InputChannel) => () => void;
 }
 
 export function createInputChannels(): InputChannels {
@@ -21,6 +23,9 @@ export function createInputChannels(): InputChannels {
   const keyboards = new WeakMap<InputClient, RemoteKeyboard>();
   const draftStoresByBoxId = new Map<string, KeyboardDraftStore>();
   const acquireLease = createLeaseRegistry((channel: InputChannel) => channel.closeChannel());
+  const acquirePadLease = createLeaseRegistry((channel: InputChannel) =>
+    channel.setPadMode('on_demand'),
+  );
 
   function getChannel(client: InputClient): InputChannel {
     const channel = channels.get(client) ?? new InputChannel(client);
@@ -46,6 +51,11 @@ export function createInputChannels(): InputChannels {
         channel.releaseInputs();
         releaseLease();
       };
+    },
+
+    retainPad(channel) {
+      channel.setPadMode('always');
+      return acquirePadLease(channel);
     },
   };
 }

@@ -1,14 +1,24 @@
 import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
 import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
 import { createCoreRuntime } from '@armrest/mobile/src/runtime/coreRuntime';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { impactAsync } from 'expo-haptics';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { setAppState } from '../../support/app/appLifecycle';
 import { renderPairedApp } from '../../support/app/renderApp';
 import { renderController } from '../../support/app/renderController';
 import { touchControl, touchSurface, waitForController } from '../../support/app/touches';
 import { openTab, pressButton } from '../../support/app/userActions';
 import { registerCleanup } from '../../support/cleanup';
 import { waitUntil } from '../../support/waitUntil';
+
+function renderWithPreferences(preferences) {
+  return renderController({
+    async prepareHome(_home, { platform }) {
+      const { preferencesStore } = await createCoreRuntime(platform);
+      await preferencesStore.getState().updatePreferences(preferences);
+    },
+  });
+}
 
 function performAccessibilityAction(name, actionName) {
   fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
@@ -55,12 +65,7 @@ test.each([
 ])(
   'a press plays $expectedCount haptics when the setting is $haptics',
   async ({ haptics, expectedCount }) => {
-    const { input } = await renderController({
-      async prepareHome(_home, { platform }) {
-        const { preferencesStore } = await createCoreRuntime(platform);
-        await preferencesStore.getState().updatePreferences({ haptics });
-      },
-    });
+    const { input } = await renderWithPreferences({ haptics });
     impactAsync.mockClear();
 
     touchControl('B').moveBy(2, 2);
@@ -69,6 +74,38 @@ test.each([
     expect(impactAsync).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+test("a game's rumble vibrates the phone until the app goes to the background", async () => {
+  const { input } = await renderController();
+
+  input.setRumble(0xffff, 0);
+  await waitFor(() => expect(impactAsync).toHaveBeenCalledWith(ImpactFeedbackStyle.Heavy));
+  setAppState('background');
+  await screen.findByText(/^Not connected/);
+  impactAsync.mockClear();
+  await act(() => jest.advanceTimersByTimeAsync(200));
+
+  expect(impactAsync).not.toHaveBeenCalled();
+});
+
+test("a game's rumble does not vibrate the phone when haptics are off", async () => {
+  const { input } = await renderWithPreferences({ haptics: false });
+
+  input.setRumble(0xffff, 0);
+  // The pong that yields the first latency arrives after the rumble.
+  await screen.findByText(/\d+ ms/);
+
+  expect(impactAsync).not.toHaveBeenCalled();
+});
+
+test('Trackpad mode has no pad, and Swipe mode plugs one in', async () => {
+  const { input } = await renderWithPreferences({ controllerMode: 'trackpad' });
+  expect(input.getPadState()).toBeNull();
+
+  await openTab('Swipe');
+
+  await waitFor(() => expect(input.getPadState()).toEqual(NEUTRAL_PAD_STATE));
+});
 
 test('in Swipe mode a swipe taps the D-pad and the Back key taps B', async () => {
   const { input } = await renderController();

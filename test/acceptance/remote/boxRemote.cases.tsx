@@ -13,13 +13,22 @@ function listTapEdges(button) {
   ];
 }
 
-test('sends the ring, Back and Guide as pad buttons', async () => {
+test('sends the ring, Back and Home as keyboard keys, and plugs in no pad', async () => {
   const { simulatedBox } = await renderRemote();
 
-  await pressButtons('Up', 'Down', 'Left', 'Right', 'OK', 'Back', 'Guide');
+  await pressButtons('Up', 'Down', 'Left', 'Right', 'OK', 'Back', 'Home');
 
-  const expectedEdges = ['UP', 'DOWN', 'LEFT', 'RIGHT', 'A', 'B', 'GUIDE'].flatMap(listTapEdges);
-  await waitFor(() => expect(simulatedBox.input.getButtonEdges()).toEqual(expectedEdges));
+  const expectedKeys = ['ArrowUp', 'ArrowDown', 'ArrowLeft', 'ArrowRight', 'Enter', 'Esc', 'Home'];
+  await waitFor(() => expect(simulatedBox.input.getSpecialKeys()).toEqual(expectedKeys));
+  expect(simulatedBox.input.getPadState()).toBeNull();
+});
+
+test('plugs in the pad for Guide, which gets that first press', async () => {
+  const { simulatedBox } = await renderRemote();
+
+  await pressButtons('Guide');
+
+  await waitFor(() => expect(simulatedBox.input.getButtonEdges()).toEqual(listTapEdges('GUIDE')));
 });
 
 test('sends Quick menu as A while Guide is held', async () => {
@@ -30,14 +39,6 @@ test('sends Quick menu as A while Guide is held', async () => {
   const [guidePress, guideRelease] = listTapEdges('GUIDE');
   const expectedEdges = [guidePress, ...listTapEdges('A'), guideRelease];
   await waitFor(() => expect(simulatedBox.input.getButtonEdges()).toEqual(expectedEdges));
-});
-
-test('sends Home as a keyboard key', async () => {
-  const { simulatedBox } = await renderRemote();
-
-  await pressButtons('Home');
-
-  await waitFor(() => expect(simulatedBox.input.getSpecialKeys()).toEqual(['Home']));
 });
 
 test.each([

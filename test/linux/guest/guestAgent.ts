@@ -2,7 +2,7 @@ import { SimulatedNetwork } from '@armrest/dev/network/simulatedNetwork';
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
 import { fetchAgentInfo } from '@armrest/mobile/src/services/agent/api/info.api';
 import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
-import { qrPayloadSchema, type AgentInfo, type QrPayload } from '@armrest/shared';
+import { qrPayloadSchema, type AgentInfo, type PadMode, type QrPayload } from '@armrest/shared';
 import { pairClient } from '../../support/agent/pairClient';
 import { waitUntil } from '../../support/waitUntil';
 import {
@@ -64,10 +64,14 @@ export function pairPhone(): Promise<AgentClient> {
 }
 
 /** Resolves when the agent has created the devices, or has reported that it cannot. */
-export async function openInputChannel(client: AgentClient): Promise<InputChannel> {
+export async function openInputChannel(
+  client: AgentClient,
+  padMode: PadMode = 'always',
+): Promise<InputChannel> {
   const channel = new InputChannel(client);
   const isSettled = () =>
     ['connected', 'unavailable'].includes(channel.statusStore.getState().state);
+  channel.setPadMode(padMode);
   channel.openChannel();
   await waitUntil(isSettled, GUEST_TIMEOUT_MS).catch((error: unknown) => {
     channel.closeChannel();

@@ -1,5 +1,7 @@
 import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { stripVTControlCharacters } from 'node:util';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -54,7 +56,16 @@ export class GuestProcess {
 
   async answerPrompt(promptText: string, answer: string): Promise<void> {
     await this.waitForOutput(promptText);
-    this.sshProcess.stdin.write(`${answer}\n`);
+    this.writeLine(answer);
+  }
+
+  writeLine(line: string): void {
+    this.sshProcess.stdin.write(`${line}\n`);
+  }
+
+  /** Does not poll, so a caller can time the output. */
+  async waitForNextOutput(): Promise<void> {
+    await once(this.sshProcess.stdout, 'data', { signal: AbortSignal.timeout(GUEST_TIMEOUT_MS) });
   }
 
   async stopProcess(): Promise<void> {
@@ -66,6 +77,13 @@ export class GuestProcess {
 /** The terminal's hangup ends `command` when the returned process is stopped. */
 export function startOnTerminal(user: GuestUser, command: string): GuestProcess {
   return new GuestProcess('-tt', `${user}@guest`, command);
+}
+
+/** Runs a file of this directory as root. */
+export function startPythonScript(fileName: string, ...scriptArguments: string[]): GuestProcess {
+  const script = readFileSync(join(__dirname, fileName), 'base64');
+  const command = `python3 -c "$(echo ${script} | base64 --decode)" ${scriptArguments.join(' ')}`;
+  return startOnTerminal('root', command);
 }
 
 export function runInGuest(user: GuestUser, command: string): Promise<ShellResult> {

@@ -1,7 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { registerCleanup } from '../../support/cleanup';
-import { runCheckedInGuest, startOnTerminal } from './guestShell';
+import { runCheckedInGuest, startOnTerminal, startPythonScript } from './guestShell';
 
 const EVTEST_EVENT_PATTERN = /\(EV_(?:KEY|REL)\), code \d+ \((\w+)\), value (-?\d+)\n/g;
 
@@ -40,12 +38,8 @@ export async function startEvtest(deviceName: string): Promise<() => string[]> {
 
 /** Runs decodeKeyEvents.py until the test ends. Resolves to a reader of the decoded text. */
 export async function startKeyDecoder(layoutName: string): Promise<() => string> {
-  const script = readFileSync(join(__dirname, 'decodeKeyEvents.py'), 'base64');
   const devicePath = await findDevicePath('Armrest keyboard');
-  const decoder = startOnTerminal(
-    'root',
-    `python3 -c "$(echo ${script} | base64 --decode)" ${layoutName} ${devicePath}`,
-  );
+  const decoder = startPythonScript('decodeKeyEvents.py', layoutName, devicePath);
   registerCleanup(() => decoder.stopProcess());
   await decoder.waitForOutput('Decoding\n');
   return () =>

@@ -1,6 +1,6 @@
 import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -13,6 +13,10 @@ const IMAGE_DIRECTORY = join(PROJECT_DIRECTORY, 'output/linux-guest');
 const EXECUTABLE_PATH = join(PROJECT_DIRECTORY, 'agent/dist/armrest-agent-linux-x64');
 
 let qemuProcess: ChildProcess | undefined;
+
+export function hasGuestImage(): boolean {
+  return existsSync(join(IMAGE_DIRECTORY, 'disk.img'));
+}
 
 /** Test files run in their own module registry, so they find the guest through the environment. */
 export async function startGuest(): Promise<void> {

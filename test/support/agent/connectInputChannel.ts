@@ -9,12 +9,13 @@ export function waitForChannelState(channel: InputChannel, state: ChannelState):
   return waitUntil(() => channel.statusStore.getState().state === state);
 }
 
-/** The caller closes the channel. */
+/** Connects with the pad plugged in. The caller closes the channel. */
 export async function connectInputChannel(
   client: AgentClient,
   expectedState: ChannelState = 'connected',
 ): Promise<InputChannel> {
   const channel = new InputChannel(client);
+  channel.setPadMode('always');
   channel.openChannel();
   try {
     await waitForChannelState(channel, expectedState);

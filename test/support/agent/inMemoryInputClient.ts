@@ -1,11 +1,12 @@
-import type { PhoneChannel } from '@armrest/agent/src/input/phoneChannel';
+import { parse as parseQuery } from 'node:querystring';
+import type { ChannelSocket, PhoneChannel } from '@armrest/agent/src/input/phoneChannel';
 import type { PlayerRegistry } from '@armrest/agent/src/input/playerRegistry';
 import type { InputClient } from '@armrest/mobile/src/services/input/inputConnection';
 import type {
   WebSocketConnection,
   WebSocketListener,
 } from '@armrest/mobile/src/services/network/webSocket.types';
-import { waitForDelay } from '@armrest/shared';
+import { channelQuerySchema, waitForDelay } from '@armrest/shared';
 
 const ONE_WAY_LATENCY_MS = 5;
 
@@ -20,15 +21,17 @@ class InMemorySocket implements WebSocketConnection {
   private listener: WebSocketListener | undefined;
   private readonly agentChannel: PhoneChannel | null;
 
-  constructor(registry: PlayerRegistry, deviceId: string) {
-    this.agentChannel = registry.openChannel(deviceId, {
+  constructor(registry: PlayerRegistry, deviceId: string, path: string) {
+    const query = channelQuerySchema.parse(parseQuery(path.split('?')[1] ?? ''));
+    const socket: ChannelSocket = {
       bufferedAmount: 0,
       send: (text) => this.scheduleDelivery(() => this.listener?.onText(text)),
       terminate: () => {
         this.isOpenOnAgent = false;
         this.scheduleDelivery(() => this.listener?.onClose());
       },
-    });
+    };
+    this.agentChannel = registry.openChannel(deviceId, socket, query);
   }
 
   setListener(listener: WebSocketListener): void {
@@ -67,9 +70,9 @@ export class InMemoryInputClient implements InputClient {
     private readonly deviceId = 'phone',
   ) {}
 
-  async openWebSocket(): Promise<WebSocketConnection> {
+  async openWebSocket(path: string): Promise<WebSocketConnection> {
     await waitForDelay(ONE_WAY_LATENCY_MS);
-    const socket = new InMemorySocket(this.registry, this.deviceId);
+    const socket = new InMemorySocket(this.registry, this.deviceId, path);
     this.sockets.push(socket);
     return socket;
   }

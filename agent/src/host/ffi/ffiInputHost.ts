@@ -1,7 +1,7 @@
 import { UINPUT_PATH } from '../evdevCodes';
 import type { InputHost, KeyboardLayout, Keymap } from '../inputHost.types';
 import { openLibc, openXkbCommon, type Libc, type XkbCommon } from './nativeLibraries';
-import { createUinputDevice, type Ioctl } from './uinputDevice';
+import { createUinputDevice, type UinputBindings } from './uinputDevice';
 import { compileKeymap } from './xkbKeymap';
 
 /** Runs only under Bun. Each library is bound on first use, so the agent starts without them. */
@@ -9,10 +9,14 @@ export function createFfiInputHost(): InputHost {
   let libc: Libc | undefined;
   let xkbCommon: XkbCommon | undefined;
 
-  const callIoctl: Ioctl = (fileDescriptor, request, argument) => {
-    libc ??= openLibc();
-    const nativeArgument = typeof argument === 'number' ? BigInt(argument) : argument;
-    return libc.symbols.ioctl(fileDescriptor, request, nativeArgument);
+  const bindings: UinputBindings = {
+    callIoctl(fileDescriptor, request, argument) {
+      libc ??= openLibc();
+      const nativeArgument = typeof argument === 'number' ? BigInt(argument) : argument;
+      return libc.symbols.ioctl(fileDescriptor, request, nativeArgument);
+    },
+    // Bun's stream waits in epoll. Node's file streams fail with EAGAIN on a non-blocking device.
+    openEventReader: (fileDescriptor) => Bun.file(fileDescriptor).stream().getReader(),
   };
 
   function loadKeymap(layout: KeyboardLayout): Keymap {
@@ -22,7 +26,7 @@ export function createFfiInputHost(): InputHost {
 
   return {
     getMonotonicTimeMs: () => performance.now(),
-    createInputDevice: (descriptor) => createUinputDevice(UINPUT_PATH, descriptor, callIoctl),
+    createInputDevice: (descriptor) => createUinputDevice(UINPUT_PATH, descriptor, bindings),
     loadKeymap,
   };
 }

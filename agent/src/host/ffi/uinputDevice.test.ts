@@ -19,7 +19,7 @@ const createUinputFile = () => resolveHostPath(createTestHost({ '/uinput': '' })
 async function createDevice() {
   const uinputPath = createUinputFile();
   const callIoctl = jest.fn().mockReturnValue(0);
-  const creation = createUinputDevice(uinputPath, DESCRIPTOR, callIoctl);
+  const creation = createUinputDevice(uinputPath, DESCRIPTOR, { callIoctl });
   await jest.advanceTimersByTimeAsync(500);
   return { device: await creation, callIoctl, uinputPath };
 }
@@ -62,7 +62,7 @@ test('closes the file when the device is destroyed', async () => {
 test('closes the file and names the request when an ioctl fails', async () => {
   const callIoctl = jest.fn().mockReturnValue(-1);
 
-  await expect(createUinputDevice(createUinputFile(), DESCRIPTOR, callIoctl)).rejects.toThrow(
+  await expect(createUinputDevice(createUinputFile(), DESCRIPTOR, { callIoctl })).rejects.toThrow(
     'request=UI_SET_EVBIT device=Pad',
   );
   expect(() => fstatSync(callIoctl.mock.calls[0][0])).toThrow('EBADF');
@@ -71,5 +71,5 @@ test('closes the file and names the request when an ioctl fails', async () => {
 test('rejects when the uinput file is missing', async () => {
   const uinputPath = resolveHostPath(createTestHost(), '/uinput');
 
-  await expect(createUinputDevice(uinputPath, DESCRIPTOR, jest.fn())).rejects.toThrow('ENOENT');
+  await expect(createUinputDevice(uinputPath, DESCRIPTOR, {})).rejects.toThrow('ENOENT');
 });

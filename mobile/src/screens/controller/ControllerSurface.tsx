@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { InputChannelNotice } from '../../components/box/InputChannelNotice';
 import { useChannelStatus } from '../../hooks/useInputChannel';
+import { usePreferencesStore } from '../../hooks/useStores';
 import { useWakeLock } from '../../hooks/useWakeLock';
 import type { Size } from '../../services/input/gestures/gamepadLayout';
 import type { InputChannel } from '../../services/input/inputChannel';
@@ -12,6 +13,8 @@ import { GamepadSurface } from './gamepad/GamepadSurface';
 import { MenuKeys } from './MenuKeys';
 import { SwipeSurface } from './SwipeSurface';
 import { TrackpadSurface } from './TrackpadSurface';
+import { usePadLease } from './usePadLease';
+import { useRumble } from './useRumble';
 import { useVisibleMode } from './useVisibleMode';
 
 interface Props {
@@ -25,6 +28,10 @@ export function ControllerSurface({ channel, isKeyboardOpen }: Props) {
   const isConnected = useChannelStatus(({ state }) => state === 'connected');
   const isActive = useIsFocused() && isConnected;
   const [size, setSize] = useState<Size | null>(null);
+  // The selected mode counts, so that typing in a game does not unplug the pad.
+  const needsPad = usePreferencesStore((state) => state.controllerMode !== 'trackpad');
+  usePadLease(channel, needsPad);
+  useRumble(channel, isActive);
   useWakeLock(isActive);
 
   // A change of `resetKey` remounts the controls, which discards the active touches. The size counts

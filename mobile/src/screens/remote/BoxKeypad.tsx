@@ -1,4 +1,4 @@
-import type { GamepadButton } from '@armrest/shared';
+import type { SpecialKey } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { InputChannelNotice } from '../../components/box/InputChannelNotice';
@@ -9,12 +9,13 @@ import type { InputChannel } from '../../services/input/inputChannel';
 import { spacing } from '../../theme';
 import { DirectionRing, type RingKey } from './DirectionRing';
 
-const RING_BUTTONS: Record<RingKey, GamepadButton> = {
-  up: 'UP',
-  down: 'DOWN',
-  left: 'LEFT',
-  right: 'RIGHT',
-  ok: 'A',
+// These are keyboard keys, because a pad would take a player slot from a real controller.
+const RING_KEYS: Record<RingKey, SpecialKey> = {
+  up: 'ArrowUp',
+  down: 'ArrowDown',
+  left: 'ArrowLeft',
+  right: 'ArrowRight',
+  ok: 'Enter',
 };
 
 interface Props {
@@ -25,7 +26,7 @@ export function BoxKeypad({ channel }: Props) {
   const { t } = useTranslation();
   const isDisabled = useChannelStatus(({ state }) => state !== 'connected');
   const keys = [
-    { name: 'back', icon: 'corner-up-left', onPress: () => channel.tapButton('B') },
+    { name: 'back', icon: 'corner-up-left', onPress: () => channel.pressKey('Esc') },
     { name: 'home', icon: 'home', onPress: () => channel.pressKey('Home') },
     { name: 'guide', icon: 'gamepad', onPress: () => channel.tapButton('GUIDE') },
     { name: 'quickAccess', icon: 'more-horizontal', onPress: () => channel.openQuickAccess() },
@@ -37,7 +38,7 @@ export function BoxKeypad({ channel }: Props) {
       <InputChannelNotice />
       <DirectionRing
         isDisabled={isDisabled}
-        onKeyPress={(key) => channel.tapButton(RING_BUTTONS[key])}
+        onKeyPress={(key) => channel.pressKey(RING_KEYS[key])}
       />
       <EqualColumns gap={spacing.sm}>
         {keys.map(({ name, ...keyProps }) => (

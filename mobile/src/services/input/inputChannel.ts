@@ -2,6 +2,8 @@ import type {
   GamepadButton,
   InputMessage,
   MouseButton,
+  PadMode,
+  Rumble,
   Shortcut,
   SpecialKey,
 } from '@armrest/shared';
@@ -27,12 +29,14 @@ export class InputChannel {
   private readonly coalescer: InputCoalescer;
   private readonly sequencer: ButtonSequencer;
   private readonly textSender: TextSender;
+  private readonly rumbleListeners = new Set<(rumble: Rumble) => void>();
 
   constructor(client: InputClient) {
     this.textSender = new TextSender(this.statusStore, (message) => this.sendMessage(message));
-    this.connection = new InputConnection(client, this.statusStore, (id, result) =>
-      this.textSender.resolveText(id, result),
-    );
+    this.connection = new InputConnection(client, this.statusStore, {
+      onTextResult: (id, result) => this.textSender.resolveText(id, result),
+      onRumble: (rumble) => this.rumbleListeners.forEach((listener) => listener(rumble)),
+    });
     this.followUpSender = new FollowUpSender((messages) => this.connection.sendMessages(messages));
     this.coalescer = new InputCoalescer((messages) => this.followUpSender.sendInput(messages));
     this.sequencer = new ButtonSequencer((button, isPressed) => this.setButton(button, isPressed));
@@ -57,6 +61,17 @@ export class InputChannel {
    */
   performDeepReset(): void {
     this.connection.performDeepReset();
+  }
+
+  /** The default is `on_demand`, so that an open channel alone takes no player slot in a game. */
+  setPadMode(mode: PadMode): void {
+    this.connection.setPadMode(mode);
+  }
+
+  /** Returns the function that removes `listener`. */
+  subscribeToRumble(listener: (rumble: Rumble) => void): () => void {
+    this.rumbleListeners.add(listener);
+    return () => this.rumbleListeners.delete(listener);
   }
 
   /** Returns the pad and the mouse to their neutral state. */

@@ -1,3 +1,4 @@
+import { PAD_MODE_FEATURE } from '@armrest/shared';
 import { AgentError } from '../agent/agentError';
 import { getChannelFault } from './channelStatus';
 import { connectTestChannel, createTestChannel } from './testing/createTestChannel';
@@ -125,7 +126,7 @@ test('ignores a late message of a closed socket', async () => {
   expect(getStatus().state).toBe('closed');
 });
 
-test.each(['{"t":"rumble"}', 'not JSON'])('ignores the unknown message %s', async (text) => {
+test.each(['{"t":"led"}', 'not JSON'])('ignores the unknown message %s', async (text) => {
   const { socket, getStatus } = await connectTestChannel();
   const previousStatus = getStatus();
 
@@ -173,3 +174,20 @@ test.each([
 
   expect(getChannelFault(getStatus())).toBe(expectedFault);
 });
+
+test.each([
+  { features: [PAD_MODE_FEATURE], expected: [{ t: 'pad_mode', mode: 'always' }] },
+  { features: undefined, expected: [] },
+])(
+  'sends $expected to an agent with $features when the pad mode changed while it connected',
+  async ({ features, expected }) => {
+    const { channel, sockets } = createTestChannel();
+    channel.openChannel();
+    await jest.advanceTimersByTimeAsync(0);
+
+    channel.setPadMode('always');
+    sockets[0].receiveEvent({ t: 'ready', playerNumber: 1, features });
+
+    expect(sockets[0].messages).toEqual([{ t: 'release_inputs' }, ...expected]);
+  },
+);

@@ -1,4 +1,11 @@
-import type { ChannelErrorEvent, InputMessage, TextResult } from '@armrest/shared';
+import {
+  PAD_MODE_FEATURE,
+  type ChannelErrorEvent,
+  type InputMessage,
+  type PadMode,
+  type Rumble,
+  type TextResult,
+} from '@armrest/shared';
 import type { AgentClient } from '../agent/agentClient.types';
 import { AgentError } from '../agent/agentError';
 import { getReconnectDelayMs } from '../network/reconnectDelay';
@@ -11,6 +18,11 @@ const LATENCY_HISTORY_LENGTH = 30;
 
 export type InputClient = Pick<AgentClient, 'openWebSocket' | 'resetConnections'>;
 
+interface ConnectionListener {
+  onTextResult: (id: string, result: TextResult) => void;
+  onRumble: (rumble: Rumble) => void;
+}
+
 /** Keeps one socket to the agent open, replaces it when it fails, and publishes the status. */
 export class InputConnection {
   private socket: InputSocket | null = null;
@@ -19,11 +31,14 @@ export class InputConnection {
   private retryCount = 0;
   private hasConnected = false;
   private mustRecreateDevices = false;
+  private padMode: PadMode = 'on_demand';
+  /** The mode that the current socket last sent to the agent. */
+  private sentPadMode = this.padMode;
 
   constructor(
     private readonly client: InputClient,
     private readonly statusStore: ChannelStatusStore,
-    private readonly onTextResult: (id: string, result: TextResult) => void,
+    private readonly listener: ConnectionListener,
   ) {}
 
   openConnection(): void {
@@ -52,6 +67,20 @@ export class InputConnection {
     this.socket?.sendMessages(messages);
   }
 
+  setPadMode(mode: PadMode): void {
+    this.padMode = mode;
+    this.sendPadModeChange();
+  }
+
+  /** An agent without the feature always has a pad. */
+  private sendPadModeChange(): void {
+    const { state, features } = this.statusStore.getState();
+    const canSend = state === 'connected' && features.includes(PAD_MODE_FEATURE);
+    if (!canSend || this.padMode === this.sentPadMode) return;
+    this.sentPadMode = this.padMode;
+    this.sendMessages([{ t: 'pad_mode', mode: this.padMode }]);
+  }
+
   private replaceSocket(state: 'connecting' | 'reconnecting'): void {
     this.discardSocket();
     this.retryCount = 0;
@@ -67,7 +96,8 @@ export class InputConnection {
   }
 
   private async connectSocket(): Promise<void> {
-    const attempt = this.client.openWebSocket(INPUT_PATH);
+    this.sentPadMode = this.padMode;
+    const attempt = this.client.openWebSocket(`${INPUT_PATH}?padMode=${this.padMode}&rumble=true`);
     this.pendingAttempt = attempt;
     try {
       const webSocket = await attempt;
@@ -114,7 +144,8 @@ export class InputConnection {
   private handleEvent(event: AgentEvent): void {
     this.retryCount = 0;
     if (event.t === 'ready') this.handleReady(event.playerNumber, event.features);
-    else if (event.t === 'text_result') this.onTextResult(event.id, event.result);
+    else if (event.t === 'text_result') this.listener.onTextResult(event.id, event.result);
+    else if (event.t === 'rumble') this.listener.onRumble(event);
     else if (event.t === 'session') this.replaceSocket('reconnecting');
     else this.handleAgentError(event);
   }
@@ -122,6 +153,7 @@ export class InputConnection {
   private handleReady(playerNumber: number, features: string[] = []): void {
     if (!this.mustRecreateDevices) {
       this.statusStore.setState({ state: 'connected', isRetrying: false, playerNumber, features });
+      this.sendPadModeChange();
       return;
     }
     // Sent after the first `ready`, so that the next one can only announce the new devices.
