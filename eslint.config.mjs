@@ -50,6 +50,7 @@ const AGENT_LAYERS = [
   'discovery',
   'pairing',
   'control',
+  'cec',
   '*',
   'setup',
   'cli',

@@ -2,6 +2,7 @@ import type { Hono } from 'hono';
 import { createActionsRoutes } from './actions/actions.routes';
 import { createOsRoutes } from './actions/rollback/os.routes';
 import { createAudioRoutes } from './audio/audio.routes';
+import { createCecRoutes } from './cec/cec.routes';
 import { createDisplayRoutes } from './display/display.routes';
 import { createInputRoutes } from './input/input.routes';
 import { createLaunchersRoutes } from './launchers/launchers.routes';
@@ -25,6 +26,7 @@ type RouteFactory = (context: AgentContext) => Hono<RouteEnvironment>;
 export const CAPABILITIES: Record<string, RouteFactory> = {
   actions: createActionsRoutes,
   audio: createAudioRoutes,
+  cec: createCecRoutes,
   display: createDisplayRoutes,
   input: createInputRoutes,
   'last-shutdown': createLastShutdownRoutes,

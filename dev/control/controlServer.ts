@@ -8,6 +8,7 @@ import { WebSocketServer } from 'ws';
 import { serveBridgeConnection } from '../preview/bridgeServer';
 import type { SimulatedHome } from '../simulatedHome';
 import { buildBoxSection } from './boxSection';
+import { buildCecSection } from './cecSection';
 import type { ControlSection } from './control.types';
 import { renderControlPage } from './controlPage';
 import { buildPhoneSection } from './phoneSection';
@@ -26,6 +27,7 @@ function buildSections(home: SimulatedHome): ControlSection[] {
     buildBoxSection(home.handheld),
     buildPhoneSection(home),
     ...buildTvSections(home),
+    buildCecSection(home.handheld),
   ];
 }
 

@@ -4,6 +4,7 @@ import { DEFAULT_AGENT_PORT, type QrPayload } from '@armrest/shared';
 import type { SimulatedNetwork } from '../network/simulatedNetwork';
 import { AudioSimulator } from './audio/audioSimulator';
 import type { BoxProfile } from './boxProfiles';
+import { CecSimulator } from './cec/cecSimulator';
 import { HardwareSimulator } from './hardware/hardwareSimulator';
 import { InputSimulator } from './input/inputSimulator';
 import { OsSimulator } from './os/osSimulator';
@@ -20,6 +21,7 @@ export class SimulatedBox {
   readonly systemd: SystemdSimulator;
   readonly steam: SteamSimulator;
   readonly audio: AudioSimulator;
+  readonly cec: CecSimulator;
   readonly input: InputSimulator;
   readonly power: PowerSimulator;
   readonly os: OsSimulator;
@@ -41,6 +43,7 @@ export class SimulatedBox {
     this.systemd = new SystemdSimulator(this.machine);
     this.steam = new SteamSimulator(this.machine);
     this.audio = new AudioSimulator(this.machine);
+    this.cec = new CecSimulator(this.machine);
     this.input = new InputSimulator(this.machine);
     this.power = new PowerSimulator(this, network);
     this.os = new OsSimulator(this);

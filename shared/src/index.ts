@@ -1,6 +1,7 @@
 export * from './actions.schema';
 export * from './async';
 export * from './audio.schema';
+export * from './cec.schema';
 export * from './display.schema';
 export * from './errors.schema';
 export * from './games.schema';

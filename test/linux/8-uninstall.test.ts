@@ -1,10 +1,12 @@
 import { ensureSetup, runWithPassword } from './guest/guestAgent';
 import { INSTALLED_AGENT, runCheckedInGuest, runInGuest } from './guest/guestShell';
+import { loadVividAdapters } from './guest/vividAdapters';
 
 let result: Awaited<ReturnType<typeof runWithPassword>>;
 
 beforeAll(async () => {
   await ensureSetup();
+  await loadVividAdapters();
   result = await runWithPassword(`${INSTALLED_AGENT} uninstall --yes`);
 });
 
@@ -19,7 +21,7 @@ test.each([
   ['change to .bashrc', 'diff /etc/skel/.bashrc /home/deck/.bashrc'],
   [
     'ACL entry',
-    'getfacl -p /dev/uinput /{var,run}/log/journal /var/log/journal/*{,/system*} | grep deck',
+    'getfacl -p /dev/{uinput,cec1} /{var,run}/log/journal /var/log/journal/*{,/system*} | grep deck',
   ],
 ])('leaves no %s', async (_, listCommand) => {
   expect((await runInGuest('root', listCommand)).output).toBe('');

@@ -1,5 +1,6 @@
 import { ACTION_COMMANDS } from './action.commands';
 import { AUDIO_COMMANDS } from './audio.commands';
+import { CEC_COMMANDS } from './cec.commands';
 import { DISPLAY_COMMANDS } from './display.commands';
 import { INPUT_COMMANDS } from './input.commands';
 import { LAUNCHER_COMMANDS } from './launcher.commands';
@@ -15,6 +16,7 @@ import { WAKE_ON_LAN_COMMANDS } from './wakeOnLan.commands';
 export const COMMAND_TABLE = {
   ...ACTION_COMMANDS,
   ...AUDIO_COMMANDS,
+  ...CEC_COMMANDS,
   ...DISPLAY_COMMANDS,
   ...INPUT_COMMANDS,
   ...LAUNCHER_COMMANDS,

@@ -69,8 +69,8 @@ export const SETUP_COMMANDS = {
     argv: ['sudo', 'systemd-tmpfiles', '--create', '{path}'],
     timeoutMs: SUDO_TIMEOUT_MS,
   },
-  reloadLinkSettings: {
-    purpose: 'Setup: make udev read the Wake-on-LAN setting',
+  reloadUdevSettings: {
+    purpose: 'Setup: make udev read the Wake-on-LAN setting and the HDMI-CEC rule',
     argv: ['sudo', 'udevadm', 'control', '--reload'],
     timeoutMs: SUDO_TIMEOUT_MS,
   },
@@ -79,9 +79,14 @@ export const SETUP_COMMANDS = {
     argv: ['sudo', 'udevadm', 'trigger', '--action=add', '--settle', '/sys/class/net/{name}'],
     timeoutMs: SUDO_TIMEOUT_MS,
   },
-  revokeUinputAccess: {
-    purpose: 'Uninstall: revoke access to /dev/uinput',
-    argv: ['sudo', 'setfacl', '--remove={aclSubject}', '/dev/uinput'],
+  applyCecRule: {
+    purpose: 'Setup: grant access to the HDMI-CEC adapters without a reboot',
+    argv: ['sudo', 'udevadm', 'trigger', '--subsystem-match=cec', '--settle'],
+    timeoutMs: SUDO_TIMEOUT_MS,
+  },
+  revokeDeviceAccess: {
+    purpose: 'Uninstall: revoke access to /dev/uinput and the HDMI-CEC adapters',
+    argv: ['sudo', 'setfacl', '--remove={aclSubject}', '{devicePaths}'],
     timeoutMs: SUDO_TIMEOUT_MS,
   },
   revokeJournalAccess: {

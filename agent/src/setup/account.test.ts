@@ -39,7 +39,7 @@ test('reads the ids of any account with a private group', async () => {
 
     expect(await readAccount({ ...host, userName })).toEqual({
       userId: String(uid),
-      uinputAclSubject: `group:${gid}`,
+      deviceAclSubject: `group:${gid}`,
     });
   });
 

@@ -8,8 +8,8 @@ const ID_OUTPUT_PATTERN = /^uid=(\d+)\S* gid=(\d+)(?:\((.*?)\))?/;
 
 export interface Account {
   userId: string;
-  /** The subject of the ACL entry on /dev/uinput, such as `group:1000`. */
-  uinputAclSubject: string;
+  /** The subject of the ACL entry on a device node, such as `group:1000`. */
+  deviceAclSubject: string;
 }
 
 export function validateUserName({ userName }: LinuxHost): void {
@@ -33,7 +33,7 @@ export async function readAccount(host: LinuxHost): Promise<Account> {
   // Steam tags /dev/uinput with `uaccess`, so logind deletes its `user:` entries whenever the seat's
   // session changes. It keeps `group:` entries, and a private group admits no other user.
   const hasPrivateGroup = groupName === userName;
-  return { userId, uinputAclSubject: hasPrivateGroup ? `group:${groupId}` : `user:${userId}` };
+  return { userId, deviceAclSubject: hasPrivateGroup ? `group:${groupId}` : `user:${userId}` };
 }
 
 /** Resolves to the reason why sudo cannot succeed, or to null when none is known. */

@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
+import { listCecDevicePaths } from '../cec/cecAdapters';
 import type { PlaceholderValues } from '../commands/command.types';
 import type { CommandId } from '../commands/commandTable';
 import { runCommand } from '../commands/runCommand';
@@ -47,16 +48,20 @@ export async function grantPermissions(
     }
     const { accessLists } = getSystemPaths(host);
     calls.push({ commandId: 'applyAccessLists', values: { path: accessLists } });
-    if (wakeInterfaceName) {
-      calls.push(
-        { commandId: 'reloadLinkSettings', values: {} },
-        { commandId: 'applyLinkSettings', values: { name: wakeInterfaceName } },
-      );
-    }
-    return await runSudoCalls(host, calls);
+    return await runSudoCalls(host, [...calls, ...listUdevCalls(host, wakeInterfaceName)]);
   } finally {
     rmSync(resolveHostPath(host, stagingDirectory), { recursive: true, force: true });
   }
+}
+
+/** Applies the new files to the devices that exist already. */
+function listUdevCalls(host: LinuxHost, wakeInterfaceName: string | null): SudoCall[] {
+  const calls: SudoCall[] = [];
+  if (listCecDevicePaths(host).length > 0) calls.push({ commandId: 'applyCecRule', values: {} });
+  if (wakeInterfaceName) {
+    calls.push({ commandId: 'applyLinkSettings', values: { name: wakeInterfaceName } });
+  }
+  return calls.length === 0 ? [] : [{ commandId: 'reloadUdevSettings', values: {} }, ...calls];
 }
 
 /**
@@ -64,14 +69,15 @@ export async function grantPermissions(
  * missing and a failed call stops the sequence.
  */
 export async function listRevocationCalls(host: LinuxHost): Promise<SudoCall[]> {
-  const { userId, uinputAclSubject } = await readAccount(host);
+  const { userId, deviceAclSubject: aclSubject } = await readAccount(host);
   const isPresent = (path: string) => existsSync(resolveHostPath(host, path));
+  const devicePaths = [UINPUT_PATH, ...listCecDevicePaths(host)].filter(isPresent);
   const directories = JOURNAL_DIRECTORIES.filter(isPresent);
 
   const paths = await listWrittenPaths(host);
   const calls: SudoCall[] = [{ commandId: 'removeSystemFiles', values: { paths } }];
-  if (isPresent(UINPUT_PATH)) {
-    calls.push({ commandId: 'revokeUinputAccess', values: { aclSubject: uinputAclSubject } });
+  if (devicePaths.length > 0) {
+    calls.push({ commandId: 'revokeDeviceAccess', values: { aclSubject, devicePaths } });
   }
   if (directories.length > 0) {
     calls.push({ commandId: 'revokeJournalAccess', values: { directories, userId } });

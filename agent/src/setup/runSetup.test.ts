@@ -88,12 +88,14 @@ describe('the sudo step', () => {
   test('runs only system programs', async () => {
     const host = createSetupHost();
     const rulePath = '/etc/polkit-1/rules.d/40-armrest-agent-deck.rules';
+    const cecRulePath = '/etc/udev/rules.d/99-armrest-agent-deck.rules';
 
     await setUpBox(host);
 
     expect(listCommandLines(host, 'sudo')).toEqual([
       `sudo install -D --mode=644 /run/user/1000/armrest-setup${ACCESS_LISTS_PATH} ${ACCESS_LISTS_PATH}`,
       `sudo install -D --mode=644 /run/user/1000/armrest-setup${rulePath} ${rulePath}`,
+      `sudo install -D --mode=644 /run/user/1000/armrest-setup${cecRulePath} ${cecRulePath}`,
       `sudo systemd-tmpfiles --create ${ACCESS_LISTS_PATH}`,
     ]);
   });

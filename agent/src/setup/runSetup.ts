@@ -96,6 +96,7 @@ function describeSudoStep(
     `One step needs sudo. It allows ${userName} to:`,
     '  • create a virtual controller, mouse and keyboard',
     '  • read the system logs',
+    '  • control the TV through an HDMI-CEC adapter',
     '  • suspend, reboot and power off the box, and restart its display manager and Bluetooth',
     '  • go back to the previous OS version, on a box with rpm-ostree',
     'It installs no package, and writes these files:',

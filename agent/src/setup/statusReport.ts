@@ -1,6 +1,7 @@
 import { styleText } from 'node:util';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { checkPort, checkSavedState, checkService } from './checks/agentChecks';
+import { checkCec } from './checks/cecCheck';
 import type { CheckResult } from './checks/check.types';
 import { checkSteam, checkWakeOnLan } from './checks/featureChecks';
 import { checkFirewall } from './checks/firewallCheck';
@@ -18,6 +19,7 @@ const CHECKS: Record<string, Check> = {
   polkit: checkPolkit,
   Steam: checkSteam,
   'Wake-on-LAN': checkWakeOnLan,
+  'HDMI-CEC': checkCec,
 };
 const STATUS_MARKS = {
   passed: { symbol: '✓', color: 'green' },

@@ -52,6 +52,7 @@ test("SteamOS's keep-list names every other file, also an earlier run's Wake-on-
   expect((await readContent(host, '/etc/atomic-update.conf.d')).match(/^\/.*/gm)).toEqual([
     '/etc/tmpfiles.d/armrest-agent-deck.conf',
     '/etc/polkit-1/rules.d/40-armrest-agent-deck.rules',
+    '/etc/udev/rules.d/99-armrest-agent-deck.rules',
     '/etc/systemd/network/99-default.link.d/armrest-agent-deck.conf',
   ]);
 });

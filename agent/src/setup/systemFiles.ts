@@ -28,6 +28,7 @@ export function getSystemPaths({ userName }: LinuxHost) {
   return {
     accessLists: `/etc/tmpfiles.d/${baseName}.conf`,
     polkitRule: `/etc/polkit-1/rules.d/40-${baseName}.rules`,
+    cecRule: `/etc/udev/rules.d/99-${baseName}.rules`,
     wakeOnLan: `/etc/systemd/network/99-default.link.d/${baseName}.conf`,
     keepList: `/etc/atomic-update.conf.d/${baseName}.conf`,
   };
@@ -37,17 +38,20 @@ export async function buildSystemFiles(
   host: LinuxHost,
   { enablesWakeOnLan }: { enablesWakeOnLan: boolean },
 ): Promise<SystemFile[]> {
-  const { accessLists, polkitRule, wakeOnLan, keepList } = getSystemPaths(host);
+  const { keepList, ...keptPaths } = getSystemPaths(host);
+  const { accessLists, polkitRule, cecRule, wakeOnLan } = keptPaths;
+  const account = await readAccount(host);
   const files = [
-    { path: accessLists, content: formatAccessLists(await readAccount(host)) },
+    { path: accessLists, content: formatAccessLists(account) },
     { path: polkitRule, content: formatPolkitRule(host, await listRestartableUnitNames(host)) },
+    { path: cecRule, content: formatCecRule(account) },
   ];
   if (enablesWakeOnLan) {
     files.push({ path: wakeOnLan, content: formatConfigFile(['[Link]', 'WakeOnLan=magic']) });
   }
   // A SteamOS update drops each file under /etc that no keep-list names.
   if (readOsRelease(host).id === 'steamos') {
-    files.push({ path: keepList, content: formatConfigFile([accessLists, polkitRule, wakeOnLan]) });
+    files.push({ path: keepList, content: formatConfigFile(Object.values(keptPaths)) });
   }
   return files;
 }
@@ -60,18 +64,24 @@ function formatConfigFile(lines: string[]): string {
  * systemd-tmpfiles applies these ACLs again at each boot. A new group would apply only after a
  * logout, and udev 258 ignores an `OWNER=` that is not a system user.
  */
-function formatAccessLists({ userId, uinputAclSubject }: Account): string {
+function formatAccessLists({ userId, deviceAclSubject }: Account): string {
   // The default entry is inherited by the files that a journal rotation creates.
   const directoryAcl = `user:${userId}:r-x,default:user:${userId}:r-x`;
   return formatConfigFile([
     // `a+` keeps an existing mask, and logind leaves an empty one while no session is active.
-    `a+ ${UINPUT_PATH} - - - - ${uinputAclSubject}:rw-,mask::rw-`,
+    `a+ ${UINPUT_PATH} - - - - ${deviceAclSubject}:rw-,mask::rw-`,
     ...JOURNAL_DIRECTORIES.flatMap((directory) => [
       `a+ ${directory} - - - - ${directoryAcl}`,
       `a+ ${directory}/%m - - - - ${directoryAcl}`,
       `a+ ${directory}/%m/*.journal* - - - - user:${userId}:r--`,
     ]),
   ]);
+}
+
+/** A dock's adapter appears at any time, so udev sets this ACL rather than systemd-tmpfiles. */
+function formatCecRule({ deviceAclSubject }: Account): string {
+  const command = `/usr/bin/setfacl -m ${deviceAclSubject}:rw-,mask::rw- $devnode`;
+  return formatConfigFile([`SUBSYSTEM=="cec", ACTION!="remove", RUN+="${command}"`]);
 }
 
 /** systemd gives polkit the unit's real name, such as `sddm.service`, not its alias. */

@@ -2,16 +2,16 @@ import { pollUntil } from '@armrest/shared';
 import type { WakeDelivery } from '../services/network/wakeOnLan';
 import { findPairingError, hasAgentResponded } from '../services/polling/liveState';
 import { getRemainingShutdownMs } from '../services/polling/shutdown';
-import { WAKE_TIMEOUT_MS, WakeError } from '../services/wake/wake.service';
+import { WAKE_TIMEOUT_MS, WakeError, type WakeSender } from '../services/wake/wake.service';
 import { getPairedBox } from './boxLookup';
-import type { DeviceRuntime } from './deviceRuntime';
+import type { CoreRuntime } from './coreRuntime';
 
 const PROBE_INTERVAL_MS = 1000;
 // A unicast packet is unlikely to arrive, so the wait covers only a resume from sleep.
 const UNICAST_TIMEOUT_MS = 15_000;
 
 /** Resolves to whether the box responds. The probe is a poll, so every screen shows its result. */
-export async function probeBox({ pollBox }: DeviceRuntime, boxId: string): Promise<boolean> {
+export async function probeBox({ pollBox }: CoreRuntime, boxId: string): Promise<boolean> {
   const liveState = await pollBox(boxId);
   const pairingError = findPairingError(liveState?.status);
   if (pairingError) throw pairingError;
@@ -20,7 +20,7 @@ export async function probeBox({ pollBox }: DeviceRuntime, boxId: string): Promi
 
 /** Sends Wake-on-LAN until the box responds. Resolves after one probe when it is awake already. */
 export async function wakeBox(
-  runtime: DeviceRuntime,
+  runtime: CoreRuntime & { sendWakeOnLan: WakeSender },
   boxId: string,
   signal: AbortSignal,
 ): Promise<void> {
@@ -53,7 +53,7 @@ export async function wakeBox(
 
 /** A response from a box that is still shutting down must not count as awake. */
 async function waitForShutdown(
-  runtime: DeviceRuntime,
+  runtime: CoreRuntime,
   boxId: string,
   signal: AbortSignal,
 ): Promise<void> {

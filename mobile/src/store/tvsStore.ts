@@ -9,10 +9,13 @@ import {
 } from '../database/tvs.repository';
 import type { PlatformServices } from '../platform/platform.types';
 import type { SqlDatabase } from '../platform/storage.types';
+import { findCecEndpoint } from '../services/tv/cec/findCecEndpoint';
+import { createTvLink } from '../services/tv/linkedInput';
 import { createTv, findSavedTv, getDefaultTvName, NO_TV_LINK } from '../services/tv/savedTvs';
 import type {
   Tv,
   TvClient,
+  TvClientOptions,
   TvEndpoint,
   TvLink,
   TvPairingOptions,
@@ -36,13 +39,15 @@ export interface TvsState {
     target: TvPairingTarget,
     options: TvPairingOptions & { tvId?: string },
   ) => Promise<{ tv: Tv; isNewTv: boolean }>;
+  /** Saves the TV that responds on the box's adapter, and links it unless the box has a TV. */
+  addCecTv: (boxId: string, name: string) => Promise<Tv>;
   renameTv: (tvId: string, name: string) => Promise<void>;
   /** A box has one TV, so this unlinks the box's previous one. */
   linkTv: (tvId: string, link: TvLink) => Promise<void>;
   deleteTv: (tv: Tv) => Promise<void>;
 }
 
-interface Dependencies {
+interface Dependencies extends Pick<TvClientOptions, 'getAdapterBox'> {
   platform: PlatformServices;
   database: SqlDatabase;
   boxesStore: StoreApi<BoxesState>;
@@ -57,7 +62,7 @@ export function findLinkedTv({ tvs }: TvsState, boxId: string | null): Tv | unde
 }
 
 export async function createTvsStore(
-  { platform, database, boxesStore }: Dependencies,
+  { platform, database, boxesStore, getAdapterBox }: Dependencies,
   sendWakePackets: WakeSender,
 ): Promise<StoreApi<TvsState>> {
   const storedTvs = await selectTvs(database);
@@ -90,6 +95,14 @@ export async function createTvsStore(
         runBestEffort(platform.keychain.deleteSecret(endpoint.clientKeyRef));
         throw error;
       }
+    },
+
+    async addCecTv(boxId, name) {
+      const endpoint = await findCecEndpoint({ platform, getAdapterBox }, boxId);
+      const savedTv = get().tvs.find(({ adapterBoxId }) => adapterBoxId === boxId);
+      const tv = savedTv ?? (await addTv(endpoint, getDefaultTvName({ kind: 'cec', name })));
+      if (!findLinkedTv(get(), boxId)) await get().linkTv(tv.id, createTvLink(tv, boxId));
+      return tv;
     },
 
     async renameTv(tvId, name) {
@@ -129,6 +142,7 @@ export async function createTvsStore(
   function attachTvClient(tv: Tv): void {
     const client = createTvClient({
       platform,
+      getAdapterBox,
       endpoint: tv,
       sendWakePackets,
       onEndpointChange(changes) {

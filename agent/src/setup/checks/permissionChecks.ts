@@ -6,7 +6,7 @@ import type { LinuxHost } from '../../host/linuxHost.types';
 import { hasPermissionFiles } from '../permissions';
 import type { CheckResult } from './check.types';
 
-const GRANT_FIX = 'Run "armrest-agent setup" and allow its sudo step.';
+export const GRANT_FIX = 'Run "armrest-agent setup" and allow its sudo step.';
 
 export function checkUinput(host: LinuxHost): CheckResult {
   if (!isHostPathWritable(host, UINPUT_PATH)) {

@@ -6,11 +6,12 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useDiscoveredTvs } from './useDiscoveredTvs';
-import { usePhoneStore } from '../../hooks/useStores';
+import { useBoxesStore, usePhoneStore } from '../../hooks/useStores';
 import { useTvPairing } from './useTvPairing';
 import type { TypedTvAddress } from '../../services/tv/typedTvAddress';
 import { colors } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
+import { CecTvOffer } from './CecTvOffer';
 import { DiscoveredTvList } from './DiscoveredTvList';
 import { TvAddressForm } from './TvAddressForm';
 import { TvPairingErrorNotice } from './TvPairingErrorNotice';
@@ -22,6 +23,7 @@ export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
   const savedTv = useSavedTv(route.params?.tvId);
   const discoveredTvs = useDiscoveredTvs();
   const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
+  const hasBox = useBoxesStore((state) => state.activeBoxId !== null);
   const { target, step, error, startPairing, cancelPairing } = useTvPairing(savedTv?.id);
   // The form unmounts during a pairing, and must keep its text when that fails.
   const [address, setAddress] = useState<TypedTvAddress>({
@@ -53,6 +55,7 @@ export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
               onSelect={startPairing}
             />
           )}
+          {hasBox && !savedTv && <CecTvOffer />}
           <TvAddressForm
             address={address}
             canChangeKind={!savedTv}

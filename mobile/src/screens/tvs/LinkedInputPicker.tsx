@@ -14,13 +14,13 @@ interface Props {
   onSelect: (inputId: string) => void;
 }
 
-/** Renders nothing until the TV is linked to a box. */
+/** Renders nothing until the TV is linked to a box. HDMI-CEC finds the box's input by itself. */
 export function LinkedInputPicker({ tv, tvState, onSelect }: Props) {
   const { t } = useTranslation();
   const { linkedBoxId, linkedInputId } = tv;
   const { inputs, currentInputId } = tvState;
   const boxName = useBoxesStore((state) => findBox(state, linkedBoxId)?.name);
-  if (boxName === undefined) return null;
+  if (boxName === undefined || tv.kind === 'cec') return null;
 
   return (
     <>

@@ -19,7 +19,9 @@ interface Props {
 export function TvBoxPicker({ tv, onSelect }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const boxes = useBoxesStore((state) => state.boxes);
+  const boxes = useBoxesStore((state) => state.boxes).filter(
+    ({ id }) => tv.adapterBoxId === null || id === tv.adapterBoxId,
+  );
   const tvsState = useTvsStore((state) => state);
 
   function getSubtitle(boxId: string): string {

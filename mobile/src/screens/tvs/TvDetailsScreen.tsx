@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
@@ -8,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { useSaveMutation } from '../../hooks/useSaveMutation';
 import { usePhoneStore } from '../../hooks/useStores';
 import { useTvClient, useTvsStore, useTvState } from '../../hooks/useTvs';
+import { createTvLink } from '../../services/tv/linkedInput';
 import type { TvLink } from '../../services/tv/tv.types';
 import { canControlTv, describeTvState } from '../../services/tv/tvStatus';
 import { colors } from '../../theme';
@@ -32,7 +34,7 @@ export function TvDetailsScreen({ navigation, route }: RootScreenProps<'TvDetail
   if (!tv) return null;
 
   function linkBox(linkedBoxId: string | null) {
-    if (linkedBoxId !== tv?.linkedBoxId) saveLink({ linkedBoxId, linkedInputId: null });
+    if (tv && linkedBoxId !== tv.linkedBoxId) saveLink(createTvLink(tv, linkedBoxId));
   }
 
   const iconColor = canControlTv(tvState) ? colors.violet : colors.textSecondary;
@@ -47,6 +49,7 @@ export function TvDetailsScreen({ navigation, route }: RootScreenProps<'TvDetail
             subtitle={joinDetails([t(`tv.kind.${tv.kind}`), tv.ip])}
           />
         </ListGroup>
+        {tv.kind === 'cec' && <AppText variant="secondary">{t('tv.cec.limits')}</AppText>}
         <TvBoxPicker tv={tv} onSelect={linkBox} />
         <LinkedInputPicker
           tv={tv}

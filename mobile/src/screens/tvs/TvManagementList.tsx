@@ -31,12 +31,14 @@ export function TvManagementList({ tv, onDelete }: Props) {
           title={t('common.rename')}
           onPress={() => setOpenSheet('rename')}
         />
-        <ListRow
-          leading={<IconTile icon="refresh-cw" color={colors.caution} />}
-          title={t('tv.pairAgain')}
-          subtitle={t('tv.details.pairAgainHint')}
-          onPress={() => navigation.navigate('AddTv', { tvId: tv.id })}
-        />
+        {tv.kind !== 'cec' && (
+          <ListRow
+            leading={<IconTile icon="refresh-cw" color={colors.caution} />}
+            title={t('tv.pairAgain')}
+            subtitle={t('tv.details.pairAgainHint')}
+            onPress={() => navigation.navigate('AddTv', { tvId: tv.id })}
+          />
+        )}
         <ListRow
           leading={<IconTile icon="trash-2" color={colors.danger} />}
           title={t('common.delete')}

@@ -10,6 +10,8 @@ import type { PlaySequence, PlayStepId, PlayStepStatus } from './play.types';
 export function listPlayStepIds(tv: Tv | undefined): PlayStepId[] {
   if (!tv) return ['box', 'steam', 'launch'];
   const tvStepIds: PlayStepId[] = tv.linkedInputId === null ? ['tvPower'] : ['tvPower', 'tvInput'];
+  // Only a box that is awake can reach the TV behind its adapter.
+  if (tv.adapterBoxId !== null) return ['box', ...tvStepIds, 'steam', 'launch'];
   return [...tvStepIds, 'box', 'steam', 'launch'];
 }
 

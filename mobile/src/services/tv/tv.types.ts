@@ -1,9 +1,10 @@
 import type { PlatformServices } from '../../platform/platform.types';
+import type { AgentClient } from '../agent/agentClient.types';
 import type { WakeSender } from '../wake/wake.service';
 
 /** The kinds that the phone reaches by itself, at an IP address. */
 export const NETWORK_TV_KINDS = ['webos', 'googletv'] as const;
-export const TV_KINDS = [...NETWORK_TV_KINDS] as const;
+export const TV_KINDS = [...NETWORK_TV_KINDS, 'cec'] as const;
 export type TvKind = (typeof TV_KINDS)[number];
 
 /** What a `TvClient` needs to reach a TV. */
@@ -134,9 +135,17 @@ export type TvPlatform = Pick<
   'sockets' | 'keychain' | 'generateRsaPrivateKey' | 'deviceName'
 >;
 
+/** The box that an endpoint's `adapterBoxId` names. */
+export interface TvAdapterBox {
+  client: AgentClient;
+  wakeBox: (signal: AbortSignal) => Promise<void>;
+}
+
 export interface TvClientOptions {
   platform: TvPlatform;
   endpoint: TvEndpoint;
+  /** Required for an endpoint with an `adapterBoxId`. */
+  getAdapterBox?: (boxId: string) => TvAdapterBox;
   /** Sends Wake-on-LAN by every available route. It is called each second until the TV responds. */
   sendWakePackets: WakeSender;
   /** Receives the values to save when a connection finds that they have changed. */

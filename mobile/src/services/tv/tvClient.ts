@@ -1,4 +1,5 @@
 import { createCallDeduplicator } from '@armrest/shared';
+import { turnOnCecTv } from './cec/turnOnCecTv';
 import type { TvClient, TvClientOptions, TvCommandResult, TvState } from './tv.types';
 import { turnOnTv } from './turnOnTv';
 import { TvConnection } from './tvConnection';
@@ -12,7 +13,7 @@ const INPUT_REPORT_TIMEOUT_MS = 5000;
 
 /** Opens no socket until `connect`, `pairTv` or `setPower(true)` is called. */
 export function createTvClient(options: TvClientOptions): TvClient {
-  const { platform, sendWakePackets, onEndpointChange } = options;
+  const { platform, getAdapterBox, sendWakePackets, onEndpointChange } = options;
   let { endpoint } = options;
   // A toggle that is sent twice undoes itself.
   const startOrJoinToggle = createCallDeduplicator<string, TvCommandResult>();
@@ -21,7 +22,8 @@ export function createTvClient(options: TvClientOptions): TvClient {
   const connection = new TvConnection({
     canRetryUnpaired: protocol.canRetryUnpaired,
     async openSession(signal, listener) {
-      const session = await protocol.openSession({ platform, endpoint, signal }, listener);
+      const context = { platform, getAdapterBox, endpoint, signal };
+      const session = await protocol.openSession(context, listener);
       const previousJson = JSON.stringify(endpoint);
       endpoint = { ...endpoint, ...session.endpointChanges };
       if (JSON.stringify(endpoint) !== previousJson) onEndpointChange?.(session.endpointChanges);
@@ -57,7 +59,8 @@ export function createTvClient(options: TvClientOptions): TvClient {
     setPower: (isOn, signal) =>
       startOrJoinToggle(`power=${String(isOn)}`, async () => {
         if (isOn) {
-          await turnOnTv(connection, { endpoint, sendWakePackets, signal });
+          const turnOn = endpoint.kind === 'cec' ? turnOnCecTv : turnOnTv;
+          await turnOn(connection, { ...options, endpoint, signal });
           return 'confirmed';
         }
         await connection.getSession().setPower(false);

@@ -1,4 +1,5 @@
 import type {
+  TvClientOptions,
   TvEndpoint,
   TvEndpointChanges,
   TvFeatures,
@@ -9,7 +10,7 @@ import type {
   VolumeDirection,
 } from './tv.types';
 
-export interface TvContext {
+export interface TvContext extends Pick<TvClientOptions, 'getAdapterBox'> {
   platform: TvPlatform;
   endpoint: TvEndpoint;
   /** Aborting closes every socket and timer that was opened with this context. */

@@ -1,3 +1,4 @@
+import { CEC_PROTOCOL } from './cec/cecProtocol';
 import { probeGoogleTv } from './googleTv/googleTvChannel';
 import { GOOGLE_TV_KEY_CODES } from './googleTv/googleTvKeyCodes';
 import { pairGoogleTv } from './googleTv/googleTvPairing';
@@ -30,4 +31,5 @@ export const TV_PROTOCOLS: Record<TvKind, TvProtocol> = {
     pairTv: pairGoogleTv,
     openSession: openGoogleTvSession,
   },
+  cec: CEC_PROTOCOL,
 };

@@ -1,0 +1,33 @@
+import type { CecKey } from '@armrest/shared';
+
+/** cec-ctl's name for the operand of User Control Pressed. */
+export const UI_COMMANDS: Record<CecKey, string> = {
+  up: 'up',
+  down: 'down',
+  left: 'left',
+  right: 'right',
+  ok: 'select',
+  back: 'back',
+  home: 'device-root-menu',
+  info: 'display-information',
+  settings: 'device-setup-menu',
+  play: 'play',
+  pause: 'pause',
+  rewind: 'rewind',
+  fastForward: 'fast-forward',
+  channelUp: 'channel-up',
+  channelDown: 'channel-down',
+  digit0: 'number-0-or-number-10',
+  digit1: 'number-1',
+  digit2: 'number-2',
+  digit3: 'number-3',
+  digit4: 'number-4',
+  digit5: 'number-5',
+  digit6: 'number-6',
+  digit7: 'number-7',
+  digit8: 'number-8',
+  digit9: 'number-9',
+  volumeUp: 'volume-up',
+  volumeDown: 'volume-down',
+  mute: 'mute',
+};
