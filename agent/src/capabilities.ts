@@ -3,6 +3,7 @@ import { createActionsRoutes } from './actions/actions.routes';
 import { createOsRoutes } from './actions/rollback/os.routes';
 import { createAudioRoutes } from './audio/audio.routes';
 import { createCecRoutes } from './cec/cec.routes';
+import { createControllersRoutes } from './controllers/controllers.routes';
 import { createDisplayRoutes } from './display/display.routes';
 import { createInputRoutes } from './input/input.routes';
 import { createLaunchersRoutes } from './launchers/launchers.routes';
@@ -13,6 +14,7 @@ import { createReportRoutes } from './logs/report/report.routes';
 import { createMediaRoutes } from './media/media.routes';
 import { createRemotePlayRoutes } from './remotePlay/remotePlay.routes';
 import { createServiceRestartRoutes } from './services/serviceRestart.routes';
+import { createScreenRoutes } from './screen/screen.routes';
 import { createServicesRoutes } from './services/services.routes';
 import { createGamesRoutes } from './steam/games.routes';
 import { createTelemetryRoutes } from './telemetry/telemetry.routes';
@@ -27,6 +29,7 @@ export const CAPABILITIES: Record<string, RouteFactory> = {
   actions: createActionsRoutes,
   audio: createAudioRoutes,
   cec: createCecRoutes,
+  controllers: createControllersRoutes,
   display: createDisplayRoutes,
   input: createInputRoutes,
   'last-shutdown': createLastShutdownRoutes,
@@ -38,6 +41,7 @@ export const CAPABILITIES: Record<string, RouteFactory> = {
   'remote-play': createRemotePlayRoutes,
   report: createReportRoutes,
   'service-restart': createServiceRestartRoutes,
+  screen: createScreenRoutes,
   services: createServicesRoutes,
   games: createGamesRoutes,
   telemetry: createTelemetryRoutes,

@@ -3,6 +3,7 @@ import type { SimulatedBox } from '../simulatedBox/simulatedBox';
 import { DISPLAY_MANAGER_UNIT, GAME_MODE_UNIT } from '../simulatedBox/systemd/unitCatalog';
 import { buildActionFaultControls } from './actionFaultControls';
 import type { Control, ControlSection } from './control.types';
+import { buildControllerControls, buildScreenControls } from './peripheralControls';
 import { buildRescueControls } from './rescueControls';
 
 function buildControls(box: SimulatedBox): Control[] {
@@ -52,6 +53,8 @@ function buildControls(box: SimulatedBox): Control[] {
       label: `Keyboard layout: ${layoutName}`,
       runControl: () => input.setKeyboardLayout(layoutName),
     })),
+    ...buildScreenControls(box),
+    ...buildControllerControls(box),
     { label: 'Start media player', runControl: () => audio.startMediaPlayer() },
     { label: 'Stop media player', runControl: () => audio.stopMediaPlayer() },
     {

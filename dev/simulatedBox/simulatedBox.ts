@@ -5,10 +5,12 @@ import type { SimulatedNetwork } from '../network/simulatedNetwork';
 import { AudioSimulator } from './audio/audioSimulator';
 import type { BoxProfile } from './boxProfiles';
 import { CecSimulator } from './cec/cecSimulator';
+import { ControllerSimulator } from './controllers/controllerSimulator';
 import { HardwareSimulator } from './hardware/hardwareSimulator';
 import { InputSimulator } from './input/inputSimulator';
 import { OsSimulator } from './os/osSimulator';
 import { PowerSimulator } from './powerSimulator';
+import { ScreenSimulator } from './screen/screenSimulator';
 import { createSimulatedHost } from './simulatedHost';
 import { SimulatedMachine } from './simulatedMachine';
 import { SteamSimulator } from './steam/steamSimulator';
@@ -23,6 +25,8 @@ export class SimulatedBox {
   readonly audio: AudioSimulator;
   readonly cec: CecSimulator;
   readonly input: InputSimulator;
+  readonly controllers: ControllerSimulator;
+  readonly screen: ScreenSimulator;
   readonly power: PowerSimulator;
   readonly os: OsSimulator;
   /** A change takes effect when the agent next starts. */
@@ -45,6 +49,8 @@ export class SimulatedBox {
     this.audio = new AudioSimulator(this.machine);
     this.cec = new CecSimulator(this.machine);
     this.input = new InputSimulator(this.machine);
+    this.controllers = new ControllerSimulator(this.machine);
+    this.screen = new ScreenSimulator(this.machine, this.steam);
     this.power = new PowerSimulator(this, network);
     this.os = new OsSimulator(this);
   }

@@ -1,6 +1,7 @@
 import type { LinuxHost } from '@armrest/agent/src/host/linuxHost.types';
 import type { SimulatedNetwork } from '../network/simulatedNetwork';
 import { SIMULATED_PIN } from './boxProfiles';
+import { convertToJpeg } from './screen/imageEncoding';
 import type { SimulatedBox } from './simulatedBox';
 import { PRIORITY } from './systemd/journalFixtures';
 
@@ -24,12 +25,15 @@ export function createSimulatedHost(box: SimulatedBox, network: SimulatedNetwork
     writeLogLine: (line, priority = 'info') =>
       systemd.appendJournalLines('user/armrest-agent.service', [line], PRIORITY[priority]),
     runProgram: (request) => machine.runProgram(request),
+    startInteractiveProgram: (request, text) => box.controllers.startBluetoothctl(request, text),
     async runForegroundProgram(argv) {
       const { exitCode } = await machine.runProgram({ argv, timeoutMs: FOREGROUND_TIMEOUT_MS });
       return exitCode;
     },
     signalProcess: (processId) => machine.endProcess(processId),
     readFilesystemUsage: (mountPoint) => hardware.readFilesystemUsage(mountPoint),
+    convertToJpeg: (imagePath, maxWidthPx) =>
+      convertToJpeg(machine.resolvePath(imagePath), maxWidthPx),
     listInterfaceAddresses: () => [
       { interfaceName, macAddress, family: 'IPv4', address: box.ip, prefixLength: 24 },
     ],

@@ -1,4 +1,4 @@
-import type { LinuxHost, ProgramResult } from '../host/linuxHost.types';
+import type { InteractiveProgram, LinuxHost, ProgramResult } from '../host/linuxHost.types';
 import { logCommandFailure } from '../host/logCommandFailure';
 import { logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
@@ -53,6 +53,19 @@ export async function runCheckedCommand(
     throwCommandFailure(host, redactSecret(message, options?.secret));
   }
   return stdout;
+}
+
+/** Starts a program that reads `inputLines` and runs until it is stopped or its timeout expires. */
+export function startInteractiveCommand(
+  host: LinuxHost,
+  commandId: CommandId,
+  inputLines: string[],
+  { id: deviceId, name: deviceName }: Requester,
+): InteractiveProgram {
+  const { argv, timeoutMs } = COMMAND_TABLE[commandId];
+  logEvent(host, 'Running command', { argv, inputLines, deviceId, deviceName });
+  const request = { argv, timeoutMs, maxOutputBytes: DEFAULT_MAX_OUTPUT_BYTES };
+  return host.startInteractiveProgram(request, `${inputLines.join('\n')}\n`);
 }
 
 /** Logs `message` first, because a caller may catch the error and continue. */

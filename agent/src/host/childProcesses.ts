@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { raceWithTimeout } from '@armrest/shared';
-import type { ProgramRequest, ProgramResult } from './linuxHost.types';
+import type { InteractiveProgram, ProgramRequest, ProgramResult } from './linuxHost.types';
 
 const SIGNAL_EXIT_CODE = 1;
 const IGNORED_SIGNAL_ERROR_CODES = ['ESRCH', 'EPERM'];
@@ -25,6 +25,34 @@ export function runProgram(
   });
   // `execFile` waits for the exit, and a process that is blocked on a hung mount outlives SIGKILL.
   return raceWithTimeout(result, timeoutMs, program);
+}
+
+export function startInteractiveProgram(
+  { argv, timeoutMs, maxOutputBytes }: ProgramRequest,
+  input: string,
+  environment: NodeJS.ProcessEnv,
+): InteractiveProgram {
+  const [program = '', ...programArguments] = argv;
+  const child = spawn(program, programArguments, {
+    env: environment,
+    stdio: ['pipe', 'pipe', 'ignore'],
+    timeout: timeoutMs,
+    killSignal: 'SIGKILL',
+  });
+  let output = '';
+  let isRunning = true;
+  const markStopped = () => (isRunning = false);
+  child.on('error', markStopped).on('close', markStopped);
+  child.stdout.setEncoding('utf8').on('data', (text: string) => {
+    if (output.length < maxOutputBytes) output += text;
+  });
+  // The write fails with EPIPE when the program has already exited.
+  child.stdin.on('error', markStopped).write(input);
+  return {
+    getOutput: () => output,
+    isRunning: () => isRunning,
+    stopProgram: () => void child.kill('SIGKILL'),
+  };
 }
 
 export function runForegroundProgram(

@@ -4,7 +4,13 @@ import { homedir, hostname, userInfo } from 'node:os';
 import { delimiter, isAbsolute, join } from 'node:path';
 import { isatty } from 'node:tty';
 import { PIN_LENGTH } from '@armrest/shared';
-import { runForegroundProgram, runProgram, signalProcess } from './childProcesses';
+import {
+  runForegroundProgram,
+  runProgram,
+  signalProcess,
+  startInteractiveProgram,
+} from './childProcesses';
+import { convertToJpeg } from './convertToJpeg';
 import { listInterfaceAddresses, sendBroadcast } from './hostNetwork';
 import type { InputHost } from './inputHost.types';
 import type { FilesystemUsage, LinuxHost } from './linuxHost.types';
@@ -51,9 +57,12 @@ export function createLinuxHost(inputHost: InputHost, environment: NodeJS.Proces
       console.log(priority === 'error' && isOutputJournal ? JOURNAL_ERROR_PREFIX + line : line),
     runProgram: (request) =>
       runProgram(request, { ...childEnvironment, ...PLAIN_OUTPUT_VARIABLES }),
+    startInteractiveProgram: (request, input) =>
+      startInteractiveProgram(request, input, { ...childEnvironment, ...PLAIN_OUTPUT_VARIABLES }),
     runForegroundProgram: (argv) => runForegroundProgram(argv, childEnvironment),
     signalProcess,
     readFilesystemUsage,
+    convertToJpeg,
     listInterfaceAddresses,
     sendBroadcast,
     advertiseService(advertisement) {

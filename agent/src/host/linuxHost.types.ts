@@ -12,6 +12,14 @@ export interface ProgramResult {
   stderr: string;
 }
 
+/** A program whose standard input stays open. */
+export interface InteractiveProgram {
+  /** The standard output so far, up to about `maxOutputBytes`. */
+  getOutput: () => string;
+  isRunning: () => boolean;
+  stopProgram: () => void;
+}
+
 export interface FilesystemUsage {
   usedBytes: number;
   /** Excludes the blocks reserved for root. */
@@ -61,11 +69,15 @@ export interface LinuxHost extends InputHost {
    * or exceeds `timeoutMs` or `maxOutputBytes`.
    */
   runProgram: (request: ProgramRequest) => Promise<ProgramResult>;
+  /** Starts `argv` without a shell, writes `input` to it, and kills it after `timeoutMs`. */
+  startInteractiveProgram: (request: ProgramRequest, input: string) => InteractiveProgram;
   /** Runs `argv` on this process's standard streams, with no timeout. Resolves to the exit code. */
   runForegroundProgram: (argv: readonly string[]) => Promise<number>;
   /** Does nothing when `processId` has exited or belongs to another user. */
   signalProcess: (processId: number, signal: 'SIGTERM' | 'SIGKILL') => void;
   readFilesystemUsage: (mountPoint: string) => Promise<FilesystemUsage>;
+  /** Reads a PNG or JPEG file and scales it down to `maxWidthPx`, off the main thread. */
+  convertToJpeg: (imagePath: string, maxWidthPx: number) => Promise<Uint8Array>;
   /** Excludes the loopback interface. */
   listInterfaceAddresses: () => InterfaceAddress[];
   sendBroadcast: (payload: Uint8Array, broadcastAddress: string, port: number) => Promise<void>;

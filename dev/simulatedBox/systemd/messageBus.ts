@@ -6,8 +6,14 @@ export interface BusReply {
   data: unknown[];
 }
 
-/** Answers a method call; null is the reply of a method without a return value. */
-type BusService = (methodName: string) => BusReply | null;
+export interface BusCall {
+  objectPath: string;
+  /** The method's arguments, or the property's new value. */
+  values: string[];
+}
+
+/** Answers a method call or a property write; null is a reply without a return value. */
+type BusService = (memberName: string, call: BusCall) => BusReply | Error | null;
 
 /** The services of each D-Bus instance, by bus name. */
 type MessageBuses = Record<'system' | 'user', Map<string, BusService>>;
@@ -27,10 +33,13 @@ export function getMessageBuses(machine: SimulatedMachine): MessageBuses {
 }
 
 function runBusctl(buses: MessageBuses, args: string[]): Partial<ProgramResult> {
-  const [, busName = '', , , methodName = ''] = args.filter((arg) => !arg.startsWith('--'));
+  const [, busName = '', objectPath = '', , memberName = '', , ...values] = args.filter(
+    (arg) => !arg.startsWith('--'),
+  );
   const service = buses[args.includes('--user') ? 'user' : 'system'].get(busName);
   if (!service) return { exitCode: 1, stderr: 'Call failed: The name is not activatable\n' };
 
-  const reply = service(methodName);
+  const reply = service(memberName, { objectPath, values });
+  if (reply instanceof Error) return { exitCode: 1, stderr: `Call failed: ${reply.message}\n` };
   return reply ? { stdout: `${JSON.stringify(reply)}\n` } : {};
 }

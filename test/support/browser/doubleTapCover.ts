@@ -8,7 +8,7 @@ import type { Locator, Page } from '@playwright/test';
 export async function installDoubleTapCover(page: Page): Promise<void> {
   await page.addInitScript(
     ({ intervalMs, radius }) => {
-      addEventListener(
+      window.addEventListener(
         'click',
         ({ clientX, clientY }) => {
           const cover = document.createElement('double-tap-cover');

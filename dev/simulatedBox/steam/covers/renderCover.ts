@@ -21,17 +21,24 @@ export function renderCover(title: string, art: CoverArt): Promise<Buffer> {
   return cover;
 }
 
-function drawCover(title: string, art: CoverArt): string {
+/** Returns the SVG elements of a cover's landscape, without its title. */
+export function drawScene(title: string, art: Pick<CoverArt, 'scene' | 'palette'>): string {
   const palette = PALETTES[art.palette];
-  const { zenith, sky, horizon, light, shadow } = palette;
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${COVER_WIDTH}" height="${COVER_HEIGHT}">
+  const { zenith, sky, horizon, light } = palette;
+  return `
     ${defineGradient('sky', defineStop(0, zenith), defineStop(0.32, sky), defineStop(0.62, horizon))}
     ${defineGradient('sphere', defineStop(0, light), defineStop(0.55, horizon), defineStop(1, sky))}
     ${defineGradient('curtain', defineStop(0, horizon, 0), defineStop(0.9, horizon, 0.7), defineStop(1, light, 0.2))}
-    ${defineGradient('scrim', defineStop(0.6, shadow, 0), defineStop(0.81, shadow, 0.92))}
     <radialGradient id="glow">${defineStop(0.2, horizon, 0.7)}${defineStop(1, horizon, 0)}</radialGradient>
-    <rect width="100%" height="100%" fill="url(#sky)"/>
-    ${SCENES[art.scene](palette, createSampler(title))}
+    <rect width="${COVER_WIDTH}" height="${COVER_HEIGHT}" fill="url(#sky)"/>
+    ${SCENES[art.scene](palette, createSampler(title))}`;
+}
+
+function drawCover(title: string, art: CoverArt): string {
+  const palette = PALETTES[art.palette];
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${COVER_WIDTH}" height="${COVER_HEIGHT}">
+    ${drawScene(title, art)}
+    ${defineGradient('scrim', defineStop(0.6, palette.shadow, 0), defineStop(0.81, palette.shadow, 0.92))}
     <rect width="100%" height="100%" fill="url(#scrim)"/>
     ${drawTitle(title, art.lettering, palette)}
   </svg>`;

@@ -1,0 +1,161 @@
+import { createCallDeduplicator, pollUntil, type BluetoothState } from '@armrest/shared';
+import type { AgentContext } from '../agentContext';
+import { runCheckedCommand, startInteractiveCommand } from '../commands/runCommand';
+import type { InteractiveProgram, LinuxHost } from '../host/linuxHost.types';
+import { ApiError } from '../http/apiError';
+import type { Requester } from '../http/http.types';
+import { readBluezObjects, type BluezAdapter, type BluezPad } from './bluezObjects';
+
+const SCAN_START_TIMEOUT_MS = 10_000;
+const SCAN_RESULT_PATTERN = /Discovery started|Failed to start discovery.*/;
+const PAIRING_TIMEOUT_MS = 30_000;
+const PAIRING_RESULT_PATTERN = /Pairing successful|Failed to pair.*|Device \S+ not available/;
+const BOND_TIMEOUT_MS = 2000;
+
+/**
+ * Scans for, pairs, connects and forgets Bluetooth game controllers. Discovery and the pairing
+ * agent end with their D-Bus connection, so both need a `bluetoothctl` that keeps running.
+ */
+export class BluetoothService {
+  private readonly host: LinuxHost;
+  private readonly startOrJoinCall = createCallDeduplicator<string>();
+  private scanSession: InteractiveProgram | undefined;
+
+  constructor({ host, events }: AgentContext) {
+    this.host = host;
+    events.on('stopping', () => this.stopScan());
+  }
+
+  async readState(): Promise<BluetoothState> {
+    const { adapters, pads } = await readBluezObjects(this.host);
+    const adapter = selectAdapter(adapters);
+    if (!adapter) return { adapter: 'missing', isScanning: false, pads: [] };
+    return {
+      adapter: adapter.isPowered ? 'on' : 'off',
+      isScanning: adapter.isPowered && this.scanSession?.isRunning() === true,
+      pads: pads
+        .filter(({ isBonded, isInRange }) => isBonded || isInRange)
+        .map(({ address, name, isBonded, isConnected }) => ({
+          address,
+          name,
+          isBonded,
+          isConnected,
+        })),
+    };
+  }
+
+  /** Replaces a running scan. The timeout of `openBluetoothSession` ends the new one. */
+  startScan(requester: Requester): Promise<void> {
+    return this.startOrJoinCall('scan', async () => {
+      const adapter = selectAdapter((await readBluezObjects(this.host)).adapters);
+      if (!adapter) throw new ApiError('unsupported', 'BlueZ is not running or has no adapter');
+      await this.powerOnAdapter(adapter, requester);
+
+      this.stopScan();
+      const session = this.openSession(adapter, 'scan on', requester);
+      this.scanSession = session;
+      const result = await waitForResult(session, SCAN_RESULT_PATTERN, SCAN_START_TIMEOUT_MS);
+      if (result === 'Discovery started') return;
+      this.stopScan();
+      throw new ApiError('command_failed', `Bluetooth scan did not start: result=${result}`);
+    });
+  }
+
+  stopScan(): void {
+    this.scanSession?.stopProgram();
+    this.scanSession = undefined;
+  }
+
+  /** Resolves when the pad is bonded. Its first connection can still have failed. */
+  pairPad(address: string, requester: Requester): Promise<void> {
+    return this.startOrJoinCall(`pair ${address}`, async () => {
+      const pad = await this.requirePad(address);
+      if (!pad.isBonded) await this.bondPad(pad, requester);
+      // Discovery takes radio time from the connected pads.
+      this.stopScan();
+      const values = { devicePath: pad.path };
+      await runCheckedCommand(this.host, 'trustBluetoothPad', { values, requester });
+      await this.requestConnection(pad, requester);
+    });
+  }
+
+  connectPad(address: string, requester: Requester): Promise<void> {
+    return this.startOrJoinCall(`connect ${address}`, async () => {
+      const pad = await this.requirePad(address);
+      if (!pad.isBonded) throw new ApiError('not_found', `Pad is not bonded: address=${address}`);
+      await this.powerOnAdapter(pad.adapter, requester);
+      await this.requestConnection(pad, requester);
+      if ((await this.findPad(address))?.isConnected) return;
+      throw new ApiError('command_failed', `Pad did not connect: address=${address}`);
+    });
+  }
+
+  async forgetPad(address: string, requester: Requester): Promise<void> {
+    await this.removePad(await this.requirePad(address), requester);
+  }
+
+  private async bondPad(pad: BluezPad, requester: Requester): Promise<void> {
+    const { address } = pad;
+    const session = this.openSession(pad.adapter, `pair ${address}`, requester);
+    try {
+      const result = await waitForResult(session, PAIRING_RESULT_PATTERN, PAIRING_TIMEOUT_MS);
+      // bluetoothctl also reports success for a pairing that stored no key.
+      const timeoutMs = result === 'Pairing successful' ? BOND_TIMEOUT_MS : 0;
+      const isBonded = async () => (await this.findPad(address))?.isBonded;
+      if (await pollUntil(isBonded, { timeoutMs, intervalMs: 250 })) return;
+      // BlueZ would refuse the next attempt for a pad that it counts as paired.
+      if (result === 'Pairing successful') await this.removePad(pad, requester);
+      throw new ApiError('command_failed', `Pad did not bond: address=${address} result=${result}`);
+    } finally {
+      session.stopProgram();
+    }
+  }
+
+  /** Ignores the logged failure, because BlueZ also reports one when the pad connected by itself. */
+  private async requestConnection({ path }: BluezPad, requester: Requester): Promise<void> {
+    const options = { values: { devicePath: path }, requester };
+    await runCheckedCommand(this.host, 'connectBluetoothPad', options).catch(() => undefined);
+  }
+
+  private async removePad({ path, adapter }: BluezPad, requester: Requester): Promise<void> {
+    const values = { adapterPath: adapter.path, devicePath: path };
+    await runCheckedCommand(this.host, 'removeBluetoothPad', { values, requester });
+  }
+
+  private async powerOnAdapter(adapter: BluezAdapter, requester: Requester): Promise<void> {
+    if (adapter.isPowered) return;
+    const values = { adapterPath: adapter.path };
+    await runCheckedCommand(this.host, 'powerOnBluetoothAdapter', { values, requester });
+  }
+
+  private openSession(adapter: BluezAdapter, inputLine: string, requester: Requester) {
+    // With two adapters, bluetoothctl's default one varies.
+    const inputLines = [`select ${adapter.address}`, inputLine];
+    return startInteractiveCommand(this.host, 'openBluetoothSession', inputLines, requester);
+  }
+
+  private async findPad(address: string): Promise<BluezPad | undefined> {
+    return (await readBluezObjects(this.host)).pads.find((pad) => pad.address === address);
+  }
+
+  private async requirePad(address: string): Promise<BluezPad> {
+    const pad = await this.findPad(address);
+    if (!pad) throw new ApiError('not_found', `No such game controller: address=${address}`);
+    return pad;
+  }
+}
+
+function selectAdapter(adapters: BluezAdapter[]): BluezAdapter | undefined {
+  return adapters.find(({ isPowered }) => isPowered) ?? adapters[0];
+}
+
+/** Resolves to the first match in the output of `session`, or to `none` after its exit or `timeoutMs`. */
+async function waitForResult(
+  session: InteractiveProgram,
+  resultPattern: RegExp,
+  timeoutMs: number,
+): Promise<string> {
+  const findResult = () => resultPattern.exec(session.getOutput())?.[0];
+  await pollUntil(() => findResult() ?? !session.isRunning(), { timeoutMs });
+  return findResult() ?? 'none';
+}

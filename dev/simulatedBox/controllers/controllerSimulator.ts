@@ -1,0 +1,133 @@
+import type { InteractiveProgram, ProgramRequest } from '@armrest/agent/src/host/linuxHost.types';
+import type { SimulatedMachine } from '../simulatedMachine';
+import { getMessageBuses, type BusCall, type BusReply } from '../systemd/messageBus';
+import { writeKernelFiles } from './kernelFiles';
+import { buildManagedObjects, getDevicePath } from './managedObjects';
+import { createDevice, createDevices, type SimulatedDevice } from './simulatedDevices';
+
+/** BlueZ, `bluetoothctl`, and the Bluetooth devices in range of one box. */
+export class ControllerSimulator {
+  /** rfkill keeps a `blocked` adapter from being turned on. */
+  adapterState: 'on' | 'off' | 'blocked' = 'on';
+  /** With `no_key`, bluetoothctl reports success although BlueZ has stored no key. */
+  pairingFault: 'none' | 'rejected' | 'no_key' = 'none';
+
+  private readonly devices = createDevices();
+  private scanSession: InteractiveProgram | undefined;
+
+  constructor(private readonly machine: SimulatedMachine) {
+    this.setBluezRunning(true);
+  }
+
+  get isScanning(): boolean {
+    return this.scanSession?.isRunning() === true;
+  }
+
+  setBluezRunning(isRunning: boolean): void {
+    const { system } = getMessageBuses(this.machine);
+    if (isRunning) system.set('org.bluez', (memberName, call) => this.answerCall(memberName, call));
+    else system.delete('org.bluez');
+  }
+
+  getDevice(name: string): SimulatedDevice {
+    const device = this.devices.find((candidate) => candidate.name.startsWith(name));
+    if (!device) throw new Error(`No such simulated Bluetooth device: name=${name}`);
+    return device;
+  }
+
+  /** A bonded pad connects by itself when it is turned on. */
+  setPadOn(name: string, isOn: boolean): void {
+    const pad = this.getDevice(name);
+    this.updateDevice(pad, { power: isOn ? 'on' : 'off', isConnected: isOn && pad.isBonded });
+  }
+
+  addConnectedPads(padCount: number): void {
+    for (let index = 0; index < padCount; index++) {
+      const serialNumber = this.devices.length + 1;
+      const pad = createDevice(serialNumber, `Gamepad ${serialNumber}`, { power: 'on' });
+      this.devices.push(pad);
+      this.updateDevice(pad, { isPaired: true, isBonded: true, isConnected: true });
+    }
+  }
+
+  startBluetoothctl({ argv, timeoutMs }: ProgramRequest, input: string): InteractiveProgram {
+    this.machine.recordedCommands.push([...argv]);
+    const address = /^pair (.+)$/m.exec(input)?.[1];
+    const output = address ? this.pairDevice(address) : this.getDiscoveryResult();
+    let endsAtMs = performance.now() + timeoutMs;
+    const session: InteractiveProgram = {
+      getOutput: () => `Agent registered\n${output}\n`,
+      isRunning: () => performance.now() < endsAtMs,
+      stopProgram: () => (endsAtMs = -Infinity),
+    };
+    if (output === 'Discovery started') this.scanSession = session;
+    return session;
+  }
+
+  private getDiscoveryResult(): string {
+    if (this.adapterState === 'on') return 'Discovery started';
+    return 'Failed to start discovery: org.bluez.Error.NotReady';
+  }
+
+  private pairDevice(address: string): string {
+    const device = this.listKnownDevices().find((candidate) => candidate.address === address);
+    if (!device) return `Device ${address} not available`;
+    if (device.isPaired) return 'Failed to pair: org.bluez.Error.AlreadyExists';
+    if (this.pairingFault === 'rejected')
+      return 'Failed to pair: org.bluez.Error.AuthenticationFailed';
+    this.updateDevice(device, { isPaired: true });
+    if (this.pairingFault === 'none') this.updateDevice(device, { isBonded: true, power: 'on' });
+    return 'Pairing successful';
+  }
+
+  private answerCall(memberName: string, { objectPath, values }: BusCall): BusReply | Error | null {
+    if (memberName === 'GetManagedObjects') {
+      return buildManagedObjects(this.adapterState === 'on', this.listKnownDevices());
+    }
+    if (memberName === 'Powered') {
+      if (this.adapterState === 'blocked') return new Error('Blocked through rfkill');
+      this.adapterState = 'on';
+      return null;
+    }
+    const devicePath = memberName === 'RemoveDevice' ? values[0] : objectPath;
+    const device = this.devices.find((candidate) => getDevicePath(candidate) === devicePath);
+    return device ? this.answerDeviceCall(memberName, device) : new Error('Does Not Exist');
+  }
+
+  private answerDeviceCall(memberName: string, device: SimulatedDevice): Error | null {
+    switch (memberName) {
+      case 'Trusted':
+        this.updateDevice(device, { isTrusted: true });
+        return null;
+      case 'Connect':
+        if (device.isConnected) return new Error('Already Connected');
+        if (device.power === 'off') return new Error('br-connection-page-timeout');
+        this.updateDevice(device, { isConnected: true });
+        return null;
+      case 'RemoveDevice':
+        this.updateDevice(device, {
+          isPaired: false,
+          isBonded: false,
+          isTrusted: false,
+          isConnected: false,
+        });
+        return null;
+      default:
+        return new Error(`Unknown method: memberName=${memberName}`);
+    }
+  }
+
+  private listKnownDevices(): SimulatedDevice[] {
+    return this.devices.filter(
+      ({ isPaired, power }) => isPaired || (this.isScanning && power === 'pairing-mode'),
+    );
+  }
+
+  private updateDevice(device: SimulatedDevice, changes: Partial<SimulatedDevice>): void {
+    Object.assign(device, changes);
+    writeKernelFiles(
+      this.machine,
+      this.devices.filter(({ isConnected }) => isConnected),
+    );
+  }
+}
