@@ -8,7 +8,7 @@ test('a crashing Steam', async ({ page, home, openPairedApp, saveScreenshot }) =
   startSteamCrashLoop(home.pc);
   await openPairedApp();
   await pressButton(page, 'Why is my TV black?');
-  await expect(page.getByText('Steam keeps crashing')).toBeVisible();
+  await expect(page.getByRole('alert').getByText('Steam keeps crashing')).toBeVisible();
   await saveScreenshot('black-screen-steam');
 });
 

@@ -26,7 +26,7 @@ test('the black-screen check', { tag: '@main' }, async ({ page, home, saveScreen
 test('black-screen faults of the box', async ({ page, home, saveScreenshot }) => {
   home.pc.systemd.setUnitState(GAME_MODE_UNIT, 'crash-looping');
   await pressButton(page, 'Why is my TV black?');
-  await expect(page.getByText('Game Mode keeps crashing')).toBeVisible();
+  await expect(page.getByRole('alert').getByText('Game Mode keeps crashing')).toBeVisible();
   await saveScreenshot('black-screen-crash-loop');
 
   await home.pc.power.shutDownTo('off');

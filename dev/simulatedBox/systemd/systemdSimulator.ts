@@ -27,7 +27,7 @@ type SystemdProgram = 'systemctl' | 'journalctl';
 /** The service manager, journal, logind and display session of a box. It starts in Game Mode. */
 export class SystemdSimulator {
   /** A new session's processes start this old, so that a test need not wait until it is stable. */
-  initialSessionAgeMs = 60_000;
+  initialSessionAgeMs = 90_000;
   /** What follows a switch or a restart, whose command exits with 0 in each case. */
   sessionFault: 'none' | 'no_session' | 'game_mode_exits' = 'none';
   /** Game Mode crashes in a loop after every start, as it does on a bad OS version. */

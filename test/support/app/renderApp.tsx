@@ -57,7 +57,7 @@ export async function renderPairedApp({ initialTab, prepareHome }: PairedRenderO
       await prepareHome?.(home, phone);
     },
   });
-  await screen.findByText(/^Online/);
+  await screen.findByText(/^(Online|Needs attention)/);
   if (initialTab) await openTab(initialTab);
   return app;
 }

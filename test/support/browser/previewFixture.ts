@@ -66,6 +66,6 @@ export const test = baseTest.extend<PreviewFixtures>({
     provideFixture(async () => {
       await seedPairedBox(phone, home.pc, 'Living room');
       await openApp();
-      await expect(page.getByText(/^Online/)).toBeVisible();
+      await expect(page.getByText(/^(Online|Needs attention)/)).toBeVisible();
     }),
 });

@@ -1,4 +1,3 @@
-import { BoxHeader } from '../../components/box/BoxHeader';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { ResponsiveColumns } from '../../components/layout/ResponsiveColumns';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
@@ -8,7 +7,8 @@ import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useLiveState } from '../../hooks/useLiveState';
 import { BlackScreenLink } from '../diagnosis/BlackScreenLink';
 import { AgentErrorNotice } from './AgentErrorNotice';
-import { ConnectionSummary } from './ConnectionSummary';
+import { AttentionCards } from './AttentionCards';
+import { DashboardHeader } from './DashboardHeader';
 import { DiskList } from './DiskList';
 import { NowPlayingCard } from './NowPlayingCard';
 import { ReadingGrid } from './ReadingGrid';
@@ -24,11 +24,11 @@ export function BoxDashboardScreen() {
 
   return (
     <ScreenFrame>
-      <BoxHeader title={box.name} subtitle={<ConnectionSummary boxId={box.id} />} />
+      <DashboardHeader />
       <ScreenScrollView>
         <BoxStatusBanner />
         {status === 'agent_error' && <AgentErrorNotice boxId={box.id} />}
-        {isAvailable ? <NowPlayingCard /> : <BlackScreenLink />}
+        <AttentionCards>{isAvailable ? <NowPlayingCard /> : <BlackScreenLink />}</AttentionCards>
         <ReadingGrid boxId={box.id} isStale={isStale} />
         <ResponsiveColumns>
           <DiskList boxId={box.id} isStale={isStale} />

@@ -1,17 +1,17 @@
+import { canRestartUnit } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { AddRow } from '../../components/AddRow';
-import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StateIndicator } from '../../components/StateIndicator';
-import { useActiveBox, useWatchedUnits } from '../../hooks/useActiveBox';
-import { useLiveState } from '../../hooks/useLiveState';
+import { useWatchedUnits } from '../../hooks/useActiveBox';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { getUnitStatus } from '../../services/units/unitStatus';
-import { colors } from '../../theme';
 import { formatUnitName } from '../../utils/formatUnitName';
+import { RestartableRow } from '../services/RestartableRow';
 import { UNIT_STATUS_COLORS } from '../services/unitStatusColors';
+import { useUnitState } from '../services/useUnitState';
 
 export function WatchedServiceList() {
   const { t } = useTranslation();
@@ -30,7 +30,9 @@ export function WatchedServiceList() {
       ) : (
         <ListGroup>
           {units.map((unit) => (
-            <WatchedServiceRow key={unit} unit={unit} name={formatUnitName(unit, units)} />
+            <RestartableRow key={unit} unit={unit}>
+              <WatchedServiceRow unit={unit} name={formatUnitName(unit, units)} />
+            </RestartableRow>
           ))}
         </ListGroup>
       )}
@@ -41,22 +43,16 @@ export function WatchedServiceList() {
 function WatchedServiceRow({ unit, name }: { unit: string; name: string }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const status = useLiveState(useActiveBox().id, ({ telemetry }) => {
-    const unitState = telemetry?.services?.find((service) => service.unit === unit);
-    return unitState ? getUnitStatus(unitState) : 'unknown';
-  });
-  const color = UNIT_STATUS_COLORS[status];
+  const unitState = useUnitState(unit);
+  const status = unitState ? getUnitStatus(unitState) : 'unknown';
 
   return (
     <ListRow
       title={name}
+      subtitle={t(`services.status.${status}`)}
       accessibilityHint={t('services.opensLogHint')}
-      leading={<StateIndicator color={color} />}
-      trailing={
-        <AppText variant="secondary" color={color === colors.positive ? undefined : color}>
-          {t(`services.status.${status}`)}
-        </AppText>
-      }
+      leading={<StateIndicator color={UNIT_STATUS_COLORS[status]} />}
+      trailing={unitState && canRestartUnit(unitState) ? null : undefined}
       onPress={() => navigation.navigate('BoxTabs', { screen: 'Logs', params: { unit } })}
     />
   );

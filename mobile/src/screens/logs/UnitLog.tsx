@@ -8,6 +8,7 @@ import { filterLogLines } from './logLineText';
 import { LogListFooter } from './LogListFooter';
 import { LogListHeader } from './LogListHeader';
 import { LogToolbar } from './LogToolbar';
+import { UnitStatusBar } from './UnitStatusBar';
 
 interface Props {
   unit: string;
@@ -36,6 +37,7 @@ export function UnitLog({ unit, showsErrorsOnly, onToggleErrorsOnly }: Props) {
 
   return (
     <>
+      <UnitStatusBar unit={unit} />
       <LogToolbar
         lineCount={query.data?.length ?? 0}
         filterText={filterText}

@@ -9,12 +9,9 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useState } from 'react';
-import { fetchLogPage } from '../../services/agent/api/logs.api';
+import { fetchLogPage, WARNING_PRIORITY } from '../../services/agent/api/logs.api';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-
-// systemd reports a failed unit as a warning, so "errors only" includes this priority.
-const WARNING_PRIORITY = 4;
 
 /** Its `data` is every loaded line, newest first. */
 export type LogLinesQuery = UseInfiniteQueryResult<LogLine[]>;

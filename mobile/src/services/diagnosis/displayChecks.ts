@@ -83,7 +83,7 @@ export function checkSteam({ steam, session, gameModeSession }: DisplayStatus): 
   }
 }
 
-export function checkDisk({ homeFreeGb }: DisplayStatus): CheckResult {
+export function checkDisk({ homeFreeGb }: Pick<DisplayStatus, 'homeFreeGb'>): CheckResult {
   if (homeFreeGb === null) return UNREADABLE;
   const values = { freeSpace: formatGigabytes(homeFreeGb) };
   return homeFreeGb < MIN_HOME_FREE_GB

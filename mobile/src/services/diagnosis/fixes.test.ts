@@ -69,3 +69,23 @@ test.each([
 
   expect(fix.kind).toBe(expectedKind);
 });
+
+test.each([
+  ['roll-back-os', 'game_mode_crash_loop', true, null],
+  ['roll-back-os', 'no_session', true, null],
+  ['reboot', 'game_mode_crash_loop', true, 'update_staged'],
+  [RESTART, 'game_mode_crash_loop', false, null],
+  [RESTART, 'no_signal', true, null],
+])(
+  'offers %s for %s with hasUnverifiedUpdate=%s and unsupportedReason=%s',
+  (expectedId, cause, hasUnverifiedUpdate, unsupportedReason) => {
+    const options = { ...createOptions(), hasUnverifiedUpdate };
+    options.actions.push({
+      id: 'roll-back-os',
+      isSupported: !unsupportedReason,
+      unsupportedReason,
+    });
+
+    expect(chooseFix(cause, options).action.id).toBe(expectedId);
+  },
+);

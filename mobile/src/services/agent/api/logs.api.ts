@@ -1,6 +1,9 @@
 import { logPageSchema, type LogPage } from '@armrest/shared';
 import type { AgentClient } from '../agentClient.types';
 
+/** systemd reports a failed unit as a warning, so "errors only" includes this priority. */
+export const WARNING_PRIORITY = 4;
+
 interface LogPageRequest {
   unit: string;
   /** The previous page's `nextCursor`, or null for the newest page. */
