@@ -1,3 +1,4 @@
+import { PHONES_CAPABILITY } from '@armrest/shared';
 import { createAgentContext } from './agentContext';
 import { CAPABILITIES, CAPABILITY_NAMES } from './capabilities';
 import { isAgentRunning } from './control/controlClient';
@@ -10,9 +11,11 @@ import { createApiApp } from './http/createApiApp';
 import { startHttpsServer, type ListenOptions } from './http/httpsServer';
 import { isLoopbackAddress } from './http/peerAddress';
 import { DeviceRegistry } from './pairing/deviceRegistry';
-import { createPairingRoutes, createRevocationRoutes } from './pairing/pairing.routes';
+import { InvitationService } from './pairing/invitation.service';
+import { createPairingRoutes } from './pairing/pairing.routes';
 import { PairingService } from './pairing/pairing.service';
 import type { PairingCode } from './pairing/pairing.types';
+import { createPhonesRoutes } from './pairing/phones.routes';
 import { PinLockout } from './pairing/pinLockout';
 import { PinScreen } from './pairing/pinScreen';
 import type { PairedDevice } from './state/pairedDevice';
@@ -45,16 +48,16 @@ export async function startAgent(host: LinuxHost, options: ListenOptions): Promi
   const context = createAgentContext(host);
   const connections = new ConnectionTable();
   const devices = new DeviceRegistry(context, store);
-  const pairing = new PairingService(host, devices, new PinLockout(host, store), (pin) =>
-    buildQrPayload(host, endpoint, pin),
-  );
+  const buildPayload = (code: string) => buildQrPayload(host, endpoint, code);
+  const pairing = new PairingService(host, devices, new PinLockout(host, store), buildPayload);
+  const invitations = new InvitationService(context, devices, pairing, buildPayload);
   const app = createApiApp(host, {
     findDevice: (token) => devices.findDevice(token),
     connections,
-    publicRoutes: createPairingRoutes(pairing, new PinScreen(context)),
+    publicRoutes: createPairingRoutes(pairing, invitations, new PinScreen(context)),
     authenticatedRoutes: [
-      createRevocationRoutes(devices),
-      createInfoRoutes(host, fingerprint, CAPABILITY_NAMES),
+      createPhonesRoutes(devices, invitations),
+      createInfoRoutes(host, fingerprint, [...CAPABILITY_NAMES, PHONES_CAPABILITY]),
       ...Object.values(CAPABILITIES).map((createRoutes) => createRoutes(context)),
     ],
   });
@@ -81,6 +84,7 @@ export async function startAgent(host: LinuxHost, options: ListenOptions): Promi
     async stop() {
       context.events.emit('stopping');
       pairing.cancelPin();
+      invitations.cancelAllInvitations();
       await Promise.all([withdrawService?.(), stopControlServer(), httpsServer.stopServer()]);
       store.closeStore();
     },

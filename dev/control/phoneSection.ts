@@ -1,10 +1,12 @@
+import { addGuestPhone, expireGuests, showGuestCode } from '../phone/otherPhones';
 import type { PhoneConditions } from '../phone/phoneConditions';
 import type { SimulatedHome } from '../simulatedHome';
 import type { Control, ControlSection } from './control.types';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-export function buildPhoneSection({ conditions, network }: SimulatedHome): ControlSection {
+export function buildPhoneSection(home: SimulatedHome): ControlSection {
+  const { conditions, network } = home;
   const current = conditions.getState();
 
   function buildControl(label: string, changes: Partial<PhoneConditions>): Control {
@@ -32,6 +34,9 @@ export function buildPhoneSection({ conditions, network }: SimulatedHome): Contr
         runControl: () => network.setMdnsBlocked(!network.isMdnsBlocked),
       },
       buildToggle('isCameraDenied', 'Deny camera', 'Allow camera'),
+      { label: 'Show a guest code to the camera', runControl: () => showGuestCode(home) },
+      { label: 'Add a guest from another phone', runControl: () => addGuestPhone(home) },
+      { label: 'Expire guests', runControl: () => expireGuests(home) },
       buildToggle('isLocalNetworkDenied', 'Deny local network', 'Allow local network'),
       buildToggle('isBroadcastRefused', 'Refuse broadcasts', 'Allow broadcasts'),
       buildToggle('isDatabaseFailing', 'Break database', 'Repair database'),

@@ -10,6 +10,8 @@ import { SheetProvider } from './components/SheetProvider';
 import { ToastOverlay } from './components/ToastOverlay';
 import { AppRuntimeContext } from './hooks/useAppRuntime';
 import { useAppStartup } from './hooks/useAppStartup';
+import { useGuestStore } from './hooks/useGuestSession';
+import { GuestNavigator } from './navigation/GuestNavigator';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { PlatformServices } from './platform/platform.types';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
@@ -45,14 +47,20 @@ function AppContent({ platform }: Props) {
   return (
     <AppRuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
-        <NavigationContainer theme={NAVIGATION_THEME}>
-          <SheetProvider>
-            <RootNavigator />
-          </SheetProvider>
-        </NavigationContainer>
+        <AppNavigation />
         <ToastOverlay />
       </QueryClientProvider>
     </AppRuntimeContext>
+  );
+}
+
+function AppNavigation() {
+  const isGuest = useGuestStore((state) => state.session !== null);
+  return (
+    // The key discards the navigation state, which belongs to one of the two navigators.
+    <NavigationContainer key={isGuest ? 'guest' : 'owner'} theme={NAVIGATION_THEME}>
+      <SheetProvider>{isGuest ? <GuestNavigator /> : <RootNavigator />}</SheetProvider>
+    </NavigationContainer>
   );
 }
 

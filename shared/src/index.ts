@@ -17,6 +17,7 @@ export * from './magicPacket';
 export * from './media.schema';
 export * from './os.schema';
 export * from './pairing.schema';
+export * from './phones.schema';
 export * from './protocol';
 export * from './remotePlay.schema';
 export * from './report.schema';

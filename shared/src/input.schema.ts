@@ -111,6 +111,7 @@ const inputErrorCodeSchema = z
     'late_input',
     'interrupted',
     'not_found',
+    'not_allowed',
     'permission_denied',
     'internal_error',
   ])

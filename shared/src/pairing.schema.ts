@@ -3,6 +3,7 @@ import { PROTOCOL_VERSION } from './protocol';
 
 export const PIN_LENGTH = 6;
 export const MAX_DEVICE_NAME_LENGTH = 64;
+const MAX_BOX_NAME_CODE_UNITS = 200;
 
 /** SHA-256 of the public key's SPKI DER, in lowercase hex. */
 export const fingerprintSchema = z.string().regex(/^[0-9a-f]{64}$/);
@@ -21,6 +22,21 @@ export const qrPayloadSchema = z.object({
 });
 export type QrPayload = z.infer<typeof qrPayloadSchema>;
 
+/** An app before 1.2.0 cannot use a guest's code, and this version makes it ask for an update. */
+export const GUEST_QR_VERSION = 2;
+const secretSchema = z.string().regex(/^[0-9a-f]{16}$/);
+
+export const guestQrPayloadSchema = qrPayloadSchema
+  .pick({ ip: true, port: true, fp: true })
+  .extend({
+    v: z.literal(GUEST_QR_VERSION),
+    /** The box's name on the inviting phone. */
+    name: z.string().min(1).max(MAX_BOX_NAME_CODE_UNITS),
+    invitationId: secretSchema,
+    code: secretSchema,
+  });
+export type GuestQrPayload = z.infer<typeof guestQrPayloadSchema>;
+
 export const showPinResponseSchema = z.object({
   expiresAt: z.iso.datetime(),
   isShownOnScreen: z.boolean(),
@@ -34,7 +50,10 @@ export const showPinResponseSchema = z.object({
 });
 export type ShowPinResponse = z.infer<typeof showPinResponseSchema>;
 
-export const startPairingRequestSchema = z.object({ publicShare: publicShareSchema });
+export const startPairingRequestSchema = z.object({
+  publicShare: publicShareSchema,
+  invitationId: secretSchema.optional(),
+});
 export const startPairingResponseSchema = z.object({
   pairingId: z.string(),
   publicShare: publicShareSchema,
@@ -47,6 +66,7 @@ export const finishPairingRequestSchema = z.object({
   pairingId: z.string(),
   confirmationMac: confirmationMacSchema,
   deviceName: z.string().trim().min(1).max(MAX_DEVICE_NAME_LENGTH),
+  invitationId: secretSchema.optional(),
 });
 export type FinishPairingRequest = z.infer<typeof finishPairingRequestSchema>;
 
@@ -56,3 +76,10 @@ export const finishPairingResponseSchema = z.object({
   token: z.string().regex(/^[\w-]{32,256}$/),
 });
 export type FinishPairingResponse = z.infer<typeof finishPairingResponseSchema>;
+
+export const guestPairingResponseSchema = finishPairingResponseSchema.extend({
+  /** The mDNS instance name, which a guest cannot read from `GET /v1/info`. */
+  serviceName: z.string(),
+  remainingS: z.number(),
+});
+export type GuestPairingResponse = z.infer<typeof guestPairingResponseSchema>;

@@ -60,8 +60,9 @@ async function printDevices(host: LinuxHost): Promise<void> {
     z.array(pairedDeviceSchema),
   );
   if (devices.length === 0) console.log('No phone is paired. Run "armrest-agent pair" to add one.');
-  for (const { id, pairedAt, name } of devices) {
-    console.log(`${id}  paired ${new Date(pairedAt).toDateString()}  ${name}`);
+  for (const { id, pairedAt, name, access } of devices) {
+    const suffix = access === 'guest' ? ' (guest)' : '';
+    console.log(`${id}  paired ${new Date(pairedAt).toDateString()}  ${name}${suffix}`);
   }
 }
 

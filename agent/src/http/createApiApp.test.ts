@@ -1,6 +1,6 @@
 import type { RunningAgent } from '../startAgent';
 import { createTestHost } from '../testing/createTestHost';
-import { pairDevice, sendRequest, startTestAgent } from '../testing/startTestAgent';
+import { pairDevice, pairGuest, sendRequest, startTestAgent } from '../testing/startTestAgent';
 
 const MAX_BODY_BYTES = 64 * 1024;
 
@@ -10,13 +10,17 @@ async function createRevokedToken(agent: RunningAgent): Promise<string> {
   return token;
 }
 
-async function listAccessibleRoutes(agent: RunningAgent, token?: string): Promise<string[]> {
-  const results = await Promise.all(
-    agent.routes.map(async ({ method, path }) => {
+function requestRoutes(agent: RunningAgent, routes: RunningAgent['routes'], token?: string) {
+  return Promise.all(
+    routes.map(async ({ method, path }) => {
       const route = `${method} ${path.replace(/:[^/]+/g, '1')}`;
       return { route, ...(await sendRequest(agent, route, { token })) };
     }),
   );
+}
+
+async function listAccessibleRoutes(agent: RunningAgent, token?: string): Promise<string[]> {
+  const results = await requestRoutes(agent, agent.routes, token);
   return results
     .filter(({ status, body }) => status !== 401 || body.errorCode !== 'unauthorized')
     .map(({ route }) => route);
@@ -37,6 +41,37 @@ test.each([
     'POST /v1/pairing/start',
     'POST /v1/pairing/finish',
   ]);
+});
+
+test('refuses a guest every route but the input channel and those of pairing', async () => {
+  const agent = await startTestAgent();
+  const token = await pairGuest(agent, await pairDevice(agent));
+  // `DELETE /v1/pairing` would revoke the token for the other requests.
+  const routes = agent.routes.filter(
+    ({ method, path }) => `${method} ${path}` !== 'DELETE /v1/pairing',
+  );
+
+  const results = await requestRoutes(agent, routes, token);
+
+  const allowedResults = results.filter(
+    ({ status, body }) =>
+      status !== 403 || !JSON.stringify(body).includes('not allowed for a guest'),
+  );
+  expect(allowedResults.map(({ route }) => route)).toEqual([
+    'POST /v1/pairing/pin',
+    'POST /v1/pairing/start',
+    'POST /v1/pairing/finish',
+    'GET /v1/input',
+  ]);
+});
+
+test('lets a guest revoke its own token', async () => {
+  const agent = await startTestAgent();
+  const token = await pairGuest(agent, await pairDevice(agent));
+
+  await sendRequest(agent, 'DELETE /v1/pairing', { token });
+
+  expect(agent.listDevices()).toMatchObject([{ access: 'full' }]);
 });
 
 test('revokes only the token of the phone that unpairs', async () => {

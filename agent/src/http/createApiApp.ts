@@ -1,3 +1,4 @@
+import type { PhoneAccess } from '@armrest/shared';
 import { Hono, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type { LinuxHost } from '../host/linuxHost.types';
@@ -9,11 +10,13 @@ import type { Requester, RouteEnvironment } from './http.types';
 const BASE_PATH = '/v1';
 const MAX_BODY_BYTES = 64 * 1024;
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+/** A guest can open the input channel and leave. Every other route is refused. */
+const GUEST_ROUTES = new Set(['GET /v1/input', 'DELETE /v1/pairing']);
 
 type Middleware = MiddlewareHandler<RouteEnvironment>;
 
 interface ApiAppOptions {
-  findDevice: (token: string) => Requester | undefined;
+  findDevice: (token: string) => (Requester & { access: PhoneAccess }) | undefined;
   connections: ConnectionTable;
   publicRoutes: Hono;
   authenticatedRoutes: Hono<RouteEnvironment>[];
@@ -51,8 +54,15 @@ function requireToken({ findDevice, connections }: ApiAppOptions): Middleware {
     const device = token && findDevice(token);
     if (!device) throw new ApiError('unauthorized', 'Bearer token is missing, unknown or revoked');
 
+    const { id, name, access } = device;
+    const route = `${c.req.method} ${c.req.path}`;
+    if (access !== 'full' && !GUEST_ROUTES.has(route)) {
+      throw new ApiError('not_allowed', `Route is not allowed for a guest: route=${route}`);
+    }
+
     connections.markAuthenticated(c.env.incoming.socket);
-    c.set('device', device);
+    c.set('device', { id, name });
+    c.set('access', access);
     return next();
   };
 }

@@ -1,3 +1,4 @@
+import type { PhoneAccess } from '@armrest/shared';
 import type { HttpBindings } from '@hono/node-server';
 
 /** The device that requested an operation, as the log records it. */
@@ -12,5 +13,6 @@ export interface RouteEnvironment {
   Variables: {
     /** The phone that owns the token. */
     device: Requester;
+    access: PhoneAccess;
   };
 }

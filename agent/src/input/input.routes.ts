@@ -6,6 +6,7 @@ import type { AgentContext } from '../agentContext';
 import { ApiError } from '../http/apiError';
 import type { RouteEnvironment } from '../http/http.types';
 import { parseRequestValue } from '../http/parseRequest';
+import { checkGuestPayload } from './guestMessages';
 import type { PhoneChannel } from './phoneChannel';
 import { MAX_PLAYER_COUNT } from './playerNumbers';
 import { PlayerRegistry } from './playerRegistry';
@@ -20,6 +21,7 @@ export function createInputRoutes(context: AgentContext): Hono<RouteEnvironment>
       throw new ApiError('invalid_request', 'Missing header: Upgrade=websocket');
     }
     const deviceId = c.var.device.id;
+    const { access } = c.var;
     if (!registry.canOpenChannel(deviceId)) {
       throw new ApiError('rate_limited', `Too many input channels: maxCount=${MAX_PLAYER_COUNT}`);
     }
@@ -29,7 +31,11 @@ export function createInputRoutes(context: AgentContext): Hono<RouteEnvironment>
       onOpen: (_event, { raw }) => {
         channel = registry.openChannel(deviceId, raw as WebSocket, query);
       },
-      onMessage: ({ data }) => channel?.receivePayload(data),
+      onMessage: ({ data }) => {
+        const refusal = access === 'full' ? null : checkGuestPayload(data);
+        if (refusal) channel?.sendEvent(refusal);
+        else channel?.receivePayload(data);
+      },
       // After a protocol error, `ws` waits up to 30 s for the peer before it reports the close.
       onError: () => channel?.closeChannel(),
       onClose: () => channel?.closeChannel(),

@@ -22,10 +22,14 @@ export class PairingService {
     private readonly buildQrPayload: (pin: string) => QrPayload,
   ) {}
 
-  /** For the CLI: replaces the open PIN, and enables pairing if it was disabled. */
-  openPairing(): PairingCode {
+  /** For the CLI and a paired phone: replaces the open PIN, and enables pairing if it was disabled. */
+  openSession(): PinSession {
     if (this.lockout.isDisabled) this.lockout.clearFailures();
-    return this.replaceSession().pairingCode;
+    return this.replaceSession();
+  }
+
+  openPairing(): PairingCode {
+    return this.openSession().pairingCode;
   }
 
   /** For a phone without a token: reuses the open PIN, so it cannot invalidate a displayed one. */
@@ -51,9 +55,9 @@ export class PairingService {
       throw new ApiError('incorrect_pin', message, this.lockout.remainingLockS);
     }
 
-    const { device, token } = this.devices.addDevice(request.deviceName);
+    const { deviceName, token } = this.devices.addDevice(request.deviceName, 'full');
     this.lockout.clearFailures();
-    session.closePin({ status: 'paired', deviceName: device.name });
+    session.closePin({ status: 'paired', deviceName });
     return { confirmationMac, token };
   }
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logError, logEvent } from '../host/logEvent';
 import { removeStaleTemporaryFiles } from '../host/replaceFile';
-import { pairedDeviceSchema } from './pairedDevice';
+import { storedDeviceSchema, storedGuestSchema } from './pairedDevice';
 import { readStateFile, resolveStatePath, writeStateFile } from './stateFile';
 import { createTlsIdentity, tlsIdentitySchema } from './tlsIdentity';
 
@@ -12,7 +12,10 @@ const SAVE_RETRY_INTERVAL_MS = 5000;
 // The state is a single file, so that a token is never saved without the key that its phone pins.
 const agentStateSchema = z.object({
   tlsIdentity: tlsIdentitySchema,
-  devices: z.array(pairedDeviceSchema.extend({ tokenHash: z.string() })),
+  devices: z.array(storedDeviceSchema),
+  // Agent 1.1.0 gives full access to every entry of `devices` and ignores this key, so a downgrade
+  // ends a guest's access. Its own files lack the key.
+  guests: z.array(storedGuestSchema).default([]),
   pinFailures: z.object({ count: z.int().positive(), lastFailedAtMs: z.number() }).nullable(),
 });
 type AgentState = z.infer<typeof agentStateSchema>;
@@ -77,7 +80,12 @@ export async function loadStateStore(host: LinuxHost): Promise<StateStore> {
   const savedState = readSavedState(host);
   if (savedState) return new StateStore(host, savedState);
 
-  const initialState = { tlsIdentity: await createTlsIdentity(), devices: [], pinFailures: null };
+  const initialState = {
+    tlsIdentity: await createTlsIdentity(),
+    devices: [],
+    guests: [],
+    pinFailures: null,
+  };
   const store = new StateStore(host, initialState);
   store.applyChanges(initialState);
   return store;

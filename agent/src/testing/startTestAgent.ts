@@ -3,8 +3,10 @@ import { request, type RequestOptions } from 'node:https';
 import { text } from 'node:stream/consumers';
 import {
   finishPairingResponseSchema,
+  invitationSchema,
   startPairingResponseSchema,
   startSpake2,
+  type PhoneAccess,
 } from '@armrest/shared';
 import { LOOPBACK_IP } from '../http/peerAddress';
 import { startAgent, type RunningAgent } from '../startAgent';
@@ -54,18 +56,21 @@ export async function sendRequest(
 export async function startExchange(
   agent: Pick<RunningAgent, 'port' | 'fingerprint'>,
   pin: string,
+  invitationId?: string,
 ) {
   const party = startSpake2('app', pin, agent.fingerprint);
   const { body } = await sendRequest(agent, 'POST /v1/pairing/start', {
-    body: { publicShare: party.publicShare },
+    body: { publicShare: party.publicShare, invitationId },
   });
   const { pairingId, publicShare } = startPairingResponseSchema.parse(body);
   const { confirmationMac, verifyPeerMac } = party.deriveConfirmation(publicShare);
   return {
+    pairingId,
+    confirmationMac,
     verifyPeerMac,
     finishExchange: (deviceName = 'Test phone') =>
       sendRequest(agent, 'POST /v1/pairing/finish', {
-        body: { pairingId, confirmationMac, deviceName },
+        body: { pairingId, confirmationMac, deviceName, invitationId },
       }),
   };
 }
@@ -75,5 +80,18 @@ export async function pairDevice(agent: RunningAgent, deviceName?: string): Prom
   const { qrPayload } = await agent.openPairing();
   const { finishExchange } = await startExchange(agent, qrPayload.code);
   const { body } = await finishExchange(deviceName);
+  return finishPairingResponseSchema.parse(body).token;
+}
+
+export async function requestInvitation(agent: RunningAgent, token: string, access: PhoneAccess) {
+  const { body } = await sendRequest(agent, 'POST /v1/invitation', { token, body: { access } });
+  return invitationSchema.parse(body);
+}
+
+/** Resolves to the token of a guest that the phone with `inviterToken` has invited. */
+export async function pairGuest(agent: RunningAgent, inviterToken: string): Promise<string> {
+  const { code, invitationId } = await requestInvitation(agent, inviterToken, 'guest');
+  const { finishExchange } = await startExchange(agent, code, invitationId);
+  const { body } = await finishExchange('Guest phone');
   return finishPairingResponseSchema.parse(body).token;
 }

@@ -4,12 +4,20 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { ChannelStatus } from '../services/input/channelStatus';
 import type { InputChannel } from '../services/input/inputChannel';
-import { useActiveBox, useAgentClient } from './useActiveBox';
+import { useActiveBox } from './useActiveBox';
 import { useAppRuntime } from './useAppRuntime';
+import { useGuestStore } from './useGuestSession';
 import { useCanConnect } from './usePhoneMonitor';
+import { useBoxesStore } from './useStores';
 
+/** A guest has no active box, so its channel goes to the box of its pass. */
 function useActiveChannel(): InputChannel {
-  return useAppRuntime().inputChannels.getChannel(useAgentClient());
+  const { inputChannels } = useAppRuntime();
+  const guestClient = useGuestStore((state) => state.session?.client);
+  const boxClient = useBoxesStore((state) => state.agentClients[state.activeBoxId ?? '']);
+  const client = guestClient ?? boxClient;
+  if (!client) throw new Error('Input channel needs a guest pass or a box: activeBoxId=null');
+  return inputChannels.getChannel(client);
 }
 
 /**

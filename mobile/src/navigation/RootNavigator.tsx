@@ -10,9 +10,11 @@ import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { FleetScreen } from '../screens/fleet/FleetScreen';
 import { LauncherEditorScreen } from '../screens/launchers/LauncherEditorScreen';
 import { ErrorLinesScreen } from '../screens/logs/ErrorLinesScreen';
+import { JoinAsGuestScreen } from '../screens/pairing/JoinAsGuestScreen';
 import { NameBoxScreen } from '../screens/pairing/NameBoxScreen';
 import { PairingScreen } from '../screens/pairing/PairingScreen';
 import { PaywallGate } from '../screens/paywall/PaywallGate';
+import { PhonesScreen } from '../screens/phones/PhonesScreen';
 import { RemotePlayHostScreen } from '../screens/remotePlay/RemotePlayHostScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
 import { WatchedServicesScreen } from '../screens/services/WatchedServicesScreen';
@@ -25,6 +27,7 @@ import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { RootRoutes } from '../types/navigation.types';
 import { BoxTabsNavigator } from './BoxTabsNavigator';
 import { getDefaultOrientation } from './defaultOrientation';
+import { PAD_SCREEN_OPTIONS } from './padScreenOptions';
 import { getPollingScope, hasPaywall } from './routeRules';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -47,17 +50,12 @@ export function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name="BoxTabs" component={BoxTabsNavigator} />
           <Stack.Screen name="Fleet" component={FleetScreen} />
+          <Stack.Screen name="Phones" component={PhonesScreen} />
           <Stack.Screen name="WatchedServices" component={WatchedServicesScreen} />
           <Stack.Screen
             name="LargePad"
             component={LargePadScreen}
-            options={{
-              orientation: isGamepad ? 'landscape' : orientation,
-              animation: 'fade',
-              gestureEnabled: false,
-              navigationBarHidden: true,
-              autoHideHomeIndicator: true,
-            }}
+            options={isGamepad ? PAD_SCREEN_OPTIONS : { ...PAD_SCREEN_OPTIONS, orientation }}
           />
           <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
           <Stack.Screen name="LauncherEditor" component={LauncherEditorScreen} />
@@ -70,6 +68,7 @@ export function RootNavigator() {
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
       )}
       <Stack.Screen name="Pairing" component={PairingScreen} />
+      <Stack.Screen name="JoinAsGuest" component={JoinAsGuestScreen} />
       <Stack.Screen name="NameBox" component={NameBoxScreen} />
       {/* A changed key closes these screens, so deleting the last box ends on Welcome. */}
       <Stack.Group navigationKey={hasBoxes ? 'paired' : 'unpaired'}>

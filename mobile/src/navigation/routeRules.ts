@@ -3,9 +3,22 @@ import type { RootRoutes } from '../types/navigation.types';
 
 type RouteNames = (keyof RootRoutes)[];
 
-const ROUTES_WITHOUT_BOX: string[] = ['Welcome', 'Pairing', 'AddTv', 'About'] satisfies RouteNames;
+const ROUTES_WITHOUT_BOX: string[] = [
+  'Welcome',
+  'Pairing',
+  'JoinAsGuest',
+  'AddTv',
+  'About',
+] satisfies RouteNames;
 const ROUTES_WITH_ALL_BOXES: string[] = ['Fleet', 'AppSettings'] satisfies RouteNames;
-const ROUTES_WITHOUT_PAYWALL: RouteNames = ['Fleet', 'Diagnostics', 'AppSettings', 'About'];
+const ROUTES_WITHOUT_PAYWALL: RouteNames = [
+  'Fleet',
+  'Diagnostics',
+  'Phones',
+  'JoinAsGuest',
+  'AppSettings',
+  'About',
+];
 
 export function getPollingScope(routeName: string | undefined): PollingScope {
   if (routeName === undefined || ROUTES_WITHOUT_BOX.includes(routeName)) return 'none';

@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../platform/platform.types';
 import { createCoverStore } from '../store/coverStore';
 import { createEntitlementStore } from '../store/entitlementStore';
+import { createGuestStore } from '../store/guestStore';
 import { createPinAttemptsStore } from '../store/pinAttemptsStore';
 import { createPlayStore } from '../store/playStore';
 import { createWakeStore } from '../store/wakeStore';
@@ -23,6 +24,7 @@ export async function createAppRuntime(platform: PlatformServices) {
     ...runtime,
     coverStore: createCoverStore(runtime),
     entitlementStore: await createEntitlementStore(platform, firstPairedAt),
+    guestStore: await createGuestStore(platform),
     pinAttemptsStore: createPinAttemptsStore(),
     playStore,
     wakeStore,

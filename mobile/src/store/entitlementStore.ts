@@ -79,3 +79,7 @@ export async function createEntitlementStore(
     };
   });
 }
+
+export function hasTrialEnded({ isUnlocked, remainingTrialDays }: EntitlementState): boolean {
+  return !isUnlocked && remainingTrialDays === 0;
+}

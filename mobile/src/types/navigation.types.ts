@@ -33,6 +33,14 @@ export type RootRoutes = {
   Report: undefined;
   AppSettings: undefined;
   About: undefined;
+  Phones: undefined;
+  JoinAsGuest: undefined;
+};
+
+export type GuestRoutes = {
+  GuestPad: undefined;
+  GuestEnded: undefined;
+  JoinAsGuest: undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootRoutes> = NativeStackScreenProps<

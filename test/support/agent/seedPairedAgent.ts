@@ -1,6 +1,4 @@
-import { createAgentContext } from '@armrest/agent/src/agentContext';
-import { DeviceRegistry } from '@armrest/agent/src/pairing/deviceRegistry';
-import { loadStateStore } from '@armrest/agent/src/state/stateStore';
+import { seedDevice } from '@armrest/agent/src/testing/seedDevice';
 import type { NetworkServices } from '@armrest/dev/network/nodeNetworkServices';
 import { SimulatedNetwork } from '@armrest/dev/network/simulatedNetwork';
 import type { SimulatedBox } from '@armrest/dev/simulatedBox/simulatedBox';
@@ -9,14 +7,17 @@ import { createAgentClient } from '@armrest/mobile/src/services/agent/agentClien
 import { fetchAgentInfo } from '@armrest/mobile/src/services/agent/api/info.api';
 import { formatMdnsHostname } from '@armrest/mobile/src/services/network/hostAddress';
 import type { PairedAgent } from '@armrest/mobile/src/types/box.types';
-import { DEFAULT_AGENT_PORT } from '@armrest/shared';
+import { DEFAULT_AGENT_PORT, type PhoneAccess } from '@armrest/shared';
 
 /** The agent reads its state file only at startup, so this restarts it. Resolves to the token. */
-async function addDeviceToState(simulatedBox: SimulatedBox, deviceName: string): Promise<string> {
+export async function addDeviceToState(
+  simulatedBox: SimulatedBox,
+  deviceName: string,
+  access: PhoneAccess,
+): Promise<string> {
   await simulatedBox.stopAgent();
   const host = createSimulatedHost(simulatedBox, new SimulatedNetwork());
-  const registry = new DeviceRegistry(createAgentContext(host), await loadStateStore(host));
-  const { token } = registry.addDevice(deviceName);
+  const token = await seedDevice(host, deviceName, access);
   await simulatedBox.startAgent();
   return token;
 }
@@ -26,7 +27,7 @@ export async function seedPairedAgent(
   platform: NetworkServices & { deviceName: string },
   simulatedBox: SimulatedBox,
 ): Promise<PairedAgent> {
-  const token = await addDeviceToState(simulatedBox, platform.deviceName);
+  const token = await addDeviceToState(simulatedBox, platform.deviceName, 'full');
   const endpoint = {
     hostname: formatMdnsHostname(simulatedBox.profile.hostname),
     serviceName: simulatedBox.agent.advertisement.name,

@@ -8,9 +8,11 @@ import diagnostics from './diagnostics.json';
 import errors from './errors.json';
 import fleet from './fleet.json';
 import games from './games.json';
+import guest from './guest.json';
 import launchers from './launchers.json';
 import logs from './logs.json';
 import pairing from './pairing.json';
+import phones from './phones.json';
 import play from './play.json';
 import purchase from './purchase.json';
 import recovery from './recovery.json';
@@ -37,9 +39,11 @@ export const ENGLISH_STRINGS = {
   errors,
   fleet,
   games,
+  guest,
   launchers,
   logs,
   pairing,
+  phones,
   play,
   purchase,
   recovery,

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { InputChannelNotice } from '../../components/box/InputChannelNotice';
@@ -17,20 +17,37 @@ import { usePadLease } from './usePadLease';
 import { useRumble } from './useRumble';
 import { useVisibleMode } from './useVisibleMode';
 
+const BOX_NOTICES = (
+  <>
+    <BoxStatusBanner />
+    <InputChannelNotice />
+  </>
+);
+
 interface Props {
   channel: InputChannel;
   isKeyboardOpen: boolean;
+  /** Ignores the selected mode, for a guest. */
+  isGamepadOnly?: boolean;
+  /** Shown while the channel is not connected. The default needs an active box. */
+  notices?: ReactNode;
 }
 
 /** The controls of the selected mode. A notice covers them, so that they never shift in a game. */
-export function ControllerSurface({ channel, isKeyboardOpen }: Props) {
-  const mode = useVisibleMode(isKeyboardOpen);
+export function ControllerSurface({
+  channel,
+  isKeyboardOpen,
+  isGamepadOnly = false,
+  notices = BOX_NOTICES,
+}: Props) {
+  const visibleMode = useVisibleMode(isKeyboardOpen);
+  const mode = isGamepadOnly ? 'gamepad' : visibleMode;
   const isConnected = useChannelStatus(({ state }) => state === 'connected');
   const isActive = useIsFocused() && isConnected;
   const [size, setSize] = useState<Size | null>(null);
   // The selected mode counts, so that typing in a game does not unplug the pad.
   const needsPad = usePreferencesStore((state) => state.controllerMode !== 'trackpad');
-  usePadLease(channel, needsPad);
+  usePadLease(channel, needsPad || isGamepadOnly);
   useRumble(channel, isActive);
   useWakeLock(isActive);
 
@@ -61,8 +78,7 @@ export function ControllerSurface({ channel, isKeyboardOpen }: Props) {
       </View>
       {!isConnected && (
         <ScrollView alwaysBounceVertical={false} style={styles.notices}>
-          <BoxStatusBanner />
-          <InputChannelNotice />
+          {notices}
         </ScrollView>
       )}
     </View>

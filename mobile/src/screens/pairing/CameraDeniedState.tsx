@@ -4,7 +4,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { colors } from '../../theme';
 
 interface Props {
-  onEnterPin: () => void;
+  /** Absent for a guest, whose code cannot be typed. */
+  onEnterPin?: () => void;
   onOpenSettings: () => void;
 }
 
@@ -17,7 +18,9 @@ export function CameraDeniedState({ onEnterPin, onOpenSettings }: Props) {
       title={t('pairing.qr.deniedTitle')}
       message={t('pairing.qr.deniedMessage')}
     >
-      <Button label={t('pairing.qr.enterPinInstead')} icon="hash" onPress={onEnterPin} />
+      {onEnterPin && (
+        <Button label={t('pairing.qr.enterPinInstead')} icon="hash" onPress={onEnterPin} />
+      )}
       <Button label={t('common.openSystemSettings')} variant="secondary" onPress={onOpenSettings} />
     </EmptyState>
   );

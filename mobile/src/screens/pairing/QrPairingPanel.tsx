@@ -1,3 +1,4 @@
+import { GUEST_QR_VERSION } from '@armrest/shared';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -5,7 +6,10 @@ import { Button } from '../../components/Button';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePlatform } from '../../hooks/useAppRuntime';
 import { hasErrorCode } from '../../services/agent/agentError';
-import { describePairingError } from '../../services/pairing/describePairingError';
+import {
+  describeJoinError,
+  describePairingError,
+} from '../../services/pairing/describePairingError';
 import { parseQrPayload } from '../../services/pairing/qrPayload';
 import { colors } from '../../theme';
 import { CameraDeniedState } from './CameraDeniedState';
@@ -19,10 +23,12 @@ import type { PairingState } from './usePairing';
 
 interface Props {
   pairing: PairingState;
-  onEnterPin: () => void;
+  /** Refuses a code for full access. */
+  isGuestOnly?: boolean;
+  onEnterPin?: () => void;
 }
 
-export function QrPairingPanel({ pairing, onEnterPin }: Props) {
+export function QrPairingPanel({ pairing, isGuestOnly = false, onEnterPin }: Props) {
   const { t } = useTranslation();
   const { ScannerView } = usePlatform().qrScanner;
   const { permission, openCameraSettings } = useCameraPermission();
@@ -31,9 +37,13 @@ export function QrPairingPanel({ pairing, onEnterPin }: Props) {
   // The camera reports a code at every frame, and each rejected code counts towards the lockout.
   const handledTextRef = useRef<string | null>(null);
   const rejectedTextsRef = useRef(new Set<string>());
-  const scanErrorMessage = codeErrorMessage ?? describePairingError(pairing.error, 'qr');
+  const scanErrorMessage =
+    codeErrorMessage ??
+    describePairingError(pairing.error, 'qr') ??
+    describeJoinError(pairing.guestError);
   const errorMessage = lockMessage ?? scanErrorMessage;
-  const canScanAgain = (codeErrorMessage ?? pairing.error) !== null && lockMessage === null;
+  const canScanAgain =
+    (codeErrorMessage ?? pairing.error ?? pairing.guestError) !== null && lockMessage === null;
   useAnnouncement(scanErrorMessage);
 
   function resetScan() {
@@ -49,6 +59,14 @@ export function QrPairingPanel({ pairing, onEnterPin }: Props) {
     const result = parseQrPayload(text);
     if (!result.isValid) {
       setCodeErrorMessage(t(`pairing.qr.${result.reason}`));
+      return;
+    }
+    if (result.payload.v === GUEST_QR_VERSION) {
+      pairing.startGuestPairing(result.payload);
+      return;
+    }
+    if (isGuestOnly) {
+      setCodeErrorMessage(t('guest.join.notGuestCode'));
       return;
     }
     if (rejectedTextsRef.current.has(text)) {
@@ -76,7 +94,7 @@ export function QrPairingPanel({ pairing, onEnterPin }: Props) {
         <PairingStatus isPairing={pairing.isPairing} errorMessage={errorMessage} />
       ) : (
         <AppText color={colors.textSecondary} isCentered>
-          {t('pairing.qr.hint')}
+          {t(isGuestOnly ? 'guest.join.hint' : 'pairing.qr.hint')}
         </AppText>
       )}
       {isLastAttempt && <LastAttemptNotice />}
@@ -88,7 +106,7 @@ export function QrPairingPanel({ pairing, onEnterPin }: Props) {
           onPress={resetScan}
         />
       )}
-      <ShowCodeList />
+      {!isGuestOnly && <ShowCodeList />}
     </>
   );
 }

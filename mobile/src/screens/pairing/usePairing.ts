@@ -1,3 +1,4 @@
+import type { GuestQrPayload } from '@armrest/shared';
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useToast } from '../../hooks/useToast';
+import { joinAsGuest } from '../../runtime/joinAsGuest';
 import { pairBox, type PairingRequest } from '../../runtime/pairBox';
 
 export type PairingState = ReturnType<typeof usePairing>;
@@ -30,14 +32,22 @@ export function usePairing(expectedBoxId: string | undefined) {
     },
   });
 
+  // A started guest session replaces the navigator, so this navigates nowhere.
+  const guestPairing = useMutation({
+    mutationFn: (payload: GuestQrPayload) => joinAsGuest(runtime, payload),
+  });
+
   function clearError() {
     if (!isPending) reset();
+    if (!guestPairing.isPending) guestPairing.reset();
   }
 
   return {
     startPairing: mutate,
-    isPairing: isPending,
+    startGuestPairing: guestPairing.mutate,
+    isPairing: isPending || guestPairing.isPending,
     error,
+    guestError: guestPairing.error,
     lastTarget: variables?.target,
     clearError,
   };

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useEntitlementStore } from '../../hooks/useEntitlement';
+import { hasTrialEnded } from '../../store/entitlementStore';
 import { PaywallScreen } from './PaywallScreen';
 
 interface Props {
@@ -8,8 +9,5 @@ interface Props {
 
 /** Replaces its screen when the trial ends. Unmounting the controller releases held input. */
 export function PaywallGate({ children }: Props) {
-  const hasTrialEnded = useEntitlementStore(
-    (state) => !state.isUnlocked && state.remainingTrialDays === 0,
-  );
-  return hasTrialEnded ? <PaywallScreen /> : children;
+  return useEntitlementStore(hasTrialEnded) ? <PaywallScreen /> : children;
 }

@@ -12,6 +12,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PurchaseButton } from '../../components/PurchaseButton';
 import { usePurchase, usePurchaseTerms } from '../../hooks/useEntitlement';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useBoxesStore } from '../../hooks/useStores';
 import { colors } from '../../theme';
 
@@ -24,6 +25,7 @@ const FEATURES = [
 
 export function PaywallScreen() {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const purchase = usePurchase();
   const terms = usePurchaseTerms();
   const boxCount = useBoxesStore((state) => state.boxes.length);
@@ -46,6 +48,14 @@ export function PaywallScreen() {
               subtitle={t(`purchase.features.${name}.summary`)}
             />
           ))}
+        </ListGroup>
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon="user" color={colors.violet} />}
+            title={t('guest.join.title')}
+            subtitle={t('guest.join.summary')}
+            onPress={() => navigation.navigate('JoinAsGuest')}
+          />
         </ListGroup>
       </ScreenScrollView>
       <ScreenFooter>

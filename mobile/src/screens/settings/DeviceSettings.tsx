@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { useActiveBox } from '../../hooks/useActiveBox';
 import { useAllBoxStatuses, useBoxStatus } from '../../hooks/useBoxStatus';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -16,6 +17,7 @@ export function DeviceSettings() {
     <ListGroup>
       <FleetRow />
       <TvsRow />
+      {activeBoxId !== null && <PhonesRow />}
       {activeBoxId !== null && <DiagnosticsRow boxId={activeBoxId} />}
     </ListGroup>
   );
@@ -55,6 +57,20 @@ function TvsRow() {
       title={t('settings.tvs')}
       subtitle={tvNames.length > 0 ? joinDetails(tvNames) : t('settings.noTvs')}
       onPress={() => navigation.navigate('TvList')}
+    />
+  );
+}
+
+function PhonesRow() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { name } = useActiveBox();
+  return (
+    <ListRow
+      leading={<IconTile icon="users" color={colors.violet} />}
+      title={t('phones.title')}
+      subtitle={t('phones.summary', { name })}
+      onPress={() => navigation.navigate('Phones')}
     />
   );
 }

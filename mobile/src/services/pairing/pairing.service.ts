@@ -1,13 +1,17 @@
 import {
   finishPairingResponseSchema,
+  guestPairingResponseSchema,
   MAX_DEVICE_NAME_LENGTH,
   showPinResponseSchema,
   startPairingResponseSchema,
   startSpake2,
   type AgentInfo,
   type FinishPairingRequest,
+  type FinishPairingResponse,
+  type GuestQrPayload,
   type ShowPinResponse,
 } from '@armrest/shared';
+import type * as z from 'zod';
 import type { PlatformServices } from '../../platform/platform.types';
 import type { PairedAgent } from '../../types/box.types';
 import type { AgentClient } from '../agent/agentClient.types';
@@ -19,6 +23,7 @@ import {
 } from '../agent/agentRequest';
 import { connectToTarget, type AgentTarget } from '../agent/agentSocket';
 import { fetchAgentInfo } from '../agent/api/info.api';
+import type { GuestPass } from '../guest/guestPass';
 import { formatMdnsHostname } from '../network/hostAddress';
 import { HttpConnection } from '../network/httpConnection';
 
@@ -29,6 +34,13 @@ interface PairingConnection extends Pick<AgentClient, 'requestJson'> {
 
 /** Runs before the agent tests the PIN. When it throws, the attempt is not counted. */
 type AttemptCheck = (remainingAttemptCount: number | undefined) => void;
+
+interface ExchangeOptions {
+  code: string;
+  deviceName: string;
+  invitationId?: string;
+  checkAttempt?: AttemptCheck;
+}
 
 async function runWithConnection<T>(
   platform: Pick<PlatformServices, 'sockets'>,
@@ -56,16 +68,19 @@ function deriveConfirmation(party: ReturnType<typeof startSpake2>, agentShare: s
   }
 }
 
-/** Runs SPAKE2, and returns the token only when the agent has proved that it knows `pin`. */
-async function exchangePinForToken(
+/** Runs SPAKE2, and returns the response only when the agent has proved that it knows `code`. */
+async function runExchange<T extends FinishPairingResponse>(
   connection: PairingConnection,
-  pin: string,
-  deviceName: string,
-  checkAttempt?: AttemptCheck,
-): Promise<string> {
-  const party = startSpake2('app', pin, connection.fingerprint);
+  { code, deviceName, invitationId, checkAttempt }: ExchangeOptions,
+  responseSchema: z.ZodType<T>,
+): Promise<T> {
+  const party = startSpake2('app', code, connection.fingerprint);
   const { pairingId, publicShare, remainingAttemptCount } = await connection.requestJson(
-    { method: 'POST', path: '/v1/pairing/start', body: { publicShare: party.publicShare } },
+    {
+      method: 'POST',
+      path: '/v1/pairing/start',
+      body: { publicShare: party.publicShare, invitationId },
+    },
     startPairingResponseSchema,
   );
   checkAttempt?.(remainingAttemptCount);
@@ -75,16 +90,17 @@ async function exchangePinForToken(
     pairingId,
     confirmationMac,
     deviceName: deviceName.trim().slice(0, MAX_DEVICE_NAME_LENGTH),
+    invitationId,
   };
   const response = await connection.requestJson(
     { method: 'POST', path: '/v1/pairing/finish', body },
-    finishPairingResponseSchema,
+    responseSchema,
   );
   if (!verifyPeerMac(response.confirmationMac)) {
     const message = `Agent's confirmationMac does not verify: fingerprint=${connection.fingerprint}`;
     throw new AgentError('fingerprint_mismatch', message);
   }
-  return response.token;
+  return response;
 }
 
 /** Asks the agent to show its PIN and QR code on the box's screen. Rejects with an `AgentError`. */
@@ -106,7 +122,8 @@ export function pairWithAgent(
 ): Promise<PairedAgent> {
   return runWithConnection(platform, target, async (connection) => {
     const { fingerprint } = connection;
-    const token = await exchangePinForToken(connection, pin, platform.deviceName, checkAttempt);
+    const options = { code: pin, deviceName: platform.deviceName, checkAttempt };
+    const { token } = await runExchange(connection, options, finishPairingResponseSchema);
 
     const fetchInfo = (client: PairingConnection): Promise<AgentInfo> =>
       fetchAgentInfo(client, { headers: buildAuthorizationHeader(token) });
@@ -124,4 +141,19 @@ export function pairWithAgent(
       token,
     };
   });
+}
+
+/** Rejects with an `AgentError`. */
+export async function pairAsGuest(
+  platform: Pick<PlatformServices, 'sockets' | 'deviceName' | 'getTimeMs'>,
+  { name, ip, port, fp, code, invitationId }: GuestQrPayload,
+): Promise<GuestPass> {
+  const options = { code, invitationId, deviceName: platform.deviceName };
+  const { token, serviceName, remainingS } = await runWithConnection(
+    platform,
+    { ip, port, expectedFingerprint: fp },
+    (connection) => runExchange(connection, options, guestPairingResponseSchema),
+  );
+  const expiresAtMs = platform.getTimeMs() + remainingS * 1000;
+  return { boxName: name, serviceName, lastIp: ip, port, certFingerprint: fp, token, expiresAtMs };
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { parseQrPayload } from './qrPayload';
+import { formatInvitationQrText, parseQrPayload } from './qrPayload';
 
 const SEED = 18_004;
 const PAYLOAD = {
@@ -40,4 +40,35 @@ test('rejects arbitrary text, arbitrary JSON and a code truncated at any charact
     expect(parseQrPayload(text)).toEqual({ isValid: false, reason: 'foreign_code' });
   });
   fc.assert(property, { seed: SEED, numRuns: 500 });
+});
+
+describe('formatInvitationQrText', () => {
+  const box = {
+    name: 'Salón 🎮',
+    hostname: 'bazzite.local',
+    lastIp: '192.168.1.20',
+    port: 8747,
+    certFingerprint: 'a'.repeat(64),
+  };
+  const guestInvitation = { code: 'b'.repeat(16), invitationId: 'c'.repeat(16), remainingS: 300 };
+
+  test("writes a guest's code in ASCII that parses to the box's name", () => {
+    const text = formatInvitationQrText(box, guestInvitation);
+
+    expect(text).toMatch(/^[ -~]+$/);
+    expect(parseQrPayload(text)).toMatchObject({ payload: { v: 2, name: 'Salón 🎮' } });
+  });
+
+  test('writes a code for full access in the format that app 1.1.0 reads', () => {
+    const text = formatInvitationQrText(box, { code: '135790', remainingS: 300 });
+
+    expect(JSON.parse(text)).toEqual({
+      v: 1,
+      host: 'bazzite.local',
+      ip: '192.168.1.20',
+      port: 8747,
+      fp: box.certFingerprint,
+      code: '135790',
+    });
+  });
 });

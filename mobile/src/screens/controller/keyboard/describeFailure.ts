@@ -21,6 +21,7 @@ export function describeFailure(failure: TextOutcome, isHidden: boolean): string
     case 'internal_error':
       return t(`controller.keyboard.failures.${failure.errorCode}`);
     case 'invalid_request':
+    case 'not_allowed':
     case 'permission_denied':
     case undefined:
       return t(`errors.${failure.errorCode ?? 'unexpected'}`);

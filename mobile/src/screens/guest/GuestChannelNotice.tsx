@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LocalNetworkDeniedNotice } from '../../components/box/LocalNetworkDeniedNotice';
+import { Button } from '../../components/Button';
+import { NoticeCard } from '../../components/NoticeCard';
+import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
+import { useGuestSession, useGuestStore } from '../../hooks/useGuestSession';
+import { useChannelStatus } from '../../hooks/useInputChannel';
+import { useIsLocalNetworkDenied } from '../../hooks/useIsLocalNetworkDenied';
+import { usePhoneStore } from '../../hooks/useStores';
+import { getChannelFault } from '../../services/input/channelStatus';
+
+const EXPIRY_CHECK_INTERVAL_MS = 1000;
+const FAULT_ICONS = {
+  offline: 'wifi-off',
+  noResponse: 'wifi-off',
+  noAccess: 'lock',
+  playerLimit: 'users',
+} as const;
+
+interface Props {
+  onRetry: () => void;
+}
+
+/** States why a guest's pad is not connected, with a next step that a guest can take. */
+export function GuestChannelNotice({ onRetry }: Props) {
+  const { t } = useTranslation();
+  const { pass } = useGuestSession();
+  const markEnded = useGuestStore((state) => state.markEnded);
+  const channelFault = useChannelStatus(getChannelFault);
+  const fault = usePhoneStore((state) => state.isOnLocalNetwork) ? channelFault : 'offline';
+  const isLocalNetworkDenied = useIsLocalNetworkDenied({ isEnabled: fault === 'noResponse' });
+  const isExpired = useCurrentTimeMs(EXPIRY_CHECK_INTERVAL_MS) >= pass.expiresAtMs;
+
+  // An unreachable agent cannot report the expiry, as after the guest has gone home.
+  useEffect(() => {
+    if (isExpired && fault !== null) markEnded();
+  }, [fault, isExpired, markEnded]);
+
+  if (fault === null) return null;
+  if (fault === 'noResponse' && isLocalNetworkDenied) return <LocalNetworkDeniedNotice />;
+  return (
+    <NoticeCard
+      icon={FAULT_ICONS[fault]}
+      title={t(`guest.faults.${fault}.title`, { name: pass.boxName })}
+      message={t(`guest.faults.${fault}.message`)}
+    >
+      {fault !== 'offline' && (
+        <Button label={t('common.retry')} icon="refresh-cw" isCompact onPress={onRetry} />
+      )}
+    </NoticeCard>
+  );
+}
