@@ -17,6 +17,7 @@ import { createServiceRestartRoutes } from './services/serviceRestart.routes';
 import { createScreenRoutes } from './screen/screen.routes';
 import { createServicesRoutes } from './services/services.routes';
 import { createGamesRoutes } from './steam/games.routes';
+import { createStorageRoutes } from './storage/storage.routes';
 import { createTelemetryRoutes } from './telemetry/telemetry.routes';
 import { createWakeOnLanRoutes } from './wakeOnLan/wakeOnLan.routes';
 import type { AgentContext } from './agentContext';
@@ -44,6 +45,7 @@ export const CAPABILITIES: Record<string, RouteFactory> = {
   screen: createScreenRoutes,
   services: createServicesRoutes,
   games: createGamesRoutes,
+  storage: createStorageRoutes,
   telemetry: createTelemetryRoutes,
   'wake-on-lan': createWakeOnLanRoutes,
 };

@@ -37,6 +37,8 @@ export class SimulatedMachine extends EventEmitter<MachineEvents> {
   readonly executablePath: string;
   /** The argument vector of every program run, oldest first. */
   readonly recordedCommands: string[][] = [];
+  /** The disk space that deleting each file frees. */
+  readonly allocatedBytesByPath = new Map<string, number>();
   bootedAtMs = Date.now() - INITIAL_UPTIME_MS;
 
   private readonly programHandlers = new Map<string, ProgramHandler>();

@@ -25,5 +25,6 @@ export * from './serviceRestart';
 export * from './screen';
 export * from './services.schema';
 export * from './spake2';
+export * from './storage.schema';
 export * from './telemetry.schema';
 export * from './wakeOnLan.schema';

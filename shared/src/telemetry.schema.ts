@@ -4,13 +4,13 @@ import { unitStateSchema } from './services.schema';
 export const displaySessionSchema = z.enum(['game', 'desktop', 'unknown']).catch('unknown');
 export type DisplaySession = z.infer<typeof displaySessionSchema>;
 
-const diskSchema = z.object({
+export const diskSchema = z.object({
   mount: z.string(),
   role: z.enum(['home', 'sd-card', 'library']).catch('library'),
 });
 export type Disk = z.infer<typeof diskSchema>;
 
-const diskUsageSchema = diskSchema.extend({
+export const diskUsageSchema = diskSchema.extend({
   /** In units of 10^9 bytes. `totalGb` excludes the blocks reserved for root. */
   usedGb: z.number(),
   totalGb: z.number(),

@@ -3,15 +3,15 @@ import type { LinuxHost } from '../host/linuxHost.types';
 import { readImageDirectory, type ImageDirectory } from './covers';
 import { ParsedFileCache, type ChangeTracker } from './fileVersions';
 import { parseHiddenAppIds } from './formats/cloudStorage';
-import { parseLastPlayedTimes } from './formats/localConfig';
+import { parsePlayRecords, type PlayRecord } from './formats/localConfig';
 import { parseActiveAccountId } from './formats/loginUsers';
 import { parseShortcuts, type Shortcut } from './formats/shortcuts';
 import type { SteamRoot } from './steamRoots';
 
 export interface AccountScan {
   shortcuts: Shortcut[];
-  /** Unix time by app id. */
-  lastPlayedTimes: ReadonlyMap<number, number>;
+  /** By app id. */
+  playRecords: ReadonlyMap<number, PlayRecord>;
   hiddenAppIds: number[];
   customArt: ImageDirectory;
 }
@@ -20,13 +20,13 @@ export interface AccountScan {
 export class AccountScanner {
   private readonly activeAccountIds: ParsedFileCache<string | null>;
   private readonly shortcuts: ParsedFileCache<Shortcut[]>;
-  private readonly lastPlayedTimes: ParsedFileCache<Map<number, number>>;
+  private readonly playRecords: ParsedFileCache<Map<number, PlayRecord>>;
   private readonly hiddenAppIds: ParsedFileCache<number[]>;
 
   constructor(private readonly host: LinuxHost) {
     this.activeAccountIds = new ParsedFileCache(host, parseActiveAccountId);
     this.shortcuts = new ParsedFileCache(host, parseShortcuts);
-    this.lastPlayedTimes = new ParsedFileCache(host, parseLastPlayedTimes);
+    this.playRecords = new ParsedFileCache(host, parsePlayRecords);
     this.hiddenAppIds = new ParsedFileCache(host, parseHiddenAppIds);
   }
 
@@ -59,7 +59,7 @@ export class AccountScanner {
     }
     return {
       shortcuts: (await this.shortcuts.readContent(shortcutsPath)) ?? [],
-      lastPlayedTimes: (await this.lastPlayedTimes.readContent(localConfigPath)) ?? new Map(),
+      playRecords: (await this.playRecords.readContent(localConfigPath)) ?? new Map(),
       hiddenAppIds: (await this.hiddenAppIds.readContent(cloudStoragePath)) ?? [],
       customArt: await readImageDirectory(this.host, gridDirectory),
     };

@@ -28,11 +28,14 @@ export interface RootScan {
   libraryCache: ImageDirectory;
 }
 
-interface CatalogGame {
+export interface CatalogGame {
   appId: number;
   name: string;
   packaging: SteamPackaging;
   lastPlayedS: number;
+  playTimeS: number;
+  /** Null for a shortcut. */
+  installation: { libraryDirectory: string; sizeBytes: number } | null;
   cover: Cover | null;
 }
 
@@ -92,21 +95,33 @@ function listInstalledApps({ libraries }: RootScan): LibraryScan['installedApps'
   return libraries.flatMap((library) => library.installedApps);
 }
 
-function listGames(scan: RootScan): CatalogGame[] {
-  const { root, accounts } = scan;
+function listGames({ root, libraries, accounts }: RootScan): CatalogGame[] {
   const shortcuts = accounts
     .flatMap((account) => account.shortcuts)
     .filter(({ isHidden, commandLine }) => !isHidden && findLauncherId(commandLine) === null);
-  return [...listInstalledApps(scan), ...shortcuts].map(({ appId, name, lastPlayedS }) => {
-    const accountTimes = accounts.map((account) => account.lastPlayedTimes.get(appId) ?? 0);
+
+  function createGame(
+    { appId, name, lastPlayedS }: Pick<CatalogGame, 'appId' | 'name' | 'lastPlayedS'>,
+    installation: CatalogGame['installation'],
+  ): CatalogGame {
+    const records = accounts.flatMap((account) => account.playRecords.get(appId) ?? []);
     return {
       appId,
       name,
       packaging: root.packaging,
-      lastPlayedS: Math.max(lastPlayedS, ...accountTimes),
+      lastPlayedS: Math.max(lastPlayedS, ...records.map((record) => record.lastPlayedS)),
+      playTimeS: Math.max(0, ...records.map((record) => record.playTimeS)),
+      installation,
       cover: null,
     };
-  });
+  }
+
+  const installedGames = libraries.flatMap(({ directory, installedApps }) =>
+    installedApps.map((app) =>
+      createGame(app, { libraryDirectory: directory, sizeBytes: app.sizeBytes }),
+    ),
+  );
+  return [...installedGames, ...shortcuts.map((shortcut) => createGame(shortcut, null))];
 }
 
 /** Removes duplicates: two libraries can hold one game, and two installations can share a library. */
@@ -114,7 +129,7 @@ export function indexByAppId<T extends { appId: number }>(items: T[]): Map<numbe
   return new Map(items.map((item) => [item.appId, item]));
 }
 
-function formatGame({ appId, name, cover, lastPlayedS }: CatalogGame): Game {
+export function formatGame({ appId, name, cover, lastPlayedS }: CatalogGame): Game {
   const lastPlayedAt = lastPlayedS > 0 ? new Date(lastPlayedS * MS_PER_SECOND).toISOString() : null;
   return { appId, name, coverUrl: formatCoverUrl(appId, cover), lastPlayedAt };
 }

@@ -8,6 +8,7 @@ import { resolveHostPath } from '../host/hostFiles';
 import { ApiError } from '../http/apiError';
 import type { RouteEnvironment } from '../http/http.types';
 import { parseRequestValue } from '../http/parseRequest';
+import type { CatalogGame } from './gameCatalog';
 import { quitGame } from './quitGame';
 import { isSteamInstalled, isSteamRunning, launchSteamApp } from './steamClient';
 
@@ -44,11 +45,8 @@ export function createGamesRoutes(context: AgentContext): Hono<RouteEnvironment>
   });
 
   routes.post('/games/:appId/launch', async (c) => {
-    const appId = parseAppId(c.req.param('appId'));
-    const game = (await steamLibrary.readCatalog()).games.get(appId);
-    // For any other id, Steam would open an install dialog on the TV.
-    if (!game) throw new ApiError('not_found', `Game is not installed: appId=${appId}`);
-
+    // For a game that is not installed, Steam would open an install dialog on the TV.
+    const game = await findInstalledGame(context, c.req.param('appId'));
     await launchSteamApp(context, game, c.var.device);
     return c.body(null, 204);
   });
@@ -59,6 +57,17 @@ export function createGamesRoutes(context: AgentContext): Hono<RouteEnvironment>
   });
 
   return routes;
+}
+
+/** Throws `not_found` unless the library lists the game. */
+export async function findInstalledGame(
+  { steamLibrary }: AgentContext,
+  appIdParameter: string,
+): Promise<CatalogGame> {
+  const appId = parseAppId(appIdParameter);
+  const game = (await steamLibrary.readCatalog()).games.get(appId);
+  if (!game) throw new ApiError('not_found', `Game is not installed: appId=${appId}`);
+  return game;
 }
 
 function parseAppId(parameter: string): number {

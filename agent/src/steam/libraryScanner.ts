@@ -14,9 +14,10 @@ const FILESYSTEM_TIMEOUT_MS = 1500;
 // Each tracked manifest costs one system call per request. The background rescan checks the others.
 const MAX_TRACKED_MANIFESTS = 16;
 
-type InstalledApp = Pick<AppManifest, 'appId' | 'name' | 'lastPlayedS'>;
+type InstalledApp = Pick<AppManifest, 'appId' | 'name' | 'lastPlayedS' | 'sizeBytes'>;
 
 export interface LibraryScan {
+  directory: string;
   installedApps: InstalledApp[];
   /** Also updates the downloads, whose progress does not count as a change. */
   hasChanged: () => Promise<boolean>;
@@ -40,7 +41,7 @@ export class LibraryScanner {
   /** The entries of `steamapps/downloading` that are app ids. */
   private stagedAppIds: number[] = [];
   private directoryVersion: string | null = null;
-  /** Increases when an app is installed, removed, renamed or played. */
+  /** Increases when an app is installed, removed, renamed, resized or played. */
   private revision = 0;
   private blockedOperationCount = 0;
 
@@ -61,6 +62,7 @@ export class LibraryScanner {
       return this.revision !== revision;
     };
     return {
+      directory: this.libraryDirectory,
       installedApps: [...this.filesByName.values()].flatMap((file) => getInstalledApp(file) ?? []),
       hasChanged,
       listDownloads: () => this.listDownloads(),
@@ -192,6 +194,6 @@ export class LibraryScanner {
 
 function getInstalledApp(file: ManifestFile | undefined): InstalledApp | null {
   if (!file?.manifest?.isInstalled) return null;
-  const { appId, name, lastPlayedS } = file.manifest;
-  return { appId, name, lastPlayedS };
+  const { appId, name, lastPlayedS, sizeBytes } = file.manifest;
+  return { appId, name, lastPlayedS, sizeBytes };
 }

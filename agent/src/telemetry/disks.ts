@@ -1,9 +1,8 @@
 import type { Disk, DiskUsage } from '@armrest/shared';
-import { readHostFileSync } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { createGuardedReader } from './guardedReader';
 import { createMountLocator, type LocatedMount } from './mountLocator';
-import { parseMountInfo } from './mounts';
+import { readMounts } from './mounts';
 
 const BYTES_PER_GB = 1e9;
 const SD_CARD_SOURCE_PREFIX = '/dev/mmcblk';
@@ -13,18 +12,26 @@ interface DiskReading {
   unresponsiveDisks: Disk[];
 }
 
+interface LocatedDisk {
+  disk: Disk;
+  /** Null while the disk does not respond. */
+  usage: Pick<DiskUsage, 'usedGb' | 'totalGb'> | null;
+  libraryDirectories: string[];
+}
+
+type DiskLocator = (libraryDirectories: string[]) => Promise<LocatedDisk[]>;
 type DiskReader = (libraryDirectories: string[]) => Promise<DiskReading>;
 
 /**
  * Returns a reader of the filesystems that hold home and the Steam libraries, each once, home first.
  * It omits a library whose filesystem is unmounted.
  */
-export function createDiskReader(host: LinuxHost): DiskReader {
+export function createDiskLocator(host: LinuxHost): DiskLocator {
   const locateMount = createMountLocator(host);
   const readUsage = createGuardedReader(host.readFilesystemUsage);
 
   return async (libraryDirectories) => {
-    const allMounts = parseMountInfo(readHostFileSync(host, '/proc/self/mountinfo') ?? '');
+    const allMounts = readMounts(host);
     const [homeMount, ...libraryMounts] = await Promise.all([
       locateMount(allMounts, host.homeDirectory),
       // The mount point of an unmounted library can still exist, but its steamapps directory cannot.
@@ -33,22 +40,34 @@ export function createDiskReader(host: LinuxHost): DiskReader {
     const mounts = deduplicateByDevice(
       [homeMount, ...libraryMounts].filter((mount) => mount !== null),
     );
-    const usages = await Promise.all(
-      mounts.map(async (mount) => (mount.isResponsive ? readUsage(mount.mountPoint) : null)),
+    return Promise.all(
+      mounts.map(async (mount) => {
+        const usage = mount.isResponsive ? await readUsage(mount.mountPoint) : null;
+        return {
+          disk: describeDisk(mount, mount === homeMount),
+          usage: usage && {
+            usedGb: usage.usedBytes / BYTES_PER_GB,
+            totalGb: (usage.usedBytes + usage.availableBytes) / BYTES_PER_GB,
+          },
+          libraryDirectories: libraryDirectories.filter(
+            (_directory, index) => libraryMounts[index]?.deviceId === mount.deviceId,
+          ),
+        };
+      }),
     );
+  };
+}
 
+/** Returns a reader of the telemetry's disk fields. */
+export function createDiskReader(host: LinuxHost): DiskReader {
+  const locateDisks = createDiskLocator(host);
+
+  return async (libraryDirectories) => {
     const reading: DiskReading = { disks: [], unresponsiveDisks: [] };
-    for (const [index, mount] of mounts.entries()) {
-      const disk = describeDisk(mount, mount === homeMount);
-      const usage = usages[index];
-      if (!usage) {
-        reading.unresponsiveDisks.push(disk);
-        continue;
-      }
-      const usedGb = usage.usedBytes / BYTES_PER_GB;
-      const totalGb = (usage.usedBytes + usage.availableBytes) / BYTES_PER_GB;
+    for (const { disk, usage } of await locateDisks(libraryDirectories)) {
+      if (!usage) reading.unresponsiveDisks.push(disk);
       // A FUSE filesystem without statfs support reports zero blocks.
-      if (totalGb > 0) reading.disks.push({ ...disk, usedGb, totalGb });
+      else if (usage.totalGb > 0) reading.disks.push({ ...disk, ...usage });
     }
     return reading;
   };

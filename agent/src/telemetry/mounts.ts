@@ -1,3 +1,6 @@
+import { readHostFileSync } from '../host/hostFiles';
+import type { LinuxHost } from '../host/linuxHost.types';
+
 // Fields 3 and 5 of proc_pid_mountinfo(5), and the source, which follows the optional fields.
 const MOUNT_LINE_PATTERN = /^\d+ \d+ (\d+:\d+) [^ ]+ ([^ ]+) .*? - [^ ]+ ([^ ]*)/;
 
@@ -6,6 +9,10 @@ export interface Mount {
   deviceId: string;
   mountPoint: string;
   source: string;
+}
+
+export function readMounts(host: LinuxHost): Mount[] {
+  return parseMountInfo(readHostFileSync(host, '/proc/self/mountinfo') ?? '');
 }
 
 export function parseMountInfo(mountInfo: string): Mount[] {

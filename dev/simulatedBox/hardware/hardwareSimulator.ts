@@ -1,5 +1,5 @@
 import { EventEmitter, once } from 'node:events';
-import { renameSync } from 'node:fs';
+import { existsSync, renameSync } from 'node:fs';
 import type { FilesystemUsage } from '@armrest/agent/src/host/linuxHost.types';
 import type { SimulatedMachine } from '../simulatedMachine';
 import {
@@ -24,6 +24,9 @@ const NEARLY_FULL_FREE_GB = 0.05;
 
 /** The /proc and /sys files and the filesystems of a simulated box. */
 export class HardwareSimulator {
+  /** Deleting a file frees no space, as when a btrfs snapshot still holds its blocks. */
+  retainsDeletedFiles = false;
+
   private readonly hardware: HardwareProfile;
   private readonly homeDisk: SimulatedDisk;
   private readonly disks: SimulatedDisk[];
@@ -67,6 +70,7 @@ export class HardwareSimulator {
 
     const disk = this.disks.find((candidate) => candidate.mountPoint === mountPoint);
     if (!disk) throw new Error(`No simulated disk is mounted: mountPoint=${mountPoint}`);
+    this.releaseDeletedFiles(disk);
     return {
       usedBytes: (disk.totalGb - disk.freeGb) * BYTES_PER_GB,
       availableBytes: disk.freeGb * BYTES_PER_GB,
@@ -139,6 +143,15 @@ export class HardwareSimulator {
         ? 'WoWLAN is enabled:\n * wake up on magic packet\n'
         : 'WoWLAN is disabled.\n',
     }));
+  }
+
+  private releaseDeletedFiles(disk: SimulatedDisk): void {
+    const { allocatedBytesByPath } = this.machine;
+    for (const [path, sizeBytes] of allocatedBytesByPath) {
+      if (!path.startsWith(disk.mountPoint) || existsSync(this.machine.resolvePath(path))) continue;
+      allocatedBytesByPath.delete(path);
+      if (!this.retainsDeletedFiles) disk.freeGb += sizeBytes / BYTES_PER_GB;
+    }
   }
 
   private writeReadings(): void {

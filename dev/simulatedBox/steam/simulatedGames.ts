@@ -11,6 +11,7 @@ export interface SimulatedGame {
   type?: 'Demo' | 'Music' | 'Tool';
   /** Omitted for a game that was never played. */
   hoursSincePlayed?: number;
+  sizeGb?: number;
   art?: CoverArt;
 }
 
@@ -25,6 +26,7 @@ const FIRST_APP_ID = 9_000_010;
 const FIRST_REMOTE_APP_ID = 9_100_010;
 const APP_ID_STEP = 10;
 const PLAYED_GAME_COUNT = 22;
+const GAME_SIZES_GB = [74, 48, 22, 31, 88, 12, 6.5];
 const HANDHELD_GAME_COUNT = 12;
 
 const GAME_ROWS: GameRow[] = [
@@ -64,6 +66,7 @@ function createGames(rows: GameRow[], firstAppId: number): SimulatedGame[] {
     appId: firstAppId + index * APP_ID_STEP,
     name,
     hoursSincePlayed: index < PLAYED_GAME_COUNT ? 2 + 5 * index ** 2 : undefined,
+    sizeGb: GAME_SIZES_GB[index % GAME_SIZES_GB.length],
     art: scene && palette && lettering && { scene, palette, lettering },
   }));
 }

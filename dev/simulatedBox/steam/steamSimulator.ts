@@ -20,7 +20,7 @@ const CACHE_LAYOUTS: CoverLayout[] = ['hashed', 'directory', 'flat'];
 const FIRST_GENERATED_APP_ID = 9_200_000;
 const ADD_SHORTCUT_MARKER_PATH = '/tmp/addnonsteamgamefile';
 // The agent reports a younger Steam as still starting.
-const INITIAL_STEAM_AGE_MS = 10_000;
+const INITIAL_STEAM_AGE_MS = 90_000;
 const GAME_MODE_ENVIRONMENT = { DISPLAY: ':0', GAMESCOPE_WAYLAND_DISPLAY: 'gamescope-0' };
 const DESKTOP_ENVIRONMENT = { DISPLAY: ':1', WAYLAND_DISPLAY: 'wayland-0' };
 
@@ -31,6 +31,9 @@ interface RunningGame {
 
 /** The Steam client of a box. Initially Steam is running and no game is. */
 export class SteamSimulator {
+  /** The app whose uninstall dialog is on the TV. */
+  pendingUninstallAppId: number | null = null;
+
   private readonly tree: SteamTree;
   /** By app id, oldest first. */
   private readonly runningGames = new Map<number, RunningGame>();
@@ -132,6 +135,12 @@ export class SteamSimulator {
     this.tree.removeGame(appId);
   }
 
+  answerUninstallDialog(isConfirmed: boolean): void {
+    if (isConfirmed && this.pendingUninstallAppId !== null)
+      this.removeGame(this.pendingUninstallAppId);
+    this.pendingUninstallAppId = null;
+  }
+
   addLibrary(directory: string): void {
     this.tree.addLibrary(directory);
   }
@@ -163,6 +172,8 @@ export class SteamSimulator {
     const url = steamArguments.at(-1) ?? '';
     const gameId = /^steam:\/\/rungameid\/(\d+)$/.exec(url)?.[1];
     if (gameId) this.startGame(parseGameId(gameId));
+    const uninstallId = /^steam:\/\/uninstall\/(\d+)$/.exec(url)?.[1];
+    if (uninstallId) this.pendingUninstallAppId = Number(uninstallId);
     const entryPath = /^steam:\/\/addnonsteamgame\/(.+)$/.exec(url)?.[1];
     if (entryPath) this.addDesktopEntry(decodeURIComponent(entryPath));
     return {};

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { renameSync } from 'node:fs';
+import { renameSync, truncateSync } from 'node:fs';
 import {
   buildAppInfoShards,
   encodeShortcuts,
@@ -31,12 +31,15 @@ const ACCOUNT_ID = '52079950';
 const STEAM_ID = '76561198012345678';
 const SECOND_LIBRARIES = { 'desktop-pc': '/var/mnt/games', handheld: '/run/media/deck/SD512' };
 const SECONDS_PER_HOUR = 3600;
+const BYTES_PER_GB = 1e9;
+const DEFAULT_GAME_SIZE_GB = 0.2;
+const SHADER_CACHE_BYTES = 9e9;
+const SHADER_CACHES_PER_LIBRARY = 3;
 const DOWNLOAD_FIELDS = { StateFlags: 1026, BytesToDownload: 31e9 };
 const INITIAL_DOWNLOADED_BYTES = 12.4e9;
 /** The agent ignores these. They give a manifest its real size, which benchmarks depend on. */
 const UNUSED_MANIFEST_FIELDS: VdfTree = {
   LastUpdated: 1_790_000_000,
-  SizeOnDisk: 18_400_000_000,
   StagingSize: 0,
   buildid: 20_481_337,
   LastOwner: STEAM_ID,
@@ -87,6 +90,8 @@ export class SteamTree {
     const homeGameCount = Math.ceil(games.length / 2);
     this.installGames([...games.slice(0, homeGameCount), ...UNLISTED_APPS]);
     this.installGames(games.slice(homeGameCount), secondLibrary);
+    this.writeShaderCaches(games, root);
+    this.writeShaderCaches(games.slice(homeGameCount), secondLibrary);
     this.addAppInfo([...REMOTE_GAMES, ...UNLISTED_APPS]);
     this.setDownloadedBytes(INITIAL_DOWNLOADED_BYTES);
     this.addShortcut({ ...SHORTCUT_GAME, argv: ['/usr/bin/pixel-arcade', '--fullscreen'] });
@@ -120,6 +125,8 @@ export class SteamTree {
       if (game.hoursSincePlayed === undefined) continue;
       this.appSettings[game.appId] = {
         LastPlayed: nowS - game.hoursSincePlayed * SECONDS_PER_HOUR,
+        // In minutes. A more recent game has more.
+        Playtime: Math.ceil(5000 / game.hoursSincePlayed),
       };
     }
     const localConfig = formatLocalConfig(this.appSettings);
@@ -185,13 +192,29 @@ export class SteamTree {
     this.machine.writeFile(`${this.rootDirectory}/logs/remote_connections.txt`, this.connectionLog);
   }
 
+  /** The files are sparse, so they occupy no real space. */
+  private writeShaderCaches(games: SimulatedGame[], libraryDirectory: string): void {
+    for (const { appId } of games.slice(0, SHADER_CACHES_PER_LIBRARY)) {
+      const path = `${libraryDirectory}/steamapps/shadercache/${appId}/fozpipelinesv6/steam_pipeline_cache.foz`;
+      this.machine.writeFile(path, '');
+      truncateSync(this.machine.resolvePath(path), SHADER_CACHE_BYTES);
+      this.machine.allocatedBytesByPath.set(path, SHADER_CACHE_BYTES);
+    }
+  }
+
   private writeManifest(
-    { appId, name }: SimulatedGame,
+    { appId, name, sizeGb }: SimulatedGame,
     libraryDirectory: string,
     fields: VdfTree = {},
   ): void {
     const path = `${libraryDirectory}/steamapps/appmanifest_${appId}.acf`;
-    const manifest = formatAppManifest(appId, name, { ...UNUSED_MANIFEST_FIELDS, ...fields });
+    const SizeOnDisk = (sizeGb ?? DEFAULT_GAME_SIZE_GB) * BYTES_PER_GB;
+    const manifest = formatAppManifest(appId, name, {
+      SizeOnDisk,
+      ...UNUSED_MANIFEST_FIELDS,
+      ...fields,
+    });
+    if (sizeGb !== undefined) this.machine.allocatedBytesByPath.set(path, SizeOnDisk);
     // Replacing the file by a rename also changes the modification time of `steamapps`.
     this.machine.writeFile(`${path}.tmp`, manifest);
     renameSync(this.machine.resolvePath(`${path}.tmp`), this.machine.resolvePath(path));

@@ -21,6 +21,7 @@ test.each([
     installDirectory: 'Cafe',
     isInstalled: true,
     lastPlayedS: 1_790_000_000,
+    sizeBytes: 0,
     update: null,
   });
 });

@@ -32,6 +32,7 @@ export interface AppManifest {
   isInstalled: boolean;
   /** Unix time; 0 when never played. */
   lastPlayedS: number;
+  sizeBytes: number;
   update: AppUpdate | null;
 }
 
@@ -57,6 +58,7 @@ export function parseAppManifest(bytes: Buffer): AppManifest {
     installDirectory,
     isInstalled: (flags & (STATE_INSTALLED | STATE_UNINSTALLING)) === STATE_INSTALLED,
     lastPlayedS: parseUint32(getVdfString(appState, 'LastPlayed')),
+    sizeBytes: getVdfInteger(appState, 'SizeOnDisk'),
     update: hasUpdate ? { isPaused, downloadedBytes, totalBytes } : null,
   };
 }

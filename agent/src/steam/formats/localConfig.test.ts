@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 import { formatLocalConfig, formatTextVdf } from '../../testing/steamFiles';
-import { parseLastPlayedTimes } from './localConfig';
+import { parsePlayRecords } from './localConfig';
 
-const parseText = async (text: string) => [...(await parseLastPlayedTimes(Buffer.from(text)))];
+async function parseText(text: string) {
+  const records = await parsePlayRecords(Buffer.from(text));
+  return [...records].map(([appId, { lastPlayedS }]) => [appId, lastPlayedS]);
+}
 
 test('finds the time after any launch options and nested settings', async () => {
   const optionsArbitrary = fc.string({
