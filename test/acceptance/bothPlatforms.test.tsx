@@ -120,12 +120,13 @@ test('acceptance 9: an added launcher appears in Games, and a deleted one is gon
   expect(await screen.findByRole('button', { name: 'Emulator' })).toHaveTextContent(/retroarch/);
 
   await pressButtons('Edit Emulator', 'Delete Emulator', 'Delete launcher');
-  await screen.findByText('No launchers yet');
+  await screen.findByRole('button', { name: 'Add RetroArch' });
   restartApp();
   await openTab('Games');
   await openTab('Launchers');
 
-  expect(await screen.findByText('No launchers yet')).toBeOnTheScreen();
+  await screen.findByText('Ready to add');
+  expect(screen.queryByText('Emulator')).not.toBeOnTheScreen();
 });
 
 test('acceptance 10: shows the 200 newest lines, and Load older appends 200 earlier', async () => {

@@ -38,7 +38,7 @@ test('searching and sorting', async ({ page, openPairedApp, saveScreenshot }) =>
   await saveScreenshot('games-by-name');
 
   await page.getByRole('searchbox').fill('ti');
-  await expect(page.getByText('3 results')).toBeVisible();
+  await expect(page.getByText('3 games')).toBeVisible();
   await saveScreenshot('games-search');
 
   await page.getByRole('searchbox').fill('zelda');
@@ -208,4 +208,37 @@ test('unavailable Remote Play', async ({ page, home, openPairedApp, saveScreensh
 
   await expect(page.getByText('Remote Play needs the box')).toBeVisible();
   await saveScreenshot('remote-play-unreachable');
+});
+
+test('details, downloads and ready launchers', async ({
+  page,
+  home,
+  openPairedApp,
+  saveScreenshot,
+}) => {
+  home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'));
+  home.pc.steam.logDownloadRate();
+  home.pc.steam.queueDownloads(3);
+  await openPairedApp();
+  await openTab(page, 'Games');
+  await expect(page.getByText('12 MB/s')).toBeVisible();
+  await saveScreenshot('games-downloads');
+
+  await pressButton(page, '2 more downloads');
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
+  await saveScreenshot('games-download-queue');
+
+  await pressButton(page, 'Done');
+  await openTab(page, 'Launchers');
+  await pressButton(page, 'Add Kodi');
+  await saveScreenshot('launchers-ready');
+
+  await page.getByRole('searchbox').fill('moon');
+  await waitForCover(page, 'Moonlit Caravan');
+  await saveScreenshot('games-search-with-launcher');
+
+  await openTab(page, 'Library');
+  await page.getByRole('button', { name: 'Ember Ridge' }).click({ delay: 900 });
+  await expect(page.getByText('Play time')).toBeInViewport();
+  await saveScreenshot('game-details');
 });

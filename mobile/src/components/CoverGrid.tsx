@@ -1,6 +1,7 @@
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCoverList } from '../hooks/useCoverList';
 import { useBottomPadding } from '../hooks/useTabBarLayout';
 import { sizes, spacing } from '../theme';
 import { CoverTile, type TileGame } from './CoverTile';
@@ -11,18 +12,15 @@ import { Skeleton, SkeletonGroup } from './Skeleton';
 const MIN_COLUMN_COUNT = 3;
 const PREFERRED_COLUMN_WIDTH = 140;
 const SKELETON_ROW_COUNT = 3;
-// Skip the download for a cover that scrolls out of view within 100 ms.
-const VIEWABILITY_CONFIG = { minimumViewTime: 100 };
-// By default, a change of order would scroll the list to the new index of its top visible game.
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 interface Props {
   games: readonly TileGame[];
   /** The grid scrolls to the top when this value changes. */
   searchText: string;
   getBadge: (game: TileGame) => string | undefined;
-  /** Must keep its identity, or each render of the grid renders every tile again. */
+  /** Both must keep their identity, or each render of the grid renders every tile again. */
   onPressGame: (game: TileGame) => void;
+  onShowDetails?: (appId: number) => void;
   /** Scrolls with the grid, above its first row. */
   children: ReactNode;
 }
@@ -33,15 +31,18 @@ function useColumnCount(): number {
 }
 
 /** A virtualized grid of the active box's covers. */
-export function CoverGrid({ games, searchText, getBadge, onPressGame, children }: Props) {
+export function CoverGrid({
+  games,
+  searchText,
+  getBadge,
+  onPressGame,
+  onShowDetails,
+  children,
+}: Props) {
   const listRef = useRef<FlashListRef<TileGame>>(null);
   const columnCount = useColumnCount();
   const paddingBottom = useBottomPadding();
-  const [visibleTiles, setVisibleTiles] = useState<ViewToken<TileGame>[]>([]);
-  const handleViewabilityChange = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<TileGame>[] }) => setVisibleTiles(viewableItems),
-    [],
-  );
+  const { listProps, isIndexVisible } = useCoverList();
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -49,25 +50,22 @@ export function CoverGrid({ games, searchText, getBadge, onPressGame, children }
 
   return (
     <FlashList
+      {...listProps}
       ref={listRef}
       data={games}
       numColumns={columnCount}
-      keyExtractor={({ appId }) => String(appId)}
       renderItem={({ item, index }) => (
         <CoverTile
           game={item}
           badge={getBadge(item)}
-          isVisible={visibleTiles.some((tile) => tile.index === index)}
+          isVisible={isIndexVisible(index)}
           onPress={onPressGame}
+          onShowDetails={onShowDetails}
         />
       )}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={handleViewabilityChange}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      indicatorStyle="white"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );

@@ -16,18 +16,32 @@ interface Props {
   badge: string | undefined;
   isVisible: boolean;
   onPress: (game: TileGame) => void;
+  /** Called by a long press. */
+  onShowDetails?: (appId: number) => void;
 }
 
-export const CoverTile = memo(function CoverTile({ game, badge, isVisible, onPress }: Props) {
+export const CoverTile = memo(function CoverTile({
+  game,
+  badge,
+  isVisible,
+  onPress,
+  onShowDetails,
+}: Props) {
   const { t } = useTranslation();
   const boxId = useActiveBox().id;
   const { appId, name, coverUrl } = game;
+  const longPressProps = onShowDetails && {
+    onLongPress: () => onShowDetails(appId),
+    accessibilityActions: [{ name: 'showDetails', label: t('games.details.show') }],
+    onAccessibilityAction: () => onShowDetails(appId),
+  };
   return (
     <PressableScale
       aria-label={joinDetails([name, badge])}
       accessibilityHint={t('games.launch.hint')}
       onPress={() => onPress(game)}
       style={styles.tile}
+      {...longPressProps}
     >
       <GameCover
         boxId={boxId}

@@ -20,6 +20,7 @@ import { ReportScreen } from '../screens/report/ReportScreen';
 import { WatchedServicesScreen } from '../screens/services/WatchedServicesScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { AppSettingsScreen } from '../screens/settings/AppSettingsScreen';
+import { StorageScreen } from '../screens/storage/StorageScreen';
 import { AddTvScreen } from '../screens/tvs/AddTvScreen';
 import { TvDetailsScreen } from '../screens/tvs/TvDetailsScreen';
 import { TvListScreen } from '../screens/tvs/TvListScreen';
@@ -61,6 +62,7 @@ export function RootNavigator() {
           <Stack.Screen name="LauncherEditor" component={LauncherEditorScreen} />
           <Stack.Screen name="RemotePlayHost" component={RemotePlayHostScreen} />
           <Stack.Screen name="BlackScreenCheck" component={BlackScreenCheckScreen} />
+          <Stack.Screen name="Storage" component={StorageScreen} />
           <Stack.Screen name="ErrorLines" component={ErrorLinesScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
         </Stack.Group>

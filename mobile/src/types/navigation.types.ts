@@ -2,10 +2,12 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type GamesSection = 'library' | 'launchers' | 'remotePlay';
+
 export type BoxTabRoutes = {
   Dashboard: undefined;
   Actions: undefined;
-  Games: undefined;
+  Games: { section: GamesSection } | undefined;
   Controller: undefined;
   Remote: undefined;
   Logs: { unit: string; showsErrorsOnly?: boolean } | undefined;
@@ -31,6 +33,8 @@ export type RootRoutes = {
   BlackScreenCheck: undefined;
   ErrorLines: { unit: string };
   Report: undefined;
+  /** The default is the home disk. */
+  Storage: { mount: string } | undefined;
   AppSettings: undefined;
   About: undefined;
   Phones: undefined;

@@ -1,5 +1,7 @@
 import { t } from 'i18next';
 
+export const BYTES_PER_GB = 1e9;
+
 export function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
@@ -12,4 +14,8 @@ export function formatGigabytes(gigabytes: number): string {
     return t('common.terabytes', { value: roundToTenth(gigabytes / 1000) });
   const value = gigabytes >= 10 ? Math.round(gigabytes) : roundToTenth(gigabytes);
   return t('common.gigabytes', { value });
+}
+
+export function formatBytes(byteCount: number): string {
+  return formatGigabytes(byteCount / BYTES_PER_GB);
 }

@@ -1,5 +1,5 @@
 import '../locales/i18n';
-import { formatClockTime, formatElapsedTime, formatTimeAgo } from './formatTime';
+import { formatClockTime, formatDaysAgo, formatElapsedTime, formatTimeAgo } from './formatTime';
 
 test.each([
   [59, '0 min'],
@@ -28,4 +28,16 @@ test.each([
   ['2025-12-31T07:58:00', 'Dec 31 2025 07:58'],
 ])('on 10 March 2026, %s reads "%s"', (time, expectedText) => {
   expect(formatClockTime(time, '2026-03-10T21:00:00', 'minute')).toBe(expectedText);
+});
+
+test.each([
+  ['2027-01-10T09:00', 'today'],
+  ['2027-01-09T00:10', 'today'],
+  ['2027-01-08T23:50', 'yesterday'],
+  ['2027-01-05T12:00', 'Tuesday'],
+  ['2027-01-02T12:00', 'last week'],
+  ['2026-05-01T12:00', '8 months ago'],
+  ['2024-12-01T12:00', '2 years ago'],
+])('formats the day of %s as "%s"', (time, expectedText) => {
+  expect(formatDaysAgo(time, Date.parse('2027-01-09T00:30'))).toBe(expectedText);
 });

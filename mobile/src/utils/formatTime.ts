@@ -39,3 +39,22 @@ export function formatClockTime(
   const range = date.isSame(currentTime, 'year') ? 'thisYear' : 'otherYear';
   return date.format(t(`common.timeFormat.${precision}.${range}`));
 }
+
+/** `today`, `yesterday`, `Tuesday`, `last week` or `8 months ago`, by calendar days. */
+export function formatDaysAgo(time: string | number, currentTimeMs: number): string {
+  const day = dayjs(time).startOf('day');
+  const today = dayjs(currentTimeMs).startOf('day');
+  for (const unit of ['year', 'month', 'week'] as const) {
+    const count = today.diff(day, unit);
+    if (count > 0) return t(`common.daysAgo.${unit}`, { count });
+  }
+  const dayCount = today.diff(day, 'day');
+  if (dayCount > 1) return day.format('dddd');
+  return t(dayCount === 1 ? 'common.daysAgo.yesterday' : 'common.daysAgo.today');
+}
+
+/** `42 min`, `2h 5m`, and from 10 hours on `41 h`: players count hours, not days. */
+export function formatPlayTime(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  return hours < 10 ? formatElapsedTime(totalSeconds) : t('games.details.playTimeHours', { hours });
+}

@@ -127,5 +127,27 @@ test('going back discards typed text only after a confirmation', async () => {
   await pressButton('Go back');
   await pressButton('Discard');
 
-  expect(await screen.findByText('No launchers yet')).toBeOnTheScreen();
+  await screen.findByText('Ready to add');
+  expect(screen.queryByText('Emulator')).not.toBeOnTheScreen();
+});
+
+test('one tap adds a program that the box already has', async () => {
+  const { user } = await renderPairedApp();
+  await openLaunchers(user);
+
+  await pressButton('Add Kodi');
+
+  expect(await screen.findByRole('button', { name: 'Edit Kodi' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add Kodi' })).not.toBeOnTheScreen();
+});
+
+test('one search finds a game, a saved launcher and a program to add', async () => {
+  const { user } = await renderEditor('Moon emulator', 'retroarch');
+  await pressButton('Save');
+
+  await user.paste(await screen.findByLabelText('Search games and launchers'), 'moon');
+
+  expect(await screen.findByRole('button', { name: 'Moonlit Caravan' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Moon emulator' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Add Moonlight' })).toBeOnTheScreen();
 });

@@ -21,6 +21,7 @@ import remotePlay from './remotePlay.json';
 import report from './report.json';
 import services from './services.json';
 import settings from './settings.json';
+import storage from './storage.json';
 import tabs from './tabs.json';
 import tv from './tv.json';
 import uncleanShutdown from './uncleanShutdown.json';
@@ -52,6 +53,7 @@ export const ENGLISH_STRINGS = {
   report,
   services,
   settings,
+  storage,
   tabs,
   tv,
   uncleanShutdown,

@@ -5,11 +5,14 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { PressableScale } from '../../components/PressableScale';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
 import { UsageMeter } from '../../components/UsageMeter';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { getLastTelemetry } from '../../services/polling/liveState';
 import { colors, spacing } from '../../theme';
+import { formatDiskName } from '../../utils/formatDiskName';
 import { formatGigabytes } from '../../utils/formatSize';
 import { useFocusedLiveState } from './useFocusedLiveState';
 
@@ -56,16 +59,19 @@ function compareDisks(first: Disk, second: Disk): number {
 
 function DiskRow({ disk, isStale }: { disk: Disk | DiskUsage; isStale: boolean }) {
   const { t } = useTranslation();
-  const { mount, role } = disk;
-  const directoryName = mount.slice(mount.lastIndexOf('/') + 1) || mount;
-  const name = role === 'library' ? directoryName : t(`dashboard.disks.${role}`);
+  const navigation = useRootNavigation();
+  const name = formatDiskName(disk);
   const usage = 'totalGb' in disk ? disk : null;
   const fraction = usage?.totalGb ? usage.usedGb / usage.totalGb : 0;
   const liveColor = !usage || fraction >= NEARLY_FULL_FRACTION ? colors.caution : colors.brand;
   const color = isStale ? colors.textSecondary : liveColor;
 
   return (
-    <View accessible style={styles.row}>
+    <PressableScale
+      accessibilityHint={t('storage.hint')}
+      onPress={() => navigation.navigate('Storage', { mount: disk.mount })}
+      style={styles.row}
+    >
       <View style={styles.summary}>
         <Icon name="hard-drive" size={16} color={colors.textSecondary} />
         <AppText variant="row" numberOfLines={1} style={styles.name}>
@@ -83,9 +89,10 @@ function DiskRow({ disk, isStale }: { disk: Disk | DiskUsage; isStale: boolean }
             {t('dashboard.disks.unresponsive')}
           </AppText>
         )}
+        <Icon name="chevron-right" size={16} color={colors.textSecondary} />
       </View>
       {usage && <UsageMeter fraction={fraction} label={name} color={color} />}
-    </View>
+    </PressableScale>
   );
 }
 

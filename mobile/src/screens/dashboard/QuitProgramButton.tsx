@@ -2,8 +2,7 @@ import type { NowPlaying } from '@armrest/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { colors } from '../../theme';
+import { QuitProgramSheet } from './QuitProgramSheet';
 import { useQuitProgram } from './useQuitProgram';
 
 interface Props {
@@ -13,8 +12,7 @@ interface Props {
 
 export function QuitProgramButton({ program, accessibilityLabel }: Props) {
   const { t } = useTranslation();
-  const quitMutation = useQuitProgram(program);
-  const kind = program.launcherCommand === undefined ? 'game' : 'launcher';
+  const quitMutation = useQuitProgram();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -27,14 +25,9 @@ export function QuitProgramButton({ program, accessibilityLabel }: Props) {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmSheet
-          icon="x-octagon"
-          color={colors.danger}
-          title={t('games.quit.title', { title: program.title })}
-          message={t(`games.quit.message.${kind}`)}
-          confirmLabel={t(`games.quit.confirm.${kind}`)}
-          isDestructive
-          onConfirm={() => quitMutation.mutate()}
+        <QuitProgramSheet
+          program={program}
+          onConfirm={quitMutation.mutate}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -6,15 +6,15 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useToast } from '../../hooks/useToast';
 import { quitProgram } from '../../services/games/runningPrograms';
 
-export function useQuitProgram(program: NowPlaying) {
+export function useQuitProgram() {
   const { t } = useTranslation();
   const { pollBox } = useAppRuntime();
   const boxId = useActiveBox().id;
   const client = useAgentClient();
   const { showToast, showErrorToast } = useToast();
   return useMutation({
-    mutationFn: () => quitProgram(client, program),
-    async onSuccess() {
+    mutationFn: (program: NowPlaying) => quitProgram(client, program),
+    async onSuccess(_result, program) {
       showToast('success', t('games.quit.done', { title: program.title }));
       await pollBox(boxId);
     },

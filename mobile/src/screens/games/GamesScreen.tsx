@@ -8,39 +8,41 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { spacing } from '../../theme';
+import type { BoxTabScreenProps, GamesSection } from '../../types/navigation.types';
 import { LauncherList } from '../launchers/LauncherList';
 import { RemotePlayHostList } from '../remotePlay/RemotePlayHostList';
 import { LibraryGrid } from './LibraryGrid';
 import { LibraryPlaceholder } from './LibraryPlaceholder';
 import { useGameLibrary } from './useGames';
 
-const SECTIONS = ['library', 'launchers', 'remotePlay'] as const;
+const SECTIONS: GamesSection[] = ['library', 'launchers', 'remotePlay'];
 
-type Section = (typeof SECTIONS)[number];
-
-export function GamesScreen() {
+export function GamesScreen({ navigation, route: { params } }: BoxTabScreenProps<'Games'>) {
   const { t } = useTranslation();
   const library = useGameLibrary();
-  const [section, setSection] = useState<Section>('library');
-  const [searchText, setSearchText] = useState('');
+  // Opening a section, from here or from another screen, replaces `params` and so ends the search.
+  const [search, setSearch] = useState({ params, text: '' });
+  const searchText = search.params === params ? search.text : '';
+  const setSearchText = (text: string) => setSearch({ params, text });
 
   const { games = [] } = library;
-  const hasGrid = section === 'library' && games.length > 0;
+  const section = params?.section ?? 'library';
+  const searchScope = section === 'remotePlay' ? 'remotePlay' : 'gamesAndLaunchers';
+  const isSearchingGames = searchScope === 'gamesAndLaunchers' && searchText.trim() !== '';
+  const hasGrid = isSearchingGames || (section === 'library' && games.length > 0);
   const searchProps = { searchText, onClearSearch: () => setSearchText('') };
-  const placeholder = hasGrid
-    ? t('games.search.gameCount', { count: games.length })
-    : t(`games.search.${section}`);
-
-  function selectSection(nextSection: Section) {
-    if (nextSection !== section) setSearchText('');
-    setSection(nextSection);
-  }
+  const selectSection = (nextSection: GamesSection) =>
+    navigation.setParams({ section: nextSection });
 
   return (
     <ScreenFrame>
       <BoxHeader title={t('tabs.Games')} />
       <View style={styles.controls}>
-        <SearchField placeholder={placeholder} value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          placeholder={t(`games.search.${searchScope}`)}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
         <SegmentedControl
           segments={SECTIONS.map((value) => ({ value, label: t(`games.sections.${value}`) }))}
           selectedValue={section}
@@ -58,7 +60,7 @@ export function GamesScreen() {
               onOpenLaunchers={() => selectSection('launchers')}
             />
           )}
-          {section === 'launchers' && <LauncherList {...searchProps} />}
+          {section === 'launchers' && <LauncherList />}
           {section === 'remotePlay' && <RemotePlayHostList {...searchProps} />}
         </ScreenScrollView>
       )}

@@ -1,5 +1,5 @@
 import type { Game } from '@armrest/shared';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { CoverGrid } from '../../components/CoverGrid';
@@ -13,7 +13,9 @@ import { useProgramBadge } from '../../hooks/useRunningPrograms';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
 import { sortByName } from '../../services/games/gameOrder';
+import { LauncherSearchResults } from '../launchers/LauncherSearchResults';
 import { DownloadList } from './DownloadList';
+import { GameDetailsSheet } from './GameDetailsSheet';
 
 interface Props extends SearchProps {
   /** Most recently played first. */
@@ -27,6 +29,7 @@ export function LibraryGrid({ games, searchText, onClearSearch }: Props) {
   const gameOrder = usePreferencesStore((state) => state.gameOrder);
   const updatePreferences = useUpdatePreferences();
   const launchTarget = useLaunch();
+  const [selectedAppId, setSelectedAppId] = useState<number | null>(null);
 
   const sortedGames = useMemo(
     () => (gameOrder === 'name' ? sortByName(games) : games),
@@ -38,7 +41,9 @@ export function LibraryGrid({ games, searchText, onClearSearch }: Props) {
     [launchTarget],
   );
 
+  const selectedGame = games.find(({ appId }) => appId === selectedAppId);
   const isSearching = searchText.trim() !== '';
+  const hasMatchingGames = matchingGames.length > 0;
   const otherOrder = gameOrder === 'name' ? 'recent' : 'name';
   const title = isSearching
     ? t('games.search.resultCount', { count: matchingGames.length })
@@ -50,12 +55,21 @@ export function LibraryGrid({ games, searchText, onClearSearch }: Props) {
       searchText={searchText}
       getBadge={({ appId }) => getProgramBadge(appId)}
       onPressGame={launchGame}
+      onShowDetails={setSelectedAppId}
     >
       <BoxStatusBanner />
       {isBoxAvailable && !isSearching && <DownloadList />}
-      {matchingGames.length === 0 ? (
-        <NoSearchResults searchText={searchText} onClearSearch={onClearSearch} />
-      ) : (
+      {isSearching && (
+        <LauncherSearchResults
+          searchText={searchText}
+          emptyState={
+            !hasMatchingGames && (
+              <NoSearchResults searchText={searchText} onClearSearch={onClearSearch} />
+            )
+          }
+        />
+      )}
+      {hasMatchingGames && (
         <SectionHeader
           title={title}
           action={{
@@ -63,6 +77,9 @@ export function LibraryGrid({ games, searchText, onClearSearch }: Props) {
             onPress: () => updatePreferences({ gameOrder: otherOrder }),
           }}
         />
+      )}
+      {selectedGame && (
+        <GameDetailsSheet game={selectedGame} onClose={() => setSelectedAppId(null)} />
       )}
     </CoverGrid>
   );

@@ -5,10 +5,12 @@ import {
   upsertCustomLauncher,
 } from '../../database/customLaunchers.repository';
 import { fetchAllowedLaunchers } from '../../services/agent/api/launchers.api';
+import { listReadyLaunchers } from '../../services/launchers/readyLaunchers';
 import type { CustomLauncher } from '../../types/game.types';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useAgentQuery } from '../../hooks/useAgentQuery';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useSaveMutation } from '../../hooks/useSaveMutation';
 
 const RESOURCE_NAME = 'customLaunchers';
@@ -38,4 +40,15 @@ export function useLauncherMutations() {
 
 export function useAllowedLaunchers() {
   return useAgentQuery('allowedLaunchers', fetchAllowedLaunchers);
+}
+
+/** The box's programs that are not saved yet. Undefined while loading, and empty when unknown. */
+export function useReadyLaunchers() {
+  const isBoxAvailable = useIsBoxAvailable();
+  const { data: savedLaunchers } = useCustomLaunchers();
+  const { data: installedLaunchers, isError } = useAllowedLaunchers();
+  if (!isBoxAvailable || isError) return [];
+  return (
+    installedLaunchers && savedLaunchers && listReadyLaunchers(installedLaunchers, savedLaunchers)
+  );
 }

@@ -1,10 +1,9 @@
 import type { Download } from '@armrest/shared';
 import { t } from 'i18next';
-import { formatGigabytes, roundToTenth } from '../../utils/formatSize';
+import { BYTES_PER_GB, formatGigabytes, roundToTenth } from '../../utils/formatSize';
 import { formatElapsedTime } from '../../utils/formatTime';
 
 const BYTES_PER_MB = 1e6;
-const BYTES_PER_GB = 1e9;
 const STATE_PRIORITIES = { downloading: 0, paused: 1, queued: 2 };
 
 export function sortDownloads(downloads: readonly Download[]): Download[] {
