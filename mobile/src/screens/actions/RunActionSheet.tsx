@@ -41,11 +41,12 @@ export function RunActionSheet({ action, onClose, onSettled }: Props) {
 
   function sendAction() {
     // `useRunAction` reports a failure.
-    const hasSucceeded = request.mutateAsync().then(
-      () => true,
-      () => false,
-    );
-    void tvOffer?.turnOffTvAfter(hasSucceeded);
+    const runAction = () =>
+      request.mutateAsync().then(
+        () => true,
+        () => false,
+      );
+    void (tvOffer ? tvOffer.runWithTvPowerOff(runAction) : runAction());
   }
 
   return (
@@ -65,7 +66,7 @@ export function RunActionSheet({ action, onClose, onSettled }: Props) {
         <ListGroup>
           <ToggleRow
             title={t('wake.tvOff.title')}
-            subtitle={t('wake.tvOff.subtitle', { name: tvOffer.tvName })}
+            subtitle={tvOffer.subtitle}
             isOn={tvOffer.isAccepted}
             onToggle={tvOffer.setIsAccepted}
           />

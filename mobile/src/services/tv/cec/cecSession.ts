@@ -59,6 +59,8 @@ export async function openCecSession(
     endpointChanges: {},
     async setPower(isOn) {
       await sendCommand((client) => setCecPower(client, isOn));
+      // The caller waits for the new state, which the next poll would report up to 2 s later.
+      readCecTvPower(context).then((power) => listener.onReadings({ power }), listener.onClose);
       return true;
     },
     stepVolume: (direction) => sendKey(direction === 'up' ? 'volumeUp' : 'volumeDown'),
