@@ -69,6 +69,7 @@ const nodeProject = {
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: [
     '/node_modules/',
+    '/test/desktop/',
     '/test/linux/',
     '/test/network/',
     '/mobile/src/platform/native/',

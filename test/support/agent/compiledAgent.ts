@@ -8,7 +8,7 @@ import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { qrPayloadSchema, type QrPayload } from '@armrest/shared';
 
-const RELEASE_PATH = join(__dirname, '../../../agent/dist/armrest-agent-linux-x64');
+export const RELEASE_PATH = join(__dirname, '../../../agent/dist/armrest-agent-linux-x64');
 
 interface RunOptions {
   /** A command that executes the agent, such as `ip netns exec NAME`. */

@@ -1,0 +1,3 @@
+const networkConfig = require('../network/jest.config');
+
+module.exports = { ...networkConfig, testMatch: ['<rootDir>/test/desktop/*.test.ts'] };
