@@ -12,21 +12,17 @@ test('a crashing Steam', async ({ page, home, openPairedApp, saveScreenshot }) =
   await saveScreenshot('black-screen-steam');
 });
 
-test(
-  'box volume without a level',
-  { tag: '@main' },
-  async ({ page, home, openPairedApp, saveScreenshot }) => {
-    home.pc.audio.hasCecVolume = true;
-    await openPairedApp();
-    await openTab(page, 'Remote');
-    await page.getByText('Level is on the TV').evaluate((text) => text.scrollIntoView());
-    await saveScreenshot('remote-cec-volume');
+test('box volume without a level', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.audio.hasCecVolume = true;
+  await openPairedApp();
+  await openTab(page, 'Remote');
+  await page.getByText('Level is on the TV').waitFor();
+  await saveScreenshot('remote-cec-volume');
 
-    home.pc.audio.isPipeWireRunning = false;
-    await page.getByText("isn't reporting its volume").evaluate((text) => text.scrollIntoView());
-    await saveScreenshot('remote-pipewire-stopped');
-  },
-);
+  home.pc.audio.isPipeWireRunning = false;
+  await page.getByText("isn't reporting its volume").waitFor();
+  await saveScreenshot('remote-pipewire-stopped');
+});
 
 test('services that stop refreshing', async ({ page, home, openPairedApp, saveScreenshot }) => {
   await openPairedApp();

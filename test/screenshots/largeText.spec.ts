@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { openTab, pressButton } from '../support/browser/pageActions';
 import { seedPairedBox } from '../support/phone/seedPhone';
+import { seedPairedTv } from '../support/phone/seedTv';
 import { test } from './screenshotFixture';
 
 /** Runs in the page. A browser has no font scale, so this enlarges the texts that a phone would. */
@@ -14,6 +15,7 @@ function enlargeTexts() {
 test('large text', { tag: '@main' }, async ({ page, home, phone, openApp, saveScreenshot }) => {
   home.handheld.machine.writeFile('/sys/firmware/acpi/platform_profile', 'balanced-performance');
   await seedPairedBox(phone, home.handheld, 'Steam Deck');
+  await seedPairedTv(phone, home.webOsTv, 'HDMI_2');
   await openApp();
   await expect(page.getByText('Balanced performance')).toBeVisible();
   await page.evaluate(enlargeTexts);
@@ -23,7 +25,8 @@ test('large text', { tag: '@main' }, async ({ page, home, phone, openApp, saveSc
   await saveScreenshot('large-text-dashboard');
 
   await openTab(page, 'Remote');
-  await page.getByText('Quick menu').scrollIntoViewIfNeeded();
+  await openTab(page, 'TV');
+  await expect(page.getByLabel('TV volume 18')).toBeVisible();
   await page.evaluate(enlargeTexts);
   await saveScreenshot('large-text-remote');
 

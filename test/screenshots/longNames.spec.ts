@@ -13,7 +13,7 @@ test.beforeEach(async ({ page, home, phone, openApp }) => {
   await openApp();
   await openTab(page, 'Remote');
   await page.getByRole('button', { name: 'LG OLED' }).click();
-  await pressButton(page, 'TV settings');
+  await pressButton(page, 'Manage');
   await pressButton(page, 'Rename');
   await page.getByLabel('Name', { exact: true }).fill(LONGEST_TV_NAME);
   await pressButton(page, 'Save');

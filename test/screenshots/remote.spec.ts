@@ -14,30 +14,86 @@ async function chooseInSheet(page: Page, name: string) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
+/** Only a small screen has the sheet. */
+async function openExtras(page: Page, buttonName: string, saveScreenshot: () => Promise<void>) {
+  if (!(await page.getByRole('button', { name: buttonName }).isVisible())) return;
+  await pressButton(page, buttonName);
+  await saveScreenshot();
+  await page.mouse.click(160, 30);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+test(
+  'a TV with no box',
+  { tag: '@main' },
+  async ({ page, home, phone, openApp, saveScreenshot }) => {
+    await seedPairedTv(phone, home.googleTv);
+    await openApp();
+    await expect(page.getByText('TV remote')).toBeVisible();
+    await saveScreenshot('welcome-with-tv');
+
+    await pressButton(page, 'TV remote');
+    await expect(page.getByLabel('TV volume 18')).toBeVisible();
+    await saveScreenshot('remote-no-box');
+
+    home.googleTv.clearPairings();
+    await expect(page.getByRole('button', { name: 'Pair again' })).toBeVisible();
+    await saveScreenshot('remote-no-box-unpaired');
+  },
+);
+
+test('an HDMI-CEC TV', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  const { cec } = home.pc;
+  await openPairedApp();
+  await openRemote(page);
+  await page.getByRole('button', { name: 'Add TV' }).click();
+  await expect(page.getByText('has no HDMI-CEC adapter')).toBeVisible();
+  await saveScreenshot('add-tv-cec-missing');
+
+  cec.setAdapterPresent(true);
+  cec.tv.isCecEnabled = false;
+  await page.getByText('No pairing needed').click();
+  await expect(page.getByText("Couldn't add the TV")).toBeVisible();
+  await saveScreenshot('add-tv-cec-failed');
+
+  cec.tv.isCecEnabled = true;
+  await page.getByText('No pairing needed').click();
+  await expect(page.getByText('Box on this TV')).toBeVisible();
+  await saveScreenshot('tv-details-cec');
+
+  await pressButton(page, 'Go back');
+  await openTab(page, 'TV');
+  await saveScreenshot('remote-cec');
+});
+
 test('Remote without a TV', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.audio.startMediaPlayer();
   await openPairedApp();
   await openRemote(page);
   await pressButton(page, 'Mute box');
-  await expect(page.getByText('Muted')).toBeVisible();
+  await expect(page.getByLabel('Box muted')).toBeVisible();
   await saveScreenshot('remote-no-tv');
 
-  await pressButton(page, 'HDMI output');
+  await pressButton(page, 'HDMI');
   await expect(page.getByRole('radio', { name: 'Wireless Headset' })).toBeInViewport();
   await saveScreenshot('remote-output');
 });
 
-test('Remote with a faulty box', async ({ page, home, openPairedApp, saveScreenshot }) => {
-  await openPairedApp();
-  await home.pc.stopAgent();
-  await openTab(page, 'Remote');
-  await saveScreenshot('remote-error');
+test(
+  'Remote with a faulty box',
+  { tag: '@main' },
+  async ({ page, home, openPairedApp, saveScreenshot }) => {
+    await openPairedApp();
+    await home.pc.stopAgent();
+    await openTab(page, 'Remote');
+    await saveScreenshot('remote-error');
 
-  await home.pc.startAgent();
-  home.pc.revokeAllDevices();
-  await expect(page.getByRole('button', { name: 'Pair again' })).toBeVisible();
-  await saveScreenshot('remote-revoked');
-});
+    await home.pc.startAgent();
+    home.pc.revokeAllDevices();
+    await expect(page.getByRole('button', { name: 'Pair again' })).toBeVisible();
+    await saveScreenshot('remote-revoked');
+  },
+);
 
 test.describe('with two TVs', () => {
   test.beforeEach(async ({ page, home, phone, openApp }) => {
@@ -47,15 +103,32 @@ test.describe('with two TVs', () => {
     await seedPairedTv(phone, home.googleTv);
     await openApp();
     await openRemote(page);
-    await expect(page.getByText('On · HDMI 2 · Volume 18')).toBeVisible();
+    await expect(page.getByText('On · Living room')).toBeVisible();
   });
 
   test('Remote', { tag: '@main' }, async ({ page, saveScreenshot }) => {
     await saveScreenshot('remote');
 
-    await page.getByRole('button', { name: 'OK', exact: true }).hover();
-    await page.mouse.wheel(0, 1000);
-    await saveScreenshot('remote-scrolled');
+    await openExtras(page, 'Sound and media', () => saveScreenshot('remote-box-extras'));
+
+    await openTab(page, 'TV');
+    await saveScreenshot('remote-tv');
+    await openExtras(page, 'More keys', () => saveScreenshot('remote-tv-extras'));
+  });
+
+  test('apps, text and channels', async ({ page, saveScreenshot }) => {
+    await openTab(page, 'TV');
+    await pressButton(page, 'Apps');
+    await saveScreenshot('remote-apps');
+
+    await pressButton(page, 'Netflix');
+    await pressButton(page, 'Type');
+    await page.getByLabel('Text for the TV').fill('nature documentaries');
+    await saveScreenshot('remote-text');
+
+    await pressButton(page, 'Send');
+    await pressButton(page, 'Channels');
+    await saveScreenshot('remote-channels');
   });
 
   test('the TV sheets', async ({ page, saveScreenshot }) => {
@@ -65,7 +138,7 @@ test.describe('with two TVs', () => {
 
     await chooseInSheet(page, 'HDMI 1');
     await page.getByRole('button', { name: 'LG OLED' }).click();
-    await expect(page.getByRole('button', { name: 'TV settings' })).toBeInViewport();
+    await expect(page.getByRole('button', { name: 'Manage' })).toBeInViewport();
     await saveScreenshot('remote-switch-tv');
 
     await chooseInSheet(page, 'Bedroom TV');
@@ -94,7 +167,6 @@ test.describe('with two TVs', () => {
     home.webOsTv.setState({ power: 'on' });
     await home.pc.stopAgent();
     await expect(page.getByText('Not paired')).toBeVisible();
-    await expect(page.getByText('Box volume')).toHaveCount(0);
     await saveScreenshot('remote-unpaired');
 
     home.conditions.setState({ isOffline: true });

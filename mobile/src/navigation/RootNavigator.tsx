@@ -15,6 +15,7 @@ import { NameBoxScreen } from '../screens/pairing/NameBoxScreen';
 import { PairingScreen } from '../screens/pairing/PairingScreen';
 import { PaywallGate } from '../screens/paywall/PaywallGate';
 import { PhonesScreen } from '../screens/phones/PhonesScreen';
+import { TvRemoteScreen } from '../screens/remote/TvRemoteScreen';
 import { RemotePlayHostScreen } from '../screens/remotePlay/RemotePlayHostScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
 import { WatchedServicesScreen } from '../screens/services/WatchedServicesScreen';
@@ -67,7 +68,10 @@ export function RootNavigator() {
           <Stack.Screen name="Report" component={ReportScreen} />
         </Stack.Group>
       ) : (
-        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Group>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="TvRemote" component={TvRemoteScreen} />
+        </Stack.Group>
       )}
       <Stack.Screen name="Pairing" component={PairingScreen} />
       <Stack.Screen name="JoinAsGuest" component={JoinAsGuestScreen} />

@@ -7,7 +7,6 @@ const ROUTES_WITHOUT_BOX: string[] = [
   'Welcome',
   'Pairing',
   'JoinAsGuest',
-  'AddTv',
   'About',
 ] satisfies RouteNames;
 const ROUTES_WITH_ALL_BOXES: string[] = ['Fleet', 'AppSettings'] satisfies RouteNames;

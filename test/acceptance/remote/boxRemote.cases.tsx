@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { renderPairedApp } from '../../support/app/renderApp';
-import { pressButtons } from '../../support/app/userActions';
+import { findEnabledButton, pressButtons } from '../../support/app/userActions';
 
 function renderRemote(prepareHome?) {
   return renderPairedApp({ initialTab: 'Remote', prepareHome });
@@ -31,10 +32,10 @@ test('plugs in the pad for Guide, which gets that first press', async () => {
   await waitFor(() => expect(simulatedBox.input.getButtonEdges()).toEqual(listTapEdges('GUIDE')));
 });
 
-test('sends Quick menu as A while Guide is held', async () => {
+test('sends Menu as A while Guide is held', async () => {
   const { simulatedBox } = await renderRemote();
 
-  await pressButtons('Quick menu');
+  await pressButtons('Menu');
 
   const [guidePress, guideRelease] = listTapEdges('GUIDE');
   const expectedEdges = [guidePress, ...listTapEdges('A'), guideRelease];
@@ -42,16 +43,41 @@ test('sends Quick menu as A while Guide is held', async () => {
 });
 
 test.each([
-  ['Box volume up', '50%', { volumePct: 50, isMuted: false }],
-  ['Box volume down', '40%', { volumePct: 40, isMuted: false }],
-  ['Mute box', 'Muted', { volumePct: 45, isMuted: true }],
+  ['Box volume up', 'Box volume 50', { volumePct: 50, isMuted: false }],
+  ['Box volume down', 'Box volume 40', { volumePct: 40, isMuted: false }],
+  ['Mute', 'Box muted', { volumePct: 45, isMuted: true }],
+  ['Mute box', 'Box muted', { volumePct: 45, isMuted: true }],
 ])('"%s" shows %s', async (keyName, expectedText, expectedVolume) => {
   const { simulatedBox } = await renderRemote();
 
   await pressButtons(keyName);
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(expectedText)).toBeOnTheScreen();
   expect(simulatedBox.audio.getVolume()).toEqual(expectedVolume);
+});
+
+test('sends one key for a swipe on the ring', async () => {
+  const { simulatedBox } = await renderRemote();
+  await findEnabledButton('OK');
+
+  fireGestureHandler(getByGestureTestId('ring-left'));
+
+  await waitFor(() => expect(simulatedBox.input.getSpecialKeys()).toEqual(['ArrowLeft']));
+});
+
+test('sets the volume at which a drag of the slider ends', async () => {
+  const { simulatedBox } = await renderRemote();
+  await screen.findByRole('slider', { name: 'Box volume' });
+  await findEnabledButton('OK');
+
+  // The slider is 360 pt wide in a test.
+  fireGestureHandler(
+    getByGestureTestId('volumeSlider'),
+    [160, 40, 300, 250, 180].map((x) => ({ x })),
+  );
+
+  expect(await screen.findByLabelText('Box volume 50')).toBeOnTheScreen();
+  expect(simulatedBox.audio.getVolume().volumePct).toBe(50);
 });
 
 test('moves the sound back to HDMI', async () => {
@@ -62,7 +88,7 @@ test('moves the sound back to HDMI', async () => {
   await pressButtons('Bluetooth');
   await user.press(await screen.findByRole('radio', { name: 'Digital Stereo (HDMI)' }));
 
-  expect(await screen.findByText('HDMI output')).toBeOnTheScreen();
+  expect(await screen.findByText('HDMI')).toBeOnTheScreen();
   expect(simulatedBox.audio.getActiveOutputName()).toBe('Digital Stereo (HDMI)');
 });
 
@@ -91,12 +117,12 @@ test.each([
 
 test('pauses a media player that started after the screen opened', async () => {
   const { simulatedBox } = await renderRemote();
-  await screen.findByText('45%');
+  await screen.findByLabelText('Box volume 45');
   const player = simulatedBox.audio.startMediaPlayer();
 
-  await pressButtons('Pause');
+  await pressButtons('Pause track');
 
-  expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Play track' })).toBeOnTheScreen();
   expect(player.isPlaying).toBe(false);
 });
 
@@ -109,14 +135,14 @@ test('disables the keys of a revoked box', async () => {
   expect(screen.getByRole('button', { name: 'OK' })).toBeDisabled();
 });
 
-test('removes the volume and its keys when PipeWire stops', async () => {
+test('disables the rocker when PipeWire stops', async () => {
   const { simulatedBox } = await renderRemote();
-  await screen.findByText('45%');
+  await screen.findByLabelText('Box volume 45');
 
   simulatedBox.audio.isPipeWireRunning = false;
 
   expect(await screen.findByText(/isn't reporting its volume/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Box volume up' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Box volume up' })).toBeDisabled();
 });
 
 test('steps the volume of a CEC output and shows no percentage', async () => {
@@ -128,5 +154,5 @@ test('steps the volume of a CEC output and shows no percentage', async () => {
 
   await waitFor(() => expect(simulatedBox.audio.cecDeviceVolume.level).toBe(21));
   expect(screen.getByText('Level is on the TV')).toBeOnTheScreen();
-  expect(screen.queryByText('45%')).toBeNull();
+  expect(screen.queryByRole('slider')).toBeNull();
 });

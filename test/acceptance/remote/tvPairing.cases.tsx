@@ -48,23 +48,23 @@ function changeFirstCharacter(code) {
 }
 
 test('adds an LG TV once its prompt is accepted, and controls it', async () => {
-  const { prompt } = await renderWebOsPrompt();
+  const { user, prompt } = await renderWebOsPrompt();
 
   prompt.accept();
-  await screen.findByText('Box on this TV');
+  await user.press(await screen.findByRole('radio', { name: 'Living room' }));
   await pressButtons('Go back', 'TV volume up');
 
-  expect(await screen.findByText('On · HDMI 2 · Volume 19')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('TV volume 19')).toBeOnTheScreen();
 });
 
 test('adds a Google TV with its code in lowercase, and controls it', async () => {
   const { user, code } = await renderCodeForm();
 
   await submitField(user, CODE_LABEL, ` ${code.toLowerCase()} `);
-  await screen.findByText('Box on this TV');
+  await user.press(await screen.findByRole('radio', { name: 'Living room' }));
   await pressButtons('Go back', 'TV volume up');
 
-  expect(await screen.findByText('On · Volume 19')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('TV volume 19')).toBeOnTheScreen();
 });
 
 test('reports a wrong code and then accepts the right one', async () => {

@@ -1,17 +1,21 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAppState } from '../../support/app/appLifecycle';
-import { renderPairedApp } from '../../support/app/renderApp';
-import { findEnabledButton, pressButtons } from '../../support/app/userActions';
+import { renderApp, renderPairedApp } from '../../support/app/renderApp';
+import { findEnabledButton, openTab, pressButtons } from '../../support/app/userActions';
 import { seedPairedTv } from '../../support/phone/seedTv';
 import { waitUntil } from '../../support/waitUntil';
 
 async function renderTvRemote(tvName: 'webOsTv' | 'googleTv') {
   const app = await renderPairedApp({
     initialTab: 'Remote',
-    prepareHome: async (home, phone) => seedPairedTv(phone, await home[tvName].start()),
+    prepareHome: async (home, phone) => seedPairedTv(phone, await home[tvName].start(), 'HDMI_2'),
   });
-  await screen.findByText(/Volume 18$/);
+  await screen.findByLabelText('TV volume 18');
   return { ...app, tv: app.home[tvName] };
+}
+
+function findSelectedTarget(name: 'Box' | 'TV') {
+  return screen.findByRole('tab', { name, selected: true });
 }
 
 describe.each([
@@ -19,15 +23,15 @@ describe.each([
   { tvName: 'googleTv', keyNames: ['DPAD_UP', 'DPAD_CENTER', 'BACK', 'HOME'] },
 ])('$tvName', ({ tvName, keyNames }) => {
   test.each([
-    ['TV volume down', /Volume 17$/],
-    ['Mute', /Muted$/],
-    ['Turn off TV', /^Off/],
-  ])('shows what the TV reports after "%s"', async (keyName, expectedStatus) => {
+    ['TV volume down', 'TV volume 17'],
+    ['Mute', 'TV muted'],
+    ['Turn off TV', 'Turn on TV'],
+  ])('shows what the TV reports after "%s"', async (keyName, expectedLabel) => {
     await renderTvRemote(tvName);
 
     await pressButtons(keyName);
 
-    expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
   test('sends the keypad to the TV and not to the box', async () => {
@@ -37,7 +41,7 @@ describe.each([
     await pressButtons('Up', 'OK', 'Back', 'Home');
 
     await waitFor(() => expect(tv.recordedKeys).toEqual(keyNames));
-    expect(simulatedBox.input.getButtonEdges()).toEqual([]);
+    expect(simulatedBox.input.getSpecialKeys()).toEqual([]);
   });
 
   test('prompts to pair again when the TV has deleted the pairing', async () => {
@@ -55,7 +59,7 @@ test('returns to a working panel after pairing again', async () => {
 
   await pressButtons('Pair again', 'LG OLED', 'TV volume up');
 
-  expect(await screen.findByText('On · HDMI 2 · Volume 19')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('TV volume 19')).toBeOnTheScreen();
 });
 
 test("switches an LG TV's input", async () => {
@@ -64,7 +68,7 @@ test("switches an LG TV's input", async () => {
   await pressButtons('Input');
   await user.press(await screen.findByRole('radio', { name: 'HDMI 3' }));
 
-  expect(await screen.findByText('On · HDMI 3 · Volume 18')).toBeOnTheScreen();
+  expect(await screen.findByText('On · HDMI 3')).toBeOnTheScreen();
 });
 
 test("marks a Google TV's input as unconfirmed and offers the D-pad", async () => {
@@ -93,11 +97,11 @@ test('wakes and controls the TV while the box is off', async () => {
   const { tv, simulatedBox } = await renderTvRemote('webOsTv');
   tv.setState({ power: 'off' });
   await simulatedBox.power.shutDownTo('off');
-  await screen.findByText('Living room is unreachable');
+  await findSelectedTarget('TV');
 
   await pressButtons('Turn on TV', 'TV volume up');
 
-  expect(await screen.findByText('On · HDMI 2 · Volume 19')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('TV volume 19')).toBeOnTheScreen();
 });
 
 test("opens on the box's linked TV and switches to another", async () => {
@@ -112,7 +116,8 @@ test("opens on the box's linked TV and switches to another", async () => {
   await pressButtons('LG OLED');
   await user.press(await screen.findByRole('radio', { name: 'Bedroom TV' }));
 
-  expect(await screen.findByText('On · Volume 18')).toBeOnTheScreen();
+  expect(await screen.findByText('On')).toBeOnTheScreen();
+  expect(await findSelectedTarget('TV')).toBeOnTheScreen();
 });
 
 test('disconnects from the TV in the background and reconnects afterwards', async () => {
@@ -123,7 +128,7 @@ test('disconnects from the TV in the background and reconnects afterwards', asyn
   tv.setState({ volume: 7 });
   setAppState('active');
 
-  expect(await screen.findByText(/Volume 7$/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('TV volume 7')).toBeOnTheScreen();
 });
 
 test('repeats a held volume key', async () => {
@@ -132,4 +137,94 @@ test('repeats a held volume key', async () => {
   fireEvent(await findEnabledButton('TV volume up'), 'longPress');
 
   await waitFor(() => expect(tv.getState().volume).toBeGreaterThan(20));
+});
+
+test('opens on the TV when it no longer shows the box, whatever the last visit used', async () => {
+  const { tv } = await renderTvRemote('webOsTv');
+  await findSelectedTarget('Box');
+  await pressButtons('OK');
+  await openTab('Dashboard');
+  tv.setState({ inputId: null });
+
+  await openTab('Remote');
+
+  expect(await findSelectedTarget('TV')).toBeOnTheScreen();
+});
+
+test('keeps its target once a key has been pressed', async () => {
+  const { tv } = await renderTvRemote('webOsTv');
+  await pressButtons('OK');
+
+  tv.setState({ inputId: 'HDMI_3' });
+
+  await screen.findByText('On · HDMI 3');
+  expect(await findSelectedTarget('Box')).toBeOnTheScreen();
+});
+
+test('controls no TV under a box without one, and the TV that is then linked', async () => {
+  const { user, home } = await renderPairedApp({
+    initialTab: 'Remote',
+    prepareHome: async ({ webOsTv }, phone) => seedPairedTv(phone, await webOsTv.start()),
+  });
+  await screen.findByLabelText('Box volume 45');
+  expect(home.webOsTv.openSocketCount).toBe(0);
+
+  await pressButtons(/^Choose a TV/, 'Link a TV');
+  await user.press(await screen.findByRole('radio', { name: 'Living room' }));
+  await pressButtons('Go back');
+
+  expect(await screen.findByLabelText('TV volume 18')).toBeOnTheScreen();
+});
+
+test('adds and controls a TV with no box', async () => {
+  await renderApp({ prepareHome: ({ webOsTv }) => webOsTv.start() });
+
+  await pressButtons('Add a TV', 'LG OLED');
+  await screen.findByText('Box on this TV');
+  await pressButtons('Go back', 'TV remote', 'TV volume up');
+
+  expect(await screen.findByLabelText('TV volume 19')).toBeOnTheScreen();
+});
+
+describe('every key', () => {
+  async function renderTvKeys(tvName: 'webOsTv' | 'googleTv' = 'webOsTv') {
+    const app = await renderTvRemote(tvName);
+    await openTab('TV');
+    return app;
+  }
+
+  test('sends playback, info and channel keys', async () => {
+    const { tv } = await renderTvKeys();
+
+    await pressButtons('Pause', 'Fast forward', 'Info', 'Channels', '7', 'Channel up');
+
+    const expectedKeys = ['PAUSE', 'FASTFORWARD', 'INFO', '7', 'CHANNELUP'];
+    await waitFor(() => expect(tv.recordedKeys).toEqual(expectedKeys));
+  });
+
+  test('launches an app', async () => {
+    const { tv } = await renderTvKeys();
+
+    await pressButtons('Apps', 'Netflix');
+
+    await waitFor(() => expect(tv.launchedAppIds).toEqual(['netflix']));
+  });
+
+  test('types into the search field', async () => {
+    const { tv, user } = await renderTvKeys();
+
+    await pressButtons('Type');
+    await user.paste(await screen.findByLabelText('Text for the TV'), 'Amélie "2001"');
+    await pressButtons('Send');
+
+    await waitFor(() => expect(tv.submittedTexts).toEqual(['Amélie "2001"']));
+  });
+
+  test('offers neither apps nor typing on a Google TV', async () => {
+    await renderTvKeys('googleTv');
+
+    await findEnabledButton('Channels');
+
+    expect(screen.queryByRole('button', { name: /^(Apps|Type)$/ })).toBeNull();
+  });
 });

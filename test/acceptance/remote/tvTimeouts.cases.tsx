@@ -2,7 +2,7 @@ import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
 import * as tvTimeouts from '@armrest/mobile/src/services/tv/tvTimeouts';
 import { screen } from '@testing-library/react-native';
 import { renderPairedApp } from '../../support/app/renderApp';
-import { pressButtons } from '../../support/app/userActions';
+import { findEnabledButton, pressButtons } from '../../support/app/userActions';
 import { seedPairedTv } from '../../support/phone/seedTv';
 
 function shortenTimeout(constantName: string) {
@@ -14,7 +14,7 @@ async function renderFailedPowerOn(tvName: 'webOsTv' | 'googleTv') {
   const { home } = await renderPairedApp({
     initialTab: 'Remote',
     async prepareHome({ [tvName]: tv }, phone) {
-      await seedPairedTv(phone, await tv.start());
+      await seedPairedTv(phone, await tv.start(), 'HDMI_2');
       tv.wakesOnMagicPacket = false;
       tv.setState({ power: 'off' });
     },
@@ -57,6 +57,6 @@ test('replaces the power-on failure with the keys once the TV is on', async () =
 
   tv.setState({ power: 'on' });
 
-  expect(await screen.findByRole('button', { name: 'Input' })).toBeEnabled();
+  expect(await findEnabledButton('Input')).toBeOnTheScreen();
   expect(screen.queryByText(/^The TV stayed off/)).not.toBeOnTheScreen();
 });

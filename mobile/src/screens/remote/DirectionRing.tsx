@@ -1,102 +1,98 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { clamp } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
-import { useRepeatingPress } from '../../hooks/useRepeatingPress';
-import { applyOpacity, colors, radii, shadows, sizes, spacing } from '../../theme';
+import { useHaptics } from '../../hooks/useHaptics';
+import { colors, shadows } from '../../theme';
+import { keyStyles } from './keyStyles';
+import type { RingDirection, RingKey } from './remote.types';
+import { RepeatingKey } from './RepeatingKey';
 
-const DIAMETER_PER_WINDOW_HEIGHT = 0.27;
-const MIN_DIAMETER_PT = 176;
-const MAX_DIAMETER_PT = 300;
 const DIRECTIONS = ['up', 'down', 'left', 'right'] as const;
-
-type Direction = (typeof DIRECTIONS)[number];
-export type RingKey = Direction | 'ok';
+const SWIPE_DISTANCE_PT = 30;
 
 interface Props {
+  diameter: number;
   isDisabled: boolean;
   onKeyPress: (key: RingKey) => void;
 }
 
-export function DirectionRing(props: Props) {
-  const { isDisabled, onKeyPress } = props;
-  const { t } = useTranslation();
-  const { height } = useWindowDimensions();
-  const diameter = clamp(height * DIAMETER_PER_WINDOW_HEIGHT, MIN_DIAMETER_PT, MAX_DIAMETER_PT);
-
-  return (
-    <View style={[styles.ring, { width: diameter }, isDisabled && styles.disabledRing]}>
-      {DIRECTIONS.map((direction) => (
-        <DirectionKey key={direction} direction={direction} {...props} />
-      ))}
-      <PressableScale
-        isRepeatable
-        disabled={isDisabled}
-        onPress={() => onKeyPress('ok')}
-        style={styles.okKey}
-      >
-        <AppText variant="subheading">{t('remote.keys.ok')}</AppText>
-      </PressableScale>
-    </View>
-  );
+/** Activates once the finger has moved `SWIPE_DISTANCE_PT` in `direction`, at any speed. */
+function createSwipeGesture(direction: RingDirection) {
+  const offset =
+    direction === 'up' || direction === 'left' ? -SWIPE_DISTANCE_PT : SWIPE_DISTANCE_PT;
+  const pan = Gesture.Pan().withTestId(`ring-${direction}`).runOnJS(true);
+  const isVertical = direction === 'up' || direction === 'down';
+  return isVertical ? pan.activeOffsetY(offset) : pan.activeOffsetX(offset);
 }
 
-function DirectionKey({ direction, isDisabled, onKeyPress }: Props & { direction: Direction }) {
+/** A D-pad that takes taps, holds and swipes. A swipe can start anywhere on it. */
+export function DirectionRing({ diameter, isDisabled, onKeyPress }: Props) {
   const { t } = useTranslation();
-  const pressProps = useRepeatingPress(() => onKeyPress(direction), isDisabled);
+  const playHaptic = useHaptics();
+  // A short swipe ends on the key that it started on, which must not count as a tap too.
+  const [isSwipe, setIsSwipe] = useState(false);
+  const beginTouch = () => setIsSwipe(false);
+
+  const swipes = DIRECTIONS.map((direction) => {
+    function sendSwipe() {
+      setIsSwipe(true);
+      playHaptic();
+      onKeyPress(direction);
+    }
+    return createSwipeGesture(direction)
+      .enabled(!isDisabled)
+      .onBegin(beginTouch)
+      .onStart(sendSwipe);
+  });
+
+  function tapKey(key: RingKey) {
+    if (!isSwipe) onKeyPress(key);
+  }
+
   return (
-    <PressableScale
-      isRepeatable
-      aria-label={t(`remote.keys.${direction}`)}
-      disabled={isDisabled}
-      style={[styles.directionKey, styles[direction]]}
-      {...pressProps}
-    >
-      {({ pressed }) => (
-        <View style={[styles.arrow, pressed && styles.pressedArrow]}>
-          <Icon name={`chevron-${direction}`} size={28} />
-        </View>
-      )}
-    </PressableScale>
+    <GestureDetector gesture={Gesture.Race(...swipes)}>
+      <View
+        collapsable={false}
+        style={[
+          keyStyles.surface,
+          styles.ring,
+          { width: diameter },
+          isDisabled && keyStyles.disabled,
+        ]}
+      >
+        {DIRECTIONS.map((direction) => (
+          <RepeatingKey
+            key={direction}
+            icon={`chevron-${direction}`}
+            label={t(`remote.keys.${direction}`)}
+            isDisabled={isDisabled}
+            style={[styles.directionKey, styles[direction]]}
+            onPress={() => tapKey(direction)}
+          />
+        ))}
+        <PressableScale
+          isRepeatable
+          disabled={isDisabled}
+          onPress={() => tapKey('ok')}
+          style={[keyStyles.surface, keyStyles.centered, styles.okKey]}
+        >
+          <AppText variant="subheading">{t('remote.keys.ok')}</AppText>
+        </PressableScale>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: {
-    aspectRatio: 1,
-    alignSelf: 'center',
-    marginVertical: spacing.xs,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.key,
-    boxShadow: shadows.card,
-  },
-  disabledRing: { opacity: 0.4 },
+  ring: { aspectRatio: 1, boxShadow: shadows.card },
   // Native hit testing ignores borderRadius, so each key is a rectangle within the ring's bounds.
-  directionKey: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  directionKey: { position: 'absolute' },
   up: { top: 0, left: '24%', width: '52%', height: '30%' },
   down: { bottom: 0, left: '24%', width: '52%', height: '30%' },
   left: { left: 0, top: '24%', width: '30%', height: '52%' },
   right: { right: 0, top: '24%', width: '30%', height: '52%' },
-  arrow: {
-    width: sizes.touchTarget,
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
-  pressedArrow: { backgroundColor: applyOpacity(colors.brand, 0.25) },
-  okKey: {
-    position: 'absolute',
-    inset: '30%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.panel,
-  },
+  okKey: { position: 'absolute', inset: '30%', backgroundColor: colors.panel },
 });

@@ -1,84 +1,55 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoxHeader } from '../../components/box/BoxHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { useInputChannel } from '../../hooks/useInputChannel';
 import { useLinkedTv, useSavedTvs, useTvClient } from '../../hooks/useTvs';
-import { AddTvPrompt } from './AddTvPrompt';
-import { BoxKeypad } from './BoxKeypad';
-import { BoxVolumeCard } from './BoxVolumeCard';
-import { MediaCard } from './MediaCard';
+import { AudioOutputSheet } from './AudioOutputSheet';
+import { ExtrasSheet } from './ExtrasSheet';
+import { NoTvBar } from './NoTvBar';
 import { RemoteLayout } from './RemoteLayout';
-import { TvKeypad } from './TvKeypad';
-import { TvPanel } from './TvPanel';
+import { TvRemote } from './TvRemote';
 import { TvSwitchSheet } from './TvSwitchSheet';
-
-const KEYPAD_TARGETS = ['box', 'tv'] as const;
-type KeypadTarget = (typeof KEYPAD_TARGETS)[number];
+import { useAudio } from './useAudio';
+import { useBoxControls } from './useBoxControls';
+import { useRemoteSheets } from './useRemoteSheets';
+import { useVisitChoice } from './useVisitChoice';
 
 export function RemoteControlScreen() {
   const { t } = useTranslation();
-  const channel = useInputChannel();
-  const isBoxAvailable = useIsBoxAvailable();
-  const tvs = useSavedTvs();
+  const sheets = useRemoteSheets();
+  const { openSheetName, openSheet, closeSheet } = sheets;
+  const audio = useAudio();
+  const boxControls = useBoxControls(audio, () => openSheet('output'));
   const linkedTv = useLinkedTv();
-  const [selectedTvId, setSelectedTvId] = useState<string>();
-  const [target, setTarget] = useState<KeypadTarget>('box');
-  const [isSwitchSheetOpen, setIsSwitchSheetOpen] = useState(false);
-  const tv = tvs.find(({ id }) => id === selectedTvId) ?? linkedTv ?? tvs[0];
+  // Any other TV can be in another room, so it is controlled only on request.
+  const [chosenTvId, chooseTv] = useVisitChoice<string>();
+  const tv = useSavedTvs().find(({ id }) => id === chosenTvId) ?? linkedTv;
   const client = useTvClient(tv?.id);
-  const hasTv = tv !== undefined && client !== undefined;
-
-  const tvPanel = hasTv ? (
-    <TvPanel
-      key={tv.id}
-      tv={tv}
-      client={client}
-      onSwitchTv={() => setIsSwitchSheetOpen(true)}
-      onUseDirectionKeys={() => setTarget('tv')}
-    />
-  ) : (
-    <AddTvPrompt />
-  );
-
-  // Below the volume card, a new media card would appear unnoticed behind the tab bar.
-  const audioCards = isBoxAvailable && (
-    <>
-      <MediaCard />
-      <BoxVolumeCard />
-    </>
-  );
 
   return (
     <ScreenFrame>
       <BoxHeader title={t('tabs.Remote')} />
-      <ScreenScrollView>
-        <RemoteLayout tvPanel={tvPanel} audioCards={audioCards}>
-          {hasTv && (
-            <SegmentedControl
-              segments={KEYPAD_TARGETS.map((value) => ({
-                value,
-                label: t(`remote.target.${value}`),
-              }))}
-              selectedValue={target}
-              onSelect={setTarget}
-            />
+      {tv && client ? (
+        <TvRemote key={tv.id} tv={tv} client={client} box={boxControls} sheets={sheets} />
+      ) : (
+        <>
+          <RemoteLayout
+            tvBar={<NoTvBar onChooseTv={() => openSheet('switchTv')} />}
+            controls={boxControls}
+            onOpenExtras={() => openSheet('extras')}
+          />
+          {openSheetName === 'extras' && (
+            <ExtrasSheet controls={boxControls} onClose={closeSheet} />
           )}
-          {hasTv && target === 'tv' ? (
-            <TvKeypad tv={tv} client={client} />
-          ) : (
-            <BoxKeypad channel={channel} />
-          )}
-        </RemoteLayout>
-      </ScreenScrollView>
-      {hasTv && isSwitchSheetOpen && (
-        <TvSwitchSheet
-          selectedTvId={tv.id}
-          onSelect={setSelectedTvId}
-          onClose={() => setIsSwitchSheetOpen(false)}
+        </>
+      )}
+      {openSheetName === 'switchTv' && (
+        <TvSwitchSheet selectedTvId={tv?.id} onSelect={chooseTv} onClose={closeSheet} />
+      )}
+      {openSheetName === 'output' && audio.audioState && (
+        <AudioOutputSheet
+          outputs={audio.audioState.outputs}
+          onSelect={audio.setOutput}
+          onClose={closeSheet}
         />
       )}
     </ScreenFrame>

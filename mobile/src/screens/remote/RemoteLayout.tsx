@@ -1,28 +1,98 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { ResponsiveColumns } from '../../components/layout/ResponsiveColumns';
-import { sizes } from '../../theme';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EqualColumns } from '../../components/EqualColumns';
+import { IconButton } from '../../components/IconButton';
+import { useBottomPadding } from '../../hooks/useTabBarLayout';
+import { spacing } from '../../theme';
+import { planRemoteLayout, type Size } from './layoutRules';
+import { MeasuredArea } from './MeasuredArea';
+import type { DeviceControls } from './remote.types';
+import { RemoteKeypad } from './RemoteKeypad';
 
 interface Props {
-  tvPanel: ReactNode;
-  audioCards: ReactNode;
-  /** The keypad. */
-  children: ReactNode;
+  tvBar: ReactNode;
+  targetSelector?: ReactNode;
+  controls: DeviceControls;
+  /** Replaces `controls.extras` on a tablet. */
+  tabletExtras?: ReactNode;
+  /** A second column of extras, for a tablet in portrait. */
+  tabletAside?: ReactNode;
+  onOpenExtras: () => void;
+  onKeypadUse?: () => void;
 }
 
-/** The keypad is between the cards on a phone, and beside them on a tablet. */
-export function RemoteLayout({ tvPanel, audioCards, children }: Props) {
-  const hasTwoColumns = useWindowDimensions().width >= sizes.twoColumnMinWidth;
+/** Fills the screen without scrolling. The ring takes the height that the other rows leave. */
+export function RemoteLayout(props: Props) {
+  const marginBottom = useBottomPadding();
   return (
-    <ResponsiveColumns>
-      <>
-        {tvPanel}
-        {hasTwoColumns && audioCards}
-      </>
-      <>
-        {children}
-        {!hasTwoColumns && audioCards}
-      </>
-    </ResponsiveColumns>
+    <MeasuredArea
+      style={{ marginBottom }}
+      renderContent={(size) => <RemoteRows size={size} {...props} />}
+    />
   );
 }
+
+function RemoteRows({
+  size,
+  tvBar,
+  targetSelector,
+  controls: { keypad, volume, notice, extras, extrasLabel },
+  tabletExtras = extras,
+  tabletAside,
+  onOpenExtras,
+  onKeypadUse,
+}: Props & { size: Size }) {
+  const { fontScale } = useWindowDimensions();
+  const hasSelector = targetSelector !== undefined;
+  const plan = planRemoteLayout(size, { hasSelector, fontScale });
+  const showsExtras = plan.hasInlineExtras && notice === null;
+  const hasExtrasButton = !showsExtras && extras !== null;
+  const keys = plan.hasInlineExtras ? keypad.keys : (keypad.compactKeys ?? keypad.keys);
+
+  return (
+    <View style={[styles.body, plan.isSideBySide && styles.sideBySideBody]}>
+      <View style={[styles.panels, plan.isSideBySide && styles.fill]}>
+        {tvBar}
+        {hasSelector && (
+          <View style={styles.selectorRow}>
+            <View style={styles.fill}>{targetSelector}</View>
+            {hasExtrasButton && (
+              <IconButton icon="more-horizontal" label={extrasLabel} onPress={onOpenExtras} />
+            )}
+          </View>
+        )}
+        {!hasSelector && hasExtrasButton && (
+          <Button label={extrasLabel} variant="secondary" isCompact onPress={onOpenExtras} />
+        )}
+        {/* A long message in large text can exceed a small screen. */}
+        {notice !== null && (
+          <ScrollView alwaysBounceVertical={false} style={styles.notice}>
+            {notice}
+          </ScrollView>
+        )}
+        {showsExtras && (
+          <EqualColumns gap={spacing.xl}>
+            <View style={styles.panels}>{plan.isTablet ? tabletExtras : extras}</View>
+            {plan.isTablet && !plan.isSideBySide && tabletAside}
+          </EqualColumns>
+        )}
+      </View>
+      <RemoteKeypad
+        keypad={{ ...keypad, keys }}
+        volume={volume}
+        hasKeyLabels={plan.hasKeyLabels}
+        onUse={onKeypadUse}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: spacing.gap, paddingHorizontal: spacing.gutter },
+  sideBySideBody: { flexDirection: 'row', gap: spacing.xl },
+  panels: { flexShrink: 1, gap: spacing.gap },
+  fill: { flex: 1 },
+  selectorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  notice: { flexGrow: 0 },
+});

@@ -15,12 +15,13 @@ import { findBox } from '../../store/boxesStore';
 interface Props {
   tv: Tv;
   client: TvClient;
+  onSwitched: () => void;
   onUseDirectionKeys: () => void;
   onClose: () => void;
 }
 
 /** Closes by itself only when the TV reports the chosen input. */
-export function TvInputSheet({ tv, client, onUseDirectionKeys, onClose }: Props) {
+export function TvInputSheet({ tv, client, onSwitched, onUseDirectionKeys, onClose }: Props) {
   const { t } = useTranslation();
   const { inputs, currentInputId, isInputKnown } = useTvState(client, (state) => state);
   const linkedBoxName = useBoxesStore((state) => findBox(state, tv.linkedBoxId)?.name);
@@ -32,7 +33,9 @@ export function TvInputSheet({ tv, client, onUseDirectionKeys, onClose }: Props)
   function switchInput(inputId: string) {
     inputSwitch.mutate(inputId, {
       onSuccess(result) {
-        if (result === 'confirmed') onClose();
+        if (result !== 'confirmed') return;
+        onSwitched();
+        onClose();
       },
     });
   }

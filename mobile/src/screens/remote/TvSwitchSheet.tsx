@@ -9,7 +9,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSavedTvs } from '../../hooks/useTvs';
 
 interface Props {
-  selectedTvId: string;
+  selectedTvId: string | undefined;
   onSelect: (tvId: string) => void;
   onClose: () => void;
 }
@@ -26,7 +26,9 @@ export function TvSwitchSheet({ selectedTvId, onSelect, onClose }: Props) {
 
   function openTvDetails() {
     onClose();
-    navigation.navigate('TvDetails', { tvId: selectedTvId });
+    const tvId = tvs.length === 1 ? tvs[0]?.id : selectedTvId;
+    if (tvId === undefined) navigation.navigate('TvList');
+    else navigation.navigate('TvDetails', { tvId });
   }
 
   function openAddTv() {
@@ -51,7 +53,7 @@ export function TvSwitchSheet({ selectedTvId, onSelect, onClose }: Props) {
       </ListGroup>
       <EqualColumns>
         <Button
-          label={t('remote.tv.manage')}
+          label={t(selectedTvId === undefined ? 'remote.tv.link' : 'remote.tv.manage')}
           variant="secondary"
           isCompact
           onPress={openTvDetails}

@@ -1,11 +1,15 @@
+import pLimit from 'p-limit';
+import { useState } from 'react';
 import {
+  changeBoxVolume,
   fetchAudioState,
   setAudioOutput,
   setBoxMute,
-  stepBoxVolume,
 } from '../../services/agent/api/audio.api';
+import type { VolumeDirection } from '../../services/tv/tv.types';
 import { usePolledResource } from './usePolledResource';
 
+export const VOLUME_STEP_PCT = 5;
 // Further steps are dropped, so the volume of a slow box stops moving when the key is released.
 const MAX_PENDING_CHANGES = 3;
 
@@ -15,19 +19,41 @@ export function useAudio() {
     'audio',
     fetchAudioState,
   );
+  const [levelQueue] = useState(() => pLimit(1));
+  // A relative output passes keys to the TV, and its own level and mute state mean nothing.
+  const absoluteVolume = data?.volume?.isRelative ? null : data?.volume;
+  const isMuted = absoluteVolume?.isMuted ?? false;
 
-  function stepVolume(stepPct: number) {
+  function stepVolume(direction: VolumeDirection) {
     if (countPendingChanges() >= MAX_PENDING_CHANGES) return;
-    applyChange(async (client) => ({ volume: await stepBoxVolume(client, stepPct) }));
+    const stepPct = direction === 'up' ? VOLUME_STEP_PCT : -VOLUME_STEP_PCT;
+    void applyChange(async (client) => ({ volume: await changeBoxVolume(client, { stepPct }) }));
   }
 
-  function setMute(isMuted: boolean) {
-    applyChange(async (client) => ({ volume: await setBoxMute(client, isMuted) }));
+  /** Sends one level at a time. A newer level replaces a queued one, which then never settles. */
+  function setVolume(volumePct: number): Promise<void> {
+    levelQueue.clearQueue();
+    return levelQueue(() =>
+      applyChange(async (client) => ({ volume: await changeBoxVolume(client, { volumePct }) })),
+    );
+  }
+
+  function toggleMute() {
+    void applyChange(async (client) => ({ volume: await setBoxMute(client, !isMuted) }));
   }
 
   function setOutput(outputId: string) {
-    applyChange((client) => setAudioOutput(client, outputId));
+    void applyChange((client) => setAudioOutput(client, outputId));
   }
 
-  return { audioState: data, hasLoadFailed, stepVolume, setMute, setOutput };
+  return {
+    audioState: data,
+    hasLoadFailed,
+    levelPct: absoluteVolume?.volumePct ?? null,
+    isMuted,
+    stepVolume,
+    setVolume,
+    toggleMute,
+    setOutput,
+  };
 }

@@ -8,7 +8,7 @@ export function useMedia() {
   const player = data?.player ?? null;
 
   function sendCommand(command: MediaCommand) {
-    if (player) applyChange((client) => sendMediaCommand(client, player.id, command));
+    if (player) void applyChange((client) => sendMediaCommand(client, player.id, command));
   }
 
   return { player, sendCommand };

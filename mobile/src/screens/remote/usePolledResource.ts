@@ -17,7 +17,7 @@ export function usePolledResource<T extends object>(
   const refetchIntervalMs = usePreferencesStore((state) => state.pollSeconds * 1000);
   const { data, isError } = useAgentQuery(resourceName, fetchResource, { refetchIntervalMs });
 
-  const { mutate: applyChange } = useMutation({
+  const { mutateAsync } = useMutation({
     mutationKey: queryKey,
     mutationFn: (sendChange: (client: AgentClient) => Promise<Partial<T>>) => sendChange(client),
     async onSuccess(changes) {
@@ -25,8 +25,12 @@ export function usePolledResource<T extends object>(
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData<T>(queryKey, (state) => state && { ...state, ...changes });
     },
-    onError: showErrorToast,
   });
+
+  /** Never rejects. */
+  async function applyChange(sendChange: (client: AgentClient) => Promise<Partial<T>>) {
+    await mutateAsync(sendChange).catch(showErrorToast);
+  }
 
   return {
     data,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { EqualColumns } from '../../components/EqualColumns';
 import { HeroHeading } from '../../components/HeroHeading';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
@@ -9,13 +10,15 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { useEntitlementStore } from '../../hooks/useEntitlement';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useSavedTvs } from '../../hooks/useTvs';
 import { TRIAL_DAY_COUNT } from '../../services/entitlement/trial';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { SetupSteps } from './SetupSteps';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation();
-  const logoSize = useIsNarrowWindow() ? 56 : 96;
+  const isNarrowWindow = useIsNarrowWindow();
+  const hasTvs = useSavedTvs().length > 0;
   const isUnlocked = useEntitlementStore((state) => state.isUnlocked);
   const remainingDays = useEntitlementStore((state) => state.remainingTrialDays);
 
@@ -24,7 +27,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       <NavigationHeader />
       <ScreenScrollView>
         <HeroHeading
-          graphic={<AppLogo size={logoSize} />}
+          graphic={<AppLogo size={isNarrowWindow ? 56 : 96} />}
           title={t('common.appName')}
           message={t('welcome.tagline')}
         />
@@ -36,12 +39,20 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           icon="maximize"
           onPress={() => navigation.navigate('Pairing', { method: 'qr' })}
         />
-        <Button
-          label={t('pairing.method.pin')}
-          icon="hash"
-          variant="secondary"
-          onPress={() => navigation.navigate('Pairing', { method: 'pin' })}
-        />
+        <EqualColumns>
+          <Button
+            label={t('pairing.method.pin')}
+            icon={isNarrowWindow ? undefined : 'hash'}
+            variant="secondary"
+            onPress={() => navigation.navigate('Pairing', { method: 'pin' })}
+          />
+          <Button
+            label={t(hasTvs ? 'welcome.tvRemote' : 'welcome.addTv')}
+            icon={isNarrowWindow ? undefined : 'tv'}
+            variant="secondary"
+            onPress={() => navigation.navigate(hasTvs ? 'TvRemote' : 'AddTv')}
+          />
+        </EqualColumns>
         {!isUnlocked && (
           <AppText variant="secondary" isCentered>
             {remainingDays === TRIAL_DAY_COUNT

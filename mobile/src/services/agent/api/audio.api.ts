@@ -3,6 +3,7 @@ import {
   boxVolumeSchema,
   type AudioState,
   type BoxVolume,
+  type VolumeRequest,
 } from '@armrest/shared';
 import type { AgentClient } from '../agentClient.types';
 import { hasErrorCode } from '../agentError';
@@ -17,11 +18,8 @@ export async function fetchAudioState(client: AgentClient): Promise<AudioState |
   }
 }
 
-export function stepBoxVolume(client: AgentClient, stepPct: number): Promise<BoxVolume> {
-  return client.requestJson(
-    { method: 'POST', path: '/v1/audio/volume', body: { stepPct } },
-    boxVolumeSchema,
-  );
+export function changeBoxVolume(client: AgentClient, body: VolumeRequest): Promise<BoxVolume> {
+  return client.requestJson({ method: 'POST', path: '/v1/audio/volume', body }, boxVolumeSchema);
 }
 
 export function setBoxMute(client: AgentClient, isMuted: boolean): Promise<BoxVolume> {

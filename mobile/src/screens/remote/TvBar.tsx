@@ -1,0 +1,139 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { PressableScale } from '../../components/PressableScale';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useBoxesStore, usePhoneStore } from '../../hooks/useStores';
+import { useTvAccessProblem } from '../../hooks/useTvAccessProblem';
+import { useTvErrorToast } from '../../hooks/useTvCommands';
+import { useTvState } from '../../hooks/useTvs';
+import { useTvPowerOn } from '../../hooks/useWake';
+import type { Tv, TvClient } from '../../services/tv/tv.types';
+import { canControlTv, describeTvState } from '../../services/tv/tvStatus';
+import { findBox } from '../../store/boxesStore';
+import { colors, spacing } from '../../theme';
+import { keyStyles } from './keyStyles';
+
+const POWER_KEY_SIZE_PT = 46;
+// Remote does not scroll, so a taller bar would take its height from the ring.
+const MAX_FONT_SCALE = 1.25;
+
+interface Props {
+  tv: Tv;
+  client: TvClient;
+  onSwitchTv: () => void;
+  onChooseInput: () => void;
+  onTurnOn: () => void;
+}
+
+export function TvBar({ tv, client, onSwitchTv, onChooseInput, onTurnOn }: Props) {
+  const { t } = useTranslation();
+  const showErrorToast = useTvErrorToast(tv.kind);
+  const isNarrowWindow = useIsNarrowWindow();
+  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
+  const linkedBoxName = useBoxesStore((state) => findBox(state, tv.linkedBoxId)?.name);
+  const tvState = useTvState(client, (state) => state);
+  const { turnOnTv, isTurningOn } = useTvPowerOn(tv, client);
+  const hasPowerKey = useTvAccessProblem(tv, client) === null && isOnLocalNetwork;
+  const isOn = canControlTv(tvState);
+
+  /** Names the box instead of its input, and leaves the volume to the rocker. */
+  function getStatusText(): string {
+    if (!isOnLocalNetwork) return t('tv.status.offline');
+    if (isTurningOn) return t('tv.status.turningOn');
+    const inputs = tvState.inputs.map((input) =>
+      input.id === tv.linkedInputId ? { ...input, label: linkedBoxName ?? input.label } : input,
+    );
+    return describeTvState({ ...tvState, inputs, volume: null, isMuted: null });
+  }
+
+  function togglePower() {
+    if (isOn) {
+      client.setPower(false).catch(showErrorToast);
+      return;
+    }
+    turnOnTv();
+    onTurnOn();
+  }
+
+  return (
+    <Card style={styles.bar}>
+      <PressableScale
+        accessibilityHint={t('remote.tv.switchHint')}
+        onPress={onSwitchTv}
+        style={styles.summary}
+      >
+        {!isNarrowWindow && (
+          <IconTile icon="tv" color={isOn ? colors.violet : colors.textSecondary} />
+        )}
+        <View style={styles.texts}>
+          <View style={styles.nameLine}>
+            <AppText
+              variant="row"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.name}
+            >
+              {tv.name}
+            </AppText>
+            <Icon name="chevron-down" size={15} color={colors.textSecondary} />
+          </View>
+          <AppText
+            variant="secondary"
+            numberOfLines={isOn ? 1 : 2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {getStatusText()}
+          </AppText>
+        </View>
+      </PressableScale>
+      <Button
+        label={t('remote.tv.input')}
+        variant="secondary"
+        isCompact
+        isDisabled={!isOn}
+        onPress={onChooseInput}
+      />
+      {hasPowerKey && (
+        <PressableScale
+          aria-label={t(isOn ? 'remote.tv.turnOff' : 'remote.tv.turnOn')}
+          aria-busy={isTurningOn}
+          disabled={isTurningOn}
+          onPress={togglePower}
+          style={[styles.powerKey, keyStyles.centered]}
+        >
+          {isTurningOn ? (
+            <ActivityIndicator aria-hidden color={colors.positive} />
+          ) : (
+            <IconTile icon="power" color={isOn ? colors.danger : colors.positive} shape="ring" />
+          )}
+        </PressableScale>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 10,
+    paddingHorizontal: 14,
+  },
+  summary: {
+    flex: 1,
+    minHeight: POWER_KEY_SIZE_PT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+  },
+  texts: { flex: 1 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
+  powerKey: { width: POWER_KEY_SIZE_PT, height: POWER_KEY_SIZE_PT },
+});

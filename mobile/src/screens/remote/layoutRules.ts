@@ -1,0 +1,48 @@
+import { sizes } from '../../theme';
+
+/** Below this diameter, a direction key is smaller than a touch target. */
+const MIN_RING_DIAMETER_PT = 150;
+const MAX_RING_DIAMETER_PT = 480;
+const COMFORTABLE_RING_DIAMETER_PT = 185;
+// The heights of the rows around the ring, each with its gap.
+const TV_BAR_AND_KEYS_HEIGHT_PT = 140;
+const SELECTOR_HEIGHT_PT = 58;
+const EXTRAS_HEIGHT_PT = 134;
+const KEY_LABELS_HEIGHT_PT = 28;
+/** The sum of the lines of text in those rows, which grow with the system font. */
+const TEXT_HEIGHT_PT = 90;
+
+export const ROCKER_WIDTH_PER_DIAMETER = 0.29;
+export const ROCKER_GAP_PER_DIAMETER = 0.08;
+const KEYPAD_WIDTH_PER_DIAMETER = 1 + ROCKER_GAP_PER_DIAMETER + ROCKER_WIDTH_PER_DIAMETER;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Decides what fits into `size` without scrolling. */
+export function planRemoteLayout(
+  { width, height }: Size,
+  { hasSelector, fontScale }: { hasSelector: boolean; fontScale: number },
+) {
+  const textGrowth = TEXT_HEIGHT_PT * (Math.min(Math.max(fontScale, 1), 1.6) - 1);
+  const spareHeight =
+    height - TV_BAR_AND_KEYS_HEIGHT_PT - COMFORTABLE_RING_DIAMETER_PT - textGrowth;
+  const inlineHeight = EXTRAS_HEIGHT_PT + (hasSelector ? SELECTOR_HEIGHT_PT : 0);
+  const hasInlineExtras = spareHeight >= inlineHeight;
+  const usedHeight = hasInlineExtras ? inlineHeight : SELECTOR_HEIGHT_PT;
+  const isTablet = width >= sizes.twoColumnMinWidth;
+  return {
+    hasInlineExtras,
+    hasKeyLabels: spareHeight - usedHeight >= KEY_LABELS_HEIGHT_PT,
+    isTablet,
+    isSideBySide: isTablet && width > height,
+  };
+}
+
+/** The largest ring that fits into `size` beside the rocker, or null when none is usable. */
+export function fitRingDiameter({ width, height }: Size): number | null {
+  const diameter = Math.min(width / KEYPAD_WIDTH_PER_DIAMETER, height, MAX_RING_DIAMETER_PT);
+  return diameter < MIN_RING_DIAMETER_PT ? null : Math.floor(diameter);
+}

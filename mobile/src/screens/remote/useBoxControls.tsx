@@ -1,0 +1,74 @@
+import type { SpecialKey } from '@armrest/shared';
+import { useTranslation } from 'react-i18next';
+import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
+import { InputChannelNotice } from '../../components/box/InputChannelNotice';
+import { useActiveBox } from '../../hooks/useActiveBox';
+import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
+import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';
+import { getChannelFault } from '../../services/input/channelStatus';
+import { BoxSoundCard } from './BoxSoundCard';
+import type { BoxControls, RingKey } from './remote.types';
+import type { useAudio } from './useAudio';
+import { useMedia } from './useMedia';
+
+// These are keyboard keys, because a pad would take a player slot from a real controller.
+const RING_KEYS: Record<RingKey, SpecialKey> = {
+  up: 'ArrowUp',
+  down: 'ArrowDown',
+  left: 'ArrowLeft',
+  right: 'ArrowRight',
+  ok: 'Enter',
+};
+
+export function useBoxControls(
+  audio: ReturnType<typeof useAudio>,
+  onChooseOutput: () => void,
+): BoxControls {
+  const { t } = useTranslation();
+  const { id } = useActiveBox();
+  const channel = useInputChannel();
+  const media = useMedia();
+  const isAvailable = useIsBoxAvailable();
+  const isConnected = useChannelStatus(({ state }) => state === 'connected');
+  const channelNotice = useChannelStatus(getChannelFault) === null ? null : <InputChannelNotice />;
+
+  return {
+    id,
+    isAvailable,
+    keypad: {
+      isDisabled: !isConnected,
+      onRingKey: (key) => channel.pressKey(RING_KEYS[key]),
+      keys: [
+        {
+          icon: 'corner-up-left',
+          label: t('remote.keys.back'),
+          onPress: () => channel.pressKey('Esc'),
+        },
+        { icon: 'home', label: t('remote.keys.home'), onPress: () => channel.pressKey('Home') },
+        {
+          icon: 'gamepad',
+          label: t('remote.keys.guide'),
+          onPress: () => channel.tapButton('GUIDE'),
+        },
+        {
+          icon: 'more-horizontal',
+          label: t('remote.keys.menu'),
+          onPress: () => channel.openQuickAccess(),
+        },
+      ],
+    },
+    volume: {
+      device: 'box',
+      level: audio.levelPct,
+      isMuted: audio.isMuted,
+      isDisabled: !audio.audioState?.volume,
+      onStep: audio.stepVolume,
+      onToggleMute: audio.toggleMute,
+    },
+    notice: isAvailable ? channelNotice : <BoxStatusBanner />,
+    extras: isAvailable ? (
+      <BoxSoundCard audio={audio} media={media} onChooseOutput={onChooseOutput} />
+    ) : null,
+    extrasLabel: t('remote.extras.box'),
+  };
+}
