@@ -17,7 +17,6 @@ test('three fingers hold a stick, a trigger and A, and lift separately', async (
   const trigger = await touchControl('RT');
   const button = await touchControl('A');
   await stick.moveBy(60, 0);
-  await trigger.moveBy(0, 40);
   await expect
     .poll(getPadState)
     .toEqual({ pressedButtons: ['A'], axes: { ...NEUTRAL_PAD_STATE.axes, LX: 1, RT: 1 } });

@@ -74,6 +74,10 @@ test('large gamepad', { tag: '@main' }, async ({ page, home, openPairedApp, save
   await rotateToLandscape(page);
   await saveScreenshot('large-pad-idle');
 
+  await toggleSwitch(page, 'Retro');
+  await saveScreenshot('large-pad-retro');
+  await toggleSwitch(page, 'Retro');
+
   await pressButton(page, 'Keyboard');
   await toggleSwitch(page, 'More keys');
   await saveScreenshot('large-pad-more-keys');

@@ -127,6 +127,7 @@ export class Player {
     });
     try {
       if (this.padMode === 'always') await waitForPrecedingPlayers();
+      if (this.isDisposed) return;
       const hostDevices = await createHostDevices(host, gamepad, this.padMode);
       this.devices = new VirtualDevices(hostDevices, keyboardSession, (event) =>
         this.sendEvent(event),

@@ -42,9 +42,9 @@ export class PlayerNumbers {
     this.saveNumbers();
   }
 
-  /** The devices whose number is lower than `playerNumber`. */
-  listPrecedingDeviceIds(playerNumber: number): string[] {
-    return this.deviceIds.slice(0, playerNumber - 1).filter((deviceId) => deviceId !== null);
+  /** The devices whose number is lower than that of `deviceId`. */
+  listPrecedingDeviceIds(deviceId: string): string[] {
+    return this.deviceIds.slice(0, this.deviceIds.indexOf(deviceId)).filter((id) => id !== null);
   }
 
   private findFreeIndex(activeDeviceIds: string[]): number {

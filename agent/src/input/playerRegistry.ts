@@ -57,7 +57,7 @@ export class PlayerRegistry {
       host: this.context.host,
       keyboardSession: this.keyboardSession,
       latestText,
-      waitForPrecedingPlayers: () => this.waitForPrecedingPlayers(playerNumber),
+      waitForPrecedingPlayers: () => this.waitForPrecedingPlayers(deviceId),
       onDispose: () => this.removePlayer(deviceId),
     });
     if (this.playersByDeviceId.size === 0) this.watchDisplaySession();
@@ -80,11 +80,12 @@ export class PlayerRegistry {
   }
 
   /** A game numbers pads in the order of their creation, and phones reconnect in any order. */
-  private waitForPrecedingPlayers(playerNumber: number): Promise<boolean> {
-    const deviceIds = this.playerNumbers.listPrecedingDeviceIds(playerNumber);
-    return pollUntil(() => deviceIds.every((id) => this.playersByDeviceId.get(id)?.hasDevices()), {
-      timeoutMs: this.reconnectDeadlineMs - performance.now(),
-    });
+  private waitForPrecedingPlayers(deviceId: string): Promise<boolean> {
+    const hasDevices = (id: string) => this.playersByDeviceId.get(id)?.hasDevices();
+    const canProceed = () =>
+      !this.playersByDeviceId.has(deviceId) ||
+      this.playerNumbers.listPrecedingDeviceIds(deviceId).every(hasDevices);
+    return pollUntil(canProceed, { timeoutMs: this.reconnectDeadlineMs - performance.now() });
   }
 
   /** Compares the compositor's process id, because a restart does not change the session type. */

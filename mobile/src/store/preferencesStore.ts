@@ -6,7 +6,13 @@ import { runBestEffort } from '../utils/runBestEffort';
 
 // These select a view. They apply even when they cannot be saved, so that a full disk cannot lock
 // the user in the large pad or out of the trackpad.
-const VIEW_PREFERENCE_NAMES = ['controllerMode', 'largePad', 'gameOrder', 'dismissedNoticeIds'];
+const VIEW_PREFERENCE_NAMES = [
+  'controllerMode',
+  'largePad',
+  'padLayout',
+  'gameOrder',
+  'dismissedNoticeIds',
+];
 
 export interface PreferencesState extends Preferences {
   /** Rejects, and applies nothing, when a setting in `changes` cannot be saved. */

@@ -9,6 +9,8 @@ export const preferencesSchema = z.object({
   pollSeconds: z.int().min(MIN_POLL_SECONDS).max(MAX_POLL_SECONDS).default(2),
   controllerMode: z.enum(['gamepad', 'swipe', 'trackpad']).default('gamepad'),
   largePad: z.boolean().default(false),
+  /** The arrangement of the large pad. */
+  padLayout: z.enum(['standard', 'retro']).default('standard'),
   gameOrder: z.enum(['recent', 'name']).default('recent'),
   /** Oldest first. Each names a kind of notice and a boot id. */
   dismissedNoticeIds: z.array(z.string()).default([]),

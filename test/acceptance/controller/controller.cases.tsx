@@ -31,13 +31,13 @@ test('both sticks, a trigger and a button work at once', async () => {
 
   touchControl('Left stick').moveBy(0, -80);
   touchControl('Right stick').moveBy(80, 0);
-  touchControl('LT').moveBy(0, -22);
+  touchControl('LT').moveBy(0, 44);
   touchControl('A');
 
   await waitFor(() =>
     expect(input.getPadState()).toEqual({
       pressedButtons: ['A'],
-      axes: { ...NEUTRAL_PAD_STATE.axes, LY: -1, RX: 1, LT: 0.31 },
+      axes: { ...NEUTRAL_PAD_STATE.axes, LY: -1, RX: 1, LT: 0.5 },
     }),
   );
 });
@@ -98,8 +98,10 @@ test("a game's rumble does not vibrate the phone when haptics are off", async ()
   expect(impactAsync).not.toHaveBeenCalled();
 });
 
-test('Trackpad mode has no pad, and Swipe mode plugs one in', async () => {
+test('Trackpad mode and its Back key need no pad, and Swipe mode plugs one in', async () => {
   const { input } = await renderWithPreferences({ controllerMode: 'trackpad' });
+  await pressButton('Back');
+  await waitFor(() => expect(input.getSpecialKeys()).toEqual(['Esc']));
   expect(input.getPadState()).toBeNull();
 
   await openTab('Swipe');

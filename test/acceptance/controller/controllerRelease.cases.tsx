@@ -1,5 +1,5 @@
 import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAppState } from '../../support/app/appLifecycle';
 import { renderController } from '../../support/app/renderController';
 import { touchControl, waitForController } from '../../support/app/touches';
@@ -59,6 +59,20 @@ test.each([
 
   await waitFor(() =>
     expect(input.getPadState()).toEqual({ ...NEUTRAL_PAD_STATE, pressedButtons: ['B'] }),
+  );
+});
+
+test('held input continues when the surface is resized', async () => {
+  const { input, stickTouch } = await renderWithHeldInputs();
+  const { width, height } = screen.getByTestId('gamepad').props.style;
+  const layout = { width, height: height - 1 };
+
+  fireEvent(screen.getByTestId('gamepad'), 'layout', { nativeEvent: { layout } });
+  stickTouch.moveBy(-160, 0);
+
+  expect(screen.getByTestId('gamepad')).toHaveStyle(layout);
+  await waitFor(() =>
+    expect(input.getPadState()).toMatchObject({ pressedButtons: ['A'], axes: { LX: -1 } }),
   );
 });
 

@@ -30,6 +30,33 @@ test('the large gamepad sends input', async () => {
   await waitFor(() => expect(input.getPadState().pressedButtons).toEqual(['RB']));
 });
 
+test('Quick menu presses A while Guide is held', async () => {
+  const { input } = await renderLargePad();
+
+  touchControl('Quick menu').liftFinger();
+
+  await waitFor(() =>
+    expect(input.getButtonEdges().map(({ button }) => button)).toEqual([
+      'GUIDE',
+      'A',
+      'A',
+      'GUIDE',
+    ]),
+  );
+});
+
+test('the Retro layout has no sticks, and remains after a restart', async () => {
+  const { user, restartApp } = await renderLargePad();
+
+  await user.press(screen.getByRole('switch', { name: 'Retro' }));
+  restartApp();
+  await openTab('Controller');
+
+  expect(await screen.findByRole('switch', { name: 'Retro' })).toBeChecked();
+  expect(await screen.findByLabelText('D-pad')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Left stick')).toBeNull();
+});
+
 test.each([
   { device: 'phone', width: 393, height: 852, defaultOrientation: 'portrait_up' },
   { device: 'tablet', width: 834, height: 1112, defaultOrientation: 'default' },

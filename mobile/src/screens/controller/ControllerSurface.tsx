@@ -6,7 +6,7 @@ import { InputChannelNotice } from '../../components/box/InputChannelNotice';
 import { useChannelStatus } from '../../hooks/useInputChannel';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useWakeLock } from '../../hooks/useWakeLock';
-import type { Size } from '../../services/input/gestures/gamepadLayout';
+import type { PadLayout, Size } from '../../services/input/gestures/gamepadLayout';
 import type { InputChannel } from '../../services/input/inputChannel';
 import { sizes, spacing } from '../../theme';
 import { GamepadSurface } from './gamepad/GamepadSurface';
@@ -27,6 +27,7 @@ const BOX_NOTICES = (
 interface Props {
   channel: InputChannel;
   isKeyboardOpen: boolean;
+  padLayout?: PadLayout;
   /** Ignores the selected mode, for a guest. */
   isGamepadOnly?: boolean;
   /** Shown while the channel is not connected. The default needs an active box. */
@@ -37,6 +38,7 @@ interface Props {
 export function ControllerSurface({
   channel,
   isKeyboardOpen,
+  padLayout,
   isGamepadOnly = false,
   notices = BOX_NOTICES,
 }: Props) {
@@ -51,10 +53,8 @@ export function ControllerSurface({
   useRumble(channel, isActive);
   useWakeLock(isActive);
 
-  // A change of `resetKey` remounts the controls, which discards the active touches. The size counts
-  // only for the gamepad, because the keyboard dock can resize the trackpad during a drag.
-  const padSize = mode === 'gamepad' ? size : null;
-  const resetKey = [mode, isActive, isKeyboardOpen, padSize?.width, padSize?.height].join();
+  // A change of `resetKey` remounts the controls, which discards the active touches.
+  const resetKey = [mode, padLayout, isActive, isKeyboardOpen].join();
   useEffect(() => {
     if (isActive) return () => channel.releaseInputs();
   }, [channel, isActive, resetKey]);
@@ -71,7 +71,9 @@ export function ControllerSurface({
         aria-disabled={!isConnected}
         style={[styles.controls, !isConnected && styles.disabledControls]}
       >
-        {mode === 'gamepad' && size && <GamepadSurface channel={channel} size={size} />}
+        {mode === 'gamepad' && size && (
+          <GamepadSurface channel={channel} size={size} layout={padLayout} />
+        )}
         {mode === 'swipe' && <SwipeSurface channel={channel} isCompact={isKeyboardOpen} />}
         {mode === 'trackpad' && <TrackpadSurface channel={channel} isCompact={isKeyboardOpen} />}
         {mode !== 'gamepad' && !isKeyboardOpen && <MenuKeys channel={channel} />}

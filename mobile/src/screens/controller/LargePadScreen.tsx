@@ -1,22 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useInputChannel } from '../../hooks/useInputChannel';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { ControllerSurface } from './ControllerSurface';
 import { KeyboardButton } from './keyboard/KeyboardButton';
 import { KeyboardDock } from './keyboard/KeyboardDock';
 import { useKeyboardDock } from './keyboard/useKeyboardDock';
+import { largePadStyles, useLargePadFrame } from './largePadFrame';
 import { LargePadToolbar } from './LargePadToolbar';
 import { useBackGuard } from './useBackGuard';
-
-// Keeps the controls out of the strip in which Android's back gesture starts.
-const LANDSCAPE_SIDE_MARGIN_PT = 32;
 
 /**
  * The screen is open while the `largePad` preference is true, and closes by setting it to false.
@@ -26,9 +23,9 @@ export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
   const isFocused = useIsFocused();
   const isLargePad = usePreferencesStore((state) => state.largePad);
   const isGamepad = usePreferencesStore((state) => state.controllerMode === 'gamepad');
+  const padLayout = usePreferencesStore((state) => state.padLayout);
   const updatePreferences = useUpdatePreferences();
-  const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { isLandscape, padding } = useLargePadFrame();
 
   const exitLargePad = useCallback(
     () => updatePreferences({ largePad: false }),
@@ -41,13 +38,6 @@ export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
     if (!isLargePad) navigation.goBack();
   }, [isLargePad, navigation]);
 
-  const isLandscape = width > height;
-  const sideMargin = isLandscape ? LANDSCAPE_SIDE_MARGIN_PT : spacing.gutter;
-  const padding = {
-    paddingTop: Math.max(insets.top, spacing.gap),
-    paddingBottom: dock.isPhoneKeyboardVisible ? spacing.sm : Math.max(insets.bottom, spacing.gap),
-    paddingHorizontal: Math.max(insets.left, insets.right, sideMargin),
-  };
   // In landscape, the phone's keyboard leaves too little height to stack the trackpad and the dock.
   const isSideBySide = dock.isOpen && isLandscape;
 
@@ -55,22 +45,25 @@ export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
     <KeyboardAvoidingView
       behavior="padding"
       onAccessibilityEscape={exitLargePad}
-      style={styles.screen}
+      style={largePadStyles.screen}
     >
       {isFocused && <StatusBar style="light" hidden />}
-      <View style={[styles.frame, padding]}>
-        <View style={[styles.content, isSideBySide && styles.sideBySideContent]}>
+      <View
+        style={[styles.frame, padding, dock.isPhoneKeyboardVisible && styles.frameAboveKeyboard]}
+      >
+        <View style={[largePadStyles.content, isSideBySide && styles.sideBySideContent]}>
           {isSideBySide ? (
             <KeyboardButton isOpen onChange={dock.setIsOpen} />
           ) : (
             <LargePadToolbar
               isOverlay={isGamepad && isLandscape}
+              hasLayoutSwitch={isGamepad && !dock.isOpen}
               isKeyboardOpen={dock.isOpen}
               onKeyboardChange={dock.setIsOpen}
               onExit={exitLargePad}
             />
           )}
-          <ControllerSurface channel={channel} isKeyboardOpen={dock.isOpen} />
+          <ControllerSurface channel={channel} padLayout={padLayout} isKeyboardOpen={dock.isOpen} />
           {dock.isOpen && <KeyboardDock isBesideSurface={isSideBySide} />}
         </View>
       </View>
@@ -79,8 +72,7 @@ export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.panel },
   frame: { flex: 1 },
-  content: { flex: 1, gap: spacing.gap },
+  frameAboveKeyboard: { paddingBottom: spacing.sm },
   sideBySideContent: { flexDirection: 'row' },
 });

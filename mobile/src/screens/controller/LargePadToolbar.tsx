@@ -10,21 +10,30 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors, radii, spacing } from '../../theme';
 import { ChannelSummary } from './ChannelSummary';
 import { KeyboardButton } from './keyboard/KeyboardButton';
+import { largePadStyles } from './largePadFrame';
+import { RetroLayoutSwitch } from './RetroLayoutSwitch';
 
 interface Props {
   /** Lays the toolbar over the gap between the landscape gamepad's bumpers. */
   isOverlay: boolean;
+  hasLayoutSwitch: boolean;
   isKeyboardOpen: boolean;
   onKeyboardChange: (isOpen: boolean) => void;
   onExit: () => void;
 }
 
-export function LargePadToolbar({ isOverlay, isKeyboardOpen, onKeyboardChange, onExit }: Props) {
+export function LargePadToolbar({
+  isOverlay,
+  hasLayoutSwitch,
+  isKeyboardOpen,
+  onKeyboardChange,
+  onExit,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const state = useChannelStatus((status) => status.state);
   return (
-    <View style={[styles.toolbar, isOverlay && styles.overlay]}>
+    <View style={[largePadStyles.toolbar, isOverlay && largePadStyles.toolbarOverlay]}>
       <PressableScale
         aria-label={t('diagnostics.title')}
         aria-valuetext={t(`controller.states.${state}`)}
@@ -36,6 +45,7 @@ export function LargePadToolbar({ isOverlay, isKeyboardOpen, onKeyboardChange, o
           <ChannelSummary isAbbreviated />
         </AppText>
       </PressableScale>
+      {hasLayoutSwitch && <RetroLayoutSwitch />}
       <KeyboardButton isOpen={isKeyboardOpen} onChange={onKeyboardChange} />
       <IconButton icon="minimize" label={t('controller.exitLargePad')} onPress={onExit} />
     </View>
@@ -43,8 +53,6 @@ export function LargePadToolbar({ isOverlay, isKeyboardOpen, onKeyboardChange, o
 }
 
 const styles = StyleSheet.create({
-  toolbar: { width: 224, flexDirection: 'row', alignSelf: 'center', gap: spacing.sm },
-  overlay: { position: 'absolute', zIndex: 1 },
   statusButton: {
     flex: 1,
     flexDirection: 'row',

@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { EqualColumns } from '../../components/EqualColumns';
 import { KeyTile } from '../../components/KeyTile';
+import { PAD_ICONS } from '../../components/padIcons';
+import { usePreferencesStore } from '../../hooks/useStores';
 import type { InputChannel } from '../../services/input/inputChannel';
-
-// In Steam's menus B goes back. The pad's BACK button is View.
-const KEYS = [
-  { button: 'B', icon: 'corner-up-left' },
-  { button: 'GUIDE', icon: 'home' },
-  { button: 'START', icon: 'menu' },
-] as const;
 
 interface Props {
   channel: InputChannel;
@@ -16,12 +11,16 @@ interface Props {
 
 export function MenuKeys({ channel }: Props) {
   const { t } = useTranslation();
+  const hasPad = usePreferencesStore((state) => state.controllerMode !== 'trackpad');
+  // In Steam's menus B and Esc go back. The pad's BACK button is View.
+  const goBack = () => (hasPad ? channel.tapButton('B') : channel.pressKey('Esc'));
   return (
     <EqualColumns>
-      {KEYS.map(({ button, icon }) => (
+      <KeyTile icon="corner-up-left" label={t('controller.menuKeys.B')} onPress={goBack} />
+      {(['GUIDE', 'START'] as const).map((button) => (
         <KeyTile
           key={button}
-          icon={icon}
+          icon={PAD_ICONS[button]}
           label={t(`controller.menuKeys.${button}`)}
           onPress={() => channel.tapButton(button)}
         />

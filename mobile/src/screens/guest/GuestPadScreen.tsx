@@ -1,8 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CHANNEL_STATE_COLORS } from '../../components/box/channelStateColors';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -10,9 +9,12 @@ import { IconButton } from '../../components/IconButton';
 import { StateIndicator } from '../../components/StateIndicator';
 import { useGuestSession, useGuestStore } from '../../hooks/useGuestSession';
 import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';
-import { colors, spacing } from '../../theme';
+import { usePreferencesStore } from '../../hooks/useStores';
+import { colors } from '../../theme';
 import { ChannelSummary } from '../controller/ChannelSummary';
 import { ControllerSurface } from '../controller/ControllerSurface';
+import { largePadStyles, useLargePadFrame } from '../controller/largePadFrame';
+import { RetroLayoutSwitch } from '../controller/RetroLayoutSwitch';
 import { useBackGuard } from '../controller/useBackGuard';
 import { GuestChannelNotice } from './GuestChannelNotice';
 
@@ -23,21 +25,21 @@ export function GuestPadScreen() {
   const channel = useInputChannel();
   const channelState = useChannelStatus((status) => status.state);
   const [isConfirming, setIsConfirming] = useState(false);
-  const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const padLayout = usePreferencesStore((state) => state.padLayout);
+  const { isLandscape, padding } = useLargePadFrame();
   useBackGuard();
 
-  const padding = {
-    paddingTop: Math.max(insets.top, spacing.gap),
-    paddingBottom: Math.max(insets.bottom, spacing.gap),
-    paddingHorizontal: Math.max(insets.left, insets.right, spacing.xxl),
-  };
-
   return (
-    <View style={[styles.screen, padding]}>
+    <View style={[largePadStyles.screen, padding]}>
       <StatusBar style="light" hidden />
-      <View style={styles.content}>
-        <View style={[styles.toolbar, width > height && styles.overlay]}>
+      <View style={largePadStyles.content}>
+        <View
+          style={[
+            largePadStyles.toolbar,
+            styles.toolbar,
+            isLandscape && largePadStyles.toolbarOverlay,
+          ]}
+        >
           <StateIndicator color={CHANNEL_STATE_COLORS[channelState]} />
           <View accessible style={styles.status}>
             <AppText variant="label" numberOfLines={1}>
@@ -47,6 +49,7 @@ export function GuestPadScreen() {
               <ChannelSummary />
             </AppText>
           </View>
+          <RetroLayoutSwitch />
           <IconButton
             icon="log-out"
             label={t('guest.leave.labelWithName', { name })}
@@ -56,6 +59,7 @@ export function GuestPadScreen() {
         <ControllerSurface
           channel={channel}
           isKeyboardOpen={false}
+          padLayout={padLayout}
           isGamepadOnly
           notices={<GuestChannelNotice onRetry={() => channel.performDeepReset()} />}
         />
@@ -76,15 +80,6 @@ export function GuestPadScreen() {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.panel },
-  content: { flex: 1, gap: spacing.gap },
-  toolbar: {
-    width: 224,
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'center',
-    gap: spacing.sm,
-  },
-  overlay: { position: 'absolute', zIndex: 1 },
   status: { flex: 1 },
+  toolbar: { alignItems: 'center' },
 });

@@ -1,4 +1,3 @@
-import type { GamepadButton } from '@armrest/shared';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -6,13 +5,13 @@ import { Icon } from '../../../components/Icon';
 import { colors, radii } from '../../../theme';
 import { DIRECTION_ICONS, DIRECTIONS } from '../directions';
 import { keyStyles } from '../keyStyles';
-import { PressHighlight } from './PressHighlight';
+import { PressHighlight, type HighlightId } from './PressHighlight';
 
 const CROSS_PATH =
   'M59 1h26a11 11 0 0 1 11 11v36h36a11 11 0 0 1 11 11v26a11 11 0 0 1-11 11H96v36a11 11 0 0 1-11 11H59a11 11 0 0 1-11-11V96H12A11 11 0 0 1 1 85V59a11 11 0 0 1 11-11h36V12A11 11 0 0 1 59 1z';
 
 interface Props {
-  pressedButtons: SharedValue<GamepadButton[]>;
+  pressedButtons: SharedValue<HighlightId[]>;
 }
 
 export function Dpad({ pressedButtons }: Props) {

@@ -1,18 +1,17 @@
-import type { GamepadButton } from '@armrest/shared';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import type { FaceButtonId } from '../../../services/input/gestures/gamepadLayout';
 import { applyOpacity, colors } from '../../../theme';
 import { keyStyles } from '../keyStyles';
-import { PressHighlight } from './PressHighlight';
+import { PressHighlight, type HighlightId } from './PressHighlight';
 
 const BUTTON_COLORS = { A: colors.positive, B: colors.danger, X: colors.brand, Y: colors.caution };
 
 interface Props {
   button: FaceButtonId;
   label: string;
-  pressedButtons: SharedValue<GamepadButton[]>;
+  pressedButtons: SharedValue<HighlightId[]>;
 }
 
 export function FaceButton({ button, label, pressedButtons }: Props) {

@@ -1,28 +1,30 @@
-import type { GamepadButton } from '@armrest/shared';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
+import { PAD_ICONS } from '../../../components/padIcons';
 import { colors } from '../../../theme';
 import { keyStyles } from '../keyStyles';
-import { PressHighlight } from './PressHighlight';
+import { PressHighlight, type HighlightId } from './PressHighlight';
 
-const ICONS: Partial<Record<GamepadButton, { name: IconName; size: number; color?: string }>> = {
-  BACK: { name: 'copy', size: 17 },
-  GUIDE: { name: 'home', size: 22, color: colors.brand },
-  START: { name: 'menu', size: 18 },
+const ICONS: Partial<Record<HighlightId, { name: IconName; size: number; color?: string }>> = {
+  BACK: { name: PAD_ICONS.BACK, size: 17 },
+  GUIDE: { name: PAD_ICONS.GUIDE, size: 22, color: colors.brand },
+  START: { name: PAD_ICONS.START, size: 18 },
+  quickMenu: { name: PAD_ICONS.quickMenu, size: 20 },
 };
 
 interface Props {
-  button: GamepadButton;
+  button: HighlightId;
   label: string;
-  pressedButtons: SharedValue<GamepadButton[]>;
+  pressedButtons: SharedValue<HighlightId[]>;
 }
 
-/** A bumper with its label, or a round system button with its icon. */
+/** A bumper or a round stick button with its label, or a round system button with its icon. */
 export function FlatButton({ button, label, pressedButtons }: Props) {
   const icon = ICONS[button];
-  const shapeStyle = [keyStyles.key, icon && keyStyles.roundKey];
+  const isBumper = button === 'LB' || button === 'RB';
+  const shapeStyle = [keyStyles.key, !isBumper && keyStyles.roundKey];
   return (
     <>
       <View style={shapeStyle}>

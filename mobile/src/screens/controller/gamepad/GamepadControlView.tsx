@@ -1,4 +1,3 @@
-import type { GamepadButton } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
@@ -9,7 +8,8 @@ import { buildAccessibilityActions, buildDirectionActions } from '../accessibili
 import { Dpad } from './Dpad';
 import { FaceButton } from './FaceButton';
 import { FlatButton } from './FlatButton';
-import { Stick } from './Stick';
+import type { HighlightId } from './PressHighlight';
+import { Stick, type StickOffsets } from './Stick';
 import { Trigger } from './Trigger';
 
 const TRIGGER_TAP_DURATION_MS = 100;
@@ -18,19 +18,28 @@ function tapControl(id: Exclude<ControlId, 'dpad'>, channel: InputChannel): void
   if (id === 'LT' || id === 'RT') {
     channel.setAxes({ [id]: 1 });
     setTimeout(() => channel.setAxes({ [id]: 0 }), TRIGGER_TAP_DURATION_MS);
-    return;
+  } else if (id === 'quickMenu') {
+    channel.openQuickAccess();
+  } else {
+    channel.tapButton(id === 'leftStick' || id === 'rightStick' ? STICKS[id].button : id);
   }
-  channel.tapButton(id === 'leftStick' || id === 'rightStick' ? STICKS[id].button : id);
 }
 
 interface Props {
   control: GamepadControl;
   channel: InputChannel;
-  pressedButtons: SharedValue<GamepadButton[]>;
+  pressedButtons: SharedValue<HighlightId[]>;
   axes: SharedValue<GamepadInput['axes']>;
+  stickOffsets: SharedValue<StickOffsets>;
 }
 
-export function GamepadControlView({ control, channel, pressedButtons, axes }: Props) {
+export function GamepadControlView({
+  control,
+  channel,
+  pressedButtons,
+  axes,
+  stickOffsets,
+}: Props) {
   const { t } = useTranslation();
   const { id, center, width, height } = control;
   const label = t(`controller.controls.${id}`);
@@ -43,7 +52,7 @@ export function GamepadControlView({ control, channel, pressedButtons, axes }: P
     switch (id) {
       case 'leftStick':
       case 'rightStick':
-        return <Stick stickId={id} size={width} axes={axes} />;
+        return <Stick stickId={id} size={width} axes={axes} offsets={stickOffsets} />;
       case 'LT':
       case 'RT':
         return <Trigger axis={id} label={label} axes={axes} />;

@@ -1,11 +1,16 @@
 import { useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useHaptics } from '../../../hooks/useHaptics';
-import { buildGamepadLayout, type Size } from '../../../services/input/gestures/gamepadLayout';
+import {
+  buildGamepadLayout,
+  type PadLayout,
+  type Size,
+} from '../../../services/input/gestures/gamepadLayout';
 import {
   advanceGamepadTouches,
   getGamepadInput,
   getStickClick,
+  getStickOffset,
   NEUTRAL_INPUT,
   type GamepadTouch,
 } from '../../../services/input/gestures/gamepadRules';
@@ -14,31 +19,52 @@ import type { InputChannel } from '../../../services/input/inputChannel';
 import { sendGamepadChanges } from '../../../services/input/sendGamepadChanges';
 import { TouchSurface } from '../TouchSurface';
 import { GamepadControlView } from './GamepadControlView';
+import type { HighlightId } from './PressHighlight';
+import type { StickOffsets } from './Stick';
 
 interface Props {
   channel: InputChannel;
   size: Size;
+  layout?: PadLayout;
+}
+
+function getStickOffsets(touches: GamepadTouch[]): StickOffsets {
+  return {
+    leftStick: getStickOffset(touches, 'leftStick'),
+    rightStick: getStickOffset(touches, 'rightStick'),
+  };
+}
+
+function isQuickMenuHeld(touches: GamepadTouch[]): boolean {
+  return touches.some(({ control }) => control.id === 'quickMenu');
 }
 
 /** One gesture tracks every finger, and shared values draw the result without a React render. */
-export function GamepadSurface({ channel, size }: Props) {
+export function GamepadSurface({ channel, size, layout = 'standard' }: Props) {
   const playHaptic = useHaptics();
   const touchesRef = useRef<GamepadTouch[]>([]);
-  const pressedButtons = useSharedValue(NEUTRAL_INPUT.pressedButtons);
+  const pressedButtons = useSharedValue<HighlightId[]>([]);
   const axes = useSharedValue(NEUTRAL_INPUT.axes);
-  const controls = buildGamepadLayout(size);
+  const stickOffsets = useSharedValue(getStickOffsets([]));
+  const controls = buildGamepadLayout(size, layout);
 
   function handleTouchUpdate(update: TouchUpdate) {
     const previousTouches = touchesRef.current;
-    touchesRef.current = advanceGamepadTouches(previousTouches, update, controls);
-    const input = getGamepadInput(touchesRef.current);
+    const touches = advanceGamepadTouches(previousTouches, update, controls);
+    touchesRef.current = touches;
+    const input = getGamepadInput(touches);
     const hasNewPress = sendGamepadChanges(channel, getGamepadInput(previousTouches), input);
     const stickButton = getStickClick(previousTouches, update);
     if (stickButton) channel.tapButton(stickButton);
+    const opensQuickMenu = isQuickMenuHeld(touches) && !isQuickMenuHeld(previousTouches);
+    if (opensQuickMenu) channel.openQuickAccess();
 
-    if (hasNewPress || stickButton) playHaptic();
-    pressedButtons.set(input.pressedButtons);
+    if (hasNewPress || stickButton || opensQuickMenu) playHaptic();
+    pressedButtons.set(
+      isQuickMenuHeld(touches) ? [...input.pressedButtons, 'quickMenu'] : input.pressedButtons,
+    );
     axes.set(input.axes);
+    stickOffsets.set(getStickOffsets(touches));
   }
 
   return (
@@ -50,6 +76,7 @@ export function GamepadSurface({ channel, size }: Props) {
           channel={channel}
           pressedButtons={pressedButtons}
           axes={axes}
+          stickOffsets={stickOffsets}
         />
       ))}
     </TouchSurface>

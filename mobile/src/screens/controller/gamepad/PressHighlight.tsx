@@ -2,9 +2,11 @@ import type { GamepadButton } from '@armrest/shared';
 import type { ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+export type HighlightId = GamepadButton | 'quickMenu';
+
 interface Props extends ViewProps {
-  button: GamepadButton;
-  pressedButtons: SharedValue<GamepadButton[]>;
+  button: HighlightId;
+  pressedButtons: SharedValue<HighlightId[]>;
 }
 
 /** A layer that is visible while `button` is pressed. */

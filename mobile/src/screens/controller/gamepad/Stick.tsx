@@ -1,7 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { STICKS, type GamepadInput } from '../../../services/input/gestures/gamepadRules';
+import {
+  STICKS,
+  type GamepadInput,
+  type StickId,
+} from '../../../services/input/gestures/gamepadRules';
+import type { Point } from '../../../services/input/gestures/touchTracking';
 import { applyOpacity, colors, radii, shadows } from '../../../theme';
 import { keyStyles } from '../keyStyles';
 
@@ -11,13 +16,16 @@ const KNOB_HIGHLIGHT_COLORS = [
   applyOpacity(colors.text, 0),
 ] as const;
 
+export type StickOffsets = Record<StickId, Point>;
+
 interface Props {
-  stickId: keyof typeof STICKS;
+  stickId: StickId;
   size: number;
   axes: SharedValue<GamepadInput['axes']>;
+  offsets: SharedValue<StickOffsets>;
 }
 
-export function Stick({ stickId, size, axes }: Props) {
+export function Stick({ stickId, size, axes, offsets }: Props) {
   const { xAxis, yAxis } = STICKS[stickId];
   const knobSize = size * KNOB_SIZE_RATIO;
   const maxOffset = (size - knobSize) / 2;
@@ -30,15 +38,23 @@ export function Stick({ stickId, size, axes }: Props) {
     };
   });
 
+  const offsetStyle = useAnimatedStyle(() => {
+    const { x, y } = offsets.get()[stickId];
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+
   return (
-    <View style={[keyStyles.key, keyStyles.roundKey, styles.base]}>
+    <Animated.View
+      testID={`${stickId}Base`}
+      style={[keyStyles.key, keyStyles.roundKey, styles.base, offsetStyle]}
+    >
       <Animated.View
         testID={`${stickId}Knob`}
         style={[styles.knob, { width: knobSize, height: knobSize }, deflectionStyle]}
       >
         <LinearGradient colors={KNOB_HIGHLIGHT_COLORS} style={styles.highlight} />
       </Animated.View>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,18 +1,28 @@
-import {
-  LANDSCAPE_TEMPLATES,
-  PORTRAIT_TEMPLATES,
-  type GamepadTemplate,
-  type SlotId,
-} from './gamepadTemplates';
+import type { Preferences } from '../../../types/preferences.types';
+import type { FormFactor, GamepadTemplate, SlotId } from './gamepadTemplate.types';
+import { RETRO_TEMPLATES } from './retroTemplates';
+import { STANDARD_TEMPLATES } from './standardTemplates';
 import { subtractPoints, type Point } from './touchTracking';
 
 // Below this scale, the smallest control of a regular template is under 44 pt.
 const MIN_REGULAR_SCALE = 44 / 50;
-// A larger control would be beyond a thumb's reach on a tablet.
-const MAX_SCALE = 1.4;
+// A larger control would be beyond a thumb's reach.
+const MAX_SCALE = 1.15;
+// No phone has both of these, in either orientation.
+const MIN_TABLET_SURFACE = { width: 560, height: 480 };
 const FACE_BUTTON_SIZE_RATIO = 0.36;
 // The player watches the TV, so a touch this far outside a control still hits it.
 const HIT_SLOP_PT = 16;
+// A stick centres under the thumb, so it takes the free space around it, and around L3 or R3.
+const HIT_SLOP_OVERRIDES_PT: Partial<Record<ControlId, number>> = {
+  leftStick: 100,
+  rightStick: 100,
+  dpad: 32,
+  L3: 0,
+  R3: 0,
+};
+
+const TEMPLATES_BY_LAYOUT = { standard: STANDARD_TEMPLATES, retro: RETRO_TEMPLATES };
 
 const FACE_BUTTON_DIRECTIONS = [
   { id: 'Y', x: 0, y: -1 },
@@ -21,6 +31,7 @@ const FACE_BUTTON_DIRECTIONS = [
   { id: 'A', x: 0, y: 1 },
 ] as const;
 
+export type PadLayout = Preferences['padLayout'];
 export type FaceButtonId = (typeof FACE_BUTTON_DIRECTIONS)[number]['id'];
 export type ControlId = Exclude<SlotId, 'face'> | FaceButtonId;
 
@@ -34,7 +45,9 @@ export interface GamepadControl extends Size {
   center: Point;
 }
 
-export function isFaceButton(control: GamepadControl): boolean {
+export function isFaceButton(
+  control: GamepadControl,
+): control is GamepadControl & { id: FaceButtonId } {
   return FACE_BUTTON_DIRECTIONS.some(({ id }) => id === control.id);
 }
 
@@ -42,10 +55,14 @@ function getScale(template: GamepadTemplate, surface: Size): number {
   return Math.min(surface.width / template.width, surface.height / template.height, MAX_SCALE);
 }
 
-function selectTemplate(surface: Size): GamepadTemplate {
-  const { regular, compact } =
-    surface.width > surface.height ? LANDSCAPE_TEMPLATES : PORTRAIT_TEMPLATES;
-  return getScale(regular, surface) >= MIN_REGULAR_SCALE ? regular : compact;
+function getFormFactor({ width, height }: Size): FormFactor {
+  if (width >= MIN_TABLET_SURFACE.width && height >= MIN_TABLET_SURFACE.height) return 'tablet';
+  return width > height ? 'landscape' : 'portrait';
+}
+
+function selectTemplate(surface: Size, layout: PadLayout): GamepadTemplate {
+  const { regular, compact } = TEMPLATES_BY_LAYOUT[layout][getFormFactor(surface)];
+  return compact && getScale(regular, surface) < MIN_REGULAR_SCALE ? compact : regular;
 }
 
 function buildFaceButtons(center: Point, clusterSize: number): GamepadControl[] {
@@ -60,8 +77,8 @@ function buildFaceButtons(center: Point, clusterSize: number): GamepadControl[] 
 }
 
 /** The frames that both the drawing and the hit test use. Spare height stays at the top. */
-export function buildGamepadLayout(surface: Size): GamepadControl[] {
-  const template = selectTemplate(surface);
+export function buildGamepadLayout(surface: Size, layout: PadLayout): GamepadControl[] {
+  const template = selectTemplate(surface, layout);
   const scale = getScale(template, surface);
   const spareWidth = surface.width - template.width * scale;
   const spareHeight = surface.height - template.height * scale;
@@ -82,7 +99,10 @@ export function buildGamepadLayout(surface: Size): GamepadControl[] {
 }
 
 /** The distance is negative inside the control. A control with equal sides counts as a circle. */
-function getEdgeDistance({ center, width, height }: GamepadControl, position: Point): number {
+export function getEdgeDistance(
+  { center, width, height }: GamepadControl,
+  position: Point,
+): number {
   const { x, y } = subtractPoints(position, center);
   if (width === height) return Math.hypot(x, y) - width / 2;
   return Math.max(Math.abs(x) - width / 2, Math.abs(y) - height / 2);
@@ -93,7 +113,10 @@ export function findControlAt(
   position: Point,
 ): GamepadControl | undefined {
   return controls
-    .filter((control) => getEdgeDistance(control, position) <= HIT_SLOP_PT)
+    .filter(
+      (control) =>
+        getEdgeDistance(control, position) <= (HIT_SLOP_OVERRIDES_PT[control.id] ?? HIT_SLOP_PT),
+    )
     .sort((first, second) => getEdgeDistance(first, position) - getEdgeDistance(second, position))
     .at(0);
 }

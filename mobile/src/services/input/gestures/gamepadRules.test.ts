@@ -5,10 +5,11 @@ import {
   advanceGamepadTouches,
   getGamepadInput,
   getStickClick,
+  getStickOffset,
   NEUTRAL_INPUT,
 } from './gamepadRules';
 
-const CONTROLS = buildGamepadLayout({ width: 360, height: 540 });
+const CONTROLS = buildGamepadLayout({ width: 360, height: 540 }, 'standard');
 
 /** `x` and `y` are relative to the centre of the control `controlId`. */
 function createControlUpdate(phase, controlId, { x = 0, y = 0, ...options } = {}) {
@@ -26,7 +27,7 @@ function getInputAfter(...updates) {
 
 test.each([
   { x: 5, y: 0, expectedX: 0, expectedY: 0 },
-  { x: 28, y: 0, expectedX: 0.51, expectedY: 0 },
+  { x: 28, y: 0, expectedX: 0.53, expectedY: 0 },
   { x: 0, y: -50, expectedX: 0, expectedY: -1 },
   { x: -300, y: 300, expectedX: -0.71, expectedY: 0.71 },
 ])(
@@ -62,6 +63,36 @@ test.each([
   },
 );
 
+describe('a thumb that lands 25 pt beside a stick', () => {
+  const landing = createControlUpdate('down', 'leftStick', { x: -70, y: 70 });
+
+  test('centres the stick under itself', () => {
+    expect(getStickOffset(trackTouches([landing]), 'leftStick')).toEqual({ x: -70, y: 70 });
+  });
+
+  test('steers from there', () => {
+    const { axes } = getInputAfter(landing, createControlUpdate('move', 'leftStick', { y: 70 }));
+
+    expect(axes).toMatchObject({ LX: 1, LY: 0 });
+  });
+
+  test('does not click it with a tap', () => {
+    expect(getStickClick(trackTouches([landing]), { ...landing, phase: 'up' })).toBeNull();
+  });
+});
+
+test.each([
+  ['L3', 'LY'],
+  ['R3', 'RY'],
+])('one thumb holds %s and slides to move %s', (button, axis) => {
+  const input = getInputAfter(
+    createControlUpdate('down', button),
+    createControlUpdate('move', button, { y: -60 }),
+  );
+
+  expect(input).toEqual({ pressedButtons: [button], axes: { ...NEUTRAL_INPUT.axes, [axis]: -1 } });
+});
+
 test('a quick flick does not click the stick', () => {
   const touches = trackTouches([createControlUpdate('down', 'rightStick')]);
 
@@ -78,12 +109,16 @@ test('a second finger holds the click of a deflected stick', () => {
   expect(input).toMatchObject({ pressedButtons: ['L3'], axes: { LY: -1 } });
 });
 
+test.each([-43, 0, 43])("a press %d pt below a trigger's centre is a full pull", (y) => {
+  expect(getInputAfter(createControlUpdate('down', 'RT', { y })).axes.RT).toBe(1);
+});
+
 test.each([
-  { y: -60, expected: 0 },
-  { y: -22, expected: 0.31 },
-  { y: 10, expected: 0.77 },
-  { y: 200, expected: 1 },
-])('a trigger held $y pt below its centre reads $expected', ({ y, expected }) => {
+  { y: 14, expected: 1 },
+  { y: 44, expected: 0.5 },
+  { y: -44, expected: 0.5 },
+  { y: 200, expected: 0 },
+])('a trigger after a slide of $y pt reads $expected', ({ y, expected }) => {
   const { axes } = getInputAfter(
     createControlUpdate('down', 'RT'),
     createControlUpdate('move', 'RT', { y }),
@@ -115,6 +150,31 @@ test.each([
   );
 
   expect(pressedButtons).toEqual(expected);
+});
+
+test.each([
+  { offsetPt: 10, expected: ['A'] },
+  { offsetPt: 24, expected: ['A', 'B'] },
+  { offsetPt: 42, expected: ['B'] },
+])(
+  'a thumb that rolls $offsetPt pt right and up from A presses $expected',
+  ({ offsetPt, expected }) => {
+    const { pressedButtons } = getInputAfter(
+      createControlUpdate('down', 'A'),
+      createControlUpdate('move', 'A', { x: offsetPt, y: -offsetPt }),
+    );
+
+    expect(pressedButtons).toEqual(expected);
+  },
+);
+
+test('a tap between A and B presses only the nearer one', () => {
+  const { pressedButtons } = getInputAfter(
+    createControlUpdate('down', 'A', { x: 24, y: -24 }),
+    createControlUpdate('move', 'A', { x: 27, y: -27 }),
+  );
+
+  expect(pressedButtons).toEqual(['A']);
 });
 
 test('a button under two fingers stays pressed when one lifts', () => {
