@@ -1,6 +1,7 @@
 import type { Hono } from 'hono';
 import { createActionsRoutes } from './actions/actions.routes';
 import { createOsRoutes } from './actions/rollback/os.routes';
+import { createSleepTimerRoutes } from './actions/sleep/sleepTimer.routes';
 import { createAudioRoutes } from './audio/audio.routes';
 import { createCecRoutes } from './cec/cec.routes';
 import { createControllersRoutes } from './controllers/controllers.routes';
@@ -16,6 +17,7 @@ import { createRemotePlayRoutes } from './remotePlay/remotePlay.routes';
 import { createServiceRestartRoutes } from './services/serviceRestart.routes';
 import { createScreenRoutes } from './screen/screen.routes';
 import { createServicesRoutes } from './services/services.routes';
+import { createShutdownNoticeRoutes } from './shutdownNotice/shutdownNotice.routes';
 import { createGamesRoutes } from './steam/games.routes';
 import { createStorageRoutes } from './storage/storage.routes';
 import { createTelemetryRoutes } from './telemetry/telemetry.routes';
@@ -44,6 +46,8 @@ export const CAPABILITIES: Record<string, RouteFactory> = {
   'service-restart': createServiceRestartRoutes,
   screen: createScreenRoutes,
   services: createServicesRoutes,
+  'shutdown-notice': createShutdownNoticeRoutes,
+  'sleep-timer': createSleepTimerRoutes,
   games: createGamesRoutes,
   storage: createStorageRoutes,
   telemetry: createTelemetryRoutes,

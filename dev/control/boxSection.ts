@@ -3,6 +3,7 @@ import type { SimulatedBox } from '../simulatedBox/simulatedBox';
 import { DISPLAY_MANAGER_UNIT, GAME_MODE_UNIT } from '../simulatedBox/systemd/unitCatalog';
 import { buildActionFaultControls } from './actionFaultControls';
 import type { Control, ControlSection } from './control.types';
+import { buildPowerControls } from './powerControls';
 import { buildControllerControls, buildScreenControls } from './peripheralControls';
 import { buildRescueControls } from './rescueControls';
 
@@ -25,7 +26,7 @@ function buildControls(box: SimulatedBox): Control[] {
     { label: 'Reinstall agent', runControl: () => box.reinstallAgent() },
     { label: 'Fail telemetry', runControl: () => box.setTelemetryFailing(true) },
     { label: 'Recover telemetry', runControl: () => box.setTelemetryFailing(false) },
-    { label: 'Sleep', runControl: () => power.shutDownTo('asleep') },
+    ...buildPowerControls(box),
     { label: 'Start Game Mode', runControl: () => systemd.setSession('game') },
     { label: 'Start Desktop', runControl: () => systemd.setSession('desktop') },
     {

@@ -2,6 +2,10 @@ import { buildMagicPacket, WAKE_ON_LAN_PORT } from '@armrest/shared';
 import type { SimulatedNetwork } from '../network/simulatedNetwork';
 import type { SimulatedBox } from './simulatedBox';
 
+// From logind's signal until the network is down.
+const SHUTDOWN_DELAY_MS = 50;
+const SUSPEND_COUNT_PATH = '/sys/power/suspend_stats/success';
+
 type PowerState = 'on' | 'asleep' | 'off' | 'starting';
 
 /** Sleep, power-off, reboot and Wake-on-LAN. The agent runs only while the box is on. */
@@ -10,7 +14,9 @@ export class PowerSimulator {
   startupDelayMs = 0;
 
   private powerState: PowerState = 'on';
+  private shutdownTimer: NodeJS.Timeout | undefined;
   private startupTimer: NodeJS.Timeout | undefined;
+  private suspendCount = 0;
   private lastTransition = Promise.resolve();
   private readonly closeWakePort: () => void;
 
@@ -18,9 +24,13 @@ export class PowerSimulator {
     private readonly box: SimulatedBox,
     network: SimulatedNetwork,
   ) {
+    box.machine.writeFile(SUSPEND_COUNT_PATH, '0\n');
     box.machine.on('powerRequested', (request) => {
-      void this.shutDownTo(request === 'suspend' ? 'asleep' : 'off');
-      if (request === 'reboot') this.pressPowerButton();
+      clearTimeout(this.shutdownTimer);
+      this.shutdownTimer = setTimeout(() => {
+        void this.shutDownTo(request === 'suspend' ? 'asleep' : 'off');
+        if (request === 'reboot') this.pressPowerButton();
+      }, SHUTDOWN_DELAY_MS);
     });
 
     box.machine.on('serviceRestarted', (unit) => {
@@ -38,7 +48,9 @@ export class PowerSimulator {
     return this.powerState;
   }
 
+  /** Unlike a request to logind, this gives the agent no notice. */
   shutDownTo(powerState: 'asleep' | 'off'): Promise<void> {
+    clearTimeout(this.shutdownTimer);
     clearTimeout(this.startupTimer);
     this.powerState = powerState;
     if (powerState === 'off') {
@@ -57,6 +69,8 @@ export class PowerSimulator {
       this.box.os.startBoot();
       this.box.systemd.startDisplayManager();
     }
+    this.suspendCount = this.powerState === 'asleep' ? this.suspendCount + 1 : 0;
+    this.box.machine.writeFile(SUSPEND_COUNT_PATH, `${this.suspendCount}\n`);
     this.powerState = 'starting';
     this.startupTimer = setTimeout(() => {
       this.powerState = 'on';
@@ -67,6 +81,7 @@ export class PowerSimulator {
   /** Stops reacting to requests and packets, and resolves when no transition is under way. */
   disconnectPower(): Promise<void> {
     clearTimeout(this.startupTimer);
+    clearTimeout(this.shutdownTimer);
     this.closeWakePort();
     this.box.machine.removeAllListeners('powerRequested');
     return this.lastTransition;

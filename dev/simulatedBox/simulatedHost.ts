@@ -4,6 +4,7 @@ import { SIMULATED_PIN } from './boxProfiles';
 import { convertToJpeg } from './screen/imageEncoding';
 import type { SimulatedBox } from './simulatedBox';
 import { PRIORITY } from './systemd/journalFixtures';
+import { monitorPowerSignals } from './systemd/signalMonitor';
 
 const FOREGROUND_TIMEOUT_MS = 60_000;
 
@@ -26,6 +27,7 @@ export function createSimulatedHost(box: SimulatedBox, network: SimulatedNetwork
       systemd.appendJournalLines('user/armrest-agent.service', [line], PRIORITY[priority]),
     runProgram: (request) => machine.runProgram(request),
     startInteractiveProgram: (request, text) => box.controllers.startBluetoothctl(request, text),
+    streamProgram: (request) => monitorPowerSignals(machine, request),
     async runForegroundProgram(argv) {
       const { exitCode } = await machine.runProgram({ argv, timeoutMs: FOREGROUND_TIMEOUT_MS });
       return exitCode;

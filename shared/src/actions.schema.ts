@@ -77,7 +77,7 @@ export const actionResultSchema = z.object({ outcome: actionOutcomeSchema });
 export type ActionResult = z.infer<typeof actionResultSchema>;
 
 /** A program that holds a logind lock against sleep or shutdown. */
-const inhibitorSchema = z.object({ name: z.string(), reason: z.string() });
+export const inhibitorSchema = z.object({ name: z.string(), reason: z.string() });
 export type Inhibitor = z.infer<typeof inhibitorSchema>;
 
 export const powerStatusSchema = z.object({

@@ -18,6 +18,7 @@ export * from './media.schema';
 export * from './os.schema';
 export * from './pairing.schema';
 export * from './phones.schema';
+export * from './power.schema';
 export * from './protocol';
 export * from './remotePlay.schema';
 export * from './report.schema';

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { sleepTimerSchema } from './power.schema';
 import { unitStateSchema } from './services.schema';
 
 export const displaySessionSchema = z.enum(['game', 'desktop', 'unknown']).catch('unknown');
@@ -58,6 +59,8 @@ export const telemetrySchema = z.object({
    */
   isSessionStable: z.boolean().optional(),
   bootId: z.string().nullish(),
+  /** Null without a timer, and for a state that a newer agent adds. */
+  sleepTimer: sleepTimerSchema.nullish().catch(null),
   at: z.iso.datetime(),
 });
 export type Telemetry = z.infer<typeof telemetrySchema>;

@@ -74,6 +74,12 @@ export const ACTION_COMMANDS = {
     timeoutMs: PROBE_TIMEOUT_MS,
     isReadOnly: true,
   },
+  monitorShutdown: {
+    purpose: 'Tell an open app that the box is about to sleep, reboot or power off',
+    argv: ['dbus-monitor', '--system', '{matchRule}'],
+    timeoutMs: Infinity,
+    isReadOnly: true,
+  },
   suspend: {
     purpose: 'Put the box to sleep',
     argv: ['systemctl', '--no-ask-password', 'suspend'],

@@ -1,4 +1,9 @@
-import type { InteractiveProgram, LinuxHost, ProgramResult } from '../host/linuxHost.types';
+import type {
+  InteractiveProgram,
+  LinuxHost,
+  ProgramResult,
+  StreamRequest,
+} from '../host/linuxHost.types';
 import { logCommandFailure } from '../host/logCommandFailure';
 import { logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
@@ -66,6 +71,22 @@ export function startInteractiveCommand(
   logEvent(host, 'Running command', { argv, inputLines, deviceId, deviceName });
   const request = { argv, timeoutMs, maxOutputBytes: DEFAULT_MAX_OUTPUT_BYTES };
   return host.startInteractiveProgram(request, `${inputLines.join('\n')}\n`);
+}
+
+/** Runs a command without a timeout. Resolves when it has ended, and logs an early end. */
+export async function streamCommand(
+  host: LinuxHost,
+  commandId: CommandId,
+  { values, ...request }: Omit<StreamRequest, 'argv'> & { values: PlaceholderValues },
+): Promise<void> {
+  try {
+    await host.streamProgram({
+      ...request,
+      argv: buildArgv(COMMAND_TABLE[commandId].argv, values),
+    });
+  } catch (error) {
+    logCommandFailure(host, `Command ended: commandId=${commandId} cause=${String(error)}`);
+  }
 }
 
 /** Logs `message` first, because a caller may catch the error and continue. */

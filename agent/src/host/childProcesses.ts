@@ -1,6 +1,12 @@
 import { execFile, spawn } from 'node:child_process';
+import { createInterface } from 'node:readline';
 import { raceWithTimeout } from '@armrest/shared';
-import type { InteractiveProgram, ProgramRequest, ProgramResult } from './linuxHost.types';
+import type {
+  InteractiveProgram,
+  ProgramRequest,
+  ProgramResult,
+  StreamRequest,
+} from './linuxHost.types';
 
 const SIGNAL_EXIT_CODE = 1;
 const IGNORED_SIGNAL_ERROR_CODES = ['ESRCH', 'EPERM'];
@@ -53,6 +59,25 @@ export function startInteractiveProgram(
     isRunning: () => isRunning,
     stopProgram: () => void child.kill('SIGKILL'),
   };
+}
+
+export function streamProgram(
+  { argv: [program = '', ...programArguments], onLine, signal }: StreamRequest,
+  environment: NodeJS.ProcessEnv,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const child = spawn(program, programArguments, {
+      env: environment,
+      stdio: ['ignore', 'pipe', 'ignore'],
+      signal,
+    });
+    function settleStream(cause: unknown): void {
+      if (signal.aborted) resolve();
+      else reject(new Error(`${program} ended: cause=${String(cause)}`));
+    }
+    child.on('error', settleStream).once('close', settleStream);
+    createInterface(child.stdout).on('line', onLine);
+  });
 }
 
 export function runForegroundProgram(

@@ -8,6 +8,7 @@ import {
   runForegroundProgram,
   runProgram,
   signalProcess,
+  streamProgram,
   startInteractiveProgram,
 } from './childProcesses';
 import { convertToJpeg } from './convertToJpeg';
@@ -59,6 +60,8 @@ export function createLinuxHost(inputHost: InputHost, environment: NodeJS.Proces
       runProgram(request, { ...childEnvironment, ...PLAIN_OUTPUT_VARIABLES }),
     startInteractiveProgram: (request, input) =>
       startInteractiveProgram(request, input, { ...childEnvironment, ...PLAIN_OUTPUT_VARIABLES }),
+    streamProgram: (request) =>
+      streamProgram(request, { ...childEnvironment, ...PLAIN_OUTPUT_VARIABLES }),
     runForegroundProgram: (argv) => runForegroundProgram(argv, childEnvironment),
     signalProcess,
     readFilesystemUsage,

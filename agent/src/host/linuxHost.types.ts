@@ -20,6 +20,14 @@ export interface InteractiveProgram {
   stopProgram: () => void;
 }
 
+export interface StreamRequest {
+  argv: readonly string[];
+  /** Receives each line of the standard output. */
+  onLine: (line: string) => void;
+  /** Ends the program. */
+  signal: AbortSignal;
+}
+
 export interface FilesystemUsage {
   usedBytes: number;
   /** Excludes the blocks reserved for root. */
@@ -71,6 +79,8 @@ export interface LinuxHost extends InputHost {
   runProgram: (request: ProgramRequest) => Promise<ProgramResult>;
   /** Starts `argv` without a shell, writes `input` to it, and kills it after `timeoutMs`. */
   startInteractiveProgram: (request: ProgramRequest, input: string) => InteractiveProgram;
+  /** Resolves once `signal` aborts. Rejects when the program is missing or exits before that. */
+  streamProgram: (request: StreamRequest) => Promise<void>;
   /** Runs `argv` on this process's standard streams, with no timeout. Resolves to the exit code. */
   runForegroundProgram: (argv: readonly string[]) => Promise<number>;
   /** Does nothing when `processId` has exited or belongs to another user. */

@@ -37,6 +37,7 @@ test('gives null for every source that is missing', async () => {
     unknownReadings: [],
     isSessionStable: false,
     bootId: null,
+    sleepTimer: null,
     services: [],
     nowPlaying: null,
     runningPrograms: [],

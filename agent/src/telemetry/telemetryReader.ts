@@ -9,6 +9,7 @@ import { createHardwareReader } from './hardwareReader';
 import { readLoadAverages } from './load';
 import { readMemoryUsage } from './memory';
 import { createRunningProgramsReader } from './nowPlaying';
+import { readSleepTimer } from './sleepTimerFile';
 import { readUptimeS } from './uptime';
 
 type TelemetryReader = (scopedUnits: string[]) => Promise<Telemetry>;
@@ -43,6 +44,7 @@ export function createTelemetryReader(context: AgentContext): TelemetryReader {
       session: isSessionStable ? stableSession : readDisplaySession(context),
       isSessionStable,
       bootId,
+      sleepTimer: readSleepTimer(host),
       at: new Date(host.getTimeMs()).toISOString(),
     };
   };

@@ -41,6 +41,7 @@ export function createTestHost(
     writeLogLine: jest.fn(),
     runProgram: jest.fn().mockResolvedValue({ exitCode: 0, stdout: '', stderr: '' }),
     startInteractiveProgram: jest.fn(),
+    streamProgram: jest.fn(),
     runForegroundProgram: jest.fn().mockResolvedValue(0),
     signalProcess: jest.fn(),
     readFilesystemUsage: jest.fn(),

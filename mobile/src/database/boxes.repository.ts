@@ -1,7 +1,16 @@
+import { shutdownActionIdSchema } from '@armrest/shared';
 import * as z from 'zod';
 import type { SqlDatabase, SqlValue } from '../platform/storage.types';
 import type { AgentProfile, Box, BoxPresence } from '../types/box.types';
-import { booleanColumnSchema, stringArrayColumnSchema } from './columnSchemas';
+import { booleanColumnSchema, jsonColumnSchema, stringArrayColumnSchema } from './columnSchemas';
+
+const shutdownSchema = z.object({
+  actionId: shutdownActionIdSchema,
+  startedAtMs: z.number(),
+  isStartUnknown: z.boolean().optional(),
+  isComplete: z.boolean(),
+});
+const expectedSleepSchema = z.object({ earliestAtMs: z.number(), isExact: z.boolean() });
 
 const boxRowSchema = z
   .object({
@@ -20,11 +29,13 @@ const boxRowSchema = z
     isActive: booleanColumnSchema,
     isRevoked: booleanColumnSchema,
     lastSeenAt: z.string().nullable(),
+    shutdown: jsonColumnSchema.pipe(shutdownSchema.nullable()),
+    expectedSleep: jsonColumnSchema.pipe(expectedSleepSchema.nullable()),
   })
-  .transform(({ isActive, isRevoked, lastSeenAt, ...box }) => ({
+  .transform(({ isActive, isRevoked, lastSeenAt, shutdown, expectedSleep, ...box }) => ({
     box,
     isActive,
-    presence: { isRevoked, lastSeenAt },
+    presence: { isRevoked, lastSeenAt, shutdown, expectedSleep },
   }));
 
 interface StoredBox {
@@ -85,13 +96,12 @@ export function updateBoxName(database: SqlDatabase, boxId: string, name: string
 export function updateBoxPresence(
   database: SqlDatabase,
   boxId: string,
-  { isRevoked, lastSeenAt }: BoxPresence,
+  { isRevoked, lastSeenAt, shutdown = null, expectedSleep = null }: BoxPresence,
 ): Promise<void> {
-  return database.runStatement('UPDATE boxes SET isRevoked = ?, lastSeenAt = ? WHERE id = ?', [
-    Number(isRevoked),
-    lastSeenAt,
-    boxId,
-  ]);
+  return database.runStatement(
+    'UPDATE boxes SET isRevoked = ?, lastSeenAt = ?, shutdown = ?, expectedSleep = ? WHERE id = ?',
+    [Number(isRevoked), lastSeenAt, JSON.stringify(shutdown), JSON.stringify(expectedSleep), boxId],
+  );
 }
 
 export function updateActiveBox(database: SqlDatabase, boxId: string): Promise<void> {

@@ -4,6 +4,7 @@ import { CREATE_BOX_TABLES } from './migrations/001_boxes';
 import { CREATE_GAME_TABLES } from './migrations/002_games';
 import { CREATE_TV_TABLES } from './migrations/003_tvs';
 import { ADD_TV_IDENTITY } from './migrations/004_tvIdentity';
+import { ADD_POWER_STATE } from './migrations/005_powerState';
 
 /** The schema version is the number of applied entries. A released entry never changes. */
 const MIGRATIONS: string[][] = [
@@ -11,6 +12,7 @@ const MIGRATIONS: string[][] = [
   CREATE_GAME_TABLES,
   CREATE_TV_TABLES,
   ADD_TV_IDENTITY,
+  ADD_POWER_STATE,
 ];
 
 const versionRowsSchema = z.tuple([z.object({ user_version: z.int() })]);

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import type { AgentClient } from '../services/agent/agentClient.types';
 import { findBox } from '../store/boxesStore';
 import type { Box } from '../types/box.types';
@@ -5,9 +6,18 @@ import { useBoxesStore } from './useStores';
 
 const NO_UNITS: string[] = [];
 
+/** Below its provider, the hooks for the active box use this box. Each Fleet card provides its own. */
+export const BoxIdContext = createContext<string | null>(null);
+
+export function useActiveBoxId(): string | null {
+  const providedBoxId = use(BoxIdContext);
+  return useBoxesStore((state) => providedBoxId ?? state.activeBoxId);
+}
+
 /** For the screens that the navigator registers only while a box exists. */
 export function useActiveBox(): Box {
-  const box = useBoxesStore((state) => findBox(state, state.activeBoxId));
+  const boxId = useActiveBoxId();
+  const box = useBoxesStore((state) => findBox(state, boxId));
   if (!box) throw new Error('useActiveBox was called without an active box: activeBoxId=null');
   return box;
 }

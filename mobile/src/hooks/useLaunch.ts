@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { AgentError, hasErrorCode } from '../services/agent/agentError';
 import { describeLaunchError } from '../services/games/launch.service';
 import { findPairingError } from '../services/polling/liveState';
+import { isBoxDown } from '../services/polling/shutdown';
 import type { LauncherTarget, LaunchTarget } from '../types/game.types';
 import { useActiveBox } from './useActiveBox';
 import { useAppRuntime } from './useAppRuntime';
@@ -31,8 +32,8 @@ export function useLaunch({ onNotAllowed }: LaunchOptions = {}): (target: Launch
   const { playController } = useAppRuntime();
   const box = useActiveBox();
   const status = useBoxStatus(box.id);
-  const isUnreachable = status === 'unreachable';
-  const isAccessDenied = useIsLocalNetworkDenied({ isEnabled: isUnreachable }) && isUnreachable;
+  const isDown = isBoxDown(status);
+  const isAccessDenied = useIsLocalNetworkDenied({ isEnabled: isDown }) && isDown;
   const canConnect = useCanConnect() && !isAccessDenied;
   const { showToast } = useToast();
   const hideToast = useToastStore((state) => state.hideToast);

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { watchShutdownNotice } from '../runtime/watchShutdownNotice';
 import type { BoxesState } from '../store/boxesStore';
 import { useAppRuntime } from './useAppRuntime';
 import { useCanConnect } from './usePhoneMonitor';
@@ -14,7 +15,7 @@ function selectPolledBoxIds({ boxes, activeBoxId }: BoxesState, scope: PollingSc
 
 /** Polls the boxes of `scope` concurrently: at once, then at the preferred interval. */
 export function useTelemetryPolling(scope: PollingScope): void {
-  const { pollBox } = useAppRuntime();
+  const runtime = useAppRuntime();
   const canConnect = useCanConnect();
   const pollSeconds = usePreferencesStore((state) => state.pollSeconds);
   const boxIds = useBoxesStore(useShallow((state) => selectPolledBoxIds(state, scope)));
@@ -24,10 +25,12 @@ export function useTelemetryPolling(scope: PollingScope): void {
   useEffect(() => {
     if (!canConnect || boxIds.length === 0) return;
     function pollBoxes() {
-      for (const boxId of boxIds) void pollBox(boxId);
+      for (const boxId of boxIds) {
+        void runtime.pollBox(boxId).then(() => watchShutdownNotice(runtime, boxId));
+      }
     }
     pollBoxes();
     const timer = setInterval(pollBoxes, pollSeconds * 1000);
     return () => clearInterval(timer);
-  }, [boxIds, canConnect, pollBox, pollSeconds, watchedUnits]);
+  }, [boxIds, canConnect, pollSeconds, runtime, watchedUnits]);
 }

@@ -4,9 +4,9 @@ import { createStore, useStore } from 'zustand';
 import type { Tv, TvClient, TvState } from '../services/tv/tv.types';
 import { CLOSED_TV_STATE } from '../services/tv/tvConnection';
 import { findLinkedTv, type TvsState } from '../store/tvsStore';
+import { useActiveBoxId } from './useActiveBox';
 import { useAppRuntime } from './useAppRuntime';
 import { useCanConnect } from './usePhoneMonitor';
-import { useBoxesStore } from './useStores';
 
 const NO_CLIENT_STORE = createStore(() => CLOSED_TV_STATE);
 
@@ -20,7 +20,7 @@ export function useSavedTvs(): Tv[] {
 
 /** The TV that the active box is connected to. */
 export function useLinkedTv(): Tv | undefined {
-  const activeBoxId = useBoxesStore((state) => state.activeBoxId);
+  const activeBoxId = useActiveBoxId();
   return useTvsStore((state) => findLinkedTv(state, activeBoxId));
 }
 

@@ -12,6 +12,7 @@ import { formatMdnsHostname } from '../services/network/hostAddress';
 import {
   applyPollFailure,
   applyPollSuccess,
+  applyPredictedShutdown,
   discardPollResult,
   isPollResultExpired,
   type BoxLiveState,
@@ -79,9 +80,12 @@ export function createBoxPoller({
   /** Nothing is polled in the background, and most screens poll only the active box. */
   function discardExpiredResults(): void {
     const { isOnLocalNetwork } = phoneStore.getState();
+    const currentTimeMs = platform.getTimeMs();
     for (const [boxId, state] of Object.entries(telemetryStore.getState().liveStates)) {
-      if (!isOnLocalNetwork || isPollResultExpired(state, platform.getTimeMs())) {
-        updateLiveState(boxId, discardPollResult);
+      if (!isOnLocalNetwork || isPollResultExpired(state, currentTimeMs)) {
+        updateLiveState(boxId, () =>
+          applyPredictedShutdown(discardPollResult(state), currentTimeMs),
+        );
       }
     }
   }
@@ -115,6 +119,7 @@ export function createBoxPoller({
     }
   }
 
+  discardExpiredResults();
   phoneStore.subscribe(discardExpiredResults);
 
   return async function pollBox(boxId) {

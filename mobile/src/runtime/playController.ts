@@ -50,6 +50,11 @@ export class PlayController {
     return result;
   }
 
+  /** Opens a sequence that turns on the TV and the box, and launches nothing. */
+  turnOnBox(boxId: string): void {
+    if (!this.sequence) void this.openSequence({ boxId, target: null });
+  }
+
   /** Starts again at the first step, because a device can have turned off since its step ended. */
   retrySequence(): void {
     if (this.sequence?.failure) void this.runSteps([]);
@@ -74,7 +79,7 @@ export class PlayController {
   closeSequence(): void {
     const { sequence, pendingLaunch } = this;
     this.launchGuard.submitChoice('cancel');
-    if (sequence && pendingLaunch) this.showLaunchToast(sequence.target);
+    if (sequence?.target && pendingLaunch) this.showLaunchToast(sequence.target);
     this.endSequence(pendingLaunch ? pendingLaunch.then(() => 'launched') : 'cancelled');
   }
 
@@ -91,10 +96,12 @@ export class PlayController {
     return this.openSequence(request);
   }
 
-  private openSequence(request: PlayRequest): Promise<PlayResult> {
+  private openSequence(request: Pick<PlaySequence, 'boxId' | 'target'>): Promise<PlayResult> {
     this.closeSequence();
     this.runtime.toastStore.getState().hideToast();
-    const stepIds = listPlayStepIds(findPlayTv(this.runtime, request.boxId));
+    const stepIds = listPlayStepIds(findPlayTv(this.runtime, request.boxId)).filter(
+      (stepId) => stepId !== 'launch' || request.target !== null,
+    );
     this.store.setState({
       sequence: { ...request, stepIds, outcomes: [], failure: null, isLaunchSent: false },
     });
@@ -124,7 +131,7 @@ export class PlayController {
         if (signal.aborted) return;
         this.updateSequence({ outcomes });
       }
-      this.showLaunchToast(sequence.target);
+      this.showResultToast({ ...sequence, outcomes });
       this.endSequence('launched');
     } catch (error) {
       if (!signal.aborted) this.failStep(error);
@@ -137,9 +144,11 @@ export class PlayController {
     signal: AbortSignal,
   ): Promise<PlayStepOutcome> {
     const { runtime } = this;
-    if (stepId !== 'launch') return runPreparationStep(runtime, sequence.boxId, stepId, signal);
-    if (sequence.isLaunchSent) await confirmLaunch(runtime, sequence, signal);
-    else await this.launchIfApproved(sequence, signal);
+    const { boxId, target, isLaunchSent } = sequence;
+    if (stepId !== 'launch') return runPreparationStep(runtime, boxId, stepId, signal);
+    if (!target) return 'unnecessary';
+    if (isLaunchSent) await confirmLaunch(runtime, { boxId, target }, signal);
+    else await this.launchIfApproved({ boxId, target }, signal);
     return 'done';
   }
 
@@ -171,7 +180,7 @@ export class PlayController {
   private failStep(error: unknown): void {
     const { sequence } = this;
     // A retry cannot change the allowlist, so the caller explains how to.
-    if (hasErrorCode(error, 'not_allowed')) {
+    if (sequence?.target && hasErrorCode(error, 'not_allowed')) {
       this.endSequence(Promise.reject(error));
     } else if (sequence) {
       const tv = findPlayTv(this.runtime, sequence.boxId);
@@ -197,6 +206,15 @@ export class PlayController {
     this.settleSequence = null;
     this.pendingLaunch = null;
     this.store.setState({ sequence: null });
+  }
+
+  private showResultToast({ boxId, target, stepIds, outcomes }: PlaySequence): void {
+    if (target) {
+      this.showLaunchToast(target);
+    } else if (outcomes[stepIds.indexOf('box')] === 'done') {
+      const { name } = getPairedBox(this.runtime, boxId).box;
+      this.runtime.toastStore.getState().showToast('success', t('power.ready', { name }));
+    }
   }
 
   private showLaunchToast({ kind, name }: LaunchTarget): void {

@@ -15,9 +15,15 @@ export interface TelemetryState {
   removeLiveState: (boxId: string) => void;
 }
 
+// The time of a sleep timer varies with each poll's latency.
+const SLEEP_TIME_TOLERANCE_MS = 5000;
+
 /** "Last seen" shows whole minutes, so an online box is saved once a minute, not at each poll. */
 function hasPresenceChanged(previous: BoxLiveState, next: BoxLiveState): boolean {
-  if (previous.status !== next.status) return true;
+  if (previous.status !== next.status || previous.shutdown !== next.shutdown) return true;
+  const sleepTimeChangeMs =
+    (next.expectedSleep?.earliestAtMs ?? 0) - (previous.expectedSleep?.earliestAtMs ?? 0);
+  if (Math.abs(sleepTimeChangeMs) > SLEEP_TIME_TOLERANCE_MS) return true;
   return next.status === 'online' && !dayjs(previous.lastSeenAt).isSame(next.lastSeenAt, 'minute');
 }
 
@@ -36,7 +42,7 @@ export function createTelemetryStore(database: SqlDatabase): StoreApi<TelemetryS
       if (next === previous) return;
       set({ liveStates: { ...get().liveStates, [boxId]: next } });
       if (hasPresenceChanged(previous, next)) {
-        const presence = { isRevoked: next.status === 'revoked', lastSeenAt: next.lastSeenAt };
+        const presence = { ...next, isRevoked: next.status === 'revoked' };
         runBestEffort(updateBoxPresence(database, boxId, presence));
       }
     },

@@ -4,15 +4,12 @@ import { renderAppWithTv } from '../../support/app/renderAppWithTv';
 import { pressButton } from '../../support/app/userActions';
 import { waitUntil } from '../../support/waitUntil';
 
-const TV_OFFER = { name: /^Turn off the TV too/ };
+const TV_OFFER = { name: /^Turn off / };
 
 test('shows that the phone can wake the box when Wake-on-LAN is on', async () => {
   await renderAppWithTv('Actions', { tvName: null });
-  await screen.findByText('Wake it again from this phone');
 
-  await pressButton('Sleep');
-
-  expect(await screen.findByText('You can wake it from this phone')).toBeOnTheScreen();
+  expect(await screen.findByText('Wake it again from this phone')).toBeOnTheScreen();
 });
 
 test('reports that Wake-on-LAN is off, with the command that turns it on', async () => {

@@ -4,7 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { isShutdownStatus } from '../../services/polling/shutdown';
 import { colors, spacing } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { PressableScale } from '../PressableScale';
@@ -43,7 +45,8 @@ export function BoxHeader({ title, subtitle, indicatorColor, children }: Props) 
         <View style={styles.statusLine}>
           <StateIndicator color={indicatorColor ?? BOX_STATUS_COLORS[status]} />
           <AppText variant="secondary" numberOfLines={hasLargeText ? 2 : 1} style={styles.subtitle}>
-            {subtitle ?? box.name}
+            {subtitle ??
+              joinDetails([box.name, isShutdownStatus(status) && t(`box.status.${status}`)])}
           </AppText>
           {subtitle === undefined && (
             <Icon name="chevron-down" size={15} color={colors.textSecondary} />

@@ -3,11 +3,13 @@ import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useIsLocalNetworkDenied } from '../../hooks/useIsLocalNetworkDenied';
 import { usePhoneStore } from '../../hooks/useStores';
+import { isBoxDown, isShutdownStatus } from '../../services/polling/shutdown';
 import { colors } from '../../theme';
 import { NoticeCard } from '../NoticeCard';
 import { LocalNetworkDeniedNotice } from './LocalNetworkDeniedNotice';
 import { OfflineNotice } from './OfflineNotice';
 import { PairAgainButton } from './PairAgainButton';
+import { ShutdownNotice } from './ShutdownNotice';
 import { UnreachableNotice } from './UnreachableNotice';
 
 /** States why the active box cannot be used, with the next step. Renders nothing otherwise. */
@@ -16,7 +18,7 @@ export function BoxStatusBanner() {
   const box = useActiveBox();
   const status = useBoxStatus(box.id);
   const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
-  const isLocalNetworkDenied = useIsLocalNetworkDenied({ isEnabled: status === 'unreachable' });
+  const isLocalNetworkDenied = useIsLocalNetworkDenied({ isEnabled: isBoxDown(status) });
 
   if (status === 'revoked' || status === 'key_changed') {
     return (
@@ -30,8 +32,9 @@ export function BoxStatusBanner() {
       </NoticeCard>
     );
   }
-  if (status !== 'unreachable') return null;
+  if (!isBoxDown(status)) return null;
   if (!isOnLocalNetwork) return <OfflineNotice />;
   if (isLocalNetworkDenied) return <LocalNetworkDeniedNotice />;
+  if (isShutdownStatus(status)) return <ShutdownNotice box={box} status={status} />;
   return <UnreachableNotice box={box} />;
 }

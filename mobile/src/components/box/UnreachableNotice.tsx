@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useDeepReset } from '../../hooks/useInputChannel';
 import { useLastSeenText } from '../../hooks/useLastSeenText';
+import { useLinkedTv } from '../../hooks/useTvs';
 import { useWake } from '../../hooks/useWake';
 import { colors } from '../../theme';
 import type { Box } from '../../types/box.types';
@@ -16,6 +18,8 @@ interface Props {
 
 export function UnreachableNotice({ box }: Props) {
   const { t } = useTranslation();
+  const { playController } = useAppRuntime();
+  const hasTv = useLinkedTv() !== undefined;
   const lastSeenText = useLastSeenText(box.id);
   const retry = useDeepReset();
   const { startWake, startedAtMs, errorMessage } = useWake(box);
@@ -48,11 +52,12 @@ export function UnreachableNotice({ box }: Props) {
           onPress={() => retry.mutate()}
         />
         <Button
-          label={t('wake.button')}
-          icon="sunrise"
+          label={t(hasTv ? 'power.turnOn' : 'wake.button')}
+          icon={hasTv ? 'power' : 'sunrise'}
+          accessibilityLabel={hasTv ? t('power.turnOnBox', { name: box.name }) : undefined}
           variant="secondary"
           isCompact
-          onPress={startWake}
+          onPress={hasTv ? () => playController.turnOnBox(box.id) : startWake}
         />
       </EqualColumns>
     </NoticeCard>

@@ -4,6 +4,9 @@ import type { BoxStatus } from '../../types/box.types';
 export const BOX_STATUS_COLORS: Record<BoxStatus, string> = {
   connecting: colors.textSecondary,
   online: colors.positive,
+  asleep: colors.textSecondary,
+  off: colors.textSecondary,
+  restarting: colors.brand,
   agent_error: colors.caution,
   unreachable: colors.caution,
   key_changed: colors.danger,

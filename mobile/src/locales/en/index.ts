@@ -14,6 +14,7 @@ import logs from './logs.json';
 import pairing from './pairing.json';
 import phones from './phones.json';
 import play from './play.json';
+import power from './power.json';
 import purchase from './purchase.json';
 import recovery from './recovery.json';
 import remote from './remote.json';
@@ -46,6 +47,7 @@ export const ENGLISH_STRINGS = {
   pairing,
   phones,
   play,
+  power,
   purchase,
   recovery,
   remote,

@@ -15,6 +15,7 @@ import { useHasCapability } from '../../hooks/useHasCapability';
 import { colors } from '../../theme';
 import { BlackScreenLink } from '../diagnosis/BlackScreenLink';
 import { ReportLink } from '../report/ReportLink';
+import { SleepSheet } from '../sleep/SleepSheet';
 import { ActionGroups } from './ActionGroups';
 import { RollbackNotice } from './RollbackNotice';
 import { RunActionSheet } from './RunActionSheet';
@@ -26,6 +27,16 @@ export function ActionsScreen() {
   // The agent checks support again for each request, so a failed refresh need not hide Reboot.
   const { lastData: actions, error, refetch } = useActions();
   const [selectedAction, setSelectedAction] = useState<BoxAction | null>(null);
+
+  const closeSheet = () => setSelectedAction(null);
+
+  function renderSheet(action: BoxAction) {
+    // The Sleep sheet confirms once, so it does not apply when an agent rates Sleep as destructive.
+    if (action.id === 'suspend' && action.danger !== 'destructive') {
+      return <SleepSheet onClose={closeSheet} />;
+    }
+    return <RunActionSheet action={action} onClose={closeSheet} />;
+  }
 
   function renderActions() {
     if (actions) return <ActionGroups actions={actions} onSelect={setSelectedAction} />;
@@ -59,9 +70,7 @@ export function ActionsScreen() {
         )}
         {isAvailable && <BlackScreenLink />}
       </ScreenScrollView>
-      {selectedAction && (
-        <RunActionSheet action={selectedAction} onClose={() => setSelectedAction(null)} />
-      )}
+      {selectedAction && renderSheet(selectedAction)}
     </ScreenFrame>
   );
 }

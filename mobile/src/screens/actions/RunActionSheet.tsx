@@ -7,10 +7,8 @@ import { useActiveBox } from '../../hooks/useActiveBox';
 import { useLiveState } from '../../hooks/useLiveState';
 import { getGameEffect } from '../../services/actions/actionRules';
 import { ACTION_ICONS, DANGER_COLORS } from './actionAppearance';
-import { WakeSupportNotice } from './WakeSupportNotice';
 import { useRunAction } from './useRunAction';
 import { useTvPowerOffOffer } from './useTvPowerOffOffer';
-import { useWakeSupport } from './useWakeSupport';
 
 interface Props {
   action: BoxAction;
@@ -27,7 +25,6 @@ export function RunActionSheet({ action, onClose, onSettled }: Props) {
   const game = useLiveState(boxId, (state) => state.telemetry?.nowPlaying?.title);
   const session = useLiveState(boxId, (state) => state.telemetry?.session ?? 'unknown');
   const request = useRunAction(action, onSettled);
-  const wakeSupport = useWakeSupport();
   const tvOffer = useTvPowerOffOffer(id);
 
   const isDestructive = danger === 'destructive';
@@ -61,7 +58,6 @@ export function RunActionSheet({ action, onClose, onSettled }: Props) {
       onConfirm={sendAction}
       onClose={onClose}
     >
-      {id === 'suspend' && wakeSupport && <WakeSupportNotice wakeSupport={wakeSupport} />}
       {tvOffer && (
         <ListGroup>
           <ToggleRow

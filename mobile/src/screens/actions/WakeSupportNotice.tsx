@@ -3,7 +3,6 @@ import { CopyableCommand } from '../../components/CopyableCommand';
 import { NoticeCard } from '../../components/NoticeCard';
 import { SETUP_COMMAND, STATUS_COMMAND } from '../../services/boxes/agentCommands';
 import type { WakeSupport } from '../../services/wake/wakeRules';
-import { colors } from '../../theme';
 
 const FIX_COMMANDS: Partial<Record<WakeSupport, string>> = {
   disabled_wired: SETUP_COMMAND,
@@ -12,17 +11,15 @@ const FIX_COMMANDS: Partial<Record<WakeSupport, string>> = {
 };
 
 interface Props {
-  wakeSupport: WakeSupport;
+  wakeSupport: Exclude<WakeSupport, 'enabled'>;
 }
 
 export function WakeSupportNotice({ wakeSupport }: Props) {
   const { t } = useTranslation();
-  const canWake = wakeSupport === 'enabled';
   const fixCommand = FIX_COMMANDS[wakeSupport];
   return (
     <NoticeCard
-      icon={canWake ? 'sunrise' : 'alert-triangle'}
-      color={canWake ? colors.positive : colors.caution}
+      icon="alert-triangle"
       title={t(`wake.support.${wakeSupport}.title`)}
       message={t(`wake.support.${wakeSupport}.message`)}
     >

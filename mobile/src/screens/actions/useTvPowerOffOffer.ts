@@ -14,7 +14,7 @@ function canTurnOffWithBox(tv: Tv, state: TvState): boolean {
 }
 
 /** Null unless `actionId` suspends or powers off the active box while its TV is on that input. */
-export function useTvPowerOffOffer(actionId: ActionId) {
+export function useTvPowerOffOffer(actionId: ActionId, { isAcceptedByDefault = true } = {}) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const linkedTv = useLinkedTv();
@@ -22,7 +22,7 @@ export function useTvPowerOffOffer(actionId: ActionId) {
   const client = useTvClient(tv?.id);
   const retainClient = useTvsStore((state) => state.retainClient);
   const isOffered = useTvState(client, (state) => tv !== undefined && canTurnOffWithBox(tv, state));
-  const [isAccepted, setIsAccepted] = useState(true);
+  const [isAccepted = isAcceptedByDefault, setIsAccepted] = useState<boolean>();
   if (!tv || !client || !isOffered) return null;
 
   const turnOffTv = async () => {

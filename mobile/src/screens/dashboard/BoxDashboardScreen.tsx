@@ -5,13 +5,16 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useLiveState } from '../../hooks/useLiveState';
+import { isShutdownStatus } from '../../services/polling/shutdown';
 import { BlackScreenLink } from '../diagnosis/BlackScreenLink';
+import { SleepCard } from '../sleep/SleepCard';
 import { AgentErrorNotice } from './AgentErrorNotice';
 import { AttentionCards } from './AttentionCards';
 import { DashboardHeader } from './DashboardHeader';
 import { DiskList } from './DiskList';
-import { NowPlayingCard } from './NowPlayingCard';
+import { PlaySection } from './PlaySection';
 import { ReadingGrid } from './ReadingGrid';
+import { ShutdownLinks } from './ShutdownLinks';
 import { WatchedServiceList } from './WatchedServiceList';
 
 /** Each part subscribes to the telemetry that it shows, so a poll does not render this screen. */
@@ -28,13 +31,23 @@ export function BoxDashboardScreen() {
       <ScreenScrollView>
         <BoxStatusBanner />
         {status === 'agent_error' && <AgentErrorNotice boxId={box.id} />}
-        <AttentionCards>{isAvailable ? <NowPlayingCard /> : <BlackScreenLink />}</AttentionCards>
-        <ReadingGrid boxId={box.id} isStale={isStale} />
-        <ResponsiveColumns>
-          <DiskList boxId={box.id} isStale={isStale} />
-          {isAvailable && <WatchedServiceList />}
-        </ResponsiveColumns>
-        {isAvailable && <BlackScreenLink />}
+        <AttentionCards>
+          <PlaySection />
+        </AttentionCards>
+        {status === 'online' && <SleepCard />}
+        {isShutdownStatus(status) ? (
+          <ShutdownLinks status={status} />
+        ) : (
+          <>
+            {!isAvailable && <BlackScreenLink />}
+            <ReadingGrid boxId={box.id} isStale={isStale} />
+            <ResponsiveColumns>
+              <DiskList boxId={box.id} isStale={isStale} />
+              {isAvailable && <WatchedServiceList />}
+            </ResponsiveColumns>
+            {isAvailable && <BlackScreenLink />}
+          </>
+        )}
       </ScreenScrollView>
     </ScreenFrame>
   );

@@ -7,6 +7,7 @@ import { getVerdict, hasDisplayFault, isBoxRecovering } from '../../services/dia
 import { findPairingError, hasAgentResponded } from '../../services/polling/liveState';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useIsLocalNetworkDenied } from '../../hooks/useIsLocalNetworkDenied';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useCanConnect } from '../../hooks/usePhoneMonitor';
@@ -63,12 +64,13 @@ export function useBlackScreenCheck() {
   const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
   const isUnreachable = box.status === 'unreachable';
   const isAccessDenied = useIsLocalNetworkDenied({ isEnabled: isUnreachable }) && isUnreachable;
+  const isRestarting = useBoxStatus(boxId) === 'restarting';
   const fixOptions = useFixOptions();
   const { recentActions, currentTimeMs } = fixOptions;
 
   const hasNetworkAccess = isOnLocalNetwork && !isAccessDenied;
   const results = evaluateChecks({ hasNetworkAccess, box, tv, tvState });
-  const isRecovering = isBoxRecovering(box, recentActions, currentTimeMs);
+  const isRecovering = isRestarting || isBoxRecovering(box, recentActions, currentTimeMs);
   useFixEvaluation(boxId, hasDisplayFault(results) && !isRecovering, currentTimeMs);
 
   function checkAgain(): void {

@@ -11,10 +11,16 @@ import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useBoxesStore } from '../../hooks/useStores';
 import { getLastTelemetry } from '../../services/polling/liveState';
-import { colors, spacing } from '../../theme';
+import { isShutdownStatus } from '../../services/polling/shutdown';
+import { applyOpacity, colors, spacing } from '../../theme';
 import type { Box } from '../../types/box.types';
 import { BoxActivity } from './BoxActivity';
-import { PairAgainFooter, UnreachableBoxFooter } from './BoxCardFooters';
+import {
+  OnlineBoxFooter,
+  PairAgainFooter,
+  ShutdownFooter,
+  UnreachableBoxFooter,
+} from './BoxCardFooters';
 
 interface Props {
   box: Box;
@@ -40,7 +46,7 @@ export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isActive && styles.activeCard]}>
       <PressableScale
         aria-selected={isActive}
         accessibilityActions={[
@@ -60,22 +66,25 @@ export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
             />
           )}
           <View style={styles.names}>
+            {isActive && (
+              <AppText variant="caption" color={colors.brand}>
+                {t('fleet.active')}
+              </AppText>
+            )}
             <AppText variant="subheading">{box.name}</AppText>
             <AppText variant="mono" numberOfLines={2}>
               {box.hostname}
             </AppText>
           </View>
-          {isActive && status === 'online' ? (
-            <Chip label={t('fleet.active')} color={colors.brand} />
-          ) : (
-            <Chip label={t(`box.status.${status}`)} color={BOX_STATUS_COLORS[status]} />
-          )}
+          <Chip label={t(`box.status.${status}`)} color={BOX_STATUS_COLORS[status]} />
         </View>
         {(status === 'online' || status === 'connecting') && <BoxActivity boxId={box.id} />}
         {status === 'agent_error' && (
           <AppText variant="secondary">{t('box.agent_error.title')}</AppText>
         )}
       </PressableScale>
+      {status === 'online' && <OnlineBoxFooter box={box} />}
+      {isShutdownStatus(status) && <ShutdownFooter box={box} status={status} />}
       {status === 'unreachable' && <UnreachableBoxFooter box={box} />}
       {(status === 'revoked' || status === 'key_changed') && (
         <PairAgainFooter box={box} status={status} />
@@ -86,6 +95,7 @@ export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
+  activeCard: { borderColor: applyOpacity(colors.brand, 0.5) },
   body: { gap: spacing.gap, padding: spacing.gutter },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   names: { flex: 1, gap: 1 },

@@ -5,14 +5,54 @@ import { PairAgainButton } from '../../components/box/PairAgainButton';
 import { WakeProgress } from '../../components/box/WakeProgress';
 import { Button } from '../../components/Button';
 import { CautionText } from '../../components/CautionText';
+import { BoxIdContext } from '../../hooks/useActiveBox';
 import { useLastSeenText } from '../../hooks/useLastSeenText';
+import { useLiveState } from '../../hooks/useLiveState';
+import { useShutdownText } from '../../hooks/useShutdownText';
 import { usePhoneStore } from '../../hooks/useStores';
+import { useTvsStore } from '../../hooks/useTvs';
 import { useWake } from '../../hooks/useWake';
-import { spacing } from '../../theme';
-import type { Box } from '../../types/box.types';
+import { findLinkedTv } from '../../store/tvsStore';
+import { colors, spacing } from '../../theme';
+import type { Box, ShutdownStatus } from '../../types/box.types';
+import { SleepTimerRow } from '../sleep/SleepTimerRow';
+import { SleepButton, TurnOnButton } from './PowerButtons';
 
 interface Props {
   box: Box;
+}
+
+export function OnlineBoxFooter({ box }: Props) {
+  const { t } = useTranslation();
+  const session = useLiveState(box.id, ({ telemetry }) => telemetry?.session ?? 'unknown');
+  const timerState = useLiveState(box.id, ({ telemetry }) => telemetry?.sleepTimer?.state);
+  return (
+    <BoxIdContext value={box.id}>
+      <View style={styles.footer}>
+        <AppText variant="secondary" style={styles.message}>
+          {session !== 'unknown' && t(`box.session.${session}`)}
+        </AppText>
+        <SleepButton box={box} />
+      </View>
+      {timerState && (
+        <View style={styles.timer}>
+          <SleepTimerRow state={timerState} />
+        </View>
+      )}
+    </BoxIdContext>
+  );
+}
+
+export function ShutdownFooter({ box, status }: Props & { status: ShutdownStatus }) {
+  const shutdownText = useShutdownText(box.id);
+  return (
+    <View style={styles.footer}>
+      <AppText variant="secondary" style={styles.message}>
+        {shutdownText}
+      </AppText>
+      {status !== 'restarting' && <TurnOnButton box={box} />}
+    </View>
+  );
 }
 
 export function UnreachableBoxFooter({ box }: Props) {
@@ -20,6 +60,7 @@ export function UnreachableBoxFooter({ box }: Props) {
   const lastSeenText = useLastSeenText(box.id);
   const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
   const { startWake, startedAtMs, errorMessage } = useWake(box);
+  const hasTv = useTvsStore((state) => findLinkedTv(state, box.id) !== undefined);
   const isWaking = startedAtMs !== null;
 
   return (
@@ -29,7 +70,8 @@ export function UnreachableBoxFooter({ box }: Props) {
         {isWaking && <WakeProgress startedAtMs={startedAtMs} />}
         <CautionText message={errorMessage} />
       </View>
-      {isOnLocalNetwork && (
+      {isOnLocalNetwork && hasTv && <TurnOnButton box={box} />}
+      {isOnLocalNetwork && !hasTv && (
         <Button
           label={t('wake.button')}
           variant="secondary"
@@ -62,5 +104,6 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
     paddingTop: 0,
   },
+  timer: { borderTopWidth: 1, borderTopColor: colors.divider },
   message: { flex: 1, gap: spacing.sm },
 });

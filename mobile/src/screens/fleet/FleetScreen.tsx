@@ -12,6 +12,7 @@ import { RenameSheet } from '../../components/RenameSheet';
 import { useAllBoxStatuses } from '../../hooks/useBoxStatus';
 import { useSaveMutation } from '../../hooks/useSaveMutation';
 import { useBoxesStore } from '../../hooks/useStores';
+import { isBoxDown } from '../../services/polling/shutdown';
 import { colors } from '../../theme';
 import type { Box } from '../../types/box.types';
 import type { RootScreenProps } from '../../types/navigation.types';
@@ -21,7 +22,7 @@ import { SwipeableBoxCard } from './SwipeableBoxCard';
 export function FleetScreen({ navigation }: RootScreenProps<'Fleet'>) {
   const { t } = useTranslation();
   const { boxes, activateBox, renameBox, deleteBox } = useBoxesStore((state) => state);
-  const hasUnreachableBox = useAllBoxStatuses().includes('unreachable');
+  const hasUnreachableBox = useAllBoxStatuses().some(isBoxDown);
   const deletion = useSaveMutation(deleteBox);
   const [boxToRename, setBoxToRename] = useState<Box | null>(null);
   const [boxToDelete, setBoxToDelete] = useState<Box | null>(null);

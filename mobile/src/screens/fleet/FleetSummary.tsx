@@ -9,6 +9,9 @@ import type { BoxStatus } from '../../types/box.types';
 const STATUS_ORDER: BoxStatus[] = [
   'online',
   'connecting',
+  'restarting',
+  'asleep',
+  'off',
   'agent_error',
   'unreachable',
   'key_changed',

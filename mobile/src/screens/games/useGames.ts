@@ -18,7 +18,7 @@ const REFETCH_OPTIONS = { refetchIntervalMs: 5000 };
 export type GameLibraryState = ReturnType<typeof useGameLibrary>;
 
 /** `games` are the cached ones until the box responds, and undefined when there are neither. */
-export function useGameLibrary() {
+export function useGameLibrary(refetchOptions = REFETCH_OPTIONS) {
   const { database, queryClient } = useAppRuntime();
   const boxId = useActiveBox().id;
   const cacheOptions = queryOptions({
@@ -40,7 +40,7 @@ export function useGameLibrary() {
 
   const cacheQuery = useQuery(cacheOptions);
   useRecentCoverPrefetch(boxId, cacheQuery.data?.games);
-  const { error, refetch } = useAgentQuery('games', refreshLibrary, REFETCH_OPTIONS);
+  const { error, refetch } = useAgentQuery('games', refreshLibrary, refetchOptions);
   return { games: cacheQuery.data?.games, isReadingCache: cacheQuery.isPending, error, refetch };
 }
 

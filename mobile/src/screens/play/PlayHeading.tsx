@@ -3,20 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { GameCover } from '../../components/GameCover';
 import { IconTile } from '../../components/IconTile';
+import { useActiveBox } from '../../hooks/useActiveBox';
 import { colors, spacing } from '../../theme';
 import type { LaunchTarget } from '../../types/game.types';
 
 interface Props {
   boxId: string;
-  target: LaunchTarget;
+  /** Null for Turn on. */
+  target: LaunchTarget | null;
 }
 
 export function PlayHeading({ boxId, target }: Props) {
   const { t } = useTranslation();
+  const boxName = useActiveBox().name;
   return (
     <View style={styles.heading}>
-      {target.kind === 'launcher' ? (
-        <IconTile icon="play" shape="large" />
+      {!target || target.kind === 'launcher' ? (
+        <IconTile icon={target ? 'play' : 'power'} shape="large" />
       ) : (
         <GameCover
           boxId={boxId}
@@ -29,10 +32,10 @@ export function PlayHeading({ boxId, target }: Props) {
       )}
       <View style={styles.texts}>
         <AppText variant="caption" color={colors.orange}>
-          {t('play.preparing')}
+          {t(target ? 'play.preparing' : 'power.turningOn')}
         </AppText>
         <AppText role="heading" variant="heading" numberOfLines={2}>
-          {target.name}
+          {target?.name ?? boxName}
         </AppText>
       </View>
     </View>

@@ -38,7 +38,7 @@ export function PlayStepList({ sequence, tv, tvClient }: Props) {
           key={id}
           stepId={id}
           status={status}
-          names={{ box: box.name, target: target.name, tv: tv?.name, input }}
+          names={{ box: box.name, target: target?.name ?? '', tv: tv?.name, input }}
           note={failure?.message ?? (id === 'launch' ? launchNote : undefined)}
         />
       ))}

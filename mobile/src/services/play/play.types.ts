@@ -38,7 +38,10 @@ export interface PlayFailure {
   recovery: 'retry' | 'launchAgain' | 'checkScreen';
 }
 
-export interface PlaySequence extends PlayRequest {
+export interface PlaySequence {
+  boxId: string;
+  /** Null for Turn on, which has no launch step. */
+  target: LaunchTarget | null;
   stepIds: PlayStepId[];
   /** One per finished step, so its length is the index of the current step. */
   outcomes: PlayStepOutcome[];

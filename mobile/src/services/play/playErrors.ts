@@ -1,6 +1,7 @@
 import { TimeoutError } from '@armrest/shared';
 import { t } from 'i18next';
 import { hasErrorCode, type AgentErrorCode } from '../agent/agentError';
+import { describeError } from '../agent/describeError';
 import type { CauseId } from '../diagnosis/diagnosis.types';
 import { describeLaunchError } from '../games/launch.service';
 import { describeTvError } from '../tv/describeTvError';
@@ -55,5 +56,5 @@ function describeStepError(
   if (stepId === 'tvInput') return t('play.errors.inputTimeout');
   if (stepId === 'box') return describeWakeError(error);
   if (error instanceof TimeoutError) return t('play.errors.steamTimeout');
-  return describeLaunchError(error, target);
+  return target ? describeLaunchError(error, target) : describeError(error);
 }

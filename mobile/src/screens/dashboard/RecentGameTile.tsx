@@ -1,0 +1,71 @@
+import type { Game } from '@armrest/shared';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { GameCover } from '../../components/GameCover';
+import { PressableScale } from '../../components/PressableScale';
+import { useActiveBox } from '../../hooks/useActiveBox';
+import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
+import { colors, sizes, spacing } from '../../theme';
+import { formatDaysAgo } from '../../utils/formatTime';
+import { joinDetails } from '../../utils/joinDetails';
+
+const REFRESH_INTERVAL_MS = 60_000;
+
+interface Props {
+  game: Game;
+  /** Replaces the day on which the game was last played. */
+  badge: string | undefined;
+  onPress: () => void;
+  onShowDetails: () => void;
+}
+
+/** On a tablet the texts are beside the cover, because three full-width covers would fill it. */
+export function RecentGameTile({ game, badge, onPress, onShowDetails }: Props) {
+  const { t } = useTranslation();
+  const boxId = useActiveBox().id;
+  const isWideWindow = useWindowDimensions().width >= sizes.twoColumnMinWidth;
+  const currentTimeMs = useCurrentTimeMs(REFRESH_INTERVAL_MS);
+  const { appId, name, coverUrl, lastPlayedAt } = game;
+  const day = formatDaysAgo(lastPlayedAt ?? currentTimeMs, currentTimeMs);
+
+  const content = (
+    <>
+      <GameCover
+        boxId={boxId}
+        appId={appId}
+        title={name}
+        coverUrl={coverUrl}
+        style={isWideWindow && styles.cardCover}
+      />
+      <View style={isWideWindow ? styles.cardTexts : styles.texts}>
+        <AppText variant={isWideWindow ? 'row' : 'label'} numberOfLines={isWideWindow ? 4 : 2}>
+          {name}
+        </AppText>
+        <AppText variant="secondary" color={badge ? colors.positive : colors.textSecondary}>
+          {badge ?? day.charAt(0).toLocaleUpperCase() + day.slice(1)}
+        </AppText>
+      </View>
+    </>
+  );
+  return (
+    <PressableScale
+      aria-label={joinDetails([name, badge ?? day])}
+      accessibilityHint={t('games.launch.hint')}
+      accessibilityActions={[{ name: 'showDetails', label: t('games.details.show') }]}
+      onAccessibilityAction={onShowDetails}
+      onLongPress={onShowDetails}
+      onPress={onPress}
+    >
+      {isWideWindow ? <Card style={styles.card}>{content}</Card> : content}
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { paddingTop: 6, paddingBottom: spacing.xs },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: spacing.gap },
+  cardCover: { width: '44%' },
+  cardTexts: { flex: 1, gap: 2 },
+});
