@@ -13,7 +13,7 @@ test.beforeEach(async ({ page, home, phone, openApp }) => {
   await expect(page.getByRole('button', { name: 'Tidewalker' })).toBeVisible();
   home.webOsTv.setState({ power: 'off', inputId: 'HDMI_1' });
   await home.pc.power.shutDownTo('off');
-  await expect(page.getByRole('button', { name: 'Wake', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Turn on Living room' })).toBeVisible();
 });
 
 test('one tap goes from everything off to a running game', async ({ page, home }) => {

@@ -91,7 +91,7 @@ test('now playing', { tag: '@main' }, async ({ page, home, openPairedApp, saveSc
   await saveScreenshot('now-playing-quit');
 
   await pressButton(page, 'Quit game');
-  await expect(page.getByText('Nothing playing')).toBeVisible();
+  await expect(page.getByText('Continue playing')).toBeVisible();
   await saveScreenshot('now-playing-idle');
 
   home.pc.steam.startGame(getSimulatedAppId(LONG_TITLE));

@@ -33,7 +33,7 @@ test('40-character box and TV names', { tag: '@main' }, async ({ page, home, sav
 
   await pressButton(page, 'Go back');
   await openTab(page, 'Games');
-  await expect(page.getByTestId('cover-Tidewalker')).toBeVisible();
+  await expect(page.getByTestId('cover-Tidewalker').last()).toBeVisible();
   home.pc.hardware.setWakeOnLanEnabled(false);
   await home.pc.power.shutDownTo('asleep');
   await expect(page.getByRole('alert')).toContainText('is unreachable');

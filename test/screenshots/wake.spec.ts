@@ -5,9 +5,9 @@ import { seedPairedBox } from '../support/phone/seedPhone';
 import { seedPairedTv } from '../support/phone/seedTv';
 import { test } from './screenshotFixture';
 
-test.beforeEach(async ({ page, home, phone, openApp }) => {
+test.beforeEach(async ({ page, home, phone, openApp }, { tags }) => {
   await seedPairedBox(phone, home.pc, 'Living room');
-  await seedPairedTv(phone, home.webOsTv, 'HDMI_2');
+  if (!tags.includes('@withoutTv')) await seedPairedTv(phone, home.webOsTv, 'HDMI_2');
   await openApp();
   await expect(page.getByText(/^Online/)).toBeVisible();
 });
@@ -46,7 +46,7 @@ test('black-screen faults of the box', async ({ page, home, saveScreenshot }) =>
 test('the Sleep sheet', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
   await openTab(page, 'Actions');
   await pressButton(page, 'Sleep');
-  await expect(page.getByText('Turn off the TV too')).toBeVisible();
+  await expect(page.getByRole('switch')).toBeVisible();
   await saveScreenshot('sleep');
 
   await pressButton(page, 'Cancel');
@@ -57,7 +57,7 @@ test('the Sleep sheet', { tag: '@main' }, async ({ page, home, saveScreenshot })
   await saveScreenshot('sleep-without-wake');
 });
 
-test('waking a box', async ({ page, home, saveScreenshot }) => {
+test('waking a box', { tag: '@withoutTv' }, async ({ page, home, saveScreenshot }) => {
   test.slow();
   home.pc.hardware.setWakeOnLanEnabled(false);
   await home.pc.power.shutDownTo('asleep');
@@ -74,24 +74,28 @@ test('waking a box', async ({ page, home, saveScreenshot }) => {
   await saveScreenshot('wake-timeout');
 });
 
-test('a phone that cannot broadcast', async ({ page, home, saveScreenshot }) => {
-  home.conditions.setState({ isBroadcastRefused: true });
-  await openTab(page, 'Actions');
-  await pressButton(page, 'Sleep');
-  await expect(page.getByText(/Waking can fail after a few minutes/)).toBeVisible();
-  await saveScreenshot('sleep-without-broadcast');
+test(
+  'a phone that cannot broadcast',
+  { tag: '@withoutTv' },
+  async ({ page, home, saveScreenshot }) => {
+    home.conditions.setState({ isBroadcastRefused: true });
+    await openTab(page, 'Actions');
+    await pressButton(page, 'Sleep');
+    await expect(page.getByText(/Waking can fail after a few minutes/)).toBeVisible();
+    await saveScreenshot('sleep-without-broadcast');
 
-  await pressButton(page, 'Put to sleep');
-  await pressButton(page, 'Wake');
-  await expect(page.getByText(/keep another paired box awake/).last()).toBeVisible({
-    timeout: 45_000,
-  });
-  await saveScreenshot('wake-without-broadcast');
-});
+    await pressButton(page, 'Put to sleep');
+    await pressButton(page, 'Turn on');
+    await expect(page.getByText(/keep another paired box awake/).last()).toBeVisible({
+      timeout: 45_000,
+    });
+    await saveScreenshot('wake-without-broadcast');
+  },
+);
 
 test('one-tap play', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
   await openTab(page, 'Games');
-  await expect(page.getByTestId('cover-Tidewalker')).toBeVisible();
+  await expect(page.getByTestId('cover-Tidewalker').last()).toBeVisible();
   home.pc.hardware.setWakeOnLanEnabled(false);
   await home.pc.power.shutDownTo('asleep');
   await pressButton(page, 'Tidewalker');

@@ -5,20 +5,27 @@ import { renderPairedApp } from '../../support/app/renderApp';
 
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
 const APP_ID = getSimulatedAppId('Ember Ridge');
+// Its cover is not among the recent ones, which are fetched in advance.
+const UNPLAYED_APP_ID = getSimulatedAppId('Moonlit Caravan');
 
-function writeCover({ pc }) {
+function writeCover({ pc }, appId) {
   const cacheDirectory = `${pc.profile.homeDirectory}/.local/share/Steam/appcache/librarycache`;
-  pc.machine.writeFile(`${cacheDirectory}/${APP_ID}/library_600x900.jpg`, 'cover bytes');
+  pc.machine.writeFile(`${cacheDirectory}/${appId}/library_600x900.jpg`, 'cover bytes');
 }
 
-function findCover() {
-  return screen.findByTestId('cover-Ember Ridge', INCLUDING_HIDDEN);
+function writeRecentCover(home) {
+  writeCover(home, APP_ID);
+}
+
+/** The Dashboard shows the same cover, and precedes the library. */
+async function findCover() {
+  return (await screen.findAllByTestId('cover-Ember Ridge', INCLUDING_HIDDEN)).at(-1);
 }
 
 test('shows a cached cover after a restart while the box is down', async () => {
   const { simulatedBox, user, restartApp } = await renderPairedApp({
     initialTab: 'Games',
-    prepareHome: writeCover,
+    prepareHome: writeRecentCover,
   });
   await findCover();
   await simulatedBox.stopAgent();
@@ -38,32 +45,35 @@ test('a game without a cover shows its title in place of one', async () => {
 });
 
 test('a cover that cannot be decoded is replaced by the title', async () => {
-  await renderPairedApp({ initialTab: 'Games', prepareHome: writeCover });
+  await renderPairedApp({ initialTab: 'Games', prepareHome: writeRecentCover });
 
-  fireEvent(await findCover(), 'error', { nativeEvent: { error: 'Invalid image' } });
+  const tile = within(await screen.findByRole('button', { name: 'Ember Ridge' }));
+  const cover = await tile.findByTestId('cover-Ember Ridge', INCLUDING_HIDDEN);
 
-  expect(screen.getAllByText('Ember Ridge', INCLUDING_HIDDEN)).toHaveLength(2);
+  fireEvent(cover, 'error', { nativeEvent: { error: 'Invalid image' } });
+
+  expect(tile.getAllByText('Ember Ridge', INCLUDING_HIDDEN)).toHaveLength(2);
 });
 
 test('a cover is not fetched while the controller is open, but on return', async () => {
   const { simulatedBox, user } = await renderPairedApp({
     initialTab: 'Controller',
-    prepareHome: writeCover,
+    prepareHome: (home) => writeCover(home, UNPLAYED_APP_ID),
   });
   const getCoverRequests = recordAgentRequests('/v1/games/');
 
-  simulatedBox.steam.startGame(APP_ID);
+  simulatedBox.steam.startGame(UNPLAYED_APP_ID);
   await screen.findByText('Now playing', INCLUDING_HIDDEN);
   await user.press(screen.getByRole('tab', { name: 'Swipe' }));
   expect(getCoverRequests()).toEqual([]);
 
   await user.press(screen.getByRole('tab', { name: 'Dashboard' }));
-  await findCover();
+  await screen.findByTestId('cover-Moonlit Caravan', INCLUDING_HIDDEN);
   expect(getCoverRequests()).toHaveLength(1);
 });
 
 test('deleting a box removes its games, launchers and covers', async () => {
-  const { phone, user } = await renderPairedApp({ prepareHome: writeCover });
+  const { phone, user } = await renderPairedApp({ prepareHome: writeRecentCover });
   const { fileCache, openDatabase } = phone.platform;
   const writeFile = jest.spyOn(fileCache, 'writeFile');
   const selectStoredRows = async () =>

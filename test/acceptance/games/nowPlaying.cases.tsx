@@ -33,7 +33,7 @@ test('a confirmed Quit ends the game', async () => {
   await user.press(await screen.findByRole('button', { name: 'Quit' }));
   await user.press(await screen.findByRole('button', { name: 'Quit game' }));
 
-  expect(await screen.findByText('Nothing playing')).toBeOnTheScreen();
+  expect(await screen.findByText('Continue playing')).toBeOnTheScreen();
   expect(simulatedBox.steam.getRunningAppId()).toBeNull();
 });
 
@@ -47,10 +47,10 @@ test('a cancelled Quit sends no request', async () => {
   expect(getQuitRequests()).toEqual([]);
 });
 
-test('"Nothing playing" leads to Games', async () => {
+test('"All games" leads to Games', async () => {
   const { user } = await renderPairedApp();
 
-  await user.press(await screen.findByRole('button', { name: /Nothing playing/ }));
+  await user.press(await screen.findByRole('button', { name: 'All games' }));
 
   expect(await screen.findByRole('button', { name: 'Ember Ridge' })).toBeOnTheScreen();
 });

@@ -107,4 +107,20 @@ describe('shutdown', () => {
   ])('ends when %s', (_description, state, receivedAtMs) => {
     expect(recordSuccess(state, receivedAtMs).shutdown).toBeNull();
   });
+
+  test.each([
+    ['suspend', 'unreachable', 600, 'asleep'],
+    ['suspend', 'internal_error', 600, 'agent_error'],
+    ['reboot', 'unreachable', 4, 'restarting'],
+    ['reboot', 'unreachable', 6, 'unreachable'],
+  ])('after %s, %s polls %i minutes later give %s', (id, errorCode, minutes, expectedStatus) => {
+    const error = new AgentError(errorCode, 'Poll failed');
+    const state = applyPollFailure(
+      recordFailures(recordAction(id), 2),
+      error,
+      100_000 + minutes * 60_000,
+    );
+
+    expect(getEffectiveStatus(state, true)).toBe(expectedStatus);
+  });
 });
