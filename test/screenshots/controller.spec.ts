@@ -1,18 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { openTab, pressButton } from '../support/browser/pageActions';
 import { createTouchscreen, openController } from '../support/browser/pageTouches';
+import { rotateToLandscape } from './rotateToLandscape';
 import { test } from './screenshotFixture';
-
-/** A desktop browser ignores the orientation lock. */
-async function rotateToLandscape(page: Page) {
-  const { width, height } = page.viewportSize();
-  const hasNotch = test.info().project.name === 'phone';
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: hasNotch ? { top: 0, left: 59, right: 59, bottom: 21 } : { top: 0, bottom: 0 },
-  });
-  await page.setViewportSize({ width: height, height: width });
-}
 
 async function toggleSwitch(page: Page, name: string) {
   await page.getByRole('switch', { name }).click();
