@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { describeTvError } from '../services/tv/describeTvError';
 import type { Tv, TvClient } from '../services/tv/tv.types';
 import { useRootNavigation } from './useRootNavigation';
 import { useTvState } from './useTvs';
@@ -12,13 +13,14 @@ interface TvAccessProblem {
 export function useTvAccessProblem(tv: Tv, client: TvClient | undefined): TvAccessProblem | null {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const connection = useTvState(client, (state) => state.connection);
-  if (connection !== 'pairing_required') return null;
+  const error = useTvState(client, (state) => state.accessError);
+  if (!error) return null;
+  const needsPairing = error.errorCode === 'pairing_required';
   return {
-    message: t('tv.errors.pairing_required'),
+    message: describeTvError(error, tv.kind),
     action: {
-      label: t('tv.pairAgain'),
-      onPress: () => navigation.navigate('AddTv', { tvId: tv.id }),
+      label: t(needsPairing ? 'tv.pairAgain' : 'tv.details.review'),
+      onPress: () => navigation.navigate(needsPairing ? 'AddTv' : 'TvDetails', { tvId: tv.id }),
     },
   };
 }

@@ -11,12 +11,20 @@ import type { PlatformServices } from '../platform/platform.types';
 import type { SqlDatabase } from '../platform/storage.types';
 import { findCecEndpoint } from '../services/tv/cec/findCecEndpoint';
 import { createTvLink } from '../services/tv/linkedInput';
-import { createTv, findSavedTv, getDefaultTvName, NO_TV_LINK } from '../services/tv/savedTvs';
+import { createSavedTvMatcher } from '../services/tv/savedTvMatcher';
+import {
+  createTv,
+  findSavedTv,
+  getDefaultTvName,
+  mergePairedEndpoint,
+  NO_TV_LINK,
+} from '../services/tv/savedTvs';
 import type {
   Tv,
   TvClient,
   TvClientOptions,
   TvEndpoint,
+  TvEndpointChanges,
   TvLink,
   TvPairingOptions,
   TvPairingTarget,
@@ -34,13 +42,15 @@ export interface TvsState {
   tvClients: Record<string, TvClient>;
   /** Keeps `client` connected until the returned function is called. */
   retainClient: (client: TvClient) => () => void;
-  /** A saved TV, recognized by its address or named by `tvId`, keeps its name and its link. */
+  /** A saved TV, recognized by its identity, keeps its name and its link. `tvId` is the expected TV. */
   pairTv: (
     target: TvPairingTarget,
     options: TvPairingOptions & { tvId?: string },
   ) => Promise<{ tv: Tv; isNewTv: boolean }>;
   /** Saves the TV that responds on the box's adapter, and links it unless the box has a TV. */
   addCecTv: (boxId: string, name: string) => Promise<Tv>;
+  /** Saves values that the user has typed or approved, and replaces the TV's client. */
+  changeEndpoint: (tv: Tv, changes: TvEndpointChanges) => Promise<void>;
   renameTv: (tvId: string, name: string) => Promise<void>;
   /** A box has one TV, so this unlinks the box's previous one. */
   linkTv: (tvId: string, link: TvLink) => Promise<void>;
@@ -79,16 +89,21 @@ export async function createTvsStore(
 
     async pairTv(target, { tvId, ...pairingOptions }) {
       const expectedTv = get().tvs.find(({ id, kind }) => id === tvId && kind === target.kind);
-      const requiresTls = (expectedTv ?? findSavedTv(get().tvs, target))?.requiresTls ?? false;
+      const { confirmTv, chooseSavedTv } = createSavedTvMatcher(
+        get().tvs,
+        expectedTv,
+        pairingOptions,
+      );
       // The new key has its own keychain entry, so a failure leaves a saved TV as it was.
+      const newEndpoint = createTvEndpoint(target);
+      const { requiresTls } = expectedTv ?? findSavedTv(get().tvs, newEndpoint) ?? newEndpoint;
       const endpoint = await createTvClient({
         platform,
-        endpoint: { ...createTvEndpoint(target), requiresTls },
+        endpoint: { ...newEndpoint, requiresTls },
         sendWakePackets,
-      }).pairTv(pairingOptions);
-      // An LG TV reports its MAC addresses only after pairing.
-      const savedTv = findSavedTv(get().tvs, endpoint) ?? expectedTv;
+      }).pairTv({ ...pairingOptions, confirmTv });
       try {
+        const savedTv = await chooseSavedTv(endpoint);
         if (savedTv) return { tv: await replaceEndpoint(savedTv, endpoint), isNewTv: false };
         return { tv: await addTv(endpoint, getDefaultTvName(target)), isNewTv: true };
       } catch (error) {
@@ -104,6 +119,8 @@ export async function createTvsStore(
       if (!findLinkedTv(get(), boxId)) await get().linkTv(tv.id, createTvLink(tv, boxId));
       return tv;
     },
+
+    changeEndpoint: (tv, changes) => saveEndpoint({ ...tv, ...changes }),
 
     async renameTv(tvId, name) {
       await updateTvName(database, tvId, name);
@@ -164,13 +181,15 @@ export async function createTvsStore(
     return tv;
   }
 
-  async function replaceEndpoint(savedTv: Tv, endpoint: TvEndpoint): Promise<Tv> {
-    // A Google TV that discovery missed comes without its MAC address.
-    const { macAddresses } = endpoint.macAddresses.length > 0 ? endpoint : savedTv;
-    const tv = { ...savedTv, ...endpoint, macAddresses };
+  async function saveEndpoint(tv: Tv): Promise<void> {
     await updateTvEndpoint(database, tv.id, tv);
     attachTvClient(tv);
     mergeIntoTv(tv.id, tv);
+  }
+
+  async function replaceEndpoint(savedTv: Tv, endpoint: TvEndpoint): Promise<Tv> {
+    const tv = mergePairedEndpoint(savedTv, endpoint);
+    await saveEndpoint(tv);
     runBestEffort(platform.keychain.deleteSecret(savedTv.clientKeyRef));
     return tv;
   }

@@ -1,8 +1,8 @@
 import { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
 import { getTlsIdentity, seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
 import { loadClientIdentity } from '@armrest/mobile/src/services/tv/googleTv/clientIdentity';
-import type { TvPairingStep } from '@armrest/mobile/src/services/tv/tv.types';
-import { PAIRING_TIMEOUT_MS } from '@armrest/mobile/src/services/tv/tvTimeouts';
+import type { TvClient, TvPairingStep } from '@armrest/mobile/src/services/tv/tv.types';
+import { PAIRING_TIMEOUT_MS, REPLY_TIMEOUT_MS } from '@armrest/mobile/src/services/tv/tvTimeouts';
 import { waitUntil } from '../../support/waitUntil';
 import { startTvAndPhone, type TvTestPhone } from './tvTestPhone';
 
@@ -32,6 +32,14 @@ function changeFirstDigit(hex: string): string {
 function submitCodeWithNonce(submitCode: (code: string) => void, nonce: string) {
   const checksums = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
   return Promise.allSettled(checksums.map(async (checksum) => submitCode(checksum + nonce)));
+}
+
+async function pressKeyRepeatedly(client: TvClient, pressCount: number, intervalMs: number) {
+  for (let pressIndex = 0; pressIndex < pressCount; pressIndex++) {
+    await client.pressKey('down');
+    await waitUntil(() => tv.recordedKeys.length > pressIndex);
+    await jest.advanceTimersByTimeAsync(intervalMs);
+  }
 }
 
 describe('the code dialog', () => {
@@ -68,6 +76,24 @@ describe('the code dialog', () => {
     tv.cancelPairing();
 
     await expect(outcome).resolves.toMatchObject({ errorCode: 'denied' });
+  });
+
+  test('is reported as unreachable when the TV loses power', async () => {
+    const { outcome } = await openCodeDialog();
+
+    tv.setState({ power: 'off' });
+
+    await expect(outcome).resolves.toMatchObject({ errorCode: 'unreachable' });
+  });
+
+  test('is reported as unreachable when the TV does not acknowledge the code', async () => {
+    const { outcome, submitCode, code } = await openCodeDialog();
+    tv.isUnresponsive = true;
+
+    submitCode(code);
+    await jest.advanceTimersByTimeAsync(REPLY_TIMEOUT_MS);
+
+    await expect(outcome).resolves.toMatchObject({ errorCode: 'unreachable' });
   });
 
   test('times out when no code is typed', async () => {
@@ -111,6 +137,26 @@ test.each(['split', 'joined'] as const)('pairs and controls with %s frames', asy
   await waitUntil(() => client.getState().volume === 19);
 
   expect(client.getState()).toMatchObject({ connection: 'connected', power: 'on' });
+});
+
+test('stays connected while keys every 600 ms suppress the pings', async () => {
+  const client = await phone.connectTv(tv);
+  const onChange = jest.fn();
+  client.subscribe(onChange);
+
+  await pressKeyRepeatedly(client, 40, 600);
+
+  expect(tv.acknowledgedPingCount).toBe(1);
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+test('learns the network MAC address of a TV that was saved without one', async () => {
+  const { endpoint } = await phone.pairTv(tv);
+
+  await phone.createClient({ ...endpoint, macAddresses: [] }).connect();
+  await waitUntil(() => phone.onEndpointChange.mock.calls.length > 0);
+
+  expect(phone.onEndpointChange).toHaveBeenCalledWith({ macAddresses: tv.macAddresses });
 });
 
 test('answers each ping', async () => {

@@ -3,8 +3,10 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
+import { FakeTizenTv } from '@armrest/dev/fakeTv/fakeTizenTv';
 import { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
 import { SimulatedNetwork } from '@armrest/dev/network/simulatedNetwork';
+import { TIZEN_KEYS } from '@armrest/mobile/src/services/tv/tizen/tizenKeys';
 import { waitUntil } from '../../support/waitUntil';
 
 const EXPECTED_REPORT = { isOn: true, volume: 19, isMuted: true };
@@ -13,6 +15,7 @@ const EXPECTED_TV_STATE = { power: 'on', volume: 19, isMuted: true, inputId: 'HD
 let network: SimulatedNetwork;
 let webOsTv: FakeWebOsTv;
 let googleTv: FakeGoogleTv;
+let tizenTv: FakeTizenTv;
 let clientProcess: ChildProcess;
 
 function startClient(scriptPath: string, scriptArguments: string[]): void {
@@ -25,11 +28,12 @@ beforeEach(async () => {
   network = new SimulatedNetwork();
   webOsTv = await new FakeWebOsTv(network).start();
   googleTv = await new FakeGoogleTv(network).start();
+  tizenTv = await new FakeTizenTv(network).start();
 });
 
 afterEach(async () => {
   if (clientProcess.kill()) await once(clientProcess, 'exit');
-  await Promise.all([webOsTv.stop(), googleTv.stop()]);
+  await Promise.all([webOsTv.stop(), googleTv.stop(), tizenTv.stop()]);
 });
 
 test.each([
@@ -62,4 +66,20 @@ test('androidtv-remote pairs with and controls the fake Google TV', async () => 
   expect(report).toEqual(EXPECTED_REPORT);
   expect(googleTv.getState()).toEqual(EXPECTED_TV_STATE);
   expect(googleTv.recordedKeys).toEqual(['TV_INPUT_HDMI_3', 'HOME', 'VOLUME_UP', 'VOLUME_MUTE']);
+});
+
+test('samsung-tv-control pairs with and controls the fake Samsung TV', async () => {
+  tizenTv.needsTextAnnouncement = false;
+  const port = String(network.getLoopbackPort(tizenTv.ip, 8002));
+
+  startClient(require.resolve('./independentClients/runSamsungTvControl.mjs'), [port]);
+  const [{ appNames, keyNames }] = await once(clientProcess, 'message');
+  await waitUntil(() => tizenTv.launchedAppIds.length > 0);
+  tizenTv.submitText();
+
+  expect(appNames).toEqual(['Netflix', 'YouTube', 'Internet']);
+  expect(keyNames).toEqual(expect.arrayContaining(Object.values(TIZEN_KEYS)));
+  expect(tizenTv.getState()).toMatchObject({ volume: 19, isMuted: true });
+  expect(tizenTv.submittedTexts).toEqual(['Amélie']);
+  expect(tizenTv.prompt.shownCount).toBe(1);
 });

@@ -1,4 +1,5 @@
 import { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
+import { FakeTizenTv } from '@armrest/dev/fakeTv/fakeTizenTv';
 import { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
 import {
   createNodeNetworkServices,
@@ -10,6 +11,7 @@ import {
   findDiscoveredTv,
   type DiscoveredTv,
 } from '@armrest/mobile/src/services/tv/discovery/tvDiscovery';
+import { registerCleanup } from '../../support/cleanup';
 import { waitUntil } from '../../support/waitUntil';
 import { installSkippableTimers } from '../../support/skippableTimers';
 
@@ -38,12 +40,12 @@ afterEach(async () => {
   await Promise.all([webOsTv.stop(), googleTv.stop()]);
 });
 
-test('lists both kinds of TV', async () => {
+test('lists an LG TV and a Google TV', async () => {
   await discoverTvCount(2);
 
   expect(discoveredTvs).toMatchObject([
     { kind: 'webos', name: 'LG OLED', ip: '127.0.1.20' },
-    { kind: 'googletv', name: 'Bedroom TV', ip: '127.0.1.21', macAddresses: [googleTv.deviceId] },
+    { kind: 'googletv', name: 'Bedroom TV', ip: '127.0.1.21', deviceId: googleTv.deviceId },
   ]);
 });
 
@@ -53,6 +55,16 @@ test('finds an LG TV by SSDP alone', async () => {
   await discoverTvCount(1);
 
   expect(discoveredTvs).toMatchObject([{ kind: 'webos', name: 'LG OLED', hostname: null }]);
+});
+
+test('finds a Samsung TV by SSDP alone', async () => {
+  const tizenTv = await new FakeTizenTv(network).start();
+  registerCleanup(() => tizenTv.stop());
+  network.setMdnsBlocked(true);
+
+  await discoverTvCount(2);
+
+  expect(discoveredTvs[1]).toMatchObject({ kind: 'tizen', name: '[TV] Samsung QLED' });
 });
 
 test('lists a TV once when it answers both SSDP and mDNS', async () => {
@@ -105,16 +117,17 @@ test('fetches no LOCATION on an address other than the one that answered', async
 });
 
 test.each([
-  ['Kitchen speaker', { manufacturer: 'Sonos' }, false],
-  ['[LG] webOS TV', {}, true],
-  ['Den', { manufacturer: 'LG Electronics' }, true],
-])('classifies the AirPlay service %s with TXT %j: isListed=%s', async (name, txt, isListed) => {
+  ['Kitchen speaker', { manufacturer: 'Sonos' }, undefined],
+  ['[LG] webOS TV', {}, 'webos'],
+  ['Den', { manufacturer: 'LG Electronics' }, 'webos'],
+  ['Den', { manufacturer: 'Samsung' }, 'tizen'],
+])('classifies the AirPlay service %s with TXT %j as %s', async (name, txt, expectedKind) => {
   const ip = '127.0.1.30';
   await discoverTvCount(2);
 
   network.advertiseService('airplay', { name, txt, ip, hostname: ip, port: 7000 });
 
-  expect(discoveredTvs.some((tv) => tv.ip === ip)).toBe(isListed);
+  expect(discoveredTvs.find((tv) => tv.ip === ip)?.kind).toBe(expectedKind);
 });
 
 test.each([

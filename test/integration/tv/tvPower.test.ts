@@ -102,9 +102,10 @@ describe.each([
       const { endpoint } = await pairAndPowerOff();
       const client = phone.createClient({ ...endpoint, macAddresses: [] });
 
-      await expect(client.setPower(true)).rejects.toMatchObject({
-        errorCode: 'wake_unavailable',
-      });
+      const result = client.setPower(true).catch((error: unknown) => error);
+      await jest.advanceTimersByTimeAsync(6000);
+
+      await expect(result).resolves.toMatchObject({ errorCode: 'wake_unavailable' });
     });
 
     test('is cancelled by its signal', async () => {

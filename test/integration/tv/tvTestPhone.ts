@@ -1,5 +1,4 @@
-import type { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
-import type { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
+import type { FakeTvProfile } from '@armrest/dev/fakeTv/fakeTv';
 import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
 import { createNodeNetworkServices } from '@armrest/dev/network/nodeNetworkServices';
 import { SimulatedNetwork } from '@armrest/dev/network/simulatedNetwork';
@@ -11,7 +10,7 @@ import type { TvClient, TvEndpoint, TvPairingStep } from '@armrest/mobile/src/se
 import { createTvClient } from '@armrest/mobile/src/services/tv/tvClient';
 import { createTvEndpoint } from '@armrest/mobile/src/services/tv/tvPairing';
 import { registerCleanup } from '../../support/cleanup';
-import { submitShownCode } from '../../support/phone/seedTv';
+import { submitShownCode, type FakeNetworkTv } from '../../support/phone/seedTv';
 import { installSkippableTimers } from '../../support/skippableTimers';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -20,7 +19,7 @@ export class TvTestPhone {
   readonly platform;
   readonly onEndpointChange = jest.fn();
 
-  constructor(network: SimulatedNetwork) {
+  constructor(readonly network: SimulatedNetwork) {
     this.platform = {
       ...createNodeNetworkServices(network),
       keychain: createSimulatedKeychain(createMapStorage(), createPhoneConditions()),
@@ -32,7 +31,7 @@ export class TvTestPhone {
   createClient(fields: Pick<TvEndpoint, 'kind' | 'ip'> & Partial<TvEndpoint>): TvClient {
     const client = createTvClient({
       platform: this.platform,
-      endpoint: { ...createTvEndpoint({ macAddresses: [], ...fields }), ...fields },
+      endpoint: { ...createTvEndpoint(fields), ...fields },
       sendWakePackets: (target) => sendWakePackets(this.platform, { ...target, subnet: null }),
       onEndpointChange: this.onEndpointChange,
     });
@@ -42,31 +41,52 @@ export class TvTestPhone {
 
   /** Pairs with the code that the TV shows. Pass `client` to pair it again. */
   async pairTv(
-    tv: FakeWebOsTv | FakeGoogleTv,
-    client = this.createClient({ kind: tv.kind, ip: tv.ip, macAddresses: tv.macAddresses }),
+    tv: FakeNetworkTv,
+    client = this.createClient({ kind: tv.kind, ip: tv.ip }),
   ): Promise<{ client: TvClient; endpoint: TvEndpoint }> {
     if (tv.kind === 'googletv') await seedGoogleTvIdentity(this.platform.keychain);
     const onStep = (step: TvPairingStep) => submitShownCode(tv, step);
     return { client, endpoint: await client.pairTv({ onStep }) };
   }
 
-  async connectTv(tv: FakeWebOsTv | FakeGoogleTv): Promise<TvClient> {
+  async connectTv(tv: FakeNetworkTv): Promise<TvClient> {
     const { client } = await this.pairTv(tv);
     await client.connect();
     // Google TV reports its volume just after the handshake.
-    await waitUntil(() => client.getState().volume !== null);
+    if (tv.kind === 'googletv') await waitUntil(() => client.getState().volume !== null);
     return client;
   }
 }
 
-/** Starts one fake TV and a phone on a new network, with skippable timers, for the current test. */
-export async function startTvAndPhone<T extends FakeWebOsTv | FakeGoogleTv>(
+/** Starts one fake TV and a phone on a new network, with fake timers, for the current test. */
+export async function startTvAndPhone<T extends FakeNetworkTv>(
   FakeTv: new (network: SimulatedNetwork) => T,
+  installTimers = installSkippableTimers,
 ): Promise<{ tv: T; phone: TvTestPhone }> {
-  installSkippableTimers();
+  installTimers();
   const network = new SimulatedNetwork();
   const tv = new FakeTv(network);
   await tv.start();
   registerCleanup(() => tv.stop());
   return { tv, phone: new TvTestPhone(network) };
+}
+
+/** Starts a second TV, with its own identifier and MAC address, for the current test. */
+export async function startOtherTv<T extends FakeNetworkTv>(
+  FakeTv: new (network: SimulatedNetwork, profile: FakeTvProfile) => T,
+  network: SimulatedNetwork,
+  ip: string,
+): Promise<T> {
+  const profile = {
+    name: 'Kitchen TV',
+    ip,
+    deviceId: '02:00:00:00:99:0a',
+    macAddresses: ['02:00:00:00:99:09'],
+  };
+  const tv = new FakeTv(network, profile);
+  await tv.start();
+  // LG and Samsung sets share one certificate, and each Google TV has its own.
+  if (tv.kind === 'googletv') tv.replaceCertificate();
+  registerCleanup(() => tv.stop());
+  return tv;
 }

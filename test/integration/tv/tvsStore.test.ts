@@ -1,3 +1,4 @@
+import { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
 import { createCoreRuntime } from '@armrest/mobile/src/runtime/coreRuntime';
 import { createTvsStore } from '@armrest/mobile/src/store/tvsStore';
 import { createWakeSender } from '@armrest/mobile/src/runtime/wakeSender';
@@ -6,6 +7,7 @@ import { createTestHome } from '../../support/createTestHome';
 import { createTestPhone, seedPairedBox } from '../../support/phone/seedPhone';
 import { submitShownCode, seedPairedTv } from '../../support/phone/seedTv';
 import { waitUntil } from '../../support/waitUntil';
+import { startOtherTv } from './tvTestPhone';
 
 const NO_LINK = { linkedBoxId: null, linkedInputId: null };
 
@@ -13,6 +15,7 @@ async function loadStores({ platform }) {
   const core = await createCoreRuntime(platform);
   const sendWakeOnLan = createWakeSender(core);
   const { getState } = await createTvsStore(core, sendWakeOnLan);
+  registerCleanup(() => Object.values(getState().tvClients).forEach((client) => client.close()));
   return { boxesStore: core.boxesStore, sendWakeOnLan, getState };
 }
 
@@ -58,7 +61,7 @@ test("unlinks a box's previous TV", async () => {
 test('updates a saved TV that is added again at a new address', async () => {
   const { home, phone, webOsTv, googleTv, getState, readStoredTvs } = await startPairedHome();
   home.webOsTv.setIp('127.0.1.77');
-  const target = { kind: 'webos', ip: '127.0.1.77', macAddresses: [], name: null };
+  const target = { kind: 'webos', ip: '127.0.1.77', name: null };
 
   await getState().pairTv(target, { onStep: jest.fn() });
 
@@ -67,15 +70,19 @@ test('updates a saved TV that is added again at a new address', async () => {
   expect(listTvKeys(phone)).toHaveLength(1);
 });
 
-test('keeps the MAC address of a Google TV that is paired again by a typed address', async () => {
+test('keeps the identifier and MAC address of a Google TV that is paired again by a typed address', async () => {
   const { home, googleTv, getState } = await startPairedHome();
+  home.googleTv.announcesMacAddress = false;
 
   const { tv } = await getState().pairTv(
-    { ...googleTv, macAddresses: [] },
+    { kind: 'googletv', ip: googleTv.ip, name: null },
     { tvId: googleTv.id, onStep: (step) => submitShownCode(home.googleTv, step) },
   );
 
-  expect(tv.macAddresses).toEqual(home.googleTv.macAddresses);
+  expect(tv).toMatchObject({
+    deviceId: home.googleTv.deviceId,
+    macAddresses: home.googleTv.macAddresses,
+  });
 });
 
 test('does not pair again without TLS once a TV has paired with it', async () => {
@@ -95,6 +102,77 @@ test('keeps only the previous key when a new pairing cannot be saved', async () 
   await expect(getState().pairTv(webOsTv, { onStep: jest.fn() })).rejects.toThrow();
 
   expect(listTvKeys(phone)).toEqual(previousKeys);
+});
+
+describe('Pair again with another TV', () => {
+  /** Resolves when the warning is shown. `savedChanges` are applied to the saved LG TV first. */
+  async function openWarning(savedChanges = {}) {
+    const pairedHome = await startPairedHome();
+    const { home, webOsTv, getState } = pairedHome;
+    await getState().changeEndpoint(webOsTv, savedChanges);
+    const otherTv = await startOtherTv(FakeWebOsTv, home.network, '127.0.1.30');
+    const abortController = new AbortController();
+    const onStep = jest.fn();
+    const pairing = getState().pairTv(otherTv, {
+      tvId: webOsTv.id,
+      onStep,
+      signal: abortController.signal,
+    });
+    await waitUntil(() => onStep.mock.lastCall[0].name === 'confirming_other_tv');
+    return { ...pairedHome, otherTv, abortController, pairing, step: onStep.mock.lastCall[0] };
+  }
+
+  test('warns before the other TV shows a prompt', async () => {
+    const { otherTv, step } = await openWarning();
+
+    expect(step).toMatchObject({ savedName: 'LG OLED', canReplace: true });
+    expect(otherTv.prompt.shownCount).toBe(0);
+  });
+
+  test('keeps both TVs on request', async () => {
+    const { webOsTv, googleTv, step, pairing, readStoredTvs } = await openWarning();
+
+    step.submitChoice('keepBoth');
+    await pairing;
+
+    expect(await readStoredTvs()).toMatchObject([webOsTv, googleTv, { name: 'Kitchen TV' }]);
+  });
+
+  test('replaces the saved TV on request, and keeps its name and link', async () => {
+    const { otherTv, googleTv, step, pairing, readStoredTvs } = await openWarning();
+    const { deviceId, macAddresses } = otherTv;
+
+    step.submitChoice('replace');
+    await pairing;
+
+    expect(await readStoredTvs()).toMatchObject([
+      { name: 'LG OLED', linkedInputId: 'HDMI_2', deviceId, macAddresses },
+      googleTv,
+    ]);
+  });
+
+  test('discards the new key on Cancel for a TV that was saved without an identifier', async () => {
+    const { phone, abortController, pairing } = await openWarning({ deviceId: null });
+
+    abortController.abort();
+
+    await expect(pairing).rejects.toMatchObject({ errorCode: 'cancelled' });
+    expect(listTvKeys(phone)).toHaveLength(1);
+  });
+});
+
+test('does not prompt again after a restart on an LG TV that has forgotten the phone', async () => {
+  const { home, phone, webOsTv, getState } = await startPairedHome();
+  home.webOsTv.clearPairings();
+  await getState().tvClients[webOsTv.id].connect();
+  home.webOsTv.prompt.shownCount = 0;
+
+  const { tvClients } = (await loadStores(phone)).getState();
+
+  await expect(tvClients[webOsTv.id].connect()).resolves.toMatchObject({
+    connection: 'pairing_required',
+  });
+  expect(home.webOsTv.prompt.shownCount).toBe(0);
 });
 
 test('keeps a client connected while another lease is held', async () => {

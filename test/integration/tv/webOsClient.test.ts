@@ -1,4 +1,6 @@
 import { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
+import '@armrest/mobile/src/locales/i18n';
+import { describeTvError } from '@armrest/mobile/src/services/tv/describeTvError';
 import { PAIRING_TIMEOUT_MS } from '@armrest/mobile/src/services/tv/tvTimeouts';
 import { waitUntil } from '../../support/waitUntil';
 import { startTvAndPhone, type TvTestPhone } from './tvTestPhone';
@@ -91,7 +93,7 @@ describe('the port rule', () => {
     tv.setFirmware('old');
 
     await expect(client.connect()).resolves.toMatchObject({ connection: 'unreachable' });
-    expect(connectTcp).not.toHaveBeenCalled();
+    expect(connectTcp).not.toHaveBeenCalledWith(expect.objectContaining({ port: 3000 }));
   });
 
   test('requires TLS once a firmware update adds port 3001', async () => {
@@ -122,6 +124,14 @@ describe.each(['old', 'new'] as const)('%s firmware', (firmware) => {
       currentInputId: 'HDMI_2',
       isInputKnown: true,
     });
+  });
+
+  test('reports no level for a soundbar on ARC', async () => {
+    tv.setSoundbar(true);
+    const client = await phone.connectTv(tv);
+
+    await expect(client.stepVolume('up')).resolves.toBe('sent');
+    expect(client.getState().volume).toBeNull();
   });
 
   test('confirms an input change', async () => {
@@ -157,6 +167,37 @@ test('reads the power state again when the subscription update is still in fligh
   await client.setMute(true);
 
   expect(tv.getState().power).toBe('standby');
+});
+
+test('reads Screen Off mode as on', async () => {
+  tv.setState({ power: 'screen_off' });
+
+  const client = await phone.connectTv(tv);
+
+  expect(client.getState()).toMatchObject({ power: 'on', isScreenOff: true });
+});
+
+describe.each(['too many pairing requests', 'access denied'])('the refusal "403 %s"', (reason) => {
+  test('is quoted when pairing', async () => {
+    tv.refusalReason = reason;
+
+    const error = await phone.pairTv(tv).catch((pairingError: unknown) => pairingError);
+
+    expect(describeTvError(error, 'webos')).toBe(`The TV refused this phone: “${reason}”.`);
+  });
+
+  test('is reported for a stored key, which stays valid', async () => {
+    const { client } = await phone.pairTv(tv);
+    tv.refusalReason = reason;
+    await expect(client.connect()).resolves.toMatchObject({ accessError: { reason } });
+
+    tv.refusalReason = null;
+
+    await expect(client.connect()).resolves.toMatchObject({
+      connection: 'connected',
+      accessError: null,
+    });
+  });
 });
 
 test('turns on a blanked screen', async () => {

@@ -1,4 +1,5 @@
 import type { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
+import type { FakeTizenTv } from '@armrest/dev/fakeTv/fakeTizenTv';
 import type { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
 import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
 import type { Tv, TvPairingStep } from '@armrest/mobile/src/services/tv/tv.types';
@@ -7,8 +8,10 @@ import { createTvsStore } from '@armrest/mobile/src/store/tvsStore';
 import { createWakeSender } from '@armrest/mobile/src/runtime/wakeSender';
 import type { TestPhone } from './seedPhone';
 
-/** Types the code that a Google TV shows. The fake LG TV accepts its own prompt. */
-export function submitShownCode(fakeTv: FakeWebOsTv | FakeGoogleTv, step: TvPairingStep): void {
+export type FakeNetworkTv = FakeWebOsTv | FakeGoogleTv | FakeTizenTv;
+
+/** Types the code that a Google TV shows. The other fakes accept their own prompts. */
+export function submitShownCode(fakeTv: FakeNetworkTv, step: TvPairingStep): void {
   if (step.name === 'awaiting_code' && fakeTv.kind === 'googletv') {
     step.submitCode(fakeTv.pairingCode ?? '');
   }
@@ -20,7 +23,7 @@ export function submitShownCode(fakeTv: FakeWebOsTv | FakeGoogleTv, step: TvPair
  */
 export async function seedPairedTv(
   { platform }: TestPhone,
-  fakeTv: FakeWebOsTv | FakeGoogleTv,
+  fakeTv: FakeNetworkTv,
   linkedInputId?: string | null,
 ): Promise<Pick<Tv, 'id' | 'clientKeyRef'>> {
   if (fakeTv.kind === 'googletv') await seedGoogleTvIdentity(platform.keychain);

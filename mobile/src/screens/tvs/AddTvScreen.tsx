@@ -13,6 +13,7 @@ import { colors } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { CecTvOffer } from './CecTvOffer';
 import { DiscoveredTvList } from './DiscoveredTvList';
+import { OtherTvWarning } from './OtherTvWarning';
 import { TvAddressForm } from './TvAddressForm';
 import { TvPairingErrorNotice } from './TvPairingErrorNotice';
 import { TvPairingProgress } from './TvPairingProgress';
@@ -36,7 +37,11 @@ export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
       <StackHeader title={t(savedTv ? 'tv.pairAgain' : 'tv.addTv')} />
       {target && step ? (
         <ScreenScrollView key="progress">
-          <TvPairingProgress target={target} step={step} onCancel={cancelPairing} />
+          {step.name === 'confirming_other_tv' ? (
+            <OtherTvWarning target={target} step={step} onCancel={cancelPairing} />
+          ) : (
+            <TvPairingProgress target={target} step={step} onCancel={cancelPairing} />
+          )}
         </ScreenScrollView>
       ) : (
         <ScreenScrollView key="selection">
@@ -48,6 +53,9 @@ export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
             <AppText color={colors.textSecondary}>
               {t('tv.pairing.againHint', { name: savedTv.name })}
             </AppText>
+          )}
+          {savedTv?.kind === 'tizen' && (
+            <AppText variant="secondary">{t('tv.pairing.tizenHint')}</AppText>
           )}
           {isOnLocalNetwork && (
             <DiscoveredTvList

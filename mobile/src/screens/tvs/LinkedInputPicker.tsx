@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { NoticeCard } from '../../components/NoticeCard';
 import { RadioRow } from '../../components/RadioRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useBoxesStore } from '../../hooks/useStores';
 import type { Tv, TvState } from '../../services/tv/tv.types';
+import { TV_PROTOCOLS } from '../../services/tv/tvProtocols';
 import { getInputLabel } from '../../services/tv/tvStatus';
 import { findBox } from '../../store/boxesStore';
+import { colors } from '../../theme';
 
 interface Props {
   tv: Tv;
@@ -21,6 +24,16 @@ export function LinkedInputPicker({ tv, tvState, onSelect }: Props) {
   const { inputs, currentInputId } = tvState;
   const boxName = useBoxesStore((state) => findBox(state, linkedBoxId)?.name);
   if (boxName === undefined || tv.kind === 'cec') return null;
+  if (!TV_PROTOCOLS[tv.kind].features.canSelectInput) {
+    return (
+      <NoticeCard
+        icon="info"
+        color={colors.brand}
+        title={t('tv.noInputSelection.title')}
+        message={t('tv.noInputSelection.message', { name: boxName })}
+      />
+    );
+  }
 
   return (
     <>

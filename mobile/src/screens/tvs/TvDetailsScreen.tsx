@@ -16,6 +16,7 @@ import { colors } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { joinDetails } from '../../utils/joinDetails';
 import { LinkedInputPicker } from './LinkedInputPicker';
+import { TvAccessNotice } from './TvAccessNotice';
 import { TvBoxPicker } from './TvBoxPicker';
 import { TvManagementList } from './TvManagementList';
 import { useSavedTv } from './useSavedTv';
@@ -49,6 +50,7 @@ export function TvDetailsScreen({ navigation, route }: RootScreenProps<'TvDetail
             subtitle={joinDetails([t(`tv.kind.${tv.kind}`), tv.ip])}
           />
         </ListGroup>
+        {tvState.accessError && <TvAccessNotice tv={tv} error={tvState.accessError} />}
         {tv.kind === 'cec' && <AppText variant="secondary">{t('tv.cec.limits')}</AppText>}
         <TvBoxPicker tv={tv} onSelect={linkBox} />
         <LinkedInputPicker

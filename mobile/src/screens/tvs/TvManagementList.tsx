@@ -10,6 +10,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useTvsStore } from '../../hooks/useTvs';
 import type { Tv } from '../../services/tv/tv.types';
 import { colors } from '../../theme';
+import { MacAddressSheet } from './MacAddressSheet';
 
 interface Props {
   tv: Tv;
@@ -20,7 +21,8 @@ export function TvManagementList({ tv, onDelete }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const renameTv = useTvsStore((state) => state.renameTv);
-  const [openSheet, setOpenSheet] = useState<'rename' | 'delete' | null>(null);
+  const changeEndpoint = useTvsStore((state) => state.changeEndpoint);
+  const [openSheet, setOpenSheet] = useState<'rename' | 'macAddress' | 'delete' | null>(null);
 
   return (
     <>
@@ -31,6 +33,15 @@ export function TvManagementList({ tv, onDelete }: Props) {
           title={t('common.rename')}
           onPress={() => setOpenSheet('rename')}
         />
+        {/* The other kinds report their MAC addresses themselves. */}
+        {tv.kind === 'googletv' && (
+          <ListRow
+            leading={<IconTile icon="power" />}
+            title={t('tv.macAddress.title')}
+            subtitle={tv.macAddresses[0] ?? t('tv.macAddress.unknown')}
+            onPress={() => setOpenSheet('macAddress')}
+          />
+        )}
         {tv.kind !== 'cec' && (
           <ListRow
             leading={<IconTile icon="refresh-cw" color={colors.caution} />}
@@ -49,6 +60,13 @@ export function TvManagementList({ tv, onDelete }: Props) {
         <RenameSheet
           currentName={tv.name}
           saveName={(name) => renameTv(tv.id, name)}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'macAddress' && (
+        <MacAddressSheet
+          macAddress={tv.macAddresses[0]}
+          saveMacAddresses={(macAddresses) => changeEndpoint(tv, { macAddresses })}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { NoticeCard } from '../../components/NoticeCard';
 import type { TvPairingTarget } from '../../services/tv/tv.types';
-import { hasTvErrorCode, TvError } from '../../services/tv/tvError';
-import { getOtherTvKind } from '../../services/tv/tvPairing';
+import { TvError, WrongTvKindError } from '../../services/tv/tvError';
 import { describeTvError } from '../../services/tv/describeTvError';
 
 interface Props {
@@ -14,8 +13,8 @@ interface Props {
 
 export function TvPairingErrorNotice({ error, target, onRetry }: Props) {
   const { t } = useTranslation();
-  const isWrongKind = hasTvErrorCode(error, 'wrong_kind');
-  const kind = isWrongKind ? getOtherTvKind(target.kind) : target.kind;
+  const isWrongKind = error instanceof WrongTvKindError;
+  const kind = isWrongKind ? error.actualKind : target.kind;
   // Every other error comes from the database or the keychain.
   const message =
     error instanceof TvError ? describeTvError(error, target.kind) : t('errors.saveFailed');

@@ -10,7 +10,9 @@ import type { TvPairingStep, TvPairingTarget } from '../../services/tv/tv.types'
 import { colors } from '../../theme';
 import { TvCodeForm } from './TvCodeForm';
 
-const STEP_ICONS: Record<TvPairingStep['name'], IconName> = {
+type ProgressStep = Exclude<TvPairingStep, { name: 'confirming_other_tv' }>;
+
+const STEP_ICONS: Record<ProgressStep['name'], IconName> = {
   connecting: 'wifi',
   awaiting_acceptance: 'tv',
   awaiting_code: 'tv',
@@ -18,7 +20,7 @@ const STEP_ICONS: Record<TvPairingStep['name'], IconName> = {
 
 interface Props {
   target: TvPairingTarget;
-  step: TvPairingStep;
+  step: ProgressStep;
   onCancel: () => void;
 }
 
@@ -26,13 +28,14 @@ export function TvPairingProgress({ target, step, onCancel }: Props) {
   const { t } = useTranslation();
   const title = t(`tv.pairing.${step.name}.title`);
   const name = getDefaultTvName(target);
+  const button = t(target.kind === 'tizen' ? 'tv.pairing.allowButton' : 'tv.pairing.acceptButton');
   useAnnouncement(title);
   return (
     <>
       <HeroHeading
         graphic={<IconTile icon={STEP_ICONS[step.name]} color={colors.violet} shape="large" />}
         title={title}
-        message={t(`tv.pairing.${step.name}.message`, { name, ip: target.ip })}
+        message={t(`tv.pairing.${step.name}.message`, { name, ip: target.ip, button })}
       />
       {step.name === 'connecting' && <ActivityIndicator aria-hidden color={colors.brand} />}
       {step.name === 'awaiting_code' && <TvCodeForm submitCode={step.submitCode} />}

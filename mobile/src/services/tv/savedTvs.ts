@@ -2,12 +2,18 @@ import { t } from 'i18next';
 import { v4 as createUuid } from 'uuid';
 import { MAX_NAME_LENGTH, validateName } from '../../utils/validateName';
 import type { Tv, TvEndpoint, TvLink, TvPairingTarget } from './tv.types';
+import { compareTvs } from './tvIdentity';
+
+const SAMSUNG_NAME_PREFIX = /^\[TV\]/;
 
 export const NO_TV_LINK: TvLink = { linkedBoxId: null, linkedInputId: null };
 
 /** The advertised name, cut to `MAX_NAME_LENGTH`, or else the name of the TV's kind. */
 export function getDefaultTvName({ kind, name }: Pick<TvPairingTarget, 'kind' | 'name'>): string {
-  const codePoints = Array.from(name ?? '').slice(0, MAX_NAME_LENGTH);
+  const codePoints = Array.from(name?.replace(SAMSUNG_NAME_PREFIX, '') ?? '').slice(
+    0,
+    MAX_NAME_LENGTH,
+  );
   const result = validateName(codePoints.join(''));
   return result.isValid ? result.name : t(`tv.kind.${kind}`);
 }
@@ -16,14 +22,17 @@ export function createTv(endpoint: TvEndpoint, name: string): Tv {
   return { ...endpoint, ...NO_TV_LINK, id: createUuid(), name };
 }
 
-/** Compares MAC addresses when both TVs have one, because a router can reassign an IP address. */
-export function findSavedTv(
-  tvs: Tv[],
-  { kind, ip, macAddresses }: Omit<TvPairingTarget, 'name'>,
-): Tv | undefined {
-  return tvs.find((tv) => {
-    if (tv.kind !== kind) return false;
-    if (tv.macAddresses.length === 0 || macAddresses.length === 0) return tv.ip === ip;
-    return tv.macAddresses.some((macAddress) => macAddresses.includes(macAddress));
-  });
+/** Falls back to the IP address only for a saved TV that shares no identifier with `endpoint`. */
+export function findSavedTv(tvs: Tv[], endpoint: TvEndpoint): Tv | undefined {
+  return (
+    tvs.find((tv) => compareTvs(tv, endpoint) === 'same') ??
+    tvs.find((tv) => compareTvs(tv, endpoint) === 'unknown' && tv.ip === endpoint.ip)
+  );
+}
+
+/** Keeps what only discovery or the user could supply, unless `endpoint` is another TV. */
+export function mergePairedEndpoint(savedTv: Tv, endpoint: TvEndpoint): Tv {
+  if (compareTvs(savedTv, endpoint) === 'different') return { ...savedTv, ...endpoint };
+  const { macAddresses } = endpoint.macAddresses.length > 0 ? endpoint : savedTv;
+  return { ...savedTv, ...endpoint, macAddresses, deviceId: endpoint.deviceId ?? savedTv.deviceId };
 }

@@ -6,22 +6,34 @@ import { TvError } from './tvError';
 import { POWER_ON_TIMEOUT_MS } from './tvTimeouts';
 
 const ATTEMPT_INTERVAL_MS = 1000;
+/** Without a MAC address, this is the time to find a TV that responds at a new IP address. */
+const NO_WAKE_TIMEOUT_MS = 5000;
 
 interface TurnOnOptions extends Pick<TvClientOptions, 'endpoint' | 'sendWakePackets'> {
   signal: AbortSignal | undefined;
 }
 
 function isOn(state: TvState): boolean {
-  return state.power === 'on';
+  return state.power === 'on' && !state.isScreenOff;
 }
 
-function assertCanTurnOn({ connection }: TvState, { endpoint }: TurnOnOptions): void {
+function assertCanTurnOn(
+  { connection, accessError }: TvState,
+  { endpoint }: TurnOnOptions,
+  elapsedMs: number,
+): void {
   if (connection === 'closed') throw createCancelledError();
-  if (connection === 'pairing_required') {
-    throw new TvError('pairing_required', `TV does not accept this phone: ip=${endpoint.ip}`);
-  }
-  if (connection === 'unreachable' && endpoint.macAddresses.length === 0) {
-    throw new TvError('wake_unavailable', `TV has no known MAC address: ip=${endpoint.ip}`);
+  // While another device has its address, the TV can still wake and appear at a new one.
+  if (accessError && connection !== 'other_device') throw accessError;
+  if (
+    connection !== 'connected' &&
+    endpoint.macAddresses.length === 0 &&
+    elapsedMs >= NO_WAKE_TIMEOUT_MS
+  ) {
+    throw (
+      accessError ??
+      new TvError('wake_unavailable', `TV has no known MAC address: ip=${endpoint.ip}`)
+    );
   }
 }
 
@@ -29,8 +41,8 @@ function assertCanTurnOn({ connection }: TvState, { endpoint }: TurnOnOptions): 
 export async function turnOnTv(connection: TvConnection, options: TurnOnOptions): Promise<void> {
   if (options.signal?.aborted) throw createCancelledError();
   const { ip, macAddresses } = options.endpoint;
-  const deadlineMs = performance.now() + POWER_ON_TIMEOUT_MS;
-  // The power command is a toggle on both kinds of TV, so a second one would undo the first.
+  const startedAtMs = performance.now();
+  // The power command is a toggle on every network TV, so a second one would undo the first.
   let hasSentCommand = false;
   const deliveries = new Set<WakeDelivery>();
   // A booting TV drops connections and a wake route can be missing, so errors do not end the wait.
@@ -41,7 +53,9 @@ export async function turnOnTv(connection: TvConnection, options: TurnOnOptions)
   };
 
   while (!isOn(connection.getState())) {
-    if (performance.now() >= deadlineMs) {
+    if (performance.now() - startedAtMs >= POWER_ON_TIMEOUT_MS) {
+      const { accessError } = connection.getState();
+      if (accessError) throw accessError;
       const message = `TV did not turn on: ip=${ip} timeoutMs=${POWER_ON_TIMEOUT_MS}`;
       const isUnicastOnly =
         !hasSentCommand && deliveries.has('unicast') && !deliveries.has('broadcast');
@@ -52,16 +66,18 @@ export async function turnOnTv(connection: TvConnection, options: TurnOnOptions)
       );
     }
     const isConnected = connection.getState().connection === 'connected';
-    if (isConnected && !hasSentCommand) {
+    const shouldSendCommand = isConnected && !hasSentCommand;
+    if (shouldSendCommand) {
       hasSentCommand = await connection.getSession().setPower(true).catch(recordError);
     }
-    if (macAddresses.length > 0 && !(isConnected && hasSentCommand)) {
+    // Wake-on-LAN also follows a command that had no effect, since some TVs ignore it in standby.
+    if (macAddresses.length > 0 && !(shouldSendCommand && hasSentCommand)) {
       options
         .sendWakePackets({ macAddresses, targetIp: ip })
         .then((delivery) => deliveries.add(delivery), recordError);
     }
     if (!isConnected) void connection.connect();
     await raceWithAbort(connection.waitForState(isOn, ATTEMPT_INTERVAL_MS), options.signal);
-    assertCanTurnOn(connection.getState(), options);
+    assertCanTurnOn(connection.getState(), options, performance.now() - startedAtMs);
   }
 }

@@ -1,10 +1,12 @@
 import type { PlatformServices } from '../../platform/platform.types';
 import type { AgentClient } from '../agent/agentClient.types';
 import type { WakeSender } from '../wake/wake.service';
+import type { TvError } from './tvError';
 
 /** The kinds that the phone reaches by itself, at an IP address. */
-export const NETWORK_TV_KINDS = ['webos', 'googletv'] as const;
+export const NETWORK_TV_KINDS = ['webos', 'googletv', 'tizen'] as const;
 export const TV_KINDS = [...NETWORK_TV_KINDS, 'cec'] as const;
+export type NetworkTvKind = (typeof NETWORK_TV_KINDS)[number];
 export type TvKind = (typeof TV_KINDS)[number];
 
 /** What a `TvClient` needs to reach a TV. */
@@ -27,9 +29,11 @@ export interface TvEndpoint {
   clientKeyRef: string;
   /** The targets of Wake-on-LAN. */
   macAddresses: string[];
-  /** True once an LG TV has registered on port 3001. Its key is then never sent to port 3000. */
+  /** True once the TV has accepted the phone over TLS. Its key is then never sent in plaintext. */
   requiresTls: boolean;
 }
+
+export type TvIdentity = Pick<TvEndpoint, 'deviceId' | 'certFingerprint'>;
 
 export interface TvLink {
   linkedBoxId: string | null;
@@ -44,8 +48,10 @@ export interface Tv extends TvEndpoint, TvLink {
 }
 
 /** A discovered or typed TV that is about to be paired. */
-export interface TvPairingTarget extends Pick<TvEndpoint, 'kind' | 'ip' | 'macAddresses'> {
+export interface TvPairingTarget extends Pick<TvEndpoint, 'kind' | 'ip'> {
   name: string | null;
+  /** Where discovery reports it. */
+  deviceId?: string | null;
 }
 
 /** The fields of a `TvEndpoint` that are learned from the TV. */
@@ -72,6 +78,8 @@ export interface TvFeatures {
 /** Holds only what the TV has reported. */
 export interface TvReadings {
   power: 'on' | 'off' | 'unknown';
+  /** LG's Screen Off mode, in which the TV is on and takes keys but shows no picture. */
+  isScreenOff: boolean;
   /** Null when a soundbar or receiver owns the volume. */
   volume: number | null;
   isMuted: boolean | null;
@@ -79,15 +87,26 @@ export interface TvReadings {
   inputs: TvInput[];
   /** Null when the TV shows one of its own apps, or when `isInputKnown` is false. */
   currentInputId: string | null;
-  /** Always false for Google TV. */
+  /** False for a TV that does not report its input. */
   isInputKnown: boolean;
   /** Empty for a TV that does not list its apps. */
   apps: TvApp[];
 }
 
+/** The TV's address responds, but gives this phone no session. */
+export const TV_ACCESS_ERROR_CODES = [
+  'pairing_required',
+  'other_device',
+  'certificate_changed',
+  'refused',
+] as const;
+
 export interface TvState extends TvReadings {
   /** It stays `unreachable` during the reconnection attempts that follow a failure. */
-  connection: 'closed' | 'connecting' | 'connected' | 'unreachable' | 'pairing_required';
+  connection:
+    'closed' | 'connecting' | 'connected' | 'unreachable' | (typeof TV_ACCESS_ERROR_CODES)[number];
+  /** Null unless `connection` is one of `TV_ACCESS_ERROR_CODES`. */
+  accessError: TvError | null;
 }
 
 /** `confirmed`: the TV reported the requested state. `sent`: the effect is unknown. */
@@ -115,9 +134,21 @@ export type TvKey =
 
 export type VolumeDirection = 'up' | 'down';
 
+export type OtherTvChoice = 'keepBoth' | 'replace';
+
 export type TvPairingStep =
   | { name: 'connecting' }
-  /** The LG TV shows its prompt. */
+  /**
+   * The TV that was chosen for Pair again is not recognized as `savedName`. `canReplace` is false
+   * when it is another saved TV.
+   */
+  | {
+      name: 'confirming_other_tv';
+      savedName: string;
+      canReplace: boolean;
+      submitChoice: (choice: OtherTvChoice) => void;
+    }
+  /** The LG or Samsung TV shows its prompt. */
   | { name: 'awaiting_acceptance' }
   /**
    * The Google TV shows its code. `submitCode` throws `malformed_code` or `wrong_code` for a typing
@@ -127,12 +158,14 @@ export type TvPairingStep =
 
 export interface TvPairingOptions {
   onStep: (step: TvPairingStep) => void;
+  /** Awaited once the TV has identified itself, before anything appears on it. */
+  confirmTv?: (endpoint: TvEndpoint) => Promise<void>;
   signal?: AbortSignal;
 }
 
 export type TvPlatform = Pick<
   PlatformServices,
-  'sockets' | 'keychain' | 'generateRsaPrivateKey' | 'deviceName'
+  'sockets' | 'openUdpSocket' | 'mdns' | 'keychain' | 'generateRsaPrivateKey' | 'deviceName'
 >;
 
 /** The box that an endpoint's `adapterBoxId` names. */

@@ -1,15 +1,29 @@
 import { createCallDeduplicator } from '@armrest/shared';
 import { turnOnCecTv } from './cec/turnOnCecTv';
-import type { TvClient, TvClientOptions, TvCommandResult, TvState } from './tv.types';
+import { learnWakeAddress } from './discovery/learnWakeAddress';
+import { createMovedTvSearch } from './discovery/movedTvSearch';
+import type {
+  TvClient,
+  TvClientOptions,
+  TvCommandResult,
+  TvEndpointChanges,
+  TvState,
+} from './tv.types';
 import { turnOnTv } from './turnOnTv';
 import { TvConnection } from './tvConnection';
-import { createUnsupportedError } from './tvError';
+import { createUnsupportedError, KeyRevokedError } from './tvError';
 import { runPairing } from './tvPairing';
 import { TV_PROTOCOLS } from './tvProtocols';
 
 const AUDIO_REPORT_TIMEOUT_MS = 1000;
 const POWER_OFF_REPORT_TIMEOUT_MS = 3000;
 const INPUT_REPORT_TIMEOUT_MS = 5000;
+/** In these states the TV can have moved to another IP address. */
+const SEARCH_STATES: TvState['connection'][] = [
+  'unreachable',
+  'other_device',
+  'certificate_changed',
+];
 
 /** Opens no socket until `connect`, `pairTv` or `setPower(true)` is called. */
 export function createTvClient(options: TvClientOptions): TvClient {
@@ -20,16 +34,38 @@ export function createTvClient(options: TvClientOptions): TvClient {
 
   const protocol = TV_PROTOCOLS[endpoint.kind];
   const connection = new TvConnection({
-    canRetryUnpaired: protocol.canRetryUnpaired,
     async openSession(signal, listener) {
+      if (endpoint.isKeyRevoked) throw new KeyRevokedError(endpoint.ip);
       const context = { platform, getAdapterBox, endpoint, signal };
       const session = await protocol.openSession(context, listener);
-      const previousJson = JSON.stringify(endpoint);
-      endpoint = { ...endpoint, ...session.endpointChanges };
-      if (JSON.stringify(endpoint) !== previousJson) onEndpointChange?.(session.endpointChanges);
+      updateEndpoint(session.endpointChanges);
+      learnWakeAddress({ ...context, endpoint }, (macAddress) =>
+        updateEndpoint({ macAddresses: [macAddress] }),
+      );
       return session;
     },
   });
+
+  const setSearchActive = createMovedTvSearch({
+    platform,
+    probeTv: (candidate, signal) => protocol.probeTv({ platform, endpoint: candidate, signal }),
+    getEndpoint: () => endpoint,
+    onFound(ip) {
+      updateEndpoint({ ip });
+      connection.reconnect();
+    },
+  });
+
+  connection.subscribe((state) => {
+    if (state.accessError instanceof KeyRevokedError) updateEndpoint({ isKeyRevoked: true });
+    setSearchActive(SEARCH_STATES.includes(state.connection));
+  });
+
+  function updateEndpoint(changes: TvEndpointChanges): void {
+    const previousJson = JSON.stringify(endpoint);
+    endpoint = { ...endpoint, ...changes };
+    if (JSON.stringify(endpoint) !== previousJson) onEndpointChange?.(changes);
+  }
 
   async function waitForReport(
     isExpected: (state: TvState) => boolean,

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { getReconnectDelayMs } from '../network/reconnectDelay';
 import { raceWithAbort } from './cancellation';
-import type { TvReadings, TvState } from './tv.types';
+import { TV_ACCESS_ERROR_CODES, type TvReadings, type TvState } from './tv.types';
 import { hasTvErrorCode, TvError } from './tvError';
 import type { TvSession, TvSessionListener } from './tvProtocol.types';
 
@@ -17,6 +17,7 @@ const STABLE_SESSION_MS = 10_000;
 /** Omits `inputs` and `apps`, because the last known lists still apply while the TV is off. */
 const UNKNOWN_READINGS: Omit<TvReadings, 'inputs' | 'apps'> = {
   power: 'unknown',
+  isScreenOff: false,
   volume: null,
   isMuted: null,
   currentInputId: null,
@@ -28,10 +29,10 @@ export const CLOSED_TV_STATE: TvState = {
   inputs: [],
   apps: [],
   connection: 'closed',
+  accessError: null,
 };
 
 interface TvConnectionOptions {
-  canRetryUnpaired: boolean;
   openSession: (signal: AbortSignal, listener: TvSessionListener) => Promise<TvSession>;
 }
 
@@ -50,7 +51,7 @@ export class TvConnection {
 
   async connect(): Promise<TvState> {
     const { connection } = this.getState();
-    if (!this.attempt && this.canAttempt(connection)) {
+    if (!this.attempt) {
       clearTimeout(this.timer);
       const abortController = new AbortController();
       this.attempt = { abortController, completion: this.runAttempt(abortController.signal) };
@@ -60,18 +61,25 @@ export class TvConnection {
     return this.getState();
   }
 
+  /** Abandons the current attempt, which goes to an outdated address, and starts another. */
+  reconnect(): void {
+    this.endAttempt();
+    void this.connect();
+  }
+
   close(): void {
     this.endAttempt();
     this.retryCount = 0;
-    this.updateState({ ...UNKNOWN_READINGS, connection: 'closed' });
+    this.updateState({ ...UNKNOWN_READINGS, connection: 'closed', accessError: null });
   }
 
   /** Throws unless connected: a queued command would take effect long after its tap. */
   getSession(): TvSession {
     if (this.session) return this.session;
-    const { connection } = this.getState();
-    const errorCode = connection === 'pairing_required' ? connection : 'unreachable';
-    throw new TvError(errorCode, `TV is not connected: connection=${connection}`);
+    const { connection, accessError } = this.getState();
+    throw (
+      accessError ?? new TvError('unreachable', `TV is not connected: connection=${connection}`)
+    );
   }
 
   /** Resolves to the state once `isExpected` holds, the client closes, or `timeoutMs` passes. */
@@ -110,7 +118,7 @@ export class TvConnection {
       if (signal.aborted) return;
       this.session = session;
       this.timer = setTimeout(() => (this.retryCount = 0), STABLE_SESSION_MS);
-      this.updateState({ ...initialReadings, connection: 'connected' });
+      this.updateState({ ...initialReadings, connection: 'connected', accessError: null });
     } catch (error) {
       listener.onClose(error);
     }
@@ -118,17 +126,14 @@ export class TvConnection {
 
   private handleFailure(error: unknown): void {
     this.endAttempt();
-    const isUnpaired = hasTvErrorCode(error, 'pairing_required');
-    const connection = isUnpaired ? 'pairing_required' : 'unreachable';
-    if (this.canAttempt(connection)) {
-      this.timer = setTimeout(() => void this.connect(), getReconnectDelayMs(this.retryCount));
-      this.retryCount += 1;
-    }
-    this.updateState({ ...UNKNOWN_READINGS, connection });
-  }
-
-  private canAttempt(connection: TvState['connection']): boolean {
-    return connection !== 'pairing_required' || this.options.canRetryUnpaired;
+    const connection =
+      TV_ACCESS_ERROR_CODES.find((code) => hasTvErrorCode(error, code)) ?? 'unreachable';
+    this.timer = setTimeout(() => void this.connect(), getReconnectDelayMs(this.retryCount));
+    this.retryCount += 1;
+    const accessError = connection !== 'unreachable' && error instanceof TvError ? error : null;
+    // A retry that fails in the same way notifies no subscriber.
+    if (accessError && accessError.message === this.getState().accessError?.message) return;
+    this.updateState({ ...UNKNOWN_READINGS, connection, accessError });
   }
 
   private endAttempt(): void {

@@ -1,8 +1,14 @@
+import type { NetworkTvKind } from './tv.types';
+
 /**
  * Any call:
  * - `unreachable`: the TV did not respond, or the connection closed.
  * - `rejected`: the TV responded with an error, or with a message outside its protocol.
  * - `pairing_required`: the TV no longer accepts this phone, or the phone has no key.
+ * - `other_device`: the device at the TV's address has another identifier.
+ * - `certificate_changed`: the TV has its identifier, but another certificate.
+ * - `refused`: the TV refused the registration, and gave a reason.
+ * - `no_text_field`: the TV reports that no text field has the focus.
  * - `unsupported`: the command is outside the TV's `TvFeatures`.
  * - `cancelled`: the caller aborted, or closed the client.
  *
@@ -11,7 +17,8 @@
  * - `timed_out`: the user did not confirm within `PAIRING_TIMEOUT_MS`.
  * - `malformed_code`: the code is not six hexadecimal characters.
  * - `wrong_code`: the code differs from the one on the TV.
- * - `wrong_kind`: a TV of the other kind responds at the address.
+ * - `wrong_kind`: a TV of another kind responds at the address.
+ * - `unsupported_model`: the TV is older than its kind's protocol.
  *
  * Turning on:
  * - `wake_unavailable`: the TV is unreachable and no MAC address is known.
@@ -22,6 +29,10 @@ export type TvErrorCode =
   | 'unreachable'
   | 'rejected'
   | 'pairing_required'
+  | 'other_device'
+  | 'certificate_changed'
+  | 'refused'
+  | 'no_text_field'
   | 'unsupported'
   | 'cancelled'
   | 'denied'
@@ -29,6 +40,7 @@ export type TvErrorCode =
   | 'malformed_code'
   | 'wrong_code'
   | 'wrong_kind'
+  | 'unsupported_model'
   | 'wake_unavailable'
   | 'broadcast_refused'
   | 'power_on_failed';
@@ -46,12 +58,45 @@ export class TvError extends Error {
   }
 }
 
+/** The TV itself rejected the stored key, and would show its prompt at each further attempt. */
+export class KeyRevokedError extends TvError {
+  constructor(ip: string) {
+    super('pairing_required', `TV rejected the client key: ip=${ip}`);
+  }
+}
+
+export class CertificateChangedError extends TvError {
+  constructor(readonly certFingerprint: string) {
+    super('certificate_changed', `TV has another certificate: certFingerprint=${certFingerprint}`);
+  }
+}
+
+export class RegistrationRefusedError extends TvError {
+  /** `reason` is the TV's own text. */
+  constructor(readonly reason: string) {
+    super('refused', `TV refused the registration: reason=${reason}`);
+  }
+}
+
+export class WrongTvKindError extends TvError {
+  constructor(
+    readonly expectedKind: NetworkTvKind,
+    readonly actualKind: NetworkTvKind,
+  ) {
+    super('wrong_kind', `Wrong TV kind: expectedKind=${expectedKind} actualKind=${actualKind}`);
+  }
+}
+
 export function hasTvErrorCode(error: unknown, errorCode: TvErrorCode): error is TvError {
   return error instanceof TvError && error.errorCode === errorCode;
 }
 
 export function createUnsupportedError(commandName: string): TvError {
   return new TvError('unsupported', `TV does not support the command: commandName=${commandName}`);
+}
+
+export function createNoTextFieldError(ip: string): TvError {
+  return new TvError('no_text_field', `No text field has the focus on the TV: ip=${ip}`);
 }
 
 /** Keeps a `TvError`, and reports a socket error or timeout as `unreachable`. */

@@ -1,13 +1,16 @@
 import { v4 as createUuid } from 'uuid';
 import { createCancelledError, raceWithAbort } from './cancellation';
-import type {
-  TvEndpoint,
-  TvEndpointChanges,
-  TvKind,
-  TvPairingOptions,
-  TvPlatform,
+import { learnWakeAddress } from './discovery/learnWakeAddress';
+import {
+  NETWORK_TV_KINDS,
+  type TvEndpoint,
+  type TvEndpointChanges,
+  type TvIdentity,
+  type TvPairingOptions,
+  type TvPairingTarget,
+  type TvPlatform,
 } from './tv.types';
-import { TvError } from './tvError';
+import { WrongTvKindError } from './tvError';
 import type { TvContext } from './tvProtocol.types';
 import { TV_PROTOCOLS } from './tvProtocols';
 
@@ -15,50 +18,56 @@ import { TV_PROTOCOLS } from './tvProtocols';
 export function createTvEndpoint({
   kind,
   ip,
-  macAddresses,
-}: Pick<TvEndpoint, 'kind' | 'ip' | 'macAddresses'>): TvEndpoint {
+  deviceId = null,
+}: Omit<TvPairingTarget, 'name'>): TvEndpoint {
   return {
     kind,
     ip,
-    macAddresses,
+    macAddresses: [],
     clientKeyRef: `tvKey.${createUuid()}`,
     requiresTls: false,
     adapterBoxId: null,
-    deviceId: null,
+    deviceId,
     certFingerprint: null,
     isKeyRevoked: false,
   };
 }
 
-export function getOtherTvKind(kind: TvKind): TvKind {
-  return kind === 'webos' ? 'googletv' : 'webos';
-}
-
-async function verifyTvKind(context: TvContext): Promise<void> {
-  const { kind, ip } = context.endpoint;
+/** Rejects with a `WrongTvKindError` when a TV of another kind responds at the address. */
+async function identifyTv(context: TvContext): Promise<Partial<TvIdentity>> {
   try {
-    await TV_PROTOCOLS[kind].probeTv(context);
+    return await TV_PROTOCOLS[context.endpoint.kind].probeTv(context);
   } catch (error) {
-    const otherKind = getOtherTvKind(kind);
-    await TV_PROTOCOLS[otherKind].probeTv(context).catch(() => {
-      throw error;
-    });
-    throw new TvError('wrong_kind', `Wrong TV kind: ip=${ip} expected=${kind} actual=${otherKind}`);
+    const expectedKind = NETWORK_TV_KINDS.find((kind) => kind === context.endpoint.kind);
+    if (!expectedKind) throw error;
+    const otherKinds = NETWORK_TV_KINDS.filter((kind) => kind !== expectedKind);
+    const probes = await Promise.allSettled(
+      otherKinds.map((kind) => TV_PROTOCOLS[kind].probeTv(context)),
+    );
+    const actualKind = otherKinds.find((_kind, index) => probes[index]?.status === 'fulfilled');
+    throw actualKind ? new WrongTvKindError(expectedKind, actualKind) : error;
   }
 }
 
 export async function runPairing(
   platform: TvPlatform,
   endpoint: TvEndpoint,
-  { onStep, signal }: TvPairingOptions,
+  { onStep, confirmTv, signal }: TvPairingOptions,
 ): Promise<TvEndpointChanges> {
   if (signal?.aborted) throw createCancelledError();
   const abortController = new AbortController();
   const context = { platform, endpoint, signal: abortController.signal };
   try {
     onStep({ name: 'connecting' });
-    await raceWithAbort(verifyTvKind(context), signal);
-    return await raceWithAbort(TV_PROTOCOLS[endpoint.kind].pairTv(context, onStep), signal);
+    const identity = await raceWithAbort(identifyTv(context), signal);
+    await confirmTv?.({ ...endpoint, ...identity });
+    let { macAddresses } = endpoint;
+    learnWakeAddress(context, (macAddress) => (macAddresses = [macAddress]));
+    const changes = await raceWithAbort(
+      TV_PROTOCOLS[endpoint.kind].pairTv(context, onStep),
+      signal,
+    );
+    return { macAddresses, isKeyRevoked: false, ...changes };
   } finally {
     abortController.abort();
   }

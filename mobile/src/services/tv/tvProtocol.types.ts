@@ -3,6 +3,7 @@ import type {
   TvEndpoint,
   TvEndpointChanges,
   TvFeatures,
+  TvIdentity,
   TvKey,
   TvPairingOptions,
   TvPlatform,
@@ -38,10 +39,8 @@ export interface TvSession {
 /** The part of a `TvClient` that differs by `TvKind`. */
 export interface TvProtocol {
   features: TvFeatures;
-  /** False where each attempt with a key that the TV has deleted makes the TV show a prompt. */
-  canRetryUnpaired: boolean;
-  /** Rejects unless a TV of this kind responds. Nothing appears on the TV. */
-  probeTv: (context: TvContext) => Promise<void>;
+  /** Rejects unless a TV of this kind responds. It sends no key, and nothing appears on the TV. */
+  probeTv: (context: TvContext) => Promise<Partial<TvIdentity>>;
   pairTv: (context: TvContext, onStep: TvPairingOptions['onStep']) => Promise<TvEndpointChanges>;
   openSession: (context: TvContext, listener: TvSessionListener) => Promise<TvSession>;
 }

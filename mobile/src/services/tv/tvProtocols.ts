@@ -3,18 +3,19 @@ import { probeGoogleTv } from './googleTv/googleTvChannel';
 import { GOOGLE_TV_KEY_CODES } from './googleTv/googleTvKeyCodes';
 import { pairGoogleTv } from './googleTv/googleTvPairing';
 import { openGoogleTvSession } from './googleTv/googleTvSession';
+import { TIZEN_KEYS } from './tizen/tizenKeys';
+import { pairTizenTv, probeTizenTv } from './tizen/tizenPairing';
+import { openTizenSession } from './tizen/tizenSession';
 import type { TvKind } from './tv.types';
 import { listMappedKeys } from './tvKeyMap';
 import type { TvProtocol } from './tvProtocol.types';
 import { WEBOS_BUTTONS } from './webOs/webOsButtons';
-import { pairWebOsTv } from './webOs/webOsRegistration';
+import { pairWebOsTv, probeWebOsTv } from './webOs/webOsRegistration';
 import { openWebOsSession } from './webOs/webOsSession';
-import { probeWebOsTv } from './webOs/webOsSocket';
 
 export const TV_PROTOCOLS: Record<TvKind, TvProtocol> = {
   webos: {
     features: { keys: listMappedKeys(WEBOS_BUTTONS), canSelectInput: true, canSendText: true },
-    canRetryUnpaired: false,
     probeTv: probeWebOsTv,
     pairTv: pairWebOsTv,
     openSession: openWebOsSession,
@@ -26,10 +27,16 @@ export const TV_PROTOCOLS: Record<TvKind, TvProtocol> = {
       canSelectInput: true,
       canSendText: false,
     },
-    canRetryUnpaired: true,
     probeTv: probeGoogleTv,
     pairTv: pairGoogleTv,
     openSession: openGoogleTvSession,
+  },
+  tizen: {
+    // The TVs ignore `KEY_HDMI1` to `KEY_HDMI4`, and `KEY_HDMI` cycles from an unknown input.
+    features: { keys: listMappedKeys(TIZEN_KEYS), canSelectInput: false, canSendText: true },
+    probeTv: probeTizenTv,
+    pairTv: pairTizenTv,
+    openSession: openTizenSession,
   },
   cec: CEC_PROTOCOL,
 };

@@ -10,6 +10,7 @@ test.each([
   [{ volume: 18, isMuted: true }, 'On · Muted'],
   [{ currentInputId: 'HDMI_2' }, 'On · HDMI 2'],
   [{ currentInputId: 'HDMI_2', inputs: [{ id: 'HDMI_2', label: 'PC' }] }, 'On · PC'],
+  [{ isScreenOff: true }, 'On · Screen off'],
   [{ power: 'unknown' }, 'Connected'],
   [{ power: 'off', volume: 18 }, 'Off'],
   [{ connection: 'unreachable' }, 'Off or unreachable'],

@@ -7,6 +7,10 @@ export function canControlTv({ connection, power }: TvState): boolean {
   return connection === 'connected' && power !== 'off';
 }
 
+export function isShowingPicture(state: TvState): boolean {
+  return canControlTv(state) && !state.isScreenOff;
+}
+
 /** `inputs` is empty until the TV has connected, so `HDMI_2` then reads `HDMI 2`. */
 export function getInputLabel(inputs: TvInput[], inputId: string): string {
   return inputs.find(({ id }) => id === inputId)?.label ?? inputId.replaceAll('_', ' ');
@@ -20,6 +24,7 @@ export function describeTvState(state: TvState): string {
   if (power === 'off') return t('tv.status.off');
   return joinDetails([
     t(power === 'on' ? 'tv.status.on' : 'tv.status.connected'),
+    state.isScreenOff && t('tv.status.screenOff'),
     currentInputId !== null && getInputLabel(inputs, currentInputId),
     isMuted ? t('tv.status.muted') : volume !== null && t('tv.status.volume', { volume }),
   ]);

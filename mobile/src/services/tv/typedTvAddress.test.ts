@@ -5,7 +5,7 @@ const DISCOVERED_TV = {
   ip: '127.0.1.21',
   name: 'Bedroom TV',
   hostname: 'bedroom-tv.local',
-  macAddresses: ['02:00:00:00:15:0a'],
+  deviceId: '02:00:00:00:15:0a',
 };
 
 function resolveText(text: string) {
@@ -13,14 +13,14 @@ function resolveText(text: string) {
 }
 
 test.each([' 127.000.001.021 ', '127.0.1.21:6466', 'Bedroom-TV'])(
-  'gives %j the name and MAC address of the discovered TV',
+  'gives %j the name and identifier of the discovered TV',
   (text) => {
     expect(resolveText(text)).toEqual({ isValid: true, target: DISCOVERED_TV });
   },
 );
 
 test('accepts an IP address that discovery missed', () => {
-  expect(resolveText('127.0.1.99').target).toMatchObject({ ip: '127.0.1.99', macAddresses: [] });
+  expect(resolveText('127.0.1.99').target).toMatchObject({ ip: '127.0.1.99', name: null });
 });
 
 test.each([

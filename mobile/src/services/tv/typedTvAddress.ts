@@ -11,7 +11,7 @@ type TargetResult =
   | { isValid: true; target: TvPairingTarget }
   | { isValid: false; reason: HostAddressErrorReason | 'unknown_hostname' };
 
-/** Ignores a typed port, since both protocols have fixed ones. */
+/** Ignores a typed port, since all protocols have fixed ones. */
 export function resolveTypedTvAddress(
   { kind, text }: TypedTvAddress,
   discoveredTvs: DiscoveredTv[],
@@ -22,5 +22,5 @@ export function resolveTypedTvAddress(
   const discoveredTv = findDiscoveredTv(discoveredTvs, address);
   if (discoveredTv) return { isValid: true, target: { ...discoveredTv, kind } };
   if (address.kind === 'hostname') return { isValid: false, reason: 'unknown_hostname' };
-  return { isValid: true, target: { kind, ip: address.ip, macAddresses: [], name: null } };
+  return { isValid: true, target: { kind, ip: address.ip, name: null } };
 }

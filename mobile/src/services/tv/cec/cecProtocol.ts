@@ -9,9 +9,9 @@ export const CEC_PROTOCOL: TvProtocol = {
     canSelectInput: true,
     canSendText: false,
   },
-  canRetryUnpaired: true,
   async probeTv(context) {
     await readCecTvPower(context);
+    return {};
   },
   // The box's token is the only credential.
   pairTv: () => Promise.reject(createUnsupportedError('pairTv')),

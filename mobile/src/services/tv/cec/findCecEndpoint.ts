@@ -7,7 +7,7 @@ export async function findCecEndpoint(
   options: Pick<TvClientOptions, 'platform' | 'getAdapterBox'>,
   adapterBoxId: string,
 ): Promise<TvEndpoint> {
-  const endpoint = { ...createTvEndpoint({ kind: 'cec', ip: '', macAddresses: [] }), adapterBoxId };
+  const endpoint = { ...createTvEndpoint({ kind: 'cec', ip: '' }), adapterBoxId };
   await CEC_PROTOCOL.probeTv({ ...options, endpoint, signal: new AbortController().signal });
   return endpoint;
 }

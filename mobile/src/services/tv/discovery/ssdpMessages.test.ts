@@ -1,6 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import fc from 'fast-check';
-import { parseFriendlyName, parseSearchResponse } from './ssdpMessages';
+import { parseFriendlyName, parseSearchResponse, parseWakeAddress } from './ssdpMessages';
 
 const SEED = 1900;
 const SENDER_IP = '127.0.1.20';
@@ -21,13 +21,13 @@ test.each([
   ['https://127.0.1.20/', null],
   ['', null],
 ])('reads the location %j', (url, location) => {
-  expect(parseSearchResponse(buildResponse(url), SENDER_IP)).toEqual({ location });
+  expect(parseSearchResponse(buildResponse(url), SENDER_IP)).toEqual({ kind: 'webos', location });
 });
 
 test('accepts bare line feeds', () => {
   const response = parseSearchResponse(buildResponse('http://127.0.1.20/', '\n'), SENDER_IP);
 
-  expect(response).toEqual({ location: { port: 80, path: '/' } });
+  expect(response).toEqual({ kind: 'webos', location: { port: 80, path: '/' } });
 });
 
 test.each([
@@ -43,7 +43,9 @@ test('reads a response that is truncated at any byte completely or not at all', 
     fc.property(fc.nat(bytes.length), (length) => {
       const response = parseSearchResponse(bytes.subarray(0, length), SENDER_IP);
 
-      expect([null, { location: { port: 1871, path: '/' } }]).toContainEqual(response);
+      expect([null, { kind: 'webos', location: { port: 1871, path: '/' } }]).toContainEqual(
+        response,
+      );
     }),
     { seed: SEED },
   );
@@ -73,4 +75,15 @@ test('reads any escaped friendly name', () => {
 
 test.each(['', '<friendlyName> </friendlyName>'])('finds no name in %j', (xml) => {
   expect(parseFriendlyName(xml)).toBeNull();
+});
+
+test.each([
+  ['WAKEUP: MAC=02:AB:00:00:15:09;Timeout=10', '02:ab:00:00:15:09'],
+  ['Wakeup: Timeout=10, mac=02-ab-00-00-15-09', '02:ab:00:00:15:09'],
+  ['WAKEUP: MAC=02:00:00:00:00:00;Timeout=10', null],
+  ['EXT:', null],
+])('reads the wake address of the header %j', (header, expectedAddress) => {
+  expect(parseWakeAddress(utf8ToBytes(`HTTP/1.1 200 OK\r\n${header}\r\n\r\n`))).toBe(
+    expectedAddress,
+  );
 });

@@ -1,30 +1,40 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { decodeXML } from 'entities/decode';
 import { isValidPort } from '../../network/hostAddress';
+import { assignedMacAddressSchema } from '../macAddress';
+import type { NetworkTvKind } from '../tv.types';
 
 export const SSDP_ADDRESS = '239.255.255.250';
 export const SSDP_PORT = 1900;
-const WEBOS_SEARCH_TARGET = 'urn:lge-com:service:webos-second-screen:1';
 const DEFAULT_HTTP_PORT = '80';
 const HTTP_URL_PATTERN = /^http:\/\/([\d.]+)(?::(\d+))?(\/[!-~]*)?$/i;
 
-export const SEARCH_REQUEST = utf8ToBytes(
-  [
+export const SSDP_SERVICES = [
+  { kind: 'webos', searchTarget: 'urn:lge-com:service:webos-second-screen:1' },
+  { kind: 'tizen', searchTarget: 'urn:samsung.com:device:RemoteControlReceiver:1' },
+] as const;
+
+export function buildSearchRequest(searchTarget: string): Uint8Array {
+  const lines = [
     'M-SEARCH * HTTP/1.1',
     `HOST: ${SSDP_ADDRESS}:${SSDP_PORT}`,
     'MAN: "ssdp:discover"',
     'MX: 1',
-    `ST: ${WEBOS_SEARCH_TARGET}`,
+    `ST: ${searchTarget}`,
     '\r\n',
-  ].join('\r\n'),
-);
+  ];
+  return utf8ToBytes(lines.join('\r\n'));
+}
 
-export interface DescriptionLocation {
+interface DescriptionLocation {
   port: number;
   path: string;
 }
 
-function findHeader(responseText: string, headerName: 'ST' | 'LOCATION'): string | undefined {
+function findHeader(
+  responseText: string,
+  headerName: 'ST' | 'LOCATION' | 'WAKEUP',
+): string | undefined {
   return new RegExp(`^${headerName}:(.*)$`, 'im').exec(responseText)?.[1]?.trim();
 }
 
@@ -34,17 +44,27 @@ function parseLocation(url: string, senderIp: string): DescriptionLocation | nul
 }
 
 /**
- * Returns null unless `bytes` is a webOS TV's response. `location` is null unless it is on
+ * Returns null unless `bytes` is a supported TV's response. `location` is null unless it is on
  * `senderIp`, so that a datagram cannot direct the phone to another host.
  */
 export function parseSearchResponse(
   bytes: Uint8Array,
   senderIp: string,
-): { location: DescriptionLocation | null } | null {
+): { kind: NetworkTvKind; location: DescriptionLocation | null } | null {
   const text = new TextDecoder().decode(bytes);
   if (!text.startsWith('HTTP/1.1 200')) return null;
-  if (findHeader(text, 'ST') !== WEBOS_SEARCH_TARGET) return null;
-  return { location: parseLocation(findHeader(text, 'LOCATION') ?? '', senderIp) };
+  const service = SSDP_SERVICES.find(({ searchTarget }) => searchTarget === findHeader(text, 'ST'));
+  if (!service) return null;
+  return {
+    kind: service.kind,
+    location: parseLocation(findHeader(text, 'LOCATION') ?? '', senderIp),
+  };
+}
+
+/** Reads a header such as `WAKEUP: MAC=02:00:00:00:15:09;Timeout=10`. */
+export function parseWakeAddress(bytes: Uint8Array): string | null {
+  const header = findHeader(new TextDecoder().decode(bytes), 'WAKEUP') ?? '';
+  return assignedMacAddressSchema.safeParse(/MAC=([^;,]+)/i.exec(header)?.[1]).data ?? null;
 }
 
 export function parseFriendlyName(descriptionXml: string): string | null {

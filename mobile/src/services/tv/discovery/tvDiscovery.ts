@@ -1,12 +1,12 @@
-import { macAddressSchema } from '@armrest/shared';
 import type { DiscoveredService } from '../../../platform/network.types';
 import type { PlatformServices } from '../../../platform/platform.types';
 import type { HostAddress } from '../../network/hostAddress';
-import type { TvPairingTarget } from '../tv.types';
-import { searchWebOsTvs } from './ssdpSearch';
+import { assignedMacAddressSchema } from '../macAddress';
+import type { NetworkTvKind, TvPairingTarget } from '../tv.types';
+import { searchSsdpTvs } from './ssdpSearch';
 
 const GOOGLE_TV_SERVICE_TYPE = 'androidtvremote2';
-/** Some LG TVs ignore SSDP but advertise AirPlay. */
+/** Some LG and Samsung TVs ignore SSDP but advertise AirPlay. */
 const AIRPLAY_SERVICE_TYPE = 'airplay';
 
 export interface DiscoveredTv extends TvPairingTarget {
@@ -14,17 +14,19 @@ export interface DiscoveredTv extends TvPairingTarget {
   hostname: string | null;
 }
 
-function isWebOsService({ hostname, name, txt }: DiscoveredService): boolean {
+function classifyAirPlayService({ hostname, name, txt }: DiscoveredService): NetworkTvKind | null {
+  const { manufacturer = '' } = txt;
+  if (/^Samsung/i.test(manufacturer)) return 'tizen';
   // Before Android 16, `hostname` is often the bare IP address.
-  return /webos/i.test(`${hostname} ${name}`) || /^LGE?\b/i.test(txt.manufacturer ?? '');
+  return /webos/i.test(`${hostname} ${name}`) || /^LGE?\b/i.test(manufacturer) ? 'webos' : null;
 }
 
-function describeService(kind: DiscoveredTv['kind'], service: DiscoveredService): DiscoveredTv {
+function describeService(kind: NetworkTvKind, service: DiscoveredService): DiscoveredTv {
   const { ip, name, hostname, txt } = service;
-  // Google TV's protocol reports no MAC address. Its TXT record `bt` is the only source.
-  const macAddress = macAddressSchema.safeParse(txt.bt).data;
-  const macAddresses = macAddress ? [macAddress] : [];
-  return { kind, ip, name, hostname: hostname.toLowerCase(), macAddresses };
+  // `bt` is the Bluetooth address, which identifies a Google TV but cannot wake it.
+  const deviceId =
+    kind === 'googletv' ? assignedMacAddressSchema.safeParse(txt.bt).data : undefined;
+  return { kind, ip, name, hostname: hostname.toLowerCase(), deviceId };
 }
 
 /**
@@ -49,15 +51,16 @@ export function discoverTvs(
     reportTvs();
   });
   const stopAirPlayBrowse = platform.mdns.browseServices(AIRPLAY_SERVICE_TYPE, (services) => {
-    airPlayTvs = services
-      .filter(isWebOsService)
-      .map((service) => describeService('webos', service));
+    airPlayTvs = services.flatMap((service) => {
+      const kind = classifyAirPlayService(service);
+      return kind ? describeService(kind, service) : [];
+    });
     reportTvs();
   });
 
   const ssdpAbortController = new AbortController();
-  const ssdpSearch = searchWebOsTvs(platform, ssdpAbortController.signal, (ip, name) => {
-    ssdpTvs.push({ kind: 'webos', ip, name, hostname: null, macAddresses: [] });
+  const ssdpSearch = searchSsdpTvs(platform, ssdpAbortController.signal, (tv) => {
+    ssdpTvs.push({ ...tv, hostname: null });
     reportTvs();
   });
   // iOS refuses SSDP to an app without the multicast entitlement. mDNS needs none and continues.
@@ -70,10 +73,7 @@ export function discoverTvs(
   };
 }
 
-/**
- * Resolves a typed `.local` name to its IP address, or a typed IP address to its name and MAC
- * address.
- */
+/** Resolves a typed `.local` name to its IP address, or a typed IP address to its name. */
 export function findDiscoveredTv(tvs: DiscoveredTv[], address: HostAddress): DiscoveredTv | null {
   const isMatch = (tv: DiscoveredTv) =>
     address.kind === 'ip' ? tv.ip === address.ip : tv.hostname === address.hostname;

@@ -1,9 +1,12 @@
 import { raceWithTimeout } from '@armrest/shared';
 import type { ByteSocket, ClientIdentity, RsaPublicKey } from '../../../platform/network.types';
+import { computeFingerprint } from '../../network/fingerprint';
 import { createCancelledError, watchAbort } from '../cancellation';
+import type { TvIdentity } from '../tv.types';
 import { TvError, wrapTransportError } from '../tvError';
 import type { TvContext } from '../tvProtocol.types';
 import { CONNECT_TIMEOUT_MS } from '../tvTimeouts';
+import { loadClientIdentity } from './clientIdentity';
 import { encodeFrame, FrameDecoder, type ProtobufFields, type ProtobufMessage } from './protobuf';
 
 export const REMOTE_PORT = 6466;
@@ -30,16 +33,22 @@ export class GoogleTvChannel {
 
   writeMessage(fields: ProtobufFields): void {
     this.socket.write(encodeFrame(fields));
+    // The TV sends no ping while the phone sends keys, so this restarts the reader's timeout.
+    this.notifyReader?.();
   }
 
-  /** Rejects with a `TvError` once closed, or with a `TimeoutError`. */
+  /**
+   * Rejects with a `TvError` once closed, or with a `TimeoutError` after `timeoutMs` without traffic
+   * in either direction.
+   */
   async readMessage(timeoutMs: number): Promise<ProtobufMessage> {
-    const message = this.unreadMessages.shift();
-    if (message) return message;
-    if (this.closeError) throw this.closeError;
-    const notification = new Promise<void>((resolve) => (this.notifyReader = resolve));
-    await raceWithTimeout(notification, timeoutMs, 'Google TV message');
-    return this.readMessage(timeoutMs);
+    for (;;) {
+      const message = this.unreadMessages.shift();
+      if (message) return message;
+      if (this.closeError) throw this.closeError;
+      const notification = new Promise<void>((resolve) => (this.notifyReader = resolve));
+      await raceWithTimeout(notification, timeoutMs, 'Google TV message');
+    }
   }
 
   private handleChunk(chunk: Uint8Array): void {
@@ -74,14 +83,26 @@ export async function openGoogleTvChannel(
 }
 
 /**
- * Opens only a TCP connection, because the TLS handshake needs a client identity that may not exist
- * yet.
+ * Reads the certificate on the pairing port, which accepts an unpaired client. That handshake needs a
+ * client identity, so before the phone's first pairing only a TCP connection is opened.
  */
-export async function probeGoogleTv({ platform, endpoint }: TvContext): Promise<void> {
+export async function probeGoogleTv({
+  platform,
+  endpoint,
+}: TvContext): Promise<Partial<TvIdentity>> {
+  const clientIdentity = await loadClientIdentity(platform.keychain);
+  const options = { host: endpoint.ip, port: PAIRING_PORT, timeoutMs: CONNECT_TIMEOUT_MS };
   try {
-    const options = { host: endpoint.ip, port: REMOTE_PORT, timeoutMs: CONNECT_TIMEOUT_MS };
-    const socket = await platform.sockets.connectTcp(options);
+    if (!clientIdentity) {
+      (await platform.sockets.connectTcp({ ...options, port: REMOTE_PORT })).close();
+      return {};
+    }
+    const { socket, peerPublicKey } = await platform.sockets.connectTls({
+      ...options,
+      clientIdentity,
+    });
     socket.close();
+    return { certFingerprint: computeFingerprint(peerPublicKey) };
   } catch (error) {
     throw wrapTransportError(error, endpoint.ip);
   }

@@ -1,10 +1,16 @@
-import { TimeoutError } from '@armrest/shared';
+import { raceWithTimeout, TimeoutError } from '@armrest/shared';
+import { computeFingerprint } from '../../network/fingerprint';
 import type { TvEndpointChanges, TvPairingOptions } from '../tv.types';
 import { hasTvErrorCode, TvError, wrapTransportError } from '../tvError';
 import type { TvContext } from '../tvProtocol.types';
 import { PAIRING_TIMEOUT_MS, REPLY_TIMEOUT_MS } from '../tvTimeouts';
 import { ensureClientIdentity, readClientPublicKey } from './clientIdentity';
-import { openGoogleTvChannel, PAIRING_PORT, type GoogleTvChannel } from './googleTvChannel';
+import {
+  openGoogleTvChannel,
+  PAIRING_PORT,
+  probeGoogleTv,
+  type GoogleTvChannel,
+} from './googleTvChannel';
 import {
   buildRequestMessage,
   buildSecretMessage,
@@ -43,15 +49,13 @@ async function requestCodeDialog(channel: GoogleTvChannel, context: TvContext): 
   }
 }
 
-async function waitForSecretAck(channel: GoogleTvChannel): Promise<void> {
-  try {
-    await readReply(channel, PAIRING_FIELD.secretAck, PAIRING_TIMEOUT_MS);
-  } catch (error) {
-    if (error instanceof TimeoutError) throw new TvError('timed_out', error.message);
-    // Cancel on the TV sends no message: it closes the socket.
-    if (hasTvErrorCode(error, 'unreachable')) throw new TvError('denied', error.message);
-    throw error;
-  }
+/** Describes a code dialog that ended with `error` before a code was submitted. */
+async function classifyDialogError(error: unknown, context: TvContext): Promise<unknown> {
+  const hasExpired = error instanceof TimeoutError;
+  if (!hasExpired && !hasTvErrorCode(error, 'unreachable')) return error;
+  // Cancel on the TV only closes the socket, as a loss of power does. The probe then rejects.
+  await probeGoogleTv(context);
+  return new TvError(hasExpired ? 'timed_out' : 'denied', error.message);
 }
 
 export async function pairGoogleTv(
@@ -62,13 +66,24 @@ export async function pairGoogleTv(
   const clientPublicKey = readClientPublicKey(identity);
   const channel = await openGoogleTvChannel(context, PAIRING_PORT, identity);
   await requestCodeDialog(channel, context);
-  onStep({
-    name: 'awaiting_code',
-    submitCode(code) {
-      const secret = computePairingSecret(clientPublicKey, channel.serverPublicKey, code);
-      channel.writeMessage(buildSecretMessage(secret));
-    },
+  const acknowledgement = readReply(channel, PAIRING_FIELD.secretAck, PAIRING_TIMEOUT_MS);
+  const submission = new Promise<void>((resolve) => {
+    onStep({
+      name: 'awaiting_code',
+      submitCode(code) {
+        const secret = computePairingSecret(clientPublicKey, channel.serverPublicKey, code);
+        channel.writeMessage(buildSecretMessage(secret));
+        resolve();
+      },
+    });
   });
-  await waitForSecretAck(channel);
-  return {};
+  await Promise.race([submission, acknowledgement]).catch(async (error: unknown) => {
+    throw await classifyDialogError(error, context);
+  });
+  await raceWithTimeout(acknowledgement, REPLY_TIMEOUT_MS, 'Pairing secret').catch(
+    (error: unknown) => {
+      throw wrapTransportError(error, context.endpoint.ip);
+    },
+  );
+  return { certFingerprint: computeFingerprint(channel.serverPublicKey) };
 }

@@ -3,16 +3,18 @@ import { createTvClient } from '../tvClient';
 import { createTvEndpoint } from '../tvPairing';
 import { encodeFrame } from './protobuf';
 
+const peerPublicKey = { modulusHex: 'c1', exponentHex: '10001' };
+
 function createClient() {
   const socket = new FakeByteSocket();
-  const connectTls = jest.fn().mockResolvedValue({ socket });
+  const connectTls = jest.fn().mockResolvedValue({ socket, peerPublicKey });
   const client = createTvClient({
     platform: {
       deviceName: 'Test phone',
       sockets: { connectTls, connectTcp: jest.fn() },
       keychain: { getSecret: async () => 'PEM', setSecret: jest.fn(), deleteSecret: jest.fn() },
     },
-    endpoint: createTvEndpoint({ kind: 'googletv', ip: '127.0.1.21', macAddresses: [] }),
+    endpoint: createTvEndpoint({ kind: 'googletv', ip: '127.0.1.21' }),
     sendWakePackets: jest.fn(),
   });
   return { client, socket, connectTls };
@@ -53,7 +55,7 @@ test('connects on a retry to a TV that was slow', async () => {
   await jest.advanceTimersByTimeAsync(5000);
   const nextSocket = new FakeByteSocket();
   nextSocket.emitData(encodeFrame({ 40: { 1: 1 } }));
-  connectTls.mockResolvedValue({ socket: nextSocket });
+  connectTls.mockResolvedValue({ socket: nextSocket, peerPublicKey });
 
   await jest.advanceTimersByTimeAsync(500);
 

@@ -1,10 +1,24 @@
-import type { TvKey, TvReadings, VolumeDirection } from '../tv.types';
+import { computeFingerprint } from '../../network/fingerprint';
+import type {
+  TvEndpoint,
+  TvEndpointChanges,
+  TvIdentity,
+  TvKey,
+  TvReadings,
+  VolumeDirection,
+} from '../tv.types';
 import { hasTvErrorCode, TvError } from '../tvError';
+import { createOtherDeviceError } from '../tvIdentity';
 import { getKeyCode } from '../tvKeyMap';
 import type { TvContext, TvSession, TvSessionListener } from '../tvProtocol.types';
 import { REPLY_TIMEOUT_MS } from '../tvTimeouts';
 import { loadClientIdentity } from './clientIdentity';
-import { openGoogleTvChannel, REMOTE_PORT, type GoogleTvChannel } from './googleTvChannel';
+import {
+  openGoogleTvChannel,
+  probeGoogleTv,
+  REMOTE_PORT,
+  type GoogleTvChannel,
+} from './googleTvChannel';
 import {
   GOOGLE_TV_KEY_CODES,
   KEYCODE_POWER,
@@ -21,7 +35,7 @@ import {
   REQUESTED_FEATURES,
 } from './remoteMessages';
 
-/** The TV pings every 5 s, so this is three missed pings. */
+/** The TV pings an idle client every 5 s, so this is three missed pings. */
 const IDLE_TIMEOUT_MS = 16_000;
 
 /** TLS alert 46 as OpenSSL, BoringSSL and iOS (errSSLPeerCertUnknown) report it. */
@@ -30,13 +44,13 @@ const UNKNOWN_CERTIFICATE_PATTERN = /certificate[ _]unknown|-9829/i;
 const HDMI_INPUTS = [1, 2, 3, 4].map((port) => ({ id: `HDMI_${port}`, label: `HDMI ${port}` }));
 
 class GoogleTvSession implements TvSession {
-  readonly endpointChanges = {};
   private features = REQUESTED_FEATURES;
   private readings: Partial<TvReadings> = { inputs: HDMI_INPUTS };
 
   constructor(
     private readonly channel: GoogleTvChannel,
     private readonly listener: TvSessionListener,
+    readonly endpointChanges: TvEndpointChanges,
   ) {}
 
   /** The TV accepts keys only after its first power report. */
@@ -101,6 +115,13 @@ class GoogleTvSession implements TvSession {
   }
 }
 
+/** Each Google TV has its own certificate, so another certificate means another device. */
+function verifyGoogleTv(endpoint: TvEndpoint, { certFingerprint }: Partial<TvIdentity>): void {
+  if (endpoint.certFingerprint !== null && certFingerprint !== endpoint.certFingerprint) {
+    throw createOtherDeviceError(endpoint);
+  }
+}
+
 export async function openGoogleTvSession(
   context: TvContext,
   listener: TvSessionListener,
@@ -109,13 +130,17 @@ export async function openGoogleTvSession(
   if (!identity) throw new TvError('pairing_required', 'Keychain holds no Google TV identity');
   try {
     const channel = await openGoogleTvChannel(context, REMOTE_PORT, identity);
-    const session = new GoogleTvSession(channel, listener);
+    const certFingerprint = computeFingerprint(channel.serverPublicKey);
+    verifyGoogleTv(context.endpoint, { certFingerprint });
+    const session = new GoogleTvSession(channel, listener, { certFingerprint });
     await session.completeHandshake();
     return session;
   } catch (error) {
     // A reset without the alert stays `unreachable`: a TV that is shutting down also resets the
     // connection.
     if (hasTvErrorCode(error, 'unreachable') && UNKNOWN_CERTIFICATE_PATTERN.test(error.message)) {
+      // Another Google TV at this address sends the same alert.
+      verifyGoogleTv(context.endpoint, await probeGoogleTv(context));
       throw new TvError('pairing_required', error.message);
     }
     throw error;

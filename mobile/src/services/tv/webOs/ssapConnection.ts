@@ -4,14 +4,14 @@ import { createCancelledError, watchAbort } from '../cancellation';
 import { TvError, wrapTransportError } from '../tvError';
 import type { TvContext } from '../tvProtocol.types';
 import { REPLY_TIMEOUT_MS } from '../tvTimeouts';
-import { parseSsapReply, type SsapReply } from './ssapReply';
+import { HELLO_ID, parseSsapReply, type SsapReply } from './ssapReply';
 import { openMainSocket } from './webOsSocket';
 
 const PING_INTERVAL_MS = 10_000;
 const PONG_TIMEOUT_MS = 5000;
 
 interface SsapMessage {
-  type: 'register' | 'request' | 'subscribe';
+  type: 'hello' | 'register' | 'request' | 'subscribe';
   uri?: string;
   payload: object;
 }
@@ -31,8 +31,9 @@ export class SsapConnection {
 
   constructor(
     private readonly socket: WebSocketConnection,
-    readonly usesTls: boolean,
-    private readonly context: TvContext,
+    /** Null without TLS. */
+    readonly certFingerprint: string | null,
+    readonly context: TvContext,
   ) {
     watchAbort(context.signal, () => this.close(createCancelledError()));
     socket.setListener({
@@ -56,10 +57,15 @@ export class SsapConnection {
   sendMessage(message: SsapMessage, listener?: ReplyListener): string {
     if (this.closeError) throw this.closeError;
     this.messageCount += 1;
-    const id = `${message.type}_${this.messageCount}`;
+    const id = message.type === 'hello' ? HELLO_ID : `${message.type}_${this.messageCount}`;
     if (listener) this.replyListeners.set(id, listener);
     this.socket.sendText(JSON.stringify({ id, ...message }));
     return id;
+  }
+
+  /** Needs no registration, and shows nothing on the TV. */
+  sendHello(): Promise<unknown> {
+    return this.waitForFirstReply({ type: 'hello', payload: {} });
   }
 
   sendRequest(uri: string, payload: object = {}): Promise<unknown> {
@@ -72,14 +78,15 @@ export class SsapConnection {
   }
 
   private async waitForFirstReply(
-    message: Required<SsapMessage>,
+    message: SsapMessage,
     onPayload?: (payload: unknown) => void,
   ): Promise<unknown> {
+    const { uri = message.type } = message;
     let id = '';
     const firstPayload = new Promise((resolve, reject) => {
       const onReply = ({ payload, errorText }: SsapReply) => {
         if (errorText !== null) {
-          reject(new TvError('rejected', `Request failed: uri=${message.uri} error=${errorText}`));
+          reject(new TvError('rejected', `Request failed: uri=${uri} error=${errorText}`));
           return;
         }
         onPayload?.(payload);
@@ -88,11 +95,11 @@ export class SsapConnection {
       id = this.sendMessage(message, { onReply, onClose: reject });
     });
     try {
-      return await raceWithTimeout(firstPayload, REPLY_TIMEOUT_MS, message.uri);
+      return await raceWithTimeout(firstPayload, REPLY_TIMEOUT_MS, uri);
     } catch (error) {
       throw wrapTransportError(error, this.context.endpoint.ip);
     } finally {
-      if (message.type === 'request') this.replyListeners.delete(id);
+      if (message.type !== 'subscribe') this.replyListeners.delete(id);
     }
   }
 
@@ -105,7 +112,7 @@ export class SsapConnection {
     }, PING_INTERVAL_MS);
   }
 
-  private close(cause: Error | undefined): void {
+  close(cause?: Error): void {
     if (this.closeError) return;
     const error = wrapTransportError(cause, this.context.endpoint.ip);
     this.closeError = error;
@@ -117,6 +124,6 @@ export class SsapConnection {
 }
 
 export async function openSsapConnection(context: TvContext): Promise<SsapConnection> {
-  const { socket, usesTls } = await openMainSocket(context);
-  return new SsapConnection(socket, usesTls, context);
+  const { socket, certFingerprint } = await openMainSocket(context);
+  return new SsapConnection(socket, certFingerprint, context);
 }

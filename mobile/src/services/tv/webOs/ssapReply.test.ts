@@ -13,7 +13,7 @@ test.each([
   expect(reply).toMatchObject({ id: 'request_1', errorText: expectedErrorText });
 });
 
-test.each(['', 'null', '[]', '{"type":"hello","payload":{}}'])('ignores the text %j', (text) => {
+test.each(['', 'null', '[]', '{"type":"response","payload":{}}'])('ignores the text %j', (text) => {
   expect(parseSsapReply(text)).toBeNull();
 });
 

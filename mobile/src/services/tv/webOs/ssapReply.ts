@@ -1,8 +1,11 @@
 import * as z from 'zod';
 import { parseJsonText } from '../../network/jsonText';
 
+/** The reply to `hello` repeats no id, so both use this one. */
+export const HELLO_ID = 'hello';
+
 const envelopeSchema = z.object({
-  id: z.string(),
+  id: z.string().optional(),
   type: z.string(),
   error: z.string().optional(),
   payload: z
@@ -17,11 +20,12 @@ export interface SsapReply {
   errorText: string | null;
 }
 
-/** Returns null for a message that is no reply to a request, such as an unsolicited `hello`. */
+/** Returns null for a message that is no reply to a request. */
 export function parseSsapReply(text: string): SsapReply | null {
   const envelope = envelopeSchema.safeParse(parseJsonText(text)).data;
-  if (!envelope) return null;
-  const { id, type, error, payload } = envelope;
+  const id = envelope?.type === 'hello' ? HELLO_ID : envelope?.id;
+  if (!envelope || id === undefined) return null;
+  const { type, error, payload } = envelope;
   const hasFailed = type === 'error' || payload.returnValue === false;
   return { id, payload, errorText: hasFailed ? (error ?? payload.errorText ?? 'unknown') : null };
 }

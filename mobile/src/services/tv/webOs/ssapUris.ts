@@ -12,6 +12,7 @@ export const SSAP_URI = {
   getForegroundApp: 'ssap://com.webos.applicationManager/getForegroundAppInfo',
   listApps: 'ssap://com.webos.applicationManager/listLaunchPoints',
   launchApp: 'ssap://system.launcher/launch',
+  watchTextField: 'ssap://com.webos.service.ime/registerRemoteKeyboard',
   insertText: 'ssap://com.webos.service.ime/insertText',
   sendEnterKey: 'ssap://com.webos.service.ime/sendEnterKey',
   getNetworkInfo: 'ssap://com.webos.service.connectionmanager/getinfo',

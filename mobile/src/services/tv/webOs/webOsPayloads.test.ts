@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
   deriveReadings,
-  parseAudioPayload,
+  parseVolumePayload,
   parseForegroundAppPayload,
   parseInputListPayload,
   parseMacAddresses,
@@ -43,9 +43,17 @@ test.each([
     { volume: -1, muted: false },
     { volume: null, isMuted: false },
   ],
-  [{ mute: true }, { isMuted: true }],
+  [{ volume: 10, scenario: 'mastervolume_ext_speaker_optical' }, { volume: null }],
+  [
+    { volumeStatus: { volume: 24, soundOutput: 'external_arc', volumeSyncable: true } },
+    { volume: 24 },
+  ],
+  [
+    { volumeStatus: { volume: 9, soundOutput: 'tv_external_speaker', volumeSyncable: false } },
+    { volume: 9 },
+  ],
 ])('reads the audio payload %j', (payload, expectedStatus) => {
-  expect(parseAudioPayload(payload)).toStrictEqual(expectedStatus);
+  expect(parseVolumePayload(payload)).toStrictEqual(expectedStatus);
 });
 
 test('labels an unnamed input with its id', () => {
@@ -87,7 +95,7 @@ test.each([
 });
 
 test.each([
-  parseAudioPayload,
+  parseVolumePayload,
   parseForegroundAppPayload,
   parseInputListPayload,
   parseMacAddresses,

@@ -1,8 +1,10 @@
-import { macAddressSchema } from '@armrest/shared';
 import * as z from 'zod';
+import { assignedMacAddressSchema } from '../macAddress';
 import type { TvApp, TvInput, TvReadings } from '../tv.types';
+import { normalizeDeviceId } from '../tvIdentity';
 
-const UNASSIGNED_MAC_ADDRESS = '00:00:00:00:00:00';
+const EXTERNAL_SCENARIO_PATTERN = /^mastervolume_(ext_speaker_(arc|optical)|lineout)$/;
+const INTERNAL_OUTPUT_PATTERN = /^(tv_speaker|tv_external_speaker|(tv_speaker_)?headphone)$/;
 
 /** In `standby` the TV accepts a power command. In `off` only Wake-on-LAN turns it on. */
 export type WebOsPowerState = 'on' | 'screen_off' | 'standby' | 'in_transition' | 'off';
@@ -19,13 +21,26 @@ export interface WebOsStatus {
 
 const powerSchema = z.object({ state: z.string(), processing: z.string().catch('') });
 
-const audioSchema = z.object({
-  volumeStatus: z.object({ volume: z.number(), muteStatus: z.boolean() }).partial().optional(),
-  // Older firmware: `muted` from getVolume, `mute` from getStatus.
+const volumeStatusSchema = z.object({
+  volume: z.number(),
+  muteStatus: z.boolean(),
+  soundOutput: z.string(),
+  volumeSyncable: z.boolean(),
+});
+
+const volumeSchema = z.object({
+  volumeStatus: volumeStatusSchema.partial().optional(),
+  // The fields of older firmware.
   volume: z.number().optional(),
   muted: z.boolean().optional(),
-  mute: z.boolean().optional(),
+  scenario: z.string().optional(),
 });
+
+const muteSchema = z.object({ mute: z.boolean() });
+
+const helloSchema = z.object({ deviceUUID: z.string().min(1).transform(normalizeDeviceId) });
+
+const textFieldSchema = z.object({ currentWidget: z.object({ focus: z.boolean() }) });
 
 const inputListSchema = z.object({
   devices: z.array(
@@ -39,7 +54,7 @@ const appListSchema = z.object({
   launchPoints: z.array(z.object({ id: z.string(), title: z.string().trim().catch('') })),
 });
 
-const interfaceSchema = z.object({ macAddress: macAddressSchema }).nullable().catch(null);
+const interfaceSchema = z.object({ macAddress: assignedMacAddressSchema }).nullable().catch(null);
 const networkInfoSchema = z.object({ wiredInfo: interfaceSchema, wifiInfo: interfaceSchema });
 
 const pointerSocketSchema = z.object({ socketPath: z.string() });
@@ -64,15 +79,38 @@ export function parsePowerPayload(payload: unknown): WebOsStatus {
   }
 }
 
-export function parseAudioPayload(payload: unknown): WebOsStatus {
-  const audio = audioSchema.safeParse(payload).data;
-  const volume = audio?.volumeStatus?.volume ?? audio?.volume;
-  const isMuted = audio?.volumeStatus?.muteStatus ?? audio?.muted ?? audio?.mute;
+/** A soundbar or receiver keeps its own level, and the TV then reports a number that is not it. */
+function hasExternalLevel({ volumeStatus, scenario = '' }: z.infer<typeof volumeSchema>): boolean {
+  if (!volumeStatus) return EXTERNAL_SCENARIO_PATTERN.test(scenario);
+  // Some firmware also clears `volumeSyncable` for the outputs whose level the TV itself sets.
+  return (
+    volumeStatus.volumeSyncable === false &&
+    !INTERNAL_OUTPUT_PATTERN.test(volumeStatus.soundOutput ?? '')
+  );
+}
+
+export function parseVolumePayload(payload: unknown): WebOsStatus {
+  const audio = volumeSchema.safeParse(payload).data ?? {};
+  const volume = audio.volumeStatus?.volume ?? audio.volume;
+  const isMuted = audio.volumeStatus?.muteStatus ?? audio.muted;
   const status: WebOsStatus = {};
-  // The TV reports -1 for a soundbar on ARC.
-  if (volume !== undefined) status.volume = volume < 0 ? null : volume;
+  if (volume !== undefined) status.volume = volume < 0 || hasExternalLevel(audio) ? null : volume;
   if (isMuted !== undefined) status.isMuted = isMuted;
   return status;
+}
+
+/** Ignores the payload's level, which comes without the fields that mark a soundbar. */
+export function parseMutePayload(payload: unknown): WebOsStatus {
+  const audio = muteSchema.safeParse(payload).data;
+  return audio ? { isMuted: audio.mute } : {};
+}
+
+export function parseDeviceId(helloPayload: unknown): string | null {
+  return helloSchema.safeParse(helloPayload).data?.deviceUUID ?? null;
+}
+
+export function parseTextFocus(payload: unknown): boolean | undefined {
+  return textFieldSchema.safeParse(payload).data?.currentWidget.focus;
 }
 
 export function parseInputListPayload(payload: unknown): WebOsStatus {
@@ -99,9 +137,9 @@ export function parseAppList(payload: unknown): TvApp[] {
 
 export function parseMacAddresses(payload: unknown): string[] {
   const networkInfo = networkInfoSchema.safeParse(payload).data;
-  return [networkInfo?.wiredInfo, networkInfo?.wifiInfo]
-    .flatMap((networkInterface) => networkInterface?.macAddress ?? [])
-    .filter((macAddress) => macAddress !== UNASSIGNED_MAC_ADDRESS);
+  return [networkInfo?.wiredInfo, networkInfo?.wifiInfo].flatMap(
+    (networkInterface) => networkInterface?.macAddress ?? [],
+  );
 }
 
 /** Returns only the path, so that a reply cannot direct the phone to another host. */
@@ -119,10 +157,12 @@ export function derivePowerState(status: WebOsStatus): WebOsPowerState | undefin
 export function deriveReadings(status: WebOsStatus): Omit<TvReadings, 'apps'> {
   const { volume = null, isMuted = null, inputs = [], inputIdsByAppId, foregroundAppId } = status;
   const powerState = derivePowerState(status);
-  const reportedPower = powerState === 'on' ? 'on' : 'off';
+  const isScreenOff = powerState === 'screen_off';
+  const reportedPower = powerState === 'on' || isScreenOff ? 'on' : 'off';
   const isInputKnown = inputIdsByAppId !== undefined && Boolean(foregroundAppId);
   return {
     power: powerState ? reportedPower : 'unknown',
+    isScreenOff,
     volume,
     isMuted,
     inputs,

@@ -1,12 +1,12 @@
 import { raceWithTimeout, TimeoutError } from '@armrest/shared';
 import { createCancelledError } from '../cancellation';
-import type { TvEndpointChanges, TvPairingOptions } from '../tv.types';
-import { TvError, type TvErrorCode } from '../tvError';
+import type { TvEndpointChanges, TvIdentity, TvPairingOptions } from '../tv.types';
+import { KeyRevokedError, RegistrationRefusedError, TvError } from '../tvError';
 import type { TvContext } from '../tvProtocol.types';
 import { PAIRING_TIMEOUT_MS, REPLY_TIMEOUT_MS } from '../tvTimeouts';
 import { openSsapConnection, type SsapConnection } from './ssapConnection';
 import { SSAP_URI } from './ssapUris';
-import { parseMacAddresses } from './webOsPayloads';
+import { parseDeviceId, parseMacAddresses } from './webOsPayloads';
 
 /** Unsigned, because webOS 26 rejects the signed test manifest that older clients send. */
 const MANIFEST = {
@@ -32,10 +32,17 @@ const MANIFEST = {
   ],
 };
 
-function classifyRegistrationError(errorText: string): TvErrorCode {
-  if (/^403 .*(denied|cancel)/i.test(errorText)) return 'denied';
-  // A booting TV responds with 400, and accepts the same key a few seconds later.
-  return errorText.startsWith('400') ? 'unreachable' : 'rejected';
+const MAX_REASON_LENGTH = 120;
+
+function createRegistrationError(errorText: string, hasPrompted: boolean): TvError {
+  const message = `Registration failed: error=${errorText}`;
+  // A TV that is booting or shutting down responds like this, and accepts the same key later.
+  if (/^400|^403 .*power state/i.test(errorText)) return new TvError('unreachable', message);
+  const reason = /^403 (.+)/.exec(errorText)?.[1];
+  if (!reason) return new TvError('rejected', message);
+  if (hasPrompted && /denied|cancel|user rejected/i.test(reason))
+    return new TvError('denied', message);
+  return new RegistrationRefusedError(reason.slice(0, MAX_REASON_LENGTH));
 }
 
 /** Resolves to the client key. `onPrompt` is called when the TV shows its pairing prompt. */
@@ -50,16 +57,20 @@ function registerClient(
     manifest: MANIFEST,
     'client-key': storedKey,
   };
+  let hasPrompted = false;
   return new Promise((resolve, reject) => {
     connection.sendMessage(
       { type: 'register', payload },
       {
         onReply({ errorText, payload: { 'client-key': clientKey, pairingType } }) {
           if (errorText !== null) {
-            const errorCode = classifyRegistrationError(errorText);
-            reject(new TvError(errorCode, `Registration failed: error=${errorText}`));
-          } else if (typeof clientKey === 'string') resolve(clientKey);
-          else if (pairingType === 'PROMPT') onPrompt();
+            reject(createRegistrationError(errorText, hasPrompted));
+          } else if (typeof clientKey === 'string') {
+            resolve(clientKey);
+          } else if (pairingType === 'PROMPT') {
+            hasPrompted = true;
+            onPrompt();
+          }
         },
         onClose: reject,
       },
@@ -70,14 +81,26 @@ function registerClient(
 /** Throws `pairing_required` as soon as the TV prompts, which means that it lost `storedKey`. */
 export function registerStoredKey(connection: SsapConnection, storedKey: string): Promise<string> {
   const registration = new Promise<string>((resolve, reject) => {
-    const onPrompt = () => reject(new TvError('pairing_required', 'TV rejected the client key'));
+    const onPrompt = () => reject(new KeyRevokedError(connection.context.endpoint.ip));
     registerClient(connection, storedKey, onPrompt).then(resolve, reject);
   });
   return raceWithTimeout(registration, REPLY_TIMEOUT_MS, 'Registration');
 }
 
+export async function readIdentity(connection: SsapConnection): Promise<TvIdentity> {
+  return {
+    deviceId: parseDeviceId(await connection.sendHello()),
+    certFingerprint: connection.certFingerprint,
+  };
+}
+
+export async function probeWebOsTv(context: TvContext): Promise<TvIdentity> {
+  const connection = await openSsapConnection(context);
+  return readIdentity(connection).finally(() => connection.close());
+}
+
 export async function readEndpointChanges(connection: SsapConnection): Promise<TvEndpointChanges> {
-  const requiresTls = connection.usesTls;
+  const requiresTls = connection.certFingerprint !== null;
   // Some firmware lacks this service. The TV is usable without Wake-on-LAN.
   const networkInfo = await connection.sendRequest(SSAP_URI.getNetworkInfo).catch(() => null);
   const macAddresses = parseMacAddresses(networkInfo);
@@ -89,6 +112,7 @@ export async function pairWebOsTv(
   onStep: TvPairingOptions['onStep'],
 ): Promise<TvEndpointChanges> {
   const connection = await openSsapConnection(context);
+  const identity = await readIdentity(connection);
   const onPrompt = () => onStep({ name: 'awaiting_acceptance' });
   try {
     const registration = registerClient(connection, undefined, onPrompt);
@@ -96,7 +120,7 @@ export async function pairWebOsTv(
     const changes = await readEndpointChanges(connection);
     if (context.signal.aborted) throw createCancelledError();
     await context.platform.keychain.setSecret(context.endpoint.clientKeyRef, clientKey);
-    return changes;
+    return { ...identity, ...changes };
   } catch (error) {
     throw error instanceof TimeoutError ? new TvError('timed_out', error.message) : error;
   }

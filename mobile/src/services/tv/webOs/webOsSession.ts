@@ -1,9 +1,15 @@
 import { runBestEffort } from '../../../utils/runBestEffort';
-import { readSecret } from '../../keychain/readSecret';
 import type { WebSocketConnection } from '../../network/webSocket.types';
 import { watchAbort } from '../cancellation';
+import { readClientKey } from '../readClientKey';
 import type { TvEndpointChanges, TvKey, VolumeDirection } from '../tv.types';
-import { TvError } from '../tvError';
+import { createNoTextFieldError, TvError } from '../tvError';
+import {
+  compareTvs,
+  createOtherDeviceError,
+  verifyCertificate,
+  verifyDeviceId,
+} from '../tvIdentity';
 import { getKeyCode } from '../tvKeyMap';
 import type { TvContext, TvSession, TvSessionListener } from '../tvProtocol.types';
 import { openSsapConnection, type SsapConnection } from './ssapConnection';
@@ -13,33 +19,37 @@ import {
   derivePowerState,
   deriveReadings,
   parseAppList,
-  parseAudioPayload,
   parseForegroundAppPayload,
   parseInputListPayload,
+  parseMutePayload,
   parsePointerSocketPath,
   parsePowerPayload,
+  parseTextFocus,
+  parseVolumePayload,
   type WebOsPowerState,
   type WebOsStatus,
 } from './webOsPayloads';
-import { readEndpointChanges, registerStoredKey } from './webOsRegistration';
+import { readEndpointChanges, readIdentity, registerStoredKey } from './webOsRegistration';
 import { openWebOsSocket } from './webOsSocket';
 
 const SUBSCRIPTIONS = [
   { uri: SSAP_URI.getPowerState, parsePayload: parsePowerPayload },
-  { uri: SSAP_URI.getVolume, parsePayload: parseAudioPayload },
-  { uri: SSAP_URI.getAudioStatus, parsePayload: parseAudioPayload },
+  { uri: SSAP_URI.getVolume, parsePayload: parseVolumePayload },
+  { uri: SSAP_URI.getAudioStatus, parsePayload: parseMutePayload },
   { uri: SSAP_URI.getInputList, parsePayload: parseInputListPayload },
   { uri: SSAP_URI.getForegroundApp, parsePayload: parseForegroundAppPayload },
 ];
 
 class WebOsSession implements TvSession {
-  endpointChanges: TvEndpointChanges = {};
+  /** Undefined until the TV reports it, which some firmware never does. */
+  private hasTextFocus: boolean | undefined;
   private status: WebOsStatus = {};
   private pointerSocket: Promise<WebSocketConnection> | null = null;
 
   constructor(
     private readonly connection: SsapConnection,
     private readonly context: TvContext,
+    readonly endpointChanges: TvEndpointChanges,
   ) {}
 
   async subscribeToStatus(listener: TvSessionListener): Promise<void> {
@@ -50,14 +60,13 @@ class WebOsSession implements TvSession {
       }),
     );
     // Each service is missing on some firmware. Its reading then stays unknown.
-    [this.endpointChanges] = await Promise.all([
-      readEndpointChanges(this.connection),
-      Promise.allSettled(subscriptions),
-    ]);
+    await Promise.allSettled(subscriptions);
     this.connection.watchClose(listener.onClose);
     // The list is large, so the keys do not wait for it. A key without the permission gets error 401.
     const appList = this.connection.sendRequest(SSAP_URI.listApps);
     runBestEffort(appList.then((payload) => listener.onReadings({ apps: parseAppList(payload) })));
+    const onTextField = (payload: unknown) => (this.hasTextFocus = parseTextFocus(payload));
+    runBestEffort(this.connection.subscribe(SSAP_URI.watchTextField, onTextField));
   }
 
   async setPower(isOn: boolean): Promise<boolean> {
@@ -92,6 +101,7 @@ class WebOsSession implements TvSession {
   }
 
   async sendText(text: string): Promise<void> {
+    if (this.hasTextFocus === false) throw createNoTextFieldError(this.context.endpoint.ip);
     await this.connection.sendRequest(SSAP_URI.insertText, { text, replace: true });
     await this.connection.sendRequest(SSAP_URI.sendEnterKey);
   }
@@ -123,7 +133,9 @@ class WebOsSession implements TvSession {
     const payload = await this.connection.sendRequest(SSAP_URI.getPointerSocket);
     const path = parsePointerSocketPath(payload);
     if (!path) throw new TvError('rejected', 'Pointer socket reply has no valid socketPath');
-    const socket = await openWebOsSocket(this.context, this.connection.usesTls, path);
+    const expectedFingerprint = this.connection.certFingerprint;
+    const target = { path, usesTls: expectedFingerprint !== null, expectedFingerprint };
+    const { socket } = await openWebOsSocket(this.context, target);
     const stopWatchingAbort = watchAbort(this.context.signal, () => socket.close());
     socket.setListener({
       onText: () => undefined,
@@ -140,16 +152,20 @@ export async function openWebOsSession(
   context: TvContext,
   listener: TvSessionListener,
 ): Promise<TvSession> {
-  const { keychain } = context.platform;
-  const { clientKeyRef } = context.endpoint;
-  const storedKey = await readSecret(keychain, clientKeyRef);
-  if (!storedKey) {
-    throw new TvError('pairing_required', `Keychain holds no key: clientKeyRef=${clientKeyRef}`);
-  }
+  const { endpoint } = context;
+  const storedKey = await readClientKey(context);
   const connection = await openSsapConnection(context);
-  const clientKey = await registerStoredKey(connection, storedKey);
-  if (clientKey !== storedKey) await keychain.setSecret(clientKeyRef, clientKey);
-  const session = new WebOsSession(connection, context);
+  const identity = await readIdentity(connection);
+  verifyDeviceId(endpoint, identity.deviceId);
+  if (identity.certFingerprint !== null)
+    verifyCertificate(endpoint.certFingerprint, identity.certFingerprint);
+  await registerStoredKey(connection, storedKey);
+
+  const changes = { ...identity, ...(await readEndpointChanges(connection)) };
+  // A TV that was saved without an identifier can be told apart only by its MAC addresses.
+  if (compareTvs(endpoint, { ...endpoint, ...changes }) === 'different')
+    throw createOtherDeviceError(endpoint);
+  const session = new WebOsSession(connection, context, changes);
   await session.subscribeToStatus(listener);
   return session;
 }

@@ -1,46 +1,26 @@
-import { openWebSocket } from '../../network/webSocket';
-import type { WebSocketConnection } from '../../network/webSocket.types';
-import { createCancelledError } from '../cancellation';
-import { wrapTransportError } from '../tvError';
 import type { TvContext } from '../tvProtocol.types';
-import { CONNECT_TIMEOUT_MS } from '../tvTimeouts';
+import { openTvWebSocket, type TvSocketTarget, type TvWebSocket } from '../tvSockets';
 
 const TLS_PORT = 3001;
 const PLAINTEXT_PORT = 3000;
 
-/** The certificate is not pinned, because all LG TVs share one. */
-export async function openWebOsSocket(
-  { platform, endpoint, signal }: TvContext,
-  usesTls: boolean,
-  path: string,
-): Promise<WebSocketConnection> {
-  if (signal.aborted) throw createCancelledError();
-  const port = usesTls ? TLS_PORT : PLAINTEXT_PORT;
-  const options = { host: endpoint.ip, port, timeoutMs: CONNECT_TIMEOUT_MS };
-  try {
-    const socket = usesTls
-      ? (await platform.sockets.connectTls(options)).socket
-      : await platform.sockets.connectTcp(options);
-    const host = `${endpoint.ip}:${port}`;
-    return await openWebSocket(socket, { host, path, timeoutMs: CONNECT_TIMEOUT_MS });
-  } catch (error) {
-    throw wrapTransportError(error, endpoint.ip);
-  }
+export function openWebOsSocket(
+  context: TvContext,
+  target: Omit<TvSocketTarget, 'port'>,
+): Promise<TvWebSocket> {
+  return openTvWebSocket(context, { ...target, port: target.usesTls ? TLS_PORT : PLAINTEXT_PORT });
 }
 
-/** Models before 2018 have only the plaintext port, and firmware since 2023 only the TLS port. */
-export async function openMainSocket(
-  context: TvContext,
-): Promise<{ socket: WebSocketConnection; usesTls: boolean }> {
+/**
+ * Models before 2018 have only the plaintext port, and firmware since 2023 only the TLS port. The
+ * caller checks the certificate, after it has read the identifier over this socket.
+ */
+export async function openMainSocket(context: TvContext): Promise<TvWebSocket> {
+  const target = { path: '/', expectedFingerprint: null };
   try {
-    return { socket: await openWebOsSocket(context, true, '/'), usesTls: true };
+    return await openWebOsSocket(context, { ...target, usesTls: true });
   } catch (error) {
     if (context.endpoint.requiresTls) throw error;
-    return { socket: await openWebOsSocket(context, false, '/'), usesTls: false };
+    return openWebOsSocket(context, { ...target, usesTls: false });
   }
-}
-
-export async function probeWebOsTv(context: TvContext): Promise<void> {
-  const { socket } = await openMainSocket(context);
-  socket.close();
 }

@@ -1,0 +1,62 @@
+import { runBestEffort } from '../../../utils/runBestEffort';
+import type { TvEndpoint, TvPlatform } from '../tv.types';
+import { compareTvs } from '../tvIdentity';
+import type { TvProtocol } from '../tvProtocol.types';
+import { discoverTvs, type DiscoveredTv } from './tvDiscovery';
+
+// A TV that is off stays unreachable for hours, so discovery pauses between rounds.
+const ROUND_DURATION_MS = 4000;
+const ROUND_INTERVAL_MS = 10_000;
+
+interface SearchOptions {
+  platform: TvPlatform;
+  probeTv: (endpoint: TvEndpoint, signal: AbortSignal) => ReturnType<TvProtocol['probeTv']>;
+  getEndpoint: () => TvEndpoint;
+  onFound: (ip: string) => void;
+}
+
+/** Asks each discovered TV of the same kind for its identity. Returns the function that stops. */
+function startRound({ platform, probeTv, getEndpoint, onFound }: SearchOptions): () => void {
+  const abortController = new AbortController();
+  const endpoint = getEndpoint();
+  const probedIps = new Set([endpoint.ip]);
+
+  async function checkCandidate({ kind, ip, deviceId = null }: DiscoveredTv): Promise<void> {
+    if (kind !== endpoint.kind || probedIps.has(ip)) return;
+    probedIps.add(ip);
+    const candidate = { ...endpoint, ip, deviceId, certFingerprint: null, macAddresses: [] };
+    const identity = await probeTv(candidate, abortController.signal);
+    const isSameTv = compareTvs(endpoint, { ...candidate, ...identity }) === 'same';
+    if (isSameTv && !abortController.signal.aborted) onFound(ip);
+  }
+
+  const stopDiscovery = discoverTvs(platform, (tvs) => {
+    for (const tv of tvs) runBestEffort(checkCandidate(tv));
+  });
+  const stopRound = () => {
+    if (abortController.signal.aborted) return;
+    clearTimeout(timer);
+    abortController.abort();
+    stopDiscovery();
+  };
+  const timer = setTimeout(stopRound, ROUND_DURATION_MS);
+  return stopRound;
+}
+
+/** Looks for a paired TV at other IP addresses. Returns the function that starts and stops it. */
+export function createMovedTvSearch(options: SearchOptions): (isActive: boolean) => void {
+  let roundTimer: ReturnType<typeof setInterval> | undefined;
+  let stopRound: (() => void) | undefined;
+
+  return function setSearchActive(isActive) {
+    const { deviceId, certFingerprint } = options.getEndpoint();
+    if (!isActive) {
+      clearInterval(roundTimer);
+      roundTimer = undefined;
+      stopRound?.();
+    } else if (roundTimer === undefined && (deviceId ?? certFingerprint) !== null) {
+      stopRound = startRound(options);
+      roundTimer = setInterval(() => (stopRound = startRound(options)), ROUND_INTERVAL_MS);
+    }
+  };
+}
