@@ -1,11 +1,12 @@
 import { FakeGoogleTv } from './fakeTv/fakeGoogleTv';
+import { FakeTizenTv } from './fakeTv/fakeTizenTv';
 import { FakeWebOsTv } from './fakeTv/fakeWebOsTv';
 import { SimulatedNetwork } from './network/simulatedNetwork';
 import { createPhoneConditions } from './phone/phoneConditions';
 import { BAZZITE_PC, DOCKED_HANDHELD } from './simulatedBox/boxProfiles';
 import { SimulatedBox } from './simulatedBox/simulatedBox';
 
-/** Two boxes, two TVs and the phone's conditions on one network. No device runs until it is started. */
+/** Two boxes, three TVs and the phone's conditions on one network. No device runs until it is started. */
 export class SimulatedHome {
   readonly network = new SimulatedNetwork();
   readonly conditions = createPhoneConditions();
@@ -14,6 +15,8 @@ export class SimulatedHome {
   readonly boxes = [this.pc, this.handheld];
   readonly webOsTv = new FakeWebOsTv(this.network);
   readonly googleTv = new FakeGoogleTv(this.network);
+  readonly tizenTv = new FakeTizenTv(this.network);
+  readonly networkTvs = [this.webOsTv, this.googleTv, this.tizenTv];
 
   /** Starts the agent with an open PIN, and puts its QR code in front of the phone's camera. */
   async startBox(box: SimulatedBox): Promise<void> {
@@ -29,14 +32,13 @@ export class SimulatedHome {
 
   async startDevices(): Promise<void> {
     for (const box of this.boxes) await this.startBox(box);
-    await Promise.all([this.webOsTv.start(), this.googleTv.start()]);
+    await Promise.all(this.networkTvs.map((tv) => tv.start()));
   }
 
   async destroyDevices(): Promise<void> {
     await Promise.all([
       ...this.boxes.map((box) => box.destroyBox()),
-      this.webOsTv.stop(),
-      this.googleTv.stop(),
+      ...this.networkTvs.map((tv) => tv.stop()),
     ]);
   }
 }

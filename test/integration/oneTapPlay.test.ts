@@ -79,6 +79,30 @@ test('a launch without a sequence still sends the input to a Google TV', async (
   expect(tv.getState().inputId).toBe('HDMI_2');
 });
 
+test('wakes a Samsung TV, and leaves its input to the user', async () => {
+  const { tv, pc, tapTarget, getLastSequence } = await startPairedHome({
+    tvName: 'tizenTv',
+    linkedInputId: null,
+  });
+  tv.setState({ power: 'off' });
+
+  await tapTarget();
+
+  expect(getLastSequence().outcomes.slice(0, 2)).toEqual(['done', 'manual']);
+  expect(tv.getState().power).toBe('on');
+  expect(tv.recordedKeys).toEqual([]);
+  expect(pc.steam.getRunningAppId()).toBe(APP_ID);
+});
+
+test('turns on the screen of an LG TV in Screen Off mode', async () => {
+  const { tv, tapTarget } = await startPairedHome();
+  tv.setState({ power: 'screen_off' });
+
+  await tapTarget();
+
+  expect(tv.getState().power).toBe('on');
+});
+
 test('does not wait for Steam on a desktop, where the launch starts it', async () => {
   const { pc, tapTarget } = await startPairedHome({ tvName: null });
   pc.systemd.setSession('desktop');

@@ -1,3 +1,4 @@
+import { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
 import { expect, type Page } from '@playwright/test';
 import { pressButton } from '../support/browser/pageActions';
 import { seedPairedTv } from '../support/phone/seedTv';
@@ -87,3 +88,73 @@ test('managing saved TVs', async ({ page, home, phone, openPairedApp, saveScreen
   await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
   await saveScreenshot('tv-delete');
 });
+
+test('a Samsung TV', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.tizenTv.prompt.automaticAnswer = 'ignore';
+  await openPairedApp();
+  await openTvList(page);
+  await pressButton(page, 'Add TV');
+  await page.getByRole('tab', { name: 'Samsung' }).click();
+  await saveScreenshot('tv-samsung-add');
+
+  await pressRow(page, 'Samsung QLED');
+  await expect.poll(() => home.tizenTv.prompt.isVisible).toBe(true);
+  home.tizenTv.prompt.accept();
+  await page.getByRole('radio', { name: 'Living room' }).click();
+  await expect(page.getByRole('status')).toHaveCount(0);
+  await saveScreenshot('tv-samsung-details');
+
+  await page.reload();
+  await pressRow(page, 'Why is my TV black');
+  await expect(page.getByText('Choose the input on the TV')).toBeVisible();
+  await saveScreenshot('tv-samsung-black-screen');
+
+  await pressButton(page, 'Choose the input on the TV');
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
+  await saveScreenshot('tv-samsung-input-list');
+});
+
+test(
+  "a TV's identity",
+  { tag: '@main' },
+  async ({ page, home, phone, openPairedApp, saveScreenshot }) => {
+    const { webOsTv, googleTv, network } = home;
+    googleTv.announcesMacAddress = false;
+    await seedPairedTv(phone, webOsTv);
+    await seedPairedTv(phone, googleTv);
+    webOsTv.refusalReason = 'too many pairing requests';
+    await openPairedApp();
+    await openTvList(page);
+    await pressRow(page, 'Bedroom TV');
+    await pressRow(page, 'Wake address');
+    await page.getByLabel("TV's MAC address").fill('3c:8d:20');
+    await pressButton(page, 'Save');
+    await saveScreenshot('tv-identity-mac-address');
+
+    await pressButton(page, 'Cancel');
+    await pressButton(page, 'Go back');
+    await pressRow(page, 'LG OLED');
+    await expect(page.getByText(/too many pairing requests/)).toBeVisible();
+    await saveScreenshot('tv-identity-refused');
+
+    webOsTv.replaceCertificate();
+    await expect(page.getByText('Trust this TV')).toBeVisible({ timeout: 15_000 });
+    await saveScreenshot('tv-identity-certificate');
+
+    webOsTv.setState({ power: 'off' });
+    const profile = {
+      name: 'Kitchen TV',
+      deviceId: 'kitchen',
+      ip: webOsTv.ip,
+      macAddresses: ['02:00:00:00:99:09'],
+    };
+    home.networkTvs.push(await new FakeWebOsTv(network, profile).start());
+    await expect(page.getByText('Not at its address')).toBeVisible({ timeout: 15_000 });
+    await saveScreenshot('tv-identity-other-device');
+
+    await pressButton(page, 'Find and pair it');
+    await pressRow(page, 'Kitchen TV');
+    await expect(page.getByText('Keep both TVs')).toBeVisible();
+    await saveScreenshot('tv-identity-warning');
+  },
+);

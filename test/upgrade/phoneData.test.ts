@@ -103,6 +103,13 @@ describe.each([1, 2])('data of 1.1.0 at start %i of this release', (startCount) 
     ]);
   });
 
+  test("turns the Google TV's Bluetooth address from its wake target into its identifier", () => {
+    expect(runtime.tvsStore.getState().tvs[0]).toMatchObject({
+      deviceId: '02:00:00:00:15:0a',
+      macAddresses: [],
+    });
+  });
+
   test("keeps the LG TV's client key", async () => {
     const { clientKeyRef } = runtime.tvsStore.getState().tvs[1];
 

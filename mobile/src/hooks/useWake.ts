@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Tv, TvClient } from '../services/tv/tv.types';
-import { canControlTv } from '../services/tv/tvStatus';
+import { isShowingPicture, needsUserAction } from '../services/tv/tvStatus';
 import type { Box } from '../types/box.types';
 import { useAppRuntime } from './useAppRuntime';
 import { useTvState } from './useTvs';
@@ -27,7 +27,7 @@ export function useTvPowerOn(tv: Tv, client: TvClient) {
   const { startedAtMs, errorMessage } = useWakeAttempt(tv.id);
   const isTvAwake = useTvState(
     client,
-    (state) => canControlTv(state) || state.connection === 'pairing_required',
+    (state) => isShowingPicture(state) || needsUserAction(state),
   );
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand';
 import { hasAgentResponded } from '../services/polling/liveState';
 import { describeTvError } from '../services/tv/describeTvError';
 import type { Tv, TvClient } from '../services/tv/tv.types';
-import { canControlTv } from '../services/tv/tvStatus';
+import { isShowingPicture } from '../services/tv/tvStatus';
 import { describeWakeError } from '../services/wake/wake.service';
 import type { WakeState } from '../store/wakeStore';
 import type { Box } from '../types/box.types';
@@ -88,7 +88,7 @@ export function createWakeController(
       runAttempt({
         deviceId: id,
         wakeDevice: (signal) => runWithTvLease(client, () => client.setPower(true, signal)),
-        probeDevice: () => runWithTvLease(client, client.connect).then(canControlTv),
+        probeDevice: () => runWithTvLease(client, client.connect).then(isShowingPicture),
         successMessage: t('wake.tvOn', { name }),
         describeFailure: (error) => describeTvError(error, kind),
       }),

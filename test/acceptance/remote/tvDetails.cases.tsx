@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp, renderPairedApp } from '../../support/app/renderApp';
 import { pressButtons } from '../../support/app/userActions';
 import { seedPairedTv } from '../../support/phone/seedTv';
+import { startOtherTv } from '../../support/startOtherTv';
 
 function openTvDetails(tvName = 'LG OLED') {
   return pressButtons('Settings', 'TVs', tvName);
@@ -81,14 +83,51 @@ test('deletes a TV with its key', async () => {
   expect(await phone.platform.keychain.getSecret(savedTv.clientKeyRef)).toBeNull();
 });
 
-test('keeps the link of a TV that is paired again at a new address', async () => {
+test('follows a TV to a new address', async () => {
   const { home } = await renderTvDetails('HDMI_3');
-  home.webOsTv.setIp('127.0.1.77');
-  await screen.findByText('Off or unreachable');
 
-  await pressButtons('Pair again', 'LG OLED');
+  home.webOsTv.setIp('127.0.1.77');
+
+  expect(await screen.findByText('LG webOS · 127.0.1.77')).toBeOnTheScreen();
+  expect(await screen.findByText('On · HDMI 2 · Volume 18')).toBeOnTheScreen();
+});
+
+test('connects under a changed certificate only once the user trusts it', async () => {
+  const { home } = await renderTvDetails();
+  home.webOsTv.replaceCertificate();
+  await screen.findByText('Is this still LG OLED?');
+
+  await pressButtons('Trust this TV');
 
   expect(await screen.findByText('On · HDMI 2 · Volume 18')).toBeOnTheScreen();
-  expect(screen.getByText('LG webOS · 127.0.1.77')).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: 'HDMI 3' })).toBeChecked();
+});
+
+test('warns before another TV replaces the saved one, and keeps the link', async () => {
+  const { home } = await renderTvDetails('HDMI_3');
+  await startOtherTv(FakeWebOsTv, home.network, '127.0.1.30');
+
+  await pressButtons('Pair again', 'Kitchen TV', 'Replace LG OLED');
+
+  expect(await screen.findByRole('radio', { name: 'HDMI 3' })).toBeChecked();
+  expect(screen.getByText('LG webOS · 127.0.1.30')).toBeOnTheScreen();
+});
+
+test('wakes a Google TV by a typed MAC address', async () => {
+  const { user, home } = await renderPairedApp({
+    initialTab: 'Remote',
+    async prepareHome({ googleTv }, phone) {
+      googleTv.announcesMacAddress = false;
+      await seedPairedTv(phone, await googleTv.start(), null);
+      googleTv.setState({ power: 'off' });
+    },
+  });
+  await openTvDetails('Bedroom TV');
+
+  await pressButtons('Wake address');
+  await user.paste(await screen.findByLabelText("TV's MAC address"), '02-00-00-00-15-09');
+  await pressButtons('Save');
+  await screen.findByText('02:00:00:00:15:09');
+  await pressButtons('Go back', 'Go back', 'Go back', 'Turn on TV');
+
+  await waitFor(() => expect(home.googleTv.getState().power).toBe('on'));
 });

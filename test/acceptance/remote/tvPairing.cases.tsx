@@ -67,6 +67,16 @@ test('adds a Google TV with its code in lowercase, and controls it', async () =>
   expect(await screen.findByLabelText('TV volume 19')).toBeOnTheScreen();
 });
 
+test('adds a Samsung TV, and says that its input cannot be selected', async () => {
+  const { user, home } = await renderAddTv();
+  await home.tizenTv.start();
+
+  await pressButtons('Samsung QLED');
+  await user.press(await screen.findByRole('radio', { name: 'Living room' }));
+
+  expect(await screen.findByText('Choose the input yourself')).toBeOnTheScreen();
+});
+
 test('reports a wrong code and then accepts the right one', async () => {
   const { user, code } = await renderCodeForm();
 

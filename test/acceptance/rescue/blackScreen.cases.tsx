@@ -22,6 +22,11 @@ test.each([
   ["The box isn't answering", ({ pc }) => pc.power.shutDownTo('asleep'), ['Wake Living room']],
   ['The TV is off', ({ webOsTv }) => webOsTv.setState({ power: 'standby' }), ['Turn on the TV']],
   [
+    "The TV's screen is off",
+    ({ webOsTv }) => webOsTv.setState({ power: 'screen_off' }),
+    ['Turn on the TV'],
+  ],
+  [
     'The TV seems to be off',
     ({ webOsTv }) => webOsTv.setState({ power: 'off' }),
     ['Turn on the TV'],
@@ -159,6 +164,17 @@ test('offers the restart after the input switch of a TV that reports no input', 
 
   await pressButton(/^Switch to HDMI/);
 
+  expect(await screen.findByRole('button', { name: 'Restart display session' })).toBeOnTheScreen();
+});
+
+test("opens a Samsung TV's own input list with a D-pad", async () => {
+  const { home } = await openCheck(undefined, { tvName: 'tizenTv', linkedInputId: null });
+
+  await pressButtons('Choose the input on the TV', 'Right', 'OK', 'Done');
+
+  await waitFor(() =>
+    expect(home.tizenTv.recordedKeys).toEqual(['KEY_SOURCE', 'KEY_RIGHT', 'KEY_ENTER']),
+  );
   expect(await screen.findByRole('button', { name: 'Restart display session' })).toBeOnTheScreen();
 });
 

@@ -1,9 +1,10 @@
 import { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
 import { FakeTizenTv } from '@armrest/dev/fakeTv/fakeTizenTv';
 import { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
+import { startOtherTv } from '../../support/startOtherTv';
 import { installVirtualClock } from '../../support/virtualClock';
 import { waitUntil } from '../../support/waitUntil';
-import { startOtherTv, startTvAndPhone } from './tvTestPhone';
+import { startTvAndPhone } from './tvTestPhone';
 
 const NEW_IP = '127.0.1.77';
 /** What release 1.1.0 stored of a TV's identity. */

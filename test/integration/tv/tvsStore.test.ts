@@ -6,8 +6,8 @@ import { registerCleanup } from '../../support/cleanup';
 import { createTestHome } from '../../support/createTestHome';
 import { createTestPhone, seedPairedBox } from '../../support/phone/seedPhone';
 import { submitShownCode, seedPairedTv } from '../../support/phone/seedTv';
+import { startOtherTv } from '../../support/startOtherTv';
 import { waitUntil } from '../../support/waitUntil';
-import { startOtherTv } from './tvTestPhone';
 
 const NO_LINK = { linkedBoxId: null, linkedInputId: null };
 

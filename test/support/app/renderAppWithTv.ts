@@ -4,7 +4,7 @@ import { renderPairedApp } from './renderApp';
 
 interface TvRenderOptions {
   /** Null for a box without a TV. */
-  tvName?: 'webOsTv' | 'googleTv' | null;
+  tvName?: 'webOsTv' | 'googleTv' | 'tizenTv' | null;
   linkedInputId?: string | null;
 }
 

@@ -6,7 +6,7 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useTvClient } from '../../hooks/useTvs';
 import type { Tv } from '../../services/tv/tv.types';
-import { canControlTv } from '../../services/tv/tvStatus';
+import { isShowingPicture } from '../../services/tv/tvStatus';
 import { colors } from '../../theme';
 
 interface Props {
@@ -23,7 +23,7 @@ export function WatchTvRow({ tv, boxStatus }: Props) {
   const client = useTvClient(tv.id);
 
   function watchTv(): void {
-    if (client && !canControlTv(client.getState())) void wakeController.startTvWake(tv, client);
+    if (client && !isShowingPicture(client.getState())) void wakeController.startTvWake(tv, client);
     navigation.navigate('BoxTabs', { screen: 'Remote' });
   }
 

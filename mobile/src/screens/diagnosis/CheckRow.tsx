@@ -15,7 +15,7 @@ const CHECK_ICONS: Record<CheckId, IconName> = {
   steam: 'gamepad',
   disk: 'hard-drive',
 };
-const TV_SETUP_REASONS = ['no_tv', 'tv_unpaired', 'no_linked_input'];
+const TV_SETUP_REASONS = ['no_tv', 'tv_unpaired', 'tv_inaccessible', 'no_linked_input'];
 
 interface Props {
   checkId: CheckId;

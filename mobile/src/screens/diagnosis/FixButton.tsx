@@ -13,6 +13,7 @@ import { useTvPowerOn, useWake } from '../../hooks/useWake';
 import type { Fix } from '../../services/diagnosis/diagnosis.types';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { getInputLabel } from '../../services/tv/tvStatus';
+import { InputListButton } from './InputListButton';
 
 interface Props {
   fix: Fix;
@@ -33,6 +34,9 @@ export function FixButton({ fix, variant, onSelectAction, onInputSelected }: Pro
   if (fix.kind === 'wake_box') return <WakeButton />;
   if (!tv || !client) return null;
   if (fix.kind === 'turn_on_tv') return <TurnOnTvButton tv={tv} client={client} />;
+  if (!client.features.canSelectInput) {
+    return <InputListButton tv={tv} client={client} variant={variant} onClosed={onInputSelected} />;
+  }
   if (tv.linkedInputId === null) return null;
   return (
     <InputButton

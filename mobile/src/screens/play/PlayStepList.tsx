@@ -23,7 +23,7 @@ export function PlayStepList({ sequence, tv, tvClient }: Props) {
   const { height, fontScale } = useWindowDimensions();
   const box = useActiveBox();
   const input = useTvState(tvClient, ({ inputs }) =>
-    tv?.linkedInputId ? getInputLabel(inputs, tv.linkedInputId) : undefined,
+    tv?.linkedInputId ? getInputLabel(inputs, tv.linkedInputId) : box.name,
   );
   const { stepIds, target, failure, isLaunchSent } = sequence;
   const steps = stepIds.map((id, index) => ({ id, status: getStepStatus(sequence, index) }));

@@ -8,12 +8,11 @@ import { IconTile } from '../../components/IconTile';
 import { PressableScale } from '../../components/PressableScale';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useBoxesStore, usePhoneStore } from '../../hooks/useStores';
-import { useTvAccessProblem } from '../../hooks/useTvAccessProblem';
 import { useTvErrorToast } from '../../hooks/useTvCommands';
 import { useTvState } from '../../hooks/useTvs';
 import { useTvPowerOn } from '../../hooks/useWake';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
-import { canControlTv, describeTvState } from '../../services/tv/tvStatus';
+import { canControlTv, describeTvState, needsUserAction } from '../../services/tv/tvStatus';
 import { findBox } from '../../store/boxesStore';
 import { colors, spacing } from '../../theme';
 import { keyStyles } from './keyStyles';
@@ -38,7 +37,7 @@ export function TvBar({ tv, client, onSwitchTv, onChooseInput, onTurnOn }: Props
   const linkedBoxName = useBoxesStore((state) => findBox(state, tv.linkedBoxId)?.name);
   const tvState = useTvState(client, (state) => state);
   const { turnOnTv, isTurningOn } = useTvPowerOn(tv, client);
-  const hasPowerKey = useTvAccessProblem(tv, client) === null && isOnLocalNetwork;
+  const hasPowerKey = !needsUserAction(tvState) && isOnLocalNetwork;
   const isOn = canControlTv(tvState);
 
   /** Names the box instead of its input, and leaves the volume to the rocker. */

@@ -5,8 +5,8 @@ import { NoticeCard } from '../../components/NoticeCard';
 import { RadioRow } from '../../components/RadioRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useBoxesStore } from '../../hooks/useStores';
+import { canSelectInput } from '../../services/tv/linkedInput';
 import type { Tv, TvState } from '../../services/tv/tv.types';
-import { TV_PROTOCOLS } from '../../services/tv/tvProtocols';
 import { getInputLabel } from '../../services/tv/tvStatus';
 import { findBox } from '../../store/boxesStore';
 import { colors } from '../../theme';
@@ -24,7 +24,7 @@ export function LinkedInputPicker({ tv, tvState, onSelect }: Props) {
   const { inputs, currentInputId } = tvState;
   const boxName = useBoxesStore((state) => findBox(state, linkedBoxId)?.name);
   if (boxName === undefined || tv.kind === 'cec') return null;
-  if (!TV_PROTOCOLS[tv.kind].features.canSelectInput) {
+  if (!canSelectInput(tv)) {
     return (
       <NoticeCard
         icon="info"

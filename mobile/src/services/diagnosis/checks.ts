@@ -1,6 +1,6 @@
 import type { DisplayStatus } from '@armrest/shared';
-import { checkLinkedInput } from '../tv/linkedInput';
-import { canControlTv, getInputLabel } from '../tv/tvStatus';
+import { canSelectInput, checkLinkedInput } from '../tv/linkedInput';
+import { canControlTv, getInputLabel, needsUserAction } from '../tv/tvStatus';
 import type { CheckResult, CheckResults, Readings } from './diagnosis.types';
 import { checkConnectors, checkDisk, checkSession, checkSteam, UNREADABLE } from './displayChecks';
 
@@ -50,14 +50,16 @@ function checkTvAccess({ hasNetworkAccess, tv, tvState }: Readings): CheckResult
   if (!tv) return { status: 'unknown', reason: 'no_tv' };
   if (!hasNetworkAccess) return OFFLINE;
   if (connection === 'pairing_required') return { status: 'unknown', reason: 'tv_unpaired' };
+  if (needsUserAction(tvState)) return { status: 'unknown', reason: 'tv_inaccessible' };
   return connection === 'closed' || connection === 'connecting' ? RUNNING : null;
 }
 
 function checkTvPower(readings: Readings): CheckResult {
-  const { connection, power } = readings.tvState;
+  const { connection, power, isScreenOff } = readings.tvState;
   const accessResult = checkTvAccess(readings);
   if (accessResult) return accessResult;
-  if (connection === 'unreachable') return { status: 'failed', cause: 'tv_unreachable' };
+  if (connection !== 'connected') return { status: 'failed', cause: 'tv_unreachable' };
+  if (isScreenOff) return { status: 'failed', cause: 'tv_screen_off' };
   if (power === 'unknown') return { status: 'unknown', reason: 'not_reported' };
   return power === 'on' ? { status: 'passed' } : { status: 'failed', cause: 'tv_off' };
 }
@@ -66,6 +68,7 @@ function checkTvInput(readings: Readings): CheckResult {
   const { tv, tvState } = readings;
   const accessResult = checkTvAccess(readings);
   if (accessResult) return accessResult;
+  if (tv && !canSelectInput(tv)) return { status: 'unknown', reason: 'no_input_selection' };
   if (!tv?.linkedInputId) return { status: 'unknown', reason: 'no_linked_input' };
   if (!canControlTv(tvState)) return { status: 'unknown', reason: 'tv_not_on' };
 

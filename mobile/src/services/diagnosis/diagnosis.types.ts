@@ -9,6 +9,7 @@ export type CheckId = 'box' | 'tvPower' | 'tvInput' | 'connector' | 'session' | 
 export type CauseId =
   | 'box_unreachable'
   | 'tv_off'
+  | 'tv_screen_off'
   | 'tv_unreachable'
   | 'wrong_input'
   | 'cable_unplugged'
@@ -29,9 +30,11 @@ type UnknownReason =
   | 'unreadable'
   | 'no_tv'
   | 'tv_unpaired'
+  | 'tv_inaccessible'
   | 'tv_not_on'
   | 'not_reported'
   | 'no_linked_input'
+  | 'no_input_selection'
   | 'mixed_connectors'
   | 'unrecognized_session'
   | 'no_game_mode'
@@ -67,7 +70,7 @@ export interface Readings {
   hasNetworkAccess: boolean;
   box: BoxReading;
   /** Undefined for a box without a linked TV. */
-  tv: Pick<Tv, 'linkedInputId'> | undefined;
+  tv: Pick<Tv, 'kind' | 'linkedInputId'> | undefined;
   tvState: TvState;
 }
 

@@ -25,6 +25,7 @@ export function chooseFix(cause: CauseId, options: FixOptions): Fix | null {
     case 'box_unreachable':
       return { kind: 'wake_box' };
     case 'tv_off':
+    case 'tv_screen_off':
     case 'tv_unreachable':
       return { kind: 'turn_on_tv' };
     case 'wrong_input':
@@ -60,7 +61,8 @@ export function chooseFallbackFix(
   options: FixOptions,
   hasSelectedInput: boolean,
 ): Fix | null {
-  const isInputUnknown = tvInput.status === 'unknown' && tvInput.reason === 'not_reported';
+  const isInputUnknown =
+    tvInput.status === 'unknown' && ['not_reported', 'no_input_selection'].includes(tvInput.reason);
   if (isInputUnknown && !hasSelectedInput) return { kind: 'select_input' };
   return box.status === 'passed' ? chooseAction(RESTART_ACTION_IDS, options) : null;
 }

@@ -7,8 +7,11 @@ export type PreparationStepId = 'tvPower' | 'tvInput' | 'box' | 'steam';
 
 export type PlayStepId = PreparationStepId | 'launch';
 
-/** `unconfirmed`: sent to a TV that reports no input. `skipped`: the user chose Skip. */
-export type PlayStepOutcome = 'done' | 'unconfirmed' | 'unnecessary' | 'skipped';
+/**
+ * `unconfirmed`: sent to a TV that reports no input. `manual`: the TV has no input selection.
+ * `skipped`: the user chose Skip.
+ */
+export type PlayStepOutcome = 'done' | 'unconfirmed' | 'manual' | 'unnecessary' | 'skipped';
 
 export type PlayStepStatus = PlayStepOutcome | 'pending' | 'running' | 'failed';
 

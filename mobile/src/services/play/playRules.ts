@@ -1,15 +1,17 @@
 import type { DisplaySession, SteamStatus, Telemetry } from '@armrest/shared';
 import type { LaunchTarget } from '../../types/game.types';
 import { getProgramKey, getTargetKey, listRunningPrograms } from '../games/runningPrograms';
-import { checkLinkedInput } from '../tv/linkedInput';
+import { canSelectInput, checkLinkedInput } from '../tv/linkedInput';
 import type { Tv, TvState } from '../tv/tv.types';
-import { canControlTv } from '../tv/tvStatus';
+import { isShowingPicture } from '../tv/tvStatus';
 import type { PlaySequence, PlayStepId, PlayStepStatus } from './play.types';
 
 /** The TV comes first, because a box that wakes before its TV often shows no picture. */
 export function listPlayStepIds(tv: Tv | undefined): PlayStepId[] {
   if (!tv) return ['box', 'steam', 'launch'];
-  const tvStepIds: PlayStepId[] = tv.linkedInputId === null ? ['tvPower'] : ['tvPower', 'tvInput'];
+  // Where the input cannot be selected, its step tells the user to choose it.
+  const hasInputStep = tv.linkedInputId !== null || !canSelectInput(tv);
+  const tvStepIds: PlayStepId[] = hasInputStep ? ['tvPower', 'tvInput'] : ['tvPower'];
   // Only a box that is awake can reach the TV behind its adapter.
   if (tv.adapterBoxId !== null) return ['box', ...tvStepIds, 'steam', 'launch'];
   return [...tvStepIds, 'box', 'steam', 'launch'];
@@ -21,7 +23,7 @@ export function isTargetPlaying(target: LaunchTarget, telemetry: Telemetry | nul
 
 /** A TV that is on counts as ready when no input is linked, or when it reports no input. */
 export function isTvReady(tv: Pick<Tv, 'linkedInputId'>, state: TvState): boolean {
-  return canControlTv(state) && checkLinkedInput(tv, state) !== 'not_showing';
+  return isShowingPicture(state) && checkLinkedInput(tv, state) !== 'not_showing';
 }
 
 /** Game Mode starts Steam by itself. On a desktop, the launch request starts it. */

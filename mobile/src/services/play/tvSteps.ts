@@ -1,6 +1,6 @@
 import { pollUntil, TimeoutError } from '@armrest/shared';
 import { checkLinkedInput } from '../tv/linkedInput';
-import { canControlTv } from '../tv/tvStatus';
+import { isShowingPicture } from '../tv/tvStatus';
 import type { PlayStepOutcome, PlayTv } from './play.types';
 import { isTvReady } from './playRules';
 
@@ -10,12 +10,13 @@ export async function ensureTvIsOn(
   { client }: PlayTv,
   signal: AbortSignal,
 ): Promise<PlayStepOutcome> {
-  if (!canControlTv(client.getState())) await client.setPower(true, signal);
+  if (!isShowingPicture(client.getState())) await client.setPower(true, signal);
   return 'done';
 }
 
 export async function selectLinkedInput(tv: PlayTv, signal: AbortSignal): Promise<PlayStepOutcome> {
   const { client, linkedInputId } = tv;
+  if (!client.features.canSelectInput) return 'manual';
   if (linkedInputId === null) return 'unnecessary';
   const isShowingBox = () => checkLinkedInput(tv, client.getState()) === 'showing';
 

@@ -1,5 +1,11 @@
 import { CEC_INPUT_ID } from './cec/cecSession';
 import type { Tv, TvLink, TvReadings } from './tv.types';
+import { TV_PROTOCOLS } from './tvProtocols';
+
+/** False for a TV whose input only the user can choose, in the TV's own list. It has no linked input. */
+export function canSelectInput({ kind }: Pick<Tv, 'kind'>): boolean {
+  return TV_PROTOCOLS[kind].features.canSelectInput;
+}
 
 /** The user chooses the input afterwards, except through HDMI-CEC, which has only one. */
 export function createTvLink({ kind }: Pick<Tv, 'kind'>, linkedBoxId: string | null): TvLink {

@@ -3,6 +3,7 @@ import { createCancelledError, raceWithAbort } from './cancellation';
 import type { TvClientOptions, TvState } from './tv.types';
 import type { TvConnection } from './tvConnection';
 import { TvError } from './tvError';
+import { needsUserAction } from './tvStatus';
 import { POWER_ON_TIMEOUT_MS } from './tvTimeouts';
 
 const ATTEMPT_INTERVAL_MS = 1000;
@@ -17,14 +18,10 @@ function isOn(state: TvState): boolean {
   return state.power === 'on' && !state.isScreenOff;
 }
 
-function assertCanTurnOn(
-  { connection, accessError }: TvState,
-  { endpoint }: TurnOnOptions,
-  elapsedMs: number,
-): void {
+function assertCanTurnOn(state: TvState, { endpoint }: TurnOnOptions, elapsedMs: number): void {
+  const { connection, accessError } = state;
   if (connection === 'closed') throw createCancelledError();
-  // While another device has its address, the TV can still wake and appear at a new one.
-  if (accessError && connection !== 'other_device') throw accessError;
+  if (accessError && needsUserAction(state)) throw accessError;
   if (
     connection !== 'connected' &&
     endpoint.macAddresses.length === 0 &&

@@ -11,6 +11,14 @@ export function isShowingPicture(state: TvState): boolean {
   return canControlTv(state) && !state.isScreenOff;
 }
 
+/**
+ * The TV responds and gives this phone no session, so turning it on cannot help. With `other_device`
+ * the TV can be off, and return at a new address when it is woken.
+ */
+export function needsUserAction({ connection, accessError }: TvState): boolean {
+  return accessError !== null && connection !== 'other_device';
+}
+
 /** `inputs` is empty until the TV has connected, so `HDMI_2` then reads `HDMI 2`. */
 export function getInputLabel(inputs: TvInput[], inputId: string): string {
   return inputs.find(({ id }) => id === inputId)?.label ?? inputId.replaceAll('_', ' ');
