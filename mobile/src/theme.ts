@@ -13,6 +13,7 @@ export const colors = {
   key: '#262a31',
   field: '#0e1013',
   raised: '#33363e',
+  overlay: applyOpacity('#0e1013', 0.8),
   fill: applyOpacity('#ffffff', 0.09),
   border: applyOpacity('#ffffff', 0.09),
   borderStrong: applyOpacity('#ffffff', 0.16),

@@ -7,7 +7,8 @@ import { PressableScale } from './PressableScale';
 
 interface Props extends AccessibilityProps {
   title: string;
-  subtitle?: string;
+  /** Text, in which nested `AppText` elements can have their own colour. */
+  subtitle?: ReactNode;
   subtitleVariant?: 'secondary' | 'mono';
   subtitleLineLimit?: number;
   leading?: ReactNode;

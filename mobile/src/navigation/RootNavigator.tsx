@@ -5,6 +5,7 @@ import { usePhoneMonitor } from '../hooks/usePhoneMonitor';
 import { useBoxesStore, usePreferencesStore } from '../hooks/useStores';
 import { useTelemetryPolling } from '../hooks/useTelemetryPolling';
 import { BlackScreenCheckScreen } from '../screens/diagnosis/BlackScreenCheckScreen';
+import { BoxControllersScreen } from '../screens/boxControllers/BoxControllersScreen';
 import { LargePadScreen } from '../screens/controller/LargePadScreen';
 import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { FleetScreen } from '../screens/fleet/FleetScreen';
@@ -18,6 +19,7 @@ import { PhonesScreen } from '../screens/phones/PhonesScreen';
 import { TvRemoteScreen } from '../screens/remote/TvRemoteScreen';
 import { RemotePlayHostScreen } from '../screens/remotePlay/RemotePlayHostScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
+import { ScreenViewerScreen } from '../screens/screenCapture/ScreenViewerScreen';
 import { WatchedServicesScreen } from '../screens/services/WatchedServicesScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { AppSettingsScreen } from '../screens/settings/AppSettingsScreen';
@@ -58,6 +60,12 @@ export function RootNavigator() {
             name="LargePad"
             component={LargePadScreen}
             options={isGamepad ? PAD_SCREEN_OPTIONS : { ...PAD_SCREEN_OPTIONS, orientation }}
+          />
+          <Stack.Screen name="BoxControllers" component={BoxControllersScreen} />
+          <Stack.Screen
+            name="ScreenViewer"
+            component={ScreenViewerScreen}
+            options={{ orientation: 'default', animation: 'fade', gestureEnabled: false }}
           />
           <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
           <Stack.Screen name="LauncherEditor" component={LauncherEditorScreen} />

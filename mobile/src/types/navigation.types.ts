@@ -24,6 +24,8 @@ export type RootRoutes = {
   Fleet: undefined;
   WatchedServices: undefined;
   LargePad: undefined;
+  BoxControllers: undefined;
+  ScreenViewer: undefined;
   Diagnostics: undefined;
   LauncherEditor: { launcherId: string } | undefined;
   RemotePlayHost: { hostId: string };

@@ -4,7 +4,8 @@ import { StyleSheet, type ViewProps } from 'react-native';
 import { State, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-type SurfaceId = 'gamepad' | 'swipe' | 'trackpad' | 'leftMouseButton' | 'rightMouseButton';
+type SurfaceId =
+  'gamepad' | 'swipe' | 'trackpad' | 'screenTrackpad' | 'leftMouseButton' | 'rightMouseButton';
 
 const CALLBACK_NAMES = {
   down: 'onTouchesDown',

@@ -2,6 +2,7 @@ import actions from './actions.json';
 import box from './box.json';
 import common from './common.json';
 import controller from './controller.json';
+import controllers from './controllers.json';
 import dashboard from './dashboard.json';
 import diagnosis from './diagnosis.json';
 import diagnostics from './diagnostics.json';
@@ -20,6 +21,7 @@ import recovery from './recovery.json';
 import remote from './remote.json';
 import remotePlay from './remotePlay.json';
 import report from './report.json';
+import screenCapture from './screenCapture.json';
 import services from './services.json';
 import settings from './settings.json';
 import storage from './storage.json';
@@ -35,6 +37,7 @@ export const ENGLISH_STRINGS = {
   box,
   common,
   controller,
+  controllers,
   dashboard,
   diagnosis,
   diagnostics,
@@ -53,6 +56,7 @@ export const ENGLISH_STRINGS = {
   remote,
   remotePlay,
   report,
+  screenCapture,
   services,
   settings,
   storage,

@@ -9,6 +9,7 @@ import { useWakeLock } from '../../hooks/useWakeLock';
 import type { PadLayout, Size } from '../../services/input/gestures/gamepadLayout';
 import type { InputChannel } from '../../services/input/inputChannel';
 import { sizes, spacing } from '../../theme';
+import { useScreenToggle } from '../screenCapture/useScreenToggle';
 import { GamepadSurface } from './gamepad/GamepadSurface';
 import { MenuKeys } from './MenuKeys';
 import { SwipeSurface } from './SwipeSurface';
@@ -46,6 +47,7 @@ export function ControllerSurface({
   const mode = isGamepadOnly ? 'gamepad' : visibleMode;
   const isConnected = useChannelStatus(({ state }) => state === 'connected');
   const isActive = useIsFocused() && isConnected;
+  const screenToggle = useScreenToggle(mode === 'trackpad');
   const [size, setSize] = useState<Size | null>(null);
   // The selected mode counts, so that typing in a game does not unplug the pad.
   const needsPad = usePreferencesStore((state) => state.controllerMode !== 'trackpad');
@@ -75,7 +77,13 @@ export function ControllerSurface({
           <GamepadSurface channel={channel} size={size} layout={padLayout} />
         )}
         {mode === 'swipe' && <SwipeSurface channel={channel} isCompact={isKeyboardOpen} />}
-        {mode === 'trackpad' && <TrackpadSurface channel={channel} isCompact={isKeyboardOpen} />}
+        {mode === 'trackpad' && (
+          <TrackpadSurface
+            channel={channel}
+            isCompact={isKeyboardOpen}
+            screenToggle={screenToggle}
+          />
+        )}
         {mode !== 'gamepad' && !isKeyboardOpen && <MenuKeys channel={channel} />}
       </View>
       {!isConnected && (

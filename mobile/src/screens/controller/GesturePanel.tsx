@@ -1,41 +1,29 @@
-import { useId, useRef } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import { advanceSequence, type TouchSequence } from '../../services/input/gestures/touchSequence';
-import type { TouchUpdate } from '../../services/input/gestures/touchTracking';
 import { colors, radii, spacing } from '../../theme';
-import { TouchSurface } from './TouchSurface';
+import { GestureSurface, type GestureSurfaceProps } from './GestureSurface';
 
 const DOT_SPACING_PT = 22;
 
-interface Props extends ViewProps {
-  testID: string;
+interface Props extends GestureSurfaceProps {
   title: string;
   /** Omitted on a small surface, which then shows only `title`, as secondary text. */
   hint?: string;
-  /** `sequence` is the state before `update`. */
-  onGestureUpdate: (sequence: TouchSequence, update: TouchUpdate) => void;
 }
 
 /** The dotted surface of the Swipe and Trackpad modes. */
-export function GesturePanel({ title, hint, onGestureUpdate, children, ...viewProps }: Props) {
+export function GesturePanel({ title, hint, children, ...surfaceProps }: Props) {
   const patternId = useId();
-  const sequenceRef = useRef<TouchSequence>([]);
-
-  function handleTouchUpdate(update: TouchUpdate) {
-    onGestureUpdate(sequenceRef.current, update);
-    sequenceRef.current = advanceSequence(sequenceRef.current, update);
-  }
 
   return (
-    <TouchSurface
+    <GestureSurface
       accessible
       role="button"
       aria-label={title}
-      onTouchUpdate={handleTouchUpdate}
       style={styles.panel}
-      {...viewProps}
+      {...surfaceProps}
     >
       <View style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
@@ -63,7 +51,7 @@ export function GesturePanel({ title, hint, onGestureUpdate, children, ...viewPr
         )}
       </View>
       {children}
-    </TouchSurface>
+    </GestureSurface>
   );
 }
 

@@ -10,6 +10,7 @@ import { BlackScreenLink } from '../diagnosis/BlackScreenLink';
 import { SleepCard } from '../sleep/SleepCard';
 import { AgentErrorNotice } from './AgentErrorNotice';
 import { AttentionCards } from './AttentionCards';
+import { ControllerSummaryRow } from './ControllerSummaryRow';
 import { DashboardHeader } from './DashboardHeader';
 import { DiskList } from './DiskList';
 import { PlaySection } from './PlaySection';
@@ -41,6 +42,7 @@ export function BoxDashboardScreen() {
           <>
             {!isAvailable && <BlackScreenLink />}
             <ReadingGrid boxId={box.id} isStale={isStale} />
+            <ControllerSummaryRow />
             <ResponsiveColumns>
               <DiskList boxId={box.id} isStale={isStale} />
               {isAvailable && <WatchedServiceList />}

@@ -6,6 +6,7 @@ import type { CheckResults } from '../../services/diagnosis/diagnosis.types';
 import { chooseFallbackFix } from '../../services/diagnosis/fixes';
 import { RollbackNotice } from '../actions/RollbackNotice';
 import { DiagnosisView } from './DiagnosisView';
+import { ScreenCheckCard } from './ScreenCheckCard';
 import { useBlackScreenCheck } from './useBlackScreenCheck';
 
 const CHECK_IDS: (keyof CheckResults)[] = [
@@ -23,6 +24,7 @@ export function BlackScreenCheckScreen() {
   const { results, verdict, fixOptions, checkAgain } = useBlackScreenCheck();
   const [hasSelectedInput, setHasSelectedInput] = useState(false);
   const canCheckSteam = useHasCapability('steam-health');
+  const canShowScreen = useHasCapability('screen');
 
   return (
     <DiagnosisView
@@ -36,6 +38,7 @@ export function BlackScreenCheckScreen() {
       onInputSelected={() => setHasSelectedInput(true)}
     >
       <RollbackNotice />
+      {canShowScreen && results.box.status === 'passed' && <ScreenCheckCard />}
       {!canCheckSteam && results.box.status === 'passed' && (
         <UpdateAgentNotice message={t('diagnosis.blackScreen.needsNewerAgent')} />
       )}

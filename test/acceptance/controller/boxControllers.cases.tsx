@@ -1,0 +1,70 @@
+import { colors } from '@armrest/mobile/src/theme';
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderPairedApp } from '../../support/app/renderApp';
+import { pressButton, pressButtons } from '../../support/app/userActions';
+
+async function renderWithTwoPads() {
+  const { simulatedBox } = await renderPairedApp({
+    prepareHome({ pc }) {
+      pc.controllers.setPadOn('DualSense', true);
+      pc.controllers.setPadOn('Xbox', true);
+    },
+  });
+  return simulatedBox.controllers;
+}
+
+async function renderControllersScreen() {
+  const controllers = await renderWithTwoPads();
+  await pressButton(/^2 controllers/);
+  return controllers;
+}
+
+test('the Dashboard shows a low battery in amber', async () => {
+  await renderWithTwoPads();
+
+  expect(await screen.findByText('Xbox 12%')).toHaveStyle({ color: colors.caution });
+  expect(screen.getByText('DualSense 80%')).toHaveStyle({ color: colors.textSecondary });
+});
+
+test('reports a pairing that stored no key as failed, and pairs at the next attempt', async () => {
+  const controllers = await renderControllersScreen();
+  controllers.pairingFault = 'no_key';
+  await pressButtons(/^Pair a controller/, 'Pair Pro Controller');
+  await screen.findByText(/^Pro Controller didn't pair/);
+  controllers.pairingFault = 'none';
+
+  await pressButton('Pair Pro Controller');
+
+  expect(await screen.findByText('Pro Controller is paired')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Battery: OK')).toBeOnTheScreen();
+});
+
+test('closing the sheet stops the scan', async () => {
+  const controllers = await renderControllersScreen();
+  await pressButton(/^Pair a controller/);
+  await screen.findByText('Pro Controller');
+
+  await pressButton('Cancel');
+
+  await waitFor(() => expect(controllers.isScanning).toBe(false));
+});
+
+test('connects a paired pad once it is turned on', async () => {
+  const controllers = await renderControllersScreen();
+  await pressButton('Connect 8BitDo Pro 2');
+  await screen.findByText(/^8BitDo Pro 2 didn't connect/);
+  controllers.getDevice('8BitDo').power = 'on';
+
+  await pressButton('Connect 8BitDo Pro 2');
+
+  expect(await screen.findByText('8BitDo Pro 2 is connected')).toBeOnTheScreen();
+});
+
+test('forgets a pad after a confirmation', async () => {
+  const controllers = await renderControllersScreen();
+
+  await pressButtons('Edit', 'Forget Xbox Wireless Controller', 'Forget controller');
+
+  await waitFor(() => expect(screen.queryByText('Xbox Wireless Controller')).not.toBeOnTheScreen());
+  expect(controllers.getDevice('Xbox').isBonded).toBe(false);
+});

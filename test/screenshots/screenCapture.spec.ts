@@ -1,0 +1,43 @@
+import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
+import { expect, type Page } from '@playwright/test';
+import { openTab, pressButton } from '../support/browser/pageActions';
+import { test } from './screenshotFixture';
+
+async function showScreen(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Show screen/ }).click();
+  await expect(page.getByRole('img', { name: "The box's screen" }).first()).toBeVisible();
+}
+
+test('Show screen', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'), Date.now() - 42 * 60_000);
+  home.pc.controllers.setPadOn('DualSense', true);
+  home.pc.controllers.setPadOn('Xbox', true);
+  await openPairedApp();
+  await saveScreenshot('screen-hidden');
+  await showScreen(page);
+  await saveScreenshot('screen-now-playing');
+
+  await pressButton(page, 'Full screen');
+  await saveScreenshot('screen-full');
+  await page.mouse.dblclick(160, (page.viewportSize()?.height ?? 0) / 2, { delay: 40 });
+  await saveScreenshot('screen-zoomed');
+  await pressButton(page, 'Close full screen');
+
+  await page.getByRole('button', { name: /^Why is my TV black/ }).click();
+  await showScreen(page);
+  await saveScreenshot('screen-black-screen-check');
+  await pressButton(page, 'Go back');
+
+  home.pc.systemd.setSession('desktop');
+  await openTab(page, 'Controller');
+  await page.getByText('Trackpad', { exact: true }).click();
+  await saveScreenshot('screen-trackpad-hidden');
+  await showScreen(page);
+  await saveScreenshot('screen-trackpad');
+  await pressButton(page, 'Keyboard');
+  await saveScreenshot('screen-trackpad-keyboard');
+
+  home.pc.screen.setProgramsInstalled(false);
+  await expect(page.getByText(/^This desktop isn't supported/)).toBeVisible();
+  await saveScreenshot('screen-unsupported');
+});
