@@ -7,10 +7,12 @@ import type { LinuxHost } from '../host/linuxHost.types';
 import { findPathIgnoringCase } from '../steam/findPathIgnoringCase';
 import { parseGameId } from '../steam/gameId';
 import { mapInBatches } from '../steam/mapInBatches';
-import { isGameRunning } from '../steam/runningGames';
+import { listRunningGames } from '../steam/runningGames';
 import { readMounts } from '../telemetry/mounts';
 
 const GAME_ID_PATTERN = /^[1-9]\d*$/;
+// Listing the processes costs more than deleting a small cache, and a game takes seconds to start.
+const PROCESS_SCAN_INTERVAL_MS = 250;
 
 interface ShaderCache {
   appId: number;
@@ -36,11 +38,16 @@ export async function clearShaderCaches(
   libraryDirectories: string[],
 ): Promise<CacheClearResult> {
   const result: CacheClearResult = { deletedBytes: 0, skippedAppIds: [] };
+  let runningAppIds: number[] = [];
+  let scannedAtMs = -Infinity;
   let firstError: Error | undefined;
   for (const { appId, realPath } of await listShaderCaches(host, libraryDirectories)) {
     const sizeBytes = await measureDirectory(realPath);
-    // A game can start while the earlier caches are deleted.
-    if (isGameRunning(processScanner, appId)) {
+    if (performance.now() - scannedAtMs >= PROCESS_SCAN_INTERVAL_MS) {
+      runningAppIds = listRunningGames(processScanner).map((game) => game.appId);
+      scannedAtMs = performance.now();
+    }
+    if (runningAppIds.includes(appId)) {
       result.skippedAppIds.push(appId);
       continue;
     }
