@@ -43,6 +43,7 @@ const AGENT_LAYERS = [
   'processes',
   'services',
   'session',
+  'audio',
   'steam',
   'launchers',
   'telemetry',

@@ -55,6 +55,6 @@ export const CAPABILITIES: Record<string, RouteFactory> = {
 };
 
 /** Additions to an existing route, which a client cannot detect from the route's capability. */
-const ROUTE_EXTENSIONS = ['steam-health'];
+const ROUTE_EXTENSIONS = ['steam-health', 'restart-audio'];
 
 export const CAPABILITY_NAMES = [...Object.keys(CAPABILITIES), ...ROUTE_EXTENSIONS];

@@ -8,6 +8,7 @@ export const actionIdSchema = z.enum([
   'close-big-picture',
   'switch-to-game-mode',
   'restart-display-session',
+  'restart-audio',
   'switch-to-desktop',
   'suspend',
   'reboot',
@@ -27,6 +28,7 @@ const unsupportedReasonSchema = z
     'no_game_mode',
     'no_display_manager',
     'no_sleep_support',
+    'no_pipewire',
     'update_staged',
     'unknown',
   ])

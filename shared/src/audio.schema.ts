@@ -1,5 +1,12 @@
 import * as z from 'zod';
 
+/** PipeWire, its PulseAudio server and its session manager. */
+export const AUDIO_UNITS = [
+  'user/pipewire.service',
+  'user/pipewire-pulse.service',
+  'user/wireplumber.service',
+];
+
 export const boxVolumeSchema = z.object({
   /** Exceeds 100 only when another program has set a higher volume. */
   volumePct: z.int().min(0),

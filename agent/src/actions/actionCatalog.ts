@@ -1,6 +1,7 @@
 import { rollbackRequestSchema, type ActionId, type UnsupportedReason } from '@armrest/shared';
 import pLimit from 'p-limit';
 import type { AgentContext } from '../agentContext';
+import { isProgramInstalled } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { parseRequestBody } from '../http/parseRequest';
 import { readUnitProperties } from '../services/unitStates';
@@ -13,6 +14,7 @@ import { DisplaySessionController } from './displaySessionController';
 import { readLogindCapability } from './logind';
 import type { PowerController } from './powerController';
 import { rollBackOs } from './rollback/rollBackOs';
+import { restartAudio } from './restartAudio';
 import { detectSessionSwitcher } from './sessionSwitcher';
 
 export function createActionCatalog(
@@ -43,6 +45,11 @@ export function createActionCatalog(
       danger: 'disruptive',
       findUnsupportedReason: () => checkDisplayManager(host),
       runAction: ({ requester }) => sessionController.restartSession(requester),
+    },
+    'restart-audio': {
+      danger: 'disruptive',
+      findUnsupportedReason: () => (isProgramInstalled(host, 'wpctl') ? null : 'no_pipewire'),
+      runAction: ({ requester }) => restartAudio(host, requester),
     },
     'switch-to-desktop': {
       danger: 'disruptive',

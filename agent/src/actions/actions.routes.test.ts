@@ -18,6 +18,7 @@ test('gives each action its danger level', async () => {
     ['close-big-picture', 'safe'],
     ['switch-to-game-mode', 'safe'],
     ['restart-display-session', 'disruptive'],
+    ['restart-audio', 'disruptive'],
     ['switch-to-desktop', 'disruptive'],
     ['suspend', 'disruptive'],
     ['reboot', 'destructive'],

@@ -42,7 +42,7 @@ export function createActionBox({
   isSteamRunning = true,
   replies = {},
 }: ActionBoxOptions = {}) {
-  const host = createTestHost(FILES_BY_BOX_KIND[boxKind]);
+  const host = createTestHost({ ...FILES_BY_BOX_KIND[boxKind], '/usr/bin/wpctl': '' });
   let currentSession = session;
   let nextProcessId = 10;
 

@@ -7,6 +7,7 @@ export const ACTION_ICONS: Record<ActionId, IconName> = {
   'close-big-picture': 'monitor',
   'switch-to-game-mode': 'gamepad',
   'restart-display-session': 'refresh-cw',
+  'restart-audio': 'volume-2',
   'switch-to-desktop': 'monitor',
   suspend: 'moon',
   reboot: 'rotate-cw',

@@ -36,6 +36,7 @@ export function getGameEffect(
   session: DisplaySession,
 ): 'none' | 'suspended' | 'closed' {
   if (actionId === 'open-big-picture' || actionId === 'close-big-picture') return 'none';
+  if (actionId === 'restart-audio') return 'none';
   if (actionId === 'suspend') return 'suspended';
   // The agent skips a switch to the current session.
   return TARGET_SESSIONS[actionId] === session ? 'none' : 'closed';

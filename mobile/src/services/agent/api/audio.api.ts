@@ -22,6 +22,13 @@ export function changeBoxVolume(client: AgentClient, body: VolumeRequest): Promi
   return client.requestJson({ method: 'POST', path: '/v1/audio/volume', body }, boxVolumeSchema);
 }
 
+export function setBoxVolume(client: AgentClient, volumePct: number): Promise<BoxVolume> {
+  return client.requestJson(
+    { method: 'POST', path: '/v1/audio/volume', body: { volumePct } },
+    boxVolumeSchema,
+  );
+}
+
 export function setBoxMute(client: AgentClient, isMuted: boolean): Promise<BoxVolume> {
   return client.requestJson(
     { method: 'POST', path: '/v1/audio/mute', body: { isMuted } },
