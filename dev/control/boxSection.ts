@@ -3,6 +3,8 @@ import type { SimulatedBox } from '../simulatedBox/simulatedBox';
 import { DISPLAY_MANAGER_UNIT, GAME_MODE_UNIT } from '../simulatedBox/systemd/unitCatalog';
 import { buildActionFaultControls } from './actionFaultControls';
 import type { Control, ControlSection } from './control.types';
+import { buildSoundFaultControls } from './soundFaultControls';
+import { buildSteamControls } from './steamControls';
 import { buildPowerControls } from './powerControls';
 import { buildControllerControls, buildScreenControls } from './peripheralControls';
 import { buildRescueControls } from './rescueControls';
@@ -38,6 +40,8 @@ function buildControls(box: SimulatedBox): Control[] {
       runControl: () => systemd.setUnitState(GAME_MODE_UNIT, 'crash-looping'),
     },
     ...buildActionFaultControls(box),
+    ...buildSoundFaultControls(box),
+    ...buildSteamControls(box),
     ...buildRescueControls(box),
     { label: 'Disable HDMI output', runControl: () => hardware.setConnectorDisabled(true) },
     { label: 'Unplug HDMI', runControl: () => hardware.setCableUnplugged(true) },

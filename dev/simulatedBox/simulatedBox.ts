@@ -46,7 +46,7 @@ export class SimulatedBox {
     this.hardware = new HardwareSimulator(this.machine);
     this.systemd = new SystemdSimulator(this.machine);
     this.steam = new SteamSimulator(this.machine);
-    this.audio = new AudioSimulator(this.machine);
+    this.audio = new AudioSimulator(this.machine, this.systemd);
     this.cec = new CecSimulator(this.machine);
     this.input = new InputSimulator(this.machine);
     this.controllers = new ControllerSimulator(this.machine);

@@ -3,9 +3,11 @@ import type { ProgramResult } from '@armrest/agent/src/host/linuxHost.types';
 import type { BoxVolume } from '@armrest/shared';
 import type { ProgramHandler, SimulatedMachine } from '../simulatedMachine';
 import { getMessageBuses } from '../systemd/messageBus';
+import type { SystemdSimulator } from '../systemd/systemdSimulator';
 import { createSinks, formatPulseSinks, formatPwDump, type SinkName } from './audioSinks';
 import { SimulatedMediaPlayer } from './simulatedMediaPlayer';
 
+const PIPEWIRE_UNIT = 'user/pipewire.service';
 const PLAYER_BUS_NAME = 'org.mpris.MediaPlayer2.jukebox';
 const CONNECTION_FAILURES = {
   wpctl: { exitCode: 2, stderr: 'Could not connect to PipeWire\n' },
@@ -15,7 +17,10 @@ const CONNECTION_FAILURES = {
 
 /** PipeWire with three outputs, of which HDMI is active. No media player runs at first. */
 export class AudioSimulator {
-  isPipeWireRunning = true;
+  /** wpctl exits with 0 and changes nothing, until PipeWire restarts. */
+  ignoresChanges = false;
+  /** systemctl exits with 0, and PipeWire then fails. */
+  failsAfterRestart = false;
   /** As on a Steam Machine: the HDMI sink passes keys to `cecDeviceVolume` and ignores wpctl. */
   hasCecVolume = false;
   readonly cecDeviceVolume = { level: 20, isMuted: false };
@@ -23,16 +28,35 @@ export class AudioSimulator {
   private readonly sinks;
   private readonly sessionBus;
   private activeSink;
+  private hasHdmiSink = true;
 
-  constructor(private readonly machine: SimulatedMachine) {
+  constructor(
+    private readonly machine: SimulatedMachine,
+    private readonly systemd: SystemdSimulator,
+  ) {
     this.sinks = createSinks(machine.profile);
     this.activeSink = this.sinks.hdmi;
     this.sessionBus = getMessageBuses(machine).user;
     this.installClient('wpctl', (args) => this.runWpctl(args));
     this.installClient('pactl', (args) => this.runPactl(args));
     this.installClient('pw-dump', () => ({
-      stdout: formatPwDump(Object.values(this.sinks), this.activeSink),
+      stdout: formatPwDump(this.listSinks(), this.activeSink),
     }));
+    machine.on('serviceRestarted', (unit) => {
+      if (unit !== PIPEWIRE_UNIT) return;
+      this.ignoresChanges = false;
+      if (!this.hasHdmiSink) this.setActiveOutput('hdmi');
+      this.hasHdmiSink = true;
+      this.isPipeWireRunning = !this.failsAfterRestart;
+    });
+  }
+
+  get isPipeWireRunning(): boolean {
+    return this.systemd.isUnitRunning(PIPEWIRE_UNIT);
+  }
+
+  set isPipeWireRunning(isRunning: boolean) {
+    this.systemd.setUnitState(PIPEWIRE_UNIT, isRunning ? 'running' : 'failed');
   }
 
   getVolume(): BoxVolume {
@@ -43,6 +67,16 @@ export class AudioSimulator {
   /** Unlike the agent, another program can set more than 100%. */
   setVolume(volumePct: number): void {
     this.activeSink.volumePct = volumePct;
+  }
+
+  setMuted(isMuted: boolean): void {
+    this.activeSink.isMuted = isMuted;
+  }
+
+  /** The output returns when PipeWire restarts. */
+  removeHdmiOutput(): void {
+    this.hasHdmiSink = false;
+    this.setActiveOutput('analog');
   }
 
   /** The name that the app shows for the active output. */
@@ -64,6 +98,10 @@ export class AudioSimulator {
     this.sessionBus.delete(PLAYER_BUS_NAME);
   }
 
+  private listSinks() {
+    return Object.values(this.sinks).filter((sink) => this.hasHdmiSink || sink !== this.sinks.hdmi);
+  }
+
   private installClient(program: keyof typeof CONNECTION_FAILURES, handler: ProgramHandler): void {
     this.machine.installProgram(program, (args) =>
       this.isPipeWireRunning ? handler(args) : CONNECTION_FAILURES[program],
@@ -72,7 +110,7 @@ export class AudioSimulator {
 
   private runPactl([command, recipient, message]: string[]): Partial<ProgramResult> {
     const cecSink = this.hasCecVolume ? this.sinks.hdmi : null;
-    if (command === 'list') return { stdout: formatPulseSinks(Object.values(this.sinks), cecSink) };
+    if (command === 'list') return { stdout: formatPulseSinks(this.listSinks(), cecSink) };
     if (command === 'get-default-sink') return { stdout: `${this.activeSink.nodeName}\n` };
     if (!cecSink || recipient !== `/sink/${cecSink.nodeName}/volume-control`) {
       return { exitCode: 1, stderr: 'Send message failed: No such entity\n' };
@@ -87,6 +125,7 @@ export class AudioSimulator {
     const sink = this.activeSink;
     const isWritable = !(this.hasCecVolume && sink === this.sinks.hdmi);
     const value = args.at(-1) ?? '';
+    if (this.ignoresChanges && args[0] !== 'get-volume') return {};
     switch (args[0]) {
       case 'get-volume': {
         const level = (sink.volumePct / 100).toFixed(2);
@@ -110,7 +149,7 @@ export class AudioSimulator {
   }
 
   private selectNode(nodeIdText: string): Partial<ProgramResult> {
-    const sink = Object.values(this.sinks).find(({ nodeId }) => String(nodeId) === nodeIdText);
+    const sink = this.listSinks().find(({ nodeId }) => String(nodeId) === nodeIdText);
     if (!sink) return { exitCode: 3, stderr: `Node '${nodeIdText}' not found\n` };
     this.activeSink = sink;
     return {};

@@ -81,6 +81,10 @@ export class SystemdSimulator {
     return findRecordedActions(this.machine.recordedCommands);
   }
 
+  isUnitRunning(unit: string): boolean {
+    return this.units.get(unit)?.condition === 'running';
+  }
+
   /** The display session ends when a unit that it depends on stops running. */
   setUnitState(unit: string, condition: UnitCondition): void {
     const isSessionUnit =
