@@ -1,4 +1,5 @@
 describe('accessibility', () => void require('./app/accessibility.cases'));
+describe('boxSetup', () => void require('./app/boxSetup.cases'));
 describe('doubleTap', () => void require('./app/doubleTap.cases'));
 describe('guests', () => void require('./app/guests.cases'));
 describe('pinPairing', () => void require('./app/pinPairing.cases'));

@@ -23,7 +23,8 @@ test.describe('with the compiled agent', () => {
     await pressButton(page, 'Enter address');
     await page.getByRole('textbox').fill(`${ip}:${port}`);
     await enterPin(page, code);
-    await pressButton(page, 'Open Dashboard');
+    await pressButton(page, 'Continue');
+    await pressButton(page, 'Skip');
 
     const totalGibibytes = Number((totalmem() / 2 ** 30).toFixed(1));
     await expect(page.getByText(`of ${totalGibibytes} GB`, { exact: true })).toBeVisible();
@@ -35,7 +36,8 @@ test('the preview keeps a paired box across a reload', async ({ page, openApp })
   await pressButton(page, 'Enter PIN');
   await page.getByRole('radio', { name: /bazzite/ }).click();
   await enterPin(page, SIMULATED_PIN);
-  await pressButton(page, 'Open Dashboard');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Skip');
 
   await page.reload();
 

@@ -6,6 +6,9 @@ import { useBoxesStore, usePreferencesStore } from '../hooks/useStores';
 import { useTelemetryPolling } from '../hooks/useTelemetryPolling';
 import { BlackScreenCheckScreen } from '../screens/diagnosis/BlackScreenCheckScreen';
 import { BoxControllersScreen } from '../screens/boxControllers/BoxControllersScreen';
+import { ConfirmTvInputScreen } from '../screens/boxSetup/ConfirmTvInputScreen';
+import { ReadinessScreen } from '../screens/boxSetup/ReadinessScreen';
+import { TvOfferScreen } from '../screens/boxSetup/TvOfferScreen';
 import { LargePadScreen } from '../screens/controller/LargePadScreen';
 import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { FleetScreen } from '../screens/fleet/FleetScreen';
@@ -27,6 +30,7 @@ import { StorageScreen } from '../screens/storage/StorageScreen';
 import { AddTvScreen } from '../screens/tvs/AddTvScreen';
 import { TvDetailsScreen } from '../screens/tvs/TvDetailsScreen';
 import { TvListScreen } from '../screens/tvs/TvListScreen';
+import { SetupGuideScreen } from '../screens/welcome/SetupGuideScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { RootRoutes } from '../types/navigation.types';
 import { BoxTabsNavigator } from './BoxTabsNavigator';
@@ -54,6 +58,9 @@ export function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name="BoxTabs" component={BoxTabsNavigator} />
           <Stack.Screen name="Fleet" component={FleetScreen} />
+          <Stack.Screen name="TvOffer" component={TvOfferScreen} />
+          <Stack.Screen name="ConfirmTvInput" component={ConfirmTvInputScreen} />
+          <Stack.Screen name="Readiness" component={ReadinessScreen} />
           <Stack.Screen name="Phones" component={PhonesScreen} />
           <Stack.Screen name="WatchedServices" component={WatchedServicesScreen} />
           <Stack.Screen
@@ -81,6 +88,7 @@ export function RootNavigator() {
           <Stack.Screen name="TvRemote" component={TvRemoteScreen} />
         </Stack.Group>
       )}
+      <Stack.Screen name="SetupGuide" component={SetupGuideScreen} />
       <Stack.Screen name="Pairing" component={PairingScreen} />
       <Stack.Screen name="JoinAsGuest" component={JoinAsGuestScreen} />
       <Stack.Screen name="NameBox" component={NameBoxScreen} />

@@ -5,6 +5,7 @@ type RouteNames = (keyof RootRoutes)[];
 
 const ROUTES_WITHOUT_BOX: string[] = [
   'Welcome',
+  'SetupGuide',
   'Pairing',
   'JoinAsGuest',
   'About',

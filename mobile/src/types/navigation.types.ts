@@ -20,6 +20,10 @@ export type RootRoutes = {
   Pairing: { method: 'qr' | 'pin'; boxId?: string };
   /** The naming step for the box that pairing has just made active. */
   NameBox: undefined;
+  SetupGuide: undefined;
+  TvOffer: undefined;
+  ConfirmTvInput: { tvId: string };
+  Readiness: undefined;
   BoxTabs: NavigatorScreenParams<BoxTabRoutes> | undefined;
   Fleet: undefined;
   WatchedServices: undefined;

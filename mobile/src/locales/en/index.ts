@@ -1,5 +1,6 @@
 import actions from './actions.json';
 import box from './box.json';
+import boxSetup from './boxSetup.json';
 import common from './common.json';
 import controller from './controller.json';
 import controllers from './controllers.json';
@@ -35,6 +36,7 @@ import welcome from './welcome.json';
 export const ENGLISH_STRINGS = {
   actions,
   box,
+  boxSetup,
   common,
   controller,
   controllers,

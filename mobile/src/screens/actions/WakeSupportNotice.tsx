@@ -4,7 +4,7 @@ import { NoticeCard } from '../../components/NoticeCard';
 import { SETUP_COMMAND, STATUS_COMMAND } from '../../services/boxes/agentCommands';
 import type { WakeSupport } from '../../services/wake/wakeRules';
 
-const FIX_COMMANDS: Partial<Record<WakeSupport, string>> = {
+export const WAKE_FIX_COMMANDS: Partial<Record<WakeSupport, string>> = {
   disabled_wired: SETUP_COMMAND,
   disabled_wireless: STATUS_COMMAND,
   unknown: STATUS_COMMAND,
@@ -16,7 +16,7 @@ interface Props {
 
 export function WakeSupportNotice({ wakeSupport }: Props) {
   const { t } = useTranslation();
-  const fixCommand = FIX_COMMANDS[wakeSupport];
+  const fixCommand = WAKE_FIX_COMMANDS[wakeSupport];
   return (
     <NoticeCard
       icon="alert-triangle"

@@ -8,18 +8,36 @@ import { TextField } from '../../components/TextField';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useNameField } from '../../hooks/useNameField';
 import { useBoxesStore } from '../../hooks/useStores';
+import { useToast } from '../../hooks/useToast';
 import { colors } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
+import { useTvOffers } from '../boxSetup/useTvOffers';
 
 export function NameBoxScreen({ navigation }: RootScreenProps<'NameBox'>) {
   const { t } = useTranslation();
   const box = useActiveBox();
   const renameBox = useBoxesStore((state) => state.renameBox);
+  const { showToast } = useToast();
+  // Discovery runs while the user types, so the Dashboard never waits for it.
+  const { unlinkedTvs, unpairedTvs } = useTvOffers();
+  const hasTvOffer = unlinkedTvs.length + unpairedTvs.length > 0;
   const { fieldProps, submitName } = useNameField({
     initialName: box.name,
     saveName: (name) => renameBox(box.id, name),
-    onSaved: () => navigation.replace('BoxTabs'),
+    onSaved: openNextScreen,
   });
+
+  function openNextScreen() {
+    if (hasTvOffer) {
+      navigation.reset({ routes: [{ name: 'BoxTabs' }, { name: 'TvOffer' }] });
+      return;
+    }
+    navigation.replace('BoxTabs');
+    showToast('success', t('boxSetup.paired'), {
+      label: t('boxSetup.readiness.open'),
+      onPress: () => navigation.navigate('Readiness'),
+    });
+  }
 
   return (
     <ScreenFrame isNarrow>
@@ -30,7 +48,10 @@ export function NameBoxScreen({ navigation }: RootScreenProps<'NameBox'>) {
           message={t('pairing.name.message')}
         />
         <TextField {...fieldProps} />
-        <Button label={t('pairing.name.submit')} onPress={submitName} />
+        <Button
+          label={t(hasTvOffer ? 'boxSetup.continue' : 'pairing.name.submit')}
+          onPress={submitName}
+        />
       </ScreenScrollView>
     </ScreenFrame>
   );

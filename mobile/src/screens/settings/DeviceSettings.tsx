@@ -18,6 +18,7 @@ export function DeviceSettings() {
       <FleetRow />
       <TvsRow />
       {activeBoxId !== null && <PhonesRow />}
+      {activeBoxId !== null && <ReadinessRow />}
       {activeBoxId !== null && <DiagnosticsRow boxId={activeBoxId} />}
     </ListGroup>
   );
@@ -71,6 +72,19 @@ function PhonesRow() {
       title={t('phones.title')}
       subtitle={t('phones.summary', { name })}
       onPress={() => navigation.navigate('Phones')}
+    />
+  );
+}
+
+function ReadinessRow() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <ListRow
+      leading={<IconTile icon="check-circle" color={colors.positive} />}
+      title={t('boxSetup.readiness.title')}
+      subtitle={t('boxSetup.readiness.summary')}
+      onPress={() => navigation.navigate('Readiness')}
     />
   );
 }

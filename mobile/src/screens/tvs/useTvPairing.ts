@@ -1,14 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TvPairingStep, TvPairingTarget } from '../../services/tv/tv.types';
+import type { Tv, TvPairingStep, TvPairingTarget } from '../../services/tv/tv.types';
 import { useCanConnect } from '../../hooks/usePhoneMonitor';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useToast } from '../../hooks/useToast';
 import { useTvsStore } from '../../hooks/useTvs';
 
-/** Pairs and saves a TV, then leaves the screen. `tvId` names a saved TV that is paired again. */
-export function useTvPairing(tvId: string | undefined) {
+/**
+ * Pairs and saves a TV, then calls `onPaired` or else leaves the screen. `tvId` names a saved TV that
+ * is paired again.
+ */
+export function useTvPairing(tvId: string | undefined, onPaired?: (tv: Tv) => void) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const canConnect = useCanConnect();
@@ -34,7 +37,8 @@ export function useTvPairing(tvId: string | undefined) {
         onSuccess({ tv, isNewTv }) {
           const messageKey = isNewTv ? 'tv.pairing.added' : 'pairing.pairedAgain';
           showToast('success', t(messageKey, { name: tv.name }));
-          if (isNewTv) navigation.replace('TvDetails', { tvId: tv.id });
+          if (onPaired) onPaired(tv);
+          else if (isNewTv) navigation.replace('TvDetails', { tvId: tv.id });
           else navigation.goBack();
         },
       },
