@@ -60,6 +60,8 @@ function buildControls(box: SimulatedBox): Control[] {
     })),
     ...buildScreenControls(box),
     ...buildControllerControls(box),
+    { label: 'Start rumble', runControl: () => input.setRumble(0xffff, 0xffff) },
+    { label: 'Stop rumble', runControl: () => input.setRumble(0, 0) },
     { label: 'Start media player', runControl: () => audio.startMediaPlayer() },
     { label: 'Stop media player', runControl: () => audio.stopMediaPlayer() },
     {
