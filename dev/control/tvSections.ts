@@ -37,6 +37,8 @@ function buildTvSection(
         label: isOn ? 'Power off' : 'Power on',
         runControl: () => tv.setState({ power: isOn ? 'off' : 'on' }),
       },
+      { label: 'Mute', runControl: () => tv.setState({ isMuted: true }) },
+      { label: 'Set volume to 0', runControl: () => tv.setState({ volume: 0 }) },
       { label: 'Select HDMI 1', runControl: () => tv.setState({ inputId: 'HDMI_1' }) },
       { label: 'Forget phones', runControl: () => tv.clearPairings() },
       {

@@ -33,7 +33,9 @@ export function NowPlayingCard() {
         title={t('games.nowPlaying.idleTitle')}
         subtitle={t('games.nowPlaying.idleMessage')}
         leading={<IconTile icon="play" />}
-        onPress={() => navigation.navigate('BoxTabs', { screen: 'Games' })}
+        onPress={() =>
+          navigation.navigate('BoxTabs', { screen: 'Games', params: { section: 'library' } })
+        }
       />
     </ListGroup>
   );

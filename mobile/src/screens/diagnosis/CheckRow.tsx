@@ -14,6 +14,10 @@ const CHECK_ICONS: Record<CheckId, IconName> = {
   session: 'monitor',
   steam: 'gamepad',
   disk: 'hard-drive',
+  audioService: 'sliders',
+  audioOutput: 'speaker',
+  boxVolume: 'volume-2',
+  tvVolume: 'tv',
 };
 const TV_SETUP_REASONS = ['no_tv', 'tv_unpaired', 'tv_inaccessible', 'no_linked_input'];
 

@@ -9,6 +9,7 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import type {
+  BoxSoundFix,
   CheckId,
   CheckResult,
   Fix,
@@ -27,7 +28,7 @@ interface Props<Id extends CheckId> {
   symptom: Symptom;
   /** In display order. */
   checkIds: Id[];
-  results: Record<Id | 'box', CheckResult>;
+  results: Record<NoInfer<Id> | 'box', CheckResult>;
   verdict: Verdict;
   fixOptions: FixOptions;
   /** The fix to offer when no check has failed. */
@@ -36,6 +37,7 @@ interface Props<Id extends CheckId> {
   children?: ReactNode;
   onCheckAgain: () => void;
   onInputSelected?: () => void;
+  onSoundFixIneffective?: (fix: BoxSoundFix) => void;
 }
 
 /** A screen with a list of checks, their verdict and its fix. */
@@ -49,6 +51,7 @@ export function DiagnosisView<Id extends CheckId>({
   children,
   onCheckAgain,
   onInputSelected,
+  onSoundFixIneffective,
 }: Props<Id>) {
   const { t } = useTranslation();
   const [selectedAction, setSelectedAction] = useState<BoxAction | null>(null);
@@ -73,6 +76,7 @@ export function DiagnosisView<Id extends CheckId>({
           variant={variant}
           onSelectAction={setSelectedAction}
           onInputSelected={onInputSelected}
+          onSoundFixIneffective={onSoundFixIneffective}
         />
       )
     );

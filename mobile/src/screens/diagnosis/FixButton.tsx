@@ -6,13 +6,15 @@ import { Button, type ButtonVariant } from '../../components/Button';
 import { CautionText } from '../../components/CautionText';
 import { useIsActionPending } from '../../hooks/useActions';
 import { useActiveBox } from '../../hooks/useActiveBox';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useToast } from '../../hooks/useToast';
 import { useTvErrorToast } from '../../hooks/useTvCommands';
 import { useLinkedTv, useTvClient, useTvState } from '../../hooks/useTvs';
 import { useTvPowerOn, useWake } from '../../hooks/useWake';
-import type { Fix } from '../../services/diagnosis/diagnosis.types';
+import type { BoxSoundFix, Fix } from '../../services/diagnosis/diagnosis.types';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { getInputLabel } from '../../services/tv/tvStatus';
+import { BoxSoundButton, TvSoundButton } from './SoundFixButtons';
 import { InputListButton } from './InputListButton';
 
 interface Props {
@@ -22,17 +24,29 @@ interface Props {
   onSelectAction: (action: BoxAction) => void;
   /** Called when a switch of the TV's input has been sent or has failed. */
   onInputSelected?: () => void;
+  onSoundFixIneffective?: (fix: BoxSoundFix) => void;
 }
 
-export function FixButton({ fix, variant, onSelectAction, onInputSelected }: Props) {
+export function FixButton({
+  fix,
+  variant,
+  onSelectAction,
+  onInputSelected,
+  onSoundFixIneffective,
+}: Props) {
   const tv = useLinkedTv();
   const client = useTvClient(tv?.id);
 
   if (fix.kind === 'run_action') {
     return <ActionButton action={fix.action} variant={variant} onSelectAction={onSelectAction} />;
   }
+  if (fix.kind === 'free_space') return <FreeSpaceButton variant={variant} />;
   if (fix.kind === 'wake_box') return <WakeButton />;
+  if (fix.kind === 'change_box_sound') {
+    return <BoxSoundButton fix={fix} variant={variant} onIneffective={onSoundFixIneffective} />;
+  }
   if (!tv || !client) return null;
+  if (fix.kind === 'change_tv_sound') return <TvSoundButton fix={fix} tv={tv} client={client} />;
   if (fix.kind === 'turn_on_tv') return <TurnOnTvButton tv={tv} client={client} />;
   if (!client.features.canSelectInput) {
     return <InputListButton tv={tv} client={client} variant={variant} onClosed={onInputSelected} />;
@@ -62,6 +76,18 @@ function ActionButton({ action, variant, onSelectAction }: ActionButtonProps) {
       variant={variant}
       isLoading={isPending}
       onPress={() => onSelectAction(action)}
+    />
+  );
+}
+
+function FreeSpaceButton({ variant }: Pick<Props, 'variant'>) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <Button
+      label={t('storage.title')}
+      variant={variant}
+      onPress={() => navigation.navigate('Storage')}
     />
   );
 }

@@ -11,7 +11,8 @@ const MAX_ACTION_AGE_MS = 5 * 60 * 1000;
 
 /** What `chooseFix` needs to know about the active box. */
 export function useFixOptions(): FixOptions {
-  const boxId = useActiveBox().id;
+  const { id: boxId, capabilities } = useActiveBox();
+  const canFreeSpace = capabilities.includes('storage');
   const { lastData: actions = [] } = useActions();
   const session = useLiveState(boxId, (state) => state.telemetry?.session);
   const hasUnverifiedUpdate = Boolean(useOsStatus()?.unverifiedUpdateAt);
@@ -19,5 +20,5 @@ export function useFixOptions(): FixOptions {
   const recentActions = useLiveState(boxId, (state) => state.recentActions).filter(
     ({ sentAtMs }) => currentTimeMs - sentAtMs < MAX_ACTION_AGE_MS,
   );
-  return { actions, recentActions, session, hasUnverifiedUpdate, currentTimeMs };
+  return { actions, recentActions, session, hasUnverifiedUpdate, canFreeSpace, currentTimeMs };
 }

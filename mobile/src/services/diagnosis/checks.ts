@@ -19,7 +19,7 @@ export function evaluateChecks(readings: Readings): CheckResults {
   };
 }
 
-function checkBox({ hasNetworkAccess, box }: Readings): CheckResult {
+export function checkBox({ hasNetworkAccess, box }: Readings<unknown>): CheckResult {
   if (!hasNetworkAccess) return OFFLINE;
   switch (box.status) {
     case 'pending':
@@ -37,15 +37,28 @@ function checkDisplay(
   readings: Readings,
   checkStatus: (display: DisplayStatus) => CheckResult,
 ): CheckResult {
-  const { box } = readings;
-  const boxResult = checkBox(readings);
-  if (boxResult.status === 'failed') return { status: 'unknown', reason: 'box_unreachable' };
-  if (boxResult.status !== 'passed') return boxResult;
-  return box.status === 'online' && box.display ? checkStatus(box.display) : UNREADABLE;
+  return checkBoxDetails(readings, ({ display }) => (display ? checkStatus(display) : UNREADABLE));
 }
 
-/** The result of both TV checks while the TV cannot be queried, else null. */
-function checkTvAccess({ hasNetworkAccess, tv, tvState }: Readings): CheckResult | null {
+/** Runs `checkDetails` once the box has responded. */
+export function checkBoxDetails<Details>(
+  readings: Readings<Details>,
+  checkDetails: (details: Details) => CheckResult,
+): CheckResult {
+  const { hasNetworkAccess, box } = readings;
+  if (hasNetworkAccess && box.status === 'online') return checkDetails(box);
+  const boxResult = checkBox(readings);
+  return boxResult.status === 'failed'
+    ? { status: 'unknown', reason: 'box_unreachable' }
+    : boxResult;
+}
+
+/** The result of each TV check while the TV cannot be queried, else null. */
+export function checkTvAccess({
+  hasNetworkAccess,
+  tv,
+  tvState,
+}: Readings<unknown>): CheckResult | null {
   const { connection } = tvState;
   if (!tv) return { status: 'unknown', reason: 'no_tv' };
   if (!hasNetworkAccess) return OFFLINE;

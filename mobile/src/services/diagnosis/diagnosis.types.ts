@@ -1,10 +1,15 @@
-import type { BoxAction, DisplayStatus } from '@armrest/shared';
+import type { AudioOutput, BoxAction, DisplayStatus } from '@armrest/shared';
 import type { Tv, TvState } from '../tv/tv.types';
 
 /** The problem that the user reports. Each has its own list of checks. */
-export type Symptom = 'blackScreen';
+export type Symptom = 'blackScreen' | 'noSound';
 
-export type CheckId = 'box' | 'tvPower' | 'tvInput' | 'connector' | 'session' | 'steam' | 'disk';
+type BlackScreenCheckId =
+  'box' | 'tvPower' | 'tvInput' | 'connector' | 'session' | 'steam' | 'disk';
+
+export type SoundCheckId = 'box' | 'audioService' | 'audioOutput' | 'boxVolume' | 'tvVolume';
+
+export type CheckId = BlackScreenCheckId | SoundCheckId;
 
 export type CauseId =
   | 'box_unreachable'
@@ -21,7 +26,14 @@ export type CauseId =
   | 'no_session'
   | 'steam_crash_loop'
   | 'steam_stopped'
-  | 'disk_full';
+  | 'disk_full'
+  | 'audio_stopped'
+  | 'no_hdmi_output'
+  | 'wrong_output'
+  | 'box_muted'
+  | 'box_volume_zero'
+  | 'tv_muted'
+  | 'tv_volume_zero';
 
 type UnknownReason =
   | 'offline'
@@ -39,7 +51,11 @@ type UnknownReason =
   | 'unrecognized_session'
   | 'no_game_mode'
   | 'steam_starting'
-  | 'agent_outdated';
+  | 'agent_outdated'
+  | 'no_pipewire'
+  | 'audio_stopped'
+  | 'several_hdmi_outputs'
+  | 'relative_volume';
 
 /** The placeholders of a result's text. `context` selects a variant of that text. */
 type TextValues = Record<string, string | number | undefined>;
@@ -59,16 +75,21 @@ export type CheckResult =
   | { status: 'unknown'; reason: UnknownReason; values?: TextValues }
   | CheckFailure;
 
-export type CheckResults = Record<CheckId, CheckResult>;
+export type CheckResults = Record<BlackScreenCheckId, CheckResult>;
 
-export type BoxReading =
+export interface DisplayDetails {
+  /** Null when its request failed. */
+  display: DisplayStatus | null;
+}
+
+/** `Details` is what one symptom's checks read from the box. */
+export type BoxReading<Details = DisplayDetails> =
   | { status: 'pending' | 'unreachable' | 'revoked' }
-  /** `display` is null when its request failed. */
-  | { status: 'online'; latencyMs: number; uptimeS: number | null; display: DisplayStatus | null };
+  | ({ status: 'online'; latencyMs: number; uptimeS: number | null } & Details);
 
-export interface Readings {
+export interface Readings<Details = DisplayDetails> {
   hasNetworkAccess: boolean;
-  box: BoxReading;
+  box: BoxReading<Details>;
   /** Undefined for a box without a linked TV. */
   tv: Pick<Tv, 'kind' | 'linkedInputId'> | undefined;
   tvState: TvState;
@@ -79,5 +100,17 @@ export type Verdict =
   | { status: 'incomplete'; unknownCount: number }
   | CheckFailure;
 
+export type BoxSoundFix =
+  | { kind: 'change_box_sound'; change: 'unmute' | 'raise_volume' }
+  | { kind: 'change_box_sound'; change: 'select_output'; output: AudioOutput };
+
+export interface TvSoundFix {
+  kind: 'change_tv_sound';
+  change: 'unmute' | 'raise_volume';
+}
+
 export type Fix =
-  { kind: 'wake_box' | 'turn_on_tv' | 'select_input' } | { kind: 'run_action'; action: BoxAction };
+  | BoxSoundFix
+  | TvSoundFix
+  | { kind: 'wake_box' | 'turn_on_tv' | 'select_input' | 'free_space' }
+  | { kind: 'run_action'; action: BoxAction };

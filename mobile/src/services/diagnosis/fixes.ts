@@ -1,11 +1,12 @@
-import type { ActionId, BoxAction, DisplaySession } from '@armrest/shared';
+import type { ActionId, AudioOutput, BoxAction, DisplaySession } from '@armrest/shared';
 import type { RecentAction } from '../../types/action.types';
 import { hasErrorCode } from '../agent/agentError';
-import type { CauseId, CheckResults, Fix } from './diagnosis.types';
+import type { BoxSoundFix, CauseId, CheckResults, Fix } from './diagnosis.types';
 
 // Each list starts with its least disruptive action.
 const RESTART_ACTION_IDS: ActionId[] = ['restart-display-session', 'reboot'];
 const GAME_MODE_ACTION_IDS: ActionId[] = ['restart-display-session', 'switch-to-desktop', 'reboot'];
+const AUDIO_ACTION_IDS: ActionId[] = ['restart-audio', 'reboot'];
 // A fault within this time of an action shows that it did not help; a later fault is a new one.
 // The agent allows the next restart after the same time.
 const FIX_EVALUATION_MS = 90_000;
@@ -16,7 +17,12 @@ export interface FixOptions {
   session: DisplaySession | undefined;
   /** The display session has not worked since the last OS update. */
   hasUnverifiedUpdate: boolean;
+  /** False for an older agent, which cannot be updated while its disk is full. */
+  canFreeSpace: boolean;
   currentTimeMs: number;
+  hdmiOutputs?: AudioOutput[];
+  /** The sound changes that the box accepted and did not apply. */
+  ineffectiveChanges?: BoxSoundFix['change'][];
 }
 
 /** Returns null when only the user can fix `cause`. */
@@ -33,6 +39,7 @@ export function chooseFix(cause: CauseId, options: FixOptions): Fix | null {
     case 'cable_unplugged':
       return null;
     case 'disk_full':
+      if (options.canFreeSpace) return { kind: 'free_space' };
       return options.session === 'desktop' ? null : chooseAction(['switch-to-desktop'], options);
     case 'game_mode_crash_loop':
     case 'game_mode_failed':
@@ -45,7 +52,31 @@ export function chooseFix(cause: CauseId, options: FixOptions): Fix | null {
       return chooseAction([...listUpdateActionIds(options), ...RESTART_ACTION_IDS], options);
     case 'no_signal':
       return chooseAction(RESTART_ACTION_IDS, options);
+    case 'audio_stopped':
+    case 'no_hdmi_output':
+      return chooseAction(AUDIO_ACTION_IDS, options);
+    case 'wrong_output':
+      return chooseOutputFix(options);
+    case 'box_muted':
+      return chooseSoundFix({ kind: 'change_box_sound', change: 'unmute' }, options);
+    case 'box_volume_zero':
+      return chooseSoundFix({ kind: 'change_box_sound', change: 'raise_volume' }, options);
+    case 'tv_muted':
+      return { kind: 'change_tv_sound', change: 'unmute' };
+    case 'tv_volume_zero':
+      return { kind: 'change_tv_sound', change: 'raise_volume' };
   }
+}
+
+function chooseOutputFix(options: FixOptions): Fix | null {
+  const output = options.hdmiOutputs?.find(({ isActive }) => !isActive);
+  if (!output) return chooseAction(AUDIO_ACTION_IDS, options);
+  return chooseSoundFix({ kind: 'change_box_sound', change: 'select_output', output }, options);
+}
+
+function chooseSoundFix(fix: BoxSoundFix, options: FixOptions): Fix | null {
+  const isIneffective = options.ineffectiveChanges?.includes(fix.change);
+  return isIneffective ? chooseAction(AUDIO_ACTION_IDS, options) : fix;
 }
 
 /** The action that leaves a bad OS version. A staged update blocks the rollback, and can fix it. */

@@ -1,6 +1,13 @@
 import type { RecentAction } from '../../types/action.types';
 import { getShutdownActionId } from '../polling/shutdown';
-import type { BoxReading, CauseId, CheckResult, CheckResults, Verdict } from './diagnosis.types';
+import type {
+  BoxReading,
+  CauseId,
+  CheckResult,
+  CheckResults,
+  DisplayDetails,
+  Verdict,
+} from './diagnosis.types';
 
 const SESSION_START_TIMEOUT_MS = 20_000;
 const REBOOT_TIMEOUT_MS = 90_000;
@@ -28,6 +35,13 @@ const CAUSE_ORDER: CauseId[] = [
   'cable_unplugged',
   'no_signal',
   'disk_full',
+  'audio_stopped',
+  'no_hdmi_output',
+  'wrong_output',
+  'box_muted',
+  'box_volume_zero',
+  'tv_muted',
+  'tv_volume_zero',
 ];
 
 export function isSessionCause(cause: CauseId): boolean {
@@ -40,7 +54,7 @@ export function hasDisplayFault({ connector, session, steam }: CheckResults): bo
 }
 
 /** The most likely failure among `results`, once every check has finished. */
-function summarizeResults(results: CheckResult[]): Verdict {
+export function summarizeResults(results: CheckResult[]): Verdict {
   if (results.some(({ status }) => status === 'running')) return { status: 'running' };
 
   const [failure] = results
@@ -68,7 +82,7 @@ export function getVerdict(results: CheckResults, isRecovering: boolean): Verdic
 
 /** True while a missing picture is expected: the box is booting, or an action is taking effect. */
 export function isBoxRecovering(
-  box: BoxReading,
+  box: BoxReading<Partial<DisplayDetails>>,
   recentActions: RecentAction[],
   readAtMs: number,
 ): boolean {
