@@ -10,6 +10,7 @@ import { ConfirmTvInputScreen } from '../screens/boxSetup/ConfirmTvInputScreen';
 import { ReadinessScreen } from '../screens/boxSetup/ReadinessScreen';
 import { TvOfferScreen } from '../screens/boxSetup/TvOfferScreen';
 import { LargePadScreen } from '../screens/controller/LargePadScreen';
+import { SoundCheckScreen } from '../screens/diagnosis/SoundCheckScreen';
 import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { FleetScreen } from '../screens/fleet/FleetScreen';
 import { LauncherEditorScreen } from '../screens/launchers/LauncherEditorScreen';
@@ -78,6 +79,7 @@ export function RootNavigator() {
           <Stack.Screen name="LauncherEditor" component={LauncherEditorScreen} />
           <Stack.Screen name="RemotePlayHost" component={RemotePlayHostScreen} />
           <Stack.Screen name="BlackScreenCheck" component={BlackScreenCheckScreen} />
+          <Stack.Screen name="SoundCheck" component={SoundCheckScreen} />
           <Stack.Screen name="Storage" component={StorageScreen} />
           <Stack.Screen name="ErrorLines" component={ErrorLinesScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />

@@ -38,6 +38,7 @@ export type RootRoutes = {
   /** `tvId` names a saved TV that is paired again. */
   AddTv: { tvId: string } | undefined;
   BlackScreenCheck: undefined;
+  SoundCheck: undefined;
   ErrorLines: { unit: string };
   Report: undefined;
   /** The default is the home disk. */

@@ -13,12 +13,12 @@ import { useActions } from '../../hooks/useActions';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useHasCapability } from '../../hooks/useHasCapability';
 import { colors } from '../../theme';
-import { BlackScreenLink } from '../diagnosis/BlackScreenLink';
 import { ReportLink } from '../report/ReportLink';
 import { SleepSheet } from '../sleep/SleepSheet';
 import { ActionGroups } from './ActionGroups';
 import { RollbackNotice } from './RollbackNotice';
 import { RunActionSheet } from './RunActionSheet';
+import { TroubleshootTiles } from './TroubleshootTiles';
 
 export function ActionsScreen() {
   const { t } = useTranslation();
@@ -62,13 +62,12 @@ export function ActionsScreen() {
       <ScreenScrollView>
         <BoxStatusBanner />
         <RollbackNotice />
-        {!isAvailable && <BlackScreenLink />}
+        <TroubleshootTiles />
         <ReportLink />
         {renderActions()}
         {isAvailable && !canRollBack && (
           <UpdateAgentNotice message={t('actions.needsNewerAgent')} />
         )}
-        {isAvailable && <BlackScreenLink />}
       </ScreenScrollView>
       {selectedAction && renderSheet(selectedAction)}
     </ScreenFrame>

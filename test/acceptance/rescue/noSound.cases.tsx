@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import { renderAppWithTv } from '../../support/app/renderAppWithTv';
+import { findEnabledButton, pressButton, pressButtons } from '../../support/app/userActions';
+
+const ALL_PASSED = 'Everything looks fine';
+const RESTART_BUTTONS = ['Restart sound', 'Restart now'];
+
+async function openCheck(injectFault) {
+  const app = await renderAppWithTv('Actions');
+  injectFault(app.home);
+  await pressButton('No sound');
+}
+
+test.each([
+  [
+    'The sound system has stopped',
+    ({ pc }) => (pc.audio.isPipeWireRunning = false),
+    RESTART_BUTTONS,
+  ],
+  [
+    "The box doesn't see the TV's speakers",
+    ({ pc }) => pc.audio.removeHdmiOutput(),
+    RESTART_BUTTONS,
+  ],
+  [
+    "The sound isn't going to the TV",
+    ({ pc }) => pc.audio.setActiveOutput('bluetooth'),
+    ['Play on Digital Stereo (HDMI)'],
+  ],
+  ['The box is muted', ({ pc }) => pc.audio.setMuted(true), ['Unmute the box']],
+  ["The box's volume is at zero", ({ pc }) => pc.audio.setVolume(0), ['Turn the box up']],
+  ['The TV is muted', ({ webOsTv }) => webOsTv.setState({ isMuted: true }), ['Unmute the TV']],
+  [
+    "The TV's volume is at zero",
+    ({ webOsTv }) => webOsTv.setState({ volume: 0 }),
+    ['Turn the TV up'],
+  ],
+])('finds "%s", and every check passes after its fix', async (cause, injectFault, fixButtons) => {
+  await openCheck(injectFault);
+  expect(await screen.findByText(cause)).toBeOnTheScreen();
+
+  await pressButtons(...fixButtons);
+
+  expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
+});
+
+test('offers a restart when unmuting has no effect, and then unmuting again', async () => {
+  await openCheck(({ pc }) => {
+    pc.audio.setMuted(true);
+    pc.audio.ignoresChanges = true;
+  });
+
+  await pressButtons('Unmute the box', ...RESTART_BUTTONS, 'Unmute the box');
+
+  expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
+});
+
+test('offers a reboot when PipeWire fails again after its restart', async () => {
+  await openCheck(({ pc }) => {
+    pc.audio.isPipeWireRunning = false;
+    pc.audio.failsAfterRestart = true;
+  });
+
+  await pressButtons(...RESTART_BUTTONS);
+
+  await screen.findByText("The sound didn't come back on Living room.", {}, { timeout: 15_000 });
+  expect(await findEnabledButton('Reboot')).toBeOnTheScreen();
+});
