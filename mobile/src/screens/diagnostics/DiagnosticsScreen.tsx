@@ -2,15 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { InputChannelNotice } from '../../components/box/InputChannelNotice';
+import { UpdateAgentNotice } from '../../components/box/UpdateAgentNotice';
 import { Button } from '../../components/Button';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
-import { useDeepReset, useInputChannel } from '../../hooks/useInputChannel';
+import { useChannelStatus, useDeepReset, useInputChannel } from '../../hooks/useInputChannel';
 import { useCanConnect } from '../../hooks/usePhoneMonitor';
 import { useToast } from '../../hooks/useToast';
+import { hasPadMode } from '../../services/input/channelStatus';
 import { BoxDiagnostics } from './BoxDiagnostics';
 import { ChannelDiagnostics } from './ChannelDiagnostics';
 import { LatencyCard } from './LatencyCard';
@@ -24,6 +26,9 @@ export function DiagnosticsScreen() {
   const { showToast } = useToast();
   // The channel is open only to be measured: this screen has no paywall, and sends no input.
   useInputChannel();
+  const needsNewerAgent = useChannelStatus(
+    (status) => status.state === 'connected' && !hasPadMode(status),
+  );
 
   function startDeepReset() {
     showToast('info', t('diagnostics.deepResetStarted'));
@@ -39,6 +44,7 @@ export function DiagnosticsScreen() {
         <LatencyCard boxId={box.id} />
         <BoxDiagnostics box={box} />
         <ChannelDiagnostics />
+        {needsNewerAgent && <UpdateAgentNotice message={t('diagnostics.padNeedsNewerAgent')} />}
         <Button
           label={t('diagnostics.deepReset')}
           icon="refresh-cw"

@@ -1,4 +1,4 @@
-import { FULL_KEYBOARD_FEATURE, type ChannelErrorEvent } from '@armrest/shared';
+import { FULL_KEYBOARD_FEATURE, PAD_MODE_FEATURE, type ChannelErrorEvent } from '@armrest/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AgentError } from '../agent/agentError';
 
@@ -53,4 +53,9 @@ export function getChannelFault({
 
 export function hasFullKeyboard({ features }: ChannelStatus): boolean {
   return features.includes(FULL_KEYBOARD_FEATURE);
+}
+
+/** An agent without this feature always plugs in the pad, and sends no rumble. */
+export function hasPadMode({ features }: ChannelStatus): boolean {
+  return features.includes(PAD_MODE_FEATURE);
 }

@@ -1,16 +1,9 @@
-import {
-  PAD_MODE_FEATURE,
-  type ChannelErrorEvent,
-  type InputMessage,
-  type PadMode,
-  type Rumble,
-  type TextResult,
-} from '@armrest/shared';
+import type { ChannelErrorEvent, InputMessage, PadMode, Rumble, TextResult } from '@armrest/shared';
 import type { AgentClient } from '../agent/agentClient.types';
 import { AgentError } from '../agent/agentError';
 import { getReconnectDelayMs } from '../network/reconnectDelay';
 import type { WebSocketConnection } from '../network/webSocket.types';
-import type { ChannelStatusStore } from './channelStatus';
+import { hasPadMode, type ChannelStatusStore } from './channelStatus';
 import { InputSocket, type AgentEvent } from './inputSocket';
 
 const INPUT_PATH = '/v1/input';
@@ -72,10 +65,9 @@ export class InputConnection {
     this.sendPadModeChange();
   }
 
-  /** An agent without the feature always has a pad. */
   private sendPadModeChange(): void {
-    const { state, features } = this.statusStore.getState();
-    const canSend = state === 'connected' && features.includes(PAD_MODE_FEATURE);
+    const status = this.statusStore.getState();
+    const canSend = status.state === 'connected' && hasPadMode(status);
     if (!canSend || this.padMode === this.sentPadMode) return;
     this.sentPadMode = this.padMode;
     this.sendMessages([{ t: 'pad_mode', mode: this.padMode }]);

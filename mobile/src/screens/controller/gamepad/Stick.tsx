@@ -44,10 +44,7 @@ export function Stick({ stickId, size, axes, offsets }: Props) {
   });
 
   return (
-    <Animated.View
-      testID={`${stickId}Base`}
-      style={[keyStyles.key, keyStyles.roundKey, styles.base, offsetStyle]}
-    >
+    <Animated.View style={[keyStyles.key, keyStyles.roundKey, styles.base, offsetStyle]}>
       <Animated.View
         testID={`${stickId}Knob`}
         style={[styles.knob, { width: knobSize, height: knobSize }, deflectionStyle]}
