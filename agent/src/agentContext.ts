@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import type { LinuxHost } from './host/linuxHost.types';
+import { PlayerNumbers } from './input/playerNumbers';
 import { ProcessScanner } from './processes/processScanner';
 import { SteamLibrary } from './steam/steamLibrary';
 
@@ -13,6 +14,7 @@ interface AgentEvents {
 export interface AgentContext {
   host: LinuxHost;
   events: EventEmitter<AgentEvents>;
+  playerNumbers: PlayerNumbers;
   processScanner: ProcessScanner;
   steamLibrary: SteamLibrary;
 }
@@ -21,6 +23,7 @@ export function createAgentContext(host: LinuxHost): AgentContext {
   return {
     host,
     events: new EventEmitter<AgentEvents>(),
+    playerNumbers: new PlayerNumbers(host),
     processScanner: new ProcessScanner(host),
     steamLibrary: new SteamLibrary(host),
   };

@@ -26,6 +26,8 @@ const connectedControllerSchema = z.object({
   address: z.string().nullable(),
   /** Set for a phone's virtual pad. */
   playerNumber: z.int().nullable(),
+  /** True for the virtual pad of the phone that sent the request. */
+  isOwnPad: z.boolean().optional(),
   battery: controllerBatterySchema.nullable(),
 });
 export type ConnectedController = z.infer<typeof connectedControllerSchema>;

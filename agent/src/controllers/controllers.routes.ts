@@ -11,7 +11,13 @@ export function createControllersRoutes(context: AgentContext): Hono<RouteEnviro
   const bluetooth = new BluetoothService(context);
   const routes = new Hono<RouteEnvironment>();
 
-  routes.get('/controllers', async (c) => c.json({ controllers: await readControllers() }));
+  routes.get('/controllers', async (c) => {
+    const controllers = (await readControllers()).map((controller) => ({
+      ...controller,
+      isOwnPad: context.playerNumbers.hasNumber(c.get('device').id, controller.playerNumber),
+    }));
+    return c.json({ controllers });
+  });
 
   routes.get('/bluetooth', async (c) => c.json(await bluetooth.readState()));
 

@@ -36,6 +36,10 @@ export class PlayerNumbers {
     return this.deviceIds.indexOf(deviceId) + 1;
   }
 
+  hasNumber(deviceId: string, playerNumber: number | null): boolean {
+    return playerNumber !== null && this.deviceIds[playerNumber - 1] === deviceId;
+  }
+
   removeDevice(deviceId: string): void {
     if (!this.deviceIds.includes(deviceId)) return;
     this.deviceIds[this.deviceIds.indexOf(deviceId)] = null;

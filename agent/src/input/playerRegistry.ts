@@ -5,7 +5,7 @@ import { createKeyboardSession, type KeyboardSession } from './keyboardSession';
 import { LatestText } from './latestText';
 import type { ChannelSocket, PhoneChannel } from './phoneChannel';
 import { Player } from './player';
-import { MAX_PLAYER_COUNT, PlayerNumbers } from './playerNumbers';
+import { MAX_PLAYER_COUNT } from './playerNumbers';
 
 // After a restart of the agent, each phone reconnects within its longest backoff of 4 s.
 const RECONNECT_PERIOD_MS = 6000;
@@ -17,17 +17,15 @@ export class PlayerRegistry {
   /** An entry remains after its player is disposed, because the phone can return much later. */
   private readonly latestTextsByDeviceId = new Map<string, LatestText>();
   private readonly keyboardSession: KeyboardSession;
-  private readonly playerNumbers: PlayerNumbers;
   private readonly reconnectDeadlineMs = performance.now() + RECONNECT_PERIOD_MS;
   private sessionTimer: ReturnType<typeof setInterval> | undefined;
 
   constructor(private readonly context: AgentContext) {
     this.keyboardSession = createKeyboardSession(context);
-    this.playerNumbers = new PlayerNumbers(context.host);
     context.events.on('deviceRevoked', (deviceId) => {
       this.playersByDeviceId.get(deviceId)?.disposePlayer();
       this.latestTextsByDeviceId.delete(deviceId);
-      this.playerNumbers.removeDevice(deviceId);
+      this.context.playerNumbers.removeDevice(deviceId);
     });
     context.events.on('stopping', () => {
       for (const player of this.listPlayers()) player.disposePlayer();
@@ -76,7 +74,7 @@ export class PlayerRegistry {
       const disconnectedPlayer = this.listPlayers().find((player) => !player.hasChannel());
       disconnectedPlayer?.disposePlayer();
     }
-    return this.playerNumbers.assignNumber(deviceId, [...this.playersByDeviceId.keys()]);
+    return this.context.playerNumbers.assignNumber(deviceId, [...this.playersByDeviceId.keys()]);
   }
 
   /** A game numbers pads in the order of their creation, and phones reconnect in any order. */
@@ -84,7 +82,7 @@ export class PlayerRegistry {
     const hasDevices = (id: string) => this.playersByDeviceId.get(id)?.hasDevices();
     const canProceed = () =>
       !this.playersByDeviceId.has(deviceId) ||
-      this.playerNumbers.listPrecedingDeviceIds(deviceId).every(hasDevices);
+      this.context.playerNumbers.listPrecedingDeviceIds(deviceId).every(hasDevices);
     return pollUntil(canProceed, { timeoutMs: this.reconnectDeadlineMs - performance.now() });
   }
 

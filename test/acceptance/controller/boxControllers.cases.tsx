@@ -26,6 +26,14 @@ test('the Dashboard shows a low battery in amber', async () => {
   expect(screen.getByText('DualSense 80%')).toHaveStyle({ color: colors.textSecondary });
 });
 
+test('the tile in Actions opens the list while no pad is connected', async () => {
+  await renderPairedApp({ initialTab: 'Actions' });
+
+  await pressButton('Controllers');
+
+  expect(await screen.findByText('No controller is connected')).toBeOnTheScreen();
+});
+
 test('reports a pairing that stored no key as failed, and pairs at the next attempt', async () => {
   const controllers = await renderControllersScreen();
   controllers.pairingFault = 'no_key';

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { useChannelStatus } from '../../hooks/useInputChannel';
 import {
   formatBattery,
   formatControllerName,
@@ -21,13 +20,12 @@ interface Props {
 
 export function ConnectedControllerRow({ controller, button }: Props) {
   const { t } = useTranslation();
-  const { name, connection, playerNumber, battery } = controller;
-  const ownPlayerNumber = useChannelStatus((status) => status.playerNumber);
+  const { name, connection, playerNumber, isOwnPad, battery } = controller;
 
   if (connection === 'phone') {
     return (
       <ListRow
-        title={t(playerNumber === ownPlayerNumber ? 'controllers.thisPhone' : 'controllers.phone')}
+        title={t(isOwnPad ? 'controllers.thisPhone' : 'controllers.phone')}
         subtitle={t('controller.player', { playerNumber })}
         leading={<IconTile icon="smartphone" />}
       />
