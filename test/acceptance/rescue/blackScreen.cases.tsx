@@ -4,7 +4,7 @@ import {
   GAME_MODE_UNIT,
 } from '@armrest/dev/simulatedBox/systemd/unitCatalog';
 import { screen, waitFor } from '@testing-library/react-native';
-import { stubAgentResponse } from '../../support/agent/agentRequests';
+import { stubOlderAgent } from '../../support/agent/agentRequests';
 import { renderAppWithTv } from '../../support/app/renderAppWithTv';
 import { pressButton, pressButtons } from '../../support/app/userActions';
 
@@ -82,7 +82,8 @@ test('finds an unplugged cable, and passes without a manual retry once it is plu
   expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
 });
 
-test('reports a full disk as the cause of a crash loop, and opens the desktop to free space', async () => {
+test('reports a full disk as the cause of a crash loop, and opens the desktop on an older agent', async () => {
+  stubOlderAgent();
   const { simulatedBox } = await openCheck(({ pc }) => {
     pc.hardware.setHomeNearlyFull(true);
     pc.systemd.setUnitState(GAME_MODE_UNIT, 'crash-looping');
@@ -179,16 +180,6 @@ test("opens a Samsung TV's own input list with a D-pad", async () => {
 });
 
 describe('with an agent that lacks the Steam check', () => {
-  function stubOlderAgent() {
-    return stubAgentResponse('/v1/info', {
-      hostname: 'bazzite',
-      serviceName: 'bazzite',
-      agentVersion: '1.1.0',
-      capabilities: ['actions', 'display', 'telemetry'],
-      macAddresses: [],
-    });
-  }
-
   test('shows the steps of the update', async () => {
     stubOlderAgent();
     await openCheck();

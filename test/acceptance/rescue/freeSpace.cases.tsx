@@ -1,5 +1,6 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { screen, waitFor } from '@testing-library/react-native';
+import { stubOlderAgent } from '../../support/agent/agentRequests';
 import { renderPairedApp } from '../../support/app/renderApp';
 import { pressButton, pressButtons } from '../../support/app/userActions';
 
@@ -56,4 +57,24 @@ test('a game stays listed until its uninstall is confirmed on the TV', async () 
 
   await waitFor(() => expect(screen.queryByText('Polar Signal')).not.toBeOnTheScreen());
   expect(await screen.findByText('500 GB')).toBeOnTheScreen();
+});
+
+test("the Dashboard's card leads to the disk, which stays full when deleting frees no space", async () => {
+  const { simulatedBox } = await renderPairedApp();
+  simulatedBox.hardware.setHomeNearlyFull(true);
+  simulatedBox.hardware.retainsDeletedFiles = true;
+
+  await pressButtons('Free space', ...CLEAR_BUTTONS);
+
+  await screen.findByText('Nothing to clear');
+  expect(screen.getByText('50 MB')).toBeOnTheScreen();
+});
+
+test('asks for an update of an older agent', async () => {
+  stubOlderAgent();
+  await renderPairedApp({ initialTab: 'Actions' });
+
+  await pressButton('Free space');
+
+  expect(await screen.findByText(/^A newer agent shows what fills the disk/)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { stubOlderAgent } from '../../support/agent/agentRequests';
 import { renderAppWithTv } from '../../support/app/renderAppWithTv';
 import { findEnabledButton, pressButton, pressButtons } from '../../support/app/userActions';
 
@@ -65,4 +66,13 @@ test('offers a reboot when PipeWire fails again after its restart', async () => 
 
   await screen.findByText("The sound didn't come back on Living room.", {}, { timeout: 15_000 });
   expect(await findEnabledButton('Reboot')).toBeOnTheScreen();
+});
+
+test('checks a box with an older agent, and asks for its update', async () => {
+  stubOlderAgent();
+
+  await openCheck(({ pc }) => pc.audio.setMuted(true));
+
+  expect(await screen.findByText('The box is muted')).toBeOnTheScreen();
+  expect(await screen.findByText(/^A newer agent can restart the sound/)).toBeOnTheScreen();
 });

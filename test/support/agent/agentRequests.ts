@@ -24,3 +24,14 @@ export function stubAgentResponse(path: string, body: unknown): () => void {
   registerCleanup(removeStub);
   return removeStub;
 }
+
+/** Makes the box report an agent without the newer capabilities. Returns the stub's remover. */
+export function stubOlderAgent(): () => void {
+  return stubAgentResponse('/v1/info', {
+    hostname: 'bazzite',
+    serviceName: 'bazzite',
+    agentVersion: '1.1.0',
+    capabilities: ['actions', 'display', 'telemetry'],
+    macAddresses: [],
+  });
+}
