@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
+    rowGap: spacing.sm,
     paddingVertical: 10,
     paddingHorizontal: spacing.xs,
     borderBottomWidth: 1,

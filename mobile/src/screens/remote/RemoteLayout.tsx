@@ -37,7 +37,7 @@ function RemoteRows({
   size,
   tvBar,
   targetSelector,
-  controls: { keypad, volume, notice, extras, extrasLabel },
+  controls: { keypad, volume, notice, extras, extrasLabel, extrasIcon },
   tabletExtras = extras,
   tabletAside,
   onOpenExtras,
@@ -49,21 +49,28 @@ function RemoteRows({
   const showsExtras = plan.hasInlineExtras && notice === null;
   const hasExtrasButton = !showsExtras && extras !== null;
   const keys = plan.hasInlineExtras ? keypad.keys : (keypad.compactKeys ?? keypad.keys);
+  const selectorRow = hasSelector && (
+    <View style={styles.selectorRow}>
+      <View style={styles.fill}>{targetSelector}</View>
+      {hasExtrasButton && (
+        <IconButton icon={extrasIcon} label={extrasLabel} onPress={onOpenExtras} />
+      )}
+    </View>
+  );
 
   return (
     <View style={[styles.body, plan.isSideBySide && styles.sideBySideBody]}>
       <View style={[styles.panels, plan.isSideBySide && styles.fill]}>
         {tvBar}
-        {hasSelector && (
-          <View style={styles.selectorRow}>
-            <View style={styles.fill}>{targetSelector}</View>
-            {hasExtrasButton && (
-              <IconButton icon="more-horizontal" label={extrasLabel} onPress={onOpenExtras} />
-            )}
-          </View>
-        )}
+        {!plan.isTablet && selectorRow}
         {!hasSelector && hasExtrasButton && (
-          <Button label={extrasLabel} variant="secondary" isCompact onPress={onOpenExtras} />
+          <Button
+            label={extrasLabel}
+            icon={extrasIcon}
+            variant="secondary"
+            isCompact
+            onPress={onOpenExtras}
+          />
         )}
         {/* A long message in large text can exceed a small screen. */}
         {notice !== null && (
@@ -77,6 +84,8 @@ function RemoteRows({
             {plan.isTablet && !plan.isSideBySide && tabletAside}
           </EqualColumns>
         )}
+        {/* A tablet shows the extras of both devices, so there the selector applies to the keypad alone. */}
+        {plan.isTablet && selectorRow}
       </View>
       <RemoteKeypad
         keypad={{ ...keypad, keys }}

@@ -4,11 +4,20 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PressableScale } from '../../components/PressableScale';
 import { Sheet } from '../../components/Sheet';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTvErrorToast } from '../../hooks/useTvCommands';
 import { useTvState } from '../../hooks/useTvs';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
-import { colors, radii, spacing } from '../../theme';
+import { applyOpacity, colors, radii, spacing } from '../../theme';
 import { keyStyles } from './keyStyles';
+
+const MONOGRAM_COLORS = [
+  colors.brand,
+  colors.danger,
+  colors.orange,
+  colors.positive,
+  colors.violet,
+];
 
 interface Props {
   tv: Tv;
@@ -21,6 +30,7 @@ interface Props {
 export function TvAppsSheet({ tv, client, onLaunched, onClose }: Props) {
   const { t } = useTranslation();
   const apps = useTvState(client, (state) => state.apps);
+  const columnCount = useIsNarrowWindow() ? 2 : 3;
   const launch = useMutation({
     mutationFn: (appId: string) => client.launchApp(appId),
     onSuccess: onLaunched,
@@ -33,21 +43,22 @@ export function TvAppsSheet({ tv, client, onLaunched, onClose }: Props) {
         {t('remote.apps.title', { name: tv.name })}
       </AppText>
       <View style={styles.grid}>
-        {apps.map(({ id, name }) => (
-          <View key={id} style={styles.cell}>
+        {apps.map(({ id, name }, index) => (
+          <View key={id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             <PressableScale
               aria-label={name}
               disabled={launch.isPending}
               onPress={() => launch.mutate(id, { onSuccess: onClose })}
               style={[keyStyles.surface, keyStyles.centered, styles.tile]}
             >
-              {launch.isPending && launch.variables === id ? (
-                <ActivityIndicator aria-hidden color={colors.brand} />
-              ) : (
-                <AppText variant="row" numberOfLines={2} isCentered>
-                  {name}
-                </AppText>
-              )}
+              <AppMonogram
+                name={name}
+                index={index}
+                isLaunching={launch.isPending && launch.variables === id}
+              />
+              <AppText variant="label" numberOfLines={2} isCentered>
+                {name}
+              </AppText>
             </PressableScale>
           </View>
         ))}
@@ -56,8 +67,41 @@ export function TvAppsSheet({ tv, client, onLaunched, onClose }: Props) {
   );
 }
 
+function AppMonogram({
+  name,
+  index,
+  isLaunching,
+}: {
+  name: string;
+  index: number;
+  isLaunching: boolean;
+}) {
+  const color = MONOGRAM_COLORS[index % MONOGRAM_COLORS.length] ?? colors.brand;
+  return (
+    <View
+      aria-hidden
+      style={[styles.monogram, keyStyles.centered, { backgroundColor: applyOpacity(color, 0.14) }]}
+    >
+      {isLaunching ? (
+        <ActivityIndicator color={color} />
+      ) : (
+        <AppText variant="heading" color={color} allowFontScaling={false}>
+          {Array.from(name)[0]?.toUpperCase()}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  monogram: { width: 44, height: 44, borderRadius: radii.tile },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '50%', padding: spacing.xs },
-  tile: { flexGrow: 1, minHeight: 64, padding: spacing.sm, borderRadius: radii.control },
+  cell: { padding: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingVertical: spacing.gap,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control,
+  },
 });

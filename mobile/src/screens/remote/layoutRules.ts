@@ -2,7 +2,7 @@ import { sizes } from '../../theme';
 
 /** Below this diameter, a direction key is smaller than a touch target. */
 const MIN_RING_DIAMETER_PT = 150;
-const MAX_RING_DIAMETER_PT = 480;
+const MAX_RING_DIAMETER_PT = 420;
 const COMFORTABLE_RING_DIAMETER_PT = 185;
 // The heights of the rows around the ring, each with its gap.
 const TV_BAR_AND_KEYS_HEIGHT_PT = 140;
@@ -11,6 +11,8 @@ const EXTRAS_HEIGHT_PT = 134;
 const KEY_LABELS_HEIGHT_PT = 28;
 /** The sum of the lines of text in those rows, which grow with the system font. */
 const TEXT_HEIGHT_PT = 90;
+
+const MAX_FONT_SCALE = 1.6;
 
 export const ROCKER_WIDTH_PER_DIAMETER = 0.29;
 export const ROCKER_GAP_PER_DIAMETER = 0.08;
@@ -26,7 +28,7 @@ export function planRemoteLayout(
   { width, height }: Size,
   { hasSelector, fontScale }: { hasSelector: boolean; fontScale: number },
 ) {
-  const textGrowth = TEXT_HEIGHT_PT * (Math.min(Math.max(fontScale, 1), 1.6) - 1);
+  const textGrowth = TEXT_HEIGHT_PT * (Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE) - 1);
   const spareHeight =
     height - TV_BAR_AND_KEYS_HEIGHT_PT - COMFORTABLE_RING_DIAMETER_PT - textGrowth;
   const inlineHeight = EXTRAS_HEIGHT_PT + (hasSelector ? SELECTOR_HEIGHT_PT : 0);

@@ -40,6 +40,7 @@ export interface DeviceControls {
   /** The controls above the ring. They move into a sheet when there is no room for them. */
   extras: ReactNode;
   extrasLabel: string;
+  extrasIcon: IconName;
 }
 
 export interface BoxControls extends DeviceControls {

@@ -70,5 +70,6 @@ export function useBoxControls(
       <BoxSoundCard audio={audio} media={media} onChooseOutput={onChooseOutput} />
     ) : null,
     extrasLabel: t('remote.extras.box'),
+    extrasIcon: 'music',
   };
 }

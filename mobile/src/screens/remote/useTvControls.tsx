@@ -42,6 +42,7 @@ export function useTvControls(
     return <TvNotice message={errorMessage} action={tv.kind === 'cec' ? undefined : pairAgain} />;
   }
 
+  const notice = renderNotice();
   return {
     keyProps,
     keypad: {
@@ -58,8 +59,8 @@ export function useTvControls(
       onStep: (direction) => void client.stepVolume(direction).catch(showErrorToast),
       onToggleMute: () => void client.setMute(!isMuted).catch(showErrorToast),
     },
-    notice: renderNotice(),
-    extras: (
+    notice,
+    extras: notice ? null : (
       <TvExtras
         {...keyProps}
         hasApps={state.apps.length > 0}
@@ -68,5 +69,6 @@ export function useTvControls(
       />
     ),
     extrasLabel: t('remote.extras.tv'),
+    extrasIcon: 'more-horizontal',
   };
 }

@@ -63,7 +63,6 @@ export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
               onSelect={startPairing}
             />
           )}
-          {hasBox && !savedTv && <CecTvOffer />}
           <TvAddressForm
             address={address}
             canChangeKind={!savedTv}
@@ -71,6 +70,7 @@ export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
             onChange={setAddress}
             onSubmit={startPairing}
           />
+          {hasBox && !savedTv && <CecTvOffer />}
         </ScreenScrollView>
       )}
     </ScreenFrame>
