@@ -26,8 +26,10 @@ export function createSimulatedHost(box: SimulatedBox, network: SimulatedNetwork
     writeLogLine: (line, priority = 'info') =>
       systemd.appendJournalLines('user/armrest-agent.service', [line], PRIORITY[priority]),
     runProgram: (request) => machine.runProgram(request),
-    startInteractiveProgram: (request, text) => box.controllers.startBluetoothctl(request, text),
-    streamProgram: (request) => monitorPowerSignals(machine, request),
+    streamProgram: (request) =>
+      request.argv[0] === 'bluetoothctl'
+        ? box.controllers.runBluetoothctl(request)
+        : monitorPowerSignals(machine, request),
     async runForegroundProgram(argv) {
       const { exitCode } = await machine.runProgram({ argv, timeoutMs: FOREGROUND_TIMEOUT_MS });
       return exitCode;

@@ -1,9 +1,4 @@
-import type {
-  InteractiveProgram,
-  LinuxHost,
-  ProgramResult,
-  StreamRequest,
-} from '../host/linuxHost.types';
+import type { LinuxHost, ProgramResult, StreamRequest } from '../host/linuxHost.types';
 import { logCommandFailure } from '../host/logCommandFailure';
 import { logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
@@ -58,19 +53,6 @@ export async function runCheckedCommand(
     throwCommandFailure(host, redactSecret(message, options?.secret));
   }
   return stdout;
-}
-
-/** Starts a program that reads `inputLines` and runs until it is stopped or its timeout expires. */
-export function startInteractiveCommand(
-  host: LinuxHost,
-  commandId: CommandId,
-  inputLines: string[],
-  { id: deviceId, name: deviceName }: Requester,
-): InteractiveProgram {
-  const { argv, timeoutMs } = COMMAND_TABLE[commandId];
-  logEvent(host, 'Running command', { argv, inputLines, deviceId, deviceName });
-  const request = { argv, timeoutMs, maxOutputBytes: DEFAULT_MAX_OUTPUT_BYTES };
-  return host.startInteractiveProgram(request, `${inputLines.join('\n')}\n`);
 }
 
 /** Runs a command without a timeout. Resolves when it has ended, and logs an early end. */

@@ -1,25 +1,21 @@
 import { createCallDeduplicator, pollUntil, type BluetoothState } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
-import { runCheckedCommand, startInteractiveCommand } from '../commands/runCommand';
-import type { InteractiveProgram, LinuxHost } from '../host/linuxHost.types';
+import { runCheckedCommand } from '../commands/runCommand';
+import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
+import { BluetoothctlSession } from './bluetoothctlSession';
 import { readBluezObjects, type BluezAdapter, type BluezPad } from './bluezObjects';
 
 const SCAN_START_TIMEOUT_MS = 10_000;
-const SCAN_RESULT_PATTERN = /Discovery started|Failed to start discovery.*/;
 const PAIRING_TIMEOUT_MS = 30_000;
-const PAIRING_RESULT_PATTERN = /Pairing successful|Failed to pair.*|Device \S+ not available/;
 const BOND_TIMEOUT_MS = 2000;
 
-/**
- * Scans for, pairs, connects and forgets Bluetooth game controllers. Discovery and the pairing
- * agent end with their D-Bus connection, so both need a `bluetoothctl` that keeps running.
- */
+/** Scans for, pairs, connects and forgets Bluetooth game controllers. */
 export class BluetoothService {
   private readonly host: LinuxHost;
   private readonly startOrJoinCall = createCallDeduplicator<string>();
-  private scanSession: InteractiveProgram | undefined;
+  private scanSession: BluetoothctlSession | undefined;
 
   constructor({ host, events }: AgentContext) {
     this.host = host;
@@ -32,7 +28,7 @@ export class BluetoothService {
     if (!adapter) return { adapter: 'missing', isScanning: false, pads: [] };
     return {
       adapter: adapter.isPowered ? 'on' : 'off',
-      isScanning: adapter.isPowered && this.scanSession?.isRunning() === true,
+      isScanning: adapter.isPowered && this.scanSession?.isOpen === true,
       pads: pads
         .filter(({ isBonded, isInRange }) => isBonded || isInRange)
         .map(({ address, name, isBonded, isConnected }) => ({
@@ -44,7 +40,7 @@ export class BluetoothService {
     };
   }
 
-  /** Replaces a running scan. The timeout of `openBluetoothSession` ends the new one. */
+  /** Replaces a running scan. The new one ends with its session's timeout. */
   startScan(requester: Requester): Promise<void> {
     return this.startOrJoinCall('scan', async () => {
       const adapter = selectAdapter((await readBluezObjects(this.host)).adapters);
@@ -52,9 +48,9 @@ export class BluetoothService {
       await this.powerOnAdapter(adapter, requester);
 
       this.stopScan();
-      const session = this.openSession(adapter, 'scan on', requester);
+      const session = new BluetoothctlSession(this.host, adapter, 'scan on', requester);
       this.scanSession = session;
-      const result = await waitForResult(session, SCAN_RESULT_PATTERN, SCAN_START_TIMEOUT_MS);
+      const result = await session.waitForResult(SCAN_START_TIMEOUT_MS);
       if (result === 'Discovery started') return;
       this.stopScan();
       throw new ApiError('command_failed', `Bluetooth scan did not start: result=${result}`);
@@ -62,7 +58,7 @@ export class BluetoothService {
   }
 
   stopScan(): void {
-    this.scanSession?.stopProgram();
+    this.scanSession?.closeSession();
     this.scanSession = undefined;
   }
 
@@ -96,9 +92,9 @@ export class BluetoothService {
 
   private async bondPad(pad: BluezPad, requester: Requester): Promise<void> {
     const { address } = pad;
-    const session = this.openSession(pad.adapter, `pair ${address}`, requester);
+    const session = new BluetoothctlSession(this.host, pad.adapter, `pair ${address}`, requester);
     try {
-      const result = await waitForResult(session, PAIRING_RESULT_PATTERN, PAIRING_TIMEOUT_MS);
+      const result = await session.waitForResult(PAIRING_TIMEOUT_MS);
       // bluetoothctl also reports success for a pairing that stored no key.
       const timeoutMs = result === 'Pairing successful' ? BOND_TIMEOUT_MS : 0;
       const isBonded = async () => (await this.findPad(address))?.isBonded;
@@ -107,7 +103,7 @@ export class BluetoothService {
       if (result === 'Pairing successful') await this.removePad(pad, requester);
       throw new ApiError('command_failed', `Pad did not bond: address=${address} result=${result}`);
     } finally {
-      session.stopProgram();
+      session.closeSession();
     }
   }
 
@@ -128,12 +124,6 @@ export class BluetoothService {
     await runCheckedCommand(this.host, 'powerOnBluetoothAdapter', { values, requester });
   }
 
-  private openSession(adapter: BluezAdapter, inputLine: string, requester: Requester) {
-    // With two adapters, bluetoothctl's default one varies.
-    const inputLines = [`select ${adapter.address}`, inputLine];
-    return startInteractiveCommand(this.host, 'openBluetoothSession', inputLines, requester);
-  }
-
   private async findPad(address: string): Promise<BluezPad | undefined> {
     return (await readBluezObjects(this.host)).pads.find((pad) => pad.address === address);
   }
@@ -147,15 +137,4 @@ export class BluetoothService {
 
 function selectAdapter(adapters: BluezAdapter[]): BluezAdapter | undefined {
   return adapters.find(({ isPowered }) => isPowered) ?? adapters[0];
-}
-
-/** Resolves to the first match in the output of `session`, or to `none` after its exit or `timeoutMs`. */
-async function waitForResult(
-  session: InteractiveProgram,
-  resultPattern: RegExp,
-  timeoutMs: number,
-): Promise<string> {
-  const findResult = () => resultPattern.exec(session.getOutput())?.[0];
-  await pollUntil(() => findResult() ?? !session.isRunning(), { timeoutMs });
-  return findResult() ?? 'none';
 }

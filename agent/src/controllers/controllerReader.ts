@@ -7,6 +7,8 @@ import { buildBattery, readKernelBattery } from './padBattery';
 import { parseInputDevices, type InputPad } from './parseInputDevices';
 
 const BLUEZ_CACHE_DURATION_MS = 60_000;
+// BlueZ can report a new pad's battery a few seconds after its input device appears.
+const FIRST_CACHE_DURATION_MS = 5000;
 
 /**
  * Returns a reader of the connected controllers, which the Dashboard polls. It reads kernel files,
@@ -24,7 +26,8 @@ export function createControllerReader(host: LinuxHost): () => Promise<Connected
         (objects) => objects.pads,
         () => [],
       );
-      cache = { key, expiresAtMs: performance.now() + BLUEZ_CACHE_DURATION_MS, pads };
+      const durationMs = cache?.key === key ? BLUEZ_CACHE_DURATION_MS : FIRST_CACHE_DURATION_MS;
+      cache = { key, expiresAtMs: performance.now() + durationMs, pads };
     }
     return cache.pads;
   }

@@ -1,12 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { raceWithTimeout } from '@armrest/shared';
-import type {
-  InteractiveProgram,
-  ProgramRequest,
-  ProgramResult,
-  StreamRequest,
-} from './linuxHost.types';
+import type { ProgramRequest, ProgramResult, StreamRequest } from './linuxHost.types';
 
 const SIGNAL_EXIT_CODE = 1;
 const IGNORED_SIGNAL_ERROR_CODES = ['ESRCH', 'EPERM'];
@@ -33,42 +28,14 @@ export function runProgram(
   return raceWithTimeout(result, timeoutMs, program);
 }
 
-export function startInteractiveProgram(
-  { argv, timeoutMs, maxOutputBytes }: ProgramRequest,
-  input: string,
-  environment: NodeJS.ProcessEnv,
-): InteractiveProgram {
-  const [program = '', ...programArguments] = argv;
-  const child = spawn(program, programArguments, {
-    env: environment,
-    stdio: ['pipe', 'pipe', 'ignore'],
-    timeout: timeoutMs,
-    killSignal: 'SIGKILL',
-  });
-  let output = '';
-  let isRunning = true;
-  const markStopped = () => (isRunning = false);
-  child.on('error', markStopped).on('close', markStopped);
-  child.stdout.setEncoding('utf8').on('data', (text: string) => {
-    if (output.length < maxOutputBytes) output += text;
-  });
-  // The write fails with EPIPE when the program has already exited.
-  child.stdin.on('error', markStopped).write(input);
-  return {
-    getOutput: () => output,
-    isRunning: () => isRunning,
-    stopProgram: () => void child.kill('SIGKILL'),
-  };
-}
-
 export function streamProgram(
-  { argv: [program = '', ...programArguments], onLine, signal }: StreamRequest,
+  { argv: [program = '', ...programArguments], input = '', onLine, signal }: StreamRequest,
   environment: NodeJS.ProcessEnv,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
     const child = spawn(program, programArguments, {
       env: environment,
-      stdio: ['ignore', 'pipe', 'ignore'],
+      stdio: ['pipe', 'pipe', 'ignore'],
       signal,
     });
     function settleStream(cause: unknown): void {
@@ -76,6 +43,7 @@ export function streamProgram(
       else reject(new Error(`${program} ended: cause=${String(cause)}`));
     }
     child.on('error', settleStream).once('close', settleStream);
+    child.stdin.on('error', settleStream).write(input);
     createInterface(child.stdout).on('line', onLine);
   });
 }

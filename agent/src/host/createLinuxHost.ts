@@ -4,13 +4,7 @@ import { homedir, hostname, userInfo } from 'node:os';
 import { delimiter, isAbsolute, join } from 'node:path';
 import { isatty } from 'node:tty';
 import { PIN_LENGTH } from '@armrest/shared';
-import {
-  runForegroundProgram,
-  runProgram,
-  signalProcess,
-  streamProgram,
-  startInteractiveProgram,
-} from './childProcesses';
+import { runForegroundProgram, runProgram, signalProcess, streamProgram } from './childProcesses';
 import { convertToJpeg } from './convertToJpeg';
 import { listInterfaceAddresses, sendBroadcast } from './hostNetwork';
 import type { InputHost } from './inputHost.types';
@@ -58,8 +52,6 @@ export function createLinuxHost(inputHost: InputHost, environment: NodeJS.Proces
       console.log(priority === 'error' && isOutputJournal ? JOURNAL_ERROR_PREFIX + line : line),
     runProgram: (request) =>
       runProgram(request, { ...childEnvironment, ...PLAIN_OUTPUT_VARIABLES }),
-    startInteractiveProgram: (request, input) =>
-      startInteractiveProgram(request, input, { ...childEnvironment, ...PLAIN_OUTPUT_VARIABLES }),
     streamProgram: (request) =>
       streamProgram(request, { ...childEnvironment, ...PLAIN_OUTPUT_VARIABLES }),
     runForegroundProgram: (argv) => runForegroundProgram(argv, childEnvironment),

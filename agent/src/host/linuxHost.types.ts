@@ -12,16 +12,10 @@ export interface ProgramResult {
   stderr: string;
 }
 
-/** A program whose standard input stays open. */
-export interface InteractiveProgram {
-  /** The standard output so far, up to about `maxOutputBytes`. */
-  getOutput: () => string;
-  isRunning: () => boolean;
-  stopProgram: () => void;
-}
-
 export interface StreamRequest {
   argv: readonly string[];
+  /** Written to the standard input, which then stays open. */
+  input?: string;
   /** Receives each line of the standard output. */
   onLine: (line: string) => void;
   /** Ends the program. */
@@ -77,8 +71,6 @@ export interface LinuxHost extends InputHost {
    * or exceeds `timeoutMs` or `maxOutputBytes`.
    */
   runProgram: (request: ProgramRequest) => Promise<ProgramResult>;
-  /** Starts `argv` without a shell, writes `input` to it, and kills it after `timeoutMs`. */
-  startInteractiveProgram: (request: ProgramRequest, input: string) => InteractiveProgram;
   /** Resolves once `signal` aborts. Rejects when the program is missing or exits before that. */
   streamProgram: (request: StreamRequest) => Promise<void>;
   /** Runs `argv` on this process's standard streams, with no timeout. Resolves to the exit code. */

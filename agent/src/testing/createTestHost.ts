@@ -40,7 +40,6 @@ export function createTestHost(
     generatePin: () => '135790',
     writeLogLine: jest.fn(),
     runProgram: jest.fn().mockResolvedValue({ exitCode: 0, stdout: '', stderr: '' }),
-    startInteractiveProgram: jest.fn(),
     streamProgram: jest.fn(),
     runForegroundProgram: jest.fn().mockResolvedValue(0),
     signalProcess: jest.fn(),

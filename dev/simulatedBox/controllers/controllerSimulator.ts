@@ -1,4 +1,5 @@
-import type { InteractiveProgram, ProgramRequest } from '@armrest/agent/src/host/linuxHost.types';
+import { once } from 'node:events';
+import type { StreamRequest } from '@armrest/agent/src/host/linuxHost.types';
 import type { SimulatedMachine } from '../simulatedMachine';
 import { getMessageBuses, type BusCall, type BusReply } from '../systemd/messageBus';
 import { writeKernelFiles } from './kernelFiles';
@@ -13,14 +14,14 @@ export class ControllerSimulator {
   pairingFault: 'none' | 'rejected' | 'no_key' = 'none';
 
   private readonly devices = createDevices();
-  private scanSession: InteractiveProgram | undefined;
+  private scanSignal: AbortSignal | undefined;
 
   constructor(private readonly machine: SimulatedMachine) {
     this.setBluezRunning(true);
   }
 
   get isScanning(): boolean {
-    return this.scanSession?.isRunning() === true;
+    return this.scanSignal?.aborted === false;
   }
 
   setBluezRunning(isRunning: boolean): void {
@@ -50,18 +51,14 @@ export class ControllerSimulator {
     }
   }
 
-  startBluetoothctl({ argv, timeoutMs }: ProgramRequest, input: string): InteractiveProgram {
+  async runBluetoothctl({ argv, input = '', onLine, signal }: StreamRequest): Promise<void> {
     this.machine.recordedCommands.push([...argv]);
     const address = /^pair (.+)$/m.exec(input)?.[1];
-    const output = address ? this.pairDevice(address) : this.getDiscoveryResult();
-    let endsAtMs = performance.now() + timeoutMs;
-    const session: InteractiveProgram = {
-      getOutput: () => `Agent registered\n${output}\n`,
-      isRunning: () => performance.now() < endsAtMs,
-      stopProgram: () => (endsAtMs = -Infinity),
-    };
-    if (output === 'Discovery started') this.scanSession = session;
-    return session;
+    const result = address ? this.pairDevice(address) : this.getDiscoveryResult();
+    if (result === 'Discovery started') this.scanSignal = signal;
+    onLine('Agent registered');
+    onLine(result);
+    await once(signal, 'abort');
   }
 
   private getDiscoveryResult(): string {
