@@ -132,10 +132,14 @@ export class Player {
       this.devices = new VirtualDevices(hostDevices, keyboardSession, (event) =>
         this.sendEvent(event),
       );
+      this.handleDevicesCreated();
     } catch (error) {
       this.reportCreationError(error);
-      return;
     }
+  }
+
+  /** The player can be disposed, or its pad mode can change, during the creation. */
+  private handleDevicesCreated(): void {
     if (this.isDisposed) {
       this.destroyDevices();
       return;

@@ -2,6 +2,7 @@ import type { SpecialKey } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { InputChannelNotice } from '../../components/box/InputChannelNotice';
+import { PAD_ICONS } from '../../components/padIcons';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';
@@ -46,12 +47,12 @@ export function useBoxControls(
         },
         { icon: 'home', label: t('remote.keys.home'), onPress: () => channel.pressKey('Home') },
         {
-          icon: 'gamepad',
+          icon: PAD_ICONS.GUIDE,
           label: t('remote.keys.guide'),
           onPress: () => channel.tapButton('GUIDE'),
         },
         {
-          icon: 'more-horizontal',
+          icon: PAD_ICONS.quickMenu,
           label: t('remote.keys.menu'),
           onPress: () => channel.openQuickAccess(),
         },

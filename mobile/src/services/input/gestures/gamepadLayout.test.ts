@@ -34,7 +34,7 @@ describe.each(combineWithLayouts(SURFACES))(
     test('each control of the pad appears once', () => {
       const ids = controls.map(({ id }) => id).filter((id) => id !== 'quickMenu');
 
-      expect(ids.toSorted()).toEqual(expectedIds.toSorted());
+      expect(ids.sort()).toEqual([...expectedIds].sort());
     });
 
     test('no control is smaller than 44 pt', () => {
