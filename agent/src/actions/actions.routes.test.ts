@@ -61,7 +61,7 @@ test('keeps every action available when the support checks time out', async () =
 
   const actions = await fetchActions({ session: 'desktop', replies });
 
-  expect(actions.map(({ isSupported }) => isSupported)).toEqual(Array(8).fill(true));
+  expect(actions.map(({ isSupported }) => isSupported)).toEqual(Array(9).fill(true));
 });
 
 test.each([
