@@ -1,4 +1,7 @@
+import { startSleepTimer } from '@armrest/mobile/src/services/agent/api/power.api';
 import { expect } from '@playwright/test';
+import { createPairedPhone } from '../support/agent/pairClient';
+import { seedPairedAgent } from '../support/agent/seedPairedAgent';
 import { pressButton } from '../support/browser/pageActions';
 import { seedPairedBox } from '../support/phone/seedPhone';
 import { seedPairedTv } from '../support/phone/seedTv';
@@ -14,7 +17,7 @@ test.beforeEach(async ({ page, home, phone, openApp }) => {
   await expect(page.getByTestId('cover-Night Circuit')).toBeVisible();
 });
 
-test('from a sleep timer to Turn on', { tag: '@main' }, async ({ page, saveScreenshot }) => {
+test('a sleep timer', { tag: '@main' }, async ({ page, saveScreenshot }) => {
   await saveScreenshot('continue-playing');
 
   await pressButton(page, 'Sleep');
@@ -30,9 +33,11 @@ test('from a sleep timer to Turn on', { tag: '@main' }, async ({ page, saveScree
 
   await pressButton(page, 'Fleet');
   await saveScreenshot('sleep-timer-fleet');
+});
 
+test('a sleeping box', { tag: '@main' }, async ({ page, saveScreenshot }) => {
+  await pressButton(page, 'Fleet');
   await pressButton(page, 'Put Living room to sleep');
-  await expect(page.getByRole('switch')).toBeVisible();
   await pressButton(page, 'Put to sleep');
   await expect(page.getByText('1 asleep')).toBeVisible();
   await saveScreenshot('asleep-fleet');
@@ -50,4 +55,18 @@ test('a reboot from Steam', async ({ page, home, saveScreenshot }) => {
 
   await expect(page.getByText('Living room is restarting')).toBeVisible();
   await saveScreenshot('restarting');
+});
+
+test('a failed timer', async ({ page, home, phone, saveScreenshot }) => {
+  home.pc.systemd.logind.inhibitor = { name: 'Backup', reason: 'Copying saves' };
+  const { client } = createPairedPhone(
+    phone.platform,
+    await seedPairedAgent(phone.platform, home.pc),
+  );
+  await startSleepTimer(client, { trigger: 'delay', delayS: 1 });
+  client.closeConnections();
+  home.pc.hardware.advanceReadings();
+
+  await expect(page.getByText("The sleep timer didn't work")).toBeVisible();
+  await saveScreenshot('sleep-timer-failed');
 });
