@@ -69,6 +69,16 @@ test.each([['webOsTv'], ['googleTv'], [null]])(
   },
 );
 
+test('another target is not launched while a launch awaits its response', async () => {
+  const { runtime, tapTarget } = await startPairedHome({ tvName: null });
+  const launchToast = new Promise((resolve) => runtime.toastStore.subscribe(resolve));
+  const firstResult = tapTarget({ kind: 'launcher', name: 'Emulator', command: 'retroarch' });
+  await launchToast;
+
+  expect(await tapTarget()).toBe('cancelled');
+  expect(await firstResult).toBe('launched');
+});
+
 test('a launch without a sequence still sends the input to a Google TV', async () => {
   const { tv, tapTarget } = await startPairedHome({ tvName: 'googleTv' });
   tv.setState({ inputId: null });

@@ -1,11 +1,14 @@
 import { formatLauncherCommand } from '@armrest/shared';
 import type { Command } from 'commander';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { logEvent } from '../host/logEvent';
+import { logError, logEvent } from '../host/logEvent';
 import { findAllowedLauncher, setCommandAllowed } from './launcherAllowlist';
 import { parseLauncherCommand } from './launcherCommand';
 import { isLauncherInstalled } from './launcherProgram';
+import { saveExitCode } from './launcherStartup';
 
+// A shell uses this code for a program that it cannot execute.
+const NOT_EXECUTABLE_EXIT_CODE = 126;
 const COMMAND_ARGUMENT_HELP = 'the program and its arguments, as separate words or quoted as one';
 
 export function registerLauncherCommands(program: Command, host: LinuxHost): void {
@@ -54,10 +57,15 @@ function disallowCommand(host: LinuxHost, argv: string[]): void {
   console.log(`No longer allowed: ${command}`);
 }
 
-function runLauncher(host: LinuxHost, launcherId: string): Promise<number> {
+async function runLauncher(host: LinuxHost, launcherId: string): Promise<number> {
   const launcher = findAllowedLauncher(host, launcherId);
   if (!launcher) throw new Error(`Launcher is not on the allowlist: id=${launcherId}`);
 
   logEvent(host, 'Running launcher', { argv: launcher.argv });
-  return host.runForegroundProgram(launcher.argv);
+  const exitCode = await host.runForegroundProgram(launcher.argv).catch((error: unknown) => {
+    logError(host, 'Launcher did not start', { argv: launcher.argv, cause: String(error) });
+    return NOT_EXECUTABLE_EXIT_CODE;
+  });
+  saveExitCode(host, launcherId, exitCode);
+  return exitCode;
 }

@@ -2,6 +2,7 @@ import { readHostFile } from '../host/hostFiles';
 import { createRouteClient } from '../testing/createRouteClient';
 import { writeHostFiles } from '../testing/createTestHost';
 import { buildProcessFiles } from '../testing/processFiles';
+import { runCli } from '../testing/runCli';
 import { encodeShortcuts } from '../testing/steamFiles';
 import {
   ACCOUNT_CONFIG,
@@ -24,6 +25,7 @@ function expirePollTimeouts(): void {
   jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 10_000));
 }
 
+beforeEach(expirePollTimeouts);
 afterEach(() => jest.restoreAllMocks());
 
 function createClient(files: Parameters<typeof createSteamHost>[0] = {}) {
@@ -139,6 +141,52 @@ describe('on the desktop', () => {
   });
 });
 
+describe('a program that ends at once', () => {
+  function createExitingClient() {
+    const { host, runLauncher } = createClient();
+    async function runTransientUnit() {
+      await runCli(host, 'run-launcher', computeLauncherId(['retroarch']));
+      return {};
+    }
+    stubPrograms(host, { 'systemd-run': runTransientUnit });
+    return { host, runLauncher, runProgram: jest.mocked(host.runForegroundProgram) };
+  }
+
+  afterEach(() => {
+    process.exitCode = undefined;
+  });
+
+  test('fails with its exit code', async () => {
+    const { runLauncher, runProgram } = createExitingClient();
+    runProgram.mockResolvedValue(127);
+
+    expect((await runLauncher('retroarch')).body).toEqual({
+      errorCode: 'command_failed',
+      message: expect.stringContaining('exitCode=127'),
+    });
+  });
+
+  test('fails when it is not executable', async () => {
+    const { runLauncher, runProgram } = createExitingClient();
+    runProgram.mockRejectedValue(new Error('spawn retroarch EACCES'));
+
+    expect((await runLauncher('retroarch')).body).toMatchObject({ errorCode: 'command_failed' });
+  });
+
+  test('succeeds with exit code 0', async () => {
+    expect((await createExitingClient().runLauncher('retroarch')).status).toBe(204);
+  });
+
+  test('does not fail its next start', async () => {
+    const { host, runLauncher, runProgram } = createExitingClient();
+    runProgram.mockResolvedValue(1);
+    await runLauncher('retroarch');
+    stubPrograms(host, {});
+
+    expect((await runLauncher('retroarch')).status).toBe(204);
+  });
+});
+
 describe('in Game Mode', () => {
   const LAUNCHER_ID = computeLauncherId(['retroarch']);
   const ENTRY_PATH = `/home/deck/.config/armrest/shortcuts/${LAUNCHER_ID}.desktop`;
@@ -212,7 +260,6 @@ describe('in Game Mode', () => {
   test('launches a new shortcut again when nothing started', async () => {
     const { host, replies, runLauncher } = createGameModeClient();
     stubPrograms(host, { ...replies, rungameid: '' });
-    expirePollTimeouts();
 
     await runLauncher('retroarch');
 
@@ -231,7 +278,6 @@ describe('in Game Mode', () => {
   test('fails when Steam does not add the shortcut', async () => {
     const { host, runLauncher } = createGameModeClient();
     stubPrograms(host, {});
-    expirePollTimeouts();
 
     expect((await runLauncher('retroarch')).body).toMatchObject({ errorCode: 'command_failed' });
   });

@@ -23,6 +23,7 @@ import { computeLauncherId } from '../steam/launcherId';
 import { saveLauncherLabel } from './launcherLabels';
 import { isLauncherInstalled } from './launcherProgram';
 import { launchThroughSteam } from './launcherShortcut';
+import { deleteExitCode, waitForStartup } from './launcherStartup';
 import { listLauncherProcessIds } from './runningPrograms';
 
 export function createLaunchersRoutes(context: AgentContext): Hono<RouteEnvironment> {
@@ -72,7 +73,7 @@ async function listInstalledLaunchers(host: LinuxHost): Promise<Launcher[]> {
   return launchers;
 }
 
-/** Does nothing when the launcher is running. */
+/** Does nothing when the launcher is running. Rejects when it fails during its startup. */
 async function startLauncher(
   context: AgentContext,
   launcher: AllowedLauncher,
@@ -84,12 +85,14 @@ async function startLauncher(
   if (listLauncherProcessIds(context, launcherId).length > 0) return;
 
   logEvent(host, 'Starting launcher', { argv, deviceId: requester.id, deviceName: requester.name });
+  deleteExitCode(host, launcherId);
   if (readDisplaySession(context) === 'game') {
     await launchThroughSteam(context, launcher, requester);
   } else {
     const values = { agentExecutable: host.executablePath, launcherId };
     await launchInDisplaySession(context, 'runLauncher', { values, requester });
   }
+  await waitForStartup(context, launcherId);
 }
 
 /** Resolves when the launcher has exited, and at once when it is not running. */

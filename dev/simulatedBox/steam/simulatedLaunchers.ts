@@ -1,4 +1,5 @@
 import { basename } from 'node:path';
+import { LAUNCHER_STARTUP_MS } from '@armrest/agent/src/launchers/launcherStartup';
 import type { SimulatedMachine } from '../simulatedMachine';
 
 const INSTALLED_FLATPAK_IDS = ['tv.kodi.Kodi', 'com.moonlight_stream.Moonlight'];
@@ -15,6 +16,8 @@ export function installLauncherPrograms(machine: SimulatedMachine): void {
   machine.installProgram(basename(machine.executablePath), (agentArguments) => {
     const parentProcessId = machine.startProcess({
       argv: [machine.executablePath, ...agentArguments],
+      // The process is backdated, so that the agent does not wait for its startup.
+      startedAtMs: Date.now() - LAUNCHER_STARTUP_MS,
     });
     const programId = machine.startProcess({ argv: ['launched-program'], parentProcessId });
     wrapperIdsByProgramId.set(programId, parentProcessId);

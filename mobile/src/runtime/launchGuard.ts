@@ -51,10 +51,18 @@ export class LaunchGuard {
     return this.promptToQuit(request, programs);
   }
 
+  /** Counts `request` as starting until `response` settles, which takes seconds for a launcher. */
+  trackPendingLaunch<T>(request: PlayRequest, response: Promise<T>): Promise<T> {
+    const launch = { ...request, deadlineMs: Infinity };
+    this.updateLaunches((launches) => [...launches, launch]);
+    return response.finally(() =>
+      this.updateLaunches((launches) => launches.filter((other) => other !== launch)),
+    );
+  }
+
   recordLaunch(request: PlayRequest): void {
     const deadlineMs = performance.now() + START_TIMEOUTS_MS[request.target.kind];
-    const { startingLaunches } = this.store.getState();
-    this.store.setState({ startingLaunches: [...startingLaunches, { ...request, deadlineMs }] });
+    this.updateLaunches((launches) => [...launches, { ...request, deadlineMs }]);
     this.removeFinishedLaunches();
   }
 
@@ -84,6 +92,10 @@ export class LaunchGuard {
     } finally {
       if (isPromptOpen()) this.store.setState({ quitPrompt: null });
     }
+  }
+
+  private updateLaunches(applyChange: (launches: StartingLaunch[]) => StartingLaunch[]): void {
+    this.store.setState((state) => ({ startingLaunches: applyChange(state.startingLaunches) }));
   }
 
   private removeFinishedLaunches(): void {

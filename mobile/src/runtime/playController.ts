@@ -91,7 +91,8 @@ export class PlayController {
     if (!needsPreparation(this.runtime, request.boxId)) {
       if (!(await this.launchGuard.approveLaunch(request))) return 'cancelled';
       this.showLaunchToast(request.target);
-      if (await launchIfReady(this.runtime, request)) return 'launched';
+      const launch = launchIfReady(this.runtime, request);
+      if (await this.launchGuard.trackPendingLaunch(request, launch)) return 'launched';
     }
     return this.openSequence(request);
   }
