@@ -15,3 +15,9 @@ test('fails when the launch exits with 0 and Steam does not start', async () => 
 
   expect((await response).body).toMatchObject({ errorCode: 'command_failed' });
 });
+
+test('closing is accepted and not completed, because its effect cannot be observed', async () => {
+  const { client } = createActionBox({ session: 'desktop' });
+
+  expect((await client.post('/actions/close-big-picture')).body).toEqual({ outcome: 'accepted' });
+});

@@ -35,5 +35,6 @@ export async function closeBigPicture(
   if (!isSteamRunning(context)) return 'unchanged';
 
   await runSteam(context, 'steam://close/bigpicture', { requester });
-  return 'completed';
+  // Steam's process stays, so closing has no observable effect.
+  return 'accepted';
 }

@@ -131,4 +131,5 @@ test('the editor shows no states after a refresh has failed', async () => {
 
   await screen.findByText(/isn't reporting its services/);
   expect(await findServiceSwitch('sddm')).toHaveTextContent(/No reading/);
+  expect(screen.getByText('Failed at the last reading')).toBeOnTheScreen();
 });

@@ -26,13 +26,18 @@ export function ServiceSectionList({ sections, areStatesCurrent, emptyState }: P
   const watchedUnits = useWatchedUnits();
   const toggleWatchedUnit = useToggleWatchedUnit();
 
+  function getSectionTitle({ key }: ServiceSection): string {
+    if (key === 'failed' && !areStatesCurrent) return t('services.sections.failedEarlier');
+    return t(`services.sections.${key}`);
+  }
+
   return (
     <SectionList
       sections={sections}
       keyExtractor={({ unit }) => unit}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
-          <SectionHeader title={t(`services.sections.${section.key}`)} />
+          <SectionHeader title={getSectionTitle(section)} />
         </View>
       )}
       renderItem={({ item, index, section }) => (
