@@ -101,6 +101,15 @@ describe('both platforms', () => {
     expect(png.readUInt32BE(PNG_WIDTH_OFFSET)).toBe(1024);
   });
 
+  test('use at least Reanimated 4.5.5, before which an open sheet can vanish', () => {
+    const manifestPath = require.resolve('react-native-reanimated/package.json', {
+      paths: [MOBILE_DIRECTORY],
+    });
+    const { version } = JSON.parse(readFileSync(manifestPath, 'utf8'));
+
+    expect(version.localeCompare('4.5.5', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+  });
+
   test.each(['ios', 'android'])("link every adapter's library on %s", (platform) => {
     expect(listLinkedLibraries(platform).map(({ name }) => name)).toEqual(
       expect.arrayContaining([
