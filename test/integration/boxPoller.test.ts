@@ -163,3 +163,14 @@ test("another paired box at a sleeping box's address is not a changed key", asyn
 
   expect(lastFailure.error.errorCode).toBe('unreachable');
 });
+
+test("an unpaired box at a sleeping box's address is not a changed key", async () => {
+  const { pollBox, pcId, home } = await startRuntime();
+  await home.pc.stopAgent();
+  home.handheld.ip = home.pc.ip;
+  await home.handheld.reinstallAgent();
+
+  const { lastFailure } = await pollBox(pcId);
+
+  expect(lastFailure.error.errorCode).toBe('unreachable');
+});

@@ -7,7 +7,7 @@ import { seedPairedTv } from '../support/phone/seedTv';
 
 const WATCHED_UNITS = ['system/cups.service'];
 
-/** Reinstalls the agent of a configured box, and pairs with it as Add box does. */
+/** Reinstalls the agent of a configured box, and saves a new pairing for that box. */
 async function pairReinstalledAgent() {
   const home = createTestHome();
   await home.startBox(home.pc);
@@ -19,7 +19,7 @@ async function pairReinstalledAgent() {
   await setWatchedUnits(boxId, WATCHED_UNITS);
 
   await home.pc.reinstallAgent();
-  await savePairedAgent(await seedPairedAgent(phone.platform, home.pc));
+  await savePairedAgent(await seedPairedAgent(phone.platform, home.pc), boxId);
   return { platform: phone.platform, boxId, previousClient: agentClients[boxId] };
 }
 
@@ -38,9 +38,6 @@ test('the box keeps its name, services and TV, and is not added twice', async ()
 
 test('the earlier token is never sent to the new key', async () => {
   const { previousClient } = await pairReinstalledAgent();
-
-  // The client closes its connections once its attempt to revoke the token has failed.
-  await fetchTelemetry(previousClient, []).catch(() => undefined);
 
   await expect(fetchTelemetry(previousClient, [])).rejects.toMatchObject({
     errorCode: 'fingerprint_mismatch',

@@ -19,11 +19,14 @@ async function startUnpairedPhone(failureCount = 0) {
   const core = await createCoreRuntime(createTestPhone(home).platform);
   const runtime = { ...core, pinAttemptsStore: createPinAttemptsStore() };
   const abortController = new AbortController();
+  const { signal } = abortController;
+  const chooseBoxId = jest.fn();
   return {
     ...runtime,
+    chooseBoxId,
     simulatedBox: home.pc,
     abortController,
-    submitPin: (pin: string) => pairBox(runtime, { target, pin, signal: abortController.signal }),
+    submitPin: (pin: string) => pairBox(runtime, { target, pin, chooseBoxId, signal }),
     getAttemptLimit: () => findAttemptLimit(runtime.pinAttemptsStore.getState(), target),
   };
 }
@@ -80,4 +83,39 @@ test('an abort after the PIN was submitted saves nothing and revokes the token',
 
   expect(boxesStore.getState().boxes).toEqual([]);
   expect(simulatedBox.agent.listDevices()).toEqual([]);
+});
+
+test('an agent with a saved key updates its box without a question', async () => {
+  const { submitPin, simulatedBox, chooseBoxId } = await startUnpairedPhone();
+  await submitPin(SIMULATED_PIN);
+  await simulatedBox.openPairing();
+
+  expect(await submitPin(SIMULATED_PIN)).toMatchObject({ isNewBox: false });
+  expect(chooseBoxId).not.toHaveBeenCalled();
+});
+
+describe("an agent with a new key and a saved box's hostname, IP and MAC address", () => {
+  async function pairAndChangeKey() {
+    const phone = await startUnpairedPhone();
+    const { box } = await phone.submitPin(SIMULATED_PIN);
+    await phone.simulatedBox.reinstallAgent();
+    await phone.simulatedBox.openPairing();
+    return { ...phone, box };
+  }
+
+  test('leaves that box paired when the user calls it a new box', async () => {
+    const { submitPin, box, boxesStore, platform } = await pairAndChangeKey();
+
+    const { box: newBox } = await submitPin(SIMULATED_PIN);
+
+    expect(boxesStore.getState().boxes).toEqual([box, newBox]);
+    expect(await platform.keychain.getSecret(box.tokenRef)).not.toBeNull();
+  });
+
+  test('updates that box when the user chooses it', async () => {
+    const { submitPin, box, chooseBoxId } = await pairAndChangeKey();
+    chooseBoxId.mockResolvedValue(box.id);
+
+    expect(await submitPin(SIMULATED_PIN)).toMatchObject({ box: { id: box.id }, isNewBox: false });
+  });
 });

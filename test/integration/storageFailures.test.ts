@@ -79,15 +79,36 @@ describe.each(['isDatabaseFailing', 'isKeychainFailing'])('a pairing with %s', (
   });
 });
 
-test('pairing a known box again revokes and deletes its earlier token', async () => {
-  const { home, phone, boxId, startRuntime } = await startPairedPhone();
-  const { savePairedAgent, boxes } = (await startRuntime()).boxesStore.getState();
+describe('pairing a known box again', () => {
+  async function pairAgain() {
+    const pairedPhone = await startPairedPhone();
+    const { home, phone, startRuntime } = pairedPhone;
+    const runtime = await startRuntime();
+    const initialEntryCount = phone.storageEntries.size;
+    await runtime.boxesStore.getState().savePairedAgent(await pairBox(phone, home.pc));
+    return { ...pairedPhone, runtime, initialEntryCount };
+  }
 
-  await savePairedAgent(await pairBox(phone, home.pc));
+  test('revokes and deletes its earlier token', async () => {
+    const { home, phone, boxId, runtime, initialEntryCount } = await pairAgain();
 
-  await waitUntil(() => home.pc.agent.listDevices().length === 1);
-  expect(await phone.platform.keychain.getSecret(boxes[0].tokenRef)).toBeNull();
-  expect(await pollStatus(await startRuntime(), boxId)).toBe('online');
+    await runtime.pollBox(boxId);
+
+    await waitUntil(() => phone.storageEntries.size === initialEntryCount);
+    expect(home.pc.agent.listDevices()).toHaveLength(1);
+    expect(await pollStatus(runtime, boxId)).toBe('online');
+  });
+
+  test('repeats a failed revocation after a restart of the app', async () => {
+    const { home, boxId, runtime, startRuntime } = await pairAgain();
+    await home.pc.stopAgent();
+    await expect(runtime.boxesStore.getState().revokeReplacedTokens(boxId)).rejects.toThrow();
+    await home.pc.startAgent();
+
+    expect(await pollStatus(await startRuntime(), boxId)).toBe('online');
+
+    await waitUntil(() => home.pc.agent.listDevices().length === 1);
+  });
 });
 
 test('an unreadable token affects only its box', async () => {

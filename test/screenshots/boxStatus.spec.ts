@@ -1,6 +1,7 @@
+import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
 import { DISPLAY_MANAGER_UNIT } from '@armrest/dev/simulatedBox/systemd/unitCatalog';
 import { expect } from '@playwright/test';
-import { openTab, pressButton } from '../support/browser/pageActions';
+import { enterPin, openTab, pressButton } from '../support/browser/pageActions';
 import { seedPairedBox } from '../support/phone/seedPhone';
 import { seedPairedTv } from '../support/phone/seedTv';
 import { test } from './screenshotFixture';
@@ -31,6 +32,21 @@ test(
     await saveScreenshot('fleet-faults');
   },
 );
+
+test('a reinstall at another address', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+  home.pc.ip = '127.0.1.77';
+  await home.pc.reinstallAgent();
+  await home.pc.openPairing();
+  await expect(page.getByText('An unpaired box called bazzite')).toBeVisible();
+  await saveScreenshot('dashboard-reinstall-hint');
+
+  await pressButton(page, 'Pair again');
+  await enterPin(page, SIMULATED_PIN);
+  await expect(page.getByRole('button', { name: 'No, add a new box' })).toBeInViewport({
+    ratio: 1,
+  });
+  await saveScreenshot('pairing-same-box');
+});
 
 test('old readings', async ({ page, home, saveScreenshot }) => {
   await home.pc.power.shutDownTo('asleep');

@@ -8,6 +8,7 @@ import { UnexpectedKeyError } from '../services/agent/agentSocket';
 import { fetchAgentInfo } from '../services/agent/api/info.api';
 import { fetchServices } from '../services/agent/api/services.api';
 import { fetchTelemetry } from '../services/agent/api/telemetry.api';
+import { createHostnameLookup } from '../services/boxes/hostnameLookup';
 import { formatMdnsHostname } from '../services/network/hostAddress';
 import {
   applyPollFailure,
@@ -17,7 +18,7 @@ import {
   isPollResultExpired,
   type BoxLiveState,
 } from '../services/polling/liveState';
-import type { BoxesState } from '../store/boxesStore';
+import { findBox, findBoxByKey, type BoxesState } from '../store/boxesStore';
 import type { PhoneState } from '../store/phoneStore';
 import type { TelemetryState } from '../store/telemetryStore';
 import { runBestEffort } from '../utils/runBestEffort';
@@ -43,7 +44,8 @@ export function createBoxPoller({
   telemetryStore,
 }: Dependencies): BoxPoller {
   const { updateLiveState } = telemetryStore.getState();
-  const { updateAgentProfile, setWatchedUnits } = boxesStore.getState();
+  const { updateAgentProfile, setWatchedUnits, revokeReplacedTokens } = boxesStore.getState();
+  const lookUpHostname = createHostnameLookup(platform.mdns);
   const getLiveState = (boxId: string) => telemetryStore.getState().liveStates[boxId];
   const startOrJoinPoll = createCallDeduplicator<AgentClient>();
   const startOrJoinSync = createCallDeduplicator<AgentClient>();
@@ -66,14 +68,20 @@ export function createBoxPoller({
   async function syncBox(boxId: string, client: AgentClient): Promise<void> {
     await refreshAgentProfile(boxId, client);
     await watchDefaultUnits(boxId, client);
+    await revokeReplacedTokens(boxId);
     syncedClients.add(client);
   }
 
-  /** DHCP can give a sleeping box's address to another paired box, which is not a changed key. */
-  function convertPollError(error: unknown): unknown {
+  async function isKeyOfOtherBox(boxId: string, fingerprint: string): Promise<boolean> {
+    if (findBoxByKey(boxesStore.getState(), fingerprint)) return true;
+    const hostname = await lookUpHostname(fingerprint);
+    return hostname !== undefined && hostname !== findBox(boxesStore.getState(), boxId)?.hostname;
+  }
+
+  /** DHCP can give a sleeping box's address to another box, which is not a changed key. */
+  async function convertPollError(boxId: string, error: unknown): Promise<unknown> {
     if (!(error instanceof UnexpectedKeyError)) return error;
-    const { boxes } = boxesStore.getState();
-    const isOtherBox = boxes.some((box) => box.certFingerprint === error.actualFingerprint);
+    const isOtherBox = await isKeyOfOtherBox(boxId, error.actualFingerprint);
     return isOtherBox ? new AgentError('unreachable', error.message) : error;
   }
 
@@ -108,7 +116,9 @@ export function createBoxPoller({
     } catch (error) {
       // Leaving the app cancels a poll, which is not a failure of the box.
       if (hasErrorCode(error, 'cancelled')) return;
-      const cause = convertPollError(error);
+      const cause = await convertPollError(boxId, error);
+      // The failure of a replaced client does not describe the new pairing.
+      if (boxesStore.getState().agentClients[boxId] !== client) return;
       updateLiveState(boxId, (state) => applyPollFailure(state, cause, platform.getTimeMs()));
       return;
     }

@@ -1,10 +1,11 @@
-import { createAgentClient } from '../services/agent/agentClient';
 import { AgentError, hasErrorCode } from '../services/agent/agentError';
 import type { AgentTarget } from '../services/agent/agentSocket';
-import { revokePairing } from '../services/agent/api/pairing.api';
+import { listSimilarBoxes } from '../services/boxes/similarBoxes';
 import { pairWithAgent } from '../services/pairing/pairing.service';
+import { revokeToken } from '../services/pairing/tokenRevocation';
+import { findBoxByKey } from '../store/boxesStore';
 import { findAttemptLimit } from '../store/pinAttemptsStore';
-import type { PairedAgent } from '../types/box.types';
+import type { Box, PairedAgent } from '../types/box.types';
 import type { AppRuntime } from './appRuntime';
 
 type PairingRuntime = Pick<AppRuntime, 'platform' | 'boxesStore' | 'pinAttemptsStore'>;
@@ -14,6 +15,8 @@ export interface PairingRequest {
   pin: string;
   /** The saved box whose Pair again opened the screen. */
   expectedBoxId?: string;
+  /** Asks the user which of `boxes` the agent runs on. Resolves to undefined for a new box. */
+  chooseBoxId: (boxes: Box[]) => Promise<string | undefined>;
   signal: AbortSignal;
 }
 
@@ -24,14 +27,25 @@ export interface PairingRequest {
 export async function pairBox(runtime: PairingRuntime, request: PairingRequest) {
   const { platform, boxesStore } = runtime;
   const pairedAgent = await submitPin(runtime, request);
+  const reinstalledBoxId = await identifyReinstalledBox(runtime, pairedAgent, request);
   if (!request.signal.aborted) {
-    return boxesStore.getState().savePairedAgent(pairedAgent, request.expectedBoxId);
+    return boxesStore.getState().savePairedAgent(pairedAgent, reinstalledBoxId);
   }
 
-  const { token } = pairedAgent;
-  const client = createAgentClient({ platform, token, getEndpoint: () => pairedAgent });
-  await revokePairing(client).finally(() => client.closeConnections());
+  await revokeToken(platform, pairedAgent, pairedAgent.token);
   throw new AgentError('cancelled', `Pairing was aborted: ip=${request.target.ip}`);
+}
+
+/** Only a key proves which box an agent runs on, so the user decides about an unknown key. */
+async function identifyReinstalledBox(
+  { boxesStore }: PairingRuntime,
+  pairedAgent: PairedAgent,
+  { expectedBoxId, chooseBoxId, signal }: PairingRequest,
+): Promise<string | undefined> {
+  const state = boxesStore.getState();
+  if (signal.aborted || findBoxByKey(state, pairedAgent.certFingerprint)) return undefined;
+  const similarBoxes = listSimilarBoxes(state.boxes, pairedAgent, expectedBoxId);
+  return similarBoxes.length > 0 ? chooseBoxId(similarBoxes) : undefined;
 }
 
 /** Keeps the agent's attempt limit in the store up to date. */

@@ -15,8 +15,8 @@ import { createAgentClient } from '../services/agent/agentClient';
 import type { AgentClient } from '../services/agent/agentClient.types';
 import { revokePairing } from '../services/agent/api/pairing.api';
 import { createBox, createTokenRef } from '../services/boxes/createBox';
-import { findKnownBox } from '../services/boxes/findKnownBox';
 import { readSecret } from '../services/keychain/readSecret';
+import { ReplacedTokens, revokeToken } from '../services/pairing/tokenRevocation';
 import { applyRevocation } from '../services/polling/liveState';
 import type { AgentProfile, Box, BoxPresence, PairedAgent } from '../types/box.types';
 import { omitKey } from '../utils/omitKey';
@@ -30,11 +30,16 @@ export interface BoxesState {
   agentClients: Record<string, AgentClient>;
   /** Scoped units by box id. A box has no entry until its default units are known. */
   watchedUnits: Record<string, string[]>;
-  /** Activates the box. A known box keeps its name and data, and its earlier token is revoked. */
+  /**
+   * Activates the box. The box that has the agent's key, or else `reinstalledBoxId`, keeps its name
+   * and data.
+   */
   savePairedAgent: (
     pairedAgent: PairedAgent,
-    expectedBoxId?: string,
+    reinstalledBoxId?: string,
   ) => Promise<{ box: Box; isNewBox: boolean }>;
+  /** Revokes the tokens of the box's earlier pairings. They are kept until this succeeds. */
+  revokeReplacedTokens: (boxId: string) => Promise<void>;
   /** Applies `changes` even when it rejects, because they describe the agent as it is now. */
   updateAgentProfile: (boxId: string, changes: Partial<AgentProfile>) => Promise<void>;
   renameBox: (boxId: string, name: string) => Promise<void>;
@@ -54,6 +59,10 @@ export function findBox({ boxes }: BoxesState, boxId: string | null | undefined)
   return boxes.find(({ id }) => id === boxId);
 }
 
+export function findBoxByKey({ boxes }: BoxesState, fingerprint: string): Box | undefined {
+  return boxes.find(({ certFingerprint }) => certFingerprint === fingerprint);
+}
+
 export async function createBoxesStore({
   platform,
   database,
@@ -61,6 +70,7 @@ export async function createBoxesStore({
   telemetryStore,
 }: Dependencies): Promise<StoreApi<BoxesState>> {
   const { resetLiveState, updateLiveState, removeLiveState } = telemetryStore.getState();
+  const replacedTokens = new ReplacedTokens(platform);
   const storedBoxes = await selectBoxes(database);
   const watchedUnits = await selectWatchedUnits(database);
 
@@ -70,24 +80,27 @@ export async function createBoxesStore({
     agentClients: {},
     watchedUnits,
 
-    async savePairedAgent({ token, ...profile }, expectedBoxId) {
+    async savePairedAgent({ token, ...profile }, reinstalledBoxId) {
       const now = new Date(platform.getTimeMs()).toISOString();
-      const knownBox = findKnownBox(get().boxes, profile, expectedBoxId);
+      const knownBox =
+        findBoxByKey(get(), profile.certFingerprint) ?? findBox(get(), reinstalledBoxId);
       const box = knownBox
         ? { ...knownBox, ...profile, tokenRef: createTokenRef() }
         : createBox(profile, now);
       await storePairing(box, token, now);
+      // The pairing is saved, so a keychain failure at this point must not reject it.
+      if (knownBox) await Promise.allSettled([queueRevocation(knownBox, box)]);
 
-      const previousClient = get().agentClients[box.id];
       attachAgentClient(box, token, { isRevoked: false, lastSeenAt: now });
-      if (knownBox) {
-        mergeIntoBox(box.id, box);
-        discardToken(knownBox.tokenRef, previousClient);
-      } else {
-        set({ boxes: [...get().boxes, box] });
-      }
+      if (knownBox) mergeIntoBox(box.id, box);
+      else set({ boxes: [...get().boxes, box] });
       get().activateBox(box.id);
       return { box, isNewBox: !knownBox };
+    },
+
+    async revokeReplacedTokens(boxId) {
+      const box = findBox(get(), boxId);
+      if (box) await replacedTokens.revokeTokens(box);
     },
 
     async updateAgentProfile(boxId, changes) {
@@ -112,11 +125,12 @@ export async function createBoxesStore({
       set({ watchedUnits: { ...get().watchedUnits, [boxId]: units } });
     },
 
-    async deleteBox({ id: boxId, tokenRef }) {
+    async deleteBox(box) {
+      const boxId = box.id;
       await deleteBoxRow(database, boxId);
 
       const { activeBoxId, agentClients } = get();
-      discardToken(tokenRef, agentClients[boxId]);
+      discardTokens(box, agentClients[boxId]);
       runBestEffort(platform.fileCache.deleteDirectory(boxId));
 
       const boxes = get().boxes.filter(({ id }) => id !== boxId);
@@ -131,10 +145,20 @@ export async function createBoxesStore({
     },
   }));
 
-  /** Deletes a token that no stored box refers to, and has `client`, which holds it, revoke it. */
-  function discardToken(tokenRef: string, client: AgentClient | undefined): void {
-    runBestEffort(platform.keychain.deleteSecret(tokenRef));
+  /** Deletes the tokens of a deleted box, after one attempt to revoke them. */
+  function discardTokens(box: Box, client: AgentClient | undefined): void {
+    runBestEffort(platform.keychain.deleteSecret(box.tokenRef));
+    runBestEffort(replacedTokens.revokeTokens(box).finally(() => replacedTokens.deleteTokens(box)));
     if (client) runBestEffort(revokePairing(client).finally(() => client.closeConnections()));
+  }
+
+  /** Moves the earlier token to `replacedTokens`. An agent with a new key has no earlier tokens. */
+  async function queueRevocation(previousBox: Box, box: Box): Promise<void> {
+    const token = await readSecret(platform.keychain, previousBox.tokenRef);
+    const hasNewKey = previousBox.certFingerprint !== box.certFingerprint;
+    if (hasNewKey) await replacedTokens.deleteTokens(previousBox);
+    else if (token !== null) await replacedTokens.addToken(box, token);
+    await platform.keychain.deleteSecret(previousBox.tokenRef);
   }
 
   /** The new token has a keychain entry of its own, so a failure leaves a known box as it was. */
@@ -143,7 +167,8 @@ export async function createBoxesStore({
       await platform.keychain.setSecret(box.tokenRef, token);
       await upsertPairedBox(database, box, pairedAt);
     } catch (error) {
-      discardToken(box.tokenRef, createAgentClient({ platform, token, getEndpoint: () => box }));
+      runBestEffort(platform.keychain.deleteSecret(box.tokenRef));
+      runBestEffort(revokeToken(platform, box, token));
       throw error;
     }
   }

@@ -32,9 +32,24 @@ test('a changed key is named, and Pair again restores the same box', async () =>
 
   await pressButton('Pair again');
   await enterPin(SIMULATED_PIN);
+  await pressButton("Yes, it's Living room");
 
   expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Living room' })).toBeOnTheScreen();
+});
+
+test('a box that was reinstalled at another address can be paired again', async () => {
+  const { simulatedBox } = await renderPairedApp();
+  simulatedBox.ip = '127.0.1.77';
+  await simulatedBox.reinstallAgent();
+  await simulatedBox.openPairing();
+  await screen.findByText(/^An unpaired box called bazzite/);
+
+  await pressButton('Pair again');
+  await enterPin(SIMULATED_PIN);
+  await pressButton("Yes, it's Living room");
+
+  expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
 });
 
 test('an agent whose telemetry fails is reported as on, and keeps its actions', async () => {

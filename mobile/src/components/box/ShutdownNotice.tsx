@@ -6,6 +6,7 @@ import { colors } from '../../theme';
 import type { Box, ShutdownStatus } from '../../types/box.types';
 import { Button } from '../Button';
 import { NoticeCard } from '../NoticeCard';
+import { ReinstallHint } from './ReinstallHint';
 
 const STATUS_ICONS = { asleep: 'moon', off: 'power', restarting: 'rotate-cw' } as const;
 
@@ -34,6 +35,7 @@ export function ShutdownNotice({ box, status }: Props) {
           onPress={() => playController.turnOnBox(box.id)}
         />
       )}
+      {status === 'off' && <ReinstallHint box={box} />}
     </NoticeCard>
   );
 }

@@ -10,6 +10,7 @@ import { Button } from '../Button';
 import { CautionText } from '../CautionText';
 import { EqualColumns } from '../EqualColumns';
 import { NoticeCard } from '../NoticeCard';
+import { ReinstallHint } from './ReinstallHint';
 import { WakeProgress } from './WakeProgress';
 
 interface Props {
@@ -60,6 +61,7 @@ export function UnreachableNotice({ box }: Props) {
           onPress={hasTv ? () => playController.turnOnBox(box.id) : startWake}
         />
       </EqualColumns>
+      <ReinstallHint box={box} />
     </NoticeCard>
   );
 }

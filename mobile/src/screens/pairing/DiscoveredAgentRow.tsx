@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { joinDetails } from '../../utils/joinDetails';
-import type { DiscoveredAgent } from './useDiscoveredAgents';
+import type { DiscoveredAgent } from '../../hooks/useDiscoveredAgents';
 
 interface Props extends Omit<ComponentProps<typeof ListRow>, 'title'> {
   service: DiscoveredAgent;

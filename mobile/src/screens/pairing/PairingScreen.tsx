@@ -7,6 +7,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { PinPairingPanel } from './PinPairingPanel';
 import { QrPairingPanel } from './QrPairingPanel';
+import { SameBoxSheet } from './SameBoxSheet';
 import { usePairing } from './usePairing';
 
 const PAIRING_METHODS = ['qr', 'pin'] as const;
@@ -40,6 +41,7 @@ export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>)
           <QrPairingPanel pairing={pairing} onEnterPin={() => selectMethod('pin')} />
         )}
       </ScreenScrollView>
+      {pairing.sameBoxPrompt && <SameBoxSheet {...pairing.sameBoxPrompt} />}
     </ScreenFrame>
   );
 }

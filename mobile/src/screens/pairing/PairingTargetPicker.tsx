@@ -5,7 +5,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SelectionMark } from '../../components/SelectionMark';
 import { TextField } from '../../components/TextField';
 import { DiscoveredAgentRow } from './DiscoveredAgentRow';
-import type { DiscoveredAgent } from './useDiscoveredAgents';
+import type { DiscoveredAgent } from '../../hooks/useDiscoveredAgents';
 import type { PairingTargetState } from './usePairingTarget';
 
 interface Props {

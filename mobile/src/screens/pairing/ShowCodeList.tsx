@@ -6,7 +6,7 @@ import { buildPairingTarget } from '../../services/pairing/pairingTarget';
 import { colors } from '../../theme';
 import { DiscoveredAgentRow } from './DiscoveredAgentRow';
 import { PairCommandSheet } from './PairCommandSheet';
-import { useDiscoveredAgents } from './useDiscoveredAgents';
+import { useDiscoveredAgents } from '../../hooks/useDiscoveredAgents';
 import { usePinDisplay } from './usePinDisplay';
 
 /** The discovered boxes. A press asks one to show its QR code. */

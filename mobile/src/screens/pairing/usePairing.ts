@@ -1,13 +1,20 @@
 import type { GuestQrPayload } from '@armrest/shared';
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useToast } from '../../hooks/useToast';
 import { joinAsGuest } from '../../runtime/joinAsGuest';
 import { pairBox, type PairingRequest } from '../../runtime/pairBox';
+import type { Box } from '../../types/box.types';
+
+export interface SameBoxPrompt {
+  boxes: Box[];
+  /** `boxId` is undefined for a new box. */
+  onChoose: (boxId: string | undefined) => void;
+}
 
 export type PairingState = ReturnType<typeof usePairing>;
 
@@ -18,14 +25,27 @@ export function usePairing(expectedBoxId: string | undefined) {
   const navigation = useRootNavigation();
   const { showToast } = useToast();
   const abortControllerRef = useRef<AbortController>(null);
+  const [sameBoxPrompt, setSameBoxPrompt] = useState<SameBoxPrompt | null>(null);
 
   useFocusEffect(useCallback(() => () => abortControllerRef.current?.abort(), []));
 
+  function promptForBoxId(boxes: Box[], signal: AbortSignal) {
+    return new Promise<string | undefined>((resolve) => {
+      signal.addEventListener('abort', () => resolve(undefined));
+      setSameBoxPrompt({ boxes, onChoose: resolve });
+    }).finally(() => setSameBoxPrompt(null));
+  }
+
   const { mutate, reset, error, variables, isPending } = useMutation({
-    async mutationFn(request: Omit<PairingRequest, 'signal'>) {
+    async mutationFn(request: Pick<PairingRequest, 'target' | 'pin'>) {
       abortControllerRef.current = new AbortController();
       const { signal } = abortControllerRef.current;
-      const { box, isNewBox } = await pairBox(runtime, { ...request, expectedBoxId, signal });
+      const { box, isNewBox } = await pairBox(runtime, {
+        ...request,
+        expectedBoxId,
+        chooseBoxId: (boxes) => promptForBoxId(boxes, signal),
+        signal,
+      });
       if (signal.aborted) return;
       if (!isNewBox) showToast('success', t('pairing.pairedAgain', { name: box.name }));
       navigation.reset({ routes: [{ name: isNewBox ? 'NameBox' : 'BoxTabs' }] });
@@ -49,6 +69,7 @@ export function usePairing(expectedBoxId: string | undefined) {
     error,
     guestError: guestPairing.error,
     lastTarget: variables?.target,
+    sameBoxPrompt,
     clearError,
   };
 }

@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBoxesStore } from '../../hooks/useStores';
 import type { AgentTarget } from '../../services/agent/agentSocket';
+import { isSimilarService } from '../../services/boxes/similarBoxes';
 import { buildPairingTarget, resolvePairingTarget } from '../../services/pairing/pairingTarget';
 import { findBox } from '../../store/boxesStore';
 import type { Box } from '../../types/box.types';
-import { useDiscoveredAgents, type DiscoveredAgent } from './useDiscoveredAgents';
+import { useDiscoveredAgents, type DiscoveredAgent } from '../../hooks/useDiscoveredAgents';
 
 export type PairingTargetState = ReturnType<typeof usePairingTarget>;
 
@@ -24,9 +25,11 @@ function selectOnlyService(services: DiscoveredAgent[]): Selection {
 function getDefaultSelection(services: DiscoveredAgent[], savedBox: Box | undefined): Selection {
   if (savedBox) {
     // A reinstalled agent has a new key, and with it a new service name.
+    const unknownServices = services.filter(({ isSaved }) => !isSaved);
     const service =
       services.find(({ name }) => name === savedBox.serviceName) ??
-      services.find(({ ip }) => ip === savedBox.lastIp);
+      unknownServices.find(({ ip }) => ip === savedBox.lastIp) ??
+      unknownServices.find((candidate) => isSimilarService(savedBox, candidate));
     return service
       ? { kind: 'list', service }
       : { kind: 'address', text: formatLastAddress(savedBox) };
