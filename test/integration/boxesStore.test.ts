@@ -61,3 +61,13 @@ test('a profile update that overlaps a deletion does not restore the box', async
 
   expect(await selectBoxes(database)).toEqual([]);
 });
+
+test('two units that are switched on before either is saved are both watched', async () => {
+  const { box, phone, setUnitWatched } = await startBoxesStore();
+  const units = ['system/cups.service', 'system/sshd.service'];
+
+  await Promise.all(units.map((unit) => setUnitWatched(box.id, unit, true)));
+
+  const { boxesStore } = await createCoreRuntime(phone.platform);
+  expect(boxesStore.getState().watchedUnits[box.id]).toEqual(units);
+});

@@ -11,14 +11,19 @@ export function useToggleWatchedUnit(): (unit: string) => void {
   const { showToast } = useToast();
   const boxId = useActiveBox().id;
   const watchedUnits = useWatchedUnits();
-  const setWatchedUnits = useBoxesStore((state) => state.setWatchedUnits);
-  const { mutate: saveUnits } = useSaveMutation((units: string[]) => setWatchedUnits(boxId, units));
+  const setUnitWatched = useBoxesStore((state) => state.setUnitWatched);
+  const { mutate: watchUnit } = useSaveMutation((unit: string) =>
+    setUnitWatched(boxId, unit, true),
+  );
+  const { mutate: unwatchUnit } = useSaveMutation((unit: string) =>
+    setUnitWatched(boxId, unit, false),
+  );
 
   return function toggleWatchedUnit(unit) {
     if (watchedUnits.includes(unit)) {
-      saveUnits(watchedUnits.filter((watchedUnit) => watchedUnit !== unit));
+      unwatchUnit(unit);
     } else if (watchedUnits.length < MAX_WATCHED_UNITS) {
-      saveUnits([...watchedUnits, unit]);
+      watchUnit(unit);
     } else {
       showToast('error', t('services.limitReached', { maxCount: MAX_WATCHED_UNITS }));
     }

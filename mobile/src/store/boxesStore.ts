@@ -1,4 +1,6 @@
+import { MAX_WATCHED_UNITS } from '@armrest/shared';
 import type { QueryClient } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
 import {
   deleteBoxRow,
@@ -45,6 +47,8 @@ export interface BoxesState {
   renameBox: (boxId: string, name: string) => Promise<void>;
   activateBox: (boxId: string) => void;
   setWatchedUnits: (boxId: string, units: string[]) => Promise<void>;
+  /** Runs after earlier calls have been saved, so that quick changes do not undo each other. */
+  setUnitWatched: (boxId: string, unit: string, isWatched: boolean) => Promise<void>;
   deleteBox: (box: Box) => Promise<void>;
 }
 
@@ -71,6 +75,7 @@ export async function createBoxesStore({
 }: Dependencies): Promise<StoreApi<BoxesState>> {
   const { resetLiveState, updateLiveState, removeLiveState } = telemetryStore.getState();
   const replacedTokens = new ReplacedTokens(platform);
+  const enqueueUnitChange = pLimit(1);
   const storedBoxes = await selectBoxes(database);
   const watchedUnits = await selectWatchedUnits(database);
 
@@ -124,6 +129,13 @@ export async function createBoxesStore({
       await replaceWatchedUnits(database, boxId, units);
       set({ watchedUnits: { ...get().watchedUnits, [boxId]: units } });
     },
+
+    setUnitWatched: (boxId, unit, isWatched) =>
+      enqueueUnitChange(() => {
+        const otherUnits = get().watchedUnits[boxId]?.filter((other) => other !== unit) ?? [];
+        const units = isWatched ? [...otherUnits, unit] : otherUnits;
+        return get().setWatchedUnits(boxId, units.slice(0, MAX_WATCHED_UNITS));
+      }),
 
     async deleteBox(box) {
       const boxId = box.id;
