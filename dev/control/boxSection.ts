@@ -10,7 +10,7 @@ import { buildControllerControls, buildScreenControls } from './peripheralContro
 import { buildRescueControls } from './rescueControls';
 
 function buildControls(box: SimulatedBox): Control[] {
-  const { power, systemd, hardware, audio, input } = box;
+  const { machine, power, systemd, hardware, audio, input } = box;
   if (power.state !== 'on') {
     return [{ label: 'Power on', runControl: () => power.pressPowerButton() }];
   }
@@ -54,6 +54,12 @@ function buildControls(box: SimulatedBox): Control[] {
     { label: 'Recover game disk', runControl: () => hardware.setMountHung(false) },
     { label: 'Fill home disk', runControl: () => hardware.setHomeNearlyFull(true) },
     { label: 'Free home disk', runControl: () => hardware.setHomeNearlyFull(false) },
+    ...(['ENOSPC', 'EROFS', null] as const).map((errorCode) => ({
+      label: `State writes: ${errorCode ?? 'succeed'}`,
+      runControl() {
+        machine.writeErrorCode = errorCode;
+      },
+    })),
     ...(['us', 'fr', 'de'] as const).map((layoutName) => ({
       label: `Keyboard layout: ${layoutName}`,
       runControl: () => input.setKeyboardLayout(layoutName),

@@ -1,4 +1,5 @@
 import type { LinuxHost } from '@armrest/agent/src/host/linuxHost.types';
+import { replaceFile } from '@armrest/agent/src/host/replaceFile';
 import type { SimulatedNetwork } from '../network/simulatedNetwork';
 import { SIMULATED_PIN } from './boxProfiles';
 import { convertToJpeg } from './screen/imageEncoding';
@@ -35,6 +36,12 @@ export function createSimulatedHost(box: SimulatedBox, network: SimulatedNetwork
       return exitCode;
     },
     signalProcess: (processId) => machine.endProcess(processId),
+    replaceFile(resolvedPath, content, mode) {
+      const code = machine.writeErrorCode;
+      if (code)
+        throw Object.assign(new Error(`${code}: write failed: path=${resolvedPath}`), { code });
+      replaceFile(resolvedPath, content, mode);
+    },
     readFilesystemUsage: (mountPoint) => hardware.readFilesystemUsage(mountPoint),
     convertToJpeg: (imagePath, maxWidthPx) =>
       convertToJpeg(machine.resolvePath(imagePath), maxWidthPx),

@@ -40,6 +40,8 @@ export class SimulatedMachine extends EventEmitter<MachineEvents> {
   /** The disk space that deleting each file frees. */
   readonly allocatedBytesByPath = new Map<string, number>();
   bootedAtMs = Date.now() - INITIAL_UPTIME_MS;
+  /** While this is set, the agent cannot write its state files. */
+  writeErrorCode: 'ENOSPC' | 'EROFS' | null = null;
 
   private readonly programHandlers = new Map<string, ProgramHandler>();
   private nextProcessId = 1000;

@@ -10,6 +10,7 @@ import { listInterfaceAddresses, sendBroadcast } from './hostNetwork';
 import type { InputHost } from './inputHost.types';
 import type { FilesystemUsage, LinuxHost } from './linuxHost.types';
 import { MdnsAdvertiser } from './mdns/mdnsAdvertiser';
+import { replaceFile } from './replaceFile';
 
 /** A user service's `$PATH` can lack directories that a login shell has. */
 const SYSTEM_PROGRAM_DIRECTORIES = ['/usr/local/bin', '/usr/bin', '/usr/games', '/snap/bin'];
@@ -56,6 +57,7 @@ export function createLinuxHost(inputHost: InputHost, environment: NodeJS.Proces
       streamProgram(request, { ...childEnvironment, ...PLAIN_OUTPUT_VARIABLES }),
     runForegroundProgram: (argv) => runForegroundProgram(argv, childEnvironment),
     signalProcess,
+    replaceFile,
     readFilesystemUsage,
     convertToJpeg,
     listInterfaceAddresses,

@@ -77,6 +77,8 @@ export interface LinuxHost extends InputHost {
   runForegroundProgram: (argv: readonly string[]) => Promise<number>;
   /** Does nothing when `processId` has exited or belongs to another user. */
   signalProcess: (processId: number, signal: 'SIGTERM' | 'SIGKILL') => void;
+  /** Replaces the file atomically, or throws. `resolvedPath` comes from `resolveHostPath`. */
+  replaceFile: (resolvedPath: string, content: string, mode: number) => void;
   readFilesystemUsage: (mountPoint: string) => Promise<FilesystemUsage>;
   /** Reads a PNG or JPEG file and scales it down to `maxWidthPx`, off the main thread. */
   convertToJpeg: (imagePath: string, maxWidthPx: number) => Promise<Uint8Array>;

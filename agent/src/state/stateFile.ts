@@ -3,7 +3,6 @@ import { dirname } from 'node:path';
 import * as z from 'zod';
 import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { replaceFile } from '../host/replaceFile';
 
 const FORMAT_VERSION = 1;
 const envelopeSchema = z.looseObject({ formatVersion: z.int() });
@@ -38,7 +37,7 @@ export function writeStateFile(host: LinuxHost, fileName: string, content: objec
   const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...content }, null, 2);
   try {
     mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-    replaceFile(path, `${text}\n`, 0o600);
+    host.replaceFile(path, `${text}\n`, 0o600);
   } catch (error) {
     throw new Error(`State file was not saved: path=${path} cause=${String(error)}`, {
       cause: error,

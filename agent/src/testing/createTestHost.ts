@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { replaceFile } from '../host/replaceFile';
 
 /** File contents by absolute path on the box. */
 type FileTree = Record<string, string | Uint8Array>;
@@ -43,6 +44,7 @@ export function createTestHost(
     streamProgram: jest.fn(),
     runForegroundProgram: jest.fn().mockResolvedValue(0),
     signalProcess: jest.fn(),
+    replaceFile,
     readFilesystemUsage: jest.fn(),
     convertToJpeg: jest.fn(),
     listInterfaceAddresses: () => [],

@@ -44,6 +44,18 @@ test('keeps the box and its chosen name across a restart', async () => {
   expect(await screen.findByRole('heading', { name: 'Wohnzimmer 🎮' })).toBeOnTheScreen();
 });
 
+test("names the box's full disk, and accepts the same PIN once there is space", async () => {
+  const { home } = await renderPinEntry();
+  home.pc.machine.writeErrorCode = 'ENOSPC';
+  await enterPin(SIMULATED_PIN);
+  await screen.findByText(/^The box's disk is full/);
+
+  home.pc.machine.writeErrorCode = null;
+  await enterPin(SIMULATED_PIN);
+
+  expect(await screen.findByText('Box paired')).toBeOnTheScreen();
+});
+
 test('pairs with a typed address', async () => {
   const { user } = await renderPinEntry();
 
