@@ -59,5 +59,6 @@ export async function startPreviewScenario(home: SimulatedHome): Promise<void> {
     await box.steam.writeCovers();
   }
   home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'), Date.now() - INITIAL_PLAY_TIME_MS);
+  for (const padName of ['DualSense', 'Xbox']) home.pc.controllers.setPadOn(padName, true);
   await home.startDevices();
 }

@@ -19,8 +19,6 @@ test('Show screen', { tag: '@main' }, async ({ page, home, openPairedApp, saveSc
 
   await pressButton(page, 'Full screen');
   await saveScreenshot('screen-full');
-  await page.mouse.dblclick(160, (page.viewportSize()?.height ?? 0) / 2, { delay: 40 });
-  await saveScreenshot('screen-zoomed');
   await pressButton(page, 'Close full screen');
 
   await page.getByRole('button', { name: /^Why is my TV black/ }).click();
@@ -40,4 +38,25 @@ test('Show screen', { tag: '@main' }, async ({ page, home, openPairedApp, saveSc
   home.pc.screen.setProgramsInstalled(false);
   await expect(page.getByText(/^This desktop isn't supported/)).toBeVisible();
   await saveScreenshot('screen-unsupported');
+});
+
+test('a pinch zooms the full screen', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'));
+  await openPairedApp();
+  await showScreen(page);
+  await pressButton(page, 'Full screen');
+  const picture = page.getByRole('img', { name: "The box's screen" }).last();
+  await picture.hover({ trial: true });
+  const session = await page.context().newCDPSession(page);
+
+  for (const [index, offset] of [30, 45, 60, 80, 100, 120].entries()) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-offset, offset].map((deltaX, id) => ({ id, x: 195 + deltaX, y: 420 })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect.poll(async () => (await picture.boundingBox())?.width).toBeGreaterThan(500);
+  await saveScreenshot('screen-zoomed');
 });

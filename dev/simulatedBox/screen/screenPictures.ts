@@ -7,7 +7,7 @@ const TILE_COLORS = ['#c2503c', '#2f8fa3', '#8a3fc0', '#4c8a4a', '#3d6bb3'];
 
 export function drawGame({ name, art }: SimulatedGame): string {
   // The view box is the 16:9 part of the cover's canvas that holds the horizon.
-  return wrapSvg('0 110 300 168.75', drawScene(name, art ?? DEFAULT_ART));
+  return wrapSvg('0 80 300 168.75', drawScene(name, art ?? DEFAULT_ART));
 }
 
 export function drawSteamLibrary(): string {

@@ -4,7 +4,10 @@ import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { listConnectedControllers } from '../../services/controllers/controllerRules';
+import {
+  formatControllerName,
+  listConnectedControllers,
+} from '../../services/controllers/controllerRules';
 import { colors } from '../../theme';
 import { ConnectedControllerRow } from './ConnectedControllerRow';
 import { ConnectPadButton } from './ConnectPadButton';
@@ -57,7 +60,7 @@ export function ControllerSections({ controllers, bondedPads, isEditing }: Props
             {disconnectedPads.map((pad) => (
               <ListRow
                 key={pad.address}
-                title={pad.name}
+                title={formatControllerName(pad.name)}
                 subtitle={t('controllers.connect.hint')}
                 leading={inactiveIcon}
                 trailing={renderForgetButton(pad.address) ?? <ConnectPadButton pad={pad} />}

@@ -17,7 +17,7 @@ import { GestureSurface } from './GestureSurface';
 import { MouseButtonKey } from './MouseButtonKey';
 
 /** Below this height the picture, which is a trackpad too, replaces the panel. */
-const MIN_SHARED_HEIGHT_PT = 220;
+const MIN_SHARED_HEIGHT_PT = 200;
 
 interface Props {
   channel: InputChannel;

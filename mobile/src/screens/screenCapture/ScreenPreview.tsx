@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes } from '../../theme';
+import { colors, radii } from '../../theme';
 import { FrameImage } from './FrameImage';
 import { FrameButton, FrameToolbar } from './FrameToolbar';
 import { useIsInViewport } from './useIsInViewport';
@@ -38,7 +38,6 @@ export function ScreenPreview({ toggle, children }: Props) {
 const styles = StyleSheet.create({
   preview: {
     width: '100%',
-    maxWidth: sizes.twoColumnMinWidth,
     aspectRatio: 16 / 9,
     flexShrink: 1,
     alignSelf: 'center',

@@ -13,7 +13,8 @@ export function useIsInViewport(viewRef: RefObject<View | null>): boolean {
   useEffect(() => {
     const timer = setInterval(() => {
       viewRef.current?.measureInWindow((_x, y, _width, height) => {
-        setIsInViewport(y + height > HEADER_BOTTOM_PT && y < windowHeight);
+        const isScrolledPast = y < 0 && y + height <= HEADER_BOTTOM_PT;
+        setIsInViewport(!isScrolledPast && y < windowHeight);
       });
     }, MEASURE_INTERVAL_MS);
     return () => clearInterval(timer);

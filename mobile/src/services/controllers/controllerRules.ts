@@ -15,7 +15,9 @@ export function formatBattery({ percent, level }: ControllerBattery): string {
 }
 
 export function formatControllerName(deviceName: string): string {
-  return deviceName.replace(MANUFACTURER_PATTERN, '');
+  return deviceName
+    .replace(MANUFACTURER_PATTERN, '')
+    .replace(/^(DualSense.*) Wireless Controller$/, '$1');
 }
 
 /** For a line that lists several controllers, such as "DualSense 80%". */
