@@ -26,7 +26,7 @@ const FIRST_APP_ID = 9_000_010;
 const FIRST_REMOTE_APP_ID = 9_100_010;
 const APP_ID_STEP = 10;
 const PLAYED_GAME_COUNT = 22;
-const GAME_SIZES_GB = [74, 48, 22, 31, 88, 12, 6.5];
+const GAME_SIZES_GB = [74, 18, 9, 14, 88, 3, 6.5];
 const HANDHELD_GAME_COUNT = 12;
 
 const GAME_ROWS: GameRow[] = [

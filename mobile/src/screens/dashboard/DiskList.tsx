@@ -12,6 +12,7 @@ import { UsageMeter } from '../../components/UsageMeter';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { getLastTelemetry } from '../../services/polling/liveState';
 import { colors, spacing } from '../../theme';
+import { compareDisks } from '../../utils/compareDisks';
 import { formatDiskName } from '../../utils/formatDiskName';
 import { formatGigabytes } from '../../utils/formatSize';
 import { useFocusedLiveState } from './useFocusedLiveState';
@@ -49,12 +50,6 @@ export function DiskList({ boxId, isStale }: Props) {
       )}
     </>
   );
-}
-
-/** Home comes first. Sorting keeps a row in its position when its disk stops responding. */
-function compareDisks(first: Disk, second: Disk): number {
-  const homeOrder = Number(second.role === 'home') - Number(first.role === 'home');
-  return homeOrder || first.mount.localeCompare(second.mount);
 }
 
 function DiskRow({ disk, isStale }: { disk: Disk | DiskUsage; isStale: boolean }) {

@@ -12,6 +12,7 @@ import { useLiveState } from '../../hooks/useLiveState';
 import { getLastTelemetry } from '../../services/polling/liveState';
 import { spacing } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
+import { compareDisks } from '../../utils/compareDisks';
 import { formatDiskName } from '../../utils/formatDiskName';
 import { DiskContents } from './DiskContents';
 
@@ -21,7 +22,10 @@ const MAX_SEGMENT_COUNT = 4;
 export function StorageScreen({ navigation, route }: RootScreenProps<'Storage'>) {
   const { t } = useTranslation();
   const hasStorageCapability = useHasCapability('storage');
-  const disks = useLiveState(useActiveBox().id, (state) => getLastTelemetry(state)?.disks) ?? [];
+  const boxId = useActiveBox().id;
+  const responsiveDisks = useLiveState(boxId, (state) => getLastTelemetry(state)?.disks);
+  const hungDisks = useLiveState(boxId, (state) => getLastTelemetry(state)?.unresponsiveDisks);
+  const disks = [...(responsiveDisks ?? []), ...(hungDisks ?? [])].sort(compareDisks);
   const mount = route.params?.mount;
   const selectedDisk = disks.find((disk) => (mount ? disk.mount === mount : disk.role === 'home'));
 
