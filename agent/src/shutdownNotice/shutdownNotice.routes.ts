@@ -8,8 +8,11 @@ import { ShutdownMonitor } from './shutdownMonitor';
 export function createShutdownNoticeRoutes({ host, events }: AgentContext): Hono<RouteEnvironment> {
   const monitor = new ShutdownMonitor(host);
   events.once('stopping', () => monitor.stopMonitor());
+  const routes = new Hono<RouteEnvironment>();
 
-  return new Hono<RouteEnvironment>().get('/shutdown-notice', async (c) =>
+  routes.get('/shutdown-notice', async (c) =>
     c.json({ actionId: await monitor.waitForShutdown() } satisfies ShutdownNotice),
   );
+
+  return routes;
 }
