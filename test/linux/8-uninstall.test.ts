@@ -27,14 +27,14 @@ test.each([
   expect((await runInGuest('root', listCommand)).output).toBe('');
 });
 
-test('polkit refuses the display manager restart again', async () => {
-  const { output } = await runInGuest(
-    'deck',
-    'systemctl --no-ask-password restart display-manager',
-  );
+test.each(['display-manager', 'bluetooth'])(
+  'polkit refuses to restart %s again',
+  async (unitName) => {
+    const { output } = await runInGuest('deck', `systemctl --no-ask-password restart ${unitName}`);
 
-  expect(output).toContain('Interactive authentication required');
-});
+    expect(output).toContain('Interactive authentication required');
+  },
+);
 
 test("keeps the access that journald gave to the user's own log", async () => {
   const output = await runCheckedInGuest('deck', 'journalctl --user --unit=armrest-agent');

@@ -30,7 +30,8 @@ export function AttentionCards({ children }: Props) {
   const shutdown = useBootNotice('last-shutdown', 'shutdown', fetchUncleanShutdown);
   // The sheet is rendered here, so that it stays open when a crash loop changes the verdict.
   const [selectedAction, setSelectedAction] = useState<BoxAction | null>(null);
-  const hasSessionFailed = verdict.status === 'failed' && isSessionCause(verdict.cause);
+  const isSessionDown =
+    verdict.status === 'failed' ? isSessionCause(verdict.cause) : verdict.status === 'recovering';
 
   return (
     <>
@@ -56,7 +57,7 @@ export function AttentionCards({ children }: Props) {
           ))}
         </ListGroup>
       )}
-      {(isPlaying || !hasSessionFailed) && children}
+      {(isPlaying || !isSessionDown) && children}
       {selectedAction && (
         <RunActionSheet action={selectedAction} onClose={() => setSelectedAction(null)} />
       )}
