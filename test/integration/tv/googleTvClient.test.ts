@@ -1,7 +1,7 @@
 import { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
 import { getTlsIdentity, seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
 import { loadClientIdentity } from '@armrest/mobile/src/services/tv/googleTv/clientIdentity';
-import type { TvClient, TvPairingStep } from '@armrest/mobile/src/services/tv/tv.types';
+import type { TvClient } from '@armrest/mobile/src/services/tv/tv.types';
 import { PAIRING_TIMEOUT_MS, REPLY_TIMEOUT_MS } from '@armrest/mobile/src/services/tv/tvTimeouts';
 import { waitUntil } from '../../support/waitUntil';
 import { startTvAndPhone, type TvTestPhone } from './tvTestPhone';

@@ -27,7 +27,7 @@ const SEARCH_STATES: TvState['connection'][] = [
 
 /** Opens no socket until `connect`, `pairTv` or `setPower(true)` is called. */
 export function createTvClient(options: TvClientOptions): TvClient {
-  const { platform, getAdapterBox, sendWakePackets, onEndpointChange } = options;
+  const { platform, getAdapterBox, onEndpointChange } = options;
   let { endpoint } = options;
   // A toggle that is sent twice undoes itself.
   const startOrJoinToggle = createCallDeduplicator<string, TvCommandResult>();

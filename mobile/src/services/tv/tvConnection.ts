@@ -57,7 +57,7 @@ export class TvConnection {
       this.attempt = { abortController, completion: this.runAttempt(abortController.signal) };
       if (connection === 'closed') this.updateState({ connection: 'connecting' });
     }
-    await this.attempt?.completion;
+    await this.attempt.completion;
     return this.getState();
   }
 

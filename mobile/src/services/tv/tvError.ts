@@ -25,7 +25,7 @@ import type { NetworkTvKind } from './tv.types';
  * - `broadcast_refused`: the TV stayed off, and Wake-on-LAN could be sent only by unicast.
  * - `power_on_failed`: the TV did not report on within `POWER_ON_TIMEOUT_MS`.
  */
-export type TvErrorCode =
+type TvErrorCode =
   | 'unreachable'
   | 'rejected'
   | 'pairing_required'

@@ -17,13 +17,14 @@ interface SearchOptions {
 
 /** Asks each discovered TV of the same kind for its identity. Returns the function that stops. */
 function startRound({ platform, probeTv, getEndpoint, onFound }: SearchOptions): () => void {
-  const abortController = new AbortController();
   const endpoint = getEndpoint();
-  const probedIps = new Set([endpoint.ip]);
+  const probesByIp = new Map<string, AbortController>();
+  let isStopped = false;
 
   async function checkCandidate({ kind, ip, deviceId = null }: DiscoveredTv): Promise<void> {
-    if (kind !== endpoint.kind || probedIps.has(ip)) return;
-    probedIps.add(ip);
+    if (kind !== endpoint.kind || ip === endpoint.ip || probesByIp.has(ip)) return;
+    const abortController = new AbortController();
+    probesByIp.set(ip, abortController);
     const candidate = { ...endpoint, ip, deviceId, certFingerprint: null, macAddresses: [] };
     const identity = await probeTv(candidate, abortController.signal);
     const isSameTv = compareTvs(endpoint, { ...candidate, ...identity }) === 'same';
@@ -34,9 +35,10 @@ function startRound({ platform, probeTv, getEndpoint, onFound }: SearchOptions):
     for (const tv of tvs) runBestEffort(checkCandidate(tv));
   });
   const stopRound = () => {
-    if (abortController.signal.aborted) return;
+    if (isStopped) return;
+    isStopped = true;
     clearTimeout(timer);
-    abortController.abort();
+    for (const abortController of probesByIp.values()) abortController.abort();
     stopDiscovery();
   };
   const timer = setTimeout(stopRound, ROUND_DURATION_MS);
