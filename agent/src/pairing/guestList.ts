@@ -79,9 +79,10 @@ export class GuestList {
     this.guests = guests;
     this.stopTimers();
     if (guests.length === 0) return;
+    // An agent that fails to start never emits `stopping`, and its process must still exit.
     this.timers = [
-      setInterval(() => this.removeExpiredGuests(), EXPIRY_CHECK_INTERVAL_MS),
-      setInterval(() => this.saveGuests(), SAVE_INTERVAL_MS),
+      setInterval(() => this.removeExpiredGuests(), EXPIRY_CHECK_INTERVAL_MS).unref(),
+      setInterval(() => this.saveGuests(), SAVE_INTERVAL_MS).unref(),
     ];
   }
 

@@ -1,7 +1,7 @@
 import { addGuestPhone, expireGuests, showGuestCode } from '@armrest/dev/phone/otherPhones';
 import * as qrPayload from '@armrest/mobile/src/services/pairing/qrPayload';
 import { screen, waitFor } from '@testing-library/react-native';
-import { recordAgentRequests } from '../../support/agent/agentRequests';
+import { recordAgentRequests, stubAgentResponse } from '../../support/agent/agentRequests';
 import { addDeviceToState } from '../../support/agent/seedPairedAgent';
 import { renderApp, renderPairedApp } from '../../support/app/renderApp';
 import { renderEndedTrial } from '../../support/app/renderEndedTrial';
@@ -132,4 +132,14 @@ test('removes a phone after a confirmation', async () => {
 
   await waitFor(() => expect(screen.queryByText('Lost phone')).toBeNull());
   expect(simulatedBox.agent.listDevices()).toHaveLength(1);
+});
+
+test('asks for an update in place of the phones of agent 1.1.0', async () => {
+  const info = { hostname: 'bazzite', serviceName: 'bazzite', macAddresses: [] };
+  stubAgentResponse('/v1/info', { ...info, agentVersion: '1.1.0', capabilities: [] });
+  await renderPairedApp();
+
+  await pressButtons('Settings', /^Phones and guests/);
+
+  expect(await screen.findByText(/^Inviting a guest and removing a phone need/)).toBeOnTheScreen();
 });

@@ -35,10 +35,13 @@ export function useTvPairing(tvId: string | undefined, onPaired?: (tv: Tv) => vo
       { target, signal: abortControllerRef.current.signal },
       {
         onSuccess({ tv, isNewTv }) {
+          if (onPaired) {
+            onPaired(tv);
+            return;
+          }
           const messageKey = isNewTv ? 'tv.pairing.added' : 'pairing.pairedAgain';
           showToast('success', t(messageKey, { name: tv.name }));
-          if (onPaired) onPaired(tv);
-          else if (isNewTv) navigation.replace('TvDetails', { tvId: tv.id });
+          if (isNewTv) navigation.replace('TvDetails', { tvId: tv.id });
           else navigation.goBack();
         },
       },

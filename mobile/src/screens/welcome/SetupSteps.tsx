@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CopyableCommand } from '../../components/CopyableCommand';
 import { NumberedStep } from '../../components/NumberedStep';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { buildInstallCommand } from '../../services/boxes/agentCommands';
 import { spacing } from '../../theme';
 
@@ -12,7 +10,6 @@ const DOWNLOAD_URL = process.env.EXPO_PUBLIC_AGENT_DOWNLOAD_URL;
 
 export function SetupSteps() {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   return (
     <Card style={styles.card}>
       <NumberedStep
@@ -21,13 +18,6 @@ export function SetupSteps() {
         message={t(DOWNLOAD_URL ? 'welcome.setUp.withDownload' : 'welcome.setUp.withoutDownload')}
       />
       <CopyableCommand command={buildInstallCommand(DOWNLOAD_URL)} />
-      <Button
-        label={t('boxSetup.guide.open')}
-        icon="help-circle"
-        variant="secondary"
-        isCompact
-        onPress={() => navigation.navigate('SetupGuide')}
-      />
       <NumberedStep
         stepNumber={2}
         title={t('welcome.pair.title')}

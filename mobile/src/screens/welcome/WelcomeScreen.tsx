@@ -31,6 +31,13 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           title={t('common.appName')}
           message={t('welcome.tagline')}
         />
+        <Button
+          label={t('boxSetup.guide.open')}
+          icon="help-circle"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('SetupGuide')}
+        />
         <SetupSteps />
       </ScreenScrollView>
       <ScreenFooter>
