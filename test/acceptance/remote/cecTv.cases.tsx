@@ -25,7 +25,7 @@ test('Sleep turns the TV off while the box can still reach it', async () => {
   const { tv, simulatedBox } = await renderWithCecTv();
   await openTab('Actions');
   await pressButtons('Sleep');
-  await screen.findByText('Turn off the TV too');
+  await screen.findByText('Turn off Living room TV now');
 
   await pressButtons('Put to sleep');
 

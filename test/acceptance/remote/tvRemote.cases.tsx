@@ -82,6 +82,19 @@ test("marks a Google TV's input as unconfirmed and offers the D-pad", async () =
   expect(await screen.findByRole('tab', { name: 'TV', selected: true })).toBeOnTheScreen();
 });
 
+test("opens a Samsung TV's own input list, and says why", async () => {
+  const { home } = await renderPairedApp({
+    initialTab: 'Remote',
+    prepareHome: async ({ tizenTv }, phone) => seedPairedTv(phone, await tizenTv.start(), null),
+  });
+
+  await pressButtons('Input');
+  await screen.findByText(/can't switch directly/);
+  await pressButtons('Right');
+
+  await waitFor(() => expect(home.tizenTv.recordedKeys).toEqual(['KEY_SOURCE', 'KEY_RIGHT']));
+});
+
 test('disables every key but Power on an unreachable TV', async () => {
   const { tv } = await renderTvRemote('webOsTv');
 
