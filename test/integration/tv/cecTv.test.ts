@@ -2,6 +2,7 @@ import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGame
 import '@armrest/mobile/src/locales/i18n';
 import { createAppRuntime } from '@armrest/mobile/src/runtime/appRuntime';
 import { fetchCecStatus, pressCecKey } from '@armrest/mobile/src/services/agent/api/cec.api';
+import { evaluateChecks } from '@armrest/mobile/src/services/diagnosis/checks';
 import { describeTvError } from '@armrest/mobile/src/services/tv/describeTvError';
 import { registerCleanup } from '../../support/cleanup';
 import { createTestHome } from '../../support/createTestHome';
@@ -111,6 +112,17 @@ test('rejects a key that the TV does not acknowledge', async () => {
   tv.isCecEnabled = false;
 
   await expect(client.pressKey('ok')).rejects.toMatchObject({ errorCode: 'unreachable' });
+});
+
+test('the black-screen check does not blame the TV while its box is unreachable', () => {
+  const { tvPower } = evaluateChecks({
+    hasNetworkAccess: true,
+    box: { status: 'unreachable' },
+    tv: { kind: 'cec' },
+    tvState: { connection: 'unreachable' },
+  });
+
+  expect(tvPower).toEqual({ status: 'unknown', reason: 'box_unreachable' });
 });
 
 describe('turning on', () => {

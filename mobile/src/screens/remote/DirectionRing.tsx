@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { PressableScale } from '../../components/PressableScale';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -33,12 +33,13 @@ export function DirectionRing({ diameter, isDisabled, onKeyPress }: Props) {
   const { t } = useTranslation();
   const playHaptic = useHaptics();
   // A short swipe ends on the key that it started on, which must not count as a tap too.
-  const [isSwipe, setIsSwipe] = useState(false);
-  const beginTouch = () => setIsSwipe(false);
+  // This is not React state, because a quick tap can end before the next render.
+  const isSwipe = useSharedValue(false);
+  const beginTouch = () => isSwipe.set(false);
 
   const swipes = DIRECTIONS.map((direction) => {
     function sendSwipe() {
-      setIsSwipe(true);
+      isSwipe.set(true);
       playHaptic();
       onKeyPress(direction);
     }
@@ -49,7 +50,7 @@ export function DirectionRing({ diameter, isDisabled, onKeyPress }: Props) {
   });
 
   function tapKey(key: RingKey) {
-    if (!isSwipe) onKeyPress(key);
+    if (!isSwipe.get()) onKeyPress(key);
   }
 
   return (

@@ -56,12 +56,18 @@ export function checkBoxDetails<Details>(
 /** The result of each TV check while the TV cannot be queried, else null. */
 export function checkTvAccess({
   hasNetworkAccess,
+  box,
   tv,
   tvState,
 }: Readings<unknown>): CheckResult | null {
   const { connection } = tvState;
   if (!tv) return { status: 'unknown', reason: 'no_tv' };
   if (!hasNetworkAccess) return OFFLINE;
+  if (tv.kind === 'cec' && box.status === 'unreachable') {
+    return { status: 'unknown', reason: 'box_unreachable' };
+  }
+  if (tv.kind === 'cec' && box.status === 'revoked')
+    return { status: 'unknown', reason: 'revoked' };
   if (connection === 'pairing_required') return { status: 'unknown', reason: 'tv_unpaired' };
   if (needsUserAction(tvState)) return { status: 'unknown', reason: 'tv_inaccessible' };
   return connection === 'closed' || connection === 'connecting' ? RUNNING : null;
