@@ -1,6 +1,7 @@
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
 import { runAction } from '@armrest/mobile/src/services/agent/api/actions.api';
 import { fetchLogPage } from '@armrest/mobile/src/services/agent/api/logs.api';
+import { fetchUncleanShutdown } from '@armrest/mobile/src/services/agent/api/report.api';
 import { ensureSetup, pairPhone, readInputState, waitForAgent } from './guest/guestAgent';
 import { logOut, runCheckedInGuest, startOnTerminal, waitForBoot } from './guest/guestShell';
 import { retryOnTimeout } from './guest/retry';
@@ -48,4 +49,8 @@ test("the new boot's system log is readable", async () => {
   const { lines } = await retryOnTimeout(() => fetchLogPage(client, request));
 
   expect(lines[0].cursor).toContain(`b=${await readBootId()}`);
+});
+
+test('the reboot is not reported as an unclean shutdown', async () => {
+  expect(await retryOnTimeout(() => fetchUncleanShutdown(client))).toBeNull();
 });
