@@ -69,8 +69,8 @@ export type ActionList = z.infer<typeof actionListSchema>;
 
 /**
  * `completed`: the effect was observed. `accepted`: the command is authorized and runs once this
- * response is sent; `GET /v1/power` reports its failure. `unchanged`: the box was already in the
- * requested state.
+ * response is sent, and `GET /v1/power` reports its failure; or it ran and has no observable effect.
+ * `unchanged`: the box was already in the requested state.
  */
 const actionOutcomeSchema = z.enum(['completed', 'accepted', 'unchanged']).catch('accepted');
 export type ActionOutcome = z.infer<typeof actionOutcomeSchema>;
