@@ -1,5 +1,5 @@
 import type { LinuxHost } from '../host/linuxHost.types';
-import { ParsedFileCache, readFileStats, type ChangeTracker } from './fileVersions';
+import { ParsedFileCache, type ChangeTracker } from './fileVersions';
 import { findPathIgnoringCase } from './findPathIgnoringCase';
 import { parseLibraryFolders } from './formats/libraryFolders';
 import { FLATPAK_HOME_PATH, type SteamRoot } from './steamRoots';
@@ -38,6 +38,8 @@ export class LibraryListReader {
     if (!path.startsWith(`${homeDirectory}/`)) return path;
 
     const sandboxedPath = `${homeDirectory}/${FLATPAK_HOME_PATH}${path.slice(homeDirectory.length)}`;
-    return (await readFileStats(this.host, `${sandboxedPath}/steamapps`)) ? sandboxedPath : path;
+    return (await findPathIgnoringCase(this.host, `${sandboxedPath}/steamapps`))
+      ? sandboxedPath
+      : path;
   }
 }

@@ -84,20 +84,21 @@ describe('discovery', () => {
     expect(await listNames()).toEqual(['Beta']);
   });
 
-  test.each([`${FLATPAK_HOME}/Games`, '/home/deck/Games'])(
-    "finds the Flatpak's library ~/Games at %s",
-    async (directory) => {
-      const { listNames } = createLibrary({
-        [`${FLATPAK_HOME}/.local/share/Steam/steamapps/libraryfolders.vdf`]: formatLibraryFolders([
-          STEAM_ROOT,
-          '/home/deck/Games',
-        ]),
-        ...buildManifestFile(20, 'Beta', {}, directory),
-      });
+  test.each([
+    `${FLATPAK_HOME}/Games/steamapps`,
+    `${FLATPAK_HOME}/Games/SteamApps`,
+    '/home/deck/Games/steamapps',
+  ])("finds the Flatpak's library ~/Games at %s", async (directory) => {
+    const { listNames } = createLibrary({
+      [`${FLATPAK_HOME}/.local/share/Steam/steamapps/libraryfolders.vdf`]: formatLibraryFolders([
+        STEAM_ROOT,
+        '/home/deck/Games',
+      ]),
+      [`${directory}/appmanifest_20.acf`]: formatAppManifest(20, 'Beta'),
+    });
 
-      expect(await listNames()).toEqual(['Beta']);
-    },
-  );
+    expect(await listNames()).toEqual(['Beta']);
+  });
 
   test("takes the name from an old manifest's UserConfig", async () => {
     const files = buildManifestFile(10, '', { installdir: 'alpha', UserConfig: { name: 'Alpha' } });
