@@ -11,6 +11,9 @@ import { listRunningGames } from '../steam/runningGames';
 import { readMounts } from '../telemetry/mounts';
 
 const GAME_ID_PATTERN = /^[1-9]\d*$/;
+// Proton plays these files instead of the cutscenes that it cannot decode. Steam does not restore
+// a deleted file by itself, and the game then shows a test pattern.
+const TRANSCODED_MEDIA_PATTERN = /\/transcoded_\w+\.foz$/;
 // Listing the processes costs more than deleting a small cache, and a game takes seconds to start.
 const PROCESS_SCAN_INTERVAL_MS = 250;
 
@@ -25,7 +28,9 @@ export async function measureShaderCaches(
   libraryDirectories: string[],
 ): Promise<number> {
   const caches = await listShaderCaches(host, libraryDirectories);
-  const sizes = await mapInBatches(caches, ({ realPath }) => measureDirectory(realPath));
+  const sizes = await mapInBatches(caches, async (cache) =>
+    measurePaths(await listDeletablePaths(cache)),
+  );
   return sizes.reduce((totalBytes, sizeBytes) => totalBytes + sizeBytes, 0);
 }
 
@@ -41,8 +46,10 @@ export async function clearShaderCaches(
   let runningAppIds: number[] = [];
   let scannedAtMs = -Infinity;
   let firstError: Error | undefined;
-  for (const { appId, realPath } of await listShaderCaches(host, libraryDirectories)) {
-    const sizeBytes = await measureDirectory(realPath);
+  for (const cache of await listShaderCaches(host, libraryDirectories)) {
+    const { appId } = cache;
+    const paths = await listDeletablePaths(cache);
+    const sizeBytes = await measurePaths(paths);
     if (performance.now() - scannedAtMs >= PROCESS_SCAN_INTERVAL_MS) {
       runningAppIds = listRunningGames(processScanner).map((game) => game.appId);
       scannedAtMs = performance.now();
@@ -53,7 +60,7 @@ export async function clearShaderCaches(
     }
     try {
       // `rm` unlinks a symbolic link instead of following it.
-      await rm(realPath, { recursive: true, force: true });
+      for (const path of paths) await rm(path, { recursive: true, force: true });
       result.deletedBytes += sizeBytes;
     } catch (cause) {
       const message = `Shader cache was not deleted: appId=${appId} cause=${String(cause)}`;
@@ -101,14 +108,25 @@ async function findCacheDirectory(
   return (await lstat(hostPath)).isDirectory() ? realpath(hostPath) : null;
 }
 
+/** The cache's whole directory, or only its other entries when it holds transcoded media. */
+async function listDeletablePaths({ realPath }: ShaderCache): Promise<string[]> {
+  const paths = await listEntryPaths(realPath);
+  const shaderPaths = paths.filter((path) => !TRANSCODED_MEDIA_PATTERN.test(path));
+  return shaderPaths.length === paths.length ? [realPath] : shaderPaths;
+}
+
 /** Sums the regular files. Steam can remove an entry meanwhile, which then counts as 0 bytes. */
-async function measureDirectory(directory: string): Promise<number> {
+async function measurePaths(paths: string[]): Promise<number> {
   let totalBytes = 0;
-  for (const entryName of await readdir(directory).catch(() => [])) {
-    const path = `${directory}/${entryName}`;
+  for (const path of paths) {
     const stats = await lstat(path).catch(() => null);
-    if (stats?.isDirectory()) totalBytes += await measureDirectory(path);
+    if (stats?.isDirectory()) totalBytes += await measurePaths(await listEntryPaths(path));
     if (stats?.isFile()) totalBytes += stats.size;
   }
   return totalBytes;
+}
+
+async function listEntryPaths(directory: string): Promise<string[]> {
+  const entryNames = await readdir(directory).catch(() => []);
+  return entryNames.map((entryName) => `${directory}/${entryName}`);
 }

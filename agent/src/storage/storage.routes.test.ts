@@ -122,6 +122,28 @@ describe('shader caches', () => {
     expect(hasPath(`${CACHES}/${path}`)).toBe(true);
   });
 
+  describe.each(['transcoded_video.foz', 'transcoded_audio.foz'])(
+    "with Proton's %s",
+    (fileName) => {
+      const mediaPath = `${CACHES}/10/${fileName}`;
+
+      test('are measured without that file', async () => {
+        const { client } = createBox({ [mediaPath]: 'cutscenes' });
+
+        expect((await client.get('/storage/shader-caches')).body).toEqual({ sizeBytes: 120 });
+      });
+
+      test('are deleted except for that file', async () => {
+        const { client, hasPath } = createBox({ [mediaPath]: 'cutscenes' });
+
+        const { body } = await client.post(CLEAR_PATH, {});
+
+        expect(body).toMatchObject({ deletedBytes: 120 });
+        expect([mediaPath, `${CACHES}/10/fozpipelinesv6`].map(hasPath)).toEqual([true, false]);
+      });
+    },
+  );
+
   test('are deleted after one that fails, and the failure is reported', async () => {
     const { client, hasPath } = createBox();
     jest

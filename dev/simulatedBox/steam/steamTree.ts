@@ -195,7 +195,9 @@ export class SteamTree {
   /** The files are sparse, so they occupy no real space. */
   private writeShaderCaches(games: SimulatedGame[], libraryDirectory: string): void {
     for (const { appId } of games.slice(0, SHADER_CACHES_PER_LIBRARY)) {
-      const path = `${libraryDirectory}/steamapps/shadercache/${appId}/fozpipelinesv6/steam_pipeline_cache.foz`;
+      const cacheDirectory = `${libraryDirectory}/steamapps/shadercache/${appId}`;
+      this.machine.writeFile(`${cacheDirectory}/transcoded_video.foz`, 'cutscenes');
+      const path = `${cacheDirectory}/fozpipelinesv6/steam_pipeline_cache.foz`;
       this.machine.writeFile(path, '');
       truncateSync(this.machine.resolvePath(path), SHADER_CACHE_BYTES);
       this.machine.allocatedBytesByPath.set(path, SHADER_CACHE_BYTES);
