@@ -21,7 +21,10 @@ function startPythonScript(fileName: string) {
   return startOnTerminal('root', `python3 -c "$(echo ${script} | base64 --decode)"`);
 }
 
-/** hci0 belongs to the box. One adapter sometimes stays down, and then btvirt is restarted. */
+/**
+ * The agent scans on the first powered adapter, hci0. One adapter sometimes stays down, and then
+ * btvirt is restarted.
+ */
 async function startVirtualAdapters(): Promise<void> {
   await runCheckedInGuest('root', 'modprobe -a hci_vhci uhid && systemctl start bluetooth');
   await waitForSuccess(() =>
@@ -83,7 +86,6 @@ describe('with BlueZ, an LE pad and an LE mouse', () => {
     peripherals = startPythonScript('emulatePeripherals.py');
     await peripherals.waitForOutput('Registered /pad');
     await peripherals.waitForOutput('Registered /advertisement/mouse');
-    await runCheckedInGuest('root', `busctl set-property ${BOX_ADAPTER} Powered b false`);
   });
 
   afterAll(async () => {
@@ -91,7 +93,7 @@ describe('with BlueZ, an LE pad and an LE mouse', () => {
     await runCheckedInGuest('root', 'systemctl stop btvirt bluetooth');
   });
 
-  test('a scan turns the adapter on, and lists the pad but not the mouse', async () => {
+  test('a scan lists the pad but not the mouse', async () => {
     await retryOnTimeout(() => sendScanCommand(client, 'start'));
 
     await waitForSuccess(async () => {
