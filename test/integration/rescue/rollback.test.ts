@@ -75,6 +75,18 @@ describe.each([
     });
   });
 
+  test('succeeds after an inhibitor lock has blocked the first reboot', async () => {
+    const { box, client, requestRollback, rollBackAndReboot } =
+      await startWithBrokenUpdate(profile);
+    box.systemd.logind.inhibitor = { name: 'Backup', reason: 'Copying files' };
+    await expect(requestRollback()).rejects.toMatchObject({ errorCode: 'command_failed' });
+    box.systemd.logind.inhibitor = null;
+
+    await rollBackAndReboot();
+
+    expect(await fetchRollbackResult(client)).toMatchObject({ hasSucceeded: true });
+  });
+
   test('a staged update blocks the rollback', async () => {
     const { box, client, requestRollback } = await startWithBrokenUpdate(profile);
     box.os.images.stageUpdate('working');

@@ -6,7 +6,7 @@ import { runCheckedCommand } from '../../commands/runCommand';
 import { resolveHostPath } from '../../host/hostFiles';
 import type { LinuxHost } from '../../host/linuxHost.types';
 import { readOsRelease } from '../../telemetry/osRelease';
-import { readLastUpdate } from './osHistory';
+import { readLastUpdate, readOsHistory } from './osHistory';
 import type { InstalledVersions, RollbackBackend } from './rollback.types';
 
 const HELPER_COMMAND_IDS = ['rebootOtherSlot', 'rebootOtherSlotLegacy'] as const;
@@ -40,10 +40,12 @@ async function readSlotVersions(host: LinuxHost): Promise<InstalledVersions> {
   const { version } = readOsRelease(host);
   const otherSlot = await readOtherSlot(host).catch(() => null);
   const otherVersion = otherSlot?.isBootable ? readLastUpdate(host)?.replaced.version : undefined;
+  // The helper selects the other slot before it reboots, and a blocked reboot leaves it selected.
+  const isRollbackPending = readOsHistory(host)?.rollbackRequest?.nextBootId === null;
   return {
     booted: { id: version, version },
     previous: otherVersion ? { id: otherVersion, version: otherVersion } : null,
-    isUpdateStaged: otherSlot?.isNextBoot ?? false,
+    isUpdateStaged: otherSlot?.isNextBoot === true && !isRollbackPending,
   };
 }
 
