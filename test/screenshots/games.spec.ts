@@ -159,23 +159,27 @@ test('custom launchers', { tag: '@main' }, async ({ page, openPairedApp, saveScr
   await saveScreenshot('launcher-not-allowed');
 });
 
-test('leaving the launcher editor', async ({ page, openPairedApp, saveScreenshot }) => {
-  await openPairedApp();
-  await openTab(page, 'Games');
-  await openTab(page, 'Launchers');
-  await addLauncher(page, 'Emulator', 'retroarch');
-  await pressButton(page, 'Edit Emulator');
-  await page.getByLabel('Command').fill('retroarch --fullscreen');
-  await pressButton(page, 'Go back');
-  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
-  await saveScreenshot('launcher-discard');
+test(
+  'leaving the launcher editor',
+  { tag: '@main' },
+  async ({ page, openPairedApp, saveScreenshot }) => {
+    await openPairedApp();
+    await openTab(page, 'Games');
+    await openTab(page, 'Launchers');
+    await addLauncher(page, 'Emulator', 'retroarch');
+    await pressButton(page, 'Edit Emulator');
+    await page.getByLabel('Command').fill('retroarch --fullscreen');
+    await pressButton(page, 'Go back');
+    await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+    await saveScreenshot('launcher-discard');
 
-  await pressButton(page, 'Cancel');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-  await pressButton(page, 'Delete Emulator');
-  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
-  await saveScreenshot('launcher-delete');
-});
+    await pressButton(page, 'Cancel');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await pressButton(page, 'Delete Emulator');
+    await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+    await saveScreenshot('launcher-delete');
+  },
+);
 
 test('Remote Play', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.steam.installGame({ appId: getSimulatedAppId('Apex Sunset'), name: 'Apex Sunset' });
@@ -210,35 +214,34 @@ test('unavailable Remote Play', async ({ page, home, openPairedApp, saveScreensh
   await saveScreenshot('remote-play-unreachable');
 });
 
-test('details, downloads and ready launchers', async ({
-  page,
-  home,
-  openPairedApp,
-  saveScreenshot,
-}) => {
-  home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'));
-  home.pc.steam.logDownloadRate();
-  home.pc.steam.queueDownloads(3);
-  await openPairedApp();
-  await openTab(page, 'Games');
-  await expect(page.getByText('12 MB/s')).toBeVisible();
-  await saveScreenshot('games-downloads');
+test(
+  'details, downloads and ready launchers',
+  { tag: '@main' },
+  async ({ page, home, openPairedApp, saveScreenshot }) => {
+    home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'));
+    home.pc.steam.logDownloadRate();
+    home.pc.steam.queueDownloads(3);
+    await openPairedApp();
+    await openTab(page, 'Games');
+    await expect(page.getByText('12 MB/s')).toBeVisible();
+    await saveScreenshot('games-downloads');
 
-  await pressButton(page, '2 more downloads');
-  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
-  await saveScreenshot('games-download-queue');
+    await pressButton(page, '2 more downloads');
+    await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
+    await saveScreenshot('games-download-queue');
 
-  await pressButton(page, 'Done');
-  await openTab(page, 'Launchers');
-  await pressButton(page, 'Add Kodi');
-  await saveScreenshot('launchers-ready');
+    await pressButton(page, 'Done');
+    await openTab(page, 'Launchers');
+    await pressButton(page, 'Add Kodi');
+    await saveScreenshot('launchers-ready');
 
-  await page.getByRole('searchbox').fill('moon');
-  await waitForCover(page, 'Moonlit Caravan');
-  await saveScreenshot('games-search-with-launcher');
+    await page.getByRole('searchbox').fill('moon');
+    await waitForCover(page, 'Moonlit Caravan');
+    await saveScreenshot('games-search-with-launcher');
 
-  await openTab(page, 'Library');
-  await page.getByRole('button', { name: 'Ember Ridge' }).click({ delay: 900 });
-  await expect(page.getByText('Play time')).toBeInViewport();
-  await saveScreenshot('game-details');
-});
+    await openTab(page, 'Library');
+    await page.getByRole('button', { name: 'Ember Ridge' }).click({ delay: 900 });
+    await expect(page.getByText('Play time')).toBeInViewport();
+    await saveScreenshot('game-details');
+  },
+);

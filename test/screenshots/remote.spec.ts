@@ -116,7 +116,7 @@ test.describe('with two TVs', () => {
     await openExtras(page, 'More keys', () => saveScreenshot('remote-tv-extras'));
   });
 
-  test('apps, text and channels', async ({ page, saveScreenshot }) => {
+  test('apps, text and channels', { tag: '@main' }, async ({ page, saveScreenshot }) => {
     await openTab(page, 'TV');
     await pressButton(page, 'Apps');
     await saveScreenshot('remote-apps');

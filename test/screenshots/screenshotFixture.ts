@@ -8,9 +8,19 @@ export const LONGEST_BOX_NAME = 'The big gaming PC under the bedroom TV 2';
 
 const SAFE_AREA_INSETS: Record<string, { top: number; bottom: number }> = {
   phone: { top: 54, bottom: 26 },
+  'large-text': { top: 54, bottom: 26 },
   small: { top: 20, bottom: 0 },
   tablet: { top: 24, bottom: 20 },
 };
+
+/** Runs in the page. Scales each text by the app's maximum, except icons and tab labels. */
+function enlargeTexts(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(
+    '[dir=auto]:not(input, textarea, [style*=feather], [role=tab] *) { zoom: 1.6 }',
+  );
+  document.adoptedStyleSheets.push(styleSheet);
+}
 
 /** Runs in the page. Resolves after 300 ms without a change, which is when animations have ended. */
 async function waitForStablePage(): Promise<void> {
@@ -35,6 +45,7 @@ export const test = previewTest.extend<ScreenshotFixtures>({
     await session.send('Emulation.setSafeAreaInsetsOverride', {
       insets: { ...SAFE_AREA_INSETS[project.name] },
     });
+    if (project.name === 'large-text') await page.addInitScript(enlargeTexts);
 
     await provideFixture(async (name) => {
       await page.evaluate(waitForStablePage);

@@ -7,6 +7,9 @@ test('Free space', { tag: '@main' }, async ({ page, home, openPairedApp, saveScr
   home.pc.hardware.setHomeNearlyFull(true);
   home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'));
   await openPairedApp();
+  await expect(page.getByText("The box's disk is nearly full")).toBeVisible();
+  await saveScreenshot('dashboard-disk-nearly-full');
+
   await openTab(page, 'Actions');
   await expect(page.getByRole('button', { name: 'Big Picture' })).toBeVisible();
   await saveScreenshot('troubleshoot');

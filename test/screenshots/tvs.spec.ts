@@ -68,26 +68,30 @@ test('Add TV without network access', async ({ page, home, openApp, saveScreensh
   await saveScreenshot('tv-add-offline');
 });
 
-test('managing saved TVs', async ({ page, home, phone, openPairedApp, saveScreenshot }) => {
-  await seedPairedTv(phone, home.webOsTv);
-  await seedPairedTv(phone, home.googleTv);
-  home.webOsTv.setState({ power: 'off' });
-  await openPairedApp();
-  await openTvList(page);
-  await saveScreenshot('tvs');
+test(
+  'managing saved TVs',
+  { tag: '@main' },
+  async ({ page, home, phone, openPairedApp, saveScreenshot }) => {
+    await seedPairedTv(phone, home.webOsTv);
+    await seedPairedTv(phone, home.googleTv);
+    home.webOsTv.setState({ power: 'off' });
+    await openPairedApp();
+    await openTvList(page);
+    await saveScreenshot('tvs');
 
-  await pressRow(page, 'LG OLED');
-  await page.getByRole('radio', { name: 'Living room' }).click();
-  await saveScreenshot('tv-details-unreachable');
+    await pressRow(page, 'LG OLED');
+    await page.getByRole('radio', { name: 'Living room' }).click();
+    await saveScreenshot('tv-details-unreachable');
 
-  await pressRow(page, 'Pair again');
-  await saveScreenshot('tv-pair-again');
+    await pressRow(page, 'Pair again');
+    await saveScreenshot('tv-pair-again');
 
-  await pressButton(page, 'Go back');
-  await pressButton(page, 'Delete');
-  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
-  await saveScreenshot('tv-delete');
-});
+    await pressButton(page, 'Go back');
+    await pressButton(page, 'Delete');
+    await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+    await saveScreenshot('tv-delete');
+  },
+);
 
 test('a Samsung TV', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.tizenTv.prompt.automaticAnswer = 'ignore';
