@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { openTab } from '../support/browser/pageActions';
+import { openTab, pressButton } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
 /** The preview's sockets are WebSockets, so every request now stays pending until its timeout. */
@@ -37,4 +37,13 @@ test('Actions while loading', async ({ page, saveScreenshot }) => {
   await openTab(page, 'Actions');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await saveScreenshot('actions-loading');
+});
+
+test('Logs and Free space while loading', async ({ page, saveScreenshot }) => {
+  await openTab(page, 'Logs');
+  await saveScreenshot('logs-loading');
+
+  await openTab(page, 'Actions');
+  await pressButton(page, 'Free space');
+  await saveScreenshot('storage-loading');
 });

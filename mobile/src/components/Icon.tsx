@@ -9,9 +9,15 @@ const DRAWN_GLYPH_PATHS = {
     'M7.5 6h9a4.5 4.5 0 0 1 4.4 3.6l1.1 5.8a3 3 0 0 1-5.2 2.5L15 16H9l-1.8 1.9A3 3 0 0 1 2 15.4l1.1-5.8A4.5 4.5 0 0 1 7.5 6zM8 9.5v3M6.5 11h3M15 12h.01M17.5 10h.01',
   keyboard:
     'M4 5h16a2 2 0 0 1 2 2v10a2 2 0 0 1-2 2H4a2 2 0 0 1-2-2V7a2 2 0 0 1 2-2zM6 9h.01M10 9h.01M14 9h.01M18 9h.01M8 12h.01M12 12h.01M16 12h.01M8 15.5h8',
+  'qr-code':
+    'M3 3h7v7H3zM14 3h7v7h-7zM3 14h7v7H3zM6.5 6.5h.01M17.5 6.5h.01M6.5 17.5h.01M14 17v-3h3M21 14h.01M14 21h.01M18 21h3v-3',
 };
 
 export type IconName = keyof typeof Feather.glyphMap | keyof typeof DRAWN_GLYPH_PATHS;
+
+function isDrawnGlyph(name: IconName): name is keyof typeof DRAWN_GLYPH_PATHS {
+  return name in DRAWN_GLYPH_PATHS;
+}
 
 interface Props {
   name: IconName;
@@ -20,7 +26,7 @@ interface Props {
 }
 
 export function Icon({ name, size = 20, color = colors.text }: Props) {
-  if (name !== 'gamepad' && name !== 'keyboard') {
+  if (!isDrawnGlyph(name)) {
     return (
       <Feather aria-hidden name={name} size={size} color={color} style={{ lineHeight: size }} />
     );

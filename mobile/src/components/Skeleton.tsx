@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { colors, radii, spacing } from '../theme';
+import { Card } from './Card';
 import { ListGroup } from './ListGroup';
 
 /** A placeholder for content that is loading. `style` gives its size. */
@@ -16,20 +17,43 @@ export function SkeletonGroup(viewProps: ViewProps) {
   );
 }
 
+/** The shape of a `ListGroup` whose rows have an icon tile. Place it in a `SkeletonGroup`. */
+export function SkeletonRows({ rowCount }: { rowCount: number }) {
+  return (
+    <ListGroup>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <Skeleton style={styles.tile} />
+          <View style={styles.lines}>
+            <Skeleton style={styles.title} />
+            <Skeleton style={styles.subtitle} />
+          </View>
+        </View>
+      ))}
+    </ListGroup>
+  );
+}
+
 export function SkeletonList({ rowCount }: { rowCount: number }) {
   return (
     <SkeletonGroup>
-      <ListGroup>
-        {Array.from({ length: rowCount }, (_, index) => (
-          <View key={index} style={styles.row}>
-            <Skeleton style={styles.tile} />
-            <View style={styles.lines}>
-              <Skeleton style={styles.title} />
-              <Skeleton style={styles.subtitle} />
-            </View>
+      <SkeletonRows rowCount={rowCount} />
+    </SkeletonGroup>
+  );
+}
+
+/** The shape of a card whose entries are a short heading above a full-width line. */
+export function SkeletonText({ paragraphCount }: { paragraphCount: number }) {
+  return (
+    <SkeletonGroup>
+      <Card style={styles.paragraphs}>
+        {Array.from({ length: paragraphCount }, (_, index) => (
+          <View key={index} style={styles.paragraph}>
+            <Skeleton style={styles.title} />
+            <Skeleton style={styles.fullLine} />
           </View>
         ))}
-      </ListGroup>
+      </Card>
     </SkeletonGroup>
   );
 }
@@ -41,4 +65,7 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: spacing.sm },
   title: { width: '45%', height: 13 },
   subtitle: { width: '70%', height: 10 },
+  paragraphs: { gap: spacing.xl },
+  paragraph: { gap: spacing.sm },
+  fullLine: { height: 10 },
 });

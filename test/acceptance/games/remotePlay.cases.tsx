@@ -68,7 +68,8 @@ test("a host's games are hidden while the box is unavailable", async () => {
 
   home.conditions.setState({ isOffline: true });
 
-  expect(await screen.findByText('Remote Play needs the box')).toBeOnTheScreen();
+  expect(await screen.findByText('Connect to your home network')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Starlit Armada/ })).not.toBeOnTheScreen();
 });
 
 test('marks a game that two online hosts have, because Steam selects the host', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ResponsiveColumns } from '../../components/layout/ResponsiveColumns';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonGroup, SkeletonRows } from '../../components/Skeleton';
 import {
   findReturnToDesktopAction,
   groupActionsByDanger,
@@ -37,5 +38,21 @@ export function ActionGroups({ actions, onSelect }: Props) {
         </Fragment>
       ))}
     </ResponsiveColumns>
+  );
+}
+
+export function ActionGroupsSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <SkeletonGroup>
+      <ResponsiveColumns>
+        {(['safe', 'disruptive', 'destructive'] as const).map((danger) => (
+          <Fragment key={danger}>
+            <SectionHeader title={t(`actions.danger.${danger}`)} />
+            <SkeletonRows rowCount={2} />
+          </Fragment>
+        ))}
+      </ResponsiveColumns>
+    </SkeletonGroup>
   );
 }

@@ -4,18 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { BoxHeader } from '../../components/box/BoxHeader';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { UpdateAgentNotice } from '../../components/box/UpdateAgentNotice';
-import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
-import { SkeletonList } from '../../components/Skeleton';
 import { useActions } from '../../hooks/useActions';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useHasCapability } from '../../hooks/useHasCapability';
-import { colors } from '../../theme';
 import { ReportLink } from '../report/ReportLink';
 import { SleepSheet } from '../sleep/SleepSheet';
-import { ActionGroups } from './ActionGroups';
+import { ActionGroups, ActionGroupsSkeleton } from './ActionGroups';
 import { RollbackNotice } from './RollbackNotice';
 import { RunActionSheet } from './RunActionSheet';
 import { TroubleshootTiles } from './TroubleshootTiles';
@@ -40,17 +37,8 @@ export function ActionsScreen() {
 
   function renderActions() {
     if (actions) return <ActionGroups actions={actions} onSelect={setSelectedAction} />;
-    if (!isAvailable) {
-      return (
-        <EmptyState
-          icon="zap"
-          color={colors.textSecondary}
-          title={t('actions.unavailable.title')}
-          message={t('actions.unavailable.message')}
-        />
-      );
-    }
-    if (!error) return <SkeletonList rowCount={7} />;
+    if (!isAvailable) return null;
+    if (!error) return <ActionGroupsSkeleton />;
     return (
       <ErrorState title={t('actions.loadFailed')} error={error} onRetry={() => void refetch()} />
     );

@@ -7,7 +7,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PressableScale } from '../../components/PressableScale';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SkeletonList } from '../../components/Skeleton';
+import { SkeletonText } from '../../components/Skeleton';
 import { UsageMeter } from '../../components/UsageMeter';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { getLastTelemetry } from '../../services/polling/liveState';
@@ -39,7 +39,7 @@ export function DiskList({ boxId, isStale }: Props) {
     <>
       <SectionHeader title={t('dashboard.disks.title')} />
       {disks === undefined ? (
-        <SkeletonList rowCount={2} />
+        <SkeletonText paragraphCount={2} />
       ) : (
         <ListGroup>
           {rows.map((disk) => (

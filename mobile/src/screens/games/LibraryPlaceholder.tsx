@@ -3,7 +3,6 @@ import { CoverGridSkeleton } from '../../components/CoverGrid';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { colors } from '../../theme';
 import { useSteamStatus, type GameLibraryState } from './useGames';
 
 interface Props {
@@ -19,16 +18,7 @@ export function LibraryPlaceholder({ library, onOpenLaunchers }: Props) {
 
   if (games) return <EmptyLibrary onOpenLaunchers={onOpenLaunchers} />;
   if (isReadingCache) return <CoverGridSkeleton />;
-  if (!isBoxAvailable) {
-    return (
-      <EmptyState
-        icon="grid"
-        color={colors.textSecondary}
-        title={t('games.notCached.title')}
-        message={t('games.notCached.message')}
-      />
-    );
-  }
+  if (!isBoxAvailable) return null;
   if (!error) return <CoverGridSkeleton />;
   return <ErrorState title={t('games.loadFailed')} error={error} onRetry={() => void refetch()} />;
 }

@@ -32,7 +32,7 @@ export function GuestEndedScreen({
         <Button label={t('common.done')} onPress={leaveSession} />
         <Button
           label={t('guest.ended.scanAgain')}
-          icon="maximize"
+          icon="qr-code"
           variant="secondary"
           onPress={() => navigation.navigate('JoinAsGuest')}
         />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { CopyableCommand } from '../../components/CopyableCommand';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { SkeletonList } from '../../components/Skeleton';
+import { SkeletonText } from '../../components/Skeleton';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import type { LogLinesQuery } from './useLogs';
 import { hasErrorCode } from '../../services/agent/agentError';
@@ -10,7 +10,6 @@ import { SETUP_COMMAND } from '../../services/boxes/agentCommands';
 import { colors } from '../../theme';
 
 const CAUSE_ICONS = {
-  unavailable: { icon: 'file-text', color: colors.textSecondary },
   noMatches: { icon: 'search', color: colors.brand },
   noErrors: { icon: 'check', color: colors.positive },
   noEntries: { icon: 'file-text', color: colors.brand },
@@ -21,23 +20,19 @@ interface Props {
   showsErrorsOnly: boolean;
 }
 
-/** States why the list shows no line. */
+/** States why the list shows no line, unless `BoxStatusBanner` does. */
 export function LogEmptyState({ query, showsErrorsOnly }: Props) {
   const { t } = useTranslation();
   const isAvailable = useIsBoxAvailable();
 
-  if (isAvailable && query.isPending) return <SkeletonList rowCount={6} />;
+  if (isAvailable && query.isPending) return <SkeletonText paragraphCount={8} />;
   if (isAvailable && query.isLoadingError) {
     return <LogErrorState error={query.error} onRetry={() => void query.refetch()} />;
   }
+  if (!query.data) return null;
 
-  function getCause(): keyof typeof CAUSE_ICONS {
-    if (!query.data) return 'unavailable';
-    if (query.data.length > 0) return 'noMatches';
-    return showsErrorsOnly ? 'noErrors' : 'noEntries';
-  }
-
-  const cause = getCause();
+  const emptyLogCause = showsErrorsOnly ? 'noErrors' : 'noEntries';
+  const cause = query.data.length > 0 ? 'noMatches' : emptyLogCause;
   return (
     <EmptyState
       {...CAUSE_ICONS[cause]}

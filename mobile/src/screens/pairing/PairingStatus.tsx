@@ -22,7 +22,7 @@ export function PairingStatus({ isPairing, errorMessage }: Props) {
       )}
       {errorMessage !== null && (
         <>
-          <Icon name="alert-circle" size={16} color={colors.danger} />
+          <Icon name="alert-triangle" size={16} color={colors.danger} />
           <AppText role="alert" variant="label" color={colors.danger} style={styles.message}>
             {errorMessage}
           </AppText>

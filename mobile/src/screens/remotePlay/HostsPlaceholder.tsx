@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { SkeletonList } from '../../components/Skeleton';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { colors } from '../../theme';
 
 interface Props {
   error: Error | null;
@@ -15,16 +13,7 @@ export function HostsPlaceholder({ error, onRetry }: Props) {
   const { t } = useTranslation();
   const isBoxAvailable = useIsBoxAvailable();
 
-  if (!isBoxAvailable) {
-    return (
-      <EmptyState
-        icon="cast"
-        color={colors.textSecondary}
-        title={t('remotePlay.boxUnavailable.title')}
-        message={t('remotePlay.boxUnavailable.message')}
-      />
-    );
-  }
+  if (!isBoxAvailable) return null;
   if (!error) return <SkeletonList rowCount={2} />;
   return <ErrorState title={t('remotePlay.loadFailed')} error={error} onRetry={onRetry} />;
 }

@@ -11,7 +11,7 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { NoticeCard } from '../../components/NoticeCard';
-import { SkeletonList } from '../../components/Skeleton';
+import { SkeletonText } from '../../components/Skeleton';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useToast } from '../../hooks/useToast';
 import { describeError } from '../../services/agent/describeError';
@@ -53,7 +53,7 @@ export function ReportScreen() {
         )}
         <AppText color={colors.textSecondary}>{t('report.privacyNote')}</AppText>
         {text === null ? (
-          <SkeletonList rowCount={6} />
+          <SkeletonText paragraphCount={6} />
         ) : (
           <Card>
             <AppText selectable variant="mono" color={colors.text}>

@@ -25,7 +25,7 @@ export function ScreenPreview({ toggle, children }: Props) {
       {children}
       <FrameToolbar result={result}>
         <FrameButton
-          icon="maximize-2"
+          icon="maximize"
           label={t('screenCapture.openFullScreen')}
           onPress={toggle.openFullScreen}
         />

@@ -17,7 +17,7 @@ const RENDERED_SCREEN_COUNT = 5;
 interface Props {
   sections: ServiceSection[];
   areStatesCurrent: boolean;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
 }
 
 export function ServiceSectionList({ sections, areStatesCurrent, emptyState }: Props) {

@@ -33,6 +33,7 @@ export function WatchedServicesScreen() {
   const watchedCount = watchedUnits.length;
 
   function renderEmptyState() {
+    if (!isAvailable && searchText === '') return null;
     if (!isAwaitingServices) {
       const cause = searchText === '' ? 'empty' : 'noMatches';
       return (

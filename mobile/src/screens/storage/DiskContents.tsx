@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
-import { EmptyState } from '../../components/EmptyState';
+import { Card } from '../../components/Card';
 import { ErrorState } from '../../components/ErrorState';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
-import { SkeletonList } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup, SkeletonRows } from '../../components/Skeleton';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { colors } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { DiskUsageCard } from './DiskUsageCard';
 import { ShaderCacheRow } from './ShaderCacheRow';
 import { StoredGameList } from './StoredGameList';
@@ -19,17 +20,8 @@ export function DiskContents({ mount }: { mount: string | undefined }) {
   const shaderCacheBytes = cacheQuery.data?.sizeBytes;
 
   function renderPlaceholder() {
-    if (!isBoxAvailable) {
-      return (
-        <EmptyState
-          icon="hard-drive"
-          color={colors.textSecondary}
-          title={t('storage.unavailable.title')}
-          message={t('storage.unavailable.message')}
-        />
-      );
-    }
-    if (!error) return <SkeletonList rowCount={7} />;
+    if (!isBoxAvailable) return null;
+    if (!error) return <DiskContentsSkeleton />;
     return (
       <ErrorState title={t('storage.loadFailed')} error={error} onRetry={() => void refetch()} />
     );
@@ -55,3 +47,24 @@ export function DiskContents({ mount }: { mount: string | undefined }) {
     </StoredGameList>
   );
 }
+
+function DiskContentsSkeleton() {
+  return (
+    <SkeletonGroup style={styles.stack}>
+      <Card style={styles.stack}>
+        <Skeleton style={styles.freeSpace} />
+        <Skeleton style={styles.meter} />
+        <Skeleton style={styles.legend} />
+      </Card>
+      <SkeletonRows rowCount={1} />
+      <SkeletonRows rowCount={5} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.gap },
+  freeSpace: { width: '45%', height: 30 },
+  meter: { height: 12, borderRadius: radii.pill },
+  legend: { width: '80%', height: 13 },
+});

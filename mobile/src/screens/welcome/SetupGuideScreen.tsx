@@ -47,7 +47,7 @@ export function SetupGuideScreen({ navigation }: RootScreenProps<'SetupGuide'>) 
       <ScreenFooter>
         <Button
           label={t('pairing.method.qr')}
-          icon="maximize"
+          icon="qr-code"
           onPress={() => navigation.navigate('Pairing', { method: 'qr' })}
         />
       </ScreenFooter>

@@ -43,7 +43,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       <ScreenFooter>
         <Button
           label={t('pairing.method.qr')}
-          icon="maximize"
+          icon="qr-code"
           onPress={() => navigation.navigate('Pairing', { method: 'qr' })}
         />
         <EqualColumns>
