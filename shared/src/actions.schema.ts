@@ -43,6 +43,8 @@ const versionChangeSchema = rollbackRequestSchema.extend({
   osName: z.string(),
   bootedVersion: z.string(),
   targetVersion: z.string(),
+  /** The target predates `setup`, so the agent runs there without the permissions that it granted. */
+  losesPermissions: z.boolean().optional(),
 });
 
 export const boxActionSchema = z.object({

@@ -7,8 +7,9 @@ import { runCommand } from '../commands/runCommand';
 import { UINPUT_PATH } from '../host/evdevCodes';
 import { listHostDirectory, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { getSystemPaths } from '../host/systemPaths';
 import { readAccount } from './account';
-import { getSystemPaths, JOURNAL_DIRECTORIES, type SystemFile } from './systemFiles';
+import { JOURNAL_DIRECTORIES, type SystemFile } from './systemFiles';
 
 export interface SudoCall {
   commandId: CommandId;

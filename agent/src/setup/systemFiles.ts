@@ -1,6 +1,7 @@
 import { BLUETOOTH_UNIT, splitScopedUnit } from '@armrest/shared';
 import { UINPUT_PATH } from '../host/evdevCodes';
 import type { LinuxHost } from '../host/linuxHost.types';
+import { getSystemPaths } from '../host/systemPaths';
 import { readUnitProperties } from '../services/unitStates';
 import { DISPLAY_MANAGER_UNIT } from '../services/wellKnownUnits';
 import { readOsRelease } from '../telemetry/osRelease';
@@ -20,18 +21,6 @@ const GRANTED_ACTION_IDS = [...POWER_ACTION_IDS, 'org.projectatomic.rpmostree1.r
 export interface SystemFile {
   path: string;
   content: string;
-}
-
-/** Each account has its own files, so one account's `uninstall` leaves another's permissions. */
-export function getSystemPaths({ userName }: LinuxHost) {
-  const baseName = `armrest-agent-${userName}`;
-  return {
-    accessLists: `/etc/tmpfiles.d/${baseName}.conf`,
-    polkitRule: `/etc/polkit-1/rules.d/40-${baseName}.rules`,
-    cecRule: `/etc/udev/rules.d/99-${baseName}.rules`,
-    wakeOnLan: `/etc/systemd/network/99-default.link.d/${baseName}.conf`,
-    keepList: `/etc/atomic-update.conf.d/${baseName}.conf`,
-  };
 }
 
 export async function buildSystemFiles(

@@ -3,10 +3,12 @@ interface OsImage {
   buildDate: string;
   isBootable: boolean;
   isGameModeBroken: boolean;
+  /** False for an image that an update replaced before `setup` ran. */
+  hasSetupFiles: boolean;
 }
 
 function createImage(buildDate: string, isGameModeBroken = false): OsImage {
-  return { buildDate, isBootable: true, isGameModeBroken };
+  return { buildDate, isBootable: true, isGameModeBroken, hasSetupFiles: true };
 }
 
 /** The installed versions of an image-based OS, and its boot loader. */

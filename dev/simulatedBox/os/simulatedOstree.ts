@@ -1,12 +1,16 @@
 import { createHash } from 'node:crypto';
 import type { ProgramResult } from '@armrest/agent/src/host/linuxHost.types';
 import type { SimulatedBox } from '../simulatedBox';
+import type { SimulatedMachine } from '../simulatedMachine';
 import type { OsImages } from './osImages';
 
 /** `rpm-ostree status --json` and `rpm-ostree rollback`, with the rules and errors of its daemon. */
 export function installRpmOstree({ machine, systemd }: SimulatedBox, images: OsImages): void {
   machine.installProgram('rpm-ostree', ([verb]) => {
-    if (verb === 'status') return { stdout: formatStatus(images) };
+    if (verb === 'status') {
+      writeDeployments(machine, images);
+      return { stdout: formatStatus(images) };
+    }
     if (systemd.logind.isPolkitDenied) {
       return createFailure('rpmostreed OS operation Rollback not allowed for user');
     }
@@ -14,13 +18,28 @@ export function installRpmOstree({ machine, systemd }: SimulatedBox, images: OsI
   });
 }
 
+function writeDeployments(machine: SimulatedMachine, { bootOrder }: OsImages): void {
+  for (const { buildDate, hasSetupFiles } of bootOrder) {
+    const etcDirectory = `/ostree/deploy/default/deploy/${computeChecksum(buildDate)}.0/etc`;
+    const setupFilePath = `${etcDirectory}/tmpfiles.d/armrest-agent-${machine.profile.userName}.conf`;
+    machine.writeFile(`${etcDirectory}/hostname`, machine.profile.hostname);
+    if (hasSetupFiles) machine.writeFile(setupFilePath, '');
+    else machine.removePath(setupFilePath);
+  }
+}
+
+function computeChecksum(buildDate: string): string {
+  return createHash('sha256').update(buildDate).digest('hex');
+}
+
 function formatStatus({ bootOrder, booted, staged }: OsImages): string {
   const deployments = bootOrder.map((image) => {
-    const checksum = createHash('sha256').update(image.buildDate).digest('hex');
+    const checksum = computeChecksum(image.buildDate);
     return {
       id: `default-${checksum}.0`,
       osname: 'default',
       checksum,
+      serial: 0,
       version: formatOstreeVersion(image.buildDate),
       timestamp: Date.parse(image.buildDate) / 1000,
       booted: image === booted,

@@ -50,6 +50,19 @@ test('a bad update is rolled back after two confirmations, and the version is co
   expect(screen.getByText(/^Automatic updates can bring 44.20270105 back/)).toBeOnTheScreen();
 });
 
+test('the rollback confirmation warns of a version that predates setup', async () => {
+  await renderPairedApp({
+    initialTab: 'Actions',
+    prepareHome({ pc }) {
+      pc.os.images.bootOrder[1].hasSetupFiles = false;
+    },
+  });
+
+  await pressButton(ROLLBACK);
+
+  expect(await screen.findByText(/until you run setup on the box again/)).toBeOnTheScreen();
+});
+
 test('Actions explains that a staged update blocks the rollback', async () => {
   await renderPairedApp({
     initialTab: 'Actions',

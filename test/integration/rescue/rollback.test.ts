@@ -96,6 +96,21 @@ describe.each([
   });
 });
 
+test.each([
+  { hasSetupFiles: true, losesPermissions: false },
+  { hasSetupFiles: false, losesPermissions: true },
+])(
+  'a deployment with hasSetupFiles=$hasSetupFiles has losesPermissions=$losesPermissions',
+  async ({ hasSetupFiles, losesPermissions }) => {
+    const { simulatedBox, client } = await startPairedClient();
+    simulatedBox.os.images.bootOrder[1].hasSetupFiles = hasSetupFiles;
+
+    const { rollbackAction } = await fetchOsStatus(client);
+
+    expect(rollbackAction.versionChange).toMatchObject({ losesPermissions });
+  },
+);
+
 test('concurrent requests before the reboot run one rollback', async () => {
   const { box, requestRollback, countRollbackCommands } = await startWithBrokenUpdate();
   box.systemd.logind.powerFault = 'no_effect';

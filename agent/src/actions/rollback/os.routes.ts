@@ -45,7 +45,7 @@ async function readOsStatus(host: LinuxHost): Promise<OsStatus> {
 }
 
 function describeRollbackAction(osName: string, versions: InstalledVersions): BoxAction | null {
-  const { booted, previous, isUpdateStaged } = versions;
+  const { booted, previous, isUpdateStaged, losesPermissions } = versions;
   if (!previous) return null;
   return {
     id: 'roll-back-os',
@@ -57,6 +57,7 @@ function describeRollbackAction(osName: string, versions: InstalledVersions): Bo
       bootedVersion: booted.version,
       targetId: previous.id,
       targetVersion: previous.version,
+      losesPermissions,
     },
   };
 }

@@ -1,9 +1,11 @@
+import { existsSync } from 'node:fs';
 import * as z from 'zod';
 import { parseJsonOutput } from '../../commands/parseJsonOutput';
 import { runCheckedCommand } from '../../commands/runCommand';
 import { runPrivilegedCommand } from '../../commands/runPrivilegedCommand';
-import { isProgramInstalled } from '../../host/hostFiles';
+import { isProgramInstalled, resolveHostPath } from '../../host/hostFiles';
 import type { LinuxHost } from '../../host/linuxHost.types';
+import { getSystemPaths } from '../../host/systemPaths';
 import { ApiError } from '../../http/apiError';
 import type { Requester } from '../../http/http.types';
 import type { InstalledVersions, OsVersion, RollbackBackend } from './rollback.types';
@@ -13,7 +15,9 @@ const SHORT_CHECKSUM_LENGTH = 10;
 const deploymentSchema = z.object({
   /** `<os>-<checksum>.<serial>`. Two deployments can share a checksum. */
   id: z.string(),
+  osname: z.string(),
   checksum: z.string(),
+  serial: z.int(),
   version: z.string().nullish(),
   /** The commit's time, in seconds. */
   timestamp: z.number(),
@@ -27,7 +31,7 @@ const statusSchema = z.object({ deployments: z.array(deploymentSchema) });
 export function findOstreeBackend(host: LinuxHost): RollbackBackend | null {
   if (!isProgramInstalled(host, 'rpm-ostree')) return null;
   return {
-    readVersions: async () => summarizeDeployments(await listDeployments(host)),
+    readVersions: async () => summarizeDeployments(host, await listDeployments(host)),
     selectVersion: (targetId, requester) => selectDeployment(host, targetId, requester),
     rebootCommandId: 'reboot',
   };
@@ -39,7 +43,7 @@ async function listDeployments(host: LinuxHost): Promise<Deployment[]> {
   return parseJsonOutput('rpm-ostree', stdout, statusSchema).deployments;
 }
 
-function summarizeDeployments(deployments: Deployment[]): InstalledVersions {
+function summarizeDeployments(host: LinuxHost, deployments: Deployment[]): InstalledVersions {
   const bootedIndex = deployments.findIndex((deployment) => deployment.booted);
   const booted = deployments[bootedIndex];
   if (!booted) {
@@ -55,7 +59,15 @@ function summarizeDeployments(deployments: Deployment[]): InstalledVersions {
     booted: describeDeployment(booted),
     previous: previous ? describeDeployment(previous) : null,
     isUpdateStaged: deployments.some(({ staged }) => staged),
+    losesPermissions: previous && isDeployedBeforeSetup(host, previous),
   };
+}
+
+/** Each deployment has its own /etc. An update copies it forward, but a rollback copies nothing. */
+function isDeployedBeforeSetup(host: LinuxHost, { osname, checksum, serial }: Deployment): boolean {
+  const rootDirectory = `/ostree/deploy/${osname}/deploy/${checksum}.${serial}`;
+  const hasPath = (path: string) => existsSync(resolveHostPath(host, rootDirectory, path));
+  return hasPath('/etc') && !hasPath(getSystemPaths(host).accessLists);
 }
 
 function describeDeployment({ id, version, checksum }: Deployment): OsVersion {

@@ -12,6 +12,8 @@ export interface InstalledVersions {
   previous: OsVersion | null;
   /** A downloaded update takes effect at the next boot, and blocks a rollback until then. */
   isUpdateStaged: boolean;
+  /** The /etc of `previous` lacks the files that `setup` writes. */
+  losesPermissions?: boolean;
 }
 
 /** The tool with which an image-based OS keeps its versions. */

@@ -28,7 +28,10 @@ export function RunActionSheet({ action, onClose, onSettled }: Props) {
   const tvOffer = useTvPowerOffOffer(id);
 
   const isDestructive = danger === 'destructive';
-  const consequence = t(`actions.${id}.consequence`, { ...versionChange });
+  const consequence = t(`actions.${id}.consequence`, {
+    ...versionChange,
+    context: versionChange?.losesPermissions ? 'losesPermissions' : undefined,
+  });
   const gameWarning = game ? t(`actions.gameEffect.${getGameEffect(id, session)}`, { game }) : null;
   const finalStep = {
     title: t('actions.finalQuestion', { name, ...versionChange, context: id }),
