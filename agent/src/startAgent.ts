@@ -54,7 +54,7 @@ export async function startAgent(host: LinuxHost, options: ListenOptions): Promi
   const app = createApiApp(host, {
     findDevice: (token) => devices.findDevice(token),
     connections,
-    publicRoutes: createPairingRoutes(pairing, invitations, new PinScreen(context)),
+    publicRoutes: createPairingRoutes(pairing, invitations, new PinScreen(context, devices)),
     authenticatedRoutes: [
       createPhonesRoutes(devices, invitations),
       createInfoRoutes(host, fingerprint, [...CAPABILITY_NAMES, PHONES_CAPABILITY]),

@@ -42,7 +42,7 @@ export const showPinResponseSchema = z.object({
   isShownOnScreen: z.boolean(),
   /** Absent before agent 1.2.0. A reason that this version does not define is dropped. */
   notShownReason: z
-    .enum(['game_running', 'no_session', 'launch_failed'])
+    .enum(['game_running', 'guest_present', 'no_session', 'launch_failed'])
     .optional()
     .catch(undefined),
   /** Present when this request opened no page because an earlier one did less than a minute ago. */

@@ -25,6 +25,10 @@ export class DeviceRegistry {
     return this.listDevicesWithHashes().map(omitTokenHash);
   }
 
+  hasRecentGuest(): boolean {
+    return this.guests.hasRecentGuest();
+  }
+
   findDevice(token: string): PairedDevice | undefined {
     // Comparing hashes leaks nothing about a token through timing.
     const tokenHash = hashToken(token);

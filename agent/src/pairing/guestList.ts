@@ -9,6 +9,8 @@ const ACCESS_DURATION_MS = GUEST_ACCESS_HOURS * 3_600_000;
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
 // A power cut followed by a clock that was set back extends a guest's access by at most this time.
 const SAVE_INTERVAL_MS = 5 * 60_000;
+// A guest can end its own access, so it counts as recent for this long afterwards.
+const RECENT_GUEST_DURATION_MS = 15 * 60_000;
 
 interface Guest {
   device: StoredDevice;
@@ -19,6 +21,7 @@ interface Guest {
 export class GuestList {
   private guests: Guest[] = [];
   private timers: NodeJS.Timeout[] = [];
+  private lastRemovedAtMs = -Infinity;
 
   constructor(
     private readonly context: AgentContext,
@@ -45,6 +48,11 @@ export class GuestList {
     }));
   }
 
+  hasRecentGuest(): boolean {
+    if (this.listGuests().length > 0) return true;
+    return this.context.host.getMonotonicTimeMs() - this.lastRemovedAtMs < RECENT_GUEST_DURATION_MS;
+  }
+
   /** Throws and changes nothing when the state file cannot be written. */
   addGuest(device: StoredDevice): void {
     const { host } = this.context;
@@ -58,6 +66,7 @@ export class GuestList {
   }
 
   removeGuest(deviceId: string): void {
+    this.lastRemovedAtMs = this.context.host.getMonotonicTimeMs();
     this.setGuests(this.guests.filter(({ device }) => device.id !== deviceId));
     this.saveGuests();
   }

@@ -1,5 +1,6 @@
 import { createTestHost } from '../testing/createTestHost';
 import { buildProcessFiles } from '../testing/processFiles';
+import { seedDevice } from '../testing/seedDevice';
 import { sendRequest, startTestAgent } from '../testing/startTestAgent';
 import { listLaunchedCommands } from '../testing/steamFixtures';
 
@@ -55,6 +56,42 @@ test.each([
 
   expect(await requestPin()).toMatchObject({ isShownOnScreen: false, notShownReason });
   expect(listLaunchedCommands(host)).toEqual([]);
+});
+
+describe('with a guest', () => {
+  async function startAgentWithGuest() {
+    const clock = { nowMs: 0 };
+    const host = createTestHost(buildProcessFiles(PLASMA), {
+      getMonotonicTimeMs: () => clock.nowMs,
+    });
+    const token = await seedDevice(host, 'Guest phone', 'guest');
+    return { clock, host, token, agent: await startTestAgent(host) };
+  }
+
+  test('opens nothing', async () => {
+    const { host, agent } = await startAgentWithGuest();
+
+    const { body } = await sendRequest(agent, 'POST /v1/pairing/pin');
+
+    expect(body).toMatchObject({ isShownOnScreen: false, notShownReason: 'guest_present' });
+    expect(listLaunchedCommands(host)).toEqual([]);
+  });
+
+  test.each([
+    [false, 14],
+    [true, 15],
+  ])(
+    'reports isShownOnScreen=%s %i minutes after the guest has left',
+    async (isShownOnScreen, minutes) => {
+      const { clock, token, agent } = await startAgentWithGuest();
+      await sendRequest(agent, 'DELETE /v1/pairing', { token });
+
+      clock.nowMs += minutes * 60_000;
+
+      const { body } = await sendRequest(agent, 'POST /v1/pairing/pin');
+      expect(body).toMatchObject({ isShownOnScreen });
+    },
+  );
 });
 
 test.each([

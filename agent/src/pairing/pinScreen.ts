@@ -4,6 +4,7 @@ import { logError } from '../host/logEvent';
 import { readDisplaySession } from '../session/displaySession';
 import { openWebPage } from '../steam/openWebPage';
 import { listRunningGames } from '../steam/runningGames';
+import type { DeviceRegistry } from './deviceRegistry';
 import { servePinPage } from './pinPageServer';
 import type { PinSession } from './pinSession';
 
@@ -20,9 +21,16 @@ export class PinScreen {
   private readonly pageUrls = new WeakMap<PinSession, string>();
   private lastLaunch: PageLaunch | null = null;
 
-  constructor(private readonly context: AgentContext) {}
+  constructor(
+    private readonly context: AgentContext,
+    private readonly devices: DeviceRegistry,
+  ) {}
 
   async showPin(session: PinSession): Promise<Omit<ShowPinResponse, 'expiresAt'>> {
+    // A guest could otherwise quit the game with its pad, read the PIN and pair with full access.
+    if (this.devices.hasRecentGuest()) {
+      return { isShownOnScreen: false, notShownReason: 'guest_present' };
+    }
     const displaySession = readDisplaySession(this.context);
     if (displaySession === 'unknown')
       return { isShownOnScreen: false, notShownReason: 'no_session' };
