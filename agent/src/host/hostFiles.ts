@@ -1,4 +1,11 @@
-import { accessSync, constants, existsSync, readdirSync, readFileSync } from 'node:fs';
+import {
+  accessSync,
+  constants,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  readlinkSync,
+} from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { LinuxHost } from './linuxHost.types';
@@ -34,6 +41,15 @@ export function listHostDirectorySync(host: HostRoot, path: string): string[] {
     return readdirSync(resolveHostPath(host, path));
   } catch {
     return [];
+  }
+}
+
+/** Returns null when `path` is missing, unreadable or not a symbolic link. */
+export function readHostLinkSync(host: HostRoot, path: string): string | null {
+  try {
+    return readlinkSync(resolveHostPath(host, path));
+  } catch {
+    return null;
   }
 }
 

@@ -10,7 +10,9 @@ import { VirtualGamepad, type PadMessage } from './virtualGamepad';
 /** A game pauses or drops the player when its pad is unplugged, so an unused device remains. */
 export const DEVICE_RETENTION_MS = 30_000;
 
-interface GamepadListener {
+interface GamepadOptions {
+  /** Resolves when the program that reads the new device has opened it, or after a timeout. */
+  waitForReader: (physicalPath: string) => Promise<void>;
   onRumble: (rumble: Rumble) => void;
   /** Called when a message or a mode needs the device, and it cannot be created. */
   onCreationError: (error: unknown) => void;
@@ -28,9 +30,9 @@ export class HotplugGamepad {
   constructor(
     private readonly host: LinuxHost,
     readonly physicalPath: string,
-    private readonly listener: GamepadListener,
+    private readonly options: GamepadOptions,
   ) {
-    this.rumbleMixer = new RumbleMixer(listener.onRumble);
+    this.rumbleMixer = new RumbleMixer(options.onRumble);
   }
 
   /** Does nothing when the device exists or is being created. */
@@ -47,7 +49,8 @@ export class HotplugGamepad {
     }
     const gamepad = new VirtualGamepad(device);
     this.attachment = { device, gamepad };
-    backlog.replayMessages(gamepad, () => (this.backlog = null));
+    if (backlog.hasButtonEdge()) await this.options.waitForReader(this.physicalPath);
+    if (this.backlog === backlog) backlog.replayMessages(gamepad, () => (this.backlog = null));
   }
 
   detachDevice(): void {
@@ -90,7 +93,7 @@ export class HotplugGamepad {
   private requestDevice(): void {
     this.attachDevice().catch((error: unknown) => {
       this.detachDevice();
-      this.listener.onCreationError(error);
+      this.options.onCreationError(error);
     });
   }
 

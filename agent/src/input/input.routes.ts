@@ -22,14 +22,17 @@ export function createInputRoutes(context: AgentContext): Hono<RouteEnvironment>
     }
     const deviceId = c.var.device.id;
     const { access } = c.var;
-    if (!registry.canOpenChannel(deviceId)) {
-      throw new ApiError('rate_limited', `Too many input channels: maxCount=${MAX_PLAYER_COUNT}`);
+    if (!registry.canOpenChannel(deviceId, access)) {
+      throw new ApiError(
+        'rate_limited',
+        `Too many input channels: access=${access} maxCount=${MAX_PLAYER_COUNT}`,
+      );
     }
 
     let channel: PhoneChannel | null = null;
     return upgradeWebSocket(c, {
       onOpen: (_event, { raw }) => {
-        channel = registry.openChannel(deviceId, raw as WebSocket, query);
+        channel = registry.openChannel(deviceId, access, raw as WebSocket, query);
       },
       onMessage: ({ data }) => {
         const refusal = access === 'full' ? null : checkGuestPayload(data);

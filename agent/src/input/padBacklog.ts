@@ -23,6 +23,10 @@ export class PadBacklog {
     this.steps.push(message);
   }
 
+  hasButtonEdge(): boolean {
+    return this.steps.some((step) => typeof step !== 'number' && step.t === 'btn');
+  }
+
   /** Keeps the intervals between button edges, so that a game that polls sees each press. */
   replayMessages(gamepad: VirtualGamepad, onComplete: () => void): void {
     for (let step = this.steps.shift(); step !== undefined; step = this.steps.shift()) {

@@ -6,6 +6,7 @@ import {
   type ChannelQuery,
   type DisplaySession,
   type PadMode,
+  type PhoneAccess,
   type Rumble,
   type TextResult,
 } from '@armrest/shared';
@@ -28,6 +29,7 @@ interface PlayerOptions {
   latestText: LatestText;
   /** Resolves when this player's pad would not overtake that of a lower player number. */
   waitForPrecedingPlayers: () => Promise<unknown>;
+  waitForPadReader: (physicalPath: string) => Promise<void>;
   onDispose: () => void;
 }
 
@@ -43,6 +45,7 @@ export class Player {
 
   constructor(
     readonly playerNumber: number,
+    readonly access: PhoneAccess,
     private readonly options: PlayerOptions,
   ) {}
 
@@ -120,8 +123,9 @@ export class Player {
   }
 
   private async createDevices(): Promise<void> {
-    const { host, keyboardSession, waitForPrecedingPlayers } = this.options;
+    const { host, keyboardSession, waitForPrecedingPlayers, waitForPadReader } = this.options;
     const gamepad = new HotplugGamepad(host, formatPhysicalPath(this.playerNumber), {
+      waitForReader: waitForPadReader,
       onRumble: (rumble) => this.sendRumble(rumble),
       onCreationError: (error) => this.reportCreationError(error),
     });

@@ -3,6 +3,7 @@ import type { LinuxHost } from '../host/linuxHost.types';
 import { logError } from '../host/logEvent';
 import { readStateFile, writeStateFile } from '../state/stateFile';
 
+/** Applies separately to guests and to phones with full access. */
 export const MAX_PLAYER_COUNT = 4;
 export const PLAYERS_FILE_NAME = 'players.json';
 // For this long after the agent starts, a new phone avoids the numbers of phones that may reconnect.
@@ -10,7 +11,7 @@ const RESERVATION_MS = 60_000;
 
 /** The device that last had each player number, starting with player 1. */
 const playersFileSchema = z.object({
-  deviceIds: z.array(z.string().nullable()).length(MAX_PLAYER_COUNT),
+  deviceIds: z.array(z.string().nullable()).min(MAX_PLAYER_COUNT),
 });
 
 /** Remembers each phone's player number. A failed read or write never prevents input. */
@@ -29,6 +30,10 @@ export class PlayerNumbers {
 
   /** Returns the phone's previous number, or the lowest that no phone of `activeDeviceIds` has. */
   assignNumber(deviceId: string, activeDeviceIds: string[]): number {
+    // A number above `MAX_PLAYER_COUNT` is kept only across a restart of the agent.
+    if (this.deviceIds.indexOf(deviceId) >= MAX_PLAYER_COUNT && !this.hasReservations()) {
+      this.removeDevice(deviceId);
+    }
     if (!this.deviceIds.includes(deviceId)) {
       this.deviceIds[this.findFreeIndex(activeDeviceIds)] = deviceId;
       this.saveNumbers();
@@ -51,10 +56,15 @@ export class PlayerNumbers {
     return this.deviceIds.slice(0, this.deviceIds.indexOf(deviceId)).filter((id) => id !== null);
   }
 
+  private hasReservations(): boolean {
+    return performance.now() - this.startedAtMs < RESERVATION_MS;
+  }
+
   private findFreeIndex(activeDeviceIds: string[]): number {
-    const hasReservations = performance.now() - this.startedAtMs < RESERVATION_MS;
-    if (hasReservations && this.deviceIds.includes(null)) return this.deviceIds.indexOf(null);
-    return this.deviceIds.findIndex((id) => id === null || !activeDeviceIds.includes(id));
+    if (this.hasReservations() && this.deviceIds.includes(null))
+      return this.deviceIds.indexOf(null);
+    const index = this.deviceIds.findIndex((id) => id === null || !activeDeviceIds.includes(id));
+    return index === -1 ? this.deviceIds.length : index;
   }
 
   private saveNumbers(): void {

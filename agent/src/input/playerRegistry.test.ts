@@ -1,6 +1,8 @@
+import { symlinkSync } from 'node:fs';
 import { waitForDelay, type ChannelEvent, type InputMessage } from '@armrest/shared';
 import { createAgentContext } from '../agentContext';
 import { EV_KEY } from '../host/evdevCodes';
+import { resolveHostPath } from '../host/hostFiles';
 import { createMockDevice } from '../testing/createMockDevice';
 import { createTestHost, writeHostFiles } from '../testing/createTestHost';
 import { buildProcessFiles } from '../testing/processFiles';
@@ -27,11 +29,14 @@ function createRegistry() {
   const context = createAgentContext(host);
   const registry = new PlayerRegistry(context);
 
-  async function connectPhone(deviceId = 'phone', elapsedMs = CREATION_MS) {
+  async function connectPhone(
+    deviceId = 'phone',
+    { elapsedMs = CREATION_MS, access = 'full', padMode = 'always' } = {},
+  ) {
     const events: ChannelEvent[] = [];
     const recordEvent = (text: string) => events.push(JSON.parse(text));
     const socket = { bufferedAmount: 0, send: recordEvent, terminate: jest.fn() };
-    const channel = registry.openChannel(deviceId, socket, { padMode: 'always', rumble: false });
+    const channel = registry.openChannel(deviceId, access, socket, { padMode, rumble: false });
     await jest.advanceTimersByTimeAsync(elapsedMs);
     return {
       events,
@@ -51,13 +56,13 @@ jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 describe('player numbers', () => {
-  async function connectFourPhones() {
+  async function connectFourPhones(access = 'full') {
     const { connectPhone } = createRegistry();
     const phones = [
-      await connectPhone('first'),
-      await connectPhone('second'),
-      await connectPhone('third'),
-      await connectPhone('fourth'),
+      await connectPhone('first', { access }),
+      await connectPhone('second', { access }),
+      await connectPhone('third', { access }),
+      await connectPhone('fourth', { access }),
     ];
     return { connectPhone, phones };
   }
@@ -70,10 +75,25 @@ describe('player numbers', () => {
     );
   });
 
-  test('are refused to a fifth phone', async () => {
-    const { connectPhone } = await connectFourPhones();
+  test.each(['full', 'guest'])('are refused to a fifth phone with access=%s', async (access) => {
+    const { connectPhone } = await connectFourPhones(access);
 
-    expect((await connectPhone('fifth')).socket.terminate).toHaveBeenCalled();
+    expect((await connectPhone('fifth', { access })).socket.terminate).toHaveBeenCalled();
+  });
+
+  test('continue at 5 for a phone with full access while four guests are connected', async () => {
+    const { connectPhone } = await connectFourPhones('guest');
+
+    expect((await connectPhone('owner')).events).toMatchObject([{ t: 'ready', playerNumber: 5 }]);
+  });
+
+  test('start at 1 again for player 5 after the guests have disconnected', async () => {
+    const { connectPhone } = await connectFourPhones('guest');
+    await connectPhone('owner');
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect((await connectPhone('owner')).events).toMatchObject([{ t: 'ready', playerNumber: 1 }]);
   });
 
   test('are reassigned from a disconnected phone to a fifth phone', async () => {
@@ -88,6 +108,60 @@ describe('player numbers', () => {
     const { connectPhone } = await connectFourPhones();
 
     expect((await connectPhone('third')).events).toMatchObject([{ t: 'ready', playerNumber: 3 }]);
+  });
+});
+
+describe('the tap that plugs in a pad while Steam runs', () => {
+  const INPUT_DEVICES = [
+    'N: Name="Armrest keyboard"\nP: Phys=armrest/player1\nH: Handlers=sysrq kbd event6 ',
+    'N: Name="Microsoft X-Box 360 pad"\nP: Phys=armrest/player1\nH: Handlers=event7 js0 ',
+  ].join('\n\n');
+
+  async function tapButton() {
+    const { context, host, devices, connectPhone } = createRegistry();
+    writeHostFiles(host, {
+      ...buildProcessFiles(GAMESCOPE, { processId: 20, name: 'steam' }),
+      '/proc/20/fd/0': '',
+      '/proc/bus/input/devices': INPUT_DEVICES,
+    });
+    const openDeviceInSteam = (nodeNumber: number) =>
+      symlinkSync(
+        `/dev/input/event${nodeNumber}`,
+        resolveHostPath(host, `/proc/20/fd/${nodeNumber}`),
+      );
+    openDeviceInSteam(6);
+    const phone = await connectPhone('phone', { padMode: 'on_demand' });
+    phone.sendMessage(PRESS_A);
+    phone.sendMessage({ ...PRESS_A, d: 0 });
+    await jest.advanceTimersByTimeAsync(1500);
+    return { context, openDeviceInSteam, padEvents: devices[2].events };
+  }
+
+  test('is written only after Steam has opened the pad', async () => {
+    const { openDeviceInSteam, padEvents } = await tapButton();
+    expect(padEvents).toEqual([]);
+
+    openDeviceInSteam(7);
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(padEvents).toEqual([A_PRESSED, A_RELEASED]);
+  });
+
+  test('is written within 4 s when Steam never opens the pad', async () => {
+    const { padEvents } = await tapButton();
+
+    await jest.advanceTimersByTimeAsync(2500);
+
+    expect(padEvents).toEqual([A_PRESSED, A_RELEASED]);
+  });
+
+  test('is discarded when the token is revoked during the wait', async () => {
+    const { context, padEvents } = await tapButton();
+
+    context.events.emit('deviceRevoked', 'phone');
+    await jest.advanceTimersByTimeAsync(2500);
+
+    expect(padEvents).toEqual([]);
   });
 });
 
@@ -127,7 +201,7 @@ describe('a held button', () => {
 
 test('releases the held key and discards the queued one when the channel closes', async () => {
   const { connectPhone, devices } = createRegistry();
-  const phone = await connectPhone('phone', KEYBOARD_ADOPTION_MS);
+  const phone = await connectPhone('phone', { elapsedMs: KEYBOARD_ADOPTION_MS });
   phone.sendMessage({ t: 'key', k: 'Esc' });
   phone.sendMessage({ t: 'key', k: 'Enter' });
   await jest.advanceTimersByTimeAsync(0);
@@ -200,7 +274,7 @@ test('creates one set of devices for overlapping recreate requests', async () =>
 
 test('destroys devices whose creation ends after the token is revoked', async () => {
   const { context, connectPhone, countLiveDevices } = createRegistry();
-  await connectPhone('phone', 0);
+  await connectPhone('phone', { elapsedMs: 0 });
 
   context.events.emit('deviceRevoked', 'phone');
   await jest.advanceTimersByTimeAsync(CREATION_MS);

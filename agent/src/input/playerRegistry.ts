@@ -1,4 +1,4 @@
-import { pollUntil, type ChannelQuery } from '@armrest/shared';
+import { pollUntil, type ChannelQuery, type PhoneAccess } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { findCompositor, readDisplaySession } from '../session/displaySession';
 import { createKeyboardSession, type KeyboardSession } from './keyboardSession';
@@ -6,6 +6,7 @@ import { LatestText } from './latestText';
 import type { ChannelSocket, PhoneChannel } from './phoneChannel';
 import { Player } from './player';
 import { MAX_PLAYER_COUNT } from './playerNumbers';
+import { waitForSteamToOpenPad } from './waitForSteamToOpenPad';
 
 // After a restart of the agent, each phone reconnects within its longest backoff of 4 s.
 const RECONNECT_PERIOD_MS = 6000;
@@ -32,30 +33,39 @@ export class PlayerRegistry {
     });
   }
 
-  canOpenChannel(deviceId: string): boolean {
-    const channelCount = this.listPlayers().filter((player) => player.hasChannel()).length;
+  /** Each `access` has its own limit, so guests never exclude a phone with full access. */
+  canOpenChannel(deviceId: string, access: PhoneAccess): boolean {
+    const channelCount = this.listPlayersWithAccess(access).filter((player) =>
+      player.hasChannel(),
+    ).length;
     return this.playersByDeviceId.has(deviceId) || channelCount < MAX_PLAYER_COUNT;
   }
 
-  /** Terminates `socket` and returns null when `MAX_PLAYER_COUNT` other phones have a channel. */
-  openChannel(deviceId: string, socket: ChannelSocket, query: ChannelQuery): PhoneChannel | null {
-    if (!this.canOpenChannel(deviceId)) {
+  /** Terminates `socket` and returns null when `canOpenChannel` is false. */
+  openChannel(
+    deviceId: string,
+    access: PhoneAccess,
+    socket: ChannelSocket,
+    query: ChannelQuery,
+  ): PhoneChannel | null {
+    if (!this.canOpenChannel(deviceId, access)) {
       socket.terminate();
       return null;
     }
-    const player = this.playersByDeviceId.get(deviceId) ?? this.addPlayer(deviceId);
+    const player = this.playersByDeviceId.get(deviceId) ?? this.addPlayer(deviceId, access);
     return player.openChannel(socket, query);
   }
 
-  private addPlayer(deviceId: string): Player {
+  private addPlayer(deviceId: string, access: PhoneAccess): Player {
     const latestText = this.latestTextsByDeviceId.get(deviceId) ?? new LatestText();
     this.latestTextsByDeviceId.set(deviceId, latestText);
-    const playerNumber = this.allocatePlayerNumber(deviceId);
-    const player = new Player(playerNumber, {
+    const playerNumber = this.allocatePlayerNumber(deviceId, access);
+    const player = new Player(playerNumber, access, {
       host: this.context.host,
       keyboardSession: this.keyboardSession,
       latestText,
       waitForPrecedingPlayers: () => this.waitForPrecedingPlayers(deviceId),
+      waitForPadReader: (physicalPath) => waitForSteamToOpenPad(this.context, physicalPath),
       onDispose: () => this.removePlayer(deviceId),
     });
     if (this.playersByDeviceId.size === 0) this.watchDisplaySession();
@@ -68,10 +78,11 @@ export class PlayerRegistry {
     if (this.playersByDeviceId.size === 0) clearInterval(this.sessionTimer);
   }
 
-  /** When all numbers are assigned, it first disposes a player without a channel. */
-  private allocatePlayerNumber(deviceId: string): number {
-    if (this.playersByDeviceId.size === MAX_PLAYER_COUNT) {
-      const disconnectedPlayer = this.listPlayers().find((player) => !player.hasChannel());
+  /** When `access` has reached its limit, it first disposes a player without a channel. */
+  private allocatePlayerNumber(deviceId: string, access: PhoneAccess): number {
+    const players = this.listPlayersWithAccess(access);
+    if (players.length === MAX_PLAYER_COUNT) {
+      const disconnectedPlayer = players.find((player) => !player.hasChannel());
       disconnectedPlayer?.disposePlayer();
     }
     return this.context.playerNumbers.assignNumber(deviceId, [...this.playersByDeviceId.keys()]);
@@ -96,6 +107,10 @@ export class PlayerRegistry {
       const session = readDisplaySession(this.context);
       for (const player of this.listPlayers()) void player.handleSessionChange(session);
     }, SESSION_POLL_INTERVAL_MS);
+  }
+
+  private listPlayersWithAccess(access: PhoneAccess): Player[] {
+    return this.listPlayers().filter((player) => player.access === access);
   }
 
   /** Sorted by player number, which is the order in which a session change recreates the pads. */

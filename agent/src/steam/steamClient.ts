@@ -13,7 +13,7 @@ import { formatGameId } from './gameId';
 import { isGameRunning } from './runningGames';
 import type { SteamPackaging } from './steamRoots';
 
-const STEAM_PROCESS_NAME = 'steam';
+export const STEAM_PROCESS_NAME = 'steam';
 const STEAM_FLATPAK_ID = 'com.valvesoftware.Steam';
 // Fedora and Arch Linux have no `/snap`.
 const STEAM_SNAP_PATHS = ['/snap/bin/steam', '/var/lib/snapd/snap/bin/steam'];

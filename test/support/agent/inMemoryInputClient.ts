@@ -31,7 +31,7 @@ class InMemorySocket implements WebSocketConnection {
         this.scheduleDelivery(() => this.listener?.onClose());
       },
     };
-    this.agentChannel = registry.openChannel(deviceId, socket, query);
+    this.agentChannel = registry.openChannel(deviceId, 'full', socket, query);
   }
 
   setListener(listener: WebSocketListener): void {
