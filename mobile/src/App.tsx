@@ -47,8 +47,9 @@ function AppContent({ platform }: Props) {
   return (
     <AppRuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
-        <AppNavigation />
-        <ToastOverlay />
+        <ToastOverlay>
+          <AppNavigation />
+        </ToastOverlay>
       </QueryClientProvider>
     </AppRuntimeContext>
   );

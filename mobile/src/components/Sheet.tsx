@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radii, sizes, spacing } from '../theme';
 import { RegisterSheetContext } from './SheetProvider';
 import { SingleTapPressable } from './SingleTapPressable';
+import { ToastPlacement } from './ToastPlacement';
 
 const EXIT_ANIMATION = FadeOut.duration(160);
 
@@ -56,6 +57,7 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
 
   return (
     <Portal>
+      <ToastPlacement position="top" />
       <Animated.View
         role="dialog"
         onAccessibilityEscape={onClose}

@@ -1,12 +1,14 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastStore } from '../hooks/useStores';
 import { useTabBarClearance } from '../hooks/useTabBarLayout';
 import { colors, radii, shadows, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
+import { RegisterToastPositionContext, type ToastPosition } from './ToastPlacement';
 
 // An error names a cause and a next step, which takes longer to read.
 const TOAST_KINDS = {
@@ -17,10 +19,29 @@ const TOAST_KINDS = {
 } as const;
 const ACTION_TOAST_DURATION_MS = 10_000;
 
-export function ToastOverlay() {
+/** Draws toasts over `children`: above the tab bar, or where the latest `ToastPlacement` puts them. */
+export function ToastOverlay({ children }: { children: ReactNode }) {
+  const tabBarClearance = useTabBarClearance();
+  const [placements, setPlacements] = useState<{ position: ToastPosition }[]>([]);
+  const registerPosition = useCallback((position: ToastPosition) => {
+    const placement = { position };
+    setPlacements((current) => [...current, placement]);
+    return () => setPlacements((current) => current.filter((other) => other !== placement));
+  }, []);
+
+  return (
+    <RegisterToastPositionContext value={registerPosition}>
+      {children}
+      <Toast position={placements.at(-1)?.position ?? tabBarClearance} />
+    </RegisterToastPositionContext>
+  );
+}
+
+function Toast({ position }: { position: ToastPosition }) {
   const toast = useToastStore((state) => state.toast);
   const hideToast = useToastStore((state) => state.hideToast);
-  const marginBottom = useTabBarClearance();
+  const marginTop = Math.max(useSafeAreaInsets().top, spacing.gap);
+  const isAtTop = position === 'top';
 
   useEffect(() => {
     if (!toast) return;
@@ -37,13 +58,17 @@ export function ToastOverlay() {
 
   // The view stays mounted, because it would miss the event of a keyboard that is already open.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.overlay, isAtTop && styles.topOverlay]}>
       {toast && (
         <Animated.View
           key={toast.message}
           role="status"
-          entering={FadeInDown}
-          style={[styles.toast, { marginBottom, pointerEvents: toast.action ? 'auto' : 'none' }]}
+          entering={isAtTop ? FadeInUp : FadeInDown}
+          style={[
+            styles.toast,
+            isAtTop ? { marginTop } : { marginBottom: position },
+            { pointerEvents: toast.action ? 'auto' : 'none' },
+          ]}
         >
           <Icon
             name={TOAST_KINDS[toast.kind].icon}
@@ -69,6 +94,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     pointerEvents: 'box-none',
   },
+  topOverlay: { justifyContent: 'flex-start' },
   toast: {
     maxWidth: sizes.formMaxWidth,
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonGroup, SkeletonRows } from '../../components/Skeleton';
 import {
+  DANGER_LEVELS,
   findReturnToDesktopAction,
   groupActionsByDanger,
 } from '../../services/actions/actionRules';
@@ -46,7 +47,7 @@ export function ActionGroupsSkeleton() {
   return (
     <SkeletonGroup>
       <ResponsiveColumns>
-        {(['safe', 'disruptive', 'destructive'] as const).map((danger) => (
+        {DANGER_LEVELS.map((danger) => (
           <Fragment key={danger}>
             <SectionHeader title={t(`actions.danger.${danger}`)} />
             <SkeletonRows rowCount={2} />

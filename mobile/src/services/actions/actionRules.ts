@@ -1,6 +1,6 @@
 import type { ActionId, BoxAction, DangerLevel, DisplaySession } from '@armrest/shared';
 
-const DANGER_LEVELS: DangerLevel[] = ['safe', 'disruptive', 'destructive'];
+export const DANGER_LEVELS: DangerLevel[] = ['safe', 'disruptive', 'destructive'];
 
 const TARGET_SESSIONS: Partial<Record<ActionId, DisplaySession>> = {
   'switch-to-game-mode': 'game',
