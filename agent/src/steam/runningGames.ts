@@ -3,6 +3,8 @@ import { parseGameId } from './gameId';
 
 export const REAPER_PROCESS_NAME = 'reaper';
 
+// The kernel truncates the name of `streaming_client` to 15 characters.
+const STREAMING_CLIENT_PROCESS_NAME = 'streaming_clien';
 const APP_ID_ARGUMENT_PATTERN = /^AppId=([1-9]\d*)$/;
 
 interface RunningGame {
@@ -23,6 +25,11 @@ export function listRunningGames(processScanner: ProcessScanner): RunningGame[] 
 
 export function isGameRunning(processScanner: ProcessScanner, appId: number): boolean {
   return listRunningGames(processScanner).some((game) => game.appId === appId);
+}
+
+/** True while Steam Remote Play shows a game that runs on another computer. */
+export function isStreamRunning(processScanner: ProcessScanner): boolean {
+  return processScanner.findProcesses(STREAMING_CLIENT_PROCESS_NAME).length > 0;
 }
 
 /** Returns the app id, or null when `argv` is not that of a game's `reaper`. */

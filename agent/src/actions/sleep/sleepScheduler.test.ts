@@ -2,6 +2,7 @@ import { createAgentContext } from '../../agentContext';
 import * as runningPrograms from '../../launchers/runningPrograms';
 import { readSleepTimer } from '../../telemetry/sleepTimerFile';
 import { createTestHost, writeHostFiles } from '../../testing/createTestHost';
+import { buildProcessFiles } from '../../testing/processFiles';
 import { listExecutedCommands, stubPrograms } from '../../testing/stubPrograms';
 import { SleepScheduler } from './sleepScheduler';
 
@@ -176,6 +177,14 @@ describe('after downloads', () => {
     await box.advanceMinutes(9);
 
     box.readDownloads.mockResolvedValue([ACTIVE_DOWNLOAD]);
+
+    expect(await box.measureMinutesUntilSuspend()).toBeNull();
+  });
+
+  test('waits while a Remote Play stream runs', async () => {
+    const box = await startTimer(AFTER_DOWNLOADS);
+
+    writeHostFiles(box.host, buildProcessFiles({ processId: 4000, name: 'streaming_clien' }));
 
     expect(await box.measureMinutesUntilSuspend()).toBeNull();
   });

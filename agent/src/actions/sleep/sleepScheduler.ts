@@ -6,6 +6,7 @@ import { logError, logEvent } from '../../host/logEvent';
 import { ApiError } from '../../http/apiError';
 import type { Requester } from '../../http/http.types';
 import { listRunningPrograms } from '../../launchers/runningPrograms';
+import { isStreamRunning } from '../../steam/runningGames';
 import {
   deleteSleepTimer,
   readAwakePeriodId,
@@ -111,7 +112,8 @@ export class SleepScheduler {
     if (!downloads) return timer;
     const { previousDownloads } = this;
     this.previousDownloads = downloads;
-    const isProgramRunning = listRunningPrograms(this.context).length > 0;
+    const isProgramRunning =
+      listRunningPrograms(this.context).length > 0 || isStreamRunning(this.context.processScanner);
     return applyBoxActivity(timer, { uptimeS, isProgramRunning, downloads, previousDownloads });
   }
 
