@@ -25,7 +25,7 @@ export function RunActionSheet({ action, onClose, onSettled }: Props) {
   const game = useLiveState(boxId, (state) => state.telemetry?.nowPlaying?.title);
   const session = useLiveState(boxId, (state) => state.telemetry?.session ?? 'unknown');
   const request = useRunAction(action, onSettled);
-  const tvOffer = useTvPowerOffOffer(id);
+  const { tvOffer, submitRequest } = useTvPowerOffOffer(id);
 
   const isDestructive = danger === 'destructive';
   const consequence = t(`actions.${id}.consequence`, {
@@ -39,16 +39,6 @@ export function RunActionSheet({ action, onClose, onSettled }: Props) {
     confirmLabel: t('actions.finalConfirm', { context: id }),
   };
 
-  function sendAction() {
-    // `useRunAction` reports a failure.
-    const runAction = () =>
-      request.mutateAsync().then(
-        () => true,
-        () => false,
-      );
-    void (tvOffer ? tvOffer.runWithTvPowerOff(runAction) : runAction());
-  }
-
   return (
     <ConfirmSheet
       icon={ACTION_ICONS[id]}
@@ -58,7 +48,7 @@ export function RunActionSheet({ action, onClose, onSettled }: Props) {
       confirmLabel={isDestructive ? t('actions.continue') : t(`actions.${id}.confirm`)}
       isDestructive={isDestructive}
       finalStep={isDestructive ? finalStep : undefined}
-      onConfirm={sendAction}
+      onConfirm={() => submitRequest({ sendRequest: request.mutateAsync })}
       onClose={onClose}
     >
       {tvOffer && (

@@ -1,53 +1,40 @@
 import type { ActionId } from '@armrest/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { checkLinkedInput } from '../../services/tv/linkedInput';
-import { describeTvError } from '../../services/tv/describeTvError';
-import type { Tv, TvState } from '../../services/tv/tv.types';
-import { canControlTv } from '../../services/tv/tvStatus';
-import { useToast } from '../../hooks/useToast';
-import { useLinkedTv, useTvClient, useTvsStore, useTvState } from '../../hooks/useTvs';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useLinkedTv, useTvClient, useTvState } from '../../hooks/useTvs';
+import {
+  getTvPowerOffReason,
+  sendWithTvPowerOff,
+  type PowerRequest,
+} from '../../runtime/tvPowerOff';
+import { runBestEffort } from '../../utils/runBestEffort';
 
-/** HDMI-CEC reports no input, and the TV cannot be turned off later, so being on is enough. */
-function canTurnOffWithBox(tv: Tv, state: TvState): boolean {
-  return tv.kind === 'cec' ? canControlTv(state) : checkLinkedInput(tv, state) === 'showing';
-}
-
-/** Null unless `actionId` suspends or powers off the active box while its TV is on that input. */
-export function useTvPowerOffOffer(actionId: ActionId, { isAcceptedByDefault = true } = {}) {
+/** `tvOffer` is null unless `actionId` suspends or powers off a box that its TV may be showing. */
+export function useTvPowerOffOffer(actionId: ActionId, { isTvInUse = false } = {}) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const runtime = useAppRuntime();
   const linkedTv = useLinkedTv();
   const tv = actionId === 'suspend' || actionId === 'power-off' ? linkedTv : undefined;
   const client = useTvClient(tv?.id);
-  const retainClient = useTvsStore((state) => state.retainClient);
-  const isOffered = useTvState(client, (state) => tv !== undefined && canTurnOffWithBox(tv, state));
-  const [isAccepted = isAcceptedByDefault, setIsAccepted] = useState<boolean>();
-  if (!tv || !client || !isOffered) return null;
+  const reason = useTvState(client, (state) => (tv ? getTvPowerOffReason(tv, state) : null));
+  const [userChoice, setIsAccepted] = useState<boolean>();
+  // Someone can be watching another input of a TV that reports none.
+  const isAccepted = reason !== null && (userChoice ?? (!isTvInUse && reason !== 'inputUnknown'));
 
-  const turnOffTv = async () => {
-    // The user can have selected another input while the box was shutting down.
-    if (!isAccepted || !canTurnOffWithBox(tv, client.getState())) return;
-    await client.setPower(false).catch((error: unknown) => {
-      showToast('error', t('wake.tvOff.failed', { cause: describeTvError(error, tv.kind) }));
-    });
+  /** Also turns off the TV when the offer is accepted. `request` must report its own failure. */
+  function submitRequest(request: PowerRequest): void {
+    runBestEffort(
+      tv && client && isAccepted
+        ? sendWithTvPowerOff(runtime, { ...tv, client }, request)
+        : request.sendRequest(),
+    );
+  }
+
+  const tvOffer = reason && {
+    subtitle: t(`wake.tvOff.subtitles.${reason}`, { name: tv?.name }),
+    isAccepted,
+    setIsAccepted,
   };
-
-  /** `runAction` resolves to whether it succeeded. A failure leaves a TV on the network on. */
-  const runWithTvPowerOff = async (runAction: () => Promise<boolean>) => {
-    // The sheet's own lease ends when it closes, which is before the action has finished.
-    const releaseClient = retainClient(client);
-    // Only a box that is still awake can reach the TV behind its adapter.
-    const isTvFirst = tv.adapterBoxId !== null;
-    try {
-      if (isTvFirst) await turnOffTv();
-      if ((await runAction()) && !isTvFirst) await turnOffTv();
-    } finally {
-      releaseClient();
-    }
-  };
-
-  const subtitleKey = tv.kind === 'cec' ? 'wake.tvOff.subtitleInputUnknown' : 'wake.tvOff.subtitle';
-  const subtitle = t(subtitleKey, { name: tv.name });
-  return { subtitle, isAccepted, setIsAccepted, runWithTvPowerOff };
+  return { tvOffer, submitRequest };
 }

@@ -31,7 +31,7 @@ export function useSleepForm() {
   const [delayS, setDelayS] = useState(DEFAULT_SLEEP_DELAY_S);
   // Someone who sets a delay, or who is still playing, keeps watching the TV.
   const isTvInUse = choice === 'delay' || (choice === 'downloads' && game !== undefined);
-  const tvOffer = useTvPowerOffOffer('suspend', { isAcceptedByDefault: !isTvInUse });
+  const { tvOffer, submitRequest } = useTvPowerOffOffer('suspend', { isTvInUse });
 
   function listChoices(): SleepChoice[] {
     if (!hasTimer) return ['now'];
@@ -40,17 +40,10 @@ export function useSleepForm() {
     return hasDownloads ? ['now', 'downloads', 'delay'] : ['now', 'delay'];
   }
 
-  /** Resolves to whether the request succeeded. Each mutation reports its own failure. */
-  function sendRequest(): Promise<boolean> {
-    const request: Promise<unknown> =
-      choice === 'now'
-        ? immediateSleep.mutateAsync()
-        : timerStart.mutateAsync(
-            choice === 'delay' ? { trigger: 'delay', delayS } : { trigger: 'downloads' },
-          );
-    return request.then(
-      () => true,
-      () => false,
+  function sendRequest(): Promise<unknown> {
+    if (choice === 'now') return immediateSleep.mutateAsync();
+    return timerStart.mutateAsync(
+      choice === 'delay' ? { trigger: 'delay', delayS } : { trigger: 'downloads' },
     );
   }
 
@@ -68,6 +61,6 @@ export function useSleepForm() {
     delayS,
     setDelayS,
     tvOffer,
-    submitForm: () => void (tvOffer ? tvOffer.runWithTvPowerOff(sendRequest) : sendRequest()),
+    submitForm: () => submitRequest({ sendRequest, isDeferred: choice !== 'now' }),
   };
 }

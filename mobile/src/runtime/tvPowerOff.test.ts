@@ -1,0 +1,71 @@
+import '../locales/i18n';
+import { createStore } from 'zustand';
+import { TvError } from '../services/tv/tvError';
+import { createPhoneStore } from '../store/phoneStore';
+import { createToastStore } from '../store/toastStore';
+import { getTvPowerOffReason, sendWithTvPowerOff } from './tvPowerOff';
+
+const LG_TV = { kind: 'webos', linkedInputId: 'HDMI_2', adapterBoxId: null };
+const SAMSUNG_TV = { kind: 'tizen', linkedInputId: null, adapterBoxId: null };
+const CEC_TV = { kind: 'cec', linkedInputId: 'HDMI', adapterBoxId: 'box' };
+const ON_STATE = { connection: 'connected', power: 'on', isScreenOff: false, isInputKnown: false };
+
+function createFixture(tv) {
+  const calls: string[] = [];
+  const runtime = {
+    phoneStore: createPhoneStore(),
+    toastStore: createToastStore(),
+    tvsStore: createStore(() => ({ retainClient: () => jest.fn() })),
+  };
+  const setPower = jest.fn(async () => calls.push('tv'));
+  const sendRequest = jest.fn(async () => calls.push('box'));
+  const client = { getState: () => ON_STATE, setPower };
+  const sendSleep = (isDeferred = false) =>
+    sendWithTvPowerOff(runtime, { ...tv, client }, { sendRequest, isDeferred });
+  return { ...runtime, calls, setPower, sendRequest, sendSleep };
+}
+
+test.each([
+  ['showingBox', LG_TV, { isInputKnown: true, currentInputId: 'HDMI_2' }],
+  [null, LG_TV, { isInputKnown: true, currentInputId: 'HDMI_1' }],
+  ['inputUnknown', SAMSUNG_TV, {}],
+  [null, SAMSUNG_TV, { power: 'off' }],
+  [null, SAMSUNG_TV, { isScreenOff: true }],
+  ['behindAdapter', CEC_TV, {}],
+  [null, CEC_TV, { connection: 'unreachable' }],
+])('the reason is %s for the TV %j in the state %j', (expectedReason, tv, readings) => {
+  expect(getTvPowerOffReason(tv, { ...ON_STATE, ...readings })).toBe(expectedReason);
+});
+
+test.each([
+  ['a sleep with a network TV', ['box', 'tv'], SAMSUNG_TV, false],
+  ['a sleep with an HDMI-CEC TV', ['tv', 'box'], CEC_TV, false],
+  ['a timer with an HDMI-CEC TV', ['box', 'tv'], CEC_TV, true],
+])('%s sends its commands in the order %j', async (_description, expected, tv, isDeferred) => {
+  const { calls, sendSleep } = createFixture(tv);
+
+  await sendSleep(isDeferred);
+
+  expect(calls).toEqual(expected);
+});
+
+test('a failure of an HDMI-CEC TV does not prevent the sleep', async () => {
+  const { setPower, sendRequest, sendSleep } = createFixture(CEC_TV);
+  setPower.mockRejectedValue(new TvError('unreachable', 'TV did not acknowledge the message'));
+
+  await sendSleep();
+
+  expect(sendRequest).toHaveBeenCalledTimes(1);
+});
+
+test('a sleep that awaits an HDMI-CEC TV is not sent after a return from the background', async () => {
+  const { phoneStore, toastStore, sendRequest, sendSleep } = createFixture(CEC_TV);
+  const result = sendSleep();
+
+  phoneStore.setState({ isInForeground: false });
+  phoneStore.setState({ isInForeground: true });
+  await result;
+
+  expect(sendRequest).not.toHaveBeenCalled();
+  expect(toastStore.getState().toast.message).toMatch(/^The box is still on/);
+});
