@@ -5,6 +5,7 @@ import {
   cancelSleepTimer,
   startSleepTimer,
 } from '@armrest/mobile/src/services/agent/api/power.api';
+import { MAX_CONNECTION_COUNT } from '@armrest/mobile/src/services/agent/connectionPool';
 import { getEffectiveStatus } from '@armrest/mobile/src/services/polling/liveState';
 import { registerCleanup } from '../support/cleanup';
 import { createTestHome } from '../support/createTestHome';
@@ -100,6 +101,14 @@ test.each([
   await waitUntil(() => !pc.isAgentRunning);
 
   expect(await pollStatus()).toBe(expected);
+});
+
+test('repeated watches for a notice leave a pooled connection for polls', async () => {
+  const { runtime, boxId } = await startPairedHome();
+
+  Array.from({ length: MAX_CONNECTION_COUNT }).forEach(() => watchShutdownNotice(runtime, boxId));
+
+  expect((await runtime.pollBox(boxId)).consecutiveFailureCount).toBe(0);
 });
 
 describe('sleep timer', () => {

@@ -109,6 +109,21 @@ describe('shutdown', () => {
   });
 
   test.each([
+    ['the request', 'unreachable', 100_000],
+    ["the agent's notice", 'asleep', 100_200],
+  ])('a sleep without a response, known from %s, gives %s', (_source, expected, startedAtMs) => {
+    const shutdown = { actionId: 'suspend', startedAtMs, isComplete: false };
+    const error = new AgentError('no_response', 'Request timed out');
+
+    const state = applyAction(
+      { ...INITIAL_STATE, shutdown },
+      { id: 'suspend', status: 'error', error, sentAtMs: 100_000 },
+    );
+
+    expect(getEffectiveStatus(recordFailures(state, 3), true)).toBe(expected);
+  });
+
+  test.each([
     ['suspend', 'unreachable', 600, 'asleep'],
     ['suspend', 'internal_error', 600, 'agent_error'],
     ['reboot', 'unreachable', 4, 'restarting'],

@@ -8,7 +8,12 @@ import type {
   ShutdownStatus,
 } from '../../types/box.types';
 import type { ResolvedAddress } from '../agent/agentClient.types';
-import { AgentError, hasErrorCode, type AgentErrorCode } from '../agent/agentError';
+import {
+  AgentError,
+  hasErrorCode,
+  isConnectionError,
+  type AgentErrorCode,
+} from '../agent/agentError';
 import {
   findCompletedShutdown,
   getExpectedSleep,
@@ -160,6 +165,9 @@ export function applyAction(state: BoxLiveState, action: RecentAction): BoxLiveS
   if (!actionId) return { ...state, recentActions };
   const shutdown = { actionId, startedAtMs: sentAtMs, isComplete: false };
   if (status === 'pending') return { ...state, recentActions, shutdown };
+  // A box that has announced its shutdown can leave the network before its response arrives.
+  const isAnnounced = state.shutdown !== null && state.shutdown.startedAtMs !== sentAtMs;
+  if (isAnnounced && isConnectionError(error)) return { ...state, recentActions };
   // Locking the phone cancels only the wait for the shutdown, which still takes place.
   const hasFailed = status === 'error' && !hasErrorCode(error, 'cancelled');
   return { ...state, recentActions, shutdown: hasFailed ? null : (state.shutdown ?? shutdown) };
