@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { pollAfterChange } from '../runtime/boxPoller';
 import type { ChannelStatus } from '../services/input/channelStatus';
 import type { InputChannel } from '../services/input/inputChannel';
 import { useActiveBox } from './useActiveBox';
@@ -50,9 +51,7 @@ export function useDeepReset() {
   return useMutation({
     async mutationFn() {
       channel.performDeepReset();
-      // Poll twice, because the first call can join a poll that the reset has just cancelled.
-      await pollBox(boxId);
-      await pollBox(boxId);
+      await pollAfterChange(pollBox, boxId);
     },
   });
 }

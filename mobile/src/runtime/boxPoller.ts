@@ -29,6 +29,12 @@ import { runBestEffort } from '../utils/runBestEffort';
  */
 export type BoxPoller = (boxId: string) => Promise<BoxLiveState | undefined>;
 
+/** Polls twice, because the first call can join a poll that was sent before the box changed. */
+export async function pollAfterChange(pollBox: BoxPoller, boxId: string): Promise<void> {
+  await pollBox(boxId);
+  await pollBox(boxId);
+}
+
 interface Dependencies {
   platform: PlatformServices;
   boxesStore: StoreApi<BoxesState>;

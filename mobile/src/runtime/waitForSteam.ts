@@ -1,5 +1,5 @@
 import { pollUntil, TimeoutError, type SteamStatus } from '@armrest/shared';
-import { hasErrorCode } from '../services/agent/agentError';
+import { isConnectionError } from '../services/agent/agentError';
 import { fetchDisplayStatus } from '../services/agent/api/display.api';
 import { fetchSteamStatus } from '../services/agent/api/games.api';
 import type { CauseId } from '../services/diagnosis/diagnosis.types';
@@ -20,7 +20,7 @@ export async function probeSteam(runtime: CoreRuntime, boxId: string): Promise<S
     const session = runtime.telemetryStore.getState().liveStates[boxId]?.telemetry?.session;
     return shouldWaitForSteam(status, session) ? null : status;
   } catch (error) {
-    if (hasErrorCode(error, 'unreachable') || hasErrorCode(error, 'no_response')) return null;
+    if (isConnectionError(error)) return null;
     throw error;
   }
 }

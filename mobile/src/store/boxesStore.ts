@@ -94,7 +94,7 @@ export async function createBoxesStore({
         : createBox(profile, now);
       await storePairing(box, token, now);
       // The pairing is saved, so a keychain failure at this point must not reject it.
-      if (knownBox) await Promise.allSettled([queueRevocation(knownBox, box)]);
+      if (knownBox) await queueRevocation(knownBox, box).catch(() => undefined);
 
       attachAgentClient(box, token, { isRevoked: false, lastSeenAt: now });
       if (knownBox) mergeIntoBox(box.id, box);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useToast } from '../../hooks/useToast';
+import { pollAfterChange } from '../../runtime/boxPoller';
 import { quitProgram } from '../../services/games/runningPrograms';
 
 export function useQuitProgram() {
@@ -16,7 +17,7 @@ export function useQuitProgram() {
     mutationFn: (program: NowPlaying) => quitProgram(client, program),
     async onSuccess(_result, program) {
       showToast('success', t('games.quit.done', { title: program.title }));
-      await pollBox(boxId);
+      await pollAfterChange(pollBox, boxId);
     },
     onError: showErrorToast,
   });

@@ -4,17 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useToast } from '../../hooks/useToast';
-import type { BoxPoller } from '../../runtime/boxPoller';
+import { pollAfterChange } from '../../runtime/boxPoller';
 import { describeActionError } from '../../services/actions/describeActionError';
 import { cancelSleepTimer, startSleepTimer } from '../../services/agent/api/power.api';
 import { describeError } from '../../services/agent/describeError';
 import { formatSleepDelay } from './sleepDelays';
-
-/** The first call can join a poll that was sent before the timer changed. */
-async function refreshTimer(pollBox: BoxPoller, boxId: string): Promise<void> {
-  await pollBox(boxId);
-  await pollBox(boxId);
-}
 
 export function useStartSleepTimer() {
   const { t } = useTranslation();
@@ -28,7 +22,7 @@ export function useStartSleepTimer() {
     onSuccess(_result, request) {
       const duration = request.trigger === 'delay' ? formatSleepDelay(request.delayS) : undefined;
       showToast('success', t(`power.timer.started.${request.trigger}`, { name, duration }));
-      void refreshTimer(pollBox, boxId);
+      void pollAfterChange(pollBox, boxId);
     },
     onError: (error) => showToast('error', describeActionError(error, 'suspend', name)),
   });
@@ -45,7 +39,7 @@ export function useCancelSleepTimer() {
     mutationFn: () => cancelSleepTimer(client),
     async onSuccess() {
       showToast('info', t('power.timer.cancelled', { name }));
-      await refreshTimer(pollBox, boxId);
+      await pollAfterChange(pollBox, boxId);
     },
     onError: (error) =>
       showToast('error', t('power.timer.cancelFailed', { cause: describeError(error) })),

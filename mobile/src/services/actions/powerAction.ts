@@ -6,15 +6,15 @@ import {
   type RollbackRequest,
 } from '@armrest/shared';
 import type { AgentClient } from '../agent/agentClient.types';
-import { AgentError, hasErrorCode } from '../agent/agentError';
+import { AgentError, hasErrorCode, isConnectionError } from '../agent/agentError';
 import { fetchPowerStatus, runAction } from '../agent/api/actions.api';
 import { getShutdownActionId } from '../polling/shutdown';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 const PROBE_TIMEOUT_MS = 2000;
 const PROBE_INTERVAL_MS = 250;
-// A single unanswered probe can be packet loss.
-const MIN_UNANSWERED_PROBE_COUNT = 2;
+// A single failed probe can be packet loss.
+const MIN_FAILED_PROBE_COUNT = 2;
 
 /** The box kept running after a request to sleep, reboot or power off. */
 export class BoxStillOnError extends AgentError {
@@ -39,13 +39,13 @@ export async function runPowerAction(
   const outcome = await sendPowerRequest(client, actionId, body);
   if (outcome === 'unchanged') return outcome;
   const isReboot = getShutdownActionId(actionId) === 'reboot';
-  let unansweredProbeCount = 0;
+  let failedProbeCount = 0;
 
   async function hasShutDown(): Promise<boolean> {
     const agentState = await probeAgent(client, actionId);
-    unansweredProbeCount = agentState === 'unreachable' ? unansweredProbeCount + 1 : 0;
+    failedProbeCount = agentState === 'unreachable' ? failedProbeCount + 1 : 0;
     if (agentState === 'restarted' && !isReboot) throw new BoxStillOnError(actionId);
-    return agentState === 'restarted' || unansweredProbeCount >= MIN_UNANSWERED_PROBE_COUNT;
+    return agentState === 'restarted' || failedProbeCount >= MIN_FAILED_PROBE_COUNT;
   }
 
   const isConfirmed = await pollUntil(() => signal.aborted || hasShutDown(), {
@@ -85,8 +85,7 @@ async function probeAgent(
   } catch (error) {
     // Agent 1.1.0 lacks the route, and its error response still shows that it runs.
     if (hasErrorCode(error, 'not_found')) return 'running';
-    if (hasErrorCode(error, 'unreachable') || hasErrorCode(error, 'no_response'))
-      return 'unreachable';
+    if (isConnectionError(error)) return 'unreachable';
     throw error;
   }
 }

@@ -28,3 +28,8 @@ export class AgentError extends Error {
 export function hasErrorCode(error: unknown, errorCode: AgentErrorCode): error is AgentError {
   return error instanceof AgentError && error.errorCode === errorCode;
 }
+
+/** True when the box did not respond, whether or not the request was sent. */
+export function isConnectionError(error: unknown): boolean {
+  return hasErrorCode(error, 'unreachable') || hasErrorCode(error, 'no_response');
+}
