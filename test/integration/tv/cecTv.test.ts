@@ -107,6 +107,17 @@ test.each([
   expect(tv.pressedKeys).toEqual(['tv:select', expectedKey]);
 });
 
+test.each([
+  ['volume', (client) => client.stepVolume('up')],
+  ['direction', (client) => client.pressKey('down')],
+])('drops the repeats of a held %s key while three are pending', async (_keyType, sendKey) => {
+  const { client, tv } = await connectCecTv();
+
+  await Promise.all(Array.from({ length: 12 }, () => sendKey(client)));
+
+  expect(tv.pressedKeys).toHaveLength(3);
+});
+
 test('rejects a key that the TV does not acknowledge', async () => {
   const { client, tv } = await connectCecTv();
   tv.isCecEnabled = false;

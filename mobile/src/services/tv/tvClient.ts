@@ -7,6 +7,7 @@ import type {
   TvClientOptions,
   TvCommandResult,
   TvEndpointChanges,
+  TvKey,
   TvState,
 } from './tv.types';
 import { turnOnTv } from './turnOnTv';
@@ -18,6 +19,9 @@ import { TV_PROTOCOLS } from './tvProtocols';
 const AUDIO_REPORT_TIMEOUT_MS = 1000;
 const POWER_OFF_REPORT_TIMEOUT_MS = 3000;
 const INPUT_REPORT_TIMEOUT_MS = 5000;
+// A held key repeats faster than HDMI-CEC or a stalled TV takes it, and must not act after release.
+const MAX_PENDING_REPEAT_COUNT = 3;
+const REPEATING_KEYS: TvKey[] = ['up', 'down', 'left', 'right'];
 /** In these states the TV can have moved to another IP address. */
 const SEARCH_STATES: TvState['connection'][] = [
   'unreachable',
@@ -29,6 +33,7 @@ const SEARCH_STATES: TvState['connection'][] = [
 export function createTvClient(options: TvClientOptions): TvClient {
   const { platform, getAdapterBox, onEndpointChange } = options;
   let { endpoint } = options;
+  const pendingKeyNames: string[] = [];
   // A toggle that is sent twice undoes itself.
   const startOrJoinToggle = createCallDeduplicator<string, TvCommandResult>();
 
@@ -65,6 +70,17 @@ export function createTvClient(options: TvClientOptions): TvClient {
     const previousJson = JSON.stringify(endpoint);
     endpoint = { ...endpoint, ...changes };
     if (JSON.stringify(endpoint) !== previousJson) onEndpointChange?.(changes);
+  }
+
+  async function sendRepeatingKey(keyName: string, sendKey: () => Promise<unknown>): Promise<void> {
+    const pendingCount = pendingKeyNames.filter((name) => name === keyName).length;
+    if (pendingCount >= MAX_PENDING_REPEAT_COUNT) return;
+    pendingKeyNames.push(keyName);
+    try {
+      await sendKey();
+    } finally {
+      pendingKeyNames.splice(pendingKeyNames.indexOf(keyName), 1);
+    }
   }
 
   async function waitForReport(
@@ -105,7 +121,9 @@ export function createTvClient(options: TvClientOptions): TvClient {
 
     async stepVolume(direction) {
       const previousVolume = connection.getState().volume;
-      await connection.getSession().stepVolume(direction);
+      await sendRepeatingKey(`volume=${direction}`, () =>
+        connection.getSession().stepVolume(direction),
+      );
       if (previousVolume === null) return 'sent';
       const expectedSign = direction === 'up' ? 1 : -1;
       return waitForReport(
@@ -130,7 +148,8 @@ export function createTvClient(options: TvClientOptions): TvClient {
     },
 
     async pressKey(key) {
-      await connection.getSession().pressKey(key);
+      const sendKey = () => connection.getSession().pressKey(key);
+      await (REPEATING_KEYS.includes(key) ? sendRepeatingKey(key, sendKey) : sendKey());
     },
 
     async launchApp(appId) {
