@@ -6,11 +6,10 @@ import { createCertificateFilter } from './googleTv/certificateFilter';
 import { FrameWriter, readFrames, type FrameMode } from './googleTv/frameStream';
 import { runPairingExchange } from './googleTv/pairingExchange';
 import { RemotePeer } from './googleTv/remotePeer';
-import { registerSsdpResponder } from './upnpDevice';
+import { DIAL_SERVICE_TYPE, registerSsdpResponder } from './upnpDevice';
 
 const REMOTE_PORT = 6466;
 const PAIRING_PORT = 6467;
-const DIAL_SERVICE_TYPE = 'urn:dial-multiscreen-org:service:dial:1';
 const INPUT_KEY_PREFIX = 'TV_INPUT_';
 
 const DEFAULT_PROFILE: FakeTvProfile = {

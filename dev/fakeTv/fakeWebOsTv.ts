@@ -7,7 +7,12 @@ import type { Unregister } from './fakeTvNetworkInterface';
 import { PairingPrompt } from './pairingPrompt';
 import { SsapPeer } from './webOs/ssapPeer';
 import { createSsapServices, POINTER_SOCKET_PATH, type WebOsFirmware } from './webOs/ssapServices';
-import { createDescriptionServer, DESCRIPTION_PORT, registerSsdpResponder } from './upnpDevice';
+import {
+  createDescriptionServer,
+  DESCRIPTION_PORT,
+  DIAL_SERVICE_TYPE,
+  registerSsdpResponder,
+} from './upnpDevice';
 
 const PLAINTEXT_PORT = 3000;
 const TLS_PORT = 3001;
@@ -38,6 +43,8 @@ export class FakeWebOsTv extends FakeTv {
   refusalReason: string | null = null;
   /** With a soundbar on ARC, the TV forwards the volume keys and its own level never moves. */
   hasSoundbar = false;
+  /** DIAL's `WAKEUP` header is absent while waking over the network is disabled. */
+  announcesMacAddress = true;
   private firmware: WebOsFirmware = 'new';
   private readonly peers = new Set<SsapPeer>();
 
@@ -76,6 +83,9 @@ export class FakeWebOsTv extends FakeTv {
     const unregisterFunctions = [
       ...OPEN_PORTS[this.firmware].map((port) => this.networkInterface.registerPort(port)),
       registerSsdpResponder(network, this, SSDP_SERVICE_TYPE),
+      registerSsdpResponder(network, this, DIAL_SERVICE_TYPE, () =>
+        this.announcesMacAddress ? [`WAKEUP: MAC=${this.macAddresses[0] ?? ''};Timeout=60`] : [],
+      ),
     ];
     if (this.firmware === 'old') return unregisterFunctions;
     return [...unregisterFunctions, network.advertiseService('airplay', airPlayService)];

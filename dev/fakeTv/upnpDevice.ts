@@ -3,6 +3,7 @@ import type { SimulatedNetwork } from '../network/simulatedNetwork';
 
 export const DESCRIPTION_PORT = 1871;
 const SSDP_PORT = 1900;
+export const DIAL_SERVICE_TYPE = 'urn:dial-multiscreen-org:service:dial:1';
 
 export function createDescriptionServer(friendlyName: string): http.Server {
   return http.createServer((_request, response) => {

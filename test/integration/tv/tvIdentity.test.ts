@@ -112,13 +112,31 @@ describe('a TV that was saved without an identity', () => {
     );
   });
 
-  test('saves nothing from a device with other MAC addresses that accepts its key', async () => {
-    const { otherTv, phone, endpoint } = await startWithReassignedAddress(FakeWebOsTv);
-    jest.spyOn(otherTv.prompt, 'checkKey').mockReturnValue(true);
+  test.each([
+    { announcesMacAddress: true, expected: 'other_device' },
+    { announcesMacAddress: false, expected: 'unverified' },
+  ])(
+    'sends no key to another LG TV with announcesMacAddress=$announcesMacAddress',
+    async ({ announcesMacAddress, expected }) => {
+      const { otherTv, phone, endpoint } = await startWithReassignedAddress(FakeWebOsTv);
+      otherTv.announcesMacAddress = announcesMacAddress;
 
-    const state = await phone.createClient({ ...endpoint, ...NO_IDENTITY }).connect();
+      const state = await phone.createClient({ ...endpoint, ...NO_IDENTITY }).connect();
 
-    expect(state.connection).toBe('other_device');
-    expect(phone.onEndpointChange).not.toHaveBeenCalled();
+      expect(state.connection).toBe(expected);
+      expect(otherTv.prompt.presentedKeys).toEqual([]);
+      expect(phone.onEndpointChange).not.toHaveBeenCalled();
+    },
+  );
+
+  test('connects to an LG TV that announces no MAC address once its identity is approved', async () => {
+    const { tv, phone, endpoint } = await startPairedTv(FakeWebOsTv);
+    tv.announcesMacAddress = false;
+    const savedEndpoint = { ...endpoint, ...NO_IDENTITY };
+    const { accessError } = await phone.createClient(savedEndpoint).connect();
+
+    const state = await phone.createClient({ ...savedEndpoint, ...accessError.identity }).connect();
+
+    expect(state.connection).toBe('connected');
   });
 });

@@ -5,35 +5,36 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSaveMutation } from '../../hooks/useSaveMutation';
 import { useTvsStore } from '../../hooks/useTvs';
 import { describeTvError } from '../../services/tv/describeTvError';
-import type { Tv } from '../../services/tv/tv.types';
-import { CertificateChangedError, type TvError } from '../../services/tv/tvError';
+import type { Tv, TvIdentity } from '../../services/tv/tv.types';
+import { ApprovalRequiredError, type TvError } from '../../services/tv/tvError';
 
 interface Props {
   tv: Tv;
   error: TvError;
 }
 
-/** Says why the TV's address gives this phone no session, and asks about a changed certificate. */
+/** Says why the TV's address gives this phone no session, and asks about an unapproved identity. */
 export function TvAccessNotice({ tv, error }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const changeEndpoint = useTvsStore((state) => state.changeEndpoint);
-  const { mutate: trustCertificate } = useSaveMutation((certFingerprint: string) =>
-    changeEndpoint(tv, { certFingerprint }),
+  const { mutate: approveIdentity } = useSaveMutation((identity: Partial<TvIdentity>) =>
+    changeEndpoint(tv, identity),
   );
 
-  if (error instanceof CertificateChangedError) {
+  if (error instanceof ApprovalRequiredError) {
+    const cause = error.errorCode === 'unverified' ? 'unverified' : 'certificateChanged';
     return (
       <NoticeCard
         icon="shield"
-        title={t('tv.certificate.title', { name: tv.name })}
-        message={t('tv.certificate.message')}
+        title={t('tv.approval.title', { name: tv.name })}
+        message={t(`tv.approval.${cause}`)}
       >
         <Button
-          label={t('tv.certificate.trust')}
+          label={t('tv.approval.trust')}
           variant="secondary"
           isCompact
-          onPress={() => trustCertificate(error.certFingerprint)}
+          onPress={() => approveIdentity(error.identity)}
         />
       </NoticeCard>
     );

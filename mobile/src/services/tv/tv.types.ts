@@ -98,6 +98,7 @@ export const TV_ACCESS_ERROR_CODES = [
   'pairing_required',
   'other_device',
   'certificate_changed',
+  'unverified',
   'refused',
 ] as const;
 
@@ -203,6 +204,7 @@ export interface TvClient {
   close: () => void;
   /** Turning on also connects and wakes the TV, and resolves only when the TV reports on. */
   setPower: (isOn: boolean, signal?: AbortSignal) => Promise<TvCommandResult>;
+  /** Like a direction key, a step is dropped while three earlier ones are still being sent. */
   stepVolume: (direction: VolumeDirection) => Promise<TvCommandResult>;
   setMute: (isMuted: boolean) => Promise<TvCommandResult>;
   setInput: (inputId: string) => Promise<TvCommandResult>;

@@ -1,4 +1,4 @@
-import type { NetworkTvKind } from './tv.types';
+import type { NetworkTvKind, TvIdentity } from './tv.types';
 
 /**
  * Any call:
@@ -7,6 +7,7 @@ import type { NetworkTvKind } from './tv.types';
  * - `pairing_required`: the TV no longer accepts this phone, or the phone has no key.
  * - `other_device`: the device at the TV's address has another identifier.
  * - `certificate_changed`: the TV has its identifier, but another certificate.
+ * - `unverified`: the TV was saved without an identity, and the device announces no MAC address.
  * - `refused`: the TV refused the registration, and gave a reason.
  * - `no_text_field`: the TV reports that no text field has the focus.
  * - `unsupported`: the command is outside the TV's `TvFeatures`.
@@ -31,6 +32,7 @@ type TvErrorCode =
   | 'pairing_required'
   | 'other_device'
   | 'certificate_changed'
+  | 'unverified'
   | 'refused'
   | 'no_text_field'
   | 'unsupported'
@@ -65,9 +67,13 @@ export class KeyRevokedError extends TvError {
   }
 }
 
-export class CertificateChangedError extends TvError {
-  constructor(readonly certFingerprint: string) {
-    super('certificate_changed', `TV has another certificate: certFingerprint=${certFingerprint}`);
+/** The device gets no key until the user approves `identity`, which is then saved. */
+export class ApprovalRequiredError extends TvError {
+  constructor(
+    errorCode: 'certificate_changed' | 'unverified',
+    readonly identity: Partial<TvIdentity>,
+  ) {
+    super(errorCode, `TV identity is not approved: identity=${JSON.stringify(identity)}`);
   }
 }
 

@@ -1,11 +1,15 @@
-import type { TvEndpoint } from './tv.types';
-import { CertificateChangedError, TvError } from './tvError';
+import type { TvEndpoint, TvIdentity } from './tv.types';
+import { ApprovalRequiredError, TvError } from './tvError';
 
 type TvComparison = 'same' | 'different' | 'unknown';
 
 /** UPnP writes a UUID as `uuid:…`, and its case varies. */
 export function normalizeDeviceId(text: string): string {
   return text.toLowerCase().replace(/^uuid:/, '');
+}
+
+export function hasIdentity({ deviceId, certFingerprint }: TvIdentity): boolean {
+  return deviceId !== null || certFingerprint !== null;
 }
 
 function compareValues(first: (string | null)[], second: (string | null)[]): TvComparison {
@@ -46,6 +50,6 @@ export function verifyDeviceId(endpoint: TvEndpoint, deviceId: string | null): v
 /** Accepts any certificate while `expectedFingerprint` is null. */
 export function verifyCertificate(expectedFingerprint: string | null, fingerprint: string): void {
   if (expectedFingerprint !== null && fingerprint !== expectedFingerprint) {
-    throw new CertificateChangedError(fingerprint);
+    throw new ApprovalRequiredError('certificate_changed', { certFingerprint: fingerprint });
   }
 }

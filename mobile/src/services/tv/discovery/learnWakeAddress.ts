@@ -7,7 +7,8 @@ import { buildSearchRequest, parseWakeAddress, SSDP_ADDRESS, SSDP_PORT } from '.
 
 const DIAL_SEARCH_REQUEST = buildSearchRequest('urn:dial-multiscreen-org:service:dial:1');
 
-async function queryWakeAddress({ platform, endpoint, signal }: TvContext): Promise<string> {
+/** Rejects unless the device at `endpoint.ip` announces a MAC address within `REPLY_TIMEOUT_MS`. */
+export async function queryWakeAddress({ platform, endpoint, signal }: TvContext): Promise<string> {
   let onMacAddress: (macAddress: string) => void;
   const response = new Promise<string>((resolve) => (onMacAddress = resolve));
   const socket = await platform.openUdpSocket((bytes, senderIp) => {

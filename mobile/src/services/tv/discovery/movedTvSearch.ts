@@ -1,6 +1,6 @@
 import { runBestEffort } from '../../../utils/runBestEffort';
 import type { TvEndpoint, TvPlatform } from '../tv.types';
-import { compareTvs } from '../tvIdentity';
+import { compareTvs, hasIdentity } from '../tvIdentity';
 import type { TvProtocol } from '../tvProtocol.types';
 import { discoverTvs, type DiscoveredTv } from './tvDiscovery';
 
@@ -51,12 +51,11 @@ export function createMovedTvSearch(options: SearchOptions): (isActive: boolean)
   let stopRound: (() => void) | undefined;
 
   return function setSearchActive(isActive) {
-    const { deviceId, certFingerprint } = options.getEndpoint();
     if (!isActive) {
       clearInterval(roundTimer);
       roundTimer = undefined;
       stopRound?.();
-    } else if (roundTimer === undefined && (deviceId ?? certFingerprint) !== null) {
+    } else if (roundTimer === undefined && hasIdentity(options.getEndpoint())) {
       stopRound = startRound(options);
       roundTimer = setInterval(() => (stopRound = startRound(options)), ROUND_INTERVAL_MS);
     }

@@ -1,7 +1,19 @@
 import { raceWithTimeout, TimeoutError } from '@armrest/shared';
 import { createCancelledError } from '../cancellation';
+import { queryWakeAddress } from '../discovery/learnWakeAddress';
 import type { TvEndpointChanges, TvIdentity, TvPairingOptions } from '../tv.types';
-import { KeyRevokedError, RegistrationRefusedError, TvError } from '../tvError';
+import {
+  ApprovalRequiredError,
+  KeyRevokedError,
+  RegistrationRefusedError,
+  TvError,
+} from '../tvError';
+import {
+  createOtherDeviceError,
+  hasIdentity,
+  verifyCertificate,
+  verifyDeviceId,
+} from '../tvIdentity';
 import type { TvContext } from '../tvProtocol.types';
 import { PAIRING_TIMEOUT_MS, REPLY_TIMEOUT_MS } from '../tvTimeouts';
 import { openSsapConnection, type SsapConnection } from './ssapConnection';
@@ -92,6 +104,23 @@ export async function readIdentity(connection: SsapConnection): Promise<TvIdenti
     deviceId: parseDeviceId(await connection.sendHello()),
     certFingerprint: connection.certFingerprint,
   };
+}
+
+/** Rejects unless the device that has `identity` may receive the stored key. */
+export async function verifyWebOsTv(context: TvContext, identity: TvIdentity): Promise<void> {
+  const { endpoint } = context;
+  verifyDeviceId(endpoint, identity.deviceId);
+  if (identity.certFingerprint !== null) {
+    verifyCertificate(endpoint.certFingerprint, identity.certFingerprint);
+  }
+  if (hasIdentity(endpoint) || !hasIdentity(identity)) return;
+
+  // Release 1.1.0 stored only MAC addresses. LG's DIAL response holds one, and needs no key.
+  const macAddress = await queryWakeAddress(context).catch(() => null);
+  if (macAddress === null || endpoint.macAddresses.length === 0) {
+    throw new ApprovalRequiredError('unverified', identity);
+  }
+  if (!endpoint.macAddresses.includes(macAddress)) throw createOtherDeviceError(endpoint);
 }
 
 export async function probeWebOsTv(context: TvContext): Promise<TvIdentity> {

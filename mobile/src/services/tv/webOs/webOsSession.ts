@@ -4,12 +4,7 @@ import { watchAbort } from '../cancellation';
 import { readClientKey } from '../readClientKey';
 import type { TvEndpointChanges, TvKey, VolumeDirection } from '../tv.types';
 import { createNoTextFieldError, TvError } from '../tvError';
-import {
-  compareTvs,
-  createOtherDeviceError,
-  verifyCertificate,
-  verifyDeviceId,
-} from '../tvIdentity';
+import { compareTvs, createOtherDeviceError } from '../tvIdentity';
 import { getKeyCode } from '../tvKeyMap';
 import type { TvContext, TvSession, TvSessionListener } from '../tvProtocol.types';
 import { openSsapConnection, type SsapConnection } from './ssapConnection';
@@ -29,7 +24,12 @@ import {
   type WebOsPowerState,
   type WebOsStatus,
 } from './webOsPayloads';
-import { readEndpointChanges, readIdentity, registerStoredKey } from './webOsRegistration';
+import {
+  readEndpointChanges,
+  readIdentity,
+  registerStoredKey,
+  verifyWebOsTv,
+} from './webOsRegistration';
 import { openWebOsSocket } from './webOsSocket';
 
 const SUBSCRIPTIONS = [
@@ -132,7 +132,9 @@ class WebOsSession implements TvSession {
   private async openPointerSocket(): Promise<WebSocketConnection> {
     const payload = await this.connection.sendRequest(SSAP_URI.getPointerSocket);
     const path = parsePointerSocketPath(payload);
-    if (!path) throw new TvError('rejected', 'Pointer socket reply has no valid socketPath');
+    const { ip } = this.context.endpoint;
+    if (!path)
+      throw new TvError('rejected', `Pointer socket reply has no valid socketPath: ip=${ip}`);
     const expectedFingerprint = this.connection.certFingerprint;
     const target = { path, usesTls: expectedFingerprint !== null, expectedFingerprint };
     const { socket } = await openWebOsSocket(this.context, target);
@@ -156,13 +158,11 @@ export async function openWebOsSession(
   const storedKey = await readClientKey(context);
   const connection = await openSsapConnection(context);
   const identity = await readIdentity(connection);
-  verifyDeviceId(endpoint, identity.deviceId);
-  if (identity.certFingerprint !== null)
-    verifyCertificate(endpoint.certFingerprint, identity.certFingerprint);
+  await verifyWebOsTv(context, identity);
   await registerStoredKey(connection, storedKey);
 
   const changes = { ...identity, ...(await readEndpointChanges(connection)) };
-  // A TV that was saved without an identifier can be told apart only by its MAC addresses.
+  // A TV that reports no identifier can be distinguished only by its MAC addresses.
   if (compareTvs(endpoint, { ...endpoint, ...changes }) === 'different')
     throw createOtherDeviceError(endpoint);
   const session = new WebOsSession(connection, context, changes);
