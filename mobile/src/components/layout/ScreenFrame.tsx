@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { ScreenGlow } from './ScreenGlow';
 
 interface Props {
   /** The opaque panel colour without glows, for the controller. */
   isFlat?: boolean;
-  /** Limits the content to one form-sized column on a tablet. */
+  /** On a tablet, centres the content in a form sheet, which one short column can fill. */
   isNarrow?: boolean;
   children: ReactNode;
 }
@@ -15,18 +15,28 @@ interface Props {
 /** The root of every screen: background, top and side safe areas, width limit and keyboard. */
 export function ScreenFrame({ isFlat = false, isNarrow = false, children }: Props) {
   const { top, left, right } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isFormSheet = isNarrow && Math.min(width, height) >= sizes.twoColumnMinWidth;
   return (
     <View style={[styles.screen, isFlat && styles.flatScreen]}>
       {!isFlat && <ScreenGlow />}
       <KeyboardAvoidingView
         behavior="padding"
         style={[
-          styles.content,
-          { maxWidth: isNarrow ? sizes.formMaxWidth : sizes.contentMaxWidth },
+          styles.safeArea,
           { paddingTop: Math.max(top, spacing.gap), paddingLeft: left, paddingRight: right },
+          isFormSheet && styles.formSheetArea,
         ]}
       >
-        {children}
+        <View
+          style={[
+            styles.content,
+            isNarrow && styles.narrowContent,
+            isFormSheet && styles.formSheet,
+          ]}
+        >
+          {children}
+        </View>
       </KeyboardAvoidingView>
     </View>
   );
@@ -35,5 +45,20 @@ export function ScreenFrame({ isFlat = false, isNarrow = false, children }: Prop
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.screen },
   flatScreen: { backgroundColor: colors.panel },
-  content: { flex: 1, width: '100%', alignSelf: 'center' },
+  safeArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  formSheetArea: { marginBottom: spacing.xl },
+  content: { flex: 1, width: '100%', maxWidth: sizes.contentMaxWidth },
+  narrowContent: { maxWidth: sizes.formMaxWidth },
+  formSheet: {
+    maxWidth: 620,
+    maxHeight: 840,
+    paddingHorizontal: spacing.gap,
+    paddingTop: spacing.lg,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.panel,
+    boxShadow: shadows.floating,
+    overflow: 'hidden',
+  },
 });

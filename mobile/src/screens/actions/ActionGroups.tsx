@@ -1,7 +1,7 @@
 import type { BoxAction } from '@armrest/shared';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ResponsiveColumns } from '../../components/layout/ResponsiveColumns';
+import { StyleSheet } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonGroup, SkeletonRows } from '../../components/Skeleton';
@@ -10,6 +10,7 @@ import {
   findReturnToDesktopAction,
   groupActionsByDanger,
 } from '../../services/actions/actionRules';
+import { spacing } from '../../theme';
 import { ActionRow } from './ActionRow';
 
 interface Props {
@@ -20,7 +21,7 @@ interface Props {
 export function ActionGroups({ actions, onSelect }: Props) {
   const { t } = useTranslation();
   return (
-    <ResponsiveColumns>
+    <>
       {groupActionsByDanger(actions).map((group) => (
         <Fragment key={group.danger}>
           <SectionHeader title={t(`actions.danger.${group.danger}`)} />
@@ -38,22 +39,24 @@ export function ActionGroups({ actions, onSelect }: Props) {
           </ListGroup>
         </Fragment>
       ))}
-    </ResponsiveColumns>
+    </>
   );
 }
 
 export function ActionGroupsSkeleton() {
   const { t } = useTranslation();
   return (
-    <SkeletonGroup>
-      <ResponsiveColumns>
-        {DANGER_LEVELS.map((danger) => (
-          <Fragment key={danger}>
-            <SectionHeader title={t(`actions.danger.${danger}`)} />
-            <SkeletonRows rowCount={2} />
-          </Fragment>
-        ))}
-      </ResponsiveColumns>
+    <SkeletonGroup style={styles.skeleton}>
+      {DANGER_LEVELS.map((danger) => (
+        <Fragment key={danger}>
+          <SectionHeader title={t(`actions.danger.${danger}`)} />
+          <SkeletonRows rowCount={2} />
+        </Fragment>
+      ))}
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.gap },
+});

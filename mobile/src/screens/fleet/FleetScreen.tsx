@@ -4,7 +4,6 @@ import { AddRow } from '../../components/AddRow';
 import { AppText } from '../../components/AppText';
 import { PhoneNetworkNotice } from '../../components/box/PhoneNetworkNotice';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { ResponsiveColumns } from '../../components/layout/ResponsiveColumns';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -33,22 +32,20 @@ export function FleetScreen({ navigation }: RootScreenProps<'Fleet'>) {
   }
 
   return (
-    <ScreenFrame>
+    <ScreenFrame isNarrow>
       <StackHeader title={t('fleet.title')} />
       <ScreenScrollView>
         <FleetSummary />
         {hasUnreachableBox && <PhoneNetworkNotice />}
-        <ResponsiveColumns>
-          {boxes.map((box) => (
-            <SwipeableBoxCard
-              key={box.id}
-              box={box}
-              onOpen={() => openBox(box)}
-              onRename={() => setBoxToRename(box)}
-              onDelete={() => setBoxToDelete(box)}
-            />
-          ))}
-        </ResponsiveColumns>
+        {boxes.map((box) => (
+          <SwipeableBoxCard
+            key={box.id}
+            box={box}
+            onOpen={() => openBox(box)}
+            onRename={() => setBoxToRename(box)}
+            onDelete={() => setBoxToDelete(box)}
+          />
+        ))}
         <AddRow
           label={t('fleet.addBox')}
           onPress={() => navigation.navigate('Pairing', { method: 'pin' })}
