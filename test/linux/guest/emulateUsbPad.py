@@ -19,8 +19,8 @@ with open("/dev/uhid", "r+b", buffering=0) as uhid:
     identity = (b"Wired Pad", b"", b"wired", len(DESCRIPTOR), BUS_USB, 0x1209, 0x0001, 1, 0)
     uhid.write(struct.pack("<I128s64s64sHHIIII", UHID_CREATE2, *identity) + DESCRIPTOR)
     while True:
+        uhid.write(struct.pack("<IH4B", UHID_INPUT2, 4, 0, 0, 0, BATTERY_PERCENT))
         if not select.select([uhid], [], [], REPORT_INTERVAL_S)[0]:
-            uhid.write(struct.pack("<IH4B", UHID_INPUT2, 4, 0, 0, 0, BATTERY_PERCENT))
             continue
         event_type, request_id = struct.unpack_from("<II", uhid.read(UHID_EVENT_BYTES))
         if event_type == UHID_GET_REPORT:
