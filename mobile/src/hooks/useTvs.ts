@@ -1,12 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { createStore, useStore } from 'zustand';
-import type { Tv, TvClient, TvState } from '../services/tv/tv.types';
+import { describeTvError } from '../services/tv/describeTvError';
+import type { Tv, TvClient, TvKind, TvState } from '../services/tv/tv.types';
 import { CLOSED_TV_STATE } from '../services/tv/tvConnection';
-import { findLinkedTv, type TvsState } from '../store/tvsStore';
+import { hasTvErrorCode } from '../services/tv/tvError';
+import { findLinkedTv, findTv, type TvsState } from '../store/tvsStore';
 import { useActiveBoxId } from './useActiveBox';
 import { useAppRuntime } from './useAppRuntime';
 import { useCanConnect } from './usePhoneMonitor';
+import { useToast } from './useToast';
 
 const NO_CLIENT_STORE = createStore(() => CLOSED_TV_STATE);
 
@@ -16,6 +19,10 @@ export function useTvsStore<T>(selector: (state: TvsState) => T): T {
 
 export function useSavedTvs(): Tv[] {
   return useTvsStore((state) => state.tvs);
+}
+
+export function useSavedTv(tvId: string | undefined): Tv | undefined {
+  return useTvsStore((state) => findTv(state, tvId));
 }
 
 /** The TV that the active box is connected to. */
@@ -45,4 +52,12 @@ export function useTvClient(tvId: string | undefined): TvClient | undefined {
 export function useTvState<T>(client: TvClient | undefined, selector: (state: TvState) => T): T {
   const { subscribe, getState } = client ?? NO_CLIENT_STORE;
   return useSyncExternalStore(subscribe, () => selector(getState()));
+}
+
+export function useTvErrorToast(kind: TvKind): (error: unknown) => void {
+  const { showToast } = useToast();
+  return (error) => {
+    // Leaving the screen cancels a pending command, which needs no message.
+    if (!hasTvErrorCode(error, 'cancelled')) showToast('error', describeTvError(error, kind));
+  };
 }

@@ -9,7 +9,6 @@ import {
 } from '../database/tvs.repository';
 import type { PlatformServices } from '../platform/platform.types';
 import type { SqlDatabase } from '../platform/storage.types';
-import { findCecEndpoint } from '../services/tv/cec/findCecEndpoint';
 import { createTvLink } from '../services/tv/linkedInput';
 import { createSavedTvMatcher } from '../services/tv/savedTvMatcher';
 import {
@@ -30,7 +29,7 @@ import type {
   TvPairingTarget,
 } from '../services/tv/tv.types';
 import { createTvClient } from '../services/tv/tvClient';
-import { createTvEndpoint } from '../services/tv/tvPairing';
+import { createTvEndpoint, findCecEndpoint } from '../services/tv/tvPairing';
 import type { WakeSender } from '../services/wake/wake.service';
 import { createLeaseRegistry } from '../utils/leaseRegistry';
 import { omitKey } from '../utils/omitKey';

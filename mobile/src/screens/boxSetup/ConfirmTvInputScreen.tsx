@@ -9,13 +9,17 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSaveMutation } from '../../hooks/useSaveMutation';
-import { useTvErrorToast } from '../../hooks/useTvCommands';
-import { useTvClient, useTvsStore, useTvState } from '../../hooks/useTvs';
+import {
+  useSavedTv,
+  useTvClient,
+  useTvErrorToast,
+  useTvsStore,
+  useTvState,
+} from '../../hooks/useTvs';
 import type { Tv } from '../../services/tv/tv.types';
 import { colors } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { LinkedInputPicker } from '../tvs/LinkedInputPicker';
-import { useSavedTv } from '../tvs/useSavedTv';
 
 export function ConfirmTvInputScreen({ route }: RootScreenProps<'ConfirmTvInput'>) {
   const tv = useSavedTv(route.params.tvId);

@@ -4,7 +4,7 @@ import { Button, type ButtonVariant } from '../../components/Button';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useToast } from '../../hooks/useToast';
-import { useTvErrorToast } from '../../hooks/useTvCommands';
+import { useTvErrorToast } from '../../hooks/useTvs';
 import { hasErrorCode } from '../../services/agent/agentError';
 import type { BoxSoundFix, TvSoundFix } from '../../services/diagnosis/diagnosis.types';
 import { applyBoxSoundFix, applyTvSoundFix } from '../../services/diagnosis/soundFixes';

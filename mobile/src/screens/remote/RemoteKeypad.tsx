@@ -28,7 +28,7 @@ export function RemoteKeypad({ keypad, volume, hasKeyLabels, onUse }: Props) {
 
   function renderRing(size: Size) {
     const diameter = fitRingDiameter(size);
-    // Only a notice leaves so little room, and the ring is then disabled anyway.
+    // The height is insufficient only while a notice is shown, and the ring is disabled then.
     if (diameter === null) return null;
     return (
       <View style={[styles.ringRow, { gap: diameter * ROCKER_GAP_PER_DIAMETER }]}>

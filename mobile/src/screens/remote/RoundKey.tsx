@@ -12,7 +12,7 @@ interface Props extends RemoteKey {
   isDisabled: boolean;
 }
 
-/** One of a row of keys. Its whole share of the row takes the press, not only the circle. */
+/** A key in a row. Its touch target is its whole column, not only the circle. */
 export function RoundKey({ icon, label, showsLabel, isSelected, isDisabled, onPress }: Props) {
   const diameter = showsLabel ? 56 : 48;
   return (

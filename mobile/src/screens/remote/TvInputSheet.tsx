@@ -7,8 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { RadioRow } from '../../components/RadioRow';
 import { Sheet } from '../../components/Sheet';
 import { useBoxesStore } from '../../hooks/useStores';
-import { useTvErrorToast } from '../../hooks/useTvCommands';
-import { useTvState } from '../../hooks/useTvs';
+import { useTvErrorToast, useTvState } from '../../hooks/useTvs';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { findBox } from '../../store/boxesStore';
 

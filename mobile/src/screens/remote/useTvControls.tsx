@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useTvAccessProblem } from '../../hooks/useTvAccessProblem';
-import { useTvErrorToast } from '../../hooks/useTvCommands';
-import { useTvState } from '../../hooks/useTvs';
+import { useTvErrorToast, useTvState } from '../../hooks/useTvs';
 import { useTvPowerOn } from '../../hooks/useWake';
+import { describeTvError } from '../../services/tv/describeTvError';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { canControlTv } from '../../services/tv/tvStatus';
 import type { DeviceControls, TvKeyProps } from './remote.types';
@@ -21,7 +20,6 @@ export function useTvControls(
   const navigation = useRootNavigation();
   const showErrorToast = useTvErrorToast(tv.kind);
   const state = useTvState(client, (tvState) => tvState);
-  const accessProblem = useTvAccessProblem(tv, client);
   const { errorMessage } = useTvPowerOn(tv, client);
   const isDisabled = !canControlTv(state);
   const isMuted = state.isMuted === true;
@@ -32,13 +30,19 @@ export function useTvControls(
   };
 
   function renderNotice() {
-    if (accessProblem) return <TvNotice {...accessProblem} />;
+    const openPairing = () => navigation.navigate('AddTv', { tvId: tv.id });
+    const openDetails = () => navigation.navigate('TvDetails', { tvId: tv.id });
+    const { accessError } = state;
+    if (accessError) {
+      const action =
+        accessError.errorCode === 'pairing_required'
+          ? { label: t('tv.pairAgain'), onPress: openPairing }
+          : { label: t('tv.details.review'), onPress: openDetails };
+      return <TvNotice message={describeTvError(accessError, tv.kind)} action={action} />;
+    }
     if (errorMessage === null) return null;
     // A TV that is not found at a new IP address is unreachable, like one that is off.
-    const pairAgain = {
-      label: t('remote.tv.alreadyOn'),
-      onPress: () => navigation.navigate('AddTv', { tvId: tv.id }),
-    };
+    const pairAgain = { label: t('remote.tv.alreadyOn'), onPress: openPairing };
     return <TvNotice message={errorMessage} action={tv.kind === 'cec' ? undefined : pairAgain} />;
   }
 

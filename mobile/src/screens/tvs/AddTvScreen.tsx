@@ -7,6 +7,7 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useDiscoveredTvs } from './useDiscoveredTvs';
 import { useBoxesStore, usePhoneStore } from '../../hooks/useStores';
+import { useSavedTv } from '../../hooks/useTvs';
 import { useTvPairing } from './useTvPairing';
 import type { TypedTvAddress } from '../../services/tv/typedTvAddress';
 import { colors } from '../../theme';
@@ -17,7 +18,6 @@ import { OtherTvWarning } from './OtherTvWarning';
 import { TvAddressForm } from './TvAddressForm';
 import { TvPairingErrorNotice } from './TvPairingErrorNotice';
 import { TvPairingProgress } from './TvPairingProgress';
-import { useSavedTv } from './useSavedTv';
 
 export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
   const { t } = useTranslation();

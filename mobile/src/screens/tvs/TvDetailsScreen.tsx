@@ -8,7 +8,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useSaveMutation } from '../../hooks/useSaveMutation';
 import { usePhoneStore } from '../../hooks/useStores';
-import { useTvClient, useTvsStore, useTvState } from '../../hooks/useTvs';
+import { useSavedTv, useTvClient, useTvsStore, useTvState } from '../../hooks/useTvs';
 import { createTvLink } from '../../services/tv/linkedInput';
 import type { TvLink } from '../../services/tv/tv.types';
 import { canControlTv, describeTvState } from '../../services/tv/tvStatus';
@@ -19,7 +19,6 @@ import { LinkedInputPicker } from './LinkedInputPicker';
 import { TvAccessNotice } from './TvAccessNotice';
 import { TvBoxPicker } from './TvBoxPicker';
 import { TvManagementList } from './TvManagementList';
-import { useSavedTv } from './useSavedTv';
 
 export function TvDetailsScreen({ navigation, route }: RootScreenProps<'TvDetails'>) {
   const { t } = useTranslation();

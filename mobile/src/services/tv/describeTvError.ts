@@ -1,5 +1,6 @@
 import { t } from 'i18next';
-import { describeCecError } from './cec/describeCecError';
+import { hasErrorCode } from '../agent/agentError';
+import { describeWakeError } from '../wake/wake.service';
 import type { TvKind } from './tv.types';
 import { RegistrationRefusedError, TvError, WrongTvKindError } from './tvError';
 
@@ -25,4 +26,13 @@ export function describeTvError(error: unknown, kind: TvKind): string {
     default:
       return t(`tv.errors.${error.errorCode}`);
   }
+}
+
+/** An error with a cause comes from the box, and one without from the TV. */
+function describeCecError({ errorCode, cause }: TvError): string {
+  if (errorCode === 'cancelled' || errorCode === 'unsupported') return t(`tv.errors.${errorCode}`);
+  if (errorCode === 'power_on_failed') return t('tv.cec.errors.stayedOff');
+  if (hasErrorCode(cause, 'unsupported')) return t('tv.cec.errors.noAdapter');
+  if (cause === undefined) return t('tv.cec.errors.noAnswer');
+  return t('tv.cec.errors.boxFailed', { cause: describeWakeError(cause) });
 }

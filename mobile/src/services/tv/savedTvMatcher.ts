@@ -19,24 +19,25 @@ export function createSavedTvMatcher(
 ): SavedTvMatcher {
   let choice: OtherTvChoice | undefined;
 
-  async function askUser({ name: savedName }: Tv, endpoint: TvEndpoint): Promise<void> {
+  async function requestChoice({ name: savedName }: Tv, endpoint: TvEndpoint): Promise<void> {
     const canReplace = !findSavedTv(savedTvs, endpoint);
-    const answer = new Promise<OtherTvChoice>((submitChoice) => {
+    const submission = new Promise<OtherTvChoice>((submitChoice) => {
       onStep({ name: 'confirming_other_tv', savedName, canReplace, submitChoice });
     });
-    choice = await raceWithAbort(answer, signal);
+    choice = await raceWithAbort(submission, signal);
     onStep({ name: 'connecting' });
   }
 
   return {
     async confirmTv(endpoint) {
       if (expectedTv && compareTvs(expectedTv, endpoint) === 'different')
-        await askUser(expectedTv, endpoint);
+        await requestChoice(expectedTv, endpoint);
     },
 
     async chooseSavedTv(endpoint) {
       const recognizedTv = findSavedTv(savedTvs, endpoint);
-      if (expectedTv && recognizedTv !== expectedTv && !choice) await askUser(expectedTv, endpoint);
+      if (expectedTv && recognizedTv !== expectedTv && !choice)
+        await requestChoice(expectedTv, endpoint);
       return recognizedTv ?? (choice === 'replace' ? expectedTv : undefined);
     },
   };

@@ -3,6 +3,7 @@ import { createCancelledError, raceWithAbort } from './cancellation';
 import { learnWakeAddress } from './discovery/learnWakeAddress';
 import {
   NETWORK_TV_KINDS,
+  type TvClientOptions,
   type TvEndpoint,
   type TvEndpointChanges,
   type TvIdentity,
@@ -31,6 +32,16 @@ export function createTvEndpoint({
     certFingerprint: null,
     isKeyRevoked: false,
   };
+}
+
+/** Rejects unless a TV responds on the adapter of `adapterBoxId`. */
+export async function findCecEndpoint(
+  options: Pick<TvClientOptions, 'platform' | 'getAdapterBox'>,
+  adapterBoxId: string,
+): Promise<TvEndpoint> {
+  const endpoint = { ...createTvEndpoint({ kind: 'cec', ip: '' }), adapterBoxId };
+  await TV_PROTOCOLS.cec.probeTv({ ...options, endpoint, signal: new AbortController().signal });
+  return endpoint;
 }
 
 /** Rejects with a `WrongTvKindError` when a TV of another kind responds at the address. */

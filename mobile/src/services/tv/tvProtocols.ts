@@ -1,4 +1,5 @@
-import { CEC_PROTOCOL } from './cec/cecProtocol';
+import { CEC_AUDIO_KEYS, cecKeySchema } from '@armrest/shared';
+import { openCecSession, readCecTvPower } from './cec/cecSession';
 import { probeGoogleTv } from './googleTv/googleTvChannel';
 import { GOOGLE_TV_KEY_CODES } from './googleTv/googleTvKeyCodes';
 import { pairGoogleTv } from './googleTv/googleTvPairing';
@@ -7,6 +8,7 @@ import { TIZEN_KEYS } from './tizen/tizenKeys';
 import { pairTizenTv, probeTizenTv } from './tizen/tizenPairing';
 import { openTizenSession } from './tizen/tizenSession';
 import type { TvKind } from './tv.types';
+import { createUnsupportedError } from './tvError';
 import { listMappedKeys } from './tvKeyMap';
 import type { TvProtocol } from './tvProtocol.types';
 import { WEBOS_BUTTONS } from './webOs/webOsButtons';
@@ -38,5 +40,18 @@ export const TV_PROTOCOLS: Record<TvKind, TvProtocol> = {
     pairTv: pairTizenTv,
     openSession: openTizenSession,
   },
-  cec: CEC_PROTOCOL,
+  cec: {
+    features: {
+      keys: cecKeySchema.exclude(CEC_AUDIO_KEYS).options,
+      canSelectInput: true,
+      canSendText: false,
+    },
+    async probeTv(context) {
+      await readCecTvPower(context);
+      return {};
+    },
+    // The box's token is the only credential.
+    pairTv: () => Promise.reject(createUnsupportedError('pairTv')),
+    openSession: openCecSession,
+  },
 };

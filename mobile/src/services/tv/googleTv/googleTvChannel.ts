@@ -56,7 +56,7 @@ export class GoogleTvChannel {
       this.unreadMessages.push(...this.decoder.decodeChunk(chunk));
       if (this.unreadMessages.length > 0) this.notifyReader?.();
     } catch (error) {
-      this.close(new TvError('rejected', 'Google TV sent an invalid frame', error));
+      this.close(new TvError('rejected', `Invalid Google TV frame: cause=${String(error)}`, error));
     }
   }
 

@@ -127,7 +127,10 @@ export async function openGoogleTvSession(
   listener: TvSessionListener,
 ): Promise<TvSession> {
   const identity = await loadClientIdentity(context.platform.keychain);
-  if (!identity) throw new TvError('pairing_required', 'Keychain holds no Google TV identity');
+  if (!identity) {
+    const message = `Keychain holds no Google TV identity: ip=${context.endpoint.ip}`;
+    throw new TvError('pairing_required', message);
+  }
   try {
     const channel = await openGoogleTvChannel(context, REMOTE_PORT, identity);
     const certFingerprint = computeFingerprint(channel.serverPublicKey);

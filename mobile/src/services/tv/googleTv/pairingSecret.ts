@@ -37,6 +37,9 @@ export function computePairingSecret(
   const codeBytes = parsePairingCode(typedCode);
   const integers = [clientKey, serverKey].flatMap((key) => [key.modulusHex, key.exponentHex]);
   const secret = sha256(concatBytes(...integers.map(encodeInteger), codeBytes.subarray(1)));
-  if (secret[0] !== codeBytes[0]) throw new TvError('wrong_code', 'Pairing code checksum mismatch');
+  if (secret[0] !== codeBytes[0]) {
+    const details = `expectedChecksum=${String(secret[0])} checksum=${String(codeBytes[0])}`;
+    throw new TvError('wrong_code', `Pairing code checksum mismatch: ${details}`);
+  }
   return secret;
 }

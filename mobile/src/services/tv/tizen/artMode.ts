@@ -32,7 +32,7 @@ export function createArtModeReader(context: TvContext): (token: string) => Prom
 
   return async function readArtMode(token) {
     firstReport ??= raceWithTimeout(subscribeToArtMode(token), ART_STATUS_TIMEOUT_MS, 'Art mode');
-    await Promise.allSettled([firstReport]);
+    await firstReport.catch(() => undefined);
     return isShowingArt;
   };
 }
