@@ -27,7 +27,7 @@ export function useBootQuery<T>(
   });
 }
 
-/** A fact about the active box's current boot. `notice` is null once the user has dismissed it. */
+/** Reads a notice about the active box's current boot. `notice` is null after `dismissNotice`. */
 export function useBootNotice<T>(
   capability: string,
   resourceName: string,

@@ -5,8 +5,7 @@ import { GuestEndedScreen } from '../screens/guest/GuestEndedScreen';
 import { GuestPadScreen } from '../screens/guest/GuestPadScreen';
 import { JoinAsGuestScreen } from '../screens/pairing/JoinAsGuestScreen';
 import type { GuestRoutes } from '../types/navigation.types';
-import { getDefaultOrientation } from './defaultOrientation';
-import { PAD_SCREEN_OPTIONS } from './padScreenOptions';
+import { getDefaultOrientation, PAD_SCREEN_OPTIONS } from './screenOptions';
 
 const Stack = createNativeStackNavigator<GuestRoutes>();
 

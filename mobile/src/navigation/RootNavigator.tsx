@@ -35,8 +35,7 @@ import { SetupGuideScreen } from '../screens/welcome/SetupGuideScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { RootRoutes } from '../types/navigation.types';
 import { BoxTabsNavigator } from './BoxTabsNavigator';
-import { getDefaultOrientation } from './defaultOrientation';
-import { PAD_SCREEN_OPTIONS } from './padScreenOptions';
+import { getDefaultOrientation, PAD_SCREEN_OPTIONS } from './screenOptions';
 import { getPollingScope, hasPaywall } from './routeRules';
 
 const Stack = createNativeStackNavigator<RootRoutes>();

@@ -12,7 +12,7 @@ import {
 } from '../../services/agent/api/controllers.api';
 import { describeError } from '../../services/agent/describeError';
 
-/** Returns a function that shows the state with which the agent answered a command. */
+/** Returns a function that writes the `state` of a command's response to the query cache. */
 function useApplyBluetoothState() {
   const queryClient = useQueryClient();
   const boxId = useActiveBox().id;

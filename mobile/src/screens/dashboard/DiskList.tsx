@@ -12,8 +12,7 @@ import { UsageMeter } from '../../components/UsageMeter';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { getLastTelemetry } from '../../services/polling/liveState';
 import { colors, spacing } from '../../theme';
-import { compareDisks } from '../../utils/compareDisks';
-import { formatDiskName } from '../../utils/formatDiskName';
+import { compareDisks, formatDiskName } from '../../utils/disks';
 import { formatGigabytes } from '../../utils/formatSize';
 import { useFocusedLiveState } from './useFocusedLiveState';
 

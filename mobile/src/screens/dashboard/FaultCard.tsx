@@ -26,7 +26,7 @@ export function FaultCard({ failure, onSelectAction }: Props) {
   const fixOptions = useFixOptions();
   const fix = chooseFix(failure.cause, fixOptions);
   const hasSessionFailed = isSessionCause(failure.cause);
-  // A hidden Dashboard keeps its last verdict, which says nothing about a later fix.
+  // An unfocused Dashboard keeps a stale verdict, which must not mark a later fix as ineffective.
   useFixEvaluation(useActiveBox().id, useIsFocused() && hasSessionFailed, fixOptions.currentTimeMs);
 
   return (

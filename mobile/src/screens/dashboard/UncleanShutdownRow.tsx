@@ -50,7 +50,7 @@ export function UncleanShutdownRow({ shutdown, onDismiss }: Props) {
             {causeTitle}
           </AppText>
           <AppText color={colors.textSecondary}>
-            {t(`uncleanShutdown.causes.${cause}.advice`)}
+            {t(`uncleanShutdown.causes.${cause}.explanation`)}
           </AppText>
           <AppText color={colors.textSecondary}>
             {t('uncleanShutdown.times', {

@@ -11,7 +11,7 @@ import { getUnitStatus } from '../../services/units/unitStatus';
 import { formatUnitName } from '../../utils/formatUnitName';
 import { RestartableRow } from '../services/RestartableRow';
 import { UNIT_STATUS_COLORS } from '../services/unitStatusColors';
-import { useUnitState } from '../services/useUnitState';
+import { useUnitState } from '../services/useServices';
 
 export function WatchedServiceList() {
   const { t } = useTranslation();

@@ -21,7 +21,7 @@ import { SwipeableBoxCard } from './SwipeableBoxCard';
 export function FleetScreen({ navigation }: RootScreenProps<'Fleet'>) {
   const { t } = useTranslation();
   const { boxes, activateBox, renameBox, deleteBox } = useBoxesStore((state) => state);
-  const hasUnreachableBox = useAllBoxStatuses().some(isBoxDown);
+  const isAnyBoxDown = useAllBoxStatuses().some(isBoxDown);
   const deletion = useSaveMutation(deleteBox);
   const [boxToRename, setBoxToRename] = useState<Box | null>(null);
   const [boxToDelete, setBoxToDelete] = useState<Box | null>(null);
@@ -36,7 +36,7 @@ export function FleetScreen({ navigation }: RootScreenProps<'Fleet'>) {
       <StackHeader title={t('fleet.title')} />
       <ScreenScrollView>
         <FleetSummary />
-        {hasUnreachableBox && <PhoneNetworkNotice />}
+        {isAnyBoxDown && <PhoneNetworkNotice />}
         {boxes.map((box) => (
           <SwipeableBoxCard
             key={box.id}

@@ -13,7 +13,7 @@ interface Props {
   box: Box;
 }
 
-/** After the trial it leads to the paywall. */
+/** Opens the Sleep sheet, or the paywall when the trial has ended. */
 export function SleepButton({ box }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -36,7 +36,7 @@ export function SleepButton({ box }: Props) {
   );
 }
 
-/** Opens the box's Dashboard, which shows the steps. After the trial it shows the paywall. */
+/** Starts Turn on from the box's Dashboard, or opens the paywall when the trial has ended. */
 export function TurnOnButton({ box }: Props) {
   const { t } = useTranslation();
   const { boxesStore, playController } = useAppRuntime();

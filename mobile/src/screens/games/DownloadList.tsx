@@ -27,7 +27,7 @@ export function DownloadList() {
   const { t } = useTranslation();
   const downloads = sortDownloads(useDownloads().data ?? []);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // Otherwise the sheet would reappear with the next download.
+  // An empty queue resets `isSheetOpen`, so that the next download does not reopen the sheet.
   if (downloads.length === 0 && isSheetOpen) setIsSheetOpen(false);
   if (downloads.length === 0) return null;
 

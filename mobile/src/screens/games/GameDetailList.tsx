@@ -8,7 +8,7 @@ import type { AgentQuery } from '../../hooks/useAgentQuery';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { describeError } from '../../services/agent/describeError';
 import { colors } from '../../theme';
-import { formatDiskName } from '../../utils/formatDiskName';
+import { formatDiskName } from '../../utils/disks';
 import { formatBytes } from '../../utils/formatSize';
 import { formatPlayTime } from '../../utils/formatTime';
 

@@ -76,7 +76,7 @@ export function GameDetailsSheet({ game, onClose }: Props) {
       ) : (
         <UpdateAgentNotice message={t('games.details.needsNewerAgent')} />
       )}
-      {/* This button appears late. Above Play, it does not move Play from under a finger. */}
+      {/* This button mounts after the details load. It is above Play, so Play does not move. */}
       {canUninstall && (
         <Button
           label={t('games.uninstall.button')}

@@ -7,7 +7,7 @@ import { getUnitStatus } from '../../services/units/unitStatus';
 import { sizes, spacing } from '../../theme';
 import { RestartServiceButton } from '../services/RestartServiceButton';
 import { UNIT_STATUS_COLORS } from '../services/unitStatusColors';
-import { useUnitState } from '../services/useUnitState';
+import { useUnitState } from '../services/useServices';
 
 /** The state and the Restart button above the log of a service that a phone may restart. */
 export function UnitStatusBar({ unit }: { unit: string }) {

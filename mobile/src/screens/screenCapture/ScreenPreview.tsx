@@ -14,7 +14,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The box's screen inside another view. Captures run for as long as it is mounted and in sight. */
+/** The box's screen inside another view. Captures run while it is mounted and in the viewport. */
 export function ScreenPreview({ toggle, children }: Props) {
   const { t } = useTranslation();
   const viewRef = useRef<View>(null);

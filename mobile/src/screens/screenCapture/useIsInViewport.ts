@@ -5,7 +5,7 @@ const MEASURE_INTERVAL_MS = 500;
 // A scroll view clips its content at the header, whose lower edge is about this far down.
 const HEADER_BOTTOM_PT = 110;
 
-/** False while the view is scrolled out of sight. It measures, so any scroll view can hold it. */
+/** False while the view is outside the viewport. It polls the position, and needs no scroll event. */
 export function useIsInViewport(viewRef: RefObject<View | null>): boolean {
   const windowHeight = useWindowDimensions().height;
   const [isInViewport, setIsInViewport] = useState(true);

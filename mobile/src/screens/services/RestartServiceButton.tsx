@@ -10,7 +10,7 @@ import { useHasCapability } from '../../hooks/useHasCapability';
 import { colors } from '../../theme';
 import { formatUnitName } from '../../utils/formatUnitName';
 import { useRestartService } from './useRestartService';
-import { useUnitState } from './useUnitState';
+import { useUnitState } from './useServices';
 
 interface Props {
   unit: string;

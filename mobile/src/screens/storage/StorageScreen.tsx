@@ -12,8 +12,7 @@ import { useLiveState } from '../../hooks/useLiveState';
 import { getLastTelemetry } from '../../services/polling/liveState';
 import { spacing } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
-import { compareDisks } from '../../utils/compareDisks';
-import { formatDiskName } from '../../utils/formatDiskName';
+import { compareDisks, formatDiskName } from '../../utils/disks';
 import { DiskContents } from './DiskContents';
 
 // More segments would not fit a phone. The Dashboard lists every disk.
@@ -24,8 +23,11 @@ export function StorageScreen({ navigation, route }: RootScreenProps<'Storage'>)
   const hasStorageCapability = useHasCapability('storage');
   const boxId = useActiveBox().id;
   const responsiveDisks = useLiveState(boxId, (state) => getLastTelemetry(state)?.disks);
-  const hungDisks = useLiveState(boxId, (state) => getLastTelemetry(state)?.unresponsiveDisks);
-  const disks = [...(responsiveDisks ?? []), ...(hungDisks ?? [])].sort(compareDisks);
+  const unresponsiveDisks = useLiveState(
+    boxId,
+    (state) => getLastTelemetry(state)?.unresponsiveDisks,
+  );
+  const disks = [...(responsiveDisks ?? []), ...(unresponsiveDisks ?? [])].sort(compareDisks);
   const mount = route.params?.mount;
   const selectedDisk = disks.find((disk) => (mount ? disk.mount === mount : disk.role === 'home'));
 

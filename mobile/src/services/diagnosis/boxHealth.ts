@@ -13,12 +13,12 @@ const PASSED = { status: 'passed' } as const;
 
 type HealthState = Pick<BoxLiveState, 'telemetry' | 'history' | 'recentActions' | 'polledAtMs'>;
 
-/** A stable session has no fault, so a healthy box is spared the programs that `/v1/display` runs. */
+/** `/v1/display` runs several programs, so it is requested only while the session is unstable. */
 export function needsDisplayStatus({ telemetry }: HealthState): boolean {
   return telemetry !== null && !telemetry.isSessionStable;
 }
 
-/** The black-screen verdict for the box alone: a TV that is off or unplugged is not its fault. */
+/** The black-screen verdict without the TV and connector checks, which fail when the TV is off. */
 export function getHealthVerdict(state: HealthState, display: DisplayStatus | undefined): Verdict {
   const { telemetry, recentActions, polledAtMs } = state;
   if (!telemetry) return PASSED;
