@@ -20,7 +20,8 @@ export async function listPrivateNames(host: LinuxHost): Promise<PrivateNames> {
   }
   return {
     userNames,
-    hostNames: [host.hostname],
+    // A program can log a fully qualified host name without its domain.
+    hostNames: [host.hostname, ...host.hostname.split('.', 1)],
     // `userdata` also holds the directories `0` and `anonymous`.
     steamAccountIds: steamAccountIds.filter((name) => /^[1-9]\d+$/.test(name)),
   };

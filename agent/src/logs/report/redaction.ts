@@ -10,10 +10,14 @@ const HEX_GROUPS = '[0-9a-f]{1,4}(?::[0-9a-f]{1,4}){0,6}';
 // Either eight groups or a `::`, which excludes a time of day and a PCI address.
 const IPV6_ADDRESS = `(?:[0-9a-f]{1,4}:){7}[0-9a-f]{1,4}|${HEX_GROUPS}::(?:${HEX_GROUPS})?`;
 
+// A URL's `%2F` and a unit name's `\x2d` end in a letter, although they separate two words.
+const WORD_START = String.raw`(?:(?<![a-z])|(?<=(?:%|\\x)[0-9a-f]{2}))`;
+
 const FORMAT_REPLACEMENTS: Replacement[] = [
   // An instance of a systemd template, such as `user@1000.service`, is not an email address.
   [/\b[\w.+-]{1,64}@(?:[\w-]+\.)+(?!service|socket|target|scope|slice)[a-z]{2,}\b/gi, '[email]'],
-  [/(?<![\d.])(?:\d{1,3}\.){3}\d{1,3}(?!\.?\d)/g, '[address]'],
+  // PipeWire joins a network speaker's host name, address and port with dots.
+  [/(?<!\d)\d{1,3}(?:\.\d{1,3}){3,}(?!\d)/g, '[address]'],
   [new RegExp(`(?<![0-9a-z])(?:${IPV6_ADDRESS})(?![0-9a-z])`, 'gi'), '[address]'],
   // BlueZ and PipeWire write a MAC address with underscores.
   [/(?<![0-9a-z])[0-9a-f]{2}([:_-])[0-9a-f]{2}(?:\1[0-9a-f]{2}){4,}/gi, '[address]'],
@@ -22,6 +26,8 @@ const FORMAT_REPLACEMENTS: Replacement[] = [
   [/(?<!\d)7656\d{13}(?!\d)|\[U:1:\d+\]|STEAM_\d:\d:\d+|(?<=userdata\/)\d+/g, '[steam-id]'],
   [/(?<=\/(?:home|run\/media)\/)[^\s/'":]+/g, '[user]'],
   [/\b\w[\w-]{0,62}\.(?:local|lan|home\.arpa|internal|fritz\.box|[\w-]+\.ts\.net)\b/gi, '[host]'],
+  // The kernel names the server of a network share as in `\\attic-nas\games`.
+  [/(?<=\s\\\\)[\w.-]+/g, '[host]'],
   // The agent logs a phone's name, and NetworkManager a Wi-Fi network's name.
   [/\b(deviceName|ssid|connection)([= ])(?:"(?:[^"\\]|\\.)*"|'.*?'(?!\w))/gi, '$1$2[name]'],
 ];
@@ -50,5 +56,5 @@ export function createRedactor(names: PrivateNames): (text: string) => string {
 function createWordPattern(name: string): RegExp {
   const escapedName = name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
   const placeholderText = String.raw`(?<=\[)(?:user|host|name|email|address|steam-id)\]`;
-  return new RegExp(`(?<![a-z])(?!${placeholderText})${escapedName}(?![a-z])`, 'giu');
+  return new RegExp(`${WORD_START}(?!${placeholderText})${escapedName}(?![a-z])`, 'giu');
 }

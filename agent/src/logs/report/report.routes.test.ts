@@ -18,7 +18,7 @@ const FILES = {
 };
 
 async function readReport(newestFirstMessages: string[], accessExitCode = 0) {
-  const host = createTestHost(FILES);
+  const host = createTestHost(FILES, { hostname: 'testbox.example.org' });
   const entries = newestFirstMessages.map((MESSAGE) =>
     JSON.stringify({ __CURSOR: 's=0', __REALTIME_TIMESTAMP: '1', MESSAGE }),
   );
@@ -43,6 +43,10 @@ test('removes the names of the host and of its Linux and Steam accounts', async 
   expect(await readMessages(['testbox deck kim Kim Berg kberg Night Owl 39734273'])).toEqual([
     '[host] [user] [user] [user] [user] [user] [steam-id]',
   ]);
+});
+
+test('removes the domain of a fully qualified host name', async () => {
+  expect(await readMessages(['no route to testbox.example.org'])).toEqual(['no route to [host]']);
 });
 
 test('lists the first line of each distinct message, oldest first', async () => {
