@@ -26,6 +26,7 @@ test('shares the text that it shows: versions, checks and redacted errors', asyn
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(message).toMatch(/OS: Bazzite 44.20261228\n.*Kernel: 6.*amdgpu\nAgent: \d.*App: \d/s);
   expect(message).toContain('Display session: The display manager has stopped');
+  expect(message).toContain('Sound system: OK');
   expect(message).toMatch(/\d\d:\d\d:\d\d sddm: no login for \[user\] at \[address\]/);
   expect(message).not.toContain('Living room');
 });

@@ -1,11 +1,11 @@
 import type { ErrorLine, OsStatus, SystemReport, UncleanShutdown } from '@armrest/shared';
 import { t } from 'i18next';
-import type { CheckResult, CheckResults } from '../diagnosis/diagnosis.types';
+import type { CheckId, CheckResult } from '../diagnosis/diagnosis.types';
 
 interface ReportContent {
   appVersion: string;
   agentVersion: string;
-  results: CheckResults;
+  results: Record<CheckId, CheckResult>;
   /** These three are undefined when the box could not report them. */
   system: SystemReport | undefined;
   os: OsStatus | undefined;
@@ -16,7 +16,7 @@ interface ReportContent {
 export function formatReport(content: ReportContent): string {
   const sections = [
     [t('report.text.heading'), ...listVersionLines(content)],
-    [t('report.text.checks'), ...listCheckLines(content.results), ...listBootLines(content)],
+    [t('report.text.checks'), ...listCheckLines(content), ...listBootLines(content)],
     [t('report.text.errors'), ...listErrorLines(content.system?.errorLines)],
   ];
   return sections.map((lines) => lines.join('\n')).join('\n\n');
@@ -35,8 +35,8 @@ function listVersionLines({ system, os, agentVersion, appVersion }: ReportConten
   ];
 }
 
-function listCheckLines(results: CheckResults): string[] {
-  const checkIds = Object.keys(results) as (keyof CheckResults)[];
+function listCheckLines({ results }: ReportContent): string[] {
+  const checkIds = Object.keys(results) as CheckId[];
   return checkIds.map((id) => `${t(`diagnosis.checks.${id}.name`)}: ${formatResult(results[id])}`);
 }
 
