@@ -19,8 +19,8 @@ test('resets the start limit of the installed units, and then restarts them', as
 
   expect(await restartAudio(host, REQUESTER)).toBe('completed');
   expect(listExecutedCommands(host).slice(1, 3)).toEqual([
-    ['systemctl', '--user', 'reset-failed', 'pipewire.service', 'wireplumber.service'],
-    ['systemctl', '--user', 'restart', 'pipewire.service', 'wireplumber.service'],
+    ['systemctl', '--user', 'reset-failed', '--', 'pipewire.service', 'wireplumber.service'],
+    ['systemctl', '--user', 'restart', '--', 'pipewire.service', 'wireplumber.service'],
   ]);
 });
 

@@ -1,20 +1,17 @@
-import { AUDIO_UNITS, pollUntil, splitScopedUnit, type ActionOutcome } from '@armrest/shared';
+import { AUDIO_UNITS, pollUntil, type ActionOutcome } from '@armrest/shared';
 import { readVolume } from '../audio/volume';
-import { runCheckedCommand, runCommand } from '../commands/runCommand';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
+import { restartUserUnits } from '../services/restartService';
 import { readUnitProperties } from '../services/unitStates';
 
 const POLL_OPTIONS = { timeoutMs: 10_000, intervalMs: 250 };
 
 /** Restarts PipeWire's services, and resolves once they run and an output is active. */
 export async function restartAudio(host: LinuxHost, requester: Requester): Promise<ActionOutcome> {
-  const units = await readInstalledUnits(host);
-  const unitNames = units.map(({ unit }) => splitScopedUnit(unit).unitName);
-  // systemd refuses to start a unit that has reached its start limit, until that counter is reset.
-  await runCommand(host, 'resetAudioUnits', { values: { unitNames }, requester });
-  await runCheckedCommand(host, 'restartAudioUnits', { values: { unitNames }, requester });
+  const scopedUnits = (await readInstalledUnits(host)).map(({ unit }) => unit);
+  await restartUserUnits(host, scopedUnits, requester);
 
   if (await pollUntil(() => isAudioRunning(host), POLL_OPTIONS)) return 'completed';
   throw new ApiError(

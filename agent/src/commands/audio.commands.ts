@@ -52,16 +52,6 @@ export const AUDIO_COMMANDS = {
     argv: ['wpctl', 'set-default', '{nodeId}'],
     timeoutMs: TIMEOUT_MS,
   },
-  resetAudioUnits: {
-    purpose: 'Reset the start limit of pipewire, pipewire-pulse and wireplumber',
-    argv: ['systemctl', '--user', 'reset-failed', '{unitNames}'],
-    timeoutMs: TIMEOUT_MS,
-  },
-  restartAudioUnits: {
-    purpose: 'Restart pipewire, pipewire-pulse and wireplumber',
-    argv: ['systemctl', '--user', 'restart', '{unitNames}'],
-    timeoutMs: 30_000,
-  },
   listBusNames: {
     purpose: 'Find running media players',
     argv: [

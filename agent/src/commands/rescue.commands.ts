@@ -8,14 +8,14 @@ const NEWEST_ENTRIES = ['journalctl', '--quiet', '--reverse', '--lines=200', '--
 const MESSAGE_FIELDS = ['--all', '--output-fields=MESSAGE,PRIORITY,SYSLOG_IDENTIFIER'];
 
 export const RESCUE_COMMANDS = {
-  resetFailedService: {
+  resetUserUnits: {
     purpose: "Clear a user service's start limit before restarting it",
-    argv: ['systemctl', '--user', 'reset-failed', '--', '{unitName}'],
+    argv: ['systemctl', '--user', 'reset-failed', '--', '{unitNames}'],
     timeoutMs: 3000,
   },
-  restartUserService: {
-    purpose: 'Restart a running or failed user service outside the display session',
-    argv: ['systemctl', '--user', 'restart', '--', '{unitName}'],
+  restartUserUnits: {
+    purpose: 'Restart PipeWire, or a running or failed user service outside the display session',
+    argv: ['systemctl', '--user', 'restart', '--', '{unitNames}'],
     timeoutMs: CHANGE_TIMEOUT_MS,
   },
   queueAgentRestart: {

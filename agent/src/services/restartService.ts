@@ -5,7 +5,7 @@ import {
   pollUntil,
   splitScopedUnit,
 } from '@armrest/shared';
-import { runCommand } from '../commands/runCommand';
+import { runCheckedCommand, runCommand } from '../commands/runCommand';
 import { runPrivilegedCommand } from '../commands/runPrivilegedCommand';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
@@ -33,40 +33,40 @@ export async function readRestartableUnit(
   );
 }
 
-/** Resolves when the restarted unit has not failed for `OBSERVATION_DURATION_MS`. */
+/** Resolves when the restarted unit has neither failed nor stopped for `OBSERVATION_DURATION_MS`. */
 export async function restartService(
   host: LinuxHost,
   properties: UnitProperties,
   requester: Requester,
 ): Promise<void> {
   const unit = properties.resolvedUnit;
-  await runRestartCommand(host, properties, requester);
-  const initialRestartCount = (await readInstalledUnit(host, unit)).restartCount;
+  if (unit === BLUETOOTH_UNIT) await runPrivilegedCommand(host, 'restartBluetooth', { requester });
+  else await restartUserUnits(host, [unit], requester);
+  const restartedProperties = await readInstalledUnit(host, unit);
+  // A oneshot service is never `running`, and its exit with code 0 is a success.
+  const isDaemon = [properties, restartedProperties].some(({ subState }) => subState === 'running');
 
   async function hasUnitFailed(): Promise<boolean> {
-    const { result, restartCount } = await readInstalledUnit(host, unit);
-    return result !== 'success' || restartCount > initialRestartCount;
+    const { activeState, result, restartCount } = await readInstalledUnit(host, unit);
+    if (isDaemon && activeState === 'inactive') return true;
+    return result !== 'success' || restartCount > restartedProperties.restartCount;
   }
 
   const pollOptions = { timeoutMs: OBSERVATION_DURATION_MS, intervalMs: POLL_INTERVAL_MS };
   if (await pollUntil(hasUnitFailed, pollOptions)) {
-    throw new ApiError('command_failed', `Unit failed after its restart: unit=${unit}`);
+    throw new ApiError('command_failed', `Unit failed or stopped after its restart: unit=${unit}`);
   }
 }
 
-async function runRestartCommand(
+export async function restartUserUnits(
   host: LinuxHost,
-  { resolvedUnit, activeState }: UnitProperties,
+  scopedUnits: string[],
   requester: Requester,
 ): Promise<void> {
-  if (resolvedUnit === BLUETOOTH_UNIT) {
-    await runPrivilegedCommand(host, 'restartBluetooth', { requester });
-    return;
-  }
-  const options = { requester, values: { unitName: splitScopedUnit(resolvedUnit).unitName } };
-  // systemd refuses to start a unit that has reached its start limit.
-  if (activeState === 'failed') await runCommand(host, 'resetFailedService', options);
-  await runPrivilegedCommand(host, 'restartUserService', options);
+  const values = { unitNames: scopedUnits.map((unit) => splitScopedUnit(unit).unitName) };
+  // systemd refuses to start a unit that has reached its start limit, until that counter is reset.
+  await runCommand(host, 'resetUserUnits', { values, requester });
+  await runCheckedCommand(host, 'restartUserUnits', { values, requester });
 }
 
 function assertRestartAllowed(scopedUnit: string): void {

@@ -7,7 +7,7 @@ const COMMAND_PATTERNS: [ActionId, RegExp][] = [
   ['switch-to-game-mode', /^(steamosctl switch-to-game-mode|steamos-session-select gamescope)$/],
   ['switch-to-desktop', /^(steamosctl switch-to-desktop-mode|steamos-session-select plasma)$/],
   ['restart-display-session', /^systemctl .*restart display-manager\.service$/],
-  ['restart-audio', /^systemctl --user restart pipewire\.service /],
+  ['restart-audio', /^systemctl --user restart -- pipewire\.service /],
   ['suspend', /^systemctl .*suspend$/],
   ['reboot', /^systemctl .*reboot$/],
   ['power-off', /^systemctl .*poweroff$/],

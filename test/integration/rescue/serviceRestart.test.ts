@@ -48,3 +48,23 @@ test('reports a service that fails after systemctl has exited with 0', async () 
     errorCode: 'command_failed',
   });
 });
+
+test('reports a running service that exits with 0 after its restart', async () => {
+  const { simulatedBox, client } = await startPairedClient();
+  const { machine, systemd } = simulatedBox;
+  systemd.setUnitState('user/sunshine.service', 'running');
+  machine.once('serviceRestarted', (unit) => systemd.setUnitState(unit, 'stopped'));
+
+  await expect(restartService(client, 'user/sunshine.service')).rejects.toMatchObject({
+    errorCode: 'command_failed',
+  });
+});
+
+test('completes when a failed oneshot service exits with 0', async () => {
+  const { simulatedBox, client } = await startPairedClient();
+  const { machine, systemd } = simulatedBox;
+  systemd.setUnitState('user/backup.service', 'failed');
+  machine.once('serviceRestarted', (unit) => systemd.setUnitState(unit, 'stopped'));
+
+  expect(await restartService(client, 'user/backup.service')).toBe('completed');
+});
