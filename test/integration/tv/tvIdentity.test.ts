@@ -129,6 +129,15 @@ describe('a TV that was saved without an identity', () => {
     },
   );
 
+  test('finds an LG TV at a new address by its MAC address', async () => {
+    const { tv, phone, endpoint } = await startWithReassignedAddress(FakeWebOsTv);
+
+    await phone.createClient({ ...endpoint, ...NO_IDENTITY }).setPower(true);
+
+    expect(tv.getState().power).toBe('on');
+    expect(phone.onEndpointChange).toHaveBeenCalledWith({ ip: NEW_IP });
+  });
+
   test('connects to an LG TV that announces no MAC address once its identity is approved', async () => {
     const { tv, phone, endpoint } = await startPairedTv(FakeWebOsTv);
     tv.announcesMacAddress = false;

@@ -27,6 +27,7 @@ const SEARCH_STATES: TvState['connection'][] = [
   'unreachable',
   'other_device',
   'certificate_changed',
+  'unverified',
 ];
 
 /** Opens no socket until `connect`, `pairTv` or `setPower(true)` is called. */

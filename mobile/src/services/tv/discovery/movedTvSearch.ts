@@ -2,6 +2,7 @@ import { runBestEffort } from '../../../utils/runBestEffort';
 import type { TvEndpoint, TvPlatform } from '../tv.types';
 import { compareTvs, hasIdentity } from '../tvIdentity';
 import type { TvProtocol } from '../tvProtocol.types';
+import { queryWakeAddress } from './learnWakeAddress';
 import { discoverTvs, type DiscoveredTv } from './tvDiscovery';
 
 // A TV that is off stays unreachable for hours, so discovery pauses between rounds.
@@ -26,9 +27,13 @@ function startRound({ platform, probeTv, getEndpoint, onFound }: SearchOptions):
     const abortController = new AbortController();
     probesByIp.set(ip, abortController);
     const candidate = { ...endpoint, ip, deviceId, certFingerprint: null, macAddresses: [] };
-    const identity = await probeTv(candidate, abortController.signal);
+    const { signal } = abortController;
+    // An LG TV that release 1.1.0 saved has only its MAC addresses.
+    const identity = hasIdentity(endpoint)
+      ? await probeTv(candidate, signal)
+      : { macAddresses: [await queryWakeAddress({ platform, endpoint: candidate, signal })] };
     const isSameTv = compareTvs(endpoint, { ...candidate, ...identity }) === 'same';
-    if (isSameTv && !abortController.signal.aborted) onFound(ip);
+    if (isSameTv && !signal.aborted) onFound(ip);
   }
 
   const stopDiscovery = discoverTvs(platform, (tvs) => {
@@ -51,11 +56,13 @@ export function createMovedTvSearch(options: SearchOptions): (isActive: boolean)
   let stopRound: (() => void) | undefined;
 
   return function setSearchActive(isActive) {
+    const endpoint = options.getEndpoint();
+    const isIdentifiable = hasIdentity(endpoint) || endpoint.macAddresses.length > 0;
     if (!isActive) {
       clearInterval(roundTimer);
       roundTimer = undefined;
       stopRound?.();
-    } else if (roundTimer === undefined && hasIdentity(options.getEndpoint())) {
+    } else if (roundTimer === undefined && isIdentifiable) {
       stopRound = startRound(options);
       roundTimer = setInterval(() => (stopRound = startRound(options)), ROUND_INTERVAL_MS);
     }
