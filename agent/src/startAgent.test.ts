@@ -74,7 +74,7 @@ test('reports a damaged key and keeps the file', async () => {
   expect(readFileSync(resolveHostPath(host, STATE_PATH), 'utf8')).toBe(content);
 });
 
-test('rejects to start beside a running agent', async () => {
+test('fails to start while another agent is running', async () => {
   const host = createTestHost();
   await startTestAgent(host);
 

@@ -4,9 +4,9 @@ import type { Control } from './control.types';
 
 const INHIBITOR = { name: 'Backup', reason: 'Copying saves' };
 
-/** The faults that make an action or a volume key fail, or have no effect. */
+/** The faults that make an action fail or have no effect. */
 export function buildActionFaultControls(box: SimulatedBox): Control[] {
-  const { audio, steam, systemd } = box;
+  const { steam, systemd } = box;
   const { logind } = systemd;
 
   function clearActionFaults(): void {
@@ -30,13 +30,5 @@ export function buildActionFaultControls(box: SimulatedBox): Control[] {
     },
     { label: 'Power commands do nothing', runControl: () => (logind.powerFault = 'no_effect') },
     { label: 'Clear session and power faults', runControl: clearActionFaults },
-    {
-      label: audio.isPipeWireRunning ? 'Stop PipeWire' : 'Start PipeWire',
-      runControl: () => (audio.isPipeWireRunning = !audio.isPipeWireRunning),
-    },
-    {
-      label: audio.hasCecVolume ? 'HDMI volume in PipeWire' : 'HDMI volume over CEC',
-      runControl: () => (audio.hasCecVolume = !audio.hasCecVolume),
-    },
   ];
 }

@@ -5,7 +5,6 @@ import { buildActionFaultControls } from './actionFaultControls';
 import type { Control, ControlSection } from './control.types';
 import { buildSoundFaultControls } from './soundFaultControls';
 import { buildSteamControls } from './steamControls';
-import { buildPowerControls } from './powerControls';
 import { buildControllerControls, buildScreenControls } from './peripheralControls';
 import { buildRescueControls } from './rescueControls';
 
@@ -28,7 +27,7 @@ function buildControls(box: SimulatedBox): Control[] {
     { label: 'Reinstall agent', runControl: () => box.reinstallAgent() },
     { label: 'Fail telemetry', runControl: () => box.setTelemetryFailing(true) },
     { label: 'Recover telemetry', runControl: () => box.setTelemetryFailing(false) },
-    ...buildPowerControls(box),
+    { label: 'Sleep without notice', runControl: () => power.shutDownTo('asleep') },
     { label: 'Start Game Mode', runControl: () => systemd.setSession('game') },
     { label: 'Start Desktop', runControl: () => systemd.setSession('desktop') },
     {

@@ -19,5 +19,13 @@ export function buildSoundFaultControls({ audio, systemd }: SimulatedBox): Contr
         : 'PipeWire fails after a restart',
       runControl: () => (audio.failsAfterRestart = !audio.failsAfterRestart),
     },
+    {
+      label: audio.isPipeWireRunning ? 'Stop PipeWire' : 'Start PipeWire',
+      runControl: () => (audio.isPipeWireRunning = !audio.isPipeWireRunning),
+    },
+    {
+      label: audio.hasCecVolume ? 'HDMI volume in PipeWire' : 'HDMI volume over CEC',
+      runControl: () => (audio.hasCecVolume = !audio.hasCecVolume),
+    },
   ];
 }

@@ -26,7 +26,7 @@ export class FakeTizenTv extends FakeTv {
   readonly kind = 'tizen';
   readonly prompt = new PairingPrompt();
   override hasNetworkStandby = true;
-  /** Models since 2020 often leave the request for the app list unanswered. */
+  /** Models since 2020 often do not respond to the request for the app list. */
   listsApps = true;
   /** Some models drop text until the client has emitted `custom.remote.textReceived`. */
   needsTextAnnouncement = true;

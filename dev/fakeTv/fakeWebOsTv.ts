@@ -33,7 +33,7 @@ const OPEN_PORTS: Record<WebOsFirmware, number[]> = {
   new: [TLS_PORT, DESCRIPTION_PORT],
 };
 
-/** An LG TV that speaks SSAP over WebSocket, and answers SSDP. */
+/** An LG TV that serves SSAP over WebSocket, and responds to SSDP. */
 export class FakeWebOsTv extends FakeTv {
   readonly kind = 'webos';
   readonly prompt = new PairingPrompt();

@@ -12,7 +12,7 @@ export type BridgeRequest =
   | { kind: 'mdns'; serviceType: string }
   | { kind: 'conditions' };
 
-/** The answer to a `tcp` or `tls` request. The stream's bytes follow as binary messages. */
+/** The response to a `tcp` or `tls` request. The stream's bytes follow as binary messages. */
 export type ConnectResult =
   | { isConnected: true; peerPublicKey: RsaPublicKey | null }
   | { isConnected: false; reason: string };

@@ -10,7 +10,7 @@ type PowerState = 'on' | 'asleep' | 'off' | 'starting';
 
 /** Sleep, power-off, reboot and Wake-on-LAN. The agent runs only while the box is on. */
 export class PowerSimulator {
-  /** How long the box takes from a reboot or a magic packet until its agent answers. */
+  /** How long the box takes from a reboot or a magic packet until its agent responds. */
   startupDelayMs = 0;
 
   private powerState: PowerState = 'on';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 export const BLUETOOTH_SCAN_DURATION_MS = 60_000;
-/** The agent answers a request to pair, connect or forget a pad within this time. */
+/** The agent responds to a request to pair, connect or forget a pad within this time. */
 export const BLUETOOTH_REQUEST_TIMEOUT_MS = 75_000;
 
 export const bluetoothAddressSchema = z

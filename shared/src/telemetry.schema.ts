@@ -29,7 +29,7 @@ const nowPlayingSchema = z.object({
 });
 export type NowPlaying = z.infer<typeof nowPlayingSchema>;
 
-/** A field is null when its source is missing or did not answer before its timeout. */
+/** A field is null when its source is missing or did not respond before its timeout. */
 export const telemetrySchema = z.object({
   cpuTempC: z.number().nullable(),
   gpuTempC: z.number().nullable(),

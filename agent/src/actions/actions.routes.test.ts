@@ -135,7 +135,7 @@ test.each([
   expect(host.runProgram).not.toHaveBeenCalled();
 });
 
-test.each(['hibernate', 'constructor'])('answers not_found for the id %s', async (id) => {
+test.each(['hibernate', 'constructor'])('responds with not_found for the id %s', async (id) => {
   const { body } = await createActionBox().client.post(`/actions/${id}`);
 
   expect(body).toMatchObject({ errorCode: 'not_found' });

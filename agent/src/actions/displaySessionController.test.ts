@@ -96,7 +96,7 @@ test.each([
   [SWITCH_PATH, 429],
   [RESTART_PATH, 429],
   ['/actions/reboot', 200],
-])('answers %s with status %d while a switch is in progress', async (path, expectedStatus) => {
+])('responds to %s with status %d while a switch is in progress', async (path, expectedStatus) => {
   const { client } = createActionBox(INEFFECTIVE_SWITCHER);
   const pendingSwitch = client.post(SWITCH_PATH);
   await jest.advanceTimersByTimeAsync(1000);
@@ -167,9 +167,12 @@ test('runs one of two simultaneous restarts', async () => {
 test.each([
   ['Access denied', 'permission_denied'],
   ['Job for sddm.service failed', 'rate_limited'],
-])('after a restart that ended with "%s", answers the next with %s', async (stderr, errorCode) => {
-  const { client } = createActionBox({ replies: { restart: { exitCode: 1, stderr } } });
-  await client.post(RESTART_PATH);
+])(
+  'after a restart that ended with "%s", responds to the next with %s',
+  async (stderr, errorCode) => {
+    const { client } = createActionBox({ replies: { restart: { exitCode: 1, stderr } } });
+    await client.post(RESTART_PATH);
 
-  expect((await client.post(RESTART_PATH)).body).toMatchObject({ errorCode });
-});
+    expect((await client.post(RESTART_PATH)).body).toMatchObject({ errorCode });
+  },
+);

@@ -20,7 +20,7 @@ test.each([
   ['suspend', 'CanSuspend'],
   ['reboot', 'CanReboot'],
   ['power-off', 'CanPowerOff'],
-])('answers %s after asking %s and before running the command', async (id, methodName) => {
+])('responds to %s after querying %s and before running the command', async (id, methodName) => {
   const { host, client } = createActionBox();
 
   const { body } = await client.post(`/actions/${id}`);
@@ -42,7 +42,7 @@ test.each(['suspend', 'reboot', 'power-off'])('reports that polkit refused %s', 
   expect(body).toMatchObject({ errorCode: 'permission_denied' });
 });
 
-test('runs the command at once when logind does not answer', async () => {
+test('runs the command at once when logind does not respond', async () => {
   const { host, client } = createActionBox({ replies: { busctl: { exitCode: 1 } } });
 
   const { body } = await client.post('/actions/reboot');

@@ -26,8 +26,8 @@ export class PowerController {
   }
 
   /**
-   * The network can go down before `systemctl` exits, so a request that logind permits is answered
-   * first. Any other request runs at once, and the caller gets the command's own error.
+   * The network can go down before `systemctl` exits, so a request that logind permits gets its
+   * response first. Any other request runs at once, and the caller gets the command's own error.
    */
   async runPowerAction(
     actionId: PowerActionId,

@@ -1,6 +1,5 @@
 import type { LinuxHost, ProgramResult, StreamRequest } from '../host/linuxHost.types';
-import { logCommandFailure } from '../host/logCommandFailure';
-import { logEvent } from '../host/logEvent';
+import { logEvent, logOperationFailure } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
 import { buildArgv } from './buildArgv';
@@ -17,6 +16,8 @@ export interface CommandOptions {
   secret?: string;
 }
 
+type StreamOptions = Omit<StreamRequest, 'argv'> & Omit<CommandOptions, 'secret'>;
+
 /** Resolves on any exit code. Throws `command_failed` when the program is missing or times out. */
 export async function runCommand(
   host: LinuxHost,
@@ -27,11 +28,7 @@ export async function runCommand(
   const { timeoutMs, maxOutputBytes = DEFAULT_MAX_OUTPUT_BYTES } = definition;
   const argv = buildArgv(definition.argv, values);
   if (!definition.isReadOnly) {
-    logEvent(host, 'Running command', {
-      argv: argv.map((argument) => redactSecret(argument, secret)),
-      deviceId: requester?.id ?? null,
-      deviceName: requester?.name ?? null,
-    });
+    logCommand(host, { argv: argv.map((argument) => redactSecret(argument, secret)) }, requester);
   }
   try {
     return await host.runProgram({ argv, timeoutMs, maxOutputBytes });
@@ -59,21 +56,33 @@ export async function runCheckedCommand(
 export async function streamCommand(
   host: LinuxHost,
   commandId: CommandId,
-  { values, ...request }: Omit<StreamRequest, 'argv'> & { values: PlaceholderValues },
+  { values = {}, requester, ...request }: StreamOptions,
 ): Promise<void> {
+  const definition: CommandDefinition = COMMAND_TABLE[commandId];
+  const argv = buildArgv(definition.argv, values);
+  if (!definition.isReadOnly) logCommand(host, { argv, input: request.input }, requester);
   try {
-    await host.streamProgram({
-      ...request,
-      argv: buildArgv(COMMAND_TABLE[commandId].argv, values),
-    });
+    await host.streamProgram({ ...request, argv });
   } catch (error) {
-    logCommandFailure(host, `Command ended: commandId=${commandId} cause=${String(error)}`);
+    logOperationFailure(host, `Command ended: commandId=${commandId} cause=${String(error)}`);
   }
+}
+
+function logCommand(
+  host: LinuxHost,
+  command: { argv: string[]; input?: string },
+  requester: Requester | undefined,
+): void {
+  logEvent(host, 'Running command', {
+    ...command,
+    deviceId: requester?.id ?? null,
+    deviceName: requester?.name ?? null,
+  });
 }
 
 /** Logs `message` first, because a caller may catch the error and continue. */
 function throwCommandFailure(host: LinuxHost, message: string): never {
-  logCommandFailure(host, message);
+  logOperationFailure(host, message);
   throw new ApiError('command_failed', message);
 }
 

@@ -22,7 +22,7 @@ export const SYSTEMD_COMMANDS = {
   },
   listUnitFiles: {
     purpose: 'List the services that are installed',
-    // The scan is slow. `--root` moves it from PID 1, which would answer nothing else meanwhile, to
+    // The scan is slow. `--root` moves it from PID 1, which would serve nothing else meanwhile, to
     // systemctl. A pattern narrows it, while `--type` would only filter its result.
     argv: [
       'systemctl',

@@ -44,7 +44,7 @@ export class BluetoothService {
   startScan(requester: Requester): Promise<void> {
     return this.startOrJoinCall('scan', async () => {
       const adapter = selectAdapter((await readBluezObjects(this.host)).adapters);
-      if (!adapter) throw new ApiError('unsupported', 'BlueZ is not running or has no adapter');
+      if (!adapter) throw new ApiError('unsupported', 'Bluetooth is unavailable: adapter=missing');
       await this.powerOnAdapter(adapter, requester);
 
       this.stopScan();

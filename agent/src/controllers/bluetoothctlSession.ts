@@ -2,7 +2,6 @@ import { pollUntil } from '@armrest/shared';
 import { COMMAND_TABLE } from '../commands/commandTable';
 import { streamCommand } from '../commands/runCommand';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { logEvent } from '../host/logEvent';
 import type { Requester } from '../http/http.types';
 import type { BluezAdapter } from './bluezObjects';
 
@@ -18,19 +17,13 @@ export class BluetoothctlSession {
   private result: string | undefined;
 
   constructor(host: LinuxHost, adapter: BluezAdapter, commandLine: string, requester: Requester) {
-    const { argv, timeoutMs } = COMMAND_TABLE.openBluetoothSession;
+    const { timeoutMs } = COMMAND_TABLE.openBluetoothSession;
     // With two adapters, bluetoothctl's default one varies.
     const input = `select ${adapter.address}\n${commandLine}\n`;
-    logEvent(host, 'Running command', {
-      argv,
-      input,
-      deviceId: requester.id,
-      deviceName: requester.name,
-    });
 
     const timer = setTimeout(() => this.closeSession(), timeoutMs);
     void streamCommand(host, 'openBluetoothSession', {
-      values: {},
+      requester,
       input,
       signal: this.abortController.signal,
       onLine: (line) => (this.result ??= RESULT_PATTERN.exec(line)?.[0]),

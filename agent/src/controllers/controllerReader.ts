@@ -16,7 +16,7 @@ const FIRST_CACHE_DURATION_MS = 5000;
  * `BLUEZ_CACHE_DURATION_MS`, and when the set of pads changes.
  */
 export function createControllerReader(host: LinuxHost): () => Promise<ConnectedController[]> {
-  // A generic HID driver queries the pad for each read, which blocks when the pad does not answer.
+  // A generic HID driver queries the pad for each read, which blocks if the pad does not respond.
   const readGuardedBattery = createGuardedReader((id: string) => readKernelBattery(host, id));
   let cache: { key: string; expiresAtMs: number; pads: Promise<BluezPad[]> } | undefined;
 

@@ -2,6 +2,7 @@ import { readHostFile } from './hostFiles';
 import type { LinuxHost } from './linuxHost.types';
 
 const SOCKET_TABLE_PATHS = ['/proc/net/tcp', '/proc/net/tcp6'];
+const USER_ID_COLUMN_INDEX = 7;
 const STATE_ESTABLISHED = '01';
 const STATE_LISTEN = '0A';
 // How the kernel prints 127.0.0.1 and ::ffff:127.0.0.1 on a little-endian processor.
@@ -46,10 +47,9 @@ async function listTcpSockets(host: LinuxHost): Promise<TcpSocket[]> {
 }
 
 function parseSocketRow(row: string): TcpSocket {
-  const [, localEndpoint = '', remoteEndpoint = '', state = '', , , , userId] = row
-    .trim()
-    .split(/ +/);
-  return { localEndpoint, remoteEndpoint, state, userId: Number(userId) };
+  const columns = row.trim().split(/ +/);
+  const [, localEndpoint = '', remoteEndpoint = '', state = ''] = columns;
+  return { localEndpoint, remoteEndpoint, state, userId: Number(columns[USER_ID_COLUMN_INDEX]) };
 }
 
 function isLoopbackEndpoint(endpoint: string, port: number): boolean {

@@ -2,8 +2,7 @@ import type { ErrorBody, ErrorCode } from '@armrest/shared';
 import type { Context } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { logCommandFailure } from '../host/logCommandFailure';
-import { logError } from '../host/logEvent';
+import { logError, logOperationFailure } from '../host/logEvent';
 import { ApiError } from './apiError';
 
 const STATUS_BY_ERROR_CODE: Record<ErrorCode, ContentfulStatusCode> = {
@@ -36,7 +35,7 @@ export function createErrorHandler(host: LinuxHost): (error: Error, c: Context) 
   return (error, c) => {
     if (error instanceof ApiError) {
       // The app refers the user to the agent's log for this error code.
-      if (error.errorCode === 'command_failed') logCommandFailure(host, error.message);
+      if (error.errorCode === 'command_failed') logOperationFailure(host, error.message);
       return buildErrorResponse(c, error);
     }
 

@@ -20,7 +20,7 @@ export function createPipeliningGuard(): RequestListener {
 
   return ({ socket }, response) => {
     if (addToRequestCount(socket, 1) > MAX_PIPELINED_REQUESTS) socket.destroy();
-    // A request counts until the end of the event loop turn in which it was answered.
+    // A request counts until the end of the event loop turn in which its response was sent.
     response.once('close', () => setImmediate(addToRequestCount, socket, -1));
   };
 }

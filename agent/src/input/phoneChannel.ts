@@ -61,7 +61,7 @@ export class PhoneChannel {
     clearTimeout(this.idleTimer);
     clearTimeout(this.holdTimer);
     this.listener.onClose();
-    // The peer of a half-open connection never answers a close frame.
+    // The peer of a half-open connection never responds to a close frame.
     this.socket.terminate();
   }
 

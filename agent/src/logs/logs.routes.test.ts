@@ -61,7 +61,7 @@ test.each([
   [200, 200, null],
   [201, 200, buildCursor(199)],
 ])(
-  'answers %d entries with %d lines and nextCursor=%s',
+  'for %d entries, responds with %d lines and nextCursor=%s',
   async (entryCount, lineCount, nextCursor) => {
     const { fetchLogs } = setUpLogs({ journalctl: formatEntries(entryCount) });
 

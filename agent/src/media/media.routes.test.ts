@@ -28,7 +28,7 @@ function setUpPlayers(replies = {}) {
 test.each([
   ['a playing player to a paused one', { vlc: formatStatus('Playing') }],
   ['a paused player to a stopped one', { firefox: formatStatus('Stopped') }],
-  ['a player that answers to one that does not', { firefox: { exitCode: 1 } }],
+  ['a player that responds to one that does not', { firefox: { exitCode: 1 } }],
 ])('prefers %s', async (_, replies) => {
   const { body } = await setUpPlayers(replies).client.get('/media');
 

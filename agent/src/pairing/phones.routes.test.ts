@@ -69,7 +69,7 @@ describe("a guest's invitation", () => {
     expect(await secondExchange.finishExchange()).toMatchObject(EXPIRED_RESPONSE);
   });
 
-  test('tells the inviter who has joined', async () => {
+  test('reports the paired device to the inviter', async () => {
     const { agent, token, finishExchange } = await startWithGuestExchange();
     await finishExchange('Pixel 9');
 
@@ -128,7 +128,7 @@ describe("a guest's invitation", () => {
 });
 
 describe('an invitation for full access', () => {
-  test('pairs a client that knows nothing of invitations', async () => {
+  test('pairs a client that sends no invitationId', async () => {
     const { agent, token } = await startWithOwner();
     const { code } = await requestInvitation(agent, token, 'full');
     const { finishExchange } = await startExchange(agent, code);

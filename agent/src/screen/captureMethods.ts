@@ -4,7 +4,7 @@ import type { AgentContext } from '../agentContext';
 import { runCheckedCommand } from '../commands/runCommand';
 import { isProgramInstalled, resolveHostPath } from '../host/hostFiles';
 import { ApiError } from '../http/apiError';
-import { readDisplayEnvironment } from '../session/displayEnvironment';
+import { formatEnvironment, readDisplayEnvironment } from '../session/displayEnvironment';
 import { findCompositor, readDisplaySession } from '../session/displaySession';
 
 const KDE_PROCESS_NAMES = ['kwin_wayland', 'kwin_x11', 'plasmashell'];
@@ -19,7 +19,7 @@ type CaptureMethod = (context: AgentContext, outputDirectory: string) => Promise
 export function selectCaptureMethod(context: AgentContext): CaptureMethod {
   const { host } = context;
   const compositor = findCompositor(context);
-  if (!compositor) throw new ApiError('not_found', 'No display session is running');
+  if (!compositor) throw new ApiError('not_found', 'No screen to capture: compositor=none');
   if (readDisplaySession(context) === 'game' && isProgramInstalled(host, 'gamescopectl')) {
     return captureGamescope;
   }
@@ -36,7 +36,7 @@ async function captureGamescope(context: AgentContext, outputDirectory: string):
   const { host } = context;
   const deadlineMs = performance.now() + SCREEN_CAPTURE_TIMEOUT_MS;
   const outputPath = `${outputDirectory}/frame.png`;
-  const environment = formatVariables(readDisplayEnvironment(context));
+  const environment = formatEnvironment(readDisplayEnvironment(context));
   await runCheckedCommand(host, 'captureGamescopeScreen', { values: { environment, outputPath } });
 
   // gamescopectl exits with code 0 before the file exists, and also when none will be written.
@@ -56,7 +56,7 @@ async function captureKde(context: AgentContext, outputDirectory: string): Promi
   const outputPath = `${outputDirectory}/frame.jpg`;
   const displayVariables = readDisplayEnvironment(context);
   const isWayland = 'WAYLAND_DISPLAY' in displayVariables;
-  const environment = formatVariables({
+  const environment = formatEnvironment({
     ...displayVariables,
     QT_QPA_PLATFORM: isWayland ? 'wayland' : 'xcb',
     XDG_SESSION_TYPE: isWayland ? 'wayland' : 'x11',
@@ -66,10 +66,6 @@ async function captureKde(context: AgentContext, outputDirectory: string): Promi
     values: { environment, outputPath },
   });
   return outputPath;
-}
-
-function formatVariables(variables: Record<string, string>): string[] {
-  return Object.entries(variables).map(([name, value]) => `${name}=${value}`);
 }
 
 async function isCompletePng(path: string): Promise<boolean> {

@@ -32,6 +32,11 @@ export function readDisplayEnvironment(context: SessionContext): Record<string, 
   );
 }
 
+/** Returns one `NAME=value` entry per variable. */
+export function formatEnvironment(variables: Record<string, string>): string[] {
+  return Object.entries(variables).map(([name, value]) => `${name}=${value}`);
+}
+
 function readGamescopeEnvironment(context: SessionContext): Record<string, string> | null {
   const { host } = context;
   const text = readHostFileSync(host, `${host.runtimeDirectory}/gamescope-environment`);

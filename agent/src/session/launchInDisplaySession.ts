@@ -2,7 +2,7 @@ import type { AgentContext } from '../agentContext';
 import { buildArgv } from '../commands/buildArgv';
 import { COMMAND_TABLE, type CommandId } from '../commands/commandTable';
 import { runCheckedCommand, type CommandOptions } from '../commands/runCommand';
-import { readDisplayEnvironment } from './displayEnvironment';
+import { formatEnvironment, readDisplayEnvironment } from './displayEnvironment';
 
 /**
  * Starts the table entry `commandId` as a transient unit, so that it outlives the agent. Resolves
@@ -14,12 +14,11 @@ export async function launchInDisplaySession(
   { values = {}, requester, secret }: CommandOptions = {},
 ): Promise<void> {
   const [program = '', ...programArguments] = buildArgv(COMMAND_TABLE[commandId].argv, values);
-  const variables = Object.entries(readDisplayEnvironment(context));
   await runCheckedCommand(context.host, 'startTransientUnit', {
     values: {
       // A program can print its arguments, and the journal stores them with each line of output.
       standardOutput: secret ? 'null' : [],
-      environment: variables.map(([name, value]) => `${name}=${value}`),
+      environment: formatEnvironment(readDisplayEnvironment(context)),
       command: [program, ...programArguments.map(escapeVariableExpansion)],
     },
     requester,

@@ -57,7 +57,7 @@ export async function removeService(host: LinuxHost): Promise<void> {
 async function validateServiceManager(host: LinuxHost): Promise<void> {
   const [service] = await readUnitProperties(host, [AGENT_UNIT]).catch((error: unknown) => {
     throw new Error(
-      `systemd did not answer for ${host.userName}. ` +
+      `systemd did not respond for ${host.userName}. ` +
         `Log in on the desktop or over SSH, not with su, and try again.\n${String(error)}`,
     );
   });

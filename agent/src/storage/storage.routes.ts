@@ -5,6 +5,7 @@ import {
   type GameDetails,
   type ShaderCacheUsage,
   type StorageListing,
+  type StoredGame,
 } from '@armrest/shared';
 import { Hono } from 'hono';
 import type { AgentContext } from '../agentContext';
@@ -12,12 +13,13 @@ import { logEvent } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { RouteEnvironment } from '../http/http.types';
 import { parseRequestBody } from '../http/parseRequest';
+import { formatGame, type GameCatalog } from '../steam/gameCatalog';
 import { findInstalledGame } from '../steam/games.routes';
+import { mapInBatches } from '../steam/mapInBatches';
 import { isGameRunning } from '../steam/runningGames';
 import { runSteam } from '../steam/steamClient';
 import { createDiskLocator } from '../telemetry/disks';
 import { clearShaderCaches, measureShaderCaches } from './shaderCaches';
-import { listStoredGames } from './storedGames';
 
 export function createStorageRoutes(context: AgentContext): Hono<RouteEnvironment> {
   const { host, processScanner, steamLibrary } = context;
@@ -93,4 +95,19 @@ export function createStorageRoutes(context: AgentContext): Hono<RouteEnvironmen
   });
 
   return routes;
+}
+
+/** The games in `libraryDirectories`, largest first. The sizes are those that Steam recorded. */
+async function listStoredGames(
+  catalog: GameCatalog,
+  libraryDirectories: string[],
+): Promise<StoredGame[]> {
+  const games = [...catalog.games.values()].filter(
+    ({ installation }) =>
+      installation && libraryDirectories.includes(installation.libraryDirectory),
+  );
+  const storedGames = await mapInBatches(games, (game) =>
+    Promise.resolve({ ...formatGame(game), sizeBytes: game.installation?.sizeBytes ?? 0 }),
+  );
+  return storedGames.sort((first, second) => second.sizeBytes - first.sizeBytes);
 }

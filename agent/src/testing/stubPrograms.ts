@@ -4,7 +4,7 @@ import type { LinuxHost, ProgramResult } from '../host/linuxHost.types';
 type ProgramReply = string | Partial<ProgramResult> | (() => Promise<Partial<ProgramResult>>);
 
 /**
- * Answers each command with the first of `replies` whose key occurs in its command line. Any other
+ * Resolves each command to the first of `replies` whose key occurs in its command line. Any other
  * command succeeds without output.
  */
 export function stubPrograms(host: LinuxHost, replies: Record<string, ProgramReply>): void {

@@ -9,7 +9,7 @@ const RECORD_HEADER_BYTES = 5;
 const CERTIFICATE_UNKNOWN_ALERT = Buffer.from('1503030002022e', 'hex');
 
 /**
- * Returns a server in front of `tlsServer` that answers an unpaired client certificate with alert
+ * Returns a server in front of `tlsServer` that rejects an unpaired client certificate with alert
  * 46, as a Google TV does. Node's own server can only close the socket. `tlsServer` must be limited
  * to TLS 1.2, in which the client's second flight starts with its certificate in plaintext.
  */

@@ -124,7 +124,7 @@ export class SsapPeer {
     }
     const result = service(payload);
     if (type === 'subscribe') this.subscriptions.set(id, { uri, lastJson: JSON.stringify(result) });
-    // A real TV often shuts down before it answers this request.
+    // A real TV often shuts down before it responds to this request.
     if (uri !== 'ssap://system/turnOff') this.sendResponse(id, result);
   }
 

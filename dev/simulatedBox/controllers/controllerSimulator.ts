@@ -26,7 +26,7 @@ export class ControllerSimulator {
 
   setBluezRunning(isRunning: boolean): void {
     const { system } = getMessageBuses(this.machine);
-    if (isRunning) system.set('org.bluez', (memberName, call) => this.answerCall(memberName, call));
+    if (isRunning) system.set('org.bluez', (memberName, call) => this.handleCall(memberName, call));
     else system.delete('org.bluez');
   }
 
@@ -77,7 +77,7 @@ export class ControllerSimulator {
     return 'Pairing successful';
   }
 
-  private answerCall(memberName: string, { objectPath, values }: BusCall): BusReply | Error | null {
+  private handleCall(memberName: string, { objectPath, values }: BusCall): BusReply | Error | null {
     if (memberName === 'GetManagedObjects') {
       return buildManagedObjects(this.adapterState === 'on', this.listKnownDevices());
     }
@@ -88,10 +88,10 @@ export class ControllerSimulator {
     }
     const devicePath = memberName === 'RemoveDevice' ? values[0] : objectPath;
     const device = this.devices.find((candidate) => getDevicePath(candidate) === devicePath);
-    return device ? this.answerDeviceCall(memberName, device) : new Error('Does Not Exist');
+    return device ? this.handleDeviceCall(memberName, device) : new Error('Does Not Exist');
   }
 
-  private answerDeviceCall(memberName: string, device: SimulatedDevice): Error | null {
+  private handleDeviceCall(memberName: string, device: SimulatedDevice): Error | null {
     switch (memberName) {
       case 'Trusted':
         this.updateDevice(device, { isTrusted: true });

@@ -135,7 +135,7 @@ export class SteamSimulator {
     this.tree.removeGame(appId);
   }
 
-  answerUninstallDialog(isConfirmed: boolean): void {
+  closeUninstallDialog(isConfirmed: boolean): void {
     if (isConfirmed && this.pendingUninstallAppId !== null)
       this.removeGame(this.pendingUninstallAppId);
     this.pendingUninstallAppId = null;

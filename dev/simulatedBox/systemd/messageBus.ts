@@ -12,7 +12,7 @@ export interface BusCall {
   values: string[];
 }
 
-/** Answers a method call or a property write; null is a reply without a return value. */
+/** Handles a method call or a property write; null is a reply without a return value. */
 type BusService = (memberName: string, call: BusCall) => BusReply | Error | null;
 
 /** The services of each D-Bus instance, by bus name. */

@@ -53,7 +53,7 @@ test('a game stays listed until its uninstall is confirmed on the TV', async () 
   await screen.findByText('Confirm on the TV to uninstall Polar Signal');
   expect(await screen.findByRole('button', { name: /^Polar Signal/ })).toBeOnTheScreen();
 
-  simulatedBox.steam.answerUninstallDialog(true);
+  simulatedBox.steam.closeUninstallDialog(true);
 
   await waitFor(() => expect(screen.queryByText('Polar Signal')).not.toBeOnTheScreen());
   expect(await screen.findByText('500 GB')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import * as z from 'zod';
 import type { LinuxHost } from '../../host/linuxHost.types';
-import { logCommandFailure } from '../../host/logCommandFailure';
+import { logOperationFailure } from '../../host/logEvent';
 import { readStateFile, writeStateFile } from '../../state/stateFile';
 import { readBootedAt, readBootId } from '../../telemetry/currentBoot';
 import { readOsRelease } from '../../telemetry/osRelease';
@@ -37,7 +37,7 @@ export function readOsHistory(host: LinuxHost): OsHistory | null {
   try {
     return applyCurrentBoot(host, readStateFile(host, HISTORY_FILE_NAME, osHistorySchema));
   } catch (error) {
-    logCommandFailure(host, String(error));
+    logOperationFailure(host, String(error));
     return null;
   }
 }
@@ -54,7 +54,7 @@ export function updateOsHistory(
     if (!isDeepStrictEqual(history, savedHistory)) writeStateFile(host, HISTORY_FILE_NAME, history);
     return history;
   } catch (error) {
-    logCommandFailure(host, String(error));
+    logOperationFailure(host, String(error));
     return null;
   }
 }
