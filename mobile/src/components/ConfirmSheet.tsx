@@ -1,13 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { colors, spacing } from '../theme';
-import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
 import { Sheet } from './Sheet';
+import { SheetSummary } from './SheetSummary';
 
 interface ConfirmationStep {
   title: string;
@@ -49,20 +46,13 @@ export function ConfirmSheet(props: Props) {
 
   return (
     <Sheet onClose={() => resolveConfirmation(false)}>
-      <View style={styles.summary}>
-        <IconTile icon={icon} color={color} shape="large" />
-        {finalStep && (
-          <AppText variant="secondary">
-            {t('common.confirmationStep', { stepNumber: hasNextStep ? 1 : 2 })}
-          </AppText>
-        )}
-        <AppText role="heading" variant="heading" isCentered>
-          {step.title}
-        </AppText>
-        <AppText color={colors.textSecondary} isCentered>
-          {step.message}
-        </AppText>
-      </View>
+      <SheetSummary
+        icon={icon}
+        color={color}
+        caption={finalStep && t('common.confirmationStep', { stepNumber: hasNextStep ? 1 : 2 })}
+        title={step.title}
+        message={step.message}
+      />
       {children}
       <Button
         label={step.confirmLabel}
@@ -77,7 +67,3 @@ export function ConfirmSheet(props: Props) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.gap, paddingBottom: spacing.xs },
-});

@@ -9,6 +9,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
+import { SheetSummary } from '../../components/SheetSummary';
 import { colors, sizes, spacing } from '../../theme';
 import { useBluetoothScan, usePadCommand } from './useBluetooth';
 
@@ -34,15 +35,11 @@ export function PairControllerSheet({ bluetooth, onClose }: Props) {
 
   return (
     <Sheet onClose={onClose} ignoresBackdropPress={isPending}>
-      <View style={styles.summary}>
-        <IconTile icon="bluetooth" shape="large" />
-        <AppText role="heading" variant="heading" isCentered>
-          {t('controllers.pair.title')}
-        </AppText>
-        <AppText color={colors.textSecondary} isCentered>
-          {t('controllers.pair.message')}
-        </AppText>
-      </View>
+      <SheetSummary
+        icon="bluetooth"
+        title={t('controllers.pair.title')}
+        message={t('controllers.pair.message')}
+      />
       {pads.length > 0 && (
         <ListGroup>
           {pads.map((pad) => (
@@ -86,7 +83,6 @@ export function PairControllerSheet({ bluetooth, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.gap, paddingBottom: spacing.xs },
   status: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { CopyableCommand } from '../../components/CopyableCommand';
 import { EqualColumns } from '../../components/EqualColumns';
-import { IconTile } from '../../components/IconTile';
 import { Sheet } from '../../components/Sheet';
+import { SheetSummary } from '../../components/SheetSummary';
 import { buildAllowCommand } from '../../services/launchers/commandText';
 import { findCommandError } from '../../services/launchers/validateLauncher';
 import { colors } from '../../theme';
@@ -37,11 +36,12 @@ export function NotAllowedSheet({ target, onRetry, onEdit, onClose }: Props) {
   }
   return (
     <Sheet onClose={onClose}>
-      <IconTile icon="shield" color={colors.caution} />
-      <AppText role="heading" variant="heading">
-        {t('launchers.notAllowed.title', { name: target.name })}
-      </AppText>
-      <AppText color={colors.textSecondary}>{t('launchers.notAllowed.message')}</AppText>
+      <SheetSummary
+        icon="shield"
+        color={colors.caution}
+        title={t('launchers.notAllowed.title', { name: target.name })}
+        message={t('launchers.notAllowed.message')}
+      />
       <CopyableCommand command={buildAllowCommand(target.command)} />
       <EqualColumns>
         <Button label={t('common.done')} variant="secondary" onPress={onClose} />

@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
 import { Sheet } from '../../components/Sheet';
+import { SheetSummary } from '../../components/SheetSummary';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { colors, spacing } from '../../theme';
 import type { SameBoxPrompt } from './usePairing';
 
 /** Asks whether an agent with a new key runs on a saved box. Dismissing it adds a new box. */
@@ -17,15 +14,7 @@ export function SameBoxSheet({ boxes, onChoose }: SameBoxPrompt) {
 
   return (
     <Sheet ignoresBackdropPress onClose={addNewBox}>
-      <View style={styles.summary}>
-        <IconTile icon="key" color={colors.brand} shape="large" />
-        <AppText role="heading" variant="heading" isCentered>
-          {question}
-        </AppText>
-        <AppText color={colors.textSecondary} isCentered>
-          {t('pairing.sameBox.message')}
-        </AppText>
-      </View>
+      <SheetSummary icon="key" title={question} message={t('pairing.sameBox.message')} />
       {boxes.map(({ id, name }) => (
         <Button
           key={id}
@@ -37,7 +26,3 @@ export function SameBoxSheet({ boxes, onChoose }: SameBoxPrompt) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.gap, paddingBottom: spacing.xs },
-});
