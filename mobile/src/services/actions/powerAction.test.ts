@@ -5,6 +5,7 @@ const RUNNING = { lastRequest: { actionId: 'suspend', hasFailed: false, inhibito
 const RESTARTED = { lastRequest: null };
 const NO_RESPONSE = new AgentError('no_response', 'Request timed out');
 const UNKNOWN_ROUTE = new AgentError('not_found', 'Unknown route');
+const INHIBITOR = { name: 'Backup', reason: 'Copying saves' };
 const STILL_ON = 'Box is still on: actionId=suspend';
 
 jest.useFakeTimers();
@@ -42,4 +43,18 @@ test("does not treat the phone's own disconnection as a shutdown", async () => {
   const result = await runWithProbes('suspend', [NO_RESPONSE], AbortSignal.abort());
 
   expect(result).toBe('Shutdown was not confirmed: actionId=suspend');
+});
+
+test.each([
+  ['reboot', [INHIBITOR]],
+  ['suspend', []],
+])('after an inhibited %s, a failed rollback has the inhibitors %j', async (actionId, expected) => {
+  const requestJson = jest
+    .fn()
+    .mockRejectedValueOnce(new AgentError('command_failed', 'Command failed'))
+    .mockResolvedValueOnce({ lastRequest: { actionId, hasFailed: true, inhibitors: [INHIBITOR] } });
+
+  const result = runPowerAction({ requestJson }, 'roll-back-os', new AbortController().signal);
+
+  await expect(result).rejects.toMatchObject({ inhibitors: expected });
 });

@@ -69,7 +69,10 @@ async function sendPowerRequest(
   } catch (error) {
     if (!hasErrorCode(error, 'command_failed')) throw error;
     const powerStatus = await fetchPowerStatus(client).catch(() => null);
-    throw new BoxStillOnError(actionId, powerStatus?.lastRequest?.inhibitors);
+    const lastRequest = powerStatus?.lastRequest;
+    // A rollback can fail before its reboot, and `lastRequest` then describes an earlier action.
+    const isSameAction = lastRequest?.actionId === getShutdownActionId(actionId);
+    throw new BoxStillOnError(actionId, isSameAction ? lastRequest.inhibitors : []);
   }
 }
 
