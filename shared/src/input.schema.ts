@@ -87,6 +87,8 @@ export const inputMessageSchema = z.discriminatedUnion('t', [
     id: textIdSchema,
     s: textSchema,
     shortcut: shortcutSchema.optional(),
+    /** By default, the agent types typographic quotes, dashes and spaces as their ASCII forms. */
+    isVerbatim: z.boolean().optional(),
   }),
   z.object({ t: z.literal('query_text'), id: textIdSchema }),
   z.object({ t: z.literal('ping'), id: z.number() }),

@@ -69,6 +69,23 @@ describe.each(['game', 'desktop'] as const)('in the %s session', (session) => {
   });
 });
 
+test.each([
+  { isHidden: false, expectedText: 'pass-word', expectedDraft: '' },
+  { isHidden: true, expectedText: '', expectedDraft: 'pass–word' },
+])(
+  'with isHidden=$isHidden, a text with an en dash types $expectedText',
+  async ({ isHidden, expectedText, expectedDraft }) => {
+    const { keyboard, sendText, waitForResult, getDraft, input } = await connectKeyboard();
+    keyboard.draftStore.setState({ isHidden });
+
+    sendText('pass–word');
+    await waitForResult();
+
+    expect(input.getTypedText()).toBe(expectedText);
+    expect(getDraft().text).toBe(expectedDraft);
+  },
+);
+
 test('Backspace edits the draft, not the text that was sent before it', async () => {
   const { keyboard, sendText, getDraft, input } = await connectKeyboard();
 

@@ -25,11 +25,16 @@ function normalizeCharacter(character: string): string {
     .replace(/\p{Space_Separator}/u, ' ');
 }
 
-export function convertTextToKeySequences(text: string, keymap: Keymap): ConvertedText {
+export function convertTextToKeySequences(
+  text: string,
+  keymap: Keymap,
+  isVerbatim = false,
+): ConvertedText {
   const characters: TypableCharacter[] = [];
   const untypableCharacters = new Set<string>();
   for (const character of splitGraphemes(text)) {
-    const sequences = splitGraphemes(normalizeCharacter(character)).map((part) => keymap.get(part));
+    const typedText = isVerbatim ? character : normalizeCharacter(character);
+    const sequences = splitGraphemes(typedText).map((part) => keymap.get(part));
     if (sequences.every((sequence) => sequence !== undefined)) {
       characters.push({ length: character.length, sequence: sequences.flat() });
     } else {

@@ -17,11 +17,12 @@ import { DEVICE_RETENTION_MS, HotplugGamepad } from './hotplugGamepad';
 import type { KeyboardSession } from './keyboardSession';
 import type { LatestText } from './latestText';
 import { PhoneChannel, type ChannelSocket, type PlayerMessage } from './phoneChannel';
-import type { TypingJob } from './typingPlan';
 import { createHostDevices, VirtualDevices } from './virtualDevices';
 
 const FEATURES = [FULL_KEYBOARD_FEATURE, PAD_MODE_FEATURE];
 const NO_KEYBOARD_RESULT: TextResult = { typedLength: 0, errorCode: 'interrupted' };
+
+type TextMessage = Extract<PlayerMessage, { t: 'type_text' }>;
 
 interface PlayerOptions {
   host: LinuxHost;
@@ -87,8 +88,7 @@ export class Player {
 
   private handleMessage(message: PlayerMessage): void {
     if (message.t === 'recreate_devices') void this.recreateDevices();
-    else if (message.t === 'type_text')
-      this.typeText(message.id, { text: message.s, shortcut: message.shortcut });
+    else if (message.t === 'type_text') this.typeText(message);
     else if (message.t === 'query_text') void this.sendTextResult(message.id);
     else if (message.t === 'pad_mode') this.setPadMode(message.mode);
     else this.devices?.applyMessage(message);
@@ -99,7 +99,8 @@ export class Player {
     this.devices?.applyMessage({ t: 'pad_mode', mode });
   }
 
-  private typeText(id: string, job: TypingJob): void {
+  private typeText({ id, s: text, shortcut, isVerbatim }: TextMessage): void {
+    const job = { text, shortcut, isVerbatim };
     const result = this.devices?.typeText(job) ?? Promise.resolve(NO_KEYBOARD_RESULT);
     this.options.latestText.recordResult(id, result);
     void this.sendTextResult(id);

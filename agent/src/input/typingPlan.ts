@@ -8,6 +8,7 @@ import { resolveShortcut } from './resolveShortcut';
 export interface TypingJob {
   text: string;
   shortcut?: Shortcut;
+  isVerbatim?: boolean;
   /** By default, one untypable character prevents the whole job. */
   skipsUntypableCharacters?: boolean;
 }
@@ -20,11 +21,11 @@ export interface TypingPlan {
 
 /** Converts `job` to keystrokes. Rejects when it needs the layout and that cannot be read. */
 export async function createTypingPlan(
-  { text, shortcut }: TypingJob,
+  { text, shortcut, isVerbatim }: TypingJob,
   readKeymap: KeymapReader,
 ): Promise<TypingPlan> {
   const keymap: Keymap = text === '' ? new Map() : await readKeymap();
-  const { characters, untypableCharacters } = convertTextToKeySequences(text, keymap);
+  const { characters, untypableCharacters } = convertTextToKeySequences(text, keymap, isVerbatim);
   const shortcutKeystroke = shortcut ? await resolveShortcut(shortcut, readKeymap) : null;
   if (shortcut?.k && !shortcutKeystroke) untypableCharacters.push(shortcut.k);
   return { characters, shortcutKeystroke, untypableCharacters };

@@ -64,11 +64,16 @@ export class RemoteKeyboard {
   pressShortcut(shortcut: Shortcut): void {
     this.draftStore.setState({ modifiers: [] });
     const text = followsDraft(shortcut) ? this.takeDraftText() : '';
-    this.enqueueRequest({ id: createUuid(), text, shortcut });
+    this.enqueueRequest(this.createRequest(text, shortcut));
   }
 
   sendDraft(): void {
-    this.enqueueRequest({ id: createUuid(), text: this.takeDraftText() });
+    this.enqueueRequest(this.createRequest(this.takeDraftText()));
+  }
+
+  /** A phone substitutes no punctuation in a password field, so there each character is intended. */
+  private createRequest(text: string, shortcut?: Shortcut): TextRequest {
+    return { id: createUuid(), text, shortcut, isVerbatim: this.draftStore.getState().isHidden };
   }
 
   private takeDraftText(): string {

@@ -17,6 +17,8 @@ export interface TextRequest {
   text: string;
   /** Pressed only after the whole text was typed. */
   shortcut?: Shortcut;
+  /** Forbids the agent to replace a character with a similar one. */
+  isVerbatim?: boolean;
 }
 
 /** With `disconnected` nothing was sent. With `no_response` the agent may have typed the text. */
@@ -46,13 +48,13 @@ export class TextSender {
   }
 
   async typeText(request: TextRequest): Promise<TextOutcome> {
-    const { id, text, shortcut } = request;
+    const { id, text, shortcut, isVerbatim } = request;
     const status = this.statusStore.getState();
     if (text.length > MAX_INPUT_TEXT_LENGTH)
       return { typedLength: 0, errorCode: 'payload_too_large' };
     if (status.state !== 'connected') return { typedLength: 0, errorCode: 'disconnected' };
     if (!hasFullKeyboard(status)) return this.typeLegacyText(request);
-    return this.sendRequest(id, { t: 'type_text', id, s: text, shortcut });
+    return this.sendRequest(id, { t: 'type_text', id, s: text, shortcut, isVerbatim });
   }
 
   queryText(id: string): Promise<TextOutcome> {
