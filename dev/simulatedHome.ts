@@ -11,12 +11,21 @@ export class SimulatedHome {
   readonly network = new SimulatedNetwork();
   readonly conditions = createPhoneConditions();
   readonly pc = new SimulatedBox(this.network, BAZZITE_PC);
-  readonly handheld = new SimulatedBox(this.network, DOCKED_HANDHELD);
-  readonly boxes = [this.pc, this.handheld];
   readonly webOsTv = new FakeWebOsTv(this.network);
   readonly googleTv = new FakeGoogleTv(this.network);
   readonly tizenTv = new FakeTizenTv(this.network);
   readonly networkTvs = [this.webOsTv, this.googleTv, this.tizenTv];
+  private createdHandheld: SimulatedBox | undefined;
+
+  /** Created on first use, because a box writes about 200 files. */
+  get handheld(): SimulatedBox {
+    this.createdHandheld ??= new SimulatedBox(this.network, DOCKED_HANDHELD);
+    return this.createdHandheld;
+  }
+
+  get boxes(): SimulatedBox[] {
+    return [this.pc, this.handheld];
+  }
 
   /** Starts the agent with an open PIN, and puts its QR code in front of the phone's camera. */
   async startBox(box: SimulatedBox): Promise<void> {
@@ -37,7 +46,8 @@ export class SimulatedHome {
 
   async destroyDevices(): Promise<void> {
     await Promise.all([
-      ...this.boxes.map((box) => box.destroyBox()),
+      this.pc.destroyBox(),
+      this.createdHandheld?.destroyBox(),
       ...this.networkTvs.map((tv) => tv.stop()),
     ]);
   }

@@ -10,14 +10,14 @@ const PNG_WIDTH_OFFSET = 16;
 // Each run of a tool takes a second, and several tests read the same output.
 const outputsByCommand = new Map<string, unknown>();
 
-function runExpoTool(toolName: 'cli' | 'autolinking', argv: string[], buildSettings = {}) {
-  const commandKey = JSON.stringify([toolName, argv, buildSettings]);
+function runExpoTool(toolName: 'cli' | 'autolinking', argv: string[]) {
+  const commandKey = JSON.stringify([toolName, argv]);
   if (outputsByCommand.has(commandKey)) return outputsByCommand.get(commandKey);
   const toolPath = require.resolve(`expo/bin/${toolName}`, { paths: [MOBILE_DIRECTORY] });
   const output = execFileSync(process.execPath, [toolPath, ...argv, '--json'], {
     cwd: MOBILE_DIRECTORY,
     // The developer's own build settings, in the shell or in .env, must not reach the tool.
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...buildSettings },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' },
     encoding: 'utf8',
     stdio: 'pipe',
   });
@@ -25,8 +25,15 @@ function runExpoTool(toolName: 'cli' | 'autolinking', argv: string[], buildSetti
   return outputsByCommand.get(commandKey);
 }
 
-function introspectConfig(buildSettings = {}) {
-  return runExpoTool('cli', ['config', '--type', 'introspect'], buildSettings);
+/** Evaluates the config file without Expo's plugins, and restores the environment. */
+function evaluateConfig(buildSettings: Record<string, string>) {
+  const environment = jest.replaceProperty(process, 'env', buildSettings);
+  jest.resetModules();
+  try {
+    return jest.requireActual(path.join(MOBILE_DIRECTORY, 'app.config.ts')).default;
+  } finally {
+    environment.restore();
+  }
 }
 
 function listLinkedLibraries(platform: string): { name: string; androidDirectory?: string }[] {
@@ -61,7 +68,7 @@ function listMergedPermissions(): string[] {
   return [...permissions].sort();
 }
 
-const config = introspectConfig();
+const config = runExpoTool('cli', ['config', '--type', 'introspect']);
 const { ios, android } = config._internal.modResults;
 const [androidApplication] = android.manifest.manifest.application;
 
@@ -78,7 +85,7 @@ describe('both platforms', () => {
     [{}, 'app.armrest.mobile'],
     [{ ARMREST_BUNDLE_ID: 'com.example.armrest' }, 'com.example.armrest'],
   ])('derive the bundle id from the build settings %j', (buildSettings, expectedId) => {
-    expect(introspectConfig(buildSettings)).toMatchObject({
+    expect(evaluateConfig(buildSettings)).toMatchObject({
       ios: { bundleIdentifier: expectedId },
       android: { package: expectedId },
     });
@@ -88,7 +95,7 @@ describe('both platforms', () => {
     ['ARMREST_BUNDLE_ID', 'my armrest'],
     ['ARMREST_IOS_MULTICAST', 'maybe'],
   ])('refuse %s=%s by name', (settingName, value) => {
-    expect(() => introspectConfig({ [settingName]: value })).toThrow(settingName);
+    expect(() => evaluateConfig({ [settingName]: value })).toThrow(settingName);
   });
 
   test.each([
@@ -154,7 +161,7 @@ describe('iOS', () => {
     [{ ARMREST_IOS_MULTICAST: 'false' }, {}],
     [{ ARMREST_IOS_MULTICAST: 'true' }, { [MULTICAST_ENTITLEMENT]: true }],
   ])('derives its entitlements from the build settings %j', (buildSettings, expected) => {
-    expect(introspectConfig(buildSettings)._internal.modResults.ios.entitlements).toEqual(expected);
+    expect(evaluateConfig(buildSettings).ios.entitlements).toEqual(expected);
   });
 
   test('declares the scene delegate that iOS 27 requires at launch', () => {

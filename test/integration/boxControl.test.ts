@@ -4,6 +4,7 @@ import { createTestHost } from '@armrest/agent/src/testing/createTestHost';
 import { AudioSimulator } from '@armrest/dev/simulatedBox/audio/audioSimulator';
 import { BAZZITE_PC, DOCKED_HANDHELD } from '@armrest/dev/simulatedBox/boxProfiles';
 import { SimulatedMachine } from '@armrest/dev/simulatedBox/simulatedMachine';
+import { SteamSimulator } from '@armrest/dev/simulatedBox/steam/steamSimulator';
 import { SystemdSimulator } from '@armrest/dev/simulatedBox/systemd/systemdSimulator';
 import { GAME_MODE_UNIT } from '@armrest/dev/simulatedBox/systemd/unitCatalog';
 import { audioStateSchema, logPageSchema, serviceListSchema } from '@armrest/shared';
@@ -18,9 +19,11 @@ function setUpBox(capability: string, profile = BAZZITE_PC) {
     {},
     { rootDirectory: machine.rootDirectory, runProgram: (request) => machine.runProgram(request) },
   );
+  const systemd = new SystemdSimulator(machine);
   return {
-    systemd: new SystemdSimulator(machine),
-    audio: new AudioSimulator(machine),
+    systemd,
+    steam: new SteamSimulator(machine),
+    audio: new AudioSimulator(machine, systemd),
     client: createRouteClient(CAPABILITIES[capability], host),
   };
 }
@@ -82,8 +85,9 @@ test.each([BAZZITE_PC, DOCKED_HANDHELD])(
     machine.on('sessionChanged', onSessionChanged);
 
     await client.post('/actions/switch-to-desktop');
-    await client.post('/actions/switch-to-game-mode');
+    const { body } = await client.post('/actions/switch-to-game-mode');
 
+    expect(body).toMatchObject({ outcome: 'completed' });
     expect(onSessionChanged.mock.calls).toEqual([['desktop'], ['game']]);
     expect(systemd.getRecordedActions()).toEqual(['switch-to-desktop', 'switch-to-game-mode']);
   },

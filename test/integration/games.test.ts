@@ -14,6 +14,9 @@ import {
   steamStatusSchema,
 } from '@armrest/shared';
 import { startPairedClient } from '../support/agent/startPairedClient';
+import { installVirtualClock } from '../support/virtualClock';
+
+beforeEach(installVirtualClock);
 
 async function fetchGames(client: AgentClient) {
   return (await client.requestJson({ method: 'GET', path: '/v1/games' }, gameListSchema)).games;

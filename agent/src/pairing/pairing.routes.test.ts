@@ -38,8 +38,16 @@ async function submitPin(pin: string) {
   return (await startExchange(agent, pin)).finishExchange();
 }
 
+/** The agent cannot tell this from an incorrect PIN, and it omits the app's half of SPAKE2. */
+async function submitIncorrectConfirmation(): Promise<void> {
+  const { pairingId } = (await sendStart()).body;
+  await sendRequest(agent, 'POST /v1/pairing/finish', {
+    body: { pairingId, confirmationMac: '0'.repeat(64), deviceName: 'Test phone' },
+  });
+}
+
 async function submitIncorrectPins(attemptCount: number): Promise<void> {
-  await Promise.all(Array.from({ length: attemptCount }, () => submitPin(INCORRECT_PIN)));
+  await Promise.all(Array.from({ length: attemptCount }, submitIncorrectConfirmation));
 }
 
 async function submitFifteenIncorrectPins(): Promise<void> {

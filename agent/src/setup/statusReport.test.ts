@@ -34,8 +34,8 @@ async function startBox(files = {}, replies = {}): Promise<LinuxHost> {
   return host;
 }
 
-test('passes all nine checks on a box that is set up', async () => {
-  expect(await readReport(await startBox())).toMatch(/^( {2}✓ .*\n?){9}$/);
+test('passes all ten checks on a box that is set up', async () => {
+  expect(await readReport(await startBox())).toMatch(/^( {2}✓ .*\n?){10}$/);
 });
 
 test('counts a failure, but not a warning', async () => {
