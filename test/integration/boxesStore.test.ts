@@ -15,6 +15,56 @@ async function startBoxesStore() {
   return { ...boxesStore.getState(), home, phone, box, telemetryStore, database };
 }
 
+/** The handheld is paired last, which makes it the active box. */
+async function startWithTwoBoxes() {
+  const { home, phone } = await startBoxesStore();
+  await home.startBox(home.handheld);
+  await seedPairedBox(phone, home.handheld, 'Steam Deck');
+  return { phone, ...(await createCoreRuntime(phone.platform)) };
+}
+
+function listStoredTokens({ storageEntries }) {
+  return [...storageEntries]
+    .filter(([key]) => key.startsWith('keychain.box-token.'))
+    .map(([, token]) => token);
+}
+
+test('stores the token in the keychain and not in the database', async () => {
+  const { phone } = await startBoxesStore();
+
+  const [token] = listStoredTokens(phone);
+
+  expect(Buffer.from(phone.storageEntries.get('database'), 'base64').includes(token)).toBe(false);
+});
+
+test('keeps the active box across a restart', async () => {
+  const { phone, boxesStore } = await startWithTwoBoxes();
+  const { boxes, activateBox } = boxesStore.getState();
+
+  await activateBox(boxes[0].id);
+
+  const restartedRuntime = await createCoreRuntime(phone.platform);
+  expect(restartedRuntime.boxesStore.getState().activeBoxId).toBe(boxes[0].id);
+});
+
+test('deleting the active box activates another', async () => {
+  const { boxesStore } = await startWithTwoBoxes();
+  const { boxes, deleteBox } = boxesStore.getState();
+
+  await deleteBox(boxes[1]);
+
+  expect(boxesStore.getState().activeBoxId).toBe(boxes[0].id);
+});
+
+test('deleting a box removes its token from the keychain and from its agent', async () => {
+  const { home, phone, box, deleteBox } = await startBoxesStore();
+
+  await deleteBox(box);
+
+  await waitUntil(() => home.pc.agent.listDevices().length === 0);
+  expect(listStoredTokens(phone)).toEqual([]);
+});
+
 test('pairing a known box again saves its new address', async () => {
   const { box, savePairedAgent, database } = await startBoxesStore();
 

@@ -3,20 +3,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { renderPairedApp } from '../../support/app/renderApp';
 import { pressButton, pressButtons } from '../../support/app/userActions';
 
-async function renderWithTwoPads() {
+async function renderWithTwoPads(initialScreen = undefined) {
   const { simulatedBox } = await renderPairedApp({
+    initialScreen,
     prepareHome({ pc }) {
       pc.controllers.setPadOn('DualSense', true);
       pc.controllers.setPadOn('Xbox', true);
     },
   });
   return simulatedBox.controllers;
-}
-
-async function renderControllersScreen() {
-  const controllers = await renderWithTwoPads();
-  await pressButton(/^2 controllers/);
-  return controllers;
 }
 
 test('the Dashboard shows a low battery in amber', async () => {
@@ -35,7 +30,7 @@ test('the tile in Actions opens the list while no pad is connected', async () =>
 });
 
 test('reports a pairing that stored no key as failed, and pairs at the next attempt', async () => {
-  const controllers = await renderControllersScreen();
+  const controllers = await renderWithTwoPads('BoxControllers');
   controllers.pairingFault = 'no_key';
   await pressButtons(/^Pair a controller/, 'Pair Pro Controller');
   await screen.findByText(/^Pro Controller didn't pair/);
@@ -48,7 +43,7 @@ test('reports a pairing that stored no key as failed, and pairs at the next atte
 });
 
 test('closing the sheet stops the scan', async () => {
-  const controllers = await renderControllersScreen();
+  const controllers = await renderWithTwoPads('BoxControllers');
   await pressButton(/^Pair a controller/);
   await screen.findByText('Pro Controller');
 
@@ -58,7 +53,7 @@ test('closing the sheet stops the scan', async () => {
 });
 
 test('connects a paired pad once it is turned on', async () => {
-  const controllers = await renderControllersScreen();
+  const controllers = await renderWithTwoPads('BoxControllers');
   await pressButton('Connect 8BitDo Pro 2');
   await screen.findByText(/^8BitDo Pro 2 didn't connect/);
   controllers.getDevice('8BitDo').power = 'on';
@@ -69,7 +64,8 @@ test('connects a paired pad once it is turned on', async () => {
 });
 
 test('forgets a pad after a confirmation', async () => {
-  const controllers = await renderControllersScreen();
+  const controllers = await renderWithTwoPads();
+  await pressButton(/^2 controllers/);
 
   await pressButtons('Edit', 'Forget Xbox Wireless Controller', 'Forget controller');
 

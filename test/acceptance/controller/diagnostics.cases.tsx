@@ -41,8 +41,9 @@ test('Deep reset resolves the address again and recreates the devices', async ()
   await pressButton('Deep reset');
 
   expect(await screen.findByText('Fallback IP')).toBeOnTheScreen();
+  // Diagnostics needs no pad, so only the mouse and the keyboard are created again.
   await waitFor(() =>
-    expect(input.getDeviceCounts()).toEqual({ createdCount: 6, destroyedCount: 3 }),
+    expect(input.getDeviceCounts()).toEqual({ createdCount: 5, destroyedCount: 3 }),
   );
 });
 

@@ -72,3 +72,21 @@ test('a VoiceOver double tap pulls a trigger and releases it', async () => {
     { t: 'axis', a: 'RT', v: 0 },
   ]);
 });
+
+test.each([
+  ['Start', 'activate', 'START'],
+  ['Left stick', 'activate', 'L3'],
+  ['D-pad', 'LEFT', 'LEFT'],
+])('on %s the screen reader action %s taps %s', async (name, actionName, button) => {
+  const { socket } = await renderGamepad();
+
+  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  await act(() => jest.advanceTimersByTimeAsync(500));
+
+  expect(socket.messages).toEqual([
+    { t: 'btn', b: button, d: 1 },
+    { t: 'btn', b: button, d: 0 },
+  ]);
+});

@@ -22,7 +22,7 @@ async function findCover() {
   return (await screen.findAllByTestId('cover-Ember Ridge', INCLUDING_HIDDEN)).at(-1);
 }
 
-test('shows a cached cover after a restart while the box is down', async () => {
+test('shows the cached library and its cover after a restart while the box is down', async () => {
   const { simulatedBox, user, restartApp } = await renderPairedApp({
     initialTab: 'Games',
     prepareHome: writeRecentCover,
@@ -33,6 +33,7 @@ test('shows a cached cover after a restart while the box is down', async () => {
   restartApp();
   await user.press(await screen.findByRole('tab', { name: 'Games' }));
 
+  expect(await screen.findByRole('button', { name: 'Paper Tactics' })).toBeOnTheScreen();
   expect((await findCover()).props.source[0].uri).toContain(btoa('cover bytes'));
 });
 
@@ -57,9 +58,9 @@ test('a cover that cannot be decoded is replaced by the title', async () => {
 
 test('a cover is not fetched while the controller is open, but on return', async () => {
   const { simulatedBox, user } = await renderPairedApp({
-    initialTab: 'Controller',
     prepareHome: (home) => writeCover(home, UNPLAYED_APP_ID),
   });
+  await user.press(screen.getByRole('tab', { name: 'Controller' }));
   const getCoverRequests = recordAgentRequests('/v1/games/');
 
   simulatedBox.steam.startGame(UNPLAYED_APP_ID);

@@ -2,16 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { recordAgentRequests } from '../../support/agent/agentRequests';
 import { renderPairedApp } from '../../support/app/renderApp';
-import { pressButton } from '../../support/app/userActions';
+import { openTab, pressButton } from '../../support/app/userActions';
 
-async function openLaunchers(user) {
-  await user.press(await screen.findByRole('tab', { name: 'Games' }));
-  await user.press(screen.getByRole('tab', { name: 'Launchers' }));
+async function renderLaunchers() {
+  const app = await renderPairedApp({ initialTab: 'Games' });
+  await openTab('Launchers');
+  return app;
 }
 
 async function renderEditor(label = '', command = '') {
-  const app = await renderPairedApp();
-  await openLaunchers(app.user);
+  const app = await renderLaunchers();
   await pressButton('Add launcher');
   await app.user.paste(await screen.findByLabelText('Name'), label);
   await app.user.paste(screen.getByLabelText('Command'), command);
@@ -32,7 +32,8 @@ test('an edit replaces the launcher and persists across a restart', async () => 
   await screen.findByRole('button', { name: "Zoë's arcade" });
 
   restartApp();
-  await openLaunchers(user);
+  await openTab('Games');
+  await openTab('Launchers');
 
   expect(await screen.findByRole('button', { name: "Zoë's arcade" })).toBeOnTheScreen();
   expect(screen.queryByText('Emulator')).not.toBeOnTheScreen();
@@ -132,8 +133,7 @@ test('going back discards typed text only after a confirmation', async () => {
 });
 
 test('one tap adds a program that the box already has', async () => {
-  const { user } = await renderPairedApp();
-  await openLaunchers(user);
+  await renderLaunchers();
 
   await pressButton('Add Kodi');
 

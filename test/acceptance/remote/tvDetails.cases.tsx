@@ -12,11 +12,12 @@ function openTvDetails(tvName = 'LG OLED') {
 async function renderTvDetails(linkedInputId?: string) {
   let savedTv;
   const app = await renderPairedApp({
+    initialScreen: 'TvList',
     async prepareHome(home, phone) {
       savedTv = await seedPairedTv(phone, await home.webOsTv.start(), linkedInputId);
     },
   });
-  await openTvDetails();
+  await pressButtons('LG OLED');
   return { ...app, savedTv };
 }
 

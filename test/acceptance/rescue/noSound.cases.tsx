@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { stubOlderAgent } from '../../support/agent/agentRequests';
-import { renderAppWithTv } from '../../support/app/renderAppWithTv';
+import { renderAppWithTv, renderDiagnosis } from '../../support/app/renderAppWithTv';
 import { findEnabledButton, pressButton, pressButtons } from '../../support/app/userActions';
 
 const ALL_PASSED = 'Everything looks fine';
 const RESTART_BUTTONS = ['Restart sound', 'Restart now'];
 
-async function openCheck(injectFault) {
-  const app = await renderAppWithTv('Actions');
-  injectFault(app.home);
-  await pressButton('No sound');
+function renderCheck(injectFault) {
+  return renderDiagnosis('SoundCheck', injectFault);
 }
 
 test.each([
@@ -37,7 +35,7 @@ test.each([
     ['Turn the TV up'],
   ],
 ])('finds "%s", and every check passes after its fix', async (cause, injectFault, fixButtons) => {
-  await openCheck(injectFault);
+  await renderCheck(injectFault);
   expect(await screen.findByText(cause)).toBeOnTheScreen();
 
   await pressButtons(...fixButtons);
@@ -46,7 +44,7 @@ test.each([
 });
 
 test('offers a restart when unmuting has no effect, and then unmuting again', async () => {
-  await openCheck(({ pc }) => {
+  await renderCheck(({ pc }) => {
     pc.audio.setMuted(true);
     pc.audio.ignoresChanges = true;
   });
@@ -57,7 +55,7 @@ test('offers a restart when unmuting has no effect, and then unmuting again', as
 });
 
 test('offers a reboot when PipeWire fails again after its restart', async () => {
-  await openCheck(({ pc }) => {
+  await renderCheck(({ pc }) => {
     pc.audio.isPipeWireRunning = false;
     pc.audio.failsAfterRestart = true;
   });
@@ -70,8 +68,10 @@ test('offers a reboot when PipeWire fails again after its restart', async () => 
 
 test('checks a box with an older agent, and asks for its update', async () => {
   stubOlderAgent();
+  const { simulatedBox } = await renderAppWithTv('Actions');
+  simulatedBox.audio.setMuted(true);
 
-  await openCheck(({ pc }) => pc.audio.setMuted(true));
+  await pressButton('No sound');
 
   expect(await screen.findByText('The box is muted')).toBeOnTheScreen();
   expect(await screen.findByText(/^A newer agent can restart the sound/)).toBeOnTheScreen();

@@ -1,13 +1,14 @@
 import { createSimulatedQrScanner } from '@armrest/dev/phone/simulatedQrScanner';
 import type { SimulatedHome } from '@armrest/dev/simulatedHome';
 import { App } from '@armrest/mobile/src/App';
-import type { BoxTabRoutes } from '@armrest/mobile/src/types/navigation.types';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import * as appRuntime from '@armrest/mobile/src/runtime/appRuntime';
+import type { BoxTabRoutes, RootRoutes } from '@armrest/mobile/src/types/navigation.types';
+import { render, userEvent, waitFor } from '@testing-library/react-native';
 import { registerCleanup } from '../cleanup';
 import { createTestHome } from '../createTestHome';
 import { createTestPhone, seedPairedBox, type TestPhone } from '../phone/seedPhone';
 import { installVirtualClock } from '../virtualClock';
-import { openTab } from './userActions';
+import { stubInitialRoute, type InitialRoute } from './initialRoute';
 
 const FINAL_FRAMES_MS = 100;
 const STACK_FRAME_COUNT = 3;
@@ -15,10 +16,15 @@ const STACK_FRAME_COUNT = 3;
 interface RenderOptions {
   /** Runs before the app starts. Only the Bazzite PC, `home.pc`, is running. */
   prepareHome?: (home: SimulatedHome, phone: TestPhone) => unknown;
+  /** The app starts on this tab, and mounts the Dashboard only when the test opens it. */
+  initialTab?: keyof BoxTabRoutes;
+  /** The app starts on this screen, and has none to go back to. */
+  initialScreen?: keyof RootRoutes;
 }
 
-interface PairedRenderOptions extends RenderOptions {
-  initialTab?: keyof BoxTabRoutes;
+function getInitialRoute({ initialTab, initialScreen }: RenderOptions): InitialRoute | undefined {
+  if (initialScreen) return { name: initialScreen };
+  return initialTab && { name: 'BoxTabs', params: { screen: initialTab } };
 }
 
 /** React captures a stack for each element. At Jest's limit of 100 frames, that dominates a render. */
@@ -27,7 +33,7 @@ function shortenStackTraces(): void {
 }
 
 /** Renders the real app on a phone with no data, beside a simulated box with an open PIN. */
-export async function renderApp({ prepareHome }: RenderOptions = {}) {
+export async function renderApp({ prepareHome, ...routeOptions }: RenderOptions = {}) {
   shortenStackTraces();
   installVirtualClock();
   // Reanimated's queues would stay blocked in later tests if their scheduled frame never ran.
@@ -37,27 +43,39 @@ export async function renderApp({ prepareHome }: RenderOptions = {}) {
   const phone = createTestPhone(home, createSimulatedQrScanner(home.conditions));
   await prepareHome?.(home, phone);
 
+  const initialRoute = getInitialRoute(routeOptions);
+  const removeRouteStub = initialRoute && stubInitialRoute(initialRoute);
+  const createAppRuntime = jest.spyOn(appRuntime, 'createAppRuntime');
   let renderedApp = render(<App platform={phone.platform} />);
   registerCleanup(() => renderedApp.unmount());
 
-  /** Keeps the database, the keychain and the file cache. */
+  /** Keeps the database, the keychain and the file cache, and starts on the app's own first screen. */
   function restartApp() {
     renderedApp.unmount();
+    removeRouteStub?.();
     renderedApp = render(<App platform={phone.platform} />);
   }
 
-  return { home, phone, simulatedBox: home.pc, user: userEvent.setup(), restartApp };
+  function getRuntime() {
+    return createAppRuntime.mock.results.at(-1)?.value as Promise<appRuntime.AppRuntime>;
+  }
+
+  return { home, phone, simulatedBox: home.pc, user: userEvent.setup(), restartApp, getRuntime };
 }
 
 /** Renders the app with the PC paired as "Living room", and waits until the active box is online. */
-export async function renderPairedApp({ initialTab, prepareHome }: PairedRenderOptions = {}) {
+export async function renderPairedApp({ prepareHome, ...routeOptions }: RenderOptions = {}) {
   const app = await renderApp({
+    ...routeOptions,
     async prepareHome(home, phone) {
       await seedPairedBox(phone, home.pc, 'Living room');
       await prepareHome?.(home, phone);
     },
   });
-  await screen.findByText(/^(Online|Needs attention)/);
-  if (initialTab) await openTab(initialTab);
+  const { boxesStore, telemetryStore } = await app.getRuntime();
+  const activeBoxId = String(boxesStore.getState().activeBoxId);
+  await waitFor(() =>
+    expect(telemetryStore.getState().liveStates[activeBoxId]?.status).toBe('online'),
+  );
   return app;
 }

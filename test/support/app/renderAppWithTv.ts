@@ -1,4 +1,6 @@
-import type { BoxTabRoutes } from '@armrest/mobile/src/types/navigation.types';
+import type { SimulatedHome } from '@armrest/dev/simulatedHome';
+import type { BoxTabRoutes, RootRoutes } from '@armrest/mobile/src/types/navigation.types';
+import type { TestPhone } from '../phone/seedPhone';
 import { seedPairedTv } from '../phone/seedTv';
 import { renderPairedApp } from './renderApp';
 
@@ -8,15 +10,33 @@ interface TvRenderOptions {
   linkedInputId?: string | null;
 }
 
-/** Renders the paired app with a TV that is on, linked to the box and showing HDMI 2. */
-export function renderAppWithTv(
-  initialTab: keyof BoxTabRoutes,
+/** By default the TV is on, linked to the box and showing HDMI 2. */
+async function seedLinkedTv(
+  home: SimulatedHome,
+  phone: TestPhone,
   { tvName = 'webOsTv', linkedInputId = 'HDMI_2' }: TvRenderOptions = {},
-) {
+): Promise<void> {
+  if (tvName !== null) await seedPairedTv(phone, await home[tvName].start(), linkedInputId);
+}
+
+export function renderAppWithTv(initialTab: keyof BoxTabRoutes, tvOptions?: TvRenderOptions) {
   return renderPairedApp({
     initialTab,
+    prepareHome: (home, phone) => seedLinkedTv(home, phone, tvOptions),
+  });
+}
+
+/** Renders a check's screen, with a fault that began before the app started. */
+export function renderDiagnosis(
+  initialScreen: Extract<keyof RootRoutes, 'BlackScreenCheck' | 'SoundCheck'>,
+  injectFault?: (home: SimulatedHome) => unknown,
+  tvOptions?: TvRenderOptions,
+) {
+  return renderPairedApp({
+    initialScreen,
     async prepareHome(home, phone) {
-      if (tvName !== null) await seedPairedTv(phone, await home[tvName].start(), linkedInputId);
+      await seedLinkedTv(home, phone, tvOptions);
+      await injectFault?.(home);
     },
   });
 }
