@@ -10,7 +10,7 @@ export default defineConfig(BROWSER_CONFIG, {
     { name: 'tablet', grep: /@main/, use: { viewport: { width: 834, height: 1112 } } },
     // A browser has no font scale. Below 350 pt the app selects the layouts of a large one.
     { name: 'large-text', grep: /@main/, use: { viewport: { width: 349, height: 852 } } },
-    { name: 'phone', use: { deviceScaleFactor: 1 } },
+    { name: 'phone', use: { deviceScaleFactor: 2 } },
     { name: 'small', grep: /@main/, use: { viewport: { width: 320, height: 568 } } },
   ],
 });

@@ -4,7 +4,7 @@ import { openTab, pressButton } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
 test('Free space', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
-  home.pc.hardware.setHomeNearlyFull(true);
+  home.pc.hardware.setHomeFreeGb(3);
   home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'));
   await openPairedApp();
   await expect(page.getByText("The box's disk is nearly full")).toBeVisible();

@@ -104,6 +104,10 @@ export class HardwareSimulator {
     this.homeDisk.freeGb = isNearlyFull ? NEARLY_FULL_FREE_GB : this.hardware.homeDisk.freeGb;
   }
 
+  setHomeFreeGb(freeGb: number): void {
+    this.homeDisk.freeGb = freeGb;
+  }
+
   setMountHung(isHung: boolean, mountPoint = this.hardware.libraryDisk.mountPoint): void {
     if (isHung) {
       this.hungMountPoints.add(mountPoint);

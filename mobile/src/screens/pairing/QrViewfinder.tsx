@@ -31,6 +31,9 @@ export function QrViewfinder({ children }: Props) {
 
 const styles = StyleSheet.create({
   frame: {
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
     aspectRatio: 1,
     borderRadius: radii.card,
     borderWidth: 1,
