@@ -32,7 +32,7 @@ test('adding an LG TV', { tag: '@main' }, async ({ page, home, openPairedApp, sa
   await saveScreenshot('tv-add-denied');
 
   home.webOsTv.prompt.automaticAnswer = 'accept';
-  await pressButton(page, 'Try again');
+  await pressButton(page, 'Retry');
   await page.getByRole('radio', { name: 'Living room' }).click();
   await page.getByRole('radio', { name: 'HDMI 2' }).click();
   await expect(page.getByRole('status')).toHaveCount(0);

@@ -17,7 +17,7 @@ export function ErrorState({ title, error, onRetry }: Props) {
       color={colors.caution}
       title={title}
       message={describeError(error)}
-      action={{ label: t('common.tryAgain'), onPress: onRetry }}
+      action={{ label: t('common.retry'), onPress: onRetry }}
     />
   );
 }

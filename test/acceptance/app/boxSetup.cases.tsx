@@ -70,7 +70,7 @@ test('gives the fix for the controller and for waking, and checks both again', a
 
   simulatedBox.input.hasUinputAccess = true;
   simulatedBox.hardware.setWakeOnLanEnabled(true);
-  await pressButton('Retry');
+  await pressButton('Check again');
 
   expect(await screen.findByLabelText(/^Controller\W+OK/)).toBeOnTheScreen();
   expect(await screen.findByLabelText(/^Waking\W+OK/)).toBeOnTheScreen();

@@ -178,7 +178,7 @@ test('keeps the PIN for another try when the box is unreachable', async () => {
   await screen.findByText(/Can't reach the box/);
   await home.startBox(home.handheld);
 
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await user.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('Box paired')).toBeOnTheScreen();
 });
@@ -190,7 +190,7 @@ test('keeps the PIN for another try after the address is corrected', async () =>
   await screen.findByText(/No box with that name was found/);
 
   await user.paste(screen.getByLabelText('Box name or IP address'), ' https://Bazzite.local./ ');
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Box paired')).toBeOnTheScreen();
 });

@@ -6,14 +6,14 @@ import { pressButton } from '../../support/app/userActions';
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
 
 describe.each(['isDatabaseFailing', 'isKeychainFailing'])('with %s at startup', (conditionName) => {
-  test('the recovery screen shows, and the box is intact after "Try again"', async () => {
+  test('the recovery screen shows, and the box is intact after "Retry"', async () => {
     const { home, user, restartApp } = await renderPairedApp();
     home.conditions.setState({ [conditionName]: true });
     restartApp();
     await screen.findByText("Armrest can't open its data");
     home.conditions.setState({ [conditionName]: false });
 
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
+    await user.press(screen.getByRole('button', { name: 'Retry' }));
 
     expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
   });
@@ -54,7 +54,7 @@ test('a database of a newer version prompts for an update', async () => {
   expect(await screen.findByText('Update Armrest')).toBeOnTheScreen();
 });
 
-test('a render error shows the recovery screen, and the box is intact after "Try again"', async () => {
+test('a render error shows the recovery screen, and the box is intact after "Retry"', async () => {
   const { phone, user } = await renderPairedApp();
   phone.platform.qrScanner.ScannerView = () => {
     throw new Error('Camera view failed');
@@ -64,7 +64,7 @@ test('a render error shows the recovery screen, and the box is intact after "Try
   await user.press(await screen.findByRole('tab', { name: 'Scan QR' }));
   await screen.findByText('Something went wrong');
 
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await user.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
 });

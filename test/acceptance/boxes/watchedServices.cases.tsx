@@ -102,7 +102,7 @@ test('loads the services again after a failure', async () => {
   await screen.findByText("Couldn't load the services");
 
   removeStub();
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await user.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await findServiceSwitch('sddm')).toBeChecked();
 });

@@ -146,7 +146,7 @@ test('a failed first load names the cause and can be retried', async () => {
   const removeStub = stubAgentResponse('/v1/games', { games: 'none' });
   await renderPairedApp({ initialTab: 'Games' });
   await screen.findByText(/an answer that this app can't read/);
-  const retryButton = await findButton('Try again');
+  const retryButton = await findButton('Retry');
   removeStub();
 
   fireEvent.press(retryButton);

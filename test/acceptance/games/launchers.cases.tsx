@@ -56,12 +56,12 @@ test('a rejected launcher offers its quoted allow command to copy', async () => 
   expect(setStringAsync).toHaveBeenCalledWith("armrest-agent allow 'retroarch --menu'");
 });
 
-test('"Try again" sends a rejected launcher again', async () => {
+test('"Retry" sends a rejected launcher again', async () => {
   await renderSavedLauncher('retroarch --menu');
   const getRunRequests = recordAgentRequests('/v1/launchers/run');
   await pressButton('Emulator');
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   await waitFor(() => expect(getRunRequests()).toHaveLength(2));
 });

@@ -179,7 +179,7 @@ test('controls no TV under a box without one, and the TV that is then linked', a
 test('adds and controls a TV with no box', async () => {
   await renderApp({ prepareHome: ({ webOsTv }) => webOsTv.start() });
 
-  await pressButtons('Add a TV', 'LG OLED');
+  await pressButtons('Add TV', 'LG OLED');
   await screen.findByText('Box on this TV');
   await pressButtons('Go back', 'TV remote', 'TV volume up');
 

@@ -166,7 +166,7 @@ test('loads the actions again after a failure', async () => {
   await screen.findByText("Couldn't load the actions");
 
   removeStub();
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await findEnabledButton('Reboot')).toBeOnTheScreen();
 });

@@ -71,7 +71,7 @@ test('reports missing journal permission with its fix, until it is granted', asy
   expect(screen.getByText('armrest-agent setup')).toBeOnTheScreen();
 
   simulatedBox.systemd.setJournalAccessDenied(false);
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await user.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText(SDDM_INFO)).toBeOnTheScreen();
 });

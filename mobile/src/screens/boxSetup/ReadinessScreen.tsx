@@ -30,7 +30,7 @@ export function ReadinessScreen({ navigation }: RootScreenProps<'Readiness'>) {
   return (
     <ScreenFrame isNarrow>
       <StackHeader title={t('boxSetup.readiness.title')}>
-        <IconButton icon="refresh-cw" label={t('common.retry')} onPress={repeatChecks} />
+        <IconButton icon="refresh-cw" label={t('common.checkAgain')} onPress={repeatChecks} />
       </StackHeader>
       <ScreenScrollView>
         <BoxStatusBanner />

@@ -101,7 +101,7 @@ export function DiagnosisView<Id extends CheckId>({
         {children}
         <SectionHeader
           title={t('diagnosis.listTitle')}
-          action={{ label: t('diagnosis.checkAgain'), onPress: onCheckAgain }}
+          action={{ label: t('common.checkAgain'), onPress: onCheckAgain }}
         />
         <ListGroup>
           {checkIds.map((id) => (

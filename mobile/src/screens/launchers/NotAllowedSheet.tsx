@@ -45,7 +45,7 @@ export function NotAllowedSheet({ target, onRetry, onEdit, onClose }: Props) {
       <CopyableCommand command={buildAllowCommand(target.command)} />
       <EqualColumns>
         <Button label={t('common.done')} variant="secondary" onPress={onClose} />
-        <Button label={t('common.tryAgain')} onPress={onRetry} />
+        <Button label={t('common.retry')} onPress={onRetry} />
       </EqualColumns>
     </Sheet>
   );

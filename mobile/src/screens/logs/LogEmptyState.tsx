@@ -53,7 +53,7 @@ function LogErrorState({ error, onRetry }: { error: unknown; onRetry: () => void
       color={colors.caution}
       title={t('logs.permissionDenied.title')}
       message={t('logs.permissionDenied.message')}
-      action={{ label: t('common.tryAgain'), onPress: onRetry }}
+      action={{ label: t('common.retry'), onPress: onRetry }}
     >
       <CopyableCommand command={SETUP_COMMAND} />
     </EmptyState>

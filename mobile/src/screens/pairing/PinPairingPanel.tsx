@@ -86,7 +86,7 @@ export function PinPairingPanel({ pairing, boxId }: Props) {
       <PairingStatus isPairing={isPairing} errorMessage={lockMessage ?? errorMessage} />
       {isLastAttempt && <LastAttemptNotice />}
       {pin.length === PIN_LENGTH && !isInputDisabled && (
-        <Button label={t('common.tryAgain')} isCompact onPress={() => changePin(pin)} />
+        <Button label={t('common.retry')} isCompact onPress={() => changePin(pin)} />
       )}
       <PinKeypad
         isDisabled={isInputDisabled}

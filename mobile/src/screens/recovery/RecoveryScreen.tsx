@@ -26,7 +26,7 @@ export function RecoveryScreen({ platform, error, resetErrorBoundary }: Props) {
             color={colors.caution}
             title={t(`recovery.${reason}.title`)}
             message={t(`recovery.${reason}.message`)}
-            action={{ label: t('common.tryAgain'), onPress: () => resetErrorBoundary() }}
+            action={{ label: t('common.retry'), onPress: () => resetErrorBoundary() }}
           />
         </ScreenScrollView>
         {reason === 'unreadableDatabase' && (

@@ -28,7 +28,7 @@ export function RemotePlayHostList(searchProps: SearchProps) {
         icon="cast"
         title={t('remotePlay.empty.title')}
         message={t('remotePlay.empty.message')}
-        action={{ label: t('remotePlay.checkAgain'), onPress: reloadHosts }}
+        action={{ label: t('common.checkAgain'), onPress: reloadHosts }}
       />
     );
   }

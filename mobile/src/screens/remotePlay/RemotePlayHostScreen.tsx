@@ -33,7 +33,7 @@ export function RemotePlayHostScreen({ route }: RootScreenProps<'RemotePlayHost'
               color={colors.textSecondary}
               title={t(`remotePlay.${emptyReason}.title`)}
               message={t(`remotePlay.${emptyReason}.message`)}
-              action={{ label: t('remotePlay.checkAgain'), onPress: reloadHosts }}
+              action={{ label: t('common.checkAgain'), onPress: reloadHosts }}
             />
           ) : (
             <HostsPlaceholder error={error} onRetry={reloadHosts} />

@@ -44,7 +44,7 @@ export function ReportScreen() {
             message={describeError(error)}
           >
             <Button
-              label={t('common.tryAgain')}
+              label={t('common.retry')}
               variant="secondary"
               isCompact
               onPress={() => void refetch()}

@@ -23,7 +23,7 @@ export function TvPairingErrorNotice({ error, target, onRetry }: Props) {
   return (
     <NoticeCard icon="alert-triangle" title={t('tv.pairing.failed')} message={message}>
       <Button
-        label={isWrongKind ? pairAsLabel : t('common.tryAgain')}
+        label={isWrongKind ? pairAsLabel : t('common.retry')}
         isCompact
         onPress={() => onRetry({ ...target, kind })}
       />

@@ -54,7 +54,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
             onPress={() => navigation.navigate('Pairing', { method: 'pin' })}
           />
           <Button
-            label={t(hasTvs ? 'welcome.tvRemote' : 'welcome.addTv')}
+            label={t(hasTvs ? 'welcome.tvRemote' : 'tv.addTv')}
             icon={isNarrowWindow ? undefined : 'tv'}
             variant="secondary"
             onPress={() => navigation.navigate(hasTvs ? 'TvRemote' : 'AddTv')}
