@@ -40,6 +40,9 @@ const FILES_WITHOUT_BABEL = [
   `/node_modules/(${ES_MODULE_PACKAGES.join('|')})/`,
   '/node_modules/(@react-navigation|@shopify|react-error-boundary|standard-navigation)/',
   '/node_modules/react-native-(reanimated|worklets)/',
+  '/node_modules/react-native-svg/src/(?!fabric/)',
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+  '/node_modules/expo/virtual/(?=streams)',
 ];
 
 const REUSED_TLS_IDENTITIES = '<rootDir>/test/support/agent/reusedTlsIdentities.ts';
