@@ -45,7 +45,11 @@ export const test = previewTest.extend<ScreenshotFixtures>({
     await session.send('Emulation.setSafeAreaInsetsOverride', {
       insets: { ...SAFE_AREA_INSETS[project.name] },
     });
-    if (project.name === 'large-text') await page.addInitScript(enlargeTexts);
+    if (project.name === 'large-text') {
+      await page.addInitScript(enlargeTexts);
+      // A `beforeEach` hook can have opened the app already.
+      await page.evaluate(enlargeTexts);
+    }
 
     await provideFixture(async (name) => {
       await page.evaluate(waitForStablePage);

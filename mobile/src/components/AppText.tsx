@@ -1,7 +1,9 @@
 import { Text, type TextProps } from 'react-native';
 import { colors, typography } from '../theme';
 
-const MAX_FONT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
+// A title is large already, and shares its row with the header's buttons.
+const MAX_TITLE_FONT_SCALE = 1.15;
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -15,7 +17,7 @@ export function AppText({ variant = 'body', color, isCentered, style, ...textPro
   const defaultColor = isSecondary ? colors.textSecondary : colors.text;
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: color ?? defaultColor },

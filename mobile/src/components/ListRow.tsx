@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import { colors, spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
+
+// With large text, `trailing` moves to its own line when the texts would get less than this.
+const MIN_TEXT_WIDTH = 100;
 
 interface Props extends AccessibilityProps {
   title: string;
@@ -31,15 +34,24 @@ export function ListRow({
   isDisabled = false,
   ...accessibilityProps
 }: Props) {
+  const { fontScale } = useWindowDimensions();
+  const hasLargeText = fontScale > 1;
+  const canWrap = hasLargeText && trailing !== undefined;
+  const rowStyle = [styles.row, canWrap && styles.wrappingRow];
   const hasChevron = onPress && !isDisabled && trailing === undefined;
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <View
+        style={[
+          styles.texts,
+          canWrap && { minWidth: MIN_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
+        ]}
+      >
         <AppText
           variant="row"
           color={isDisabled ? colors.textSecondary : colors.text}
-          numberOfLines={2}
+          numberOfLines={hasLargeText ? 4 : 2}
         >
           {title}
         </AppText>
@@ -56,7 +68,7 @@ export function ListRow({
 
   if (!onPress) {
     return (
-      <View style={styles.row} {...accessibilityProps}>
+      <View style={rowStyle} {...accessibilityProps}>
         {content}
       </View>
     );
@@ -66,7 +78,7 @@ export function ListRow({
       disabled={isDisabled}
       onPress={onPress}
       onLongPress={onLongPress}
-      style={styles.row}
+      style={rowStyle}
       {...accessibilityProps}
     >
       {content}
@@ -83,5 +95,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.gap,
   },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   texts: { flex: 1, gap: 1 },
 });

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastStore } from '../hooks/useStores';
@@ -75,10 +75,12 @@ function Toast({ position }: { position: ToastPosition }) {
             size={18}
             color={TOAST_KINDS[toast.kind].color}
           />
-          <AppText variant="label" style={styles.message}>
-            {toast.message}
-          </AppText>
-          {toast.action && <TextButton label={toast.action.label} onPress={runToastAction} />}
+          <View style={styles.content}>
+            <AppText variant="label" style={styles.message}>
+              {toast.message}
+            </AppText>
+            {toast.action && <TextButton label={toast.action.label} onPress={runToastAction} />}
+          </View>
         </Animated.View>
       )}
     </KeyboardAvoidingView>
@@ -107,6 +109,14 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     backgroundColor: colors.raised,
     boxShadow: shadows.floating,
+  },
+  // The action moves below a message that needs the whole width.
+  content: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.gap,
   },
   message: { flexShrink: 1 },
 });
