@@ -35,8 +35,7 @@ test('Dashboard', { tag: '@main' }, async ({ page, home, openPairedApp, saveScre
   await fillSparklines(page, home);
   await saveScreenshot('dashboard');
 
-  await page.getByText('Disks').hover();
-  await page.mouse.wheel(0, 2000);
+  await page.getByText('Disks').evaluate((heading) => heading.scrollIntoView());
   await expect(page.getByText('Home', { exact: true })).toBeInViewport();
   await saveScreenshot('dashboard-scrolled');
 });

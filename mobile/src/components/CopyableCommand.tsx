@@ -31,5 +31,5 @@ export function CopyableCommand({ command }: Props) {
 }
 
 const styles = StyleSheet.create({
-  command: { flex: 1, paddingVertical: spacing.gap },
+  command: { flex: 1, minWidth: 0, paddingVertical: spacing.gap },
 });

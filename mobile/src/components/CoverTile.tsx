@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useActiveBox } from '../hooks/useActiveBox';
 import { colors, radii, spacing } from '../theme';
 import { joinDetails } from '../utils/joinDetails';
-import { AppText } from './AppText';
+import { AppText, MAX_TILE_FONT_SCALE } from './AppText';
 import { GameCover } from './GameCover';
 import { PressableScale } from './PressableScale';
 
@@ -50,7 +50,7 @@ export const CoverTile = memo(function CoverTile({
         coverUrl={coverUrl}
         isVisible={isVisible}
       />
-      <AppText variant="caption" numberOfLines={1}>
+      <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
         {name}
       </AppText>
       {badge !== undefined && (

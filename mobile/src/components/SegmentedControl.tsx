@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { colors, motion, radii, sizes } from '../theme';
+import { MAX_TILE_FONT_SCALE } from './AppText';
 import { FittedText } from './FittedText';
 import { PressableScale } from './PressableScale';
 
@@ -35,6 +36,7 @@ export function SegmentedControl<Value extends string>({
           style={styles.segment}
         >
           <FittedText
+            maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
             variant="label"
             color={value === selectedValue ? colors.text : colors.textSecondary}
             isCentered

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MAX_TILE_FONT_SCALE } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FittedText } from '../../components/FittedText';
 import { IconTile } from '../../components/IconTile';
@@ -31,7 +32,9 @@ export function TroubleshootTiles() {
           >
             <Card style={styles.card}>
               <IconTile icon={icon} color={color} />
-              <FittedText variant="label">{t(`actions.troubleshoot.${routeName}`)}</FittedText>
+              <FittedText variant="label" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+                {t(`actions.troubleshoot.${routeName}`)}
+              </FittedText>
             </Card>
           </PressableScale>
         ))}

@@ -1,7 +1,7 @@
 import type { Game } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, MAX_TILE_FONT_SCALE } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { GameCover } from '../../components/GameCover';
 import { PressableScale } from '../../components/PressableScale';
@@ -40,10 +40,18 @@ export function RecentGameTile({ game, badge, onPress, onShowDetails }: Props) {
         style={isWideWindow && styles.cardCover}
       />
       <View style={isWideWindow ? styles.cardTexts : styles.texts}>
-        <AppText variant={isWideWindow ? 'row' : 'label'} numberOfLines={isWideWindow ? 4 : 2}>
+        <AppText
+          variant={isWideWindow ? 'row' : 'label'}
+          numberOfLines={isWideWindow ? 4 : 2}
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+        >
           {name}
         </AppText>
-        <AppText variant="secondary" color={badge ? colors.positive : colors.textSecondary}>
+        <AppText
+          variant="secondary"
+          color={badge ? colors.positive : colors.textSecondary}
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+        >
           {badge ?? day.charAt(0).toLocaleUpperCase() + day.slice(1)}
         </AppText>
       </View>
