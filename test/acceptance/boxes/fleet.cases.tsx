@@ -1,5 +1,5 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderPairedApp } from '../../support/app/renderApp';
 import { pressButtons } from '../../support/app/userActions';
 import { seedPairedBox } from '../../support/phone/seedPhone';
