@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { colors, spacing } from '../theme';
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
-
-// With large text, `trailing` moves to its own line when the texts would get less than this.
-const MIN_TEXT_WIDTH = 100;
 
 interface Props extends AccessibilityProps {
   title: string;
@@ -34,34 +32,29 @@ export function ListRow({
   isDisabled = false,
   ...accessibilityProps
 }: Props) {
-  const { fontScale } = useWindowDimensions();
-  const hasLargeText = fontScale > 1;
-  const canWrap = hasLargeText && trailing !== undefined;
-  const rowStyle = [styles.row, canWrap && styles.wrappingRow];
+  const hasLargeText = useHasLargeText();
+  const rowStyle = [styles.row, hasLargeText && styles.wrappingRow];
   const hasChevron = onPress && !isDisabled && trailing === undefined;
   const content = (
     <>
-      {leading}
-      <View
-        style={[
-          styles.texts,
-          canWrap && { minWidth: MIN_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
-        ]}
-      >
-        <AppText
-          variant="row"
-          color={isDisabled ? colors.textSecondary : colors.text}
-          numberOfLines={hasLargeText ? 4 : 2}
-        >
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant={subtitleVariant} numberOfLines={subtitleLineLimit}>
-            {subtitle}
+      <View style={[styles.summary, hasLargeText && styles.wideSummary]}>
+        {leading}
+        <View style={styles.texts}>
+          <AppText
+            variant="row"
+            color={isDisabled ? colors.textSecondary : colors.text}
+            numberOfLines={hasLargeText ? 4 : 2}
+          >
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant={subtitleVariant} numberOfLines={subtitleLineLimit}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
       </View>
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {hasChevron && <Icon name="chevron-right" color={colors.textSecondary} />}
     </>
   );
@@ -96,5 +89,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
   },
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  // A `trailing` that needs more than the rest of the row moves to its own line.
+  wideSummary: { minWidth: '68%' },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   texts: { flex: 1, gap: 1 },
 });

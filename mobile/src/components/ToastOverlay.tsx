@@ -3,7 +3,7 @@ import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react
 import Animated, { FadeInDown, FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastStore } from '../hooks/useStores';
-import { useTabBarClearance } from '../hooks/useTabBarLayout';
+import { useBottomPadding } from '../hooks/useTabBarLayout';
 import { colors, radii, shadows, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -19,9 +19,9 @@ const TOAST_KINDS = {
 } as const;
 const ACTION_TOAST_DURATION_MS = 10_000;
 
-/** Draws toasts over `children`: above the tab bar, or where the latest `ToastPlacement` puts them. */
+/** Draws toasts over `children`, at the highest position that a `ToastPlacement` asks for. */
 export function ToastOverlay({ children }: { children: ReactNode }) {
-  const tabBarClearance = useTabBarClearance();
+  const homeBarClearance = useBottomPadding();
   const [placements, setPlacements] = useState<{ position: ToastPosition }[]>([]);
   const registerPosition = useCallback((position: ToastPosition) => {
     const placement = { position };
@@ -29,10 +29,16 @@ export function ToastOverlay({ children }: { children: ReactNode }) {
     return () => setPlacements((current) => current.filter((other) => other !== placement));
   }, []);
 
+  const positions = placements.map(({ position }) => position);
+  const bottomDistances = positions.filter((position) => position !== 'top');
+  const highestPosition = positions.includes('top')
+    ? 'top'
+    : Math.max(homeBarClearance, ...bottomDistances);
+
   return (
     <RegisterToastPositionContext value={registerPosition}>
       {children}
-      <Toast position={placements.at(-1)?.position ?? tabBarClearance} />
+      <Toast position={highestPosition} />
     </RegisterToastPositionContext>
   );
 }

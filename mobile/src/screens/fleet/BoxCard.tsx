@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, MAX_TILE_FONT_SCALE } from '../../components/AppText';
 import { BOX_STATUS_COLORS } from '../../components/box/boxStatusColors';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -72,7 +72,7 @@ export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
               </AppText>
             )}
             <AppText variant="subheading">{box.name}</AppText>
-            <AppText variant="mono" numberOfLines={2}>
+            <AppText variant="mono" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} numberOfLines={2}>
               {box.hostname}
             </AppText>
           </View>

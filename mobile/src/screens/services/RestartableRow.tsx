@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme';
 import { RestartServiceButton } from './RestartServiceButton';
-
-// Above this font scale, the button would leave a service's name too little width.
-const MAX_INLINE_FONT_SCALE = 1.25;
 
 interface Props {
   unit: string;
@@ -13,8 +11,8 @@ interface Props {
 
 /** Adds Restart beside a service's row, which is itself pressable. */
 export function RestartableRow({ unit, children }: Props) {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > MAX_INLINE_FONT_SCALE) {
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) {
     return (
       <View>
         {children}
