@@ -3,7 +3,7 @@ import * as z from 'zod';
 export const MAX_LAUNCHER_LABEL_LENGTH = 30;
 export const MAX_LAUNCHER_COMMAND_LENGTH = 500;
 
-export const launcherSchema = z.object({
+const launcherSchema = z.object({
   label: z.string().trim().min(1).max(MAX_LAUNCHER_LABEL_LENGTH),
   command: z.string().trim().min(1).max(MAX_LAUNCHER_COMMAND_LENGTH),
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { networkInterfaces } from 'node:os';
 import { NetworkHost } from './networkHost';
 
-export const ROUTER_IP = '192.168.77.1';
+const ROUTER_IP = '192.168.77.1';
 export const PHONE_IP = '192.168.77.10';
 export const BOX_IP = '192.168.77.20';
 
