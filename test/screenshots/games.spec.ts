@@ -1,6 +1,7 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { expect, type Page } from '@playwright/test';
 import { openTab, pressButton } from '../support/browser/pageActions';
+import { seedPairedBox } from '../support/phone/seedPhone';
 import { test } from './screenshotFixture';
 
 const LONG_TITLE = 'Tiny Foundry: The Extremely Complete Edition';
@@ -45,9 +46,11 @@ test('searching and sorting', async ({ page, openPairedApp, saveScreenshot }) =>
   await saveScreenshot('games-no-matches');
 });
 
-test('an unavailable library', async ({ page, home, openPairedApp, saveScreenshot }) => {
-  await openPairedApp();
+test('an unavailable library', async ({ page, home, phone, openApp, saveScreenshot }) => {
+  // The Dashboard caches the library, so the agent stops before the app opens.
+  await seedPairedBox(phone, home.pc, 'Living room');
   await home.pc.stopAgent();
+  await openApp();
   await openTab(page, 'Games');
   await expect(page.getByText("Couldn't load your games")).toBeVisible();
   await saveScreenshot('games-error');

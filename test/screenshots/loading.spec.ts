@@ -1,21 +1,21 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { openTab, pressButton } from '../support/browser/pageActions';
+import { seedPairedBox } from '../support/phone/seedPhone';
 import { test } from './screenshotFixture';
 
-/** The preview's sockets are WebSockets, so every request now stays pending until its timeout. */
-function dropOutgoingData(page: Page) {
-  return page.evaluate(() => {
-    WebSocket.prototype.send = () => undefined;
-  });
+/** Runs in the page. Its sockets are WebSockets, so every request stays pending until its timeout. */
+function dropOutgoingData(): void {
+  WebSocket.prototype.send = () => undefined;
 }
 
-test.beforeEach(async ({ page, openPairedApp }) => {
-  await openPairedApp();
-  await dropOutgoingData(page);
-});
-
-test('Games while loading', async ({ page, saveScreenshot }) => {
+test('Games while loading', async ({ page, home, phone, openApp, saveScreenshot }) => {
+  // The Dashboard caches the library, so the app starts offline.
+  await seedPairedBox(phone, home.pc, 'Living room');
+  home.conditions.setState({ isOffline: true });
+  await openApp();
   await openTab(page, 'Games');
+  await page.evaluate(dropOutgoingData);
+  home.conditions.setState({ isOffline: false });
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await saveScreenshot('games-loading');
 
@@ -23,27 +23,34 @@ test('Games while loading', async ({ page, saveScreenshot }) => {
   await saveScreenshot('remote-play-loading');
 });
 
-test('Controller while connecting', async ({ page, saveScreenshot }) => {
-  await openTab(page, 'Controller');
-  await saveScreenshot('controller-connecting');
-});
+test.describe('with a box that was online', () => {
+  test.beforeEach(async ({ page, openPairedApp }) => {
+    await openPairedApp();
+    await page.evaluate(dropOutgoingData);
+  });
 
-test('Remote while loading', async ({ page, saveScreenshot }) => {
-  await openTab(page, 'Remote');
-  await saveScreenshot('remote-loading');
-});
+  test('Controller while connecting', async ({ page, saveScreenshot }) => {
+    await openTab(page, 'Controller');
+    await saveScreenshot('controller-connecting');
+  });
 
-test('Actions while loading', async ({ page, saveScreenshot }) => {
-  await openTab(page, 'Actions');
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await saveScreenshot('actions-loading');
-});
+  test('Remote while loading', async ({ page, saveScreenshot }) => {
+    await openTab(page, 'Remote');
+    await saveScreenshot('remote-loading');
+  });
 
-test('Logs and Free space while loading', async ({ page, saveScreenshot }) => {
-  await openTab(page, 'Logs');
-  await saveScreenshot('logs-loading');
+  test('Actions while loading', async ({ page, saveScreenshot }) => {
+    await openTab(page, 'Actions');
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await saveScreenshot('actions-loading');
+  });
 
-  await openTab(page, 'Actions');
-  await pressButton(page, 'Free space');
-  await saveScreenshot('storage-loading');
+  test('Logs and Free space while loading', async ({ page, saveScreenshot }) => {
+    await openTab(page, 'Logs');
+    await saveScreenshot('logs-loading');
+
+    await openTab(page, 'Actions');
+    await pressButton(page, 'Free space');
+    await saveScreenshot('storage-loading');
+  });
 });
