@@ -6,7 +6,9 @@ import { Card } from '../../components/Card';
 import { GameCover } from '../../components/GameCover';
 import { PressableScale } from '../../components/PressableScale';
 import { useActiveBox } from '../../hooks/useActiveBox';
+import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
+import { isShutdownStatus } from '../../services/polling/shutdown';
 import { colors, sizes, spacing } from '../../theme';
 import { formatDaysAgo } from '../../utils/formatTime';
 import { joinDetails } from '../../utils/joinDetails';
@@ -21,11 +23,16 @@ interface Props {
   onShowDetails: () => void;
 }
 
-/** On a tablet the texts are beside the cover, because three full-width covers would fill it. */
+/**
+ * On a tablet the texts are beside a small cover, which leaves room for the readings. A box that is
+ * shut down shows no readings, so there the covers take the full width.
+ */
 export function RecentGameTile({ game, badge, onPress, onShowDetails }: Props) {
   const { t } = useTranslation();
   const boxId = useActiveBox().id;
+  const status = useBoxStatus(boxId);
   const isWideWindow = useWindowDimensions().width >= sizes.twoColumnMinWidth;
+  const isCard = isWideWindow && !isShutdownStatus(status);
   const currentTimeMs = useCurrentTimeMs(REFRESH_INTERVAL_MS);
   const { appId, name, coverUrl, lastPlayedAt } = game;
   const day = formatDaysAgo(lastPlayedAt ?? currentTimeMs, currentTimeMs);
@@ -37,12 +44,12 @@ export function RecentGameTile({ game, badge, onPress, onShowDetails }: Props) {
         appId={appId}
         title={name}
         coverUrl={coverUrl}
-        style={isWideWindow && styles.cardCover}
+        style={isCard && styles.cardCover}
       />
-      <View style={isWideWindow ? styles.cardTexts : styles.texts}>
+      <View style={isCard ? styles.cardTexts : styles.texts}>
         <AppText
-          variant={isWideWindow ? 'row' : 'label'}
-          numberOfLines={isWideWindow ? 4 : 2}
+          variant={isCard ? 'row' : 'label'}
+          numberOfLines={isCard ? 4 : 2}
           maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
         >
           {name}
@@ -66,7 +73,7 @@ export function RecentGameTile({ game, badge, onPress, onShowDetails }: Props) {
       onLongPress={onShowDetails}
       onPress={onPress}
     >
-      {isWideWindow ? <Card style={styles.card}>{content}</Card> : content}
+      {isCard ? <Card style={styles.card}>{content}</Card> : content}
     </PressableScale>
   );
 }
