@@ -47,6 +47,11 @@ beforeAll(async () => {
 afterAll(async () => {
   channel.closeChannel();
   await runCheckedInGuest('deck', 'systemctl --user stop compositor && rm ~/.config/kxkbrc');
+  // The kernel's console handles Alt+F4 by switching to tty4, and the seat's session is on tty1.
+  await runCheckedInGuest(
+    'root',
+    'busctl call org.freedesktop.login1 /org/freedesktop/login1/seat/seat0 org.freedesktop.login1.Seat SwitchTo u 1',
+  );
 });
 
 describe.each([

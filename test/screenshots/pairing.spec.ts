@@ -56,7 +56,7 @@ test('the last PIN attempt', { tag: '@main' }, async ({ page, home, openApp, sav
 test(
   'pairing among several boxes',
   { tag: '@main' },
-  async ({ page, home, openPairedApp, saveScreenshot }) => {
+  async ({ page, openPairedApp, saveScreenshot }) => {
     await openPairedApp();
     await pressButton(page, 'Fleet');
     await pressButton(page, 'Add box');

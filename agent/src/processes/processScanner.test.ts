@@ -1,4 +1,4 @@
-import fs, { rmSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { resolveHostPath } from '../host/hostFiles';
 import { createTestHost, writeHostFiles } from '../testing/createTestHost';
