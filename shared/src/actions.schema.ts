@@ -45,6 +45,8 @@ const versionChangeSchema = rollbackRequestSchema.extend({
   targetVersion: z.string(),
   /** The target predates `setup`, so the agent runs there without the permissions that it granted. */
   losesPermissions: z.boolean().optional(),
+  /** The next boot starts the target, as after a rollback whose reboot failed. */
+  isTargetSelected: z.boolean().optional(),
 });
 
 export const boxActionSchema = z.object({

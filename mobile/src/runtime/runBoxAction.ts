@@ -1,5 +1,6 @@
 import type { ActionId, ActionOutcome, RollbackRequest } from '@armrest/shared';
 import { runPowerAction } from '../services/actions/powerAction';
+import { runRollback } from '../services/actions/rollbackAction';
 import { runAction } from '../services/agent/api/actions.api';
 import { applyAction } from '../services/polling/liveState';
 import { getShutdownActionId } from '../services/polling/shutdown';
@@ -49,5 +50,10 @@ async function sendAction(
   const unsubscribe = runtime.phoneStore.subscribe((phoneState) => {
     if (!canPhoneConnect(phoneState)) abortController.abort();
   });
-  return runPowerAction(client, actionId, abortController.signal, body).finally(unsubscribe);
+  const { signal } = abortController;
+  const outcome =
+    actionId === 'roll-back-os'
+      ? runRollback(client, signal, body)
+      : runPowerAction(client, actionId, signal);
+  return outcome.finally(unsubscribe);
 }

@@ -1,5 +1,8 @@
+import '@armrest/mobile/src/locales/i18n';
 import { readFileSync } from 'node:fs';
 import { BAZZITE_PC, DOCKED_HANDHELD } from '@armrest/dev/simulatedBox/boxProfiles';
+import { describeActionError } from '@armrest/mobile/src/services/actions/describeActionError';
+import { runRollback } from '@armrest/mobile/src/services/actions/rollbackAction';
 import { runAction } from '@armrest/mobile/src/services/agent/api/actions.api';
 import { fetchOsStatus, fetchRollbackResult } from '@armrest/mobile/src/services/agent/api/os.api';
 import { startPairedClient } from '../../support/agent/startPairedClient';
@@ -10,6 +13,10 @@ async function startWithBrokenUpdate(profile = BAZZITE_PC) {
   await box.os.installBrokenUpdate();
   const { targetId } = (await fetchOsStatus(client)).rollbackAction.versionChange;
   const requestRollback = () => runAction(client, 'roll-back-os', { targetId });
+  const readRollbackError = () =>
+    runRollback(client, new AbortController().signal, { targetId }).catch((error: unknown) =>
+      describeActionError(error, 'roll-back-os', 'Den'),
+    );
 
   async function rollBackAndReboot(): Promise<void> {
     const previousAgent = box.agent;
@@ -19,7 +26,14 @@ async function startWithBrokenUpdate(profile = BAZZITE_PC) {
 
   const countRollbackCommands = () =>
     box.systemd.getRecordedActions().filter((id) => id === 'roll-back-os').length;
-  return { box, client, requestRollback, rollBackAndReboot, countRollbackCommands };
+  return {
+    box,
+    client,
+    requestRollback,
+    readRollbackError,
+    rollBackAndReboot,
+    countRollbackCommands,
+  };
 }
 
 describe.each([
@@ -85,6 +99,22 @@ describe.each([
     await rollBackAndReboot();
 
     expect(await fetchRollbackResult(client)).toMatchObject({ hasSucceeded: true });
+  });
+
+  test('the error of a blocked reboot states that the previous version stays selected', async () => {
+    const { box, readRollbackError } = await startWithBrokenUpdate(profile);
+    box.systemd.logind.inhibitor = { name: 'Backup', reason: 'Copying files' };
+
+    expect(await readRollbackError()).toBe(
+      'The previous version will start at the next reboot. Den is still on. Backup is keeping it on: Copying files',
+    );
+  });
+
+  test('the error of a failed selection does not mention the next reboot', async () => {
+    const { box, readRollbackError } = await startWithBrokenUpdate(profile);
+    box.os.images.rollbackFault = 'command_fails';
+
+    expect(await readRollbackError()).toBe("Den didn't restart into the previous version.");
   });
 
   test('a staged update blocks the rollback', async () => {

@@ -45,7 +45,7 @@ async function readOsStatus(host: LinuxHost): Promise<OsStatus> {
 }
 
 function describeRollbackAction(osName: string, versions: InstalledVersions): BoxAction | null {
-  const { booted, previous, isUpdateStaged, losesPermissions } = versions;
+  const { booted, previous, isPreviousSelected, isUpdateStaged, losesPermissions } = versions;
   if (!previous) return null;
   return {
     id: 'roll-back-os',
@@ -58,6 +58,7 @@ function describeRollbackAction(osName: string, versions: InstalledVersions): Bo
       targetId: previous.id,
       targetVersion: previous.version,
       losesPermissions,
+      isTargetSelected: isPreviousSelected,
     },
   };
 }

@@ -58,6 +58,7 @@ function summarizeDeployments(host: LinuxHost, deployments: Deployment[]): Insta
   return {
     booted: describeDeployment(booted),
     previous: previous ? describeDeployment(previous) : null,
+    isPreviousSelected: previous === deployments[0],
     isUpdateStaged: deployments.some(({ staged }) => staged),
     losesPermissions: previous && isDeployedBeforeSetup(host, previous),
   };

@@ -10,6 +10,8 @@ export interface InstalledVersions {
   booted: OsVersion;
   /** Null unless an earlier version is known to be bootable. */
   previous: OsVersion | null;
+  /** The next boot starts `previous`. */
+  isPreviousSelected: boolean;
   /** A downloaded update takes effect at the next boot, and blocks a rollback until then. */
   isUpdateStaged: boolean;
   /** The /etc of `previous` lacks the files that `setup` writes. */

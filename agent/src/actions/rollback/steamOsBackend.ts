@@ -45,6 +45,7 @@ async function readSlotVersions(host: LinuxHost): Promise<InstalledVersions> {
   return {
     booted: { id: version, version },
     previous: otherVersion ? { id: otherVersion, version: otherVersion } : null,
+    isPreviousSelected: otherSlot?.isNextBoot === true && isRollbackPending,
     isUpdateStaged: otherSlot?.isNextBoot === true && !isRollbackPending,
   };
 }
