@@ -10,6 +10,8 @@ const SAMSUNG_TV = { kind: 'tizen', linkedInputId: null, adapterBoxId: null };
 const CEC_TV = { kind: 'cec', linkedInputId: 'HDMI', adapterBoxId: 'box' };
 const ON_STATE = { connection: 'connected', power: 'on', isScreenOff: false, isInputKnown: false };
 
+jest.useFakeTimers();
+
 function createFixture(tv) {
   const calls: string[] = [];
   const runtime = {
@@ -22,7 +24,7 @@ function createFixture(tv) {
   const client = { getState: () => ON_STATE, setPower };
   const sendSleep = (isDeferred = false) =>
     sendWithTvPowerOff(runtime, { ...tv, client }, { sendRequest, isDeferred });
-  return { ...runtime, calls, setPower, sendRequest, sendSleep };
+  return { ...runtime, calls, client, setPower, sendRequest, sendSleep };
 }
 
 test.each([
@@ -69,3 +71,31 @@ test('a sleep that awaits an HDMI-CEC TV is not sent after a return from the bac
   expect(sendRequest).not.toHaveBeenCalled();
   expect(toastStore.getState().toast.message).toMatch(/^The box is still on/);
 });
+
+test.each([SAMSUNG_TV, CEC_TV])(
+  'reports a $kind TV that accepts the command and stays on',
+  async (tv) => {
+    const { toastStore, setPower, sendRequest, sendSleep } = createFixture(tv);
+    const showToast = jest.spyOn(toastStore.getState(), 'showToast');
+    setPower.mockResolvedValue('sent');
+
+    await Promise.all([sendSleep(), jest.runAllTimersAsync()]);
+
+    expect(sendRequest).toHaveBeenCalledTimes(1);
+    expect(showToast).toHaveBeenCalledWith('error', expect.stringMatching(/^The TV.*still on/));
+  },
+);
+
+test.each([{ power: 'off' }, { connection: 'unreachable' }])(
+  'shows no error for a TV whose state becomes %j after 5 s',
+  async (readings) => {
+    const { toastStore, client, setPower, sendSleep } = createFixture(SAMSUNG_TV);
+    const showToast = jest.spyOn(toastStore.getState(), 'showToast');
+    setPower.mockResolvedValue('sent');
+    setTimeout(() => (client.getState = () => ({ ...ON_STATE, ...readings })), 5000);
+
+    await Promise.all([sendSleep(), jest.runAllTimersAsync()]);
+
+    expect(showToast).not.toHaveBeenCalled();
+  },
+);

@@ -1,12 +1,16 @@
+import { pollUntil } from '@armrest/shared';
 import { t } from 'i18next';
 import type { PlayTv } from '../services/play/play.types';
 import { raceWithAbort } from '../services/tv/cancellation';
 import { describeTvError } from '../services/tv/describeTvError';
 import { checkLinkedInput } from '../services/tv/linkedInput';
-import type { Tv, TvState } from '../services/tv/tv.types';
+import type { Tv, TvClient, TvState } from '../services/tv/tv.types';
 import { canControlTv, isShowingPicture } from '../services/tv/tvStatus';
 import type { DeviceRuntime } from './deviceRuntime';
 import { runWhileConnected } from './phoneConnectivity';
+
+// A TV can keep reporting that it is on for some seconds after `setPower` has stopped waiting.
+const LATE_POWER_REPORT_TIMEOUT_MS = 7000;
 
 export interface PowerRequest {
   sendRequest: () => Promise<unknown>;
@@ -43,7 +47,7 @@ export async function sendWithTvPowerOff(
       await sendAfterTvPowerOff(runtime, tv, sendRequest);
     } else {
       await sendRequest();
-      await turnOffTv(runtime, tv);
+      if ((await turnOffTv(runtime, tv)) === 'still_on') showTvStillOnToast(runtime);
     }
   } finally {
     releaseClient();
@@ -59,24 +63,44 @@ async function sendAfterTvPowerOff(
   tv: PlayTv,
   sendRequest: PowerRequest['sendRequest'],
 ): Promise<void> {
-  if ((await turnOffTv(runtime, tv)) === 'completed') await sendRequest();
-  else runtime.toastStore.getState().showToast('error', t('wake.tvOff.interrupted'));
+  const result = await turnOffTv(runtime, tv);
+  if (result === 'interrupted') {
+    runtime.toastStore.getState().showToast('error', t('wake.tvOff.interrupted'));
+    return;
+  }
+  await sendRequest();
+  // The success toast of `sendRequest` would replace an earlier toast.
+  if (result === 'still_on') showTvStillOnToast(runtime);
 }
 
-/** Shows a failure of the TV as a toast, and never rejects. */
+function showTvStillOnToast({ toastStore }: DeviceRuntime): void {
+  toastStore.getState().showToast('error', t('wake.tvOff.stillOn'));
+}
+
+/** Shows an error of the TV as a toast, and never rejects. */
 async function turnOffTv(
   { phoneStore, toastStore }: DeviceRuntime,
   tv: PlayTv,
-): Promise<'completed' | 'interrupted'> {
+): Promise<'completed' | 'interrupted' | 'still_on'> {
   // The user can have selected another input while the box was shutting down.
   if (getTvPowerOffReason(tv, tv.client.getState()) === null) return 'completed';
   try {
-    return await runWhileConnected(phoneStore, (signal) =>
-      raceWithAbort(tv.client.setPower(false), signal),
-    );
+    const result = await runWhileConnected(phoneStore, (signal) => sendPowerOff(tv.client, signal));
+    return result === 'completed' && isReportedOn(tv.client) ? 'still_on' : result;
   } catch (error) {
     const cause = describeTvError(error, tv.kind);
     toastStore.getState().showToast('error', t('wake.tvOff.failed', { cause }));
     return 'completed';
   }
+}
+
+async function sendPowerOff(client: TvClient, signal: AbortSignal): Promise<void> {
+  const result = await raceWithAbort(client.setPower(false), signal);
+  if (result !== 'sent') return;
+  await pollUntil(() => !isReportedOn(client), { timeoutMs: LATE_POWER_REPORT_TIMEOUT_MS, signal });
+}
+
+function isReportedOn(client: TvClient): boolean {
+  const { connection, power } = client.getState();
+  return connection === 'connected' && power === 'on';
 }
