@@ -108,7 +108,9 @@ export class RemoteKeyboard {
 
   private restoreUntypedText(request: TextRequest, failure: TextOutcome): void {
     if (failure.errorCode === 'no_response') this.unconfirmedRequest = request;
-    const remainder = { ...request, text: request.text.slice(failure.typedLength) };
+    // Agent 1.1.0 skips untypable characters, so what it typed is not a prefix of the text.
+    const startIndex = failure.errorCode === 'untypable_character' ? 0 : failure.typedLength;
+    const remainder = { ...request, text: request.text.slice(startIndex) };
     const requests = [remainder, ...this.queue.splice(0)];
     this.draftStore.setState(({ text }) => ({ text: prependRequests(requests, text), failure }));
   }

@@ -1,4 +1,6 @@
 import { connectTestChannel } from '../testing/createTestChannel';
+import { createKeyboardDraftStore } from './keyboardDraft';
+import { RemoteKeyboard } from './remoteKeyboard';
 import type { TextRequest } from './textSender';
 
 const REQUEST: TextRequest = { id: 'first', text: 'ember', shortcut: { k: 'Enter', m: [] } };
@@ -50,6 +52,21 @@ describe('with an agent of version 1.1.0', () => {
       { t: 'text', s: 'ember' },
       { t: 'key', k: 'Enter' },
     ]);
+  });
+
+  test('an untypable character keeps the whole draft', async () => {
+    const { channel, socket } = await connectLegacyChannel();
+    const keyboard = new RemoteKeyboard(channel, createKeyboardDraftStore());
+    keyboard.changeText('café noir');
+
+    keyboard.pressKey('Enter');
+    socket.receiveEvent({ t: 'error', errorCode: 'untypable_character', message: 'Typing failed' });
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(keyboard.draftStore.getState()).toMatchObject({
+      text: 'café noir',
+      failure: { errorCode: 'untypable_character', typedLength: 9 },
+    });
   });
 
   test.each([
