@@ -6,6 +6,7 @@ import { SteamLibrary } from './steam/steamLibrary';
 
 interface AgentEvents {
   deviceRevoked: [deviceId: string];
+  rollbackRequested: [];
   /** Listeners release their timers, watchers and devices. */
   stopping: [];
 }

@@ -73,6 +73,7 @@ export function createActionCatalog(
       danger: 'destructive',
       async runAction(request, httpRequest) {
         const { targetId } = await parseRequestBody(httpRequest, rollbackRequestSchema);
+        context.events.emit('rollbackRequested');
         return queueRollback(() => rollBackOs(host, powerController, targetId, request));
       },
     },

@@ -73,6 +73,7 @@ async function startTimer(request, downloads = []) {
 
   return {
     host,
+    events: context.events,
     scheduler,
     readDownloads,
     advanceUptime,
@@ -82,6 +83,21 @@ async function startTimer(request, downloads = []) {
     measureMinutesUntilSuspend,
   };
 }
+
+test.each([
+  [1, 14],
+  [14, 5],
+])(
+  'a rollback after %i of 15 minutes is followed by the suspend %i minutes later',
+  async (elapsedMinutes, expectedMinutes) => {
+    const box = await startTimer(AFTER_15_MINUTES);
+    await box.advanceMinutes(elapsedMinutes);
+
+    box.events.emit('rollbackRequested');
+
+    expect(await box.measureMinutesUntilSuspend()).toBe(expectedMinutes);
+  },
+);
 
 test('suspends when the delay has passed', async () => {
   const box = await startTimer(AFTER_15_MINUTES);

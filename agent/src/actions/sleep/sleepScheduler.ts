@@ -21,6 +21,8 @@ import { applyBoxActivity, FINISHED_DOWNLOAD_DELAY_S } from './downloadDeadline'
 const CHECK_INTERVAL_S = 15;
 // `systemctl suspend` exits with 0 before the kernel has tried, so only a timeout shows a failure.
 const SUSPEND_TIMEOUT_S = 60;
+// Exceeds the sum of the timeouts of a rollback's commands, including its reboot.
+const MAX_ROLLBACK_DURATION_S = 5 * 60;
 
 /** Runs the box's one sleep timer. It uses no CPU while none is set. */
 export class SleepScheduler {
@@ -29,11 +31,16 @@ export class SleepScheduler {
   /** Aborts when the timer is replaced or cancelled, so that a pending check discards its result. */
   private abortController = new AbortController();
   private previousDownloads: Download[] = [];
+  /** A timer that is due earlier is postponed, so that the box does not sleep during a rollback. */
+  private minDueUptimeS = 0;
 
   /** Continues the timer of an earlier agent process. */
   constructor(private readonly context: AgentContext) {
     this.host = context.host;
     context.events.once('stopping', () => this.stopChecks());
+    context.events.on('rollbackRequested', () => {
+      this.minDueUptimeS = (readUptimeS(this.host) ?? 0) + MAX_ROLLBACK_DURATION_S;
+    });
     const timer = readSavedSleepTimer(this.host);
     if (timer && timer.state !== 'failed') this.scheduleCheck(0);
   }
@@ -95,7 +102,9 @@ export class SleepScheduler {
       logEvent(this.host, 'Sleep timer ended', { reason: 'the box has slept' });
       this.cancelTimer();
     } else if (!savedTimer.isSuspendRequested) {
-      await this.continueTimer(this.updateDeadline(savedTimer, uptimeS, downloads), signal);
+      const timer = this.updateDeadline(savedTimer, uptimeS, downloads);
+      const dueUptimeS = Math.max(timer.dueUptimeS, this.minDueUptimeS);
+      await this.continueTimer({ ...timer, dueUptimeS }, signal);
     } else if (uptimeS - savedTimer.checkedUptimeS < SUSPEND_TIMEOUT_S) {
       this.scheduleCheck(CHECK_INTERVAL_S);
     } else {
