@@ -30,8 +30,7 @@ export const CoverTile = memo(function CoverTile({
   const { t } = useTranslation();
   const boxId = useActiveBox().id;
   const { appId, name, coverUrl } = game;
-  const longPressProps = onShowDetails && {
-    onLongPress: () => onShowDetails(appId),
+  const detailsActionProps = onShowDetails && {
     accessibilityActions: [{ name: 'showDetails', label: t('games.details.show') }],
     onAccessibilityAction: () => onShowDetails(appId),
   };
@@ -40,8 +39,10 @@ export const CoverTile = memo(function CoverTile({
       aria-label={joinDetails([name, badge])}
       accessibilityHint={t('games.launch.hint')}
       onPress={() => onPress(game)}
+      // Without this handler, releasing a long press calls `onPress`.
+      onLongPress={() => onShowDetails?.(appId)}
       style={styles.tile}
-      {...longPressProps}
+      {...detailsActionProps}
     >
       <GameCover
         boxId={boxId}

@@ -38,6 +38,17 @@ test("a tap on an online host's game starts the stream", async () => {
   expect(getStreamRequests()).toEqual([`/v1/remote-play/hosts/${REMOTE_HOSTS[0].id}/stream`]);
 });
 
+test('a long press on a game starts no stream', async () => {
+  const { simulatedBox, user } = await renderOnlineHost();
+  const getStreamRequests = recordAgentRequests('/v1/remote-play/hosts/');
+
+  await user.longPress(await screen.findByRole('button', { name: /Starlit Armada/ }));
+  await pressButton('Iron Monsoon');
+
+  await waitFor(() => expect(simulatedBox.steam.getRunningAppId()).toBe(APP_ID));
+  expect(getStreamRequests()).toHaveLength(1);
+});
+
 test('a game marked as on the box is launched there instead of streamed', async () => {
   await renderOnlineHost(({ pc }) => pc.steam.installGame({ appId: APP_ID, name: 'Iron Monsoon' }));
   const getLaunchRequests = recordAgentRequests(`/v1/games/${APP_ID}/launch`);
