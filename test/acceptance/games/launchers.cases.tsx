@@ -141,6 +141,16 @@ test('one tap adds a program that the box already has', async () => {
   expect(screen.queryByRole('button', { name: 'Add Kodi' })).not.toBeOnTheScreen();
 });
 
+test('the programs of an unavailable box are shown as unknown', async () => {
+  const { home } = await renderLaunchers();
+  await screen.findByText('Ready to add');
+
+  home.conditions.setState({ isOffline: true });
+
+  expect(await screen.findByText("Can't list the box's programs")).toBeOnTheScreen();
+  expect(screen.queryByText('No launchers yet')).not.toBeOnTheScreen();
+});
+
 test('one search finds a game, a saved launcher and a program to add', async () => {
   const { user } = await renderEditor('Moon emulator', 'retroarch');
   await pressButton('Save');

@@ -24,16 +24,17 @@ export function LauncherList() {
       <ErrorState title={t('launchers.loadFailed')} error={error} onRetry={() => void refetch()} />
     );
   }
-  if (!savedLaunchers || (savedLaunchers.length === 0 && !readyLaunchers)) {
+  if (!savedLaunchers || (savedLaunchers.length === 0 && readyLaunchers === undefined)) {
     return <SkeletonList rowCount={2} />;
   }
-  if (savedLaunchers.length === 0 && readyLaunchers?.length === 0) {
+  if (savedLaunchers.length === 0 && !readyLaunchers?.length) {
+    const textKey = readyLaunchers ? 'empty' : 'unknown';
     return (
       <EmptyState
         icon="terminal"
         color={colors.violet}
-        title={t('launchers.empty.title')}
-        message={t('launchers.empty.message')}
+        title={t(`launchers.${textKey}.title`)}
+        message={t(`launchers.${textKey}.message`)}
         action={addAction}
       />
     );

@@ -42,12 +42,12 @@ export function useAllowedLaunchers() {
   return useAgentQuery('allowedLaunchers', fetchAllowedLaunchers);
 }
 
-/** The box's programs that are not saved yet. Undefined while loading, and empty when unknown. */
+/** The box's programs that are not saved yet. Undefined while loading, and null when unknown. */
 export function useReadyLaunchers() {
   const isBoxAvailable = useIsBoxAvailable();
   const { data: savedLaunchers } = useCustomLaunchers();
   const { data: installedLaunchers, isError } = useAllowedLaunchers();
-  if (!isBoxAvailable || isError) return [];
+  if (!isBoxAvailable || isError) return null;
   return (
     installedLaunchers && savedLaunchers && listReadyLaunchers(installedLaunchers, savedLaunchers)
   );
