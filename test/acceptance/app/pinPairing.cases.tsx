@@ -183,6 +183,18 @@ test('keeps the PIN for another try when the box is unreachable', async () => {
   expect(await screen.findByText('Box paired')).toBeOnTheScreen();
 });
 
+test('the offline notice replaces an earlier connection error', async () => {
+  const { user, home } = await renderPinEntry();
+  await typeAddress(user, home.handheld.ip);
+  await enterPin(SIMULATED_PIN);
+  await screen.findByText(/Can't reach the box/);
+
+  home.conditions.setState({ isOffline: true });
+
+  expect(await screen.findByText('Connect to your home network')).toBeOnTheScreen();
+  expect(screen.queryByText(/Can't reach the box/)).not.toBeOnTheScreen();
+});
+
 test('keeps the PIN for another try after the address is corrected', async () => {
   const { user } = await renderPinEntry();
   await typeAddress(user, 'bazite');

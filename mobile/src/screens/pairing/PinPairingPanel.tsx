@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePhoneStore } from '../../hooks/useStores';
 import { useToast } from '../../hooks/useToast';
-import { hasErrorCode } from '../../services/agent/agentError';
+import { hasErrorCode, isConnectionError } from '../../services/agent/agentError';
 import { describePairingError } from '../../services/pairing/describePairingError';
 import { parsePastedPin } from '../../services/pairing/pastedPin';
 import { LastAttemptNotice } from './LastAttemptNotice';
@@ -34,7 +35,10 @@ export function PinPairingPanel({ pairing, boxId }: Props) {
   const { requestDisplay, notShownMessage, clearResult } = usePinDisplay();
   const [pin, setPin] = useState('');
   const [rejectionCount, setRejectionCount] = useState(0);
-  const errorMessage = describePairingError(pairing.error, 'pin');
+  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
+  // The screen's offline notice already states the cause.
+  const isOfflineError = !isOnLocalNetwork && isConnectionError(pairing.error);
+  const errorMessage = isOfflineError ? null : describePairingError(pairing.error, 'pin');
   useAnnouncement(errorMessage);
 
   const { boxName, address, selectedService } = targetState;
