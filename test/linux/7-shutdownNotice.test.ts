@@ -1,7 +1,7 @@
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
 import { startSleepTimer } from '@armrest/mobile/src/services/agent/api/power.api';
 import { fetchTelemetry } from '@armrest/mobile/src/services/agent/api/telemetry.api';
-import { ensureSetup, pairPhone, restartAgent, waitForAgent } from './guest/guestAgent';
+import { ensureSetup, pairPhone, restartAgent } from './guest/guestAgent';
 import { runCheckedInGuest } from './guest/guestShell';
 import { retryOnTimeout, waitForSuccess } from './guest/retry';
 import { listenForShutdownNotice } from './guest/shutdownNotice';
