@@ -74,9 +74,15 @@ test('a cover is not fetched while the controller is open, but on return', async
 });
 
 test('deleting a box removes its games, launchers and covers', async () => {
-  const { phone, user } = await renderPairedApp({ prepareHome: writeRecentCover });
+  let writeFile;
+  const { phone, user } = await renderPairedApp({
+    // The app fetches a recent game's cover as soon as the box is online.
+    prepareHome(home, { platform }) {
+      writeRecentCover(home);
+      writeFile = jest.spyOn(platform.fileCache, 'writeFile');
+    },
+  });
   const { fileCache, openDatabase } = phone.platform;
-  const writeFile = jest.spyOn(fileCache, 'writeFile');
   const selectStoredRows = async () =>
     (await openDatabase()).selectRows(
       'SELECT boxId FROM gameLibraries UNION ALL SELECT boxId FROM customLaunchers',
