@@ -3,7 +3,7 @@ import { createDelayEstimator, isDroppedWhenLate } from './lateInput';
 
 const HOUR_MS = 3_600_000;
 
-test('measures the delay against the fastest message, whatever the offset of the clocks', () => {
+test('measures the delay against the fastest message, at any clock offset', () => {
   const estimateDelayMs = createDelayEstimator();
   estimateDelayMs(9000, 200);
   estimateDelayMs(9300, 305);

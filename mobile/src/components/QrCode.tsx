@@ -28,6 +28,6 @@ export const QrCode = memo(function QrCode({ text, size, label }: Props) {
 });
 
 const styles = StyleSheet.create({
-  // Scanners expect dark modules on a light background, whatever the theme.
+  // Scanners expect dark modules on a light background, regardless of the theme.
   background: { borderRadius: radii.list, backgroundColor: 'white' },
 });

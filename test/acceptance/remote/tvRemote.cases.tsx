@@ -139,7 +139,7 @@ test('repeats a held volume key', async () => {
   await waitFor(() => expect(tv.getState().volume).toBeGreaterThan(20));
 });
 
-test('opens on the TV when it no longer shows the box, whatever the last visit used', async () => {
+test('opens on the TV when it no longer shows the box, regardless of the last target', async () => {
   const { tv } = await renderTvRemote('webOsTv');
   await findSelectedTarget('Box');
   await pressButtons('OK');

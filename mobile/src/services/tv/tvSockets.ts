@@ -57,7 +57,7 @@ export async function openTvWebSocket(
   }
 }
 
-/** Resolves to the body of a plaintext HTTP response, whatever its status. */
+/** Resolves to the body of a plaintext HTTP response, regardless of its status. */
 export async function fetchTvDocument(
   sockets: SocketFactory,
   ip: string,
