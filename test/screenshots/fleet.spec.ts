@@ -51,6 +51,8 @@ test('renaming and deleting a box', { tag: '@main' }, async ({ page, home, saveS
   await saveScreenshot('fleet-offline');
 
   await swipeCardLeft(page, 'steamdeck.local');
+  await saveScreenshot('fleet-swiped-long-name');
+
   await pressButton(page, `Delete ${LONGEST_BOX_NAME}`);
   await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
   await saveScreenshot('fleet-delete');

@@ -14,6 +14,15 @@ async function chooseInSheet(page: Page, name: string) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
+/** A small screen has these keys in a sheet. */
+async function pressExtraKey(page: Page, keyName: string) {
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  if (await page.getByRole('button', { name: 'More keys' }).isVisible()) {
+    await pressButton(page, 'More keys');
+  }
+  await pressButton(page, keyName);
+}
+
 /** Only a small screen has the sheet. */
 async function openExtras(page: Page, buttonName: string, saveScreenshot: () => Promise<void>) {
   if (!(await page.getByRole('button', { name: buttonName }).isVisible())) return;
@@ -118,16 +127,16 @@ test.describe('with two TVs', () => {
 
   test('apps, text and channels', { tag: '@main' }, async ({ page, saveScreenshot }) => {
     await openTab(page, 'TV');
-    await pressButton(page, 'Apps');
+    await pressExtraKey(page, 'Apps');
     await saveScreenshot('remote-apps');
 
     await pressButton(page, 'Netflix');
-    await pressButton(page, 'Type');
+    await pressExtraKey(page, 'Type');
     await page.getByLabel('Text for the TV').fill('nature documentaries');
     await saveScreenshot('remote-text');
 
     await pressButton(page, 'Send');
-    await pressButton(page, 'Channels');
+    await pressExtraKey(page, 'Channels');
     await saveScreenshot('remote-channels');
   });
 

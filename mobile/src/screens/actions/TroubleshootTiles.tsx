@@ -3,9 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_TILE_FONT_SCALE } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FittedText } from '../../components/FittedText';
+import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { PressableScale } from '../../components/PressableScale';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors, radii, sizes, spacing } from '../../theme';
 
@@ -20,6 +22,7 @@ export function TroubleshootTiles() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isWide = useWindowDimensions().width >= sizes.twoColumnMinWidth;
+  const isNarrow = useIsNarrowWindow();
   return (
     <>
       <SectionHeader title={t('actions.troubleshoot.title')} />
@@ -31,7 +34,11 @@ export function TroubleshootTiles() {
             style={isWide ? styles.quarterWidthTile : styles.halfWidthTile}
           >
             <Card style={styles.card}>
-              <IconTile icon={icon} color={color} />
+              {isNarrow ? (
+                <Icon name={icon} color={color} />
+              ) : (
+                <IconTile icon={icon} color={color} />
+              )}
               <FittedText variant="label" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
                 {t(`actions.troubleshoot.${routeName}`)}
               </FittedText>
@@ -50,6 +57,7 @@ const styles = StyleSheet.create({
   quarterWidthTile: { flexGrow: 1, flexBasis: '20%' },
   card: {
     flexGrow: 1,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
