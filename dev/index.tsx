@@ -6,11 +6,14 @@ import { createSimulatedPlatform } from './phone/simulatedPlatform';
 import { createSimulatedQrScanner } from './phone/simulatedQrScanner';
 import { BRIDGED_NETWORK_SERVICES, mirrorPhoneConditions } from './preview/bridgeClient';
 import { installBrowserShims } from './preview/browserShims';
+import { installFontScale } from './preview/fontScale';
 import { applyFreshInstall } from './preview/freshInstall';
 
 const conditions = createPhoneConditions();
 conditions.subscribe(applyFreshInstall);
-const initialConditions = mirrorPhoneConditions(conditions);
+const initialConditions = mirrorPhoneConditions(conditions).then(() =>
+  installFontScale(conditions),
+);
 const platform = createSimulatedPlatform({
   networkServices: BRIDGED_NETWORK_SERVICES,
   conditions,

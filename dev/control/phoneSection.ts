@@ -1,5 +1,5 @@
 import { addGuestPhone, expireGuests, showGuestCode } from '../phone/otherPhones';
-import type { PhoneConditions } from '../phone/phoneConditions';
+import { LARGE_FONT_SCALE, type PhoneConditions } from '../phone/phoneConditions';
 import type { SimulatedHome } from '../simulatedHome';
 import type { Control, ControlSection } from './control.types';
 
@@ -28,6 +28,9 @@ export function buildPhoneSection(home: SimulatedHome): ControlSection {
         label: 'Fresh install',
         runControl: () => conditions.setState({ installedAtMs: Date.now(), clockOffsetMs: 0 }),
       },
+      current.fontScale === 1
+        ? buildControl('Use large text', { fontScale: LARGE_FONT_SCALE })
+        : buildControl('Use regular text', { fontScale: 1 }),
       buildToggle('isOffline', 'Go offline', 'Go online'),
       {
         label: network.isMdnsBlocked ? 'Unblock mDNS' : 'Block mDNS',

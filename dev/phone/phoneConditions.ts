@@ -1,5 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+/** Android's largest text size. */
+export const LARGE_FONT_SCALE = 2;
+
 /** What the control page and the tests can change about the simulated phone. */
 export interface PhoneConditions {
   isOffline: boolean;
@@ -12,6 +15,7 @@ export interface PhoneConditions {
   /** Reading one of these items fails, as when Android's Keystore cannot decrypt it. */
   unreadableKeychainKeys: string[];
   clockOffsetMs: number;
+  fontScale: number;
   /** The preview erases the data that it stored before this time. */
   installedAtMs: number;
   /** The scanner shows one button per code; a press scans it. */
@@ -33,6 +37,7 @@ export function createPhoneConditions(): PhoneConditionsStore {
     isKeychainFailing: false,
     unreadableKeychainKeys: [],
     clockOffsetMs: 0,
+    fontScale: 1,
     installedAtMs: 0,
     visibleQrCodes: [],
     isStoreUnavailable: false,

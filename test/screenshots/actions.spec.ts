@@ -9,7 +9,7 @@ async function openConfirmation(page: Page, actionName: string) {
   await expect(page.getByRole('dialog').getByRole('heading')).toBeInViewport();
 }
 
-test('Actions', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('Actions', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'));
   await openPairedApp();
   await openTab(page, 'Actions');
@@ -46,7 +46,7 @@ test('running an action', async ({ page, home, openPairedApp, saveScreenshot }) 
   await saveScreenshot('actions-progress');
 });
 
-test('a failed action', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('a failed action', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.systemd.logind.inhibitor = { name: 'Backup', reason: 'Copying saves' };
   await openPairedApp();
   await openTab(page, 'Actions');

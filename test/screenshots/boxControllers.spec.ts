@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { pressButton } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
-test('Controllers', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('Controllers', async ({ page, home, openPairedApp, saveScreenshot }) => {
   const { controllers } = home.pc;
   controllers.setPadOn('DualSense', true);
   controllers.setPadOn('Xbox', true);

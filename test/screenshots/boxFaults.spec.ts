@@ -42,7 +42,7 @@ test.describe('with an agent that lacks a capability', () => {
     CAPABILITY_NAMES.push('steam-health');
   });
 
-  test('Update the agent', { tag: '@main' }, async ({ page, openPairedApp, saveScreenshot }) => {
+  test('Update the agent', async ({ page, openPairedApp, saveScreenshot }) => {
     await openPairedApp();
     await pressButton(page, 'Why is my TV black?');
     await expect(page.getByText('Update the agent')).toBeVisible();

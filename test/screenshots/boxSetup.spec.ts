@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { pressButton } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
-test('Setting up a new box', { tag: '@main' }, async ({ page, home, openApp, saveScreenshot }) => {
+test('Setting up a new box', async ({ page, home, openApp, saveScreenshot }) => {
   home.pc.hardware.setWakeOnLanEnabled(false);
   await openApp();
   await pressButton(page, 'Show me how');

@@ -14,26 +14,22 @@ test.beforeEach(async ({ page, home, phone, openApp }) => {
   await expect(page.getByText(/^Online/)).toBeVisible();
 });
 
-test(
-  'an agent error and a changed key',
-  { tag: '@main' },
-  async ({ page, home, saveScreenshot }) => {
-    for (const box of home.boxes) box.setTelemetryFailing(true);
-    await expect(page.getByText('The box is on, but sends no readings')).toBeVisible();
-    await saveScreenshot('dashboard-agent-error');
+test('an agent error and a changed key', async ({ page, home, saveScreenshot }) => {
+  for (const box of home.boxes) box.setTelemetryFailing(true);
+  await expect(page.getByText('The box is on, but sends no readings')).toBeVisible();
+  await saveScreenshot('dashboard-agent-error');
 
-    home.pc.setTelemetryFailing(false);
-    await home.pc.reinstallAgent();
-    await expect(page.getByText("This box's key has changed")).toBeVisible();
-    await saveScreenshot('dashboard-key-changed');
+  home.pc.setTelemetryFailing(false);
+  await home.pc.reinstallAgent();
+  await expect(page.getByText("This box's key has changed")).toBeVisible();
+  await saveScreenshot('dashboard-key-changed');
 
-    await pressButton(page, 'Fleet');
-    await expect(page.getByText('1 with errors')).toBeVisible();
-    await saveScreenshot('fleet-faults');
-  },
-);
+  await pressButton(page, 'Fleet');
+  await expect(page.getByText('1 with errors')).toBeVisible();
+  await saveScreenshot('fleet-faults');
+});
 
-test('a reinstall at another address', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+test('a reinstall at another address', async ({ page, home, saveScreenshot }) => {
   home.pc.ip = '127.0.1.77';
   await home.pc.reinstallAgent();
   await home.pc.openPairing();
@@ -55,7 +51,7 @@ test('old readings', async ({ page, home, saveScreenshot }) => {
   await saveScreenshot('dashboard-old-readings');
 });
 
-test('the failed play sheet', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+test('the failed play sheet', async ({ page, home, saveScreenshot }) => {
   await openTab(page, 'Games');
   home.pc.systemd.setUnitState(DISPLAY_MANAGER_UNIT, 'failed');
   await pressButton(page, 'Tidewalker');

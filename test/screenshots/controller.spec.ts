@@ -16,7 +16,7 @@ async function holdControls(page: Page) {
   return cancelTouches;
 }
 
-test('Controller', { tag: '@main' }, async ({ page, openPairedApp, saveScreenshot }) => {
+test('Controller', async ({ page, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
   await openController(page);
   await expect(page.getByText(/^(Player |P)1 · \d+ ms/)).toBeVisible();
@@ -30,7 +30,7 @@ test('Controller', { tag: '@main' }, async ({ page, openPairedApp, saveScreensho
   await saveScreenshot('controller-trackpad');
 });
 
-test('keyboard', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('keyboard', async ({ page, home, openPairedApp, saveScreenshot }) => {
   const field = page.getByLabel('Text to type on the box');
   await openPairedApp();
   await openController(page);
@@ -57,7 +57,7 @@ test('keyboard', { tag: '@main' }, async ({ page, home, openPairedApp, saveScree
   await saveScreenshot('keyboard-hidden-disconnected');
 });
 
-test('large gamepad', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('large gamepad', async ({ page, home, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
   await openController(page);
   await pressButton(page, 'Large pad');
@@ -97,33 +97,29 @@ test('large trackpad', async ({ page, openPairedApp, saveScreenshot }) => {
   await saveScreenshot('large-pad-trackpad');
 });
 
-test(
-  'Controller faults',
-  { tag: '@main' },
-  async ({ page, home, openPairedApp, saveScreenshot }) => {
-    home.pc.input.hasUinputAccess = false;
-    await openPairedApp();
-    await openTab(page, 'Controller');
-    await expect(page.getByRole('alert')).toContainText("can't create a controller");
-    await saveScreenshot('controller-no-access');
+test('Controller faults', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.input.hasUinputAccess = false;
+  await openPairedApp();
+  await openTab(page, 'Controller');
+  await expect(page.getByRole('alert')).toContainText("can't create a controller");
+  await saveScreenshot('controller-no-access');
 
-    await home.pc.stopAgent();
-    await expect(page.getByRole('alert')).toContainText('The connection went quiet');
-    await saveScreenshot('controller-reconnecting');
+  await home.pc.stopAgent();
+  await expect(page.getByRole('alert')).toContainText('The connection went quiet');
+  await saveScreenshot('controller-reconnecting');
 
-    home.conditions.setState({ isOffline: true });
-    await expect(page.getByRole('alert')).toContainText('Connect to your home network');
-    await saveScreenshot('controller-offline');
+  home.conditions.setState({ isOffline: true });
+  await expect(page.getByRole('alert')).toContainText('Connect to your home network');
+  await saveScreenshot('controller-offline');
 
-    await home.pc.startAgent();
-    home.pc.revokeAllDevices();
-    home.conditions.setState({ isOffline: false });
-    await expect(page.getByRole('alert')).toContainText('no longer paired');
-    await saveScreenshot('controller-revoked');
-  },
-);
+  await home.pc.startAgent();
+  home.pc.revokeAllDevices();
+  home.conditions.setState({ isOffline: false });
+  await expect(page.getByRole('alert')).toContainText('no longer paired');
+  await saveScreenshot('controller-revoked');
+});
 
-test('Diagnostics', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('Diagnostics', async ({ page, home, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
   home.network.setMdnsBlocked(true);
   await openController(page);

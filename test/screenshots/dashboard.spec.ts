@@ -27,7 +27,7 @@ async function fillSparklines(page: Page, home: SimulatedHome) {
   await expect(page.getByText(advanceToNextSample(home), { exact: true })).toBeVisible();
 }
 
-test('Dashboard', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('Dashboard', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'), Date.now() - 42 * 60_000);
   await openPairedApp();
   await expect(page.getByTestId('cover-Ember Ridge')).toBeVisible();
@@ -40,27 +40,23 @@ test('Dashboard', { tag: '@main' }, async ({ page, home, openPairedApp, saveScre
   await saveScreenshot('dashboard-scrolled');
 });
 
-test(
-  'Dashboard of an unavailable box',
-  { tag: '@main' },
-  async ({ page, home, openPairedApp, saveScreenshot }) => {
-    await openPairedApp();
-    await home.pc.stopAgent();
-    home.conditions.setState({ clockOffsetMs: 4 * 60_000 });
-    await expect(page.getByText('Last seen 4 min ago')).toBeVisible();
-    await saveScreenshot('dashboard-unreachable');
+test('Dashboard of an unavailable box', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await home.pc.stopAgent();
+  home.conditions.setState({ clockOffsetMs: 4 * 60_000 });
+  await expect(page.getByText('Last seen 4 min ago')).toBeVisible();
+  await saveScreenshot('dashboard-unreachable');
 
-    home.conditions.setState({ isOffline: true });
-    await expect(page.getByText('Connect to your home network')).toBeVisible();
-    await saveScreenshot('dashboard-offline');
+  home.conditions.setState({ isOffline: true });
+  await expect(page.getByText('Connect to your home network')).toBeVisible();
+  await saveScreenshot('dashboard-offline');
 
-    await home.pc.startAgent();
-    home.pc.revokeAllDevices();
-    home.conditions.setState({ isOffline: false });
-    await expect(page.getByText('This phone is no longer paired')).toBeVisible();
-    await saveScreenshot('dashboard-revoked');
-  },
-);
+  await home.pc.startAgent();
+  home.pc.revokeAllDevices();
+  home.conditions.setState({ isOffline: false });
+  await expect(page.getByText('This phone is no longer paired')).toBeVisible();
+  await saveScreenshot('dashboard-revoked');
+});
 
 test('Dashboard while loading', async ({ page, home, phone, openApp, saveScreenshot }) => {
   await seedPairedBox(phone, home.pc, 'Living room');
@@ -70,16 +66,18 @@ test('Dashboard while loading', async ({ page, home, phone, openApp, saveScreens
   await saveScreenshot('dashboard-loading');
 });
 
-test(
-  'Dashboard of a handheld with a long name',
-  { tag: '@main' },
-  async ({ page, home, phone, openApp, saveScreenshot }) => {
-    await seedPairedBox(phone, home.handheld, LONGEST_BOX_NAME);
-    await openApp();
-    await expect(page.getByText('Battery')).toBeVisible();
-    await saveScreenshot('dashboard-handheld');
-  },
-);
+test('Dashboard of a handheld with a long name', async ({
+  page,
+  home,
+  phone,
+  openApp,
+  saveScreenshot,
+}) => {
+  await seedPairedBox(phone, home.handheld, LONGEST_BOX_NAME);
+  await openApp();
+  await expect(page.getByText('Battery')).toBeVisible();
+  await saveScreenshot('dashboard-handheld');
+});
 
 test('Dashboard with no sensors and eight disks', async ({
   page,

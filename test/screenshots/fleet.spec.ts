@@ -20,7 +20,7 @@ test.beforeEach(async ({ page, home, phone, openPairedApp }) => {
   await expect(page.getByText('2 online')).toBeVisible();
 });
 
-test('Fleet', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+test('Fleet', async ({ page, home, saveScreenshot }) => {
   await saveScreenshot('fleet');
 
   home.handheld.revokeAllDevices();
@@ -29,7 +29,7 @@ test('Fleet', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
   await saveScreenshot('fleet-unavailable');
 });
 
-test('renaming and deleting a box', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+test('renaming and deleting a box', async ({ page, home, saveScreenshot }) => {
   await swipeCardLeft(page, 'steamdeck.local');
   await saveScreenshot('fleet-swiped');
 

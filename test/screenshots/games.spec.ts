@@ -17,7 +17,7 @@ async function addLauncher(page: Page, label: string, command: string) {
   await pressButton(page, 'Save');
 }
 
-test('the library', { tag: '@main' }, async ({ page, openPairedApp, saveScreenshot }) => {
+test('the library', async ({ page, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
   await openTab(page, 'Games');
   await waitForCover(page, 'Dune Courier');
@@ -83,7 +83,7 @@ test('a box without Steam', async ({ page, home, openPairedApp, saveScreenshot }
   await saveScreenshot('remote-play-empty');
 });
 
-test('now playing', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('now playing', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'), Date.now() - 42 * 60_000);
   await openPairedApp();
   await expect(page.locator('img').first()).toBeVisible();
@@ -102,40 +102,36 @@ test('now playing', { tag: '@main' }, async ({ page, home, openPairedApp, saveSc
   await saveScreenshot('now-playing-no-cover');
 });
 
-test(
-  'several running programs',
-  { tag: '@main' },
-  async ({ page, home, openPairedApp, saveScreenshot }) => {
-    home.pc.steam.startGame(getSimulatedAppId('Tidewalker'), Date.now() - 42 * 60_000);
-    await openPairedApp();
-    await openTab(page, 'Games');
-    await waitForCover(page, 'Ember Ridge');
-    await pressButton(page, 'Ember Ridge');
-    await expect(page.getByRole('button', { name: 'Keep both' })).toBeInViewport();
-    await saveScreenshot('games-quit-first');
+test('several running programs', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.steam.startGame(getSimulatedAppId('Tidewalker'), Date.now() - 42 * 60_000);
+  await openPairedApp();
+  await openTab(page, 'Games');
+  await waitForCover(page, 'Ember Ridge');
+  await pressButton(page, 'Ember Ridge');
+  await expect(page.getByRole('button', { name: 'Keep both' })).toBeInViewport();
+  await saveScreenshot('games-quit-first');
 
-    await pressButton(page, 'Keep both');
-    await expect(page.getByRole('button', { name: 'Ember Ridge · Playing' })).toBeVisible();
-    await openTab(page, 'Launchers');
-    await addLauncher(page, 'Emulator', './start.sh');
-    await saveScreenshot('launcher-editor-relative-path');
+  await pressButton(page, 'Keep both');
+  await expect(page.getByRole('button', { name: 'Ember Ridge · Playing' })).toBeVisible();
+  await openTab(page, 'Launchers');
+  await addLauncher(page, 'Emulator', './start.sh');
+  await saveScreenshot('launcher-editor-relative-path');
 
-    await page.getByLabel('Command').fill('retroarch');
-    await pressButton(page, 'Save');
-    await pressButton(page, 'Emulator');
-    await expect(page.getByRole('button', { name: 'Keep all' })).toBeInViewport();
-    await saveScreenshot('games-quit-several-first');
+  await page.getByLabel('Command').fill('retroarch');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Emulator');
+  await expect(page.getByRole('button', { name: 'Keep all' })).toBeInViewport();
+  await saveScreenshot('games-quit-several-first');
 
-    await pressButton(page, 'Keep all');
-    await expect(page.getByRole('button', { name: 'Emulator · Playing' })).toBeVisible();
-    await saveScreenshot('launchers-playing');
+  await pressButton(page, 'Keep all');
+  await expect(page.getByRole('button', { name: 'Emulator · Playing' })).toBeVisible();
+  await saveScreenshot('launchers-playing');
 
-    await openTab(page, 'Dashboard');
-    await saveScreenshot('now-playing-several');
-  },
-);
+  await openTab(page, 'Dashboard');
+  await saveScreenshot('now-playing-several');
+});
 
-test('custom launchers', { tag: '@main' }, async ({ page, openPairedApp, saveScreenshot }) => {
+test('custom launchers', async ({ page, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
   await openTab(page, 'Games');
   await openTab(page, 'Launchers');
@@ -162,29 +158,25 @@ test('custom launchers', { tag: '@main' }, async ({ page, openPairedApp, saveScr
   await saveScreenshot('launcher-not-allowed');
 });
 
-test(
-  'leaving the launcher editor',
-  { tag: '@main' },
-  async ({ page, openPairedApp, saveScreenshot }) => {
-    await openPairedApp();
-    await openTab(page, 'Games');
-    await openTab(page, 'Launchers');
-    await addLauncher(page, 'Emulator', 'retroarch');
-    await pressButton(page, 'Edit Emulator');
-    await page.getByLabel('Command').fill('retroarch --fullscreen');
-    await pressButton(page, 'Go back');
-    await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
-    await saveScreenshot('launcher-discard');
+test('leaving the launcher editor', async ({ page, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await openTab(page, 'Games');
+  await openTab(page, 'Launchers');
+  await addLauncher(page, 'Emulator', 'retroarch');
+  await pressButton(page, 'Edit Emulator');
+  await page.getByLabel('Command').fill('retroarch --fullscreen');
+  await pressButton(page, 'Go back');
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+  await saveScreenshot('launcher-discard');
 
-    await pressButton(page, 'Cancel');
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-    await pressButton(page, 'Delete Emulator');
-    await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
-    await saveScreenshot('launcher-delete');
-  },
-);
+  await pressButton(page, 'Cancel');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await pressButton(page, 'Delete Emulator');
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+  await saveScreenshot('launcher-delete');
+});
 
-test('Remote Play', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('Remote Play', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.steam.installGame({ appId: getSimulatedAppId('Apex Sunset'), name: 'Apex Sunset' });
   await openPairedApp();
   await openTab(page, 'Games');
@@ -217,34 +209,35 @@ test('unavailable Remote Play', async ({ page, home, openPairedApp, saveScreensh
   await saveScreenshot('remote-play-unreachable');
 });
 
-test(
-  'details, downloads and ready launchers',
-  { tag: '@main' },
-  async ({ page, home, openPairedApp, saveScreenshot }) => {
-    home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'));
-    home.pc.steam.logDownloadRate();
-    home.pc.steam.queueDownloads(3);
-    await openPairedApp();
-    await openTab(page, 'Games');
-    await expect(page.getByText('12 MB/s')).toBeVisible();
-    await saveScreenshot('games-downloads');
+test('details, downloads and ready launchers', async ({
+  page,
+  home,
+  openPairedApp,
+  saveScreenshot,
+}) => {
+  home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'));
+  home.pc.steam.logDownloadRate();
+  home.pc.steam.queueDownloads(3);
+  await openPairedApp();
+  await openTab(page, 'Games');
+  await expect(page.getByText('12 MB/s')).toBeVisible();
+  await saveScreenshot('games-downloads');
 
-    await pressButton(page, '2 more downloads');
-    await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
-    await saveScreenshot('games-download-queue');
+  await pressButton(page, '2 more downloads');
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
+  await saveScreenshot('games-download-queue');
 
-    await pressButton(page, 'Done');
-    await openTab(page, 'Launchers');
-    await pressButton(page, 'Add Kodi');
-    await saveScreenshot('launchers-ready');
+  await pressButton(page, 'Done');
+  await openTab(page, 'Launchers');
+  await pressButton(page, 'Add Kodi');
+  await saveScreenshot('launchers-ready');
 
-    await page.getByRole('searchbox').fill('moon');
-    await waitForCover(page, 'Moonlit Caravan');
-    await saveScreenshot('games-search-with-launcher');
+  await page.getByRole('searchbox').fill('moon');
+  await waitForCover(page, 'Moonlit Caravan');
+  await saveScreenshot('games-search-with-launcher');
 
-    await openTab(page, 'Library');
-    await page.getByRole('button', { name: 'Ember Ridge' }).click({ delay: 900 });
-    await expect(page.getByText('Play time')).toBeInViewport();
-    await saveScreenshot('game-details');
-  },
-);
+  await openTab(page, 'Library');
+  await page.getByRole('button', { name: 'Ember Ridge' }).click({ delay: 900 });
+  await expect(page.getByText('Play time')).toBeInViewport();
+  await saveScreenshot('game-details');
+});

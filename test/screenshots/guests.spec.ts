@@ -4,36 +4,32 @@ import { pressButton } from '../support/browser/pageActions';
 import { rotateToLandscape } from './rotateToLandscape';
 import { test } from './screenshotFixture';
 
-test(
-  'Phones and invitations',
-  { tag: '@main' },
-  async ({ page, home, openPairedApp, saveScreenshot }) => {
-    await openPairedApp();
-    await addGuestPhone(home);
-    await pressButton(page, 'Settings');
-    await page.getByRole('button', { name: /Phones and guests/ }).click();
-    await expect(page.getByText('Pixel 9')).toBeVisible();
-    await saveScreenshot('phones');
+test('Phones and invitations', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await addGuestPhone(home);
+  await pressButton(page, 'Settings');
+  await page.getByRole('button', { name: /Phones and guests/ }).click();
+  await expect(page.getByText('Pixel 9')).toBeVisible();
+  await saveScreenshot('phones');
 
-    await page.getByRole('button', { name: /Invite a guest/ }).click();
-    await expect(page.getByText(/^Code works for/)).toBeVisible();
-    await saveScreenshot('phones-invite-guest');
-    await pressButton(page, 'Done');
+  await page.getByRole('button', { name: /Invite a guest/ }).click();
+  await expect(page.getByText(/^Code works for/)).toBeVisible();
+  await saveScreenshot('phones-invite-guest');
+  await pressButton(page, 'Done');
 
-    await page.getByRole('button', { name: /Add a phone/ }).click();
-    await expect(page.getByText(/^PIN \d/)).toBeVisible();
-    await saveScreenshot('phones-add');
-    await home.pc.openPairing();
-    await expect(page.getByText('This code no longer works')).toBeVisible();
-    await saveScreenshot('phones-code-closed');
-    await pressButton(page, 'Done');
+  await page.getByRole('button', { name: /Add a phone/ }).click();
+  await expect(page.getByText(/^PIN \d/)).toBeVisible();
+  await saveScreenshot('phones-add');
+  await home.pc.openPairing();
+  await expect(page.getByText('This code no longer works')).toBeVisible();
+  await saveScreenshot('phones-code-closed');
+  await pressButton(page, 'Done');
 
-    await pressButton(page, 'Remove Pixel 9');
-    await saveScreenshot('phones-remove');
-  },
-);
+  await pressButton(page, 'Remove Pixel 9');
+  await saveScreenshot('phones-remove');
+});
 
-test('Guest pad', { tag: '@main' }, async ({ page, home, openApp, saveScreenshot }) => {
+test('Guest pad', async ({ page, home, openApp, saveScreenshot }) => {
   await showGuestCode(home);
   await openApp();
   await pressButton(page, 'Scan QR');

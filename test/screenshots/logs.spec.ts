@@ -24,7 +24,7 @@ test.beforeEach(async ({ page, home, phone, openApp }) => {
   await expect(page.getByText('Trying encoder vaapi')).toBeVisible();
 });
 
-test('Logs', { tag: '@main' }, async ({ page, saveScreenshot }) => {
+test('Logs', async ({ page, saveScreenshot }) => {
   await saveScreenshot('logs');
 
   await selectUnit(page, 'gamescope-session');

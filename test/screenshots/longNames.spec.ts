@@ -20,7 +20,7 @@ test.beforeEach(async ({ page, home, phone, openApp }) => {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('40-character box and TV names', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+test('40-character box and TV names', async ({ page, home, saveScreenshot }) => {
   await page.getByText('Box on this TV').scrollIntoViewIfNeeded();
   await saveScreenshot('long-names-tv-details');
 

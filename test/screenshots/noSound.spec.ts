@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { openTab, pressButton } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
-test('No sound', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('No sound', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.audio.setActiveOutput('bluetooth');
   home.pc.audio.isPipeWireRunning = false;
   await openPairedApp();

@@ -9,7 +9,7 @@ async function openPinEntry(page: Page) {
   await page.getByRole('radio', { name: /bazzite/ }).click();
 }
 
-test('Welcome and pairing by PIN', { tag: '@main' }, async ({ page, openApp, saveScreenshot }) => {
+test('Welcome and pairing by PIN', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await expect(page.getByText('Set up your box')).toBeVisible();
   await saveScreenshot('welcome');
@@ -44,7 +44,7 @@ test('locked pairing', async ({ page, openApp, saveScreenshot }) => {
   await saveScreenshot('pairing-locked');
 });
 
-test('the last PIN attempt', { tag: '@main' }, async ({ page, home, openApp, saveScreenshot }) => {
+test('the last PIN attempt', async ({ page, home, openApp, saveScreenshot }) => {
   await seedPinFailures(home.pc, 13);
   await openApp();
   await openPinEntry(page);
@@ -53,26 +53,22 @@ test('the last PIN attempt', { tag: '@main' }, async ({ page, home, openApp, sav
   await saveScreenshot('pairing-last-attempt');
 });
 
-test(
-  'pairing among several boxes',
-  { tag: '@main' },
-  async ({ page, openPairedApp, saveScreenshot }) => {
-    await openPairedApp();
-    await pressButton(page, 'Fleet');
-    await pressButton(page, 'Add box');
-    await expect(page.getByText(/Paired/)).toBeVisible();
-    await expect(page.getByText('Choose your box')).toBeVisible();
-    await saveScreenshot('pairing-choose-box');
+test('pairing among several boxes', async ({ page, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await pressButton(page, 'Fleet');
+  await pressButton(page, 'Add box');
+  await expect(page.getByText(/Paired/)).toBeVisible();
+  await expect(page.getByText('Choose your box')).toBeVisible();
+  await saveScreenshot('pairing-choose-box');
 
-    await page.getByRole('radio', { name: /steamdeck/ }).click();
-    await pressButton(page, 'Show on TV');
-    await expect(page.getByText('The code is on your TV')).toBeVisible();
-    await expect(page.getByText('The code is on your TV')).toBeHidden();
-    await pressButton(page, 'Show on TV');
-    await expect(page.getByText(/once a minute/)).toBeVisible();
-    await saveScreenshot('pairing-show-too-soon');
-  },
-);
+  await page.getByRole('radio', { name: /steamdeck/ }).click();
+  await pressButton(page, 'Show on TV');
+  await expect(page.getByText('The code is on your TV')).toBeVisible();
+  await expect(page.getByText('The code is on your TV')).toBeHidden();
+  await pressButton(page, 'Show on TV');
+  await expect(page.getByText(/once a minute/)).toBeVisible();
+  await saveScreenshot('pairing-show-too-soon');
+});
 
 test('pairing by address', async ({ page, home, openApp, saveScreenshot }) => {
   home.network.setMdnsBlocked(true);
@@ -91,7 +87,7 @@ test('pairing by address', async ({ page, home, openApp, saveScreenshot }) => {
   await saveScreenshot('pairing-offline');
 });
 
-test('pairing by QR code', { tag: '@main' }, async ({ page, home, openApp, saveScreenshot }) => {
+test('pairing by QR code', async ({ page, home, openApp, saveScreenshot }) => {
   home.pc.systemd.setSession('unknown');
   await openApp();
   await pressButton(page, 'Scan QR');

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { pressButton } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
-test('the recovery screen', { tag: '@main' }, async ({ page, home, openApp, saveScreenshot }) => {
+test('the recovery screen', async ({ page, home, openApp, saveScreenshot }) => {
   // React logs each error that a boundary catches, and Expo covers the page with a logged error.
   await page.addInitScript(() => {
     const ignoreCall = () => undefined;

@@ -32,24 +32,20 @@ async function openExtras(page: Page, buttonName: string, saveScreenshot: () => 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
-test(
-  'a TV with no box',
-  { tag: '@main' },
-  async ({ page, home, phone, openApp, saveScreenshot }) => {
-    await seedPairedTv(phone, home.googleTv);
-    await openApp();
-    await expect(page.getByText('TV remote')).toBeVisible();
-    await saveScreenshot('welcome-with-tv');
+test('a TV with no box', async ({ page, home, phone, openApp, saveScreenshot }) => {
+  await seedPairedTv(phone, home.googleTv);
+  await openApp();
+  await expect(page.getByText('TV remote')).toBeVisible();
+  await saveScreenshot('welcome-with-tv');
 
-    await pressButton(page, 'TV remote');
-    await expect(page.getByLabel('TV volume 18')).toBeVisible();
-    await saveScreenshot('remote-no-box');
+  await pressButton(page, 'TV remote');
+  await expect(page.getByLabel('TV volume 18')).toBeVisible();
+  await saveScreenshot('remote-no-box');
 
-    home.googleTv.clearPairings();
-    await expect(page.getByRole('button', { name: 'Pair again' })).toBeVisible();
-    await saveScreenshot('remote-no-box-unpaired');
-  },
-);
+  home.googleTv.clearPairings();
+  await expect(page.getByRole('button', { name: 'Pair again' })).toBeVisible();
+  await saveScreenshot('remote-no-box-unpaired');
+});
 
 test('an HDMI-CEC TV', async ({ page, home, openPairedApp, saveScreenshot }) => {
   const { cec } = home.pc;
@@ -88,21 +84,17 @@ test('Remote without a TV', async ({ page, home, openPairedApp, saveScreenshot }
   await saveScreenshot('remote-output');
 });
 
-test(
-  'Remote with a faulty box',
-  { tag: '@main' },
-  async ({ page, home, openPairedApp, saveScreenshot }) => {
-    await openPairedApp();
-    await home.pc.stopAgent();
-    await openTab(page, 'Remote');
-    await saveScreenshot('remote-error');
+test('Remote with a faulty box', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  await openPairedApp();
+  await home.pc.stopAgent();
+  await openTab(page, 'Remote');
+  await saveScreenshot('remote-error');
 
-    await home.pc.startAgent();
-    home.pc.revokeAllDevices();
-    await expect(page.getByRole('button', { name: 'Pair again' })).toBeVisible();
-    await saveScreenshot('remote-revoked');
-  },
-);
+  await home.pc.startAgent();
+  home.pc.revokeAllDevices();
+  await expect(page.getByRole('button', { name: 'Pair again' })).toBeVisible();
+  await saveScreenshot('remote-revoked');
+});
 
 test.describe('with two TVs', () => {
   test.beforeEach(async ({ page, home, phone, openApp }) => {
@@ -115,7 +107,7 @@ test.describe('with two TVs', () => {
     await expect(page.getByText('On · Living room')).toBeVisible();
   });
 
-  test('Remote', { tag: '@main' }, async ({ page, saveScreenshot }) => {
+  test('Remote', async ({ page, saveScreenshot }) => {
     await saveScreenshot('remote');
 
     await openExtras(page, 'Sound and media', () => saveScreenshot('remote-box-extras'));
@@ -125,7 +117,7 @@ test.describe('with two TVs', () => {
     await openExtras(page, 'More keys', () => saveScreenshot('remote-tv-extras'));
   });
 
-  test('apps, text and channels', { tag: '@main' }, async ({ page, saveScreenshot }) => {
+  test('apps, text and channels', async ({ page, saveScreenshot }) => {
     await openTab(page, 'TV');
     await pressExtraKey(page, 'Apps');
     await saveScreenshot('remote-apps');

@@ -15,7 +15,7 @@ test.beforeEach(async ({ home, phone }) => {
   ]);
 });
 
-test('a bad update', { tag: '@main' }, async ({ page, home, openApp, saveScreenshot }) => {
+test('a bad update', async ({ page, home, openApp, saveScreenshot }) => {
   test.slow();
   await home.pc.os.installBrokenUpdate();
   await home.pc.os.restartBox('gpu_hang', 10 * 60_000);

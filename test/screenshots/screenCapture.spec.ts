@@ -8,7 +8,7 @@ async function showScreen(page: Page): Promise<void> {
   await expect(page.getByRole('img', { name: "The box's screen" }).first()).toBeVisible();
 }
 
-test('Show screen', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('Show screen', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'), Date.now() - 42 * 60_000);
   home.pc.controllers.setPadOn('DualSense', true);
   home.pc.controllers.setPadOn('Xbox', true);

@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { LARGE_FONT_SCALE } from '@armrest/dev/phone/phoneConditions';
 import { expect } from '@playwright/test';
 import { PROJECT_DIRECTORY } from '../support/browser/browserConfig';
 import { test as previewTest } from '../support/browser/previewFixture';
@@ -12,15 +13,6 @@ const SAFE_AREA_INSETS: Record<string, { top: number; bottom: number }> = {
   small: { top: 20, bottom: 0 },
   tablet: { top: 24, bottom: 20 },
 };
-
-/** Runs in the page. Scales each text by the app's maximum, except icons and tab labels. */
-function enlargeTexts(): void {
-  const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(
-    '[dir=auto]:not(input, textarea, [style*=feather], [role=tab] *) { zoom: 1.6 }',
-  );
-  document.adoptedStyleSheets.push(styleSheet);
-}
 
 /** Runs in the page. Resolves after 300 ms without a change, which is when animations have ended. */
 async function waitForStablePage(): Promise<void> {
@@ -40,16 +32,16 @@ interface ScreenshotFixtures {
 }
 
 export const test = previewTest.extend<ScreenshotFixtures>({
+  async home({ home }, provideFixture, { project }) {
+    if (project.name === 'large-text') home.conditions.setState({ fontScale: LARGE_FONT_SCALE });
+    await provideFixture(home);
+  },
+
   async saveScreenshot({ page, context }, provideFixture, { project }) {
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {
       insets: { ...SAFE_AREA_INSETS[project.name] },
     });
-    if (project.name === 'large-text') {
-      await page.addInitScript(enlargeTexts);
-      // A `beforeEach` hook can have opened the app already.
-      await page.evaluate(enlargeTexts);
-    }
 
     await provideFixture(async (name) => {
       await page.evaluate(waitForStablePage);

@@ -4,7 +4,7 @@ import { seedPairedBox } from '../support/phone/seedPhone';
 import { seedWatchedUnits, UNITS_AT_LIMIT } from '../support/phone/seedWatchedUnits';
 import { test } from './screenshotFixture';
 
-test('the services editor', { tag: '@main' }, async ({ page, openPairedApp, saveScreenshot }) => {
+test('the services editor', async ({ page, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
   await expect(page.getByText('Running')).toHaveCount(3);
   await pressButton(page, 'Edit');

@@ -17,7 +17,7 @@ test.beforeEach(async ({ page, home, phone, openApp }) => {
   await expect(page.getByTestId('cover-Night Circuit')).toBeVisible();
 });
 
-test('a sleep timer', { tag: '@main' }, async ({ page, saveScreenshot }) => {
+test('a sleep timer', async ({ page, saveScreenshot }) => {
   await saveScreenshot('continue-playing');
 
   await pressButton(page, 'Sleep');
@@ -35,7 +35,7 @@ test('a sleep timer', { tag: '@main' }, async ({ page, saveScreenshot }) => {
   await saveScreenshot('sleep-timer-fleet');
 });
 
-test('a sleeping box', { tag: '@main' }, async ({ page, saveScreenshot }) => {
+test('a sleeping box', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Fleet');
   await pressButton(page, 'Put Living room to sleep');
   await pressButton(page, 'Put to sleep');

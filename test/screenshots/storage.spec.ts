@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { openTab, pressButton } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
-test('Free space', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('Free space', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.hardware.setHomeFreeGb(3);
   home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'));
   await openPairedApp();

@@ -13,7 +13,7 @@ async function openTvList(page: Page) {
   await pressRow(page, 'TVs');
 }
 
-test('adding an LG TV', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('adding an LG TV', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.webOsTv.prompt.automaticAnswer = 'ignore';
   await openPairedApp();
   await openTvList(page);
@@ -68,32 +68,28 @@ test('Add TV without network access', async ({ page, home, openApp, saveScreensh
   await saveScreenshot('tv-add-offline');
 });
 
-test(
-  'managing saved TVs',
-  { tag: '@main' },
-  async ({ page, home, phone, openPairedApp, saveScreenshot }) => {
-    await seedPairedTv(phone, home.webOsTv);
-    await seedPairedTv(phone, home.googleTv);
-    home.webOsTv.setState({ power: 'off' });
-    await openPairedApp();
-    await openTvList(page);
-    await saveScreenshot('tvs');
+test('managing saved TVs', async ({ page, home, phone, openPairedApp, saveScreenshot }) => {
+  await seedPairedTv(phone, home.webOsTv);
+  await seedPairedTv(phone, home.googleTv);
+  home.webOsTv.setState({ power: 'off' });
+  await openPairedApp();
+  await openTvList(page);
+  await saveScreenshot('tvs');
 
-    await pressRow(page, 'LG OLED');
-    await page.getByRole('radio', { name: 'Living room' }).click();
-    await saveScreenshot('tv-details-unreachable');
+  await pressRow(page, 'LG OLED');
+  await page.getByRole('radio', { name: 'Living room' }).click();
+  await saveScreenshot('tv-details-unreachable');
 
-    await pressRow(page, 'Pair again');
-    await saveScreenshot('tv-pair-again');
+  await pressRow(page, 'Pair again');
+  await saveScreenshot('tv-pair-again');
 
-    await pressButton(page, 'Go back');
-    await pressButton(page, 'Delete');
-    await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
-    await saveScreenshot('tv-delete');
-  },
-);
+  await pressButton(page, 'Go back');
+  await pressButton(page, 'Delete');
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+  await saveScreenshot('tv-delete');
+});
 
-test('a Samsung TV', { tag: '@main' }, async ({ page, home, openPairedApp, saveScreenshot }) => {
+test('a Samsung TV', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.tizenTv.prompt.automaticAnswer = 'ignore';
   await openPairedApp();
   await openTvList(page);
@@ -118,47 +114,43 @@ test('a Samsung TV', { tag: '@main' }, async ({ page, home, openPairedApp, saveS
   await saveScreenshot('tv-samsung-input-list');
 });
 
-test(
-  "a TV's identity",
-  { tag: '@main' },
-  async ({ page, home, phone, openPairedApp, saveScreenshot }) => {
-    const { webOsTv, googleTv, network } = home;
-    googleTv.announcesMacAddress = false;
-    await seedPairedTv(phone, webOsTv);
-    await seedPairedTv(phone, googleTv);
-    webOsTv.refusalReason = 'too many pairing requests';
-    await openPairedApp();
-    await openTvList(page);
-    await pressRow(page, 'Bedroom TV');
-    await pressRow(page, 'Wake address');
-    await page.getByLabel("TV's MAC address").fill('3c:8d:20');
-    await pressButton(page, 'Save');
-    await saveScreenshot('tv-identity-mac-address');
+test("a TV's identity", async ({ page, home, phone, openPairedApp, saveScreenshot }) => {
+  const { webOsTv, googleTv, network } = home;
+  googleTv.announcesMacAddress = false;
+  await seedPairedTv(phone, webOsTv);
+  await seedPairedTv(phone, googleTv);
+  webOsTv.refusalReason = 'too many pairing requests';
+  await openPairedApp();
+  await openTvList(page);
+  await pressRow(page, 'Bedroom TV');
+  await pressRow(page, 'Wake address');
+  await page.getByLabel("TV's MAC address").fill('3c:8d:20');
+  await pressButton(page, 'Save');
+  await saveScreenshot('tv-identity-mac-address');
 
-    await pressButton(page, 'Cancel');
-    await pressButton(page, 'Go back');
-    await pressRow(page, 'LG OLED');
-    await expect(page.getByText(/too many pairing requests/)).toBeVisible();
-    await saveScreenshot('tv-identity-refused');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Go back');
+  await pressRow(page, 'LG OLED');
+  await expect(page.getByText(/too many pairing requests/)).toBeVisible();
+  await saveScreenshot('tv-identity-refused');
 
-    webOsTv.replaceCertificate();
-    await expect(page.getByText('Trust this TV')).toBeVisible({ timeout: 15_000 });
-    await saveScreenshot('tv-identity-certificate');
+  webOsTv.replaceCertificate();
+  await expect(page.getByText('Trust this TV')).toBeVisible({ timeout: 15_000 });
+  await saveScreenshot('tv-identity-certificate');
 
-    webOsTv.setState({ power: 'off' });
-    const profile = {
-      name: 'Kitchen TV',
-      deviceId: 'kitchen',
-      ip: webOsTv.ip,
-      macAddresses: ['02:00:00:00:99:09'],
-    };
-    home.networkTvs.push(await new FakeWebOsTv(network, profile).start());
-    await expect(page.getByText('Not at its address')).toBeVisible({ timeout: 15_000 });
-    await saveScreenshot('tv-identity-other-device');
+  webOsTv.setState({ power: 'off' });
+  const profile = {
+    name: 'Kitchen TV',
+    deviceId: 'kitchen',
+    ip: webOsTv.ip,
+    macAddresses: ['02:00:00:00:99:09'],
+  };
+  home.networkTvs.push(await new FakeWebOsTv(network, profile).start());
+  await expect(page.getByText('Not at its address')).toBeVisible({ timeout: 15_000 });
+  await saveScreenshot('tv-identity-other-device');
 
-    await pressButton(page, 'Find and pair it');
-    await pressRow(page, 'Kitchen TV');
-    await expect(page.getByText('Keep both TVs')).toBeVisible();
-    await saveScreenshot('tv-identity-warning');
-  },
-);
+  await pressButton(page, 'Find and pair it');
+  await pressRow(page, 'Kitchen TV');
+  await expect(page.getByText('Keep both TVs')).toBeVisible();
+  await saveScreenshot('tv-identity-warning');
+});

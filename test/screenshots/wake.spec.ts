@@ -12,7 +12,7 @@ test.beforeEach(async ({ page, home, phone, openApp }, { tags }) => {
   await expect(page.getByText(/^Online/)).toBeVisible();
 });
 
-test('the black-screen check', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+test('the black-screen check', async ({ page, home, saveScreenshot }) => {
   home.webOsTv.setState({ inputId: 'HDMI_1' });
   await pressButton(page, 'Why is my TV black?');
   await expect(page.getByText('The TV is on another input')).toBeVisible();
@@ -43,7 +43,7 @@ test('black-screen faults of the box', async ({ page, home, saveScreenshot }) =>
   await saveScreenshot('black-screen-offline');
 });
 
-test('the Sleep sheet', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+test('the Sleep sheet', async ({ page, home, saveScreenshot }) => {
   await openTab(page, 'Actions');
   await pressButton(page, 'Sleep');
   await expect(page.getByRole('switch')).toBeVisible();
@@ -93,7 +93,7 @@ test(
   },
 );
 
-test('one-tap play', { tag: '@main' }, async ({ page, home, saveScreenshot }) => {
+test('one-tap play', async ({ page, home, saveScreenshot }) => {
   await openTab(page, 'Games');
   await expect(page.getByTestId('cover-Tidewalker').last()).toBeVisible();
   home.pc.hardware.setWakeOnLanEnabled(false);
