@@ -3,8 +3,7 @@ import { runCheckedCommand } from '../../commands/runCommand';
 import { isProgramInstalled } from '../../host/hostFiles';
 import type { KeyboardLayout } from '../../host/inputHost.types';
 import { readDisplayEnvironment } from '../../session/displayEnvironment';
-import { getEnvironmentLayouts, selectLayout } from './layoutList';
-import { readXServerKeymap } from './xServerKeymap';
+import { getEnvironmentLayouts, readXServerKeymap, selectLayout } from './layoutSources';
 
 /** Steam sets a root window property to `layout` or `layout:variant`, which overrides the environment. */
 export async function readGamescopeLayout(context: AgentContext): Promise<KeyboardLayout> {

@@ -1,8 +1,7 @@
 import type { AgentContext } from '../../agentContext';
 import { runCheckedCommand } from '../../commands/runCommand';
 import type { KeyboardLayout } from '../../host/inputHost.types';
-import { selectLayout } from './layoutList';
-import { readSystemLayouts } from './systemLayouts';
+import { selectLayout } from './layoutSources';
 
 interface InputSource {
   type: string;
@@ -20,7 +19,8 @@ export async function readGnomeLayout({ host }: AgentContext): Promise<KeyboardL
       sources.some((source) => source.id === id),
     ) ?? sources[0];
 
-  if (!activeSource) return selectLayout(await readSystemLayouts(host));
+  // Without a source, GNOME Shell uses `us` and not the system's layout.
+  if (!activeSource) return selectLayout({});
   if (activeSource.type !== 'xkb') {
     throw new Error(`An input method would convert the keystrokes: source=${activeSource.id}`);
   }

@@ -72,7 +72,9 @@ describe('on KDE', () => {
     ['LayoutList=us,de\r\nVariantList=intl,\r\n', 'de', '', ''],
     ['LayoutList=de\nOptions=compose:ralt\nResetOldOptions=true', 'de', '', 'compose:ralt'],
     ['LayoutList=de\nOptions=compose:ralt', 'de', '', ''],
-    ['LayoutList=de\nUse=false', 'gb', '', ''],
+    ['LayoutList=de\nUse=false', 'de', '', ''],
+    [' LayoutList = de ', 'de', '', ''],
+    ['Options=compose:ralt\nResetOldOptions=true', 'gb', '', 'compose:ralt'],
     ['Model=pc105', 'gb', '', ''],
   ])(
     'reads %j as layout %s when any second one is active',
@@ -87,6 +89,21 @@ describe('on KDE', () => {
       });
     },
   );
+
+  test("reads the distribution's layout when the user has none", async () => {
+    const files = { '/etc/xdg/kxkbrc': '[Layout]\nLayoutList=it\n' };
+
+    expect(await readLayout({ name: 'kwin_wayland', files })).toMatchObject({ layout: 'it' });
+  });
+
+  test('reads the system layout when KWin follows localed', async () => {
+    const files = {
+      [KXKBRC_PATH]: '[Layout]\nLayoutList=it\n',
+      '/home/deck/.config/kwinrc': '[Wayland]\nFollowLocale1=true\n',
+    };
+
+    expect(await readLayout({ name: 'kwin_wayland', files })).toMatchObject({ layout: 'gb' });
+  });
 });
 
 describe('on GNOME', () => {
@@ -110,7 +127,7 @@ describe('on GNOME', () => {
     ["[('xkb', 'fr')]", '@a(ss) []', 'fr', ''],
     ["[('xkb', 'us'), ('xkb', 'fr+oss')]", "[('xkb', 'fr+oss'), ('xkb', 'us')]", 'fr', 'oss'],
     ["[('xkb', 'de')]", "[('xkb', 'fr'), ('xkb', 'de')]", 'de', ''],
-    ['@a(ss) []', '@a(ss) []', 'gb', ''],
+    ['@a(ss) []', '@a(ss) []', 'us', ''],
   ])(
     'reads the sources %s, last used as %s, as layout %s',
     async (sources, recentSources, layout, variant) => {

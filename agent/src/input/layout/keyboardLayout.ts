@@ -5,9 +5,12 @@ import { findCompositor } from '../../session/displaySession';
 import { readGamescopeLayout } from './gamescopeLayout';
 import { readGnomeLayout } from './gnomeLayout';
 import { readKdeLayout } from './kdeLayout';
-import { getEnvironmentLayouts, selectLayout } from './layoutList';
-import { readSystemLayouts } from './systemLayouts';
-import { readXServerKeymap } from './xServerKeymap';
+import {
+  getEnvironmentLayouts,
+  readSystemLayouts,
+  readXServerKeymap,
+  selectLayout,
+} from './layoutSources';
 
 /** By the process name of the compositor. */
 const LAYOUT_READERS: Record<string, (context: AgentContext) => Promise<KeyboardLayout>> = {
