@@ -29,7 +29,10 @@ export class CecController {
     return parseTvPower(await this.runCecCtl(await this.prepareAdapter(), 'readCecTvPower'));
   }
 
-  /** The kernel sends Image View On even while a TV in standby has dropped its hotplug signal. */
+  /**
+   * A TV in standby can drop its hotplug signal. The kernel then still sends Image View On, except
+   * through an adapter that tunnels CEC over DisplayPort.
+   */
   async setPower(isOn: boolean, requester?: Requester): Promise<boolean> {
     const adapter = await this.prepareAdapter();
     const commandId = isOn ? 'turnOnCecTv' : 'turnOffCecTv';

@@ -10,6 +10,8 @@ const NOT_ACKNOWLEDGED = `${SEQUENCE_LINE}\tTx, Not Acknowledged (4), Max Retrie
 export class CecSimulator {
   readonly tv = new SimulatedCecTv();
   hasDeviceAccess = true;
+  /** True for an adapter that tunnels CEC over DisplayPort, as a dock's does. */
+  needsHotplugSignal = true;
   /** The name of the program that configured the adapter, or null while it is unconfigured. */
   osdName: string | null = null;
 
@@ -58,7 +60,8 @@ export class CecSimulator {
     const { tv } = this;
     const hasOption = (name: string) => commandLine.includes(`--${name}`);
     // Without a physical address, the kernel refuses every other message.
-    if (!tv.hasHotplugSignal && !hasOption('image-view-on')) return '';
+    const canSendWithoutAddress = hasOption('image-view-on') && !this.needsHotplugSignal;
+    if (!tv.hasHotplugSignal && !canSendWithoutAddress) return '';
     if (hasOption('active-source')) {
       tv.isShowingBox = tv.isCecEnabled && tv.powerState === 'on';
       // A broadcast succeeds without a receiver.

@@ -145,11 +145,18 @@ describe('turning on', () => {
   }
 
   test('reaches a TV that has dropped its hotplug signal', async () => {
-    const { client, tv } = await connectTvInStandby({ dropsHotplugInStandby: true });
+    const { box, client, tv } = await connectTvInStandby({ dropsHotplugInStandby: true });
+    box.cec.needsHotplugSignal = false;
 
     await client.setPower(true);
 
     expect(tv.powerState).toBe('on');
+  });
+
+  test("fails when a dock's adapter has lost the hotplug signal", async () => {
+    const { client } = await connectTvInStandby({ dropsHotplugInStandby: true });
+
+    expect(await readErrorMessage(client.setPower(true))).toMatch(/^The TV stayed off/);
   });
 
   test('wakes the box first', async () => {
