@@ -14,6 +14,8 @@ export function buildSteamControls({ hardware, steam, systemd }: SimulatedBox): 
     { label: 'Sleep from Steam', runControl: () => logind.requestPower('suspend') },
     { label: 'Reboot from Steam', runControl: () => logind.requestPower('reboot') },
     { label: 'Power off from Steam', runControl: () => logind.requestPower('poweroff') },
+    { label: 'Pause download', runControl: () => steam.setDownloadPaused(true) },
+    { label: 'Resume download', runControl: () => steam.setDownloadPaused(false) },
     { label: 'Finish download', runControl: () => steam.installGame(DOWNLOADING_GAME) },
     { label: 'Queue 3 downloads', runControl: () => steam.queueDownloads(3) },
     {

@@ -4,10 +4,10 @@ import {
   getSimulatedAppId,
 } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
+import { fetchDownloads } from '@armrest/mobile/src/services/agent/api/games.api';
 import { quitLauncher, runLauncher } from '@armrest/mobile/src/services/agent/api/launchers.api';
 import { fetchTelemetry } from '@armrest/mobile/src/services/agent/api/telemetry.api';
 import {
-  downloadListSchema,
   gameListSchema,
   launcherListSchema,
   remotePlayHostListSchema,
@@ -85,14 +85,17 @@ test('reports the current progress of the active download', async () => {
   await fetchGames(client);
   simulatedBox.steam.setDownloadedBytes(20e9);
 
-  const list = await client.requestJson(
-    { method: 'GET', path: '/v1/downloads' },
-    downloadListSchema,
-  );
-
-  expect(list.downloads).toMatchObject([
+  expect(await fetchDownloads(client)).toMatchObject([
     { name: 'Low Orbit', state: 'downloading', downloadedBytes: 20e9, totalBytes: 31e9 },
   ]);
+});
+
+test('reports a download that was paused in Steam', async () => {
+  const { client, simulatedBox } = await startPairedClient();
+
+  simulatedBox.steam.setDownloadPaused(true);
+
+  expect(await fetchDownloads(client)).toMatchObject([{ name: 'Low Orbit', state: 'paused' }]);
 });
 
 test.each(['Tidewalker', 'Pixel Arcade'])('shows %s as playing after its launch', async (title) => {

@@ -77,7 +77,7 @@ export class LibraryScanner {
       if (!manifest?.update) continue;
       const { appId, name } = manifest;
       const { isPaused, ...progress } = manifest.update;
-      // A queued download has the same state flags as an active one, but no staging directory.
+      // A download that has never run has no staging directory. The content log overrides this.
       const activeState = this.stagedAppIds.includes(appId) ? 'downloading' : 'queued';
       downloads.push({ appId, name, state: isPaused ? 'paused' : activeState, ...progress });
     }

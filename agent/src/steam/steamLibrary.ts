@@ -6,9 +6,9 @@ import { AccountScanner } from './accountScanner';
 import { AppInfoCache } from './appInfoCache';
 import { isPlayableApp } from './appTypes';
 import { findCover, formatCoverUrl, readImageDirectory, type Cover } from './covers';
-import { estimateProgress } from './downloadProgress';
+import { applyContentLogs } from './downloadProgress';
 import { ChangeTracker, ParsedFileCache } from './fileVersions';
-import { parseContentLog, type Transfer } from './formats/contentLog';
+import { parseContentLog, type ContentLog } from './formats/contentLog';
 import { buildGameCatalog, indexByAppId, type GameCatalog, type RootScan } from './gameCatalog';
 import { LibraryListReader } from './libraryListReader';
 import { LibraryScanner, type LibraryScan } from './libraryScanner';
@@ -44,7 +44,7 @@ export class SteamLibrary {
   private readonly libraryListReader: LibraryListReader;
   private readonly accountScanner: AccountScanner;
   private readonly appInfoCache: AppInfoCache;
-  private readonly contentLogs: ParsedFileCache<Transfer | null>;
+  private readonly contentLogs: ParsedFileCache<ContentLog | null>;
   private readonly scannersByDirectory = new Map<string, LibraryScanner>();
   private readonly unlistedRunningApps = new Map<number, AppAppearance | undefined>();
   private readonly startOrJoinScan = createCallDeduplicator<'scan', CatalogSnapshot>();
@@ -93,16 +93,15 @@ export class SteamLibrary {
       .flatMap((library) => library.listDownloads())
       .filter(({ appId }) => !catalog.hiddenAppIds.has(appId))
       .sort((first, second) => first.appId - second.appId);
-    const transfers = await Promise.all(
+    const contents = await Promise.all(
       catalog.roots.map((root) =>
         this.contentLogs.readContent(`${root.directory}/logs/content_log.txt`),
       ),
     );
-    return [...indexByAppId(downloads).values()].map((download) => {
-      const transfer = transfers.find((candidate) => candidate?.appId === download.appId);
-      if (!transfer || download.state !== 'downloading') return download;
-      return estimateProgress(download, transfer, this.host.getTimeMs());
-    });
+    const logs = contents.filter((log) => log !== null);
+    return [...indexByAppId(downloads).values()].map((download) =>
+      applyContentLogs(download, logs, this.host.getTimeMs()),
+    );
   }
 
   /** Finds the cover of any app, installed or not. */

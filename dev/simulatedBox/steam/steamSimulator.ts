@@ -127,6 +127,10 @@ export class SteamSimulator {
     this.tree.logDownloadRate(megabitsPerSecond);
   }
 
+  setDownloadPaused(isPaused: boolean): void {
+    this.tree.logDownloadPause(isPaused);
+  }
+
   queueDownloads(downloadCount: number): void {
     for (const game of REMOTE_GAMES.slice(0, downloadCount)) this.tree.queueDownload(game);
   }

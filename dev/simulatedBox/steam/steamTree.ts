@@ -37,6 +37,11 @@ const SHADER_CACHE_BYTES = 9e9;
 const SHADER_CACHES_PER_LIBRARY = 3;
 const DOWNLOAD_FIELDS = { StateFlags: 1026, BytesToDownload: 31e9 };
 const INITIAL_DOWNLOADED_BYTES = 12.4e9;
+const DOWNLOAD_START_MESSAGE = `AppID ${DOWNLOADING_GAME.appId} update started : download ${INITIAL_DOWNLOADED_BYTES}/${DOWNLOAD_FIELDS.BytesToDownload}`;
+const DOWNLOAD_PAUSE_MESSAGES = [
+  `AppID ${DOWNLOADING_GAME.appId} update canceled : Disabled (Suspended)`,
+  `AppID ${DOWNLOADING_GAME.appId} App update changed : None`,
+];
 /** The agent ignores these. They give a manifest its real size, which benchmarks depend on. */
 const UNUSED_MANIFEST_FIELDS: VdfTree = {
   LastUpdated: 1_790_000_000,
@@ -146,12 +151,12 @@ export class SteamTree {
 
   /** As Steam does, this leaves the manifest unchanged. */
   logDownloadRate(megabitsPerSecond: number): void {
-    const progress = `${INITIAL_DOWNLOADED_BYTES}/${DOWNLOAD_FIELDS.BytesToDownload}`;
-    const startMessage = `AppID ${DOWNLOADING_GAME.appId} update started : download ${progress}`;
-    const rateMessage = `Current download rate: ${megabitsPerSecond.toFixed(3)} Mbps`;
-    this.contentLog ||= formatLogLine(startMessage, Date.now());
-    this.contentLog += formatLogLine(rateMessage, Date.now());
-    this.machine.writeFile(`${this.rootDirectory}/logs/content_log.txt`, this.contentLog);
+    this.appendContentLog([`Current download rate: ${megabitsPerSecond.toFixed(3)} Mbps`]);
+  }
+
+  /** Steam records a pause in its log alone. The manifest keeps its state flags. */
+  logDownloadPause(isPaused: boolean): void {
+    this.appendContentLog(isPaused ? DOWNLOAD_PAUSE_MESSAGES : [DOWNLOAD_START_MESSAGE]);
   }
 
   queueDownload(game: SimulatedGame): void {
@@ -190,6 +195,12 @@ export class SteamTree {
   logConnection(remoteHost: { id: string; name: string }, isConnected: boolean): void {
     this.connectionLog += formatConnectionLogLine(remoteHost, isConnected, Date.now());
     this.machine.writeFile(`${this.rootDirectory}/logs/remote_connections.txt`, this.connectionLog);
+  }
+
+  private appendContentLog(messages: string[]): void {
+    this.contentLog ||= formatLogLine(DOWNLOAD_START_MESSAGE, Date.now());
+    this.contentLog += messages.map((message) => formatLogLine(message, Date.now())).join('');
+    this.machine.writeFile(`${this.rootDirectory}/logs/content_log.txt`, this.contentLog);
   }
 
   /** The files are sparse, so they occupy no real space. */

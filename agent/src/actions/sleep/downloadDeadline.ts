@@ -42,7 +42,9 @@ export function applyBoxActivity(timer: SavedSleepTimer, activity: BoxActivity):
     const dueUptimeS = Math.max(minDueUptimeS, uptimeS + FINISHED_DOWNLOAD_DELAY_S);
     return { ...timer, state: 'downloading', activityUptimeS: uptimeS, dueUptimeS };
   }
-  const isPaused = downloads.every(({ state }) => state !== 'downloading');
+  // A queued download can be waiting for a transfer that is not listed, such as Proton's.
+  const states = downloads.map(({ state }) => state);
+  const isPaused = states.includes('paused') && !states.includes('downloading');
   const timeoutS = isPaused ? PAUSED_DOWNLOAD_TIMEOUT_S : STALLED_DOWNLOAD_TIMEOUT_S;
   return { ...timer, state: 'download_stalled', dueUptimeS: timer.activityUptimeS + timeoutS };
 }

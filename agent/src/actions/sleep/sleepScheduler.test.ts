@@ -178,6 +178,7 @@ describe('after downloads', () => {
     ['continues', null, [ACTIVE_DOWNLOAD]],
     ['finishes', 1, []],
     ['is paused', 10, [PAUSED_DOWNLOAD]],
+    ['is queued', 30, [{ ...STALLED_DOWNLOAD, state: 'queued' }]],
     ['stalls', 30, [STALLED_DOWNLOAD]],
   ])('when the download %s, minutesUntilSuspend=%s', async (_description, expected, downloads) => {
     const box = await startTimer(AFTER_DOWNLOADS, [ACTIVE_DOWNLOAD]);

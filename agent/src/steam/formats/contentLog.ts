@@ -1,14 +1,22 @@
+import type { Download } from '@armrest/shared';
+
 const START_MARKER = ' update started : download ';
-const START_PATTERN =
-  /^\[([\d-]{10} [\d:]{8})\] AppID (\d+) update started : download (\d+)\/(\d+)/;
-const RATE_PATTERN = /^\[([\d-]{10} [\d:]{8})\] Current download rate: (\d+(?:\.\d+)?) Mbps/gm;
+const START_PATTERN = /^\[([\d: -]{19})\] AppID (\d+) update started : download (\d+)\/(\d+)/;
+// Steam logs the second form while it adds connections, which is up to a minute before the first.
+const RATE_PATTERN =
+  /^\[([\d: -]{19})\] (?:Current download rate:|Increasing target number .*, now) ([\d.]+)/gm;
+// Steam logs `Client version` when it starts.
+const STATE_PATTERN =
+  /\] (?:AppID (\d+) (?:\w+ )?update ((?:started|changed|canceled) : .*)|Client version:)/g;
 const BYTES_PER_MEGABIT = 125_000;
 // Steam logs the rate about once a minute, so a longer gap is a stall or a sleep.
 const MAX_RATE_AGE_MS = 150_000;
 
-/** The running download as of `updatedAtMs`. Steam runs one at a time. */
+/** The running transfer as of `updatedAtMs`. */
 export interface Transfer {
   appId: number;
+  /** False for the shader cache and for Workshop items, which Steam logs under the game's id. */
+  isGameContent: boolean;
   downloadedBytes: number;
   totalBytes: number;
   /** 0 until Steam has logged a rate. */
@@ -16,19 +24,47 @@ export interface Transfer {
   updatedAtMs: number;
 }
 
-/** Parses `logs/content_log.txt`. Returns null when the last download has stopped. */
-export function parseContentLog(bytes: Buffer): Transfer | null {
+/** The events since the last transfer started. Steam runs one transfer at a time. */
+export interface ContentLog {
+  statesByAppId: ReadonlyMap<number, Download['state']>;
+  /** Null when that transfer has ended. */
+  transfer: Transfer | null;
+}
+
+/** Parses `logs/content_log.txt`. Returns null when it has no transfer, as after a rotation. */
+export function parseContentLog(bytes: Buffer): ContentLog | null {
   const markerOffset = bytes.lastIndexOf(START_MARKER);
   if (markerOffset === -1) return null;
 
-  // The log can have several megabytes, so only the last download's lines are decoded.
-  const text = bytes.toString('latin1', bytes.lastIndexOf('\n', markerOffset) + 1);
-  const [, startTimestamp, appId, downloadedBytes, totalBytes] = START_PATTERN.exec(text) ?? [];
-  if (!startTimestamp || !appId || text.includes(`AppID ${appId} App update changed : None`)) {
-    return null;
+  // The log can have several megabytes, so only the last transfer's lines are decoded.
+  const text = bytes.toString('latin1', bytes.lastIndexOf('[', markerOffset));
+  return { statesByAppId: parseStates(text), transfer: parseTransfer(text) };
+}
+
+function parseStates(text: string): ContentLog['statesByAppId'] {
+  const states = new Map<number, Download['state']>();
+  for (const [, appIdText, event] of text.matchAll(STATE_PATTERN)) {
+    const appId = Number(appIdText);
+    if (event === undefined) states.clear();
+    else if (isRunningEvent(event)) states.set(appId, 'downloading');
+    else if (event.startsWith('canceled : Disabled')) states.set(appId, 'paused');
+    else if (states.get(appId) !== 'paused') states.set(appId, 'queued');
   }
+  return states;
+}
+
+function isRunningEvent(event: string): boolean {
+  return /^(started|changed : Running)/.test(event) && !event.includes('Stopping');
+}
+
+function parseTransfer(text: string): Transfer | null {
+  const [, startTimestamp, appId, downloadedBytes, totalBytes] = START_PATTERN.exec(text) ?? [];
+  if (!startTimestamp || !appId) return null;
+  if (new RegExp(`AppID ${appId} (\\w+ )?update changed : None`).test(text)) return null;
+
   let transfer: Transfer = {
     appId: Number(appId),
+    isGameContent: !new RegExp(`AppID ${appId} (Shader|Workshop) update changed`).test(text),
     downloadedBytes: Number(downloadedBytes),
     totalBytes: Number(totalBytes),
     bytesPerSecond: 0,
