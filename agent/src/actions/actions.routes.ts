@@ -8,7 +8,7 @@ import {
 } from '@armrest/shared';
 import { Hono } from 'hono';
 import type { AgentContext } from '../agentContext';
-import { logError, logEvent } from '../host/logEvent';
+import { logError, logRequest } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { RouteEnvironment } from '../http/http.types';
 import type { ActionRequest } from './action.types';
@@ -46,9 +46,8 @@ export function createActionsRoutes(context: AgentContext): Hono<RouteEnvironmen
     const actionId = actionIdSchema.safeParse(c.req.param('id')).data;
     if (!actionId) throw new ApiError('not_found', `Unknown action: id=${c.req.param('id')}`);
 
-    const requester = c.get('device');
-    const { id: deviceId, name: deviceName } = requester;
-    logEvent(host, 'Action requested', { actionId, deviceId, deviceName });
+    const requester = c.var.device;
+    logRequest(host, requester, 'Action requested', { actionId });
 
     const { unsupportedReason } = await describeAction(actionId);
     if (unsupportedReason) {

@@ -25,19 +25,19 @@ export function createAudioRoutes({ host }: AgentContext): Hono<RouteEnvironment
   routes.post('/audio/volume', async (c) => {
     assertAudioSupported(host);
     const request = await parseRequestBody(c.req, volumeRequestSchema);
-    return c.json(await enqueueChange(() => changeVolume(host, request, c.get('device'))));
+    return c.json(await enqueueChange(() => changeVolume(host, request, c.var.device)));
   });
 
   routes.post('/audio/mute', async (c) => {
     assertAudioSupported(host);
     const { isMuted } = await parseRequestBody(c.req, muteRequestSchema);
-    return c.json(await enqueueChange(() => setMute(host, isMuted, c.get('device'))));
+    return c.json(await enqueueChange(() => setMute(host, isMuted, c.var.device)));
   });
 
   routes.post('/audio/output', async (c) => {
     assertAudioSupported(host);
     const { outputId } = await parseRequestBody(c.req, audioOutputRequestSchema);
-    await enqueueChange(() => selectAudioOutput(host, outputId, c.get('device')));
+    await enqueueChange(() => selectAudioOutput(host, outputId, c.var.device));
     return c.json(await readAudioState(host));
   });
 

@@ -33,20 +33,18 @@ export function createCecRoutes({ host }: AgentContext): Hono<RouteEnvironment> 
 
   routes.post('/cec/power', async (c) => {
     const { isOn } = await parseRequestBody(c.req, cecPowerRequestSchema);
-    const isDelivered = await enqueueCommand(() => controller.setPower(isOn, c.get('device')));
+    const isDelivered = await enqueueCommand(() => controller.setPower(isOn, c.var.device));
     return c.json({ isDelivered });
   });
 
   routes.post('/cec/active-source', async (c) => {
-    const isDelivered = await enqueueCommand(() =>
-      controller.announceActiveSource(c.get('device')),
-    );
+    const isDelivered = await enqueueCommand(() => controller.announceActiveSource(c.var.device));
     return c.json({ isDelivered });
   });
 
   routes.post('/cec/key', async (c) => {
     const { key } = await parseRequestBody(c.req, cecKeyRequestSchema);
-    const isDelivered = await enqueueCommand(() => controller.pressKey(key, c.get('device')));
+    const isDelivered = await enqueueCommand(() => controller.pressKey(key, c.var.device));
     return c.json({ isDelivered });
   });
 

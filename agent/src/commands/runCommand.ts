@@ -1,5 +1,5 @@
 import type { LinuxHost, ProgramResult, StreamRequest } from '../host/linuxHost.types';
-import { logEvent, logOperationFailure } from '../host/logEvent';
+import { logOperationFailure, logRequest } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
 import { buildArgv } from './buildArgv';
@@ -28,7 +28,8 @@ export async function runCommand(
   const { timeoutMs, maxOutputBytes = DEFAULT_MAX_OUTPUT_BYTES } = definition;
   const argv = buildArgv(definition.argv, values);
   if (!definition.isReadOnly) {
-    logCommand(host, { argv: argv.map((argument) => redactSecret(argument, secret)) }, requester);
+    const redactedArgv = argv.map((argument) => redactSecret(argument, secret));
+    logRequest(host, requester, 'Running command', { argv: redactedArgv });
   }
   try {
     return await host.runProgram({ argv, timeoutMs, maxOutputBytes });
@@ -60,24 +61,14 @@ export async function streamCommand(
 ): Promise<void> {
   const definition: CommandDefinition = COMMAND_TABLE[commandId];
   const argv = buildArgv(definition.argv, values);
-  if (!definition.isReadOnly) logCommand(host, { argv, input: request.input }, requester);
+  if (!definition.isReadOnly) {
+    logRequest(host, requester, 'Running command', { argv, input: request.input });
+  }
   try {
     await host.streamProgram({ ...request, argv });
   } catch (error) {
     logOperationFailure(host, `Command ended: commandId=${commandId} cause=${String(error)}`);
   }
-}
-
-function logCommand(
-  host: LinuxHost,
-  command: { argv: string[]; input?: string },
-  requester: Requester | undefined,
-): void {
-  logEvent(host, 'Running command', {
-    ...command,
-    deviceId: requester?.id ?? null,
-    deviceName: requester?.name ?? null,
-  });
 }
 
 /** Logs `message` first, because a caller may catch the error and continue. */

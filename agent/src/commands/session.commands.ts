@@ -23,4 +23,9 @@ export const SESSION_COMMANDS = {
     argv: ['xdg-open', '{url}'],
     timeoutMs: 5000,
   },
+  runLauncher: {
+    purpose: 'Start one of the allowed launcher commands',
+    argv: ['{agentExecutable}', 'run-launcher', '{launcherId}'],
+    timeoutMs: 5000,
+  },
 } satisfies CommandGroup;

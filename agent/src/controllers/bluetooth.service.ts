@@ -99,7 +99,7 @@ export class BluetoothService {
       const timeoutMs = result === 'Pairing successful' ? BOND_TIMEOUT_MS : 0;
       const isBonded = async () => (await this.findPad(address))?.isBonded;
       if (await pollUntil(isBonded, { timeoutMs, intervalMs: 250 })) return;
-      // BlueZ would refuse the next attempt for a pad that it counts as paired.
+      // By default, BlueZ rejects a second pairing without a PIN for a pad that counts as paired.
       if (result === 'Pairing successful') await this.removePad(pad, requester);
       throw new ApiError('command_failed', `Pad did not bond: address=${address} result=${result}`);
     } finally {

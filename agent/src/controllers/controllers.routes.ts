@@ -14,7 +14,7 @@ export function createControllersRoutes(context: AgentContext): Hono<RouteEnviro
   routes.get('/controllers', async (c) => {
     const controllers = (await readControllers()).map((controller) => ({
       ...controller,
-      isOwnPad: context.playerNumbers.hasNumber(c.get('device').id, controller.playerNumber),
+      isOwnPad: context.playerNumbers.hasNumber(c.var.device.id, controller.playerNumber),
     }));
     return c.json({ controllers });
   });
@@ -22,7 +22,7 @@ export function createControllersRoutes(context: AgentContext): Hono<RouteEnviro
   routes.get('/bluetooth', async (c) => c.json(await bluetooth.readState()));
 
   routes.post('/bluetooth/scan/start', async (c) => {
-    await bluetooth.startScan(c.get('device'));
+    await bluetooth.startScan(c.var.device);
     return c.json(await bluetooth.readState());
   });
 
@@ -32,17 +32,17 @@ export function createControllersRoutes(context: AgentContext): Hono<RouteEnviro
   });
 
   routes.post('/bluetooth/pads/:address/pair', async (c) => {
-    await bluetooth.pairPad(parseAddress(c.req.param('address')), c.get('device'));
+    await bluetooth.pairPad(parseAddress(c.req.param('address')), c.var.device);
     return c.json(await bluetooth.readState());
   });
 
   routes.post('/bluetooth/pads/:address/connect', async (c) => {
-    await bluetooth.connectPad(parseAddress(c.req.param('address')), c.get('device'));
+    await bluetooth.connectPad(parseAddress(c.req.param('address')), c.var.device);
     return c.json(await bluetooth.readState());
   });
 
   routes.post('/bluetooth/pads/:address/forget', async (c) => {
-    await bluetooth.forgetPad(parseAddress(c.req.param('address')), c.get('device'));
+    await bluetooth.forgetPad(parseAddress(c.req.param('address')), c.var.device);
     return c.json(await bluetooth.readState());
   });
 

@@ -1,7 +1,6 @@
-import { stat } from 'node:fs/promises';
 import type { AgentContext } from '../agentContext';
 import { runCheckedCommand } from '../commands/runCommand';
-import { readHostFile, resolveHostPath } from '../host/hostFiles';
+import { readFileStats, readHostFile } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { findCompositor } from '../session/displaySession';
 import { SHORT_SESSION_DURATION_MS } from '../steam/stableSession';
@@ -32,10 +31,7 @@ export async function hasRepeatedShortSessions(context: AgentContext): Promise<b
 
 /** Null unless the tracker at `path` records repeated exits of Steam, the last one recently. */
 async function readLastRepeatedExitTimeMs(host: LinuxHost, path: string): Promise<number | null> {
-  const [text, stats] = await Promise.all([
-    readHostFile(host, path),
-    stat(resolveHostPath(host, path)).catch(() => null),
-  ]);
+  const [text, stats] = await Promise.all([readHostFile(host, path), readFileStats(host, path)]);
   if (text === null || stats === null) return null;
   const exitLines = text.split('\n').filter((line) => line !== '' && line !== 'gamescope failed');
   const isRecent = host.getTimeMs() - stats.mtimeMs < SHORT_SESSION_DURATION_MS;

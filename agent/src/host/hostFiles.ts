@@ -2,18 +2,30 @@ import {
   accessSync,
   constants,
   existsSync,
+  mkdirSync,
   readdirSync,
   readFileSync,
   readlinkSync,
+  writeFileSync,
+  type Stats,
 } from 'node:fs';
-import { readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir, readFile, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import type { LinuxHost } from './linuxHost.types';
 
 type HostRoot = Pick<LinuxHost, 'rootDirectory'>;
 
 export function resolveHostPath(host: HostRoot, ...pathSegments: string[]): string {
   return join(host.rootDirectory, ...pathSegments);
+}
+
+export function hasHostPath(host: HostRoot, ...pathSegments: string[]): boolean {
+  return existsSync(resolveHostPath(host, ...pathSegments));
+}
+
+/** Resolves to null when `path` is missing or unreadable. */
+export function readFileStats(host: HostRoot, path: string): Promise<Stats | null> {
+  return stat(resolveHostPath(host, path)).catch(() => null);
 }
 
 /** Resolves to null when `path` is missing or unreadable. */
@@ -53,6 +65,16 @@ export function readHostLinkSync(host: HostRoot, path: string): string | null {
   }
 }
 
+/** Creates the missing parent directories, which only this user can access. */
+export function writeHostFileSync(
+  host: HostRoot,
+  path: string,
+  content: string | Uint8Array,
+): void {
+  mkdirSync(resolveHostPath(host, dirname(path)), { recursive: true, mode: 0o700 });
+  writeFileSync(resolveHostPath(host, path), content);
+}
+
 export function isHostPathWritable(host: HostRoot, path: string): boolean {
   try {
     accessSync(resolveHostPath(host, path), constants.W_OK);
@@ -63,7 +85,12 @@ export function isHostPathWritable(host: HostRoot, path: string): boolean {
 }
 
 export function isProgramInstalled(host: LinuxHost, programName: string): boolean {
-  return host.programDirectories.some((directory) =>
-    existsSync(resolveHostPath(host, directory, programName)),
+  return host.programDirectories.some((directory) => hasHostPath(host, directory, programName));
+}
+
+/** Checks the system installation and the user's. */
+export function isFlatpakInstalled(host: LinuxHost, applicationId: string): boolean {
+  return ['/var/lib', `${host.homeDirectory}/.local/share`].some((dataDirectory) =>
+    hasHostPath(host, dataDirectory, 'flatpak/app', applicationId),
   );
 }

@@ -1,3 +1,4 @@
+import type { Requester } from '../http/http.types';
 import type { LinuxHost } from './linuxHost.types';
 
 type LogHost = Pick<LinuxHost, 'writeLogLine'>;
@@ -9,6 +10,17 @@ const logTimesByHost = new WeakMap<LogHost, Map<string, number>>();
 
 export function logEvent(host: LogHost, message: string, fields: LogFields): void {
   host.writeLogLine(formatLogLine(message, fields));
+}
+
+/** Names the phone that caused the event. `requester` is undefined when the agent itself did. */
+export function logRequest(
+  host: LogHost,
+  requester: Requester | undefined,
+  message: string,
+  fields: LogFields = {},
+): void {
+  const { id: deviceId = null, name: deviceName = null } = requester ?? {};
+  logEvent(host, message, { ...fields, deviceId, deviceName });
 }
 
 /** Logs at the priority that the app's "errors only" filter keeps. */

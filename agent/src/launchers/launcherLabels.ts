@@ -1,8 +1,6 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
 import { formatLauncherCommand, type Launcher } from '@armrest/shared';
 import * as z from 'zod';
-import { readHostFileSync, resolveHostPath } from '../host/hostFiles';
+import { readHostFileSync, writeHostFileSync } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { findAllowedLauncher } from './launcherAllowlist';
 
@@ -10,9 +8,7 @@ const savedLauncherSchema = z.object({ label: z.string(), command: z.string() })
 
 /** Stores the label and the command with which a phone started the launcher. */
 export function saveLauncherLabel(host: LinuxHost, launcherId: string, launcher: Launcher): void {
-  const path = resolveHostPath(host, getLabelPath(host, launcherId));
-  mkdirSync(dirname(path), { recursive: true });
-  writeFileSync(path, JSON.stringify(launcher));
+  writeHostFileSync(host, getLabelPath(host, launcherId), JSON.stringify(launcher));
 }
 
 /**

@@ -1,9 +1,7 @@
 import { basename, isAbsolute } from 'node:path';
 import { findProgramIndex, MAX_LAUNCHER_LABEL_LENGTH } from '@armrest/shared';
-import { isProgramInstalled } from '../host/hostFiles';
+import { isFlatpakInstalled, isProgramInstalled, readFileStats } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { readFileStats } from '../steam/fileVersions';
-import { isFlatpakInstalled } from '../steam/flatpak';
 
 export async function isLauncherInstalled(host: LinuxHost, argv: string[]): Promise<boolean> {
   const program = argv[findProgramIndex(argv)] ?? '';

@@ -1,8 +1,7 @@
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { rmSync } from 'node:fs';
 import { pollUntil } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
-import { readHostFileSync, resolveHostPath } from '../host/hostFiles';
+import { readHostFileSync, resolveHostPath, writeHostFileSync } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 import { listRunningPrograms } from './runningPrograms';
@@ -13,9 +12,7 @@ const STARTUP_TIMEOUT_MS = 6000;
 
 /** Steam or systemd is the parent of `run-launcher`, so the agent reads its result from a file. */
 export function saveExitCode(host: LinuxHost, launcherId: string, exitCode: number): void {
-  const path = resolveHostPath(host, getExitCodePath(host, launcherId));
-  mkdirSync(dirname(path), { recursive: true });
-  writeFileSync(path, String(exitCode));
+  writeHostFileSync(host, getExitCodePath(host, launcherId), String(exitCode));
 }
 
 export function deleteExitCode(host: LinuxHost, launcherId: string): void {

@@ -9,7 +9,7 @@ import {
 import { Hono } from 'hono';
 import type { AgentContext } from '../agentContext';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { logEvent } from '../host/logEvent';
+import { logRequest } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { Requester, RouteEnvironment } from '../http/http.types';
 import { parseRequestBody } from '../http/parseRequest';
@@ -84,7 +84,7 @@ async function startLauncher(
   const launcherId = computeLauncherId(argv);
   if (listLauncherProcessIds(context, launcherId).length > 0) return;
 
-  logEvent(host, 'Starting launcher', { argv, deviceId: requester.id, deviceName: requester.name });
+  logRequest(host, requester, 'Starting launcher', { argv });
   deleteExitCode(host, launcherId);
   if (readDisplaySession(context) === 'game') {
     await launchThroughSteam(context, launcher, requester);
@@ -101,8 +101,7 @@ async function quitLauncher(
   argv: string[],
   requester: Requester,
 ): Promise<void> {
-  const { id: deviceId, name: deviceName } = requester;
-  logEvent(context.host, 'Quitting launcher', { argv, deviceId, deviceName });
+  logRequest(context.host, requester, 'Quitting launcher', { argv });
 
   const launcherId = computeLauncherId(argv);
   const listRootIds = () => listLauncherProcessIds(context, launcherId);

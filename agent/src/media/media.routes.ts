@@ -14,7 +14,7 @@ export function createMediaRoutes({ host }: AgentContext): Hono<RouteEnvironment
   routes.post('/media/:command', async (c) => {
     const command = parseRequestValue('command', c.req.param('command'), mediaCommandSchema);
     const { playerId } = await parseRequestBody(c.req, mediaRequestSchema);
-    await sendMediaCommand(host, playerId, command, c.get('device'));
+    await sendMediaCommand(host, playerId, command, c.var.device);
     lastControlledId = playerId;
     return c.json(await readMediaState(host, lastControlledId));
   });

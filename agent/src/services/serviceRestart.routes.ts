@@ -19,7 +19,7 @@ export function createServiceRestartRoutes({ host }: AgentContext): Hono<RouteEn
 
   routes.post('/services/restart', async (c) => {
     const { unit } = await parseRequestBody(c.req, restartServiceRequestSchema);
-    const requester = c.get('device');
+    const requester = c.var.device;
     const properties = await readRestartableUnit(host, unit);
     const { resolvedUnit } = properties;
 

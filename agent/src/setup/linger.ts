@@ -1,7 +1,6 @@
-import { existsSync } from 'node:fs';
 import * as z from 'zod';
 import { runCheckedCommand, runCommand } from '../commands/runCommand';
-import { resolveHostPath } from '../host/hostFiles';
+import { hasHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { readStateFile, writeStateFile } from '../state/stateFile';
 
@@ -10,7 +9,7 @@ const setupRecordSchema = z.object({ hasEnabledLinger: z.boolean() });
 
 /** A lingering user's services start at boot and outlive the user's sessions. */
 export function isLingerEnabled(host: LinuxHost): boolean {
-  return existsSync(resolveHostPath(host, '/var/lib/systemd/linger', host.userName));
+  return hasHostPath(host, '/var/lib/systemd/linger', host.userName);
 }
 
 /** Denied access is not an error: the agent still runs during a session, and `status` names the fix. */

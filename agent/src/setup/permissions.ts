@@ -1,11 +1,16 @@
-import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { listCecDevicePaths } from '../cec/cecAdapters';
 import type { PlaceholderValues } from '../commands/command.types';
 import type { CommandId } from '../commands/commandTable';
 import { runCommand } from '../commands/runCommand';
 import { UINPUT_PATH } from '../host/evdevCodes';
-import { listHostDirectory, resolveHostPath } from '../host/hostFiles';
+import {
+  hasHostPath,
+  listHostDirectory,
+  resolveHostPath,
+  writeHostFileSync,
+} from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { getSystemPaths } from '../host/systemPaths';
 import { readAccount } from './account';
@@ -18,7 +23,7 @@ export interface SudoCall {
 
 /** Only root can read the polkit rule, so this checks the file that `setup` writes before it. */
 export function hasPermissionFiles(host: LinuxHost): boolean {
-  return existsSync(resolveHostPath(host, getSystemPaths(host).accessLists));
+  return hasHostPath(host, getSystemPaths(host).accessLists);
 }
 
 /** Stops at the first call that fails, and resolves to its error output; otherwise to null. */
@@ -43,8 +48,7 @@ export async function grantPermissions(
   try {
     for (const { path, content } of files) {
       const stagedPath = join(stagingDirectory, path);
-      mkdirSync(resolveHostPath(host, dirname(stagedPath)), { recursive: true, mode: 0o700 });
-      writeFileSync(resolveHostPath(host, stagedPath), content);
+      writeHostFileSync(host, stagedPath, content);
       calls.push({ commandId: 'installSystemFile', values: { stagedPath, path } });
     }
     const { accessLists } = getSystemPaths(host);
@@ -71,7 +75,7 @@ function listUdevCalls(host: LinuxHost, wakeInterfaceName: string | null): SudoC
  */
 export async function listRevocationCalls(host: LinuxHost): Promise<SudoCall[]> {
   const { userId, deviceAclSubject: aclSubject } = await readAccount(host);
-  const isPresent = (path: string) => existsSync(resolveHostPath(host, path));
+  const isPresent = (path: string) => hasHostPath(host, path);
   const devicePaths = [UINPUT_PATH, ...listCecDevicePaths(host)].filter(isPresent);
   const directories = JOURNAL_DIRECTORIES.filter(isPresent);
 

@@ -1,9 +1,8 @@
 import { styleText } from 'node:util';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { checkPort, checkSavedState, checkService } from './checks/agentChecks';
-import { checkCec } from './checks/cecCheck';
 import type { CheckResult } from './checks/check.types';
-import { checkSteam, checkWakeOnLan } from './checks/featureChecks';
+import { checkCec, checkSteam, checkWakeOnLan } from './checks/featureChecks';
 import { checkFirewall } from './checks/firewallCheck';
 import { checkJournal, checkPolkit, checkUinput } from './checks/permissionChecks';
 

@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import { pollUntil } from '@armrest/shared';
 import { isAgentRunning } from '../control/controlClient';
 import { runCheckedCommand } from '../commands/runCommand';
-import { resolveHostPath } from '../host/hostFiles';
+import { hasHostPath, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { removeStaleTemporaryFiles, replaceFile } from '../host/replaceFile';
 import { readUnitProperties } from '../services/unitStates';
@@ -43,7 +43,7 @@ export async function installService(host: LinuxHost): Promise<void> {
 
 export async function removeService(host: LinuxHost): Promise<void> {
   const { executablePath, unitPath } = getInstallPaths(host);
-  if (existsSync(resolveHostPath(host, unitPath))) {
+  if (hasHostPath(host, unitPath)) {
     await runCheckedCommand(host, 'disableAgentService');
     rmSync(resolveHostPath(host, unitPath));
     await runCheckedCommand(host, 'reloadUserUnits');

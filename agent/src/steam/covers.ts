@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
-import { listHostDirectory, resolveHostPath } from '../host/hostFiles';
+import { listHostDirectory, readFileStats, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { formatFileVersion, readFileStats } from './fileVersions';
+import { formatFileVersion } from './fileVersions';
 import { parseGameId } from './gameId';
 
 const CUSTOM_PORTRAIT_PATTERN = /\/\d+p\.(png|jpe?g|webp)$/i;

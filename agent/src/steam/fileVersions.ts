@@ -1,16 +1,11 @@
 import type { Stats } from 'node:fs';
-import { readFile, stat } from 'node:fs/promises';
-import { resolveHostPath } from '../host/hostFiles';
+import { readFile } from 'node:fs/promises';
+import { readFileStats, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
 
 const VERSION_RADIX = 36;
 const MICROSECONDS_PER_MS = 1000;
-
-/** Resolves to null when `path` is missing or unreadable. */
-export function readFileStats(host: LinuxHost, path: string): Promise<Stats | null> {
-  return stat(resolveHostPath(host, path)).catch(() => null);
-}
 
 /** The version changes when a file is written, and when a directory gains or loses an entry. */
 export function formatFileVersion({ ino, mtimeMs, size }: Stats): string {

@@ -1,7 +1,6 @@
 import { basename, dirname, join } from 'node:path';
-import { listHostDirectory } from '../host/hostFiles';
+import { listHostDirectory, readFileStats } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { readFileStats } from './fileVersions';
 
 /**
  * Resolves to the spelling of `path` on disk, or to null when it does not exist. Steam ignores case

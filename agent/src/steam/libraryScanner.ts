@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { raceWithTimeout, TimeoutError, type Download } from '@armrest/shared';
-import { listHostDirectory } from '../host/hostFiles';
+import { listHostDirectory, readFileStats } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
 import { TOOL_APP_IDS } from './appTypes';
-import { ParsedFileCache, readFileStats, readFileVersion } from './fileVersions';
+import { ParsedFileCache, readFileVersion } from './fileVersions';
 import { findPathIgnoringCase } from './findPathIgnoringCase';
 import { parseAppManifest, type AppManifest } from './formats/appManifest';
 import { mapInBatches } from './mapInBatches';

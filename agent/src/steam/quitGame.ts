@@ -1,5 +1,5 @@
 import type { AgentContext } from '../agentContext';
-import { logEvent } from '../host/logEvent';
+import { logRequest } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
 import { terminateProcessTrees } from '../processes/terminateProcessTrees';
@@ -13,7 +13,7 @@ export async function quitGame(
 ): Promise<void> {
   const { host, processScanner } = context;
   if (!isGameRunning(processScanner, appId)) return;
-  logEvent(host, 'Quitting game', { appId, deviceId: requester.id, deviceName: requester.name });
+  logRequest(host, requester, 'Quitting game', { appId });
 
   const listReaperIds = () =>
     listRunningGames(processScanner)

@@ -1,14 +1,12 @@
-import { existsSync } from 'node:fs';
 import type { AgentContext } from '../agentContext';
 import type { CommandId } from '../commands/commandTable';
 import type { CommandOptions } from '../commands/runCommand';
-import { isProgramInstalled, resolveHostPath } from '../host/hostFiles';
+import { hasHostPath, isFlatpakInstalled, isProgramInstalled } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
 import { readDisplaySession } from '../session/displaySession';
 import { launchInDisplaySession } from '../session/launchInDisplaySession';
-import { isFlatpakInstalled } from './flatpak';
 import { formatGameId } from './gameId';
 import { isGameRunning } from './runningGames';
 import type { SteamPackaging } from './steamRoots';
@@ -70,7 +68,10 @@ export async function runSteam(
   // Game Mode starts its own Steam, which exits at once when it finds another. That ends the
   // session, and after three such short runs SteamOS resets Steam.
   if (readDisplaySession(context) === 'game' && !isSteamRunning(context)) {
-    throw new ApiError('command_failed', 'Game Mode has not started Steam yet');
+    throw new ApiError(
+      'command_failed',
+      `Game Mode has not started Steam yet: packaging=${packaging}`,
+    );
   }
   const values = { argument };
   await launchInDisplaySession(context, selectCommandId(context, packaging), {
@@ -89,7 +90,7 @@ function listInstalledPackagings(host: LinuxHost): SteamPackaging[] {
   const packagings: SteamPackaging[] = [];
   if (isProgramInstalled(host, 'steam')) packagings.push('native');
   if (isFlatpakInstalled(host, STEAM_FLATPAK_ID)) packagings.push('flatpak');
-  if (STEAM_SNAP_PATHS.some((path) => existsSync(resolveHostPath(host, path)))) {
+  if (STEAM_SNAP_PATHS.some((path) => hasHostPath(host, path))) {
     packagings.push('snap');
   }
   return packagings;

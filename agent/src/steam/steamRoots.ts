@@ -1,5 +1,5 @@
+import { readFileStats } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
-import { readFileStats } from './fileVersions';
 
 export type SteamPackaging = 'native' | 'flatpak' | 'snap';
 

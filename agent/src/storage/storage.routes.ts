@@ -9,7 +9,7 @@ import {
 } from '@armrest/shared';
 import { Hono } from 'hono';
 import type { AgentContext } from '../agentContext';
-import { logEvent } from '../host/logEvent';
+import { logRequest } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { RouteEnvironment } from '../http/http.types';
 import { parseRequestBody } from '../http/parseRequest';
@@ -58,8 +58,7 @@ export function createStorageRoutes(context: AgentContext): Hono<RouteEnvironmen
   routes.post('/storage/shader-caches/clear', async (c) => {
     const { mount } = await parseRequestBody(c.req, diskSelectorSchema);
     const { disk, libraryDirectories } = await selectDisk(mount);
-    const { id: deviceId, name: deviceName } = c.var.device;
-    logEvent(host, 'Clearing shader caches', { mount: disk.mount, deviceId, deviceName });
+    logRequest(host, c.var.device, 'Clearing shader caches', { mount: disk.mount });
     return c.json(
       await startOrJoinDeletion(disk.mount, () => clearShaderCaches(context, libraryDirectories)),
     );

@@ -1,7 +1,7 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
-import { resolveHostPath } from '../host/hostFiles';
+import { join } from 'node:path';
+import { writeHostFileSync } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { replaceFile } from '../host/replaceFile';
 
@@ -15,10 +15,7 @@ afterAll(() => {
 });
 
 export function writeHostFiles(host: LinuxHost, files: FileTree): void {
-  for (const [path, content] of Object.entries(files)) {
-    mkdirSync(resolveHostPath(host, dirname(path)), { recursive: true });
-    writeFileSync(resolveHostPath(host, path), content);
-  }
+  for (const [path, content] of Object.entries(files)) writeHostFileSync(host, path, content);
 }
 
 /** A `LinuxHost` for unit tests: a temporary root that holds `files`, and mock functions. */

@@ -1,7 +1,7 @@
 import { wakeOnLanRequestSchema } from '@armrest/shared';
 import { Hono } from 'hono';
 import type { AgentContext } from '../agentContext';
-import { logEvent } from '../host/logEvent';
+import { logRequest } from '../host/logEvent';
 import { ApiError } from '../http/apiError';
 import type { RouteEnvironment } from '../http/http.types';
 import { parseRequestBody } from '../http/parseRequest';
@@ -37,8 +37,7 @@ export function createWakeOnLanRoutes({ host }: AgentContext): Hono<RouteEnviron
   routes.post('/wake-on-lan', async (c) => {
     const { macAddress } = await parseRequestBody(c.req, wakeOnLanRequestSchema);
     enforceRateLimit();
-    const { id: deviceId, name: deviceName } = c.var.device;
-    logEvent(host, 'Sending magic packet', { macAddress, deviceId, deviceName });
+    logRequest(host, c.var.device, 'Sending magic packet', { macAddress });
     await broadcastMagicPacket(host, macAddress);
     return c.body(null, 204);
   });

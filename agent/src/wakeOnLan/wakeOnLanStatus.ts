@@ -4,7 +4,7 @@ import { dirname } from 'node:path';
 import type { WakeOnLanStatus } from '@armrest/shared';
 import { runCommand } from '../commands/runCommand';
 import { listLanAddresses } from '../host/lanAddresses';
-import { resolveHostPath } from '../host/hostFiles';
+import { hasHostPath, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { readAttribute } from '../telemetry/sysfs';
 
@@ -23,7 +23,7 @@ export async function readWakeOnLanStatus(host: LinuxHost): Promise<WakeOnLanSta
   const interfaceNames = listLanAddresses(host).map(({ interfaceName }) => interfaceName);
   const statuses = await Promise.all(
     [...new Set(interfaceNames)]
-      .filter((name) => existsSync(resolveHostPath(host, NETWORK_DIRECTORY, name, 'device')))
+      .filter((name) => hasHostPath(host, NETWORK_DIRECTORY, name, 'device'))
       .map((name) => readInterfaceStatus(host, name)),
   );
   const [bestStatus] = statuses.sort(

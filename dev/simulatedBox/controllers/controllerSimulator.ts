@@ -69,9 +69,10 @@ export class ControllerSimulator {
   private pairDevice(address: string): string {
     const device = this.listKnownDevices().find((candidate) => candidate.address === address);
     if (!device) return `Device ${address} not available`;
-    if (device.isPaired) return 'Failed to pair: org.bluez.Error.AlreadyExists';
-    if (this.pairingFault === 'rejected')
+    if (device.isBonded) return 'Failed to pair: org.bluez.Error.AlreadyExists';
+    if (device.isPaired || this.pairingFault === 'rejected') {
       return 'Failed to pair: org.bluez.Error.AuthenticationFailed';
+    }
     this.updateDevice(device, { isPaired: true });
     if (this.pairingFault === 'none') this.updateDevice(device, { isBonded: true, power: 'on' });
     return 'Pairing successful';

@@ -1,9 +1,8 @@
-import { existsSync } from 'node:fs';
 import * as z from 'zod';
 import { parseJsonOutput } from '../../commands/parseJsonOutput';
 import { runCheckedCommand } from '../../commands/runCommand';
 import { runPrivilegedCommand } from '../../commands/runPrivilegedCommand';
-import { isProgramInstalled, resolveHostPath } from '../../host/hostFiles';
+import { hasHostPath, isProgramInstalled } from '../../host/hostFiles';
 import type { LinuxHost } from '../../host/linuxHost.types';
 import { getSystemPaths } from '../../host/systemPaths';
 import { ApiError } from '../../http/apiError';
@@ -67,7 +66,7 @@ function summarizeDeployments(host: LinuxHost, deployments: Deployment[]): Insta
 /** Each deployment has its own /etc. An update copies it forward, but a rollback copies nothing. */
 function isDeployedBeforeSetup(host: LinuxHost, { osname, checksum, serial }: Deployment): boolean {
   const rootDirectory = `/ostree/deploy/${osname}/deploy/${checksum}.${serial}`;
-  const hasPath = (path: string) => existsSync(resolveHostPath(host, rootDirectory, path));
+  const hasPath = (path: string) => hasHostPath(host, rootDirectory, path);
   return hasPath('/etc') && !hasPath(getSystemPaths(host).accessLists);
 }
 

@@ -1,9 +1,8 @@
-import { existsSync } from 'node:fs';
 import * as z from 'zod';
 import { COMMAND_TABLE } from '../../commands/commandTable';
 import { parseJsonOutput } from '../../commands/parseJsonOutput';
 import { runCheckedCommand } from '../../commands/runCommand';
-import { resolveHostPath } from '../../host/hostFiles';
+import { hasHostPath } from '../../host/hostFiles';
 import type { LinuxHost } from '../../host/linuxHost.types';
 import { readOsRelease } from '../../telemetry/osRelease';
 import { readLastUpdate, readOsHistory } from './osHistory';
@@ -27,7 +26,7 @@ const raucStatusSchema = z.object({
 
 export function findSteamOsBackend(host: LinuxHost): RollbackBackend | null {
   const rebootCommandId = HELPER_COMMAND_IDS.find((commandId) =>
-    existsSync(resolveHostPath(host, ...COMMAND_TABLE[commandId].argv)),
+    hasHostPath(host, ...COMMAND_TABLE[commandId].argv),
   );
   return rebootCommandId ? { readVersions: () => readSlotVersions(host), rebootCommandId } : null;
 }

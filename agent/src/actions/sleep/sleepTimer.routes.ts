@@ -2,7 +2,7 @@ import { sleepTimerRequestSchema } from '@armrest/shared';
 import { Hono } from 'hono';
 import type { AgentContext } from '../../agentContext';
 import type { LinuxHost } from '../../host/linuxHost.types';
-import { logEvent } from '../../host/logEvent';
+import { logRequest } from '../../host/logEvent';
 import { ApiError } from '../../http/apiError';
 import type { RouteEnvironment } from '../../http/http.types';
 import { parseRequestBody } from '../../http/parseRequest';
@@ -19,13 +19,13 @@ export function createSleepTimerRoutes(context: AgentContext): Hono<RouteEnviron
     const request = await parseRequestBody(c.req, sleepTimerRequestSchema);
     await validateSleepSupport(host);
     await scheduler.startTimer(request, c.var.device);
-    logEvent(host, 'Sleep timer started', { ...request, deviceName: c.var.device.name });
+    logRequest(host, c.var.device, 'Sleep timer started', request);
     return c.body(null, 204);
   });
 
   routes.delete('/sleep-timer', (c) => {
     scheduler.cancelTimer();
-    logEvent(host, 'Sleep timer cancelled', { deviceName: c.var.device.name });
+    logRequest(host, c.var.device, 'Sleep timer cancelled');
     return c.body(null, 204);
   });
 

@@ -23,14 +23,14 @@ export async function readKdeLayout({ host }: AgentContext): Promise<KeyboardLay
 
 async function readConfiguredLayouts(host: LinuxHost): Promise<LayoutList> {
   const { FollowLocale1 } = await readKdeSettings(host, 'kwinrc');
-  if (FollowLocale1 === 'true') return readSystemLayouts(host);
+  if (parseKdeBoolean(FollowLocale1)) return readSystemLayouts(host);
 
   // KWin ignores the key `Use`, and applies `Options` only together with `ResetOldOptions`.
   const settings = await readKdeSettings(host, 'kxkbrc');
   const layoutList = settings.LayoutList
     ? { layouts: settings.LayoutList, variants: settings.VariantList }
     : await readSystemLayouts(host);
-  if (settings.ResetOldOptions !== 'true') return layoutList;
+  if (!parseKdeBoolean(settings.ResetOldOptions)) return layoutList;
   return { ...layoutList, options: settings.Options };
 }
 
@@ -46,4 +46,8 @@ async function readKdeSettings(host: LinuxHost, fileName: string): Promise<Recor
     .split('\n')
     .map((line) => line.trim().replace(/\s*=\s*/, '='));
   return parseAssignments(lines.join('\n'), '\n');
+}
+
+function parseKdeBoolean(value = 'false'): boolean {
+  return !/^(false|no|off|0)$/i.test(value);
 }

@@ -74,7 +74,7 @@ describe('on KDE', () => {
     ['LayoutList=de\nOptions=compose:ralt', 'de', '', ''],
     ['LayoutList=de\nUse=false', 'de', '', ''],
     [' LayoutList = de ', 'de', '', ''],
-    ['Options=compose:ralt\nResetOldOptions=true', 'gb', '', 'compose:ralt'],
+    ['Options=compose:ralt\nResetOldOptions=True', 'gb', '', 'compose:ralt'],
     ['Model=pc105', 'gb', '', ''],
   ])(
     'reads %j as layout %s when any second one is active',
