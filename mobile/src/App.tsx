@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetProvider } from './components/SheetProvider';
-import { ToastOverlay } from './components/ToastOverlay';
+import { ToastPresenter } from './components/toast/ToastPresenter';
 import { AppRuntimeContext } from './hooks/useAppRuntime';
 import { useAppStartup } from './hooks/useAppStartup';
 import { useGuestStore } from './hooks/useGuestSession';
@@ -47,9 +47,7 @@ function AppContent({ platform }: Props) {
   return (
     <AppRuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
-        <ToastOverlay>
-          <AppNavigation />
-        </ToastOverlay>
+        <AppNavigation />
       </QueryClientProvider>
     </AppRuntimeContext>
   );
@@ -60,7 +58,10 @@ function AppNavigation() {
   return (
     // The key discards the navigation state, which belongs to one of the two navigators.
     <NavigationContainer key={isGuest ? 'guest' : 'owner'} theme={NAVIGATION_THEME}>
-      <SheetProvider>{isGuest ? <GuestNavigator /> : <RootNavigator />}</SheetProvider>
+      <SheetProvider>
+        {isGuest ? <GuestNavigator /> : <RootNavigator />}
+        <ToastPresenter />
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -20,9 +20,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radii, sizes, spacing } from '../theme';
 import { RegisterSheetContext } from './SheetProvider';
 import { SingleTapPressable } from './SingleTapPressable';
-import { ToastPlacement } from './ToastPlacement';
+import { ToastSlot } from './toast/ToastSlot';
+import { getCompactToastHeight } from './toast/ToastView';
 
 const EXIT_ANIMATION = FadeOut.duration(160);
+const MAX_SHORT_WINDOW_HEIGHT_PT = 700;
 
 interface Props {
   /** Called when the user dismisses the sheet. The parent then stops rendering it. */
@@ -38,7 +40,12 @@ interface Props {
  */
 export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props) {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const marginHorizontal = Math.max(10, (width - sizes.formMaxWidth) / 2);
+  // The tallest sheet leaves room for a toast above it, so a toast never moves or covers a sheet.
+  const toastLineCount = height > MAX_SHORT_WINDOW_HEIGHT_PT ? 3 : 2;
+  const toastTop = Math.max(insets.top, spacing.xs);
+  const toastBottom = toastTop + getCompactToastHeight(toastLineCount, fontScale);
   const registerSheet = use(RegisterSheetContext);
 
   useEffect(() => {
@@ -57,7 +64,6 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
 
   return (
     <Portal>
-      <ToastPlacement position="top" />
       <Animated.View
         role="dialog"
         onAccessibilityEscape={onClose}
@@ -71,14 +77,14 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          topInset={insets.top + spacing.gap}
+          topInset={toastBottom + spacing.xs}
           bottomInset={Math.max(insets.bottom, spacing.gap)}
           animationConfigs={motion.spring}
           keyboardBlurBehavior="restore"
           backdropComponent={ignoresBackdropPress ? SheetBackdrop : DismissingBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          style={{ marginHorizontal: Math.max(10, (width - sizes.formMaxWidth) / 2) }}
+          style={{ marginHorizontal }}
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -86,6 +92,11 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
           </BottomSheetScrollView>
         </BottomSheet>
       </Animated.View>
+      <ToastSlot
+        placement="sheet"
+        lineCount={toastLineCount}
+        style={[styles.toastSlot, { top: toastTop, marginHorizontal }]}
+      />
     </Portal>
   );
 }
@@ -145,5 +156,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.borderStrong,
   },
+  toastSlot: { position: 'absolute', left: 0, right: 0 },
   content: { gap: spacing.gap, padding: spacing.lg, paddingTop: spacing.sm },
 });

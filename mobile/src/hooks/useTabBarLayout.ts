@@ -8,15 +8,8 @@ export function useTabBarOffset(): number {
   return Math.max(useSafeAreaInsets().bottom, spacing.gap);
 }
 
-/** The distance from the bottom of the screen to one gap above the tab bar. */
-export function useTabBarClearance(): number {
-  return useTabBarOffset() + sizes.tabBarHeight + spacing.gap;
-}
-
 /** The padding that keeps a screen's last row clear of the tab bar, or else of the home bar. */
 export function useBottomPadding(): number {
   const isInsideTabs = use(TabBarLayoutContext) !== undefined;
-  const tabBarClearance = useTabBarClearance();
-  const homeBarClearance = useTabBarOffset() + spacing.xs;
-  return isInsideTabs ? tabBarClearance : homeBarClearance;
+  return useTabBarOffset() + (isInsideTabs ? sizes.tabBarHeight + spacing.gap : spacing.xs);
 }

@@ -5,8 +5,7 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { AppText } from '../components/AppText';
 import { PressableScale } from '../components/PressableScale';
-import { ToastPlacement } from '../components/ToastPlacement';
-import { useTabBarClearance, useTabBarOffset } from '../hooks/useTabBarLayout';
+import { useTabBarOffset } from '../hooks/useTabBarLayout';
 import { applyOpacity, colors, motion, radii, shadows, sizes, spacing } from '../theme';
 
 const ICON_SIZE = 20;
@@ -15,13 +14,11 @@ const SCRIM_COLORS = [applyOpacity(colors.panel, 0), colors.panel, colors.panel]
 
 export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const paddingBottom = useTabBarOffset();
-  const tabBarClearance = useTabBarClearance();
   const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>({});
   const selectedLayout = tabLayouts[state.index];
 
   return (
     <View style={[styles.frame, { paddingBottom }]}>
-      <ToastPlacement position={tabBarClearance} />
       <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
       <View role="tablist" style={styles.bar}>
         <View style={styles.tabs}>

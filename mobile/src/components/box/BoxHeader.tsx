@@ -11,6 +11,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { PressableScale } from '../PressableScale';
 import { StateIndicator } from '../StateIndicator';
+import { HeaderTitleArea } from '../toast/ToastSlot';
 import { BOX_STATUS_COLORS } from './boxStatusColors';
 import { GlobalNavigationButtons } from './GlobalNavigationButtons';
 
@@ -20,12 +21,13 @@ interface Props {
   subtitle?: ReactNode;
   /** Replaces the colour of the box's status. */
   indicatorColor?: string;
+  hasToastSlot?: boolean;
   /** Replaces the Fleet and Settings buttons. */
   children?: ReactNode;
 }
 
 /** The header of a box tab. A press on its title opens Fleet. */
-export function BoxHeader({ title, subtitle, indicatorColor, children }: Props) {
+export function BoxHeader({ title, subtitle, indicatorColor, hasToastSlot, children }: Props) {
   const { t } = useTranslation();
   const hasLargeText = useWindowDimensions().fontScale > 1;
   const navigation = useRootNavigation();
@@ -34,25 +36,30 @@ export function BoxHeader({ title, subtitle, indicatorColor, children }: Props) 
 
   return (
     <View style={styles.header}>
-      <PressableScale
-        accessibilityHint={t('box.switchHint')}
-        onPress={() => navigation.navigate('Fleet')}
-        style={styles.texts}
-      >
-        <AppText role="heading" variant="title" numberOfLines={1}>
-          {title}
-        </AppText>
-        <View style={styles.statusLine}>
-          <StateIndicator color={indicatorColor ?? BOX_STATUS_COLORS[status]} />
-          <AppText variant="secondary" numberOfLines={hasLargeText ? 2 : 1} style={styles.subtitle}>
-            {subtitle ??
-              joinDetails([box.name, isShutdownStatus(status) && t(`box.status.${status}`)])}
+      <HeaderTitleArea hasToastSlot={hasToastSlot}>
+        <PressableScale
+          accessibilityHint={t('box.switchHint')}
+          onPress={() => navigation.navigate('Fleet')}
+        >
+          <AppText role="heading" variant="title" numberOfLines={1}>
+            {title}
           </AppText>
-          {subtitle === undefined && (
-            <Icon name="chevron-down" size={15} color={colors.textSecondary} />
-          )}
-        </View>
-      </PressableScale>
+          <View style={styles.statusLine}>
+            <StateIndicator color={indicatorColor ?? BOX_STATUS_COLORS[status]} />
+            <AppText
+              variant="secondary"
+              numberOfLines={hasLargeText ? 2 : 1}
+              style={styles.subtitle}
+            >
+              {subtitle ??
+                joinDetails([box.name, isShutdownStatus(status) && t(`box.status.${status}`)])}
+            </AppText>
+            {subtitle === undefined && (
+              <Icon name="chevron-down" size={15} color={colors.textSecondary} />
+            )}
+          </View>
+        </PressableScale>
+      </HeaderTitleArea>
       {children ?? <GlobalNavigationButtons />}
     </View>
   );
@@ -66,7 +73,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.gap,
   },
-  texts: { flex: 1 },
   statusLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   subtitle: { flexShrink: 1 },
 });

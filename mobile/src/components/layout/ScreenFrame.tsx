@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import { ToastSlot } from '../toast/ToastSlot';
 import { ScreenGlow } from './ScreenGlow';
 
 interface Props {
@@ -12,10 +14,11 @@ interface Props {
   children: ReactNode;
 }
 
-/** The root of every screen: background, top and side safe areas, width limit and keyboard. */
+/** The root of every screen: background, top and side safe areas, width limit, keyboard, toasts. */
 export function ScreenFrame({ isFlat = false, isNarrow = false, children }: Props) {
   const { top, left, right } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const marginBottom = useBottomPadding();
   const isFormSheet = isNarrow && Math.min(width, height) >= sizes.twoColumnMinWidth;
   return (
     <View style={[styles.screen, isFlat && styles.flatScreen]}>
@@ -36,6 +39,7 @@ export function ScreenFrame({ isFlat = false, isNarrow = false, children }: Prop
           ]}
         >
           {children}
+          <ToastSlot placement="screen" style={[styles.toastSlot, { marginBottom }]} />
         </View>
       </KeyboardAvoidingView>
     </View>
@@ -48,6 +52,7 @@ const styles = StyleSheet.create({
   safeArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   formSheetArea: { marginBottom: spacing.xl },
   content: { flex: 1, width: '100%', maxWidth: sizes.contentMaxWidth },
+  toastSlot: { marginTop: spacing.sm, marginHorizontal: spacing.gutter },
   narrowContent: { maxWidth: sizes.formMaxWidth },
   formSheet: {
     maxWidth: 620,

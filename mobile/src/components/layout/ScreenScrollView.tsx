@@ -1,15 +1,26 @@
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { use, useState } from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
+import { AppRuntimeContext } from '../../hooks/useAppRuntime';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { spacing } from '../../theme';
 
 /** A screen's scrolling content, with the gutter, the gap and clearance for the tab bar. */
 export function ScreenScrollView(scrollViewProps: ScrollViewProps) {
   const paddingBottom = useBottomPadding();
+  const toastStore = use(AppRuntimeContext)?.toastStore;
+  const [minHeight, setMinHeight] = useState(0);
+
+  // The content keeps its height while a toast shortens the viewport, so centred content stays put.
+  function updateMinHeight({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (!toastStore?.getState().toast) setMinHeight(Math.floor(layout.height));
+  }
+
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[styles.content, { minHeight, paddingBottom }]}
+      onLayout={updateMinHeight}
       {...scrollViewProps}
     />
   );

@@ -2,21 +2,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { HeaderTitleArea } from '../toast/ToastSlot';
 import { BackButton } from './BackButton';
 
 interface Props {
   title: string;
+  hasToastSlot?: boolean;
   /** Trailing buttons. */
   children?: ReactNode;
 }
 
-export function StackHeader({ title, children }: Props) {
+export function StackHeader({ title, hasToastSlot, children }: Props) {
   return (
     <View style={styles.header}>
       <BackButton />
-      <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
-        {title}
-      </AppText>
+      <HeaderTitleArea hasToastSlot={hasToastSlot}>
+        <AppText role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </AppText>
+      </HeaderTitleArea>
       {children}
     </View>
   );
@@ -31,5 +35,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.gap,
   },
-  title: { flex: 1 },
 });

@@ -57,6 +57,7 @@ export function ControllerScreen({ navigation }: BoxTabScreenProps<'Controller'>
       {!dock.isOpen && (
         <BoxHeader
           title={t('tabs.Controller')}
+          hasToastSlot
           indicatorColor={CHANNEL_STATE_COLORS[channelState]}
           subtitle={
             <>

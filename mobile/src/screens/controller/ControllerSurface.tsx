@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { InputChannelNotice } from '../../components/box/InputChannelNotice';
-import { ToastPlacement } from '../../components/ToastPlacement';
 import { useChannelStatus } from '../../hooks/useInputChannel';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useWakeLock } from '../../hooks/useWakeLock';
@@ -69,7 +68,6 @@ export function ControllerSurface({
       }
       style={styles.surface}
     >
-      <ToastPlacement position="top" />
       <View
         key={resetKey}
         aria-disabled={!isConnected}

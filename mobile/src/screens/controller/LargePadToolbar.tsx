@@ -5,6 +5,7 @@ import { CHANNEL_STATE_COLORS } from '../../components/box/channelStateColors';
 import { IconButton } from '../../components/IconButton';
 import { PressableScale } from '../../components/PressableScale';
 import { StateIndicator } from '../../components/StateIndicator';
+import { ToastSlot } from '../../components/toast/ToastSlot';
 import { useChannelStatus } from '../../hooks/useInputChannel';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors, radii, spacing } from '../../theme';
@@ -48,6 +49,7 @@ export function LargePadToolbar({
       {hasLayoutSwitch && <RetroLayoutSwitch />}
       <KeyboardButton isOpen={isKeyboardOpen} onChange={onKeyboardChange} />
       <IconButton icon="minimize" label={t('controller.exitLargePad')} onPress={onExit} />
+      <ToastSlot placement="header" lineCount={2} style={largePadStyles.toastSlot} />
     </View>
   );
 }

@@ -22,6 +22,14 @@ export function useLargePadFrame() {
 export const largePadStyles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.panel },
   content: { flex: 1, gap: spacing.gap },
-  toolbar: { width: 278, flexDirection: 'row', alignSelf: 'center', gap: spacing.sm },
+  toolbar: {
+    width: 278,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   toolbarOverlay: { position: 'absolute', zIndex: 1 },
+  toastSlot: { width: '100%', paddingHorizontal: spacing.gap },
 });

@@ -7,6 +7,7 @@ import { CHANNEL_STATE_COLORS } from '../../components/box/channelStateColors';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { StateIndicator } from '../../components/StateIndicator';
+import { ToastSlot } from '../../components/toast/ToastSlot';
 import { useGuestSession, useGuestStore } from '../../hooks/useGuestSession';
 import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';
 import { usePreferencesStore } from '../../hooks/useStores';
@@ -55,6 +56,7 @@ export function GuestPadScreen() {
             label={t('guest.leave.labelWithName', { name })}
             onPress={() => setIsConfirming(true)}
           />
+          <ToastSlot placement="header" lineCount={2} style={largePadStyles.toastSlot} />
         </View>
         <ControllerSurface
           channel={channel}

@@ -24,7 +24,7 @@ export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>)
 
   return (
     <ScreenFrame isNarrow>
-      <StackHeader title={t('pairing.title')} />
+      <StackHeader title={t('pairing.title')} hasToastSlot />
       <ScreenScrollView>
         <SegmentedControl
           segments={PAIRING_METHODS.map((value) => ({

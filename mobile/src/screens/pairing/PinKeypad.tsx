@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
-import { ToastPlacement } from '../../components/ToastPlacement';
 import { colors, radii, spacing } from '../../theme';
 
 const DIGIT_ROWS = [
@@ -28,7 +27,6 @@ export function PinKeypad({ isDisabled, isCompact, onDigit, onDelete, onPaste }:
   const keyProps = { isDisabled, isShort: isCompact || isShortWindow };
   return (
     <View style={[styles.keypad, isDisabled && styles.disabledKeypad]}>
-      <ToastPlacement position="top" />
       {DIGIT_ROWS.map((digits) => (
         <View key={digits.join('')} style={styles.row}>
           {digits.map((digit) => (

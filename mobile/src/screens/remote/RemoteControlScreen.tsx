@@ -27,7 +27,7 @@ export function RemoteControlScreen() {
 
   return (
     <ScreenFrame>
-      <BoxHeader title={t('tabs.Remote')} />
+      <BoxHeader title={t('tabs.Remote')} hasToastSlot />
       {tv && client ? (
         <TvRemote key={tv.id} tv={tv} client={client} box={boxControls} sheets={sheets} />
       ) : (

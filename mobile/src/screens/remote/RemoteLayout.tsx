@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
 import { IconButton } from '../../components/IconButton';
-import { ToastPlacement } from '../../components/ToastPlacement';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { spacing } from '../../theme';
 import { planRemoteLayout, type Size } from './layoutRules';
@@ -61,7 +60,6 @@ function RemoteRows({
 
   return (
     <View style={[styles.body, plan.isSideBySide && styles.sideBySideBody]}>
-      <ToastPlacement position="top" />
       <View style={[styles.panels, plan.isSideBySide && styles.fill]}>
         {tvBar}
         {!plan.isTablet && selectorRow}

@@ -21,7 +21,7 @@ export function TvRemoteScreen({ navigation }: RootScreenProps<'TvRemote'>) {
 
   return (
     <ScreenFrame>
-      <StackHeader title={t('tabs.Remote')} />
+      <StackHeader title={t('tabs.Remote')} hasToastSlot />
       {tv && client ? (
         <TvRemote key={tv.id} tv={tv} client={client} sheets={sheets} />
       ) : (

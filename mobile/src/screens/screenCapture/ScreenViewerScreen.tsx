@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { UpdateAgentNotice } from '../../components/box/UpdateAgentNotice';
+import { ToastSlot } from '../../components/toast/ToastSlot';
 import { useHasCapability } from '../../hooks/useHasCapability';
 import { usePhoneStore } from '../../hooks/useStores';
 import { colors, sizes, spacing } from '../../theme';
@@ -48,6 +49,7 @@ export function ScreenViewerScreen({ navigation }: RootScreenProps<'ScreenViewer
           <BoxStatusBanner />
           {!hasCapability && <UpdateAgentNotice message={t('screenCapture.needsNewerAgent')} />}
         </View>
+        <ToastSlot placement="screen" style={styles.toastSlot} />
       </View>
     </View>
   );
@@ -62,5 +64,6 @@ const styles = StyleSheet.create({
     margin: spacing.sm,
     pointerEvents: 'box-none',
   },
+  toastSlot: { position: 'absolute', bottom: 0, width: '100%' },
   banner: { width: '100%', maxWidth: sizes.formMaxWidth, gap: spacing.gap },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { ToastSlot } from '../../../components/toast/ToastSlot';
 import { sizes, spacing } from '../../../theme';
 import { DraftRow } from './DraftRow';
 import { KeyBar } from './KeyBar';
@@ -23,6 +24,7 @@ export function KeyboardDock({ isBesideSurface = false }: Props) {
 
   return (
     <View style={[styles.dock, isBesideSurface && styles.sideDock]}>
+      <ToastSlot placement="keyboard" lineCount={2} />
       <KeyboardNotice />
       <OpenLinkButton />
       <KeyBar isExpanded={isExpanded} onToggleExpanded={toggleExpanded} />

@@ -22,24 +22,24 @@ export const RETRO_TEMPLATES: TemplateSet = {
       ],
     },
   },
-  // The top centre stays free for the large pad's toolbar.
+  // The top centre stays free for the large pad's toolbar, and for a toast below it.
   landscape: {
     regular: {
       width: 504,
       height: 296,
       left: [
         ['LB', 53, 22, 106, 44],
-        ['dpad', 98, 178, 196, 196],
+        ['dpad', 98, 190, 196, 196],
       ],
       center: [
-        ['GUIDE', 252, 104, 48, 48],
-        ['quickMenu', 252, 164, 48, 44],
+        ['GUIDE', 252, 120, 48, 48],
+        ['quickMenu', 252, 180, 48, 44],
         ['BACK', 220, 266, 52, 44],
         ['START', 284, 266, 52, 44],
       ],
       right: [
         ['RB', 451, 22, 106, 44],
-        ['face', 404, 178, 200, 200],
+        ['face', 404, 190, 200, 200],
       ],
     },
   },

@@ -50,7 +50,7 @@ export const STANDARD_TEMPLATES: TemplateSet = {
       ],
     },
   },
-  // The top centre stays free for the large pad's toolbar.
+  // The top centre stays free for the large pad's toolbar, and for a toast below it.
   landscape: {
     regular: {
       width: 734,
@@ -87,10 +87,10 @@ export const STANDARD_TEMPLATES: TemplateSet = {
         ['dpad', 176, 234, 124, 124],
       ],
       center: [
-        ['BACK', 196, 104, 48, 44],
-        ['GUIDE', 252, 104, 48, 48],
-        ['START', 308, 104, 48, 44],
-        ['quickMenu', 252, 160, 48, 44],
+        ['BACK', 196, 120, 48, 44],
+        ['GUIDE', 252, 120, 48, 48],
+        ['START', 308, 120, 48, 44],
+        ['quickMenu', 252, 172, 48, 44],
       ],
       right: [
         ['RB', 422, 22, 50, 44],
