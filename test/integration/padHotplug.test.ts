@@ -1,3 +1,4 @@
+import { symlinkSync } from 'node:fs';
 import { PLAYERS_FILE_NAME } from '@armrest/agent/src/input/playerNumbers';
 import { NEUTRAL_PAD_STATE } from '@armrest/dev/simulatedBox/input/deviceState';
 import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
@@ -110,6 +111,75 @@ describe('an on-demand pad', () => {
     expect(channel.statusStore.getState().state).toBe('unavailable');
   });
 });
+
+describe.each(['on_demand', 'always'] as const)(
+  'with padMode=%s, a tap before Steam has opened the pad',
+  (padMode) => {
+    const INPUT_DEVICES = [
+      'N: Name="Armrest keyboard"\nP: Phys=armrest/player1\nH: Handlers=sysrq kbd event6 ',
+      'N: Name="Microsoft X-Box 360 pad"\nP: Phys=armrest/player1\nH: Handlers=event7 js0 ',
+    ].join('\n\n');
+    const TAP_EDGES = [true, false].map((isPressed) => ({ button: 'A', isPressed }));
+
+    async function tapButton() {
+      const { input, machine, connectPhone } = startBox();
+      const descriptorDirectory = `/proc/${machine.startProcess({ argv: ['steam'] })}/fd`;
+      const openDeviceInSteam = (nodeNumber: number) =>
+        symlinkSync(
+          `/dev/input/event${nodeNumber}`,
+          machine.resolvePath(`${descriptorDirectory}/${nodeNumber}`),
+        );
+      machine.writeFile('/proc/bus/input/devices', INPUT_DEVICES);
+      machine.writeFile(`${descriptorDirectory}/0`, '');
+      openDeviceInSteam(6);
+      const channel = await connectPhone(padMode);
+      channel.tapButton('A');
+      await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+      async function openPadInSteam() {
+        openDeviceInSteam(7);
+        await jest.advanceTimersByTimeAsync(SETTLE_MS);
+      }
+
+      return { input, channel, openPadInSteam };
+    }
+
+    test('is written only after Steam has opened it', async () => {
+      const { input, openPadInSteam } = await tapButton();
+      expect(input.getButtonEdges()).toEqual([]);
+
+      await openPadInSteam();
+
+      expect(input.getButtonEdges()).toEqual(TAP_EDGES);
+    });
+
+    test('is written once when the user repeats it during the wait', async () => {
+      const { input, channel, openPadInSteam } = await tapButton();
+
+      channel.tapButton('A');
+      await openPadInSteam();
+
+      expect(input.getButtonEdges()).toEqual(TAP_EDGES);
+    });
+
+    test('is written within 4 s when Steam never opens it', async () => {
+      const { input } = await tapButton();
+
+      await jest.advanceTimersByTimeAsync(4000 - SETTLE_MS);
+
+      expect(input.getButtonEdges()).toEqual(TAP_EDGES);
+    });
+
+    test('is discarded when the pad is destroyed during the wait', async () => {
+      const { input, channel } = await tapButton();
+
+      channel.performDeepReset();
+      await jest.advanceTimersByTimeAsync(10_000);
+
+      expect(input.getButtonEdges()).toEqual([]);
+    });
+  },
+);
 
 test.each([
   { from: 'on_demand', to: 'always', expected: NEUTRAL_PAD_STATE },

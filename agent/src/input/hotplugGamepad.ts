@@ -35,7 +35,7 @@ export class HotplugGamepad {
     this.rumbleMixer = new RumbleMixer(options.onRumble);
   }
 
-  /** Does nothing when the device exists or is being created. */
+  /** Resolves once the device exists, without waiting for its reader. A second call does nothing. */
   async attachDevice(): Promise<void> {
     if (this.attachment || this.backlog) return;
     const backlog = new PadBacklog();
@@ -49,8 +49,7 @@ export class HotplugGamepad {
     }
     const gamepad = new VirtualGamepad(device);
     this.attachment = { device, gamepad };
-    if (backlog.hasButtonEdge()) await this.options.waitForReader(this.physicalPath);
-    if (this.backlog === backlog) backlog.replayMessages(gamepad, () => (this.backlog = null));
+    void this.replayBacklog(backlog, gamepad);
   }
 
   detachDevice(): void {
@@ -88,6 +87,11 @@ export class HotplugGamepad {
         onError: (error) => logError(this.host, 'Force feedback failed', { cause: String(error) }),
       },
     });
+  }
+
+  private async replayBacklog(backlog: PadBacklog, gamepad: VirtualGamepad): Promise<void> {
+    await this.options.waitForReader(this.physicalPath);
+    if (this.backlog === backlog) backlog.replayMessages(gamepad, () => (this.backlog = null));
   }
 
   private requestDevice(): void {
