@@ -28,6 +28,7 @@ interface MachineEvents {
   powerRequested: [request: 'reboot' | 'poweroff' | 'suspend'];
   serviceRestarted: [scopedUnit: string];
   processEnded: [processId: number];
+  virtualPadsChanged: [physicalPaths: string[]];
 }
 
 /** The files, programs and processes that the simulators of one box share. */

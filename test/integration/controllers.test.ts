@@ -5,7 +5,9 @@ import {
   sendScanCommand,
 } from '@armrest/mobile/src/services/agent/api/controllers.api';
 import { BLUETOOTH_SCAN_DURATION_MS } from '@armrest/shared';
+import { connectInputChannel } from '../support/agent/connectInputChannel';
 import { startPairedClient } from '../support/agent/startPairedClient';
+import { registerCleanup } from '../support/cleanup';
 import { installVirtualClock } from '../support/virtualClock';
 
 async function startBox() {
@@ -24,6 +26,16 @@ describe('connected controllers', () => {
     expect(await fetchControllers(client)).toMatchObject([
       { name: 'DualSense Wireless Controller', battery: { percent: 80, level: 'normal' } },
       { name: 'Xbox Wireless Controller', battery: { percent: 12, level: 'low' } },
+    ]);
+  });
+
+  test("include the phone's own pad", async () => {
+    const { client } = await startBox();
+    const channel = await connectInputChannel(client);
+    registerCleanup(() => channel.closeChannel());
+
+    expect(await fetchControllers(client)).toMatchObject([
+      { connection: 'phone', playerNumber: 1, isOwnPad: true },
     ]);
   });
 

@@ -14,10 +14,15 @@ export class ControllerSimulator {
   pairingFault: 'none' | 'rejected' | 'no_key' = 'none';
 
   private readonly devices = createDevices();
+  private virtualPadPaths: string[] = [];
   private scanSignal: AbortSignal | undefined;
 
   constructor(private readonly machine: SimulatedMachine) {
     this.setBluezRunning(true);
+    machine.on('virtualPadsChanged', (physicalPaths) => {
+      this.virtualPadPaths = physicalPaths;
+      this.updateKernelFiles();
+    });
   }
 
   get isScanning(): boolean {
@@ -123,9 +128,11 @@ export class ControllerSimulator {
 
   private updateDevice(device: SimulatedDevice, changes: Partial<SimulatedDevice>): void {
     Object.assign(device, changes);
-    writeKernelFiles(
-      this.machine,
-      this.devices.filter(({ isConnected }) => isConnected),
-    );
+    this.updateKernelFiles();
+  }
+
+  private updateKernelFiles(): void {
+    const connectedPads = this.devices.filter(({ isConnected }) => isConnected);
+    writeKernelFiles(this.machine, connectedPads, this.virtualPadPaths);
   }
 }

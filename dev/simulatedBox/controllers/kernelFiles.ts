@@ -4,13 +4,18 @@ import type { SimulatedDevice } from './simulatedDevices';
 const UHID_PATH = '/devices/virtual/misc/uhid';
 const PAD_KEY_BITMAP = 'B: KEY=7fdb000000000000 0 0 0 0';
 
-/** Writes the input devices and power supplies that the kernel creates for `connectedPads`. */
+/** Writes the input devices and power supplies that the kernel creates for each pad. */
 export function writeKernelFiles(
   machine: SimulatedMachine,
   connectedPads: SimulatedDevice[],
+  virtualPadPaths: string[],
 ): void {
+  const blocks = [
+    ...connectedPads.map(formatInputDevices),
+    ...virtualPadPaths.map(formatVirtualPad),
+  ];
   machine.removePath(`/sys${UHID_PATH}`);
-  machine.writeFile('/proc/bus/input/devices', connectedPads.map(formatInputDevices).join(''));
+  machine.writeFile('/proc/bus/input/devices', blocks.join(''));
   for (const pad of connectedPads.filter(({ batterySource }) => batterySource !== 'bluez')) {
     machine.writeFile(
       `/sys${getSysfsPath(pad)}/device/power_supply/battery/uevent`,
@@ -36,6 +41,17 @@ I: Bus=0003 Vendor=28de Product=11ff Version=0001
 N: Name="Microsoft X-Box 360 pad ${index}"
 P: Phys=
 S: Sysfs=/devices/virtual/input/input${100 + index}
+U: Uniq=
+${PAD_KEY_BITMAP}
+
+`;
+}
+
+function formatVirtualPad(physicalPath: string, index: number): string {
+  return `I: Bus=0003 Vendor=045e Product=028e Version=0110
+N: Name="Microsoft X-Box 360 pad"
+P: Phys=${physicalPath}
+S: Sysfs=/devices/virtual/input/input${200 + index}
 U: Uniq=
 ${PAD_KEY_BITMAP}
 

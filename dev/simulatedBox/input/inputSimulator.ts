@@ -54,6 +54,7 @@ export class InputSimulator implements InputHost {
     const device = new DeviceState(descriptor);
     this.devices.add(device);
     this.createdCount += 1;
+    this.emitPadChange();
     const createdAtMs = this.hasAdoptionDelay ? performance.now() : -Infinity;
     const adoptionDelayMs =
       descriptor.name === KEYBOARD_MODEL.name ? KEYBOARD_ADOPTION_DELAY_MS : 0;
@@ -68,6 +69,7 @@ export class InputSimulator implements InputHost {
       },
       destroyDevice: () => {
         this.devices.delete(device);
+        this.emitPadChange();
       },
     });
   };
@@ -137,6 +139,13 @@ export class InputSimulator implements InputHost {
   getDeviceCounts(): { createdCount: number; destroyedCount: number } {
     const { createdCount } = this;
     return { createdCount, destroyedCount: createdCount - this.devices.size };
+  }
+
+  private emitPadChange(): void {
+    const physicalPaths = [...this.devices]
+      .filter(({ descriptor }) => descriptor.name === GAMEPAD_MODEL.name)
+      .map(({ descriptor }) => descriptor.physicalPath);
+    this.machine.emit('virtualPadsChanged', physicalPaths);
   }
 
   private findDevice(name: string, playerNumber: number): DeviceState | undefined {
