@@ -17,6 +17,8 @@ test.each([
   ['dashes', 'a–b—a', 'a-b-a'],
   ['an ellipsis', 'a…', 'a...'],
   ['a no-break space', 'a\u00a0b', 'a b'],
+  ['a number with direction marks', '\u202d1 1\u202c', '1 1'],
+  ['a soft hyphen and a zero-width space', 'a\u00adb\u200ba', 'aba'],
   ['line ends', 'a\r\nb\ra\n', 'a\nb\na\n'],
   ['a decomposed accent', 'e\u0301', 'é'],
 ])('types the plain form of %s', (_description, text, typedText) => {

@@ -13,6 +13,9 @@ interface ConvertedText {
   untypableCharacters: string[];
 }
 
+// A web page or a contact card adds soft hyphens, zero-width spaces and direction marks to a copy.
+const FORMAT_CHARACTER_PATTERN = /[\u00ad\u200b\u2060\ufeff\p{Bidi_Control}]/u;
+
 /** Reverts the substitutions that a phone's keyboard and clipboard make. */
 function normalizeCharacter(character: string): string {
   return character
@@ -22,6 +25,7 @@ function normalizeCharacter(character: string): string {
     .replace(/[“”„‟]/, '"')
     .replace(/[‐‑‒–—―]/, '-')
     .replace(/…/, '...')
+    .replace(FORMAT_CHARACTER_PATTERN, '')
     .replace(/\p{Space_Separator}/u, ' ');
 }
 
