@@ -26,7 +26,7 @@ test('gives each action its danger level', async () => {
   ]);
 });
 
-test.each([
+describe.each([
   ['open-big-picture', 'steam_not_installed', { boxKind: 'Linux without Steam' }],
   ['close-big-picture', 'steam_not_installed', { boxKind: 'Linux without Steam' }],
   ['close-big-picture', 'game_mode_active', { session: 'game' }],
@@ -38,18 +38,19 @@ test.each([
     { replies: { show: formatUnitBlock({ LoadState: 'not-found' }) } },
   ],
   ['suspend', 'no_sleep_support', { replies: { busctl: '{"type":"s","data":["na"]}' } }],
-])(
-  'lists %s as unsupported with the reason %s, and refuses to run it',
-  async (id, unsupportedReason, options) => {
-    const actions = await fetchActions(options);
-    const { body } = await createActionBox(options).client.post(`/actions/${id}`);
-
-    expect(actions).toContainEqual(
+])('%s with the unsupportedReason %s', (id, unsupportedReason, options) => {
+  test('is listed as unsupported', async () => {
+    expect(await fetchActions(options)).toContainEqual(
       expect.objectContaining({ id, isSupported: false, unsupportedReason }),
     );
+  });
+
+  test('is rejected', async () => {
+    const { body } = await createActionBox(options).client.post(`/actions/${id}`);
+
     expect(body).toMatchObject({ errorCode: 'unsupported' });
-  },
-);
+  });
+});
 
 test('keeps every action available when the support checks time out', async () => {
   const rejectWithTimeout = () => Promise.reject(new Error('timed out'));

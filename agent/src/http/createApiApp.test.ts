@@ -28,7 +28,7 @@ async function listAccessibleRoutes(agent: RunningAgent, token?: string): Promis
 
 test.each([
   ['missing', () => undefined],
-  ['wrong', () => 'f'.repeat(64)],
+  ['nonexistent', () => 'f'.repeat(64)],
   ['revoked', createRevokedToken],
 ])('every route but the three pairing routes rejects a %s token', async (_kind, createToken) => {
   const agent = await startTestAgent();

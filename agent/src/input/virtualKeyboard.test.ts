@@ -149,17 +149,27 @@ test('refuses a job while the queue is full', async () => {
   expect(await keyboard.runConfirmedJob(ESCAPE)).toMatchObject({ errorCode: 'rate_limited' });
 });
 
-test('reports and logs a layout that cannot be read, and still presses special keys', async () => {
+describe('with an unreadable keymap', () => {
   const error = new Error('XKB keymap does not compile');
-  const { keyboard, session, reportError, formatEvents } = createKeyboard({
-    readKeymap: () => Promise.reject(error),
+  const readKeymap = () => Promise.reject(error);
+
+  test('reports the failure of a text job', async () => {
+    const { keyboard, session, reportError } = createKeyboard({ readKeymap });
+
+    void keyboard.runUnconfirmedJob({ text: 'a' });
+    await jest.runAllTimersAsync();
+
+    expect(reportError.mock.calls).toMatchObject([[{ errorCode: 'internal_error' }]]);
+    expect(session.logFailure).toHaveBeenCalledWith(error);
   });
 
-  void keyboard.runUnconfirmedJob({ text: 'a' });
-  void keyboard.runUnconfirmedJob(ESCAPE);
-  await jest.runAllTimersAsync();
+  test('presses a special key after a failed text job', async () => {
+    const { keyboard, formatEvents } = createKeyboard({ readKeymap });
 
-  expect(reportError.mock.calls).toMatchObject([[{ errorCode: 'internal_error' }]]);
-  expect(session.logFailure).toHaveBeenCalledWith(error);
-  expect(formatEvents()).toBe('1=1 1=0');
+    void keyboard.runUnconfirmedJob({ text: 'a' });
+    void keyboard.runUnconfirmedJob(ESCAPE);
+    await jest.runAllTimersAsync();
+
+    expect(formatEvents()).toBe('1=1 1=0');
+  });
 });

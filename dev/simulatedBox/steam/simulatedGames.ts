@@ -1,5 +1,5 @@
 import type { BoxProfile } from '../boxProfiles';
-import type { CoverArt } from './covers/coverArt.types';
+import type { CoverArt } from './covers/renderCover';
 
 /** Where Steam keeps a cover: one of its three cache layouts, or the account's custom art. */
 export type CoverLayout = 'flat' | 'directory' | 'hashed' | 'custom';

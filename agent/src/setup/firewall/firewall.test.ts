@@ -2,12 +2,10 @@ import { rmSync } from 'node:fs';
 import { resolveHostPath } from '../../host/hostFiles';
 import type { LinuxHost } from '../../host/linuxHost.types';
 import { createSetupHost, listCommandLines } from '../../testing/createSetupHost';
-import { captureOutput, runCli } from '../../testing/runCli';
-import { startTestAgent } from '../../testing/startTestAgent';
+import { runCli } from '../../testing/runCli';
+import { setUpBox } from '../../testing/setUpBox';
 import { formatUnitBlock } from '../../testing/unitBlock';
-import type { ConfirmationPrompt } from '../confirmationPrompt';
 import { checkFirewall } from '../checks/firewallCheck';
-import { runSetup } from '../runSetup';
 
 const UFW_PATH = '/usr/sbin/ufw';
 const UFW_RULE = 'allow from 127.0.1.0/24 to any port 8747 proto tcp comment armrest-agent';
@@ -38,14 +36,6 @@ function createFirewalldHost(replies = {}): LinuxHost {
       ...replies,
     },
   );
-}
-
-async function setUpBox(
-  host: LinuxHost,
-  requestConfirmation: ConfirmationPrompt = () => Promise.resolve(true),
-): Promise<string> {
-  await startTestAgent(host);
-  return captureOutput(() => runSetup(host, requestConfirmation));
 }
 
 function listFirewallCalls(host: LinuxHost): string[] {

@@ -30,7 +30,7 @@ describe('any list of libraries', () => {
     fc.assert(property, { seed: 8747 });
   });
 
-  test('is rejected when it is cut at any byte', () => {
+  test('is rejected when it is truncated at any byte', () => {
     const property = fc.property(fc.array(directoryArbitrary), fc.nat(), (directories, offset) => {
       const bytes = encodeLibraries(directories);
       const length = 1 + (offset % (bytes.length - 1));

@@ -1,10 +1,15 @@
 import { crc32 } from 'node:zlib';
 import { renderAsync } from '@resvg/resvg-js';
-import type { CoverArt } from './coverArt.types';
-import { drawTitle } from './lettering';
+import { drawTitle, type LETTERINGS } from './lettering';
 import { PALETTES } from './palettes';
 import { SCENES } from './scenes';
 import { COVER_HEIGHT, COVER_WIDTH, type Sampler } from './shapes';
+
+export interface CoverArt {
+  scene: keyof typeof SCENES;
+  palette: keyof typeof PALETTES;
+  lettering: keyof typeof LETTERINGS;
+}
 
 // The Park-Miller generator.
 const RANDOM_MULTIPLIER = 48_271;
