@@ -1,4 +1,3 @@
-import type { Requester } from '../http/http.types';
 import type { LinuxHost } from './linuxHost.types';
 
 type LogHost = Pick<LinuxHost, 'writeLogLine'>;
@@ -15,7 +14,7 @@ export function logEvent(host: LogHost, message: string, fields: LogFields): voi
 /** Names the phone that caused the event. `requester` is undefined when the agent itself did. */
 export function logRequest(
   host: LogHost,
-  requester: Requester | undefined,
+  requester: { id: string; name: string } | undefined,
   message: string,
   fields: LogFields = {},
 ): void {
