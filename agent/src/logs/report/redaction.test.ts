@@ -3,6 +3,7 @@ import { createRedactor } from './redaction';
 const redactText = createRedactor({
   userNames: ['sam', 'user', 'Zoë (EU)', ''],
   hostNames: ['sam-pc'],
+  domainNames: ['home'],
   steamAccountIds: ['39734273'],
 });
 
@@ -19,7 +20,10 @@ test.each([
   ['76561198000000001 [U:1:42] STEAM_0:1:21', '[steam-id] [steam-id] [steam-id]'],
   ['userdata/42/config, account 39734273', 'userdata/[steam-id]/config, account [steam-id]'],
   ['raop_sink.Den.local.192.168.1.20.7000', 'raop_sink.[host].[address].7000'],
-  ['CIFS: VFS: \\\\attic-nas has not responded', 'CIFS: VFS: \\\\[host] has not responded'],
+  ['no route to nas.attic.lan or berg.duckdns.org.', 'no route to [host] or [host].'],
+  ['certificate of cloud.berg.se has expired', 'certificate of [host] has expired'],
+  ['smb://kim:secret@10.0.0.2/roms', 'smb://[user]@[address]/roms'],
+  ['mnt-sam\\x2dpc.mount failed', 'mnt-[host].mount failed'],
   ['%2Fhome%2Fsam%2F, backup\\x2dsam.service', '%2Fhome%2F[user]%2F, backup\\x2d[user].service'],
   ['cannot resolve attic-nas.local', 'cannot resolve [host]'],
   ['deviceName="Alex\'s \\"big\\" phone" id=3', 'deviceName=[name] id=3'],
@@ -31,6 +35,7 @@ test.each([
 test.each([
   'amdgpu 0000:03:00.0: ring gfx_0.0.0 timeout at 21:14:03',
   'gamescope-session-plus@steam.service: Failed with result',
+  'org.kde.KWin crashed in libvulkan_radeon.so from steam.sh',
   'the same sample in CDevice::Create, Mesa 25.3.1',
 ])('keeps %s', (text) => {
   expect(redactText(text)).toBe(text);

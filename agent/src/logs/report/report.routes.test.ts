@@ -7,12 +7,17 @@ const STEAM_DIRECTORY = '/home/deck/.local/share/Steam';
 const FILES = {
   '/etc/os-release': 'NAME="SteamOS"\nVERSION_ID=3.8.4\nBUILD_ID=20261228.1\n',
   '/etc/passwd': 'root:x:0:0::/root:/bin/sh\nkim:x:1001:1001:Kim Berg,,,:/home/kim:/bin/sh\n',
+  '/etc/fstab': '//cellar/roms /mnt/roms cifs noauto 0 0\n10.0.0.2:/films /mnt/films nfs ro 0 0\n',
+  '/etc/hosts': '127.0.0.1 localhost\n0.0.0.0 tracker\n10.0.0.3 printer.berg.example # upstairs\n',
+  '/etc/resolv.conf': 'nameserver 127.0.0.53\nsearch bergs.example\n',
+  '/proc/self/mounts': 'kim@garage:saves /mnt/saves fuse.sshfs rw 0 0\n',
   '/proc/sys/kernel/osrelease': '6.16.12\n',
   '/sys/class/drm/card1/device/uevent': 'DRIVER=amdgpu\nPCI_ID=1002:747E\n',
   '/sys/class/drm/card2/device/uevent': 'DRIVER=xe\nPCI_ID=8086:E20B\n',
   '/usr/share/hwdata/pci.ids': '1000  Other\n\t747e  Controller\n1002  AMD\n\t747e  Navi 32\n',
   [`${STEAM_DIRECTORY}/steamapps/libraryfolders.vdf`]: '',
   [`${STEAM_DIRECTORY}/userdata/39734273/config/localconfig.vdf`]: '',
+  [`${STEAM_DIRECTORY}/config/remoteclients.vdf`]: '"hostname"\t"KIMS-TOWER"',
   [`${STEAM_DIRECTORY}/config/loginusers.vdf`]:
     '"AccountName"\t"kberg"\n"PersonaName"\t"Night Owl"',
 };
@@ -47,6 +52,49 @@ test('removes the names of the host and of its Linux and Steam accounts', async 
 
 test('removes the domain of a fully qualified host name', async () => {
   expect(await readMessages(['no route to testbox.example.org'])).toEqual(['no route to [host]']);
+});
+
+test.each([
+  ['a Remote Play host', 'kims-tower'],
+  ['a share in fstab', 'cellar'],
+  ['a mounted share', 'garage'],
+  ['an entry of the hosts file', 'printer'],
+  ['a host in the search domain', 'camera.bergs.example'],
+])('removes the name of %s', async (_, hostName) => {
+  expect(await readMessages([`${hostName} timed out`])).toEqual(['[host] timed out']);
+});
+
+test.each([
+  'GET http://attic:8096/items failed',
+  'CIFS: VFS: \\\\attic has not responded',
+  'CIFS: Attempting to mount //attic/games',
+  'mount.nfs: access denied by server while mounting attic:/games',
+  'nfs: server attic not responding, timed out',
+  'root@attic: Permission denied (publickey).',
+  'authentication failure; rhost=attic',
+  'curl: (6) Could not resolve host: attic',
+  'mount error: could not resolve address for attic: Unknown error',
+  'Error resolving “attic”: Name or service not known',
+  'dial tcp: lookup attic: no such host',
+  'getaddrinfo ENOTFOUND attic',
+  'ssh: connect to host attic port 22: No route to host',
+  'lost the connection to attic:1883',
+])('removes an unknown host name from: %s', async (message) => {
+  expect(await readMessages([message])).toEqual([message.replace('attic', '[host]')]);
+});
+
+test('removes a host name that only another line identifies', async () => {
+  const [message] = await readMessages(['nfs: server attic OK', 'backup of attic failed']);
+
+  expect(message).toBe('backup of [host] failed');
+});
+
+test.each([
+  'tracker failed 10 times on http://localhost:47990',
+  'cannot open steam://open/bigpicture in qrc:/Main.qml',
+  'page fault (src_id:0 ring:24 vmid:5) from pid 812',
+])('keeps %s', async (message) => {
+  expect(await readMessages([message])).toEqual([message]);
 });
 
 test('lists the first line of each distinct message, oldest first', async () => {

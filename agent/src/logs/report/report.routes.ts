@@ -8,6 +8,7 @@ import { readOsRelease } from '../../telemetry/osRelease';
 import { readAttributeSync } from '../../telemetry/sysfs';
 import { parseErrorLines, truncateMessage } from '../parseJournalEntry';
 import { listGpuNames } from './gpuNames';
+import { findHostNames } from './hostNames';
 import { listPrivateNames } from './privateNames';
 import { createRedactor } from './redaction';
 
@@ -39,8 +40,12 @@ async function readRedactedErrors(host: LinuxHost): Promise<ErrorLine[]> {
   // Without access to the system journal, journalctl prints nothing and exits with 0.
   if (stdout === '') await runCheckedCommand(host, 'checkJournalAccess');
 
-  const redactText = createRedactor(privateNames);
-  return selectDistinctLines(parseErrorLines(stdout))
+  const lines = parseErrorLines(stdout);
+  // One line can show that a word in another line is a host name.
+  const loggedHostNames = lines.flatMap(({ message }) => findHostNames(message));
+  const hostNames = [...privateNames.hostNames, ...loggedHostNames];
+  const redactText = createRedactor({ ...privateNames, hostNames });
+  return selectDistinctLines(lines)
     .reverse()
     .map(({ ts, source, message }) => ({
       ts,
