@@ -60,6 +60,16 @@ test('a failure of an HDMI-CEC TV does not prevent the sleep', async () => {
   expect(sendRequest).toHaveBeenCalledTimes(1);
 });
 
+test("the box's success toast does not replace the failure of an HDMI-CEC TV", async () => {
+  const { toastStore, setPower, sendRequest, sendSleep } = createFixture(CEC_TV);
+  setPower.mockRejectedValue(new TvError('unreachable', 'TV did not acknowledge the message'));
+  sendRequest.mockImplementation(async () => toastStore.getState().showToast('success', 'Asleep'));
+
+  await sendSleep();
+
+  expect(toastStore.getState().toast.message).toMatch(/^The TV stayed on/);
+});
+
 test('a sleep that awaits an HDMI-CEC TV is not sent after a return from the background', async () => {
   const { phoneStore, toastStore, sendRequest, sendSleep } = createFixture(CEC_TV);
   const result = sendSleep();

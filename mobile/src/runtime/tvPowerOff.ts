@@ -12,6 +12,9 @@ import { runWhileConnected } from './phoneConnectivity';
 // A TV can keep reporting that it is on for some seconds after `setPower` has stopped waiting.
 const LATE_POWER_REPORT_TIMEOUT_MS = 7000;
 
+type PowerOffResult =
+  { status: 'completed' | 'interrupted' } | { status: 'failed'; errorMessage: string };
+
 export interface PowerRequest {
   sendRequest: () => Promise<unknown>;
   /** True for a sleep timer, after whose request the box is still on. */
@@ -47,7 +50,7 @@ export async function sendWithTvPowerOff(
       await sendAfterTvPowerOff(runtime, tv, sendRequest);
     } else {
       await sendRequest();
-      if ((await turnOffTv(runtime, tv)) === 'still_on') showTvStillOnToast(runtime);
+      showTvFailure(runtime, await turnOffTv(runtime, tv));
     }
   } finally {
     releaseClient();
@@ -64,33 +67,30 @@ async function sendAfterTvPowerOff(
   sendRequest: PowerRequest['sendRequest'],
 ): Promise<void> {
   const result = await turnOffTv(runtime, tv);
-  if (result === 'interrupted') {
+  if (result.status === 'interrupted') {
     runtime.toastStore.getState().showToast('error', t('wake.tvOff.interrupted'));
     return;
   }
   await sendRequest();
   // The success toast of `sendRequest` would replace an earlier toast.
-  if (result === 'still_on') showTvStillOnToast(runtime);
+  showTvFailure(runtime, result);
 }
 
-function showTvStillOnToast({ toastStore }: DeviceRuntime): void {
-  toastStore.getState().showToast('error', t('wake.tvOff.stillOn'));
+function showTvFailure({ toastStore }: DeviceRuntime, result: PowerOffResult): void {
+  if (result.status === 'failed') toastStore.getState().showToast('error', result.errorMessage);
 }
 
-/** Shows an error of the TV as a toast, and never rejects. */
-async function turnOffTv(
-  { phoneStore, toastStore }: DeviceRuntime,
-  tv: PlayTv,
-): Promise<'completed' | 'interrupted' | 'still_on'> {
+/** Never rejects. */
+async function turnOffTv({ phoneStore }: DeviceRuntime, tv: PlayTv): Promise<PowerOffResult> {
   // The user can have selected another input while the box was shutting down.
-  if (getTvPowerOffReason(tv, tv.client.getState()) === null) return 'completed';
+  if (getTvPowerOffReason(tv, tv.client.getState()) === null) return { status: 'completed' };
   try {
-    const result = await runWhileConnected(phoneStore, (signal) => sendPowerOff(tv.client, signal));
-    return result === 'completed' && isReportedOn(tv.client) ? 'still_on' : result;
+    const status = await runWhileConnected(phoneStore, (signal) => sendPowerOff(tv.client, signal));
+    if (status === 'interrupted' || !isReportedOn(tv.client)) return { status };
+    return { status: 'failed', errorMessage: t('wake.tvOff.stillOn') };
   } catch (error) {
     const cause = describeTvError(error, tv.kind);
-    toastStore.getState().showToast('error', t('wake.tvOff.failed', { cause }));
-    return 'completed';
+    return { status: 'failed', errorMessage: t('wake.tvOff.failed', { cause }) };
   }
 }
 
