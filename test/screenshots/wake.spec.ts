@@ -30,7 +30,7 @@ test('black-screen faults of the box', async ({ page, home, saveScreenshot }) =>
   await saveScreenshot('black-screen-crash-loop');
 
   await home.pc.power.shutDownTo('off');
-  await expect(page.getByRole('button', { name: 'Wake Living room' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Turn on Living room' })).toBeVisible();
   await saveScreenshot('black-screen-box-off');
 
   home.pc.power.pressPowerButton();
@@ -57,20 +57,16 @@ test('the Sleep sheet', async ({ page, home, saveScreenshot }) => {
   await saveScreenshot('sleep-without-wake');
 });
 
-test('waking a box', { tag: '@withoutTv' }, async ({ page, home, saveScreenshot }) => {
+test('a box that does not wake', { tag: '@withoutTv' }, async ({ page, home, saveScreenshot }) => {
   test.slow();
   home.pc.hardware.setWakeOnLanEnabled(false);
   await home.pc.power.shutDownTo('asleep');
-  await pressButton(page, 'Wake');
-  await saveScreenshot('wake-progress');
+  await page.reload();
+  await expect(page.getByText(/^No answer yet/)).toBeVisible();
+  await saveScreenshot('no-answer-yet');
 
-  await pressButton(page, 'Fleet');
-  await saveScreenshot('wake-fleet-progress');
-
-  await expect(page.getByRole('button', { name: 'Wake' })).toBeEnabled({ timeout: 90_000 });
-  await saveScreenshot('wake-fleet-timeout');
-
-  await pressButton(page, 'Go back');
+  await pressButton(page, 'Turn on Living room');
+  await expect(page.getByText(/^No answer after a minute/)).toBeVisible({ timeout: 90_000 });
   await saveScreenshot('wake-timeout');
 });
 

@@ -2,29 +2,14 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Tv, TvClient } from '../services/tv/tv.types';
 import { isShowingPicture, needsUserAction } from '../services/tv/tvStatus';
-import type { Box } from '../types/box.types';
 import { useAppRuntime } from './useAppRuntime';
 import { useTvState } from './useTvs';
-
-/** Every screen that shows a box or a TV shares its one attempt. */
-function useWakeAttempt(deviceId: string) {
-  const attempt = useStore(useAppRuntime().wakeStore, (state) => state.attempts[deviceId]);
-  return {
-    /** Null unless the device is being woken. */
-    startedAtMs: attempt?.status === 'waking' ? attempt.startedAtMs : null,
-    errorMessage: attempt?.status === 'failed' ? attempt.errorMessage : null,
-  };
-}
-
-export function useWake(box: Box) {
-  const { wakeController } = useAppRuntime();
-  return { ...useWakeAttempt(box.id), startWake: () => void wakeController.startBoxWake(box) };
-}
 
 /** A failure names a setting to look for on the TV, so its message stays until the TV is on. */
 export function useTvPowerOn(tv: Tv, client: TvClient) {
   const { wakeController, wakeStore } = useAppRuntime();
-  const { startedAtMs, errorMessage } = useWakeAttempt(tv.id);
+  const attempt = useStore(wakeStore, (state) => state.attempts[tv.id]);
+  const errorMessage = attempt?.status === 'failed' ? attempt.errorMessage : null;
   const isTvAwake = useTvState(
     client,
     (state) => isShowingPicture(state) || needsUserAction(state),
@@ -36,7 +21,7 @@ export function useTvPowerOn(tv: Tv, client: TvClient) {
 
   return {
     turnOnTv: () => void wakeController.startTvWake(tv, client),
-    isTurningOn: startedAtMs !== null,
+    isTurningOn: attempt?.status === 'waking',
     errorMessage,
   };
 }

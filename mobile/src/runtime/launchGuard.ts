@@ -24,7 +24,12 @@ export class LaunchGuard {
     private readonly runtime: DeviceRuntime,
     private readonly store: StoreApi<PlayState>,
   ) {
-    runtime.telemetryStore.subscribe(() => this.removeFinishedLaunches());
+    runtime.telemetryStore.subscribe((_state, previousState) => {
+      for (const launch of store.getState().startingLaunches) {
+        const previousTelemetry = previousState.liveStates[launch.boxId]?.telemetry;
+        if (this.getTelemetry(launch.boxId) !== previousTelemetry) this.checkLaunch(launch);
+      }
+    });
   }
 
   /** Resolves to whether the launch may be sent. Rejects when a program could not be quit. */
@@ -54,16 +59,14 @@ export class LaunchGuard {
   /** Counts `request` as starting until `response` settles, which takes seconds for a launcher. */
   trackPendingLaunch<T>(request: PlayRequest, response: Promise<T>): Promise<T> {
     const launch = { ...request, deadlineMs: Infinity };
-    this.updateLaunches((launches) => [...launches, launch]);
-    return response.finally(() =>
-      this.updateLaunches((launches) => launches.filter((other) => other !== launch)),
-    );
+    this.addLaunch(launch);
+    return response.finally(() => this.removeLaunch(launch));
   }
 
   recordLaunch(request: PlayRequest): void {
+    if (isTargetPlaying(request.target, this.getTelemetry(request.boxId))) return;
     const deadlineMs = performance.now() + START_TIMEOUTS_MS[request.target.kind];
-    this.updateLaunches((launches) => [...launches, { ...request, deadlineMs }]);
-    this.removeFinishedLaunches();
+    this.addLaunch({ ...request, deadlineMs });
   }
 
   /** `cancel` also applies while the programs are quitting, and then prevents only the launch. */
@@ -94,18 +97,28 @@ export class LaunchGuard {
     }
   }
 
-  private updateLaunches(applyChange: (launches: StartingLaunch[]) => StartingLaunch[]): void {
-    this.store.setState((state) => ({ startingLaunches: applyChange(state.startingLaunches) }));
+  private addLaunch(launch: StartingLaunch): void {
+    this.store.setState((state) => ({ startingLaunches: [...state.startingLaunches, launch] }));
   }
 
-  private removeFinishedLaunches(): void {
-    const { startingLaunches } = this.store.getState();
-    const remainingLaunches = startingLaunches.filter(
-      ({ boxId, target, deadlineMs }) =>
-        performance.now() < deadlineMs && !isTargetPlaying(target, this.getTelemetry(boxId)),
-    );
-    if (remainingLaunches.length === startingLaunches.length) return;
-    this.store.setState({ startingLaunches: remainingLaunches });
+  private removeLaunch(launch: StartingLaunch): void {
+    this.store.setState((state) => ({
+      startingLaunches: state.startingLaunches.filter((other) => other !== launch),
+    }));
+  }
+
+  private checkLaunch(launch: StartingLaunch): void {
+    const { boxId, target, deadlineMs } = launch;
+    const telemetry = this.getTelemetry(boxId);
+    if (!telemetry || isTargetPlaying(target, telemetry)) {
+      this.removeLaunch(launch);
+    } else if (performance.now() >= deadlineMs) {
+      this.removeLaunch(launch);
+      // Steam accepts a launch also when it first updates the game or opens a dialog.
+      const { showToast } = this.runtime.toastStore.getState();
+      if (target.kind === 'game')
+        showToast('error', t('games.launch.notRunning', { name: target.name }));
+    }
   }
 
   private findStartingLaunch(boxId: string): StartingLaunch | undefined {

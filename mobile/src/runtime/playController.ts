@@ -10,6 +10,8 @@ import type {
 } from '../services/play/play.types';
 import { createPlayFailure, isResponseLost } from '../services/play/playErrors';
 import { listPlayStepIds } from '../services/play/playRules';
+import { hasLastPollSucceeded } from '../services/polling/liveState';
+import { canResumeWake, WakeError } from '../services/wake/wake.service';
 import { canPhoneConnect } from '../store/phoneStore';
 import type { PlayState } from '../store/playStore';
 import type { LaunchTarget } from '../types/game.types';
@@ -27,6 +29,8 @@ export class PlayController {
   private settleSequence: ((result: PlayResult | Promise<PlayResult>) => void) | null = null;
   /** The launch request of the open sequence, while it awaits its response. */
   private pendingLaunch: Promise<void> | null = null;
+  /** Set when the current step failed because the phone or the box was not connected. */
+  private outage: { device: 'phone' | 'box'; failedAtMs: number } | null = null;
 
   constructor(
     private readonly runtime: DeviceRuntime,
@@ -34,7 +38,12 @@ export class PlayController {
     private readonly launchGuard: LaunchGuard,
   ) {
     runtime.phoneStore.subscribe((phoneState) => {
-      if (!canPhoneConnect(phoneState)) this.interruptStep();
+      if (canPhoneConnect(phoneState)) this.resumeAfterOutage('phone');
+      else this.interruptStep();
+    });
+    runtime.telemetryStore.subscribe(({ liveStates }) => {
+      const boxId = this.sequence?.boxId;
+      if (boxId && hasLastPollSucceeded(liveStates[boxId])) this.resumeAfterOutage('box');
     });
   }
 
@@ -120,6 +129,7 @@ export class PlayController {
     this.abortController = new AbortController();
     const { signal } = this.abortController;
     let outcomes = initialOutcomes;
+    this.outage = null;
     this.updateSequence({ outcomes, failure: null });
     if (!canPhoneConnect(runtime.phoneStore.getState())) {
       this.interruptStep();
@@ -132,7 +142,7 @@ export class PlayController {
         if (signal.aborted) return;
         this.updateSequence({ outcomes });
       }
-      this.showResultToast({ ...sequence, outcomes });
+      this.showResultToast(sequence);
       this.endSequence('launched');
     } catch (error) {
       if (!signal.aborted) this.failStep(error);
@@ -184,17 +194,28 @@ export class PlayController {
     if (sequence?.target && hasErrorCode(error, 'not_allowed')) {
       this.endSequence(Promise.reject(error));
     } else if (sequence) {
+      if (error instanceof WakeError) this.recordOutage('box');
       const tv = findPlayTv(this.runtime, sequence.boxId);
       this.updateSequence({ failure: createPlayFailure(error, sequence, tv) });
     }
   }
 
-  /** Fails the current step, so that no game starts by itself when the app is opened again. */
   private interruptStep(): void {
     this.abortController.abort();
     this.launchGuard.submitChoice('cancel');
     if (this.sequence?.failure !== null) return;
-    this.updateSequence({ failure: { message: t('play.errors.interrupted'), recovery: 'retry' } });
+    this.recordOutage('phone');
+    this.updateSequence({ failure: { message: t('wake.errors.interrupted'), recovery: 'retry' } });
+  }
+
+  private recordOutage(device: 'phone' | 'box'): void {
+    this.outage = { device, failedAtMs: this.runtime.platform.getTimeMs() };
+  }
+
+  private resumeAfterOutage(device: 'phone' | 'box'): void {
+    const { outage, runtime } = this;
+    if (outage?.device !== device) return;
+    if (canResumeWake(outage.failedAtMs, runtime.platform.getTimeMs())) this.retrySequence();
   }
 
   private updateSequence(changes: Partial<PlaySequence>): void {
@@ -209,10 +230,10 @@ export class PlayController {
     this.store.setState({ sequence: null });
   }
 
-  private showResultToast({ boxId, target, stepIds, outcomes }: PlaySequence): void {
+  private showResultToast({ boxId, target }: PlaySequence): void {
     if (target) {
       this.showLaunchToast(target);
-    } else if (outcomes[stepIds.indexOf('box')] === 'done') {
+    } else {
       const { name } = getPairedBox(this.runtime, boxId).box;
       this.runtime.toastStore.getState().showToast('success', t('power.ready', { name }));
     }

@@ -11,7 +11,7 @@ const PROBE_INTERVAL_MS = 1000;
 const UNICAST_TIMEOUT_MS = 15_000;
 
 /** Resolves to whether the box responds. The probe is a poll, so every screen shows its result. */
-export async function probeBox({ pollBox }: CoreRuntime, boxId: string): Promise<boolean> {
+async function probeBox({ pollBox }: CoreRuntime, boxId: string): Promise<boolean> {
   const liveState = await pollBox(boxId);
   const pairingError = findPairingError(liveState?.status);
   if (pairingError) throw pairingError;

@@ -28,7 +28,7 @@ test('a changed key is named, and Pair again restores the same box', async () =>
   await simulatedBox.reinstallAgent();
   await simulatedBox.openPairing();
   await screen.findByText("This box's key has changed");
-  expect(screen.queryByRole('button', { name: 'Wake' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Turn on/ })).not.toBeOnTheScreen();
 
   await pressButton('Pair again');
   await enterPin(SIMULATED_PIN);

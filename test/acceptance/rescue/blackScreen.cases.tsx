@@ -20,7 +20,7 @@ test('opens from the Dashboard, and every check passes once the box is woken', a
   await pressButton('Why is my TV black?');
   await screen.findByText("The box isn't answering");
 
-  await pressButton('Wake Living room');
+  await pressButton('Turn on Living room');
 
   expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { useLiveState } from '../../hooks/useLiveState';
 import { isShutdownStatus } from '../../services/polling/shutdown';
 import { BlackScreenLink } from '../diagnosis/BlackScreenLink';
 import { SleepCard } from '../sleep/SleepCard';
+import { TurnOnCard } from '../sleep/TurnOnCard';
 import { AgentErrorNotice } from './AgentErrorNotice';
 import { AttentionCards } from './AttentionCards';
 import { ControllerSummaryRow } from './ControllerSummaryRow';
@@ -36,6 +37,7 @@ export function BoxDashboardScreen() {
           <PlaySection />
         </AttentionCards>
         {status === 'online' && <SleepCard />}
+        {status === 'connecting' && <TurnOnCard />}
         {isShutdownStatus(status) ? (
           <ShutdownLinks status={status} />
         ) : (

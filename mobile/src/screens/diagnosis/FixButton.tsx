@@ -1,15 +1,15 @@
 import type { BoxAction } from '@armrest/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { WakeProgress } from '../../components/box/WakeProgress';
 import { Button, type ButtonVariant } from '../../components/Button';
 import { CautionText } from '../../components/CautionText';
 import { useIsActionPending } from '../../hooks/useActions';
 import { useActiveBox } from '../../hooks/useActiveBox';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useToast } from '../../hooks/useToast';
 import { useLinkedTv, useTvClient, useTvErrorToast, useTvState } from '../../hooks/useTvs';
-import { useTvPowerOn, useWake } from '../../hooks/useWake';
+import { useTvPowerOn } from '../../hooks/useWake';
 import type { BoxSoundFix, Fix } from '../../services/diagnosis/diagnosis.types';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { getInputLabel } from '../../services/tv/tvStatus';
@@ -40,7 +40,7 @@ export function FixButton({
     return <ActionButton action={fix.action} variant={variant} onSelectAction={onSelectAction} />;
   }
   if (fix.kind === 'free_space') return <FreeSpaceButton variant={variant} />;
-  if (fix.kind === 'wake_box') return <WakeButton />;
+  if (fix.kind === 'wake_box') return <TurnOnBoxButton />;
   if (fix.kind === 'change_box_sound') {
     return <BoxSoundButton fix={fix} variant={variant} onIneffective={onSoundFixIneffective} />;
   }
@@ -91,18 +91,16 @@ function FreeSpaceButton({ variant }: Pick<Props, 'variant'>) {
   );
 }
 
-function WakeButton() {
+function TurnOnBoxButton() {
   const { t } = useTranslation();
-  const box = useActiveBox();
-  const { startWake, startedAtMs, errorMessage } = useWake(box);
-  const isWaking = startedAtMs !== null;
-  const label = t(isWaking ? 'wake.waking' : 'wake.wakeBox', { name: box.name });
+  const { playController } = useAppRuntime();
+  const { id, name } = useActiveBox();
   return (
-    <>
-      <CautionText message={errorMessage} />
-      <Button label={label} icon="sunrise" isLoading={isWaking} onPress={startWake} />
-      {isWaking && <WakeProgress startedAtMs={startedAtMs} />}
-    </>
+    <Button
+      label={t('power.turnOnBox', { name })}
+      icon="power"
+      onPress={() => playController.turnOnBox(id)}
+    />
   );
 }
 

@@ -2,17 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PairAgainButton } from '../../components/box/PairAgainButton';
-import { WakeProgress } from '../../components/box/WakeProgress';
-import { Button } from '../../components/Button';
-import { CautionText } from '../../components/CautionText';
 import { BoxIdContext } from '../../hooks/useActiveBox';
 import { useLastSeenText } from '../../hooks/useLastSeenText';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useShutdownText } from '../../hooks/useShutdownText';
 import { usePhoneStore } from '../../hooks/useStores';
-import { useTvsStore } from '../../hooks/useTvs';
-import { useWake } from '../../hooks/useWake';
-import { findLinkedTv } from '../../store/tvsStore';
 import { colors, spacing } from '../../theme';
 import type { Box, ShutdownStatus } from '../../types/box.types';
 import { SleepTimerRow } from '../sleep/SleepTimerRow';
@@ -56,30 +50,14 @@ export function ShutdownFooter({ box, status }: Props & { status: ShutdownStatus
 }
 
 export function UnreachableBoxFooter({ box }: Props) {
-  const { t } = useTranslation();
   const lastSeenText = useLastSeenText(box.id);
   const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
-  const { startWake, startedAtMs, errorMessage } = useWake(box);
-  const hasTv = useTvsStore((state) => findLinkedTv(state, box.id) !== undefined);
-  const isWaking = startedAtMs !== null;
-
   return (
     <View style={styles.footer}>
-      <View style={styles.message}>
-        <AppText variant="secondary">{isWaking ? t('wake.progress') : lastSeenText}</AppText>
-        {isWaking && <WakeProgress startedAtMs={startedAtMs} />}
-        <CautionText message={errorMessage} />
-      </View>
-      {isOnLocalNetwork && hasTv && <TurnOnButton box={box} />}
-      {isOnLocalNetwork && !hasTv && (
-        <Button
-          label={t('wake.button')}
-          variant="secondary"
-          isCompact
-          isLoading={isWaking}
-          onPress={startWake}
-        />
-      )}
+      <AppText variant="secondary" style={styles.message}>
+        {lastSeenText}
+      </AppText>
+      {isOnLocalNetwork && <TurnOnButton box={box} />}
     </View>
   );
 }
@@ -105,5 +83,5 @@ const styles = StyleSheet.create({
     paddingTop: 0,
   },
   timer: { borderTopWidth: 1, borderTopColor: colors.divider },
-  message: { flex: 1, gap: spacing.sm },
+  message: { flex: 1 },
 });

@@ -42,8 +42,8 @@ function SequenceSheet({ sequence, onClose }: SequenceSheetProps) {
   const tvClient = useTvsStore(({ tvClients }) => tv && tvClients[tv.id]);
   const retainClient = useTvsStore((state) => state.retainClient);
   const canConnect = useCanConnect();
-  const { boxId, target, stepIds, outcomes, failure, isLaunchSent } = sequence;
-  const stepIndex = outcomes.length;
+  const { boxId, target, outcomes, failure, isLaunchSent } = sequence;
+  const canSkip = canSkipStep(sequence);
 
   // The list that started the sequence can unmount, and release the TV, while the box sleeps.
   useEffect(() => {
@@ -74,13 +74,16 @@ function SequenceSheet({ sequence, onClose }: SequenceSheetProps) {
           onPress={onClose}
           style={styles.button}
         />
-        <Button
-          label={t('play.skip')}
-          variant="secondary"
-          isDisabled={!canSkipStep(stepIds[stepIndex], failure !== null)}
-          onPress={() => playController.skipStep(stepIndex)}
-          style={styles.button}
-        />
+        {/* While the steps run, a disabled Skip keeps Cancel from moving under a finger. */}
+        {(canSkip || !failure) && (
+          <Button
+            label={t('play.skip')}
+            variant="secondary"
+            isDisabled={!canSkip}
+            onPress={() => playController.skipStep(outcomes.length)}
+            style={styles.button}
+          />
+        )}
         {failure && (
           <Button
             label={t(`play.recovery.${failure.recovery}`)}

@@ -42,8 +42,9 @@ export function getStepStatus(
   return failure === null ? 'running' : 'failed';
 }
 
-/** The launch is the last step, and the steps after `box` need the box to respond. */
-export function canSkipStep(stepId: PlayStepId | undefined, hasFailed: boolean): boolean {
-  if (stepId === undefined || stepId === 'launch') return false;
-  return stepId !== 'box' || hasFailed;
+/** A launch can succeed without the TV or a running Steam, but not without the box or its display. */
+export function canSkipStep({ stepIds, outcomes, failure }: PlaySequence): boolean {
+  const stepId = stepIds[outcomes.length];
+  if (stepId === 'steam') return failure?.recovery !== 'checkScreen';
+  return stepId === 'tvPower' || stepId === 'tvInput';
 }

@@ -4,6 +4,7 @@ import type { WakeDelivery } from '../network/wakeOnLan';
 
 /** Long enough for a box to boot from power-off. */
 export const WAKE_TIMEOUT_MS = 60_000;
+const MAX_RESUME_AGE_MS = 2 * 60_000;
 
 export class WakeError extends Error {
   override readonly name = 'WakeError';
@@ -21,6 +22,11 @@ export type WakeSender = (target: {
   macAddresses: string[];
   targetIp: string;
 }) => Promise<WakeDelivery>;
+
+/** An older attempt is not resumed, so that nothing turns on when the app is opened hours later. */
+export function canResumeWake(attemptedAtMs: number, currentTimeMs: number): boolean {
+  return Math.abs(currentTimeMs - attemptedAtMs) < MAX_RESUME_AGE_MS;
+}
 
 export function describeWakeError(error: unknown): string {
   return error instanceof WakeError ? t(`wake.errors.${error.errorCode}`) : describeError(error);
