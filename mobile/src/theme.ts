@@ -14,6 +14,7 @@ export const colors = {
   field: '#0e1013',
   raised: '#33363e',
   overlay: applyOpacity('#0e1013', 0.8),
+  backdrop: applyOpacity('#000000', 0.5),
   fill: applyOpacity('#ffffff', 0.09),
   border: applyOpacity('#ffffff', 0.09),
   borderStrong: applyOpacity('#ffffff', 0.16),
@@ -37,8 +38,10 @@ export const sizes = {
   touchTarget: 44,
   tabBarHeight: 64,
   formMaxWidth: 520,
+  // Android's own definition of a tablet. Every iPad is above it, and every iPhone below.
+  tabletMinSide: 600,
   twoColumnMinWidth: 700,
-  contentMaxWidth: 900,
+  contentMaxWidth: 1200,
 } as const;
 
 export const shadows = {

@@ -1,6 +1,7 @@
 import { timeoutManager } from '@tanstack/react-query';
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { installAppStateMock } from './app/appLifecycle';
 import type * as MeasuredViewModule from './app/MeasuredView';
 // Registers its `afterEach` for the whole suite, before a `describe` block can import it.
@@ -69,3 +70,7 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// React Native's mock is a tablet with large text.
+const PHONE_SIZE = { width: 393, height: 852, scale: 3, fontScale: 1 };
+Dimensions.set({ screen: PHONE_SIZE, window: PHONE_SIZE });

@@ -1,16 +1,17 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCoverList } from '../hooks/useCoverList';
 import { useBottomPadding } from '../hooks/useTabBarLayout';
-import { sizes, spacing } from '../theme';
+import { spacing } from '../theme';
 import { CoverTile, type TileGame } from './CoverTile';
 import { EqualColumns } from './EqualColumns';
 import { COVER_SHAPE } from './GameCover';
+import { usePaneWidth } from './layout/SplitView';
 import { Skeleton, SkeletonGroup } from './Skeleton';
 
 const MIN_COLUMN_COUNT = 3;
-const PREFERRED_COLUMN_WIDTH = 140;
+const PREFERRED_COLUMN_WIDTH = 150;
 const SKELETON_ROW_COUNT = 3;
 
 interface Props {
@@ -26,8 +27,7 @@ interface Props {
 }
 
 function useColumnCount(): number {
-  const width = Math.min(useWindowDimensions().width, sizes.contentMaxWidth);
-  return Math.max(MIN_COLUMN_COUNT, Math.floor(width / PREFERRED_COLUMN_WIDTH));
+  return Math.max(MIN_COLUMN_COUNT, Math.round(usePaneWidth() / PREFERRED_COLUMN_WIDTH));
 }
 
 /** A virtualized grid of the active box's covers. */

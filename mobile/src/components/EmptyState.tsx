@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../theme';
+import { useIsTablet } from '../hooks/useIsTablet';
+import { colors, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -18,8 +20,10 @@ interface Props {
 }
 
 export function EmptyState({ icon, color, title, message, action, children }: Props) {
+  const isInsideTabs = use(TabBarLayoutContext) !== undefined;
+  const isTablet = useIsTablet();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isTablet && isInsideTabs && styles.panel]}>
       <IconTile icon={icon} color={color} shape="large" />
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" isCentered>
@@ -39,14 +43,19 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: sizes.formMaxWidth,
-    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.gutter,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xxl,
   },
-  texts: { alignSelf: 'stretch', gap: spacing.sm },
+  // On a tablet, the state takes the place and the outline of the content that it stands for.
+  panel: {
+    borderRadius: radii.list,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.panel,
+  },
+  texts: { width: '100%', maxWidth: sizes.formMaxWidth, gap: spacing.sm },
   button: { paddingHorizontal: spacing.xl },
 });

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
   Keyboard,
+  Platform,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -17,6 +18,8 @@ import {
 } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { isTabletDevice } from '../navigation/screenOptions';
 import { colors, motion, radii, sizes, spacing } from '../theme';
 import { RegisterSheetContext } from './SheetProvider';
 import { SingleTapPressable } from './SingleTapPressable';
@@ -64,41 +67,49 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
 
   return (
     <Portal>
-      <Animated.View
-        role="dialog"
-        onAccessibilityEscape={onClose}
-        exiting={EXIT_ANIMATION}
-        style={StyleSheet.absoluteFill}
-      >
-        <BottomSheet
-          enablePanDownToClose
-          detached
-          // By default the content is one slider named "Bottom Sheet".
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          topInset={toastBottom + spacing.xs}
-          bottomInset={Math.max(insets.bottom, spacing.gap)}
-          animationConfigs={motion.spring}
-          keyboardBlurBehavior="restore"
-          backdropComponent={ignoresBackdropPress ? SheetBackdrop : DismissingBackdrop}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          style={{ marginHorizontal }}
-          onClose={onClose}
+      <SheetLayer>
+        <Animated.View
+          role="dialog"
+          onAccessibilityEscape={onClose}
+          exiting={EXIT_ANIMATION}
+          style={StyleSheet.absoluteFill}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={styles.content}>{children}</View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </Animated.View>
-      <ToastSlot
-        placement="sheet"
-        lineCount={toastLineCount}
-        style={[styles.toastSlot, { top: toastTop, marginHorizontal }]}
-      />
+          <BottomSheet
+            enablePanDownToClose
+            detached
+            // By default the content is one slider named "Bottom Sheet".
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            topInset={toastBottom + spacing.xs}
+            bottomInset={Math.max(insets.bottom, spacing.gap)}
+            animationConfigs={motion.spring}
+            keyboardBlurBehavior="restore"
+            backdropComponent={ignoresBackdropPress ? SheetBackdrop : DismissingBackdrop}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            style={{ marginHorizontal }}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={styles.content}>{children}</View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </Animated.View>
+        <ToastSlot
+          placement="sheet"
+          lineCount={toastLineCount}
+          style={[styles.toastSlot, { top: toastTop, marginHorizontal }]}
+        />
+      </SheetLayer>
     </Portal>
   );
+}
+
+/** iOS presents a tablet's form sheet above the app's root view, which holds the portal's host. */
+function SheetLayer({ children }: { children: ReactNode }) {
+  const needsOverlay = Platform.OS === 'ios' && isTabletDevice();
+  return needsOverlay ? <FullWindowOverlay>{children}</FullWindowOverlay> : children;
 }
 
 function SheetBackdrop(backdropProps: ComponentProps<typeof BottomSheetBackdrop>) {

@@ -35,7 +35,13 @@ import { SetupGuideScreen } from '../screens/welcome/SetupGuideScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { RootRoutes } from '../types/navigation.types';
 import { BoxTabsNavigator } from './BoxTabsNavigator';
-import { getDefaultOrientation, PAD_SCREEN_OPTIONS } from './screenOptions';
+import {
+  getDefaultOrientation,
+  isAboveTabs,
+  isTabletDevice,
+  OVERLAY_SCREEN_OPTIONS,
+  PAD_SCREEN_OPTIONS,
+} from './screenOptions';
 import { getPollingScope, hasPaywall } from './routeRules';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -46,7 +52,13 @@ export function RootNavigator() {
   const orientation = getDefaultOrientation();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, orientation }}
+      screenOptions={({ navigation, route }) => ({
+        headerShown: false,
+        orientation,
+        ...(isTabletDevice() &&
+          isAboveTabs(navigation.getState(), route) &&
+          OVERLAY_SCREEN_OPTIONS),
+      })}
       layout={({ state, children }) => (
         <AppMonitors routeName={state.routes[state.index]?.name}>{children}</AppMonitors>
       )}

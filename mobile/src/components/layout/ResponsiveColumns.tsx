@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { sizes, spacing } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { spacing } from '../../theme';
 
 interface Props {
   /** Each child is one cell; a fragment keeps its elements together. */
@@ -9,7 +10,7 @@ interface Props {
 
 /** One column on a phone and two on a tablet, where an unpaired last cell spans both. */
 export function ResponsiveColumns({ children }: Props) {
-  const hasTwoColumns = useWindowDimensions().width >= sizes.twoColumnMinWidth;
+  const hasTwoColumns = useIsTablet();
   const cellStyle = [styles.cell, hasTwoColumns && styles.halfCell];
   return (
     <View style={styles.grid}>

@@ -7,7 +7,7 @@ import { useToastStore } from '../../hooks/useStores';
 import { CompactToast, FullToast } from './ToastView';
 
 // In ascending order of priority.
-const PLACEMENTS = ['screen', 'footer', 'header', 'keyboard', 'sheet'] as const;
+const PLACEMENTS = ['screen', 'footer', 'header', 'keyboard', 'formSheet', 'sheet'] as const;
 
 interface Props {
   placement: (typeof PLACEMENTS)[number];

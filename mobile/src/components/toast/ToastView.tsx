@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useToastStore } from '../../hooks/useStores';
 import type { Toast } from '../../store/toastStore';
 import { applyOpacity, colors, radii, sizes, spacing, typography } from '../../theme';
@@ -65,6 +66,7 @@ export function getCompactToastHeight(lineCount: number, fontScale: number): num
 /** Truncates the message to `lineCount` lines. A press opens all of it, and the action. */
 export function CompactToast({ toast, lineCount }: Props & { lineCount: number }) {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const expandToast = useToastStore((state) => state.expandToast);
   return (
     <PressableScale
@@ -72,7 +74,7 @@ export function CompactToast({ toast, lineCount }: Props & { lineCount: number }
       onPress={expandToast}
       style={[styles.toast, styles.compactToast, getTintStyle(toast.kind)]}
     >
-      <Icon {...TOAST_ICONS[toast.kind]} size={16} />
+      {!isNarrowWindow && <Icon {...TOAST_ICONS[toast.kind]} size={16} />}
       <AppText
         variant="secondary"
         color={colors.text}

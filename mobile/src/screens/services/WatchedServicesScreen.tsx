@@ -51,7 +51,7 @@ export function WatchedServicesScreen() {
   }
 
   return (
-    <ScreenFrame isNarrow>
+    <ScreenFrame isNarrow isTall>
       <StackHeader title={t('services.title')} />
       <View style={styles.search}>
         <SearchField
