@@ -55,3 +55,22 @@ test.each([
 ])('the query "%s" finds %s regardless of punctuation', (query, expectedTitle) => {
   expect(createSearchFilter(PUNCTUATED_TITLES, String)(query)).toEqual([expectedTitle]);
 });
+
+const SEQUEL_TITLES = [
+  'DARK SOULS™ II',
+  'DARK SOULS™ III',
+  'Grand Theft Auto V',
+  'Baldur’s Gate 3',
+];
+
+test.each([
+  ['dark souls 3', ['DARK SOULS™ III']],
+  ['darksouls2', ['DARK SOULS™ II']],
+  ['gta', ['Grand Theft Auto V']],
+  ['gta 5', ['Grand Theft Auto V']],
+  ['GTAV', ['Grand Theft Auto V']],
+  ['bg3', ['Baldur’s Gate 3']],
+  ['gt', []],
+])('the digits or initials "%s" select %j', (query, expectedTitles) => {
+  expect(createSearchFilter(SEQUEL_TITLES, String)(query)).toEqual(expectedTitles);
+});

@@ -7,6 +7,10 @@ const TRADEMARK_SIGNS = /[™®©]/g;
 // changes the letter.
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const SEPARATORS = /[\p{P} ´`]/gu;
+const WORD_BOUNDARY = /[ :-]+/;
+const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi'.split(' ');
+// Two initials would match many titles by chance.
+const MIN_ABBREVIATION_LENGTH = 3;
 // Letters that have no Unicode decomposition.
 const LETTER_REPLACEMENTS: Record<string, string> = {
   æ: 'ae',
@@ -18,6 +22,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
   ς: 'σ',
 };
+
+type TitleTerm = ReturnType<typeof createTitleTerm>;
 
 /** The form in which a query and the searched text are compared. */
 export function normalizeSearchText(text: string): string {
@@ -43,20 +49,41 @@ function createSearchTerm(text: string) {
   return { exactText, compactText: exactText.replace(/&/g, 'and').replace(SEPARATORS, '') };
 }
 
+/** People also type a Roman numeral as a digit, and a title as its initials: `dark souls 3`, `gta`. */
+function createTitleTerm(title: string) {
+  const { exactText, compactText } = createSearchTerm(title);
+  const words = exactText.split(WORD_BOUNDARY);
+  const digitWords = words.map((word) =>
+    ROMAN_NUMERALS.includes(word) ? String(ROMAN_NUMERALS.indexOf(word) + 1) : word,
+  );
+  return {
+    exactText,
+    compactText: `${compactText} ${digitWords.join('')}`,
+    abbreviations: [words, digitWords].map((list) => list.map((word) => word.charAt(0)).join('')),
+  };
+}
+
+function isAbbreviation(word: string, { abbreviations }: TitleTerm): boolean {
+  if (word.length < MIN_ABBREVIATION_LENGTH) return false;
+  return abbreviations.some((abbreviation) => abbreviation.startsWith(word));
+}
+
 /** Returns a function that selects the items whose text contains every word of a query. */
 export function createSearchFilter<Item>(
   items: readonly Item[],
   getText: (item: Item) => string,
 ): (query: string) => readonly Item[] {
-  let itemTerms: ReturnType<typeof createSearchTerm>[] | undefined;
+  let itemTerms: TitleTerm[] | undefined;
   return function filterItems(query) {
     const words = normalizeSearchText(query).split(' ').filter(Boolean).map(createSearchTerm);
     if (words.length === 0) return items;
     // The terms are built at the first search, so a long list appears without this cost.
-    itemTerms ??= items.map((item) => createSearchTerm(getText(item)));
+    itemTerms ??= items.map((item) => createTitleTerm(getText(item)));
     // A query of only punctuation has an empty compact text, which every item would contain.
     const key = words.some(({ compactText }) => compactText !== '') ? 'compactText' : 'exactText';
-    const matches = itemTerms.map((term) => words.every((word) => term[key].includes(word[key])));
+    const matches = itemTerms.map((term) =>
+      words.every((word) => term[key].includes(word[key]) || isAbbreviation(word[key], term)),
+    );
     return items.filter((_item, index) => matches[index]);
   };
 }
