@@ -1,10 +1,13 @@
 import { createCoreRuntime } from '@armrest/mobile/src/runtime/coreRuntime';
 import { runBoxAction } from '@armrest/mobile/src/runtime/runBoxAction';
 import { watchShutdownNotice } from '@armrest/mobile/src/runtime/watchShutdownNotice';
+import { runAction } from '@armrest/mobile/src/services/agent/api/actions.api';
+import { fetchOsStatus } from '@armrest/mobile/src/services/agent/api/os.api';
 import {
   cancelSleepTimer,
   startSleepTimer,
 } from '@armrest/mobile/src/services/agent/api/power.api';
+import { fetchTelemetry } from '@armrest/mobile/src/services/agent/api/telemetry.api';
 import { MAX_CONNECTION_COUNT } from '@armrest/mobile/src/services/agent/connectionPool';
 import { getEffectiveStatus } from '@armrest/mobile/src/services/polling/liveState';
 import { registerCleanup } from '../support/cleanup';
@@ -112,6 +115,11 @@ test('repeated watches for a notice leave a pooled connection for polls', async 
 });
 
 describe('sleep timer', () => {
+  async function requestRollback(client) {
+    const { targetId } = (await fetchOsStatus(client)).rollbackAction.versionChange;
+    await runAction(client, 'roll-back-os', { targetId });
+  }
+
   test.each([
     [AFTER_15_MINUTES, 20, 0, 'asleep'],
     [AFTER_15_MINUTES, 5, 3, 'unreachable'],
@@ -143,6 +151,29 @@ describe('sleep timer', () => {
     await waitUntil(() => pc.power.state === 'on' && pc.isAgentRunning);
 
     expect((await runtime.pollBox(boxId)).history.at(-1).telemetry.sleepTimer).toBeNull();
+  });
+
+  test('is postponed by a rollback that is requested shortly before it is due', async () => {
+    const { pc, client, runtime, boxId } = await startPairedHome();
+    pc.systemd.logind.powerFault = 'no_effect';
+    await startSleepTimer(client, { trigger: 'delay', delayS: 30 });
+
+    await requestRollback(client);
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect((await runtime.pollBox(boxId)).telemetry.sleepTimer.remainingS).toBeGreaterThan(240);
+  });
+
+  test("is dropped by a rollback's reboot", async () => {
+    const { pc, client } = await startPairedHome();
+    const previousAgent = pc.agent;
+    pc.power.startupDelayMs = 0;
+    await startSleepTimer(client, AFTER_15_MINUTES);
+
+    await requestRollback(client);
+    await waitUntil(() => pc.isAgentRunning && pc.agent !== previousAgent);
+
+    expect((await fetchTelemetry(client, [])).sleepTimer).toBeNull();
   });
 
   test('another phone sees it and can cancel it', async () => {
