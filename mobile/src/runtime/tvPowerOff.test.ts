@@ -51,6 +51,17 @@ test.each([
   expect(calls).toEqual(expected);
 });
 
+test('locking the phone before the box has gone down turns off a network TV', async () => {
+  const { phoneStore, setPower, sendRequest, sendSleep } = createFixture(SAMSUNG_TV);
+  sendRequest.mockReturnValue(new Promise(jest.fn()));
+  const result = sendSleep();
+
+  phoneStore.setState({ isInForeground: false });
+  await result;
+
+  expect(setPower).toHaveBeenCalledTimes(1);
+});
+
 test('a failure of an HDMI-CEC TV does not prevent the sleep', async () => {
   const { setPower, sendRequest, sendSleep } = createFixture(CEC_TV);
   setPower.mockRejectedValue(new TvError('unreachable', 'TV did not acknowledge the message'));

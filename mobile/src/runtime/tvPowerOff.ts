@@ -49,12 +49,25 @@ export async function sendWithTvPowerOff(
     if (tv.adapterBoxId !== null && !isDeferred) {
       await sendAfterTvPowerOff(runtime, tv, sendRequest);
     } else {
-      await sendRequest();
-      showTvFailure(runtime, await turnOffTv(runtime, tv));
+      await sendBeforeTvPowerOff(runtime, tv, sendRequest);
     }
   } finally {
     releaseClient();
   }
+}
+
+/** Leaving the app turns off the TV at once, because nothing can wait for the box after that. */
+async function sendBeforeTvPowerOff(
+  runtime: DeviceRuntime,
+  tv: PlayTv,
+  sendRequest: PowerRequest['sendRequest'],
+): Promise<void> {
+  const requestStatus = await runWhileConnected(runtime.phoneStore, (signal) =>
+    raceWithAbort(sendRequest(), signal),
+  );
+  const result = await turnOffTv(runtime, tv);
+  // In the background the TV's reports do not arrive, so the result is unknown.
+  if (requestStatus === 'completed') showTvFailure(runtime, result);
 }
 
 /**
