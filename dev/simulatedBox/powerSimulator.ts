@@ -67,6 +67,7 @@ export class PowerSimulator {
       this.box.machine.bootedAtMs = Date.now();
       this.box.hardware.advanceReadings();
       this.box.os.startBoot();
+      this.box.audio.startPipeWire();
       this.box.systemd.startDisplayManager();
     }
     this.suspendCount = this.powerState === 'asleep' ? this.suspendCount + 1 : 0;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { scopedUnitSchema, splitScopedUnit, type UnitState } from './services.schema';
 
+export const AGENT_UNIT = 'user/armrest-agent.service';
 /** The only system unit that a phone can restart by name. */
 export const BLUETOOTH_UNIT = 'system/bluetooth.service';
 

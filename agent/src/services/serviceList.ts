@@ -1,4 +1,5 @@
 import {
+  AGENT_UNIT,
   scopedUnitSchema,
   splitScopedUnit,
   type ServiceSummary,
@@ -10,7 +11,7 @@ import { runCheckedCommand } from '../commands/runCommand';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { logEvent } from '../host/logEvent';
 import { readUnitProperties } from './unitStates';
-import { AGENT_UNIT, DISPLAY_MANAGER_UNIT, isGameModeUnit, isRelevantUnit } from './wellKnownUnits';
+import { DISPLAY_MANAGER_UNIT, isGameModeUnit, isRelevantUnit } from './wellKnownUnits';
 
 type ListedUnit = Omit<ServiceSummary, 'isRelevant' | 'isWatchedByDefault'>;
 

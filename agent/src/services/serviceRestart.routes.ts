@@ -1,5 +1,6 @@
 import { finished } from 'node:stream';
 import {
+  AGENT_UNIT,
   createCallDeduplicator,
   restartServiceRequestSchema,
   type ActionResult,
@@ -11,7 +12,6 @@ import { logError } from '../host/logEvent';
 import type { RouteEnvironment } from '../http/http.types';
 import { parseRequestBody } from '../http/parseRequest';
 import { readRestartableUnit, restartService } from './restartService';
-import { AGENT_UNIT } from './wellKnownUnits';
 
 export function createServiceRestartRoutes({ host }: AgentContext): Hono<RouteEnvironment> {
   const startOrJoinRestart = createCallDeduplicator<string>();

@@ -1,6 +1,5 @@
 /** The alias of whichever display manager is enabled. */
 export const DISPLAY_MANAGER_UNIT = 'system/display-manager.service';
-export const AGENT_UNIT = 'user/armrest-agent.service';
 
 const GAME_MODE_UNIT_PATTERN = /^user\/gamescope-session(-plus@.+)?\.service$/;
 const RELEVANT_UNIT_PATTERN =

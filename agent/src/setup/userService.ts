@@ -1,13 +1,12 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { pollUntil } from '@armrest/shared';
+import { AGENT_UNIT, pollUntil } from '@armrest/shared';
 import { isAgentRunning } from '../control/controlClient';
 import { runCheckedCommand } from '../commands/runCommand';
 import { hasHostPath, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { removeStaleTemporaryFiles, replaceFile } from '../host/replaceFile';
 import { readUnitProperties } from '../services/unitStates';
-import { AGENT_UNIT } from '../services/wellKnownUnits';
 import { enableLinger, restoreLinger } from './linger';
 
 /** Relative to the home directory. */

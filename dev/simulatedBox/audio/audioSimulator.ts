@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ProgramResult } from '@armrest/agent/src/host/linuxHost.types';
-import type { BoxVolume } from '@armrest/shared';
+import { AUDIO_UNITS, type BoxVolume } from '@armrest/shared';
 import type { ProgramHandler, SimulatedMachine } from '../simulatedMachine';
 import { getMessageBuses } from '../systemd/messageBus';
 import type { SystemdSimulator } from '../systemd/systemdSimulator';
@@ -43,12 +43,17 @@ export class AudioSimulator {
       stdout: formatPwDump(this.listSinks(), this.activeSink),
     }));
     machine.on('serviceRestarted', (unit) => {
-      if (unit !== PIPEWIRE_UNIT) return;
-      this.ignoresChanges = false;
-      if (!this.hasHdmiSink) this.setActiveOutput('hdmi');
-      this.hasHdmiSink = true;
-      this.isPipeWireRunning = !this.failsAfterRestart;
+      if (unit === PIPEWIRE_UNIT) this.startPipeWire();
     });
+  }
+
+  /** As a boot or a restart of the audio units does. */
+  startPipeWire(): void {
+    this.ignoresChanges = false;
+    if (!this.hasHdmiSink) this.setActiveOutput('hdmi');
+    this.hasHdmiSink = true;
+    for (const unit of AUDIO_UNITS) this.systemd.setUnitState(unit, 'running');
+    this.isPipeWireRunning = !this.failsAfterRestart;
   }
 
   get isPipeWireRunning(): boolean {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { describeReadError } from '../services/agent/describeError';
 import { colors } from '../theme';
-import { describeError } from '../services/agent/describeError';
 import { EmptyState } from './EmptyState';
 
 interface Props {
@@ -16,7 +16,7 @@ export function ErrorState({ title, error, onRetry }: Props) {
       icon="alert-triangle"
       color={colors.caution}
       title={title}
-      message={describeError(error)}
+      message={describeReadError(error)}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />
   );

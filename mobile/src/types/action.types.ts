@@ -6,6 +6,6 @@ export interface RecentAction {
   status: 'pending' | 'success' | 'error';
   error: unknown;
   sentAtMs: number;
-  /** Set when the action succeeded and the black-screen check found a fault soon afterwards. */
+  /** Set when the action has run and the black-screen check found a fault soon afterwards. */
   isIneffective?: boolean;
 }

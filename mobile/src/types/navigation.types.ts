@@ -10,7 +10,7 @@ export type BoxTabRoutes = {
   Games: { section: GamesSection } | undefined;
   Controller: undefined;
   Remote: undefined;
-  Logs: { unit: string; showsErrorsOnly?: boolean } | undefined;
+  Logs: { unit: string } | undefined;
 };
 
 export type RootRoutes = {

@@ -74,6 +74,28 @@ test('Actions explains that a staged update blocks the rollback', async () => {
   );
 });
 
+test('a rollback is refused with its cause when an update was staged after it was offered', async () => {
+  const { simulatedBox } = await renderPairedApp({ initialTab: 'Actions' });
+  await pressButtons(ROLLBACK, 'Continue');
+  simulatedBox.os.images.stageUpdate('working');
+
+  await pressButton('Yes, go back');
+
+  await screen.findByRole('button', { name: ROLLBACK, disabled: true });
+  expect(screen.queryByText(/can't do that/)).toBeNull();
+});
+
+test('Actions shows that the previous version is selected when its reboot is blocked', async () => {
+  const { simulatedBox } = await renderPairedApp({ initialTab: 'Actions' });
+  simulatedBox.systemd.logind.inhibitor = { name: 'Backup', reason: 'Copying saves' };
+
+  await pressButtons(ROLLBACK, 'Continue', 'Yes, go back');
+
+  expect(
+    await screen.findByText('Bazzite 44.20261214 starts at the next reboot'),
+  ).toBeOnTheScreen();
+});
+
 test('a dismissed unclean shutdown stays dismissed, and the next one is shown', async () => {
   const { simulatedBox, restartApp } = await renderPairedApp({
     prepareHome: ({ pc }) => pc.os.restartBox('gpu_hang'),
@@ -102,12 +124,14 @@ test('a failed service shows its cause, and restarts from its row', async () => 
   expect(screen.queryByText('sunshine failed')).toBeNull();
 });
 
-test('a restart from the log reports a service that fails again', async () => {
+test('a service that fails again after its restart is reported with a link to its errors', async () => {
   const { simulatedBox } = await renderWithFailedService();
   simulatedBox.systemd.failsRestartedServices = true;
   await openTab('Logs');
 
   await pressButtons('Restart sunshine', 'Restart service');
+  await screen.findByText("sunshine didn't stay running.");
+  await pressButton('Show log');
 
-  expect(await screen.findByText(/^sunshine didn't stay running/)).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'sunshine' })).toBeOnTheScreen();
 });

@@ -59,15 +59,23 @@ test('a game stays listed until its uninstall is confirmed on the TV', async () 
   expect(await screen.findByText('500 GB')).toBeOnTheScreen();
 });
 
-test("the Dashboard's card leads to the disk, which stays full when deleting frees no space", async () => {
+test('does not report success when deleting frees no space', async () => {
   const { simulatedBox } = await renderPairedApp();
   simulatedBox.hardware.setHomeNearlyFull(true);
   simulatedBox.hardware.retainsDeletedFiles = true;
 
   await pressButtons('Free space', ...CLEAR_BUTTONS);
 
-  await screen.findByText('Nothing to clear');
+  await screen.findByText("Deleted 27 GB, but the disk hasn't freed the space yet");
   expect(screen.getByText('50 MB')).toBeOnTheScreen();
+});
+
+test('names a hung disk as the cause of a failed listing', async () => {
+  await renderPairedApp({ prepareHome: ({ pc }) => pc.hardware.setMountHung(true) });
+
+  await pressButton(/Not responding/);
+
+  expect(await screen.findByText("This disk isn't responding")).toBeOnTheScreen();
 });
 
 test('asks for an update of an older agent', async () => {

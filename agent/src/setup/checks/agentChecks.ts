@@ -1,11 +1,10 @@
-import { DEFAULT_AGENT_PORT } from '@armrest/shared';
+import { AGENT_UNIT, DEFAULT_AGENT_PORT } from '@armrest/shared';
 import { isAgentRunning } from '../../control/controlClient';
 import { listLanAddresses } from '../../host/lanAddresses';
 import type { LinuxHost } from '../../host/linuxHost.types';
 import { isPortListening } from '../../host/tcpSockets';
 import { listAllowedLaunchers } from '../../launchers/launcherAllowlist';
 import { readUnitProperties } from '../../services/unitStates';
-import { AGENT_UNIT } from '../../services/wellKnownUnits';
 import { readSavedState } from '../../state/stateStore';
 import { isLingerEnabled } from '../linger';
 import { SERVICE_LOG_COMMAND } from '../userService';

@@ -18,7 +18,7 @@ interface Props {
 
 export function ActionRow({ action, returnToDesktopAction, onSelect }: Props) {
   const { t } = useTranslation();
-  const { id, danger, isSupported, unsupportedReason } = action;
+  const { id, danger, isSupported, unsupportedReason, versionChange } = action;
   const isEnabled = useIsBoxAvailable() && isSupported;
   const isPending = useIsActionPending(id);
   const wakeSupport = useWakeSupport();
@@ -27,9 +27,10 @@ export function ActionRow({ action, returnToDesktopAction, onSelect }: Props) {
     if (isPending) return t('actions.progress');
     if (!isSupported) return t(`actions.unsupported.${unsupportedReason ?? 'unknown'}`);
     if (id === 'suspend' && wakeSupport) return t(`wake.sleepSummary.${wakeSupport}`);
+    if (versionChange?.isTargetSelected) return t('actions.roll-back-os.selected', versionChange);
     return returnToDesktopAction
       ? t('actions.returnToDesktopHint')
-      : t(`actions.${id}.summary`, { ...action.versionChange });
+      : t(`actions.${id}.summary`, { ...versionChange });
   }
 
   const title = t(`actions.${id}.title`);
@@ -50,7 +51,7 @@ export function ActionRow({ action, returnToDesktopAction, onSelect }: Props) {
       accessibilityHint={subtitle}
       aria-busy={isPending}
       leading={<IconTile icon={ACTION_ICONS[id]} color={color} />}
-      trailing={isPending ? <ActionProgress /> : undefined}
+      trailing={isPending ? <ActionProgress actionId={id} /> : undefined}
       isDisabled={!isEnabled || isPending}
       onPress={() => onSelect(action)}
       {...longPressProps}

@@ -1,3 +1,4 @@
+import { AGENT_UNIT } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
@@ -6,8 +7,6 @@ import { useDeepReset } from '../../hooks/useInputChannel';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { describeError } from '../../services/agent/describeError';
-
-const AGENT_UNIT = 'user/armrest-agent.service';
 
 interface Props {
   boxId: string;

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { BoxHeader } from '../../components/box/BoxHeader';
 import { useActiveBox } from '../../hooks/useActiveBox';
+import { useBoxStatus } from '../../hooks/useBoxStatus';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../theme';
-import { ConnectionSummary } from './ConnectionSummary';
+import { DETAIL_SEPARATOR, joinDetails } from '../../utils/joinDetails';
 import { useBoxHealth } from './useBoxHealth';
+import { useFocusedLiveState } from './useFocusedLiveState';
 
 export function DashboardHeader() {
   const { t } = useTranslation();
@@ -19,5 +23,28 @@ export function DashboardHeader() {
       subtitle={t('dashboard.needsAttention')}
       indicatorColor={colors.danger}
     />
+  );
+}
+
+/** Inline text such as "Online · Game Mode · 4 ms". A narrow window omits the latency. */
+function ConnectionSummary({ boxId }: { boxId: string }) {
+  const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
+  const status = useBoxStatus(boxId);
+  const session = useFocusedLiveState(boxId, (state) => state.telemetry?.session ?? 'unknown');
+  const latencyMs = useFocusedLiveState(boxId, (state) => state.history.at(-1)?.latencyMs);
+
+  if (status !== 'online') return t(`box.status.${status}`);
+  const statusText = joinDetails([
+    t('box.status.online'),
+    session !== 'unknown' && t(`box.session.${session}`),
+  ]);
+  if (isNarrowWindow) return statusText;
+  return (
+    <>
+      {statusText}
+      {DETAIL_SEPARATOR}
+      <AppText variant="mono">{t('common.milliseconds', { value: latencyMs })}</AppText>
+    </>
   );
 }

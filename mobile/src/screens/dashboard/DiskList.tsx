@@ -7,7 +7,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PressableScale } from '../../components/PressableScale';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SkeletonText } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { UsageMeter } from '../../components/UsageMeter';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { getLastTelemetry } from '../../services/polling/liveState';
@@ -17,6 +17,7 @@ import { formatGigabytes } from '../../utils/formatSize';
 import { useFocusedLiveState } from './useFocusedLiveState';
 
 const NEARLY_FULL_FRACTION = 0.9;
+const SKELETON_ROW_COUNT = 2;
 
 interface Props {
   boxId: string;
@@ -38,7 +39,7 @@ export function DiskList({ boxId, isStale }: Props) {
     <>
       <SectionHeader title={t('dashboard.disks.title')} />
       {disks === undefined ? (
-        <SkeletonText paragraphCount={2} />
+        <DiskListSkeleton />
       ) : (
         <ListGroup>
           {rows.map((disk) => (
@@ -90,9 +91,36 @@ function DiskRow({ disk, isStale }: { disk: Disk | DiskUsage; isStale: boolean }
   );
 }
 
+function DiskListSkeleton() {
+  return (
+    <SkeletonGroup>
+      <ListGroup>
+        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+          <View key={index} style={styles.row}>
+            <View style={styles.summarySkeleton}>
+              <Skeleton style={styles.nameSkeleton} />
+              <Skeleton style={styles.freeSpaceSkeleton} />
+            </View>
+            <Skeleton style={styles.meterSkeleton} />
+          </View>
+        ))}
+      </ListGroup>
+    </SkeletonGroup>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: 14 },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   // With large text, the free space wraps below the name instead of truncating it.
   name: { flexGrow: 1, maxWidth: '85%' },
+  summarySkeleton: {
+    height: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  nameSkeleton: { width: '25%', height: 13 },
+  freeSpaceSkeleton: { width: '40%', height: 10 },
+  meterSkeleton: { height: 6 },
 });

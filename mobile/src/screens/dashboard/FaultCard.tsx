@@ -7,12 +7,9 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { CheckFailure } from '../../services/diagnosis/diagnosis.types';
 import { chooseFix } from '../../services/diagnosis/fixes';
 import { isSessionCause } from '../../services/diagnosis/verdict';
-import { colors } from '../../theme';
+import { CauseCard } from '../diagnosis/CauseCard';
 import { FixButton } from '../diagnosis/FixButton';
-import { useCauseText } from '../diagnosis/useCauseText';
-import { useFixEvaluation } from '../diagnosis/useFixEvaluation';
-import { useFixOptions } from '../diagnosis/useFixOptions';
-import { VerdictCard } from '../diagnosis/VerdictCard';
+import { useFixEvaluation, useFixOptions } from '../diagnosis/useFixOptions';
 
 interface Props {
   failure: CheckFailure;
@@ -22,7 +19,6 @@ interface Props {
 export function FaultCard({ failure, onSelectAction }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { title, message } = useCauseText(failure);
   const fixOptions = useFixOptions();
   const fix = chooseFix(failure.cause, fixOptions);
   const hasSessionFailed = isSessionCause(failure.cause);
@@ -30,11 +26,7 @@ export function FaultCard({ failure, onSelectAction }: Props) {
   useFixEvaluation(useActiveBox().id, useIsFocused() && hasSessionFailed, fixOptions.currentTimeMs);
 
   return (
-    <VerdictCard
-      color={hasSessionFailed ? colors.danger : colors.caution}
-      title={title}
-      message={message}
-    >
+    <CauseCard failure={failure}>
       {fix && <FixButton fix={fix} variant="primary" onSelectAction={onSelectAction} />}
       {hasSessionFailed && (
         <Button
@@ -43,6 +35,6 @@ export function FaultCard({ failure, onSelectAction }: Props) {
           onPress={() => navigation.navigate('BlackScreenCheck')}
         />
       )}
-    </VerdictCard>
+    </CauseCard>
   );
 }

@@ -1,42 +1,49 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
+import { useOsStatus } from '../../hooks/useOsStatus';
 import type { CheckFailure } from '../../services/diagnosis/diagnosis.types';
+import { isSessionCause } from '../../services/diagnosis/verdict';
 import { colors } from '../../theme';
-import { useCauseText } from './useCauseText';
+import { formatTimeAgo } from '../../utils/formatTime';
+import { useResultValues } from './useResultValues';
 import { VerdictCard } from './VerdictCard';
+
+const CLOCK_INTERVAL_MS = 60_000;
 
 interface Props {
   failure: CheckFailure;
-  fixButton: ReactNode;
+  /** The fix, and other buttons. */
+  children: ReactNode;
 }
 
-export function CauseCard({ failure, fixButton }: Props) {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
+export function CauseCard({ failure, children }: Props) {
   const { title, message } = useCauseText(failure);
-  const { cause, unit } = failure;
-
+  const color = isSessionCause(failure.cause) ? colors.danger : colors.caution;
   return (
-    <VerdictCard color={colors.caution} title={title} message={message}>
-      {cause === 'no_signal' && (
-        <Button
-          label={t('diagnosis.openController')}
-          icon="gamepad"
-          variant="secondary"
-          onPress={() => navigation.popTo('BoxTabs', { screen: 'Controller' })}
-        />
-      )}
-      {fixButton}
-      {unit !== undefined && (
-        <Button
-          label={t('diagnosis.showErrors')}
-          icon="file-text"
-          variant="secondary"
-          onPress={() => navigation.navigate('ErrorLines', { unit })}
-        />
-      )}
+    <VerdictCard color={color} title={title} message={message}>
+      {children}
     </VerdictCard>
   );
+}
+
+/** Explains `failure`. For a session that has not worked since an OS update, it names the update. */
+function useCauseText(failure: CheckFailure): { title: string; message: string } {
+  const { t } = useTranslation();
+  const values = useResultValues(failure);
+  const os = useOsStatus();
+  const currentTimeMs = useCurrentTimeMs(CLOCK_INTERVAL_MS);
+  const { cause } = failure;
+
+  const title = t(`diagnosis.causes.${cause}.title`, values);
+  if (!os?.unverifiedUpdateAt || !isSessionCause(cause)) {
+    return { title, message: t(`diagnosis.causes.${cause}.message`, values) };
+  }
+  const { name, rollbackAction, unverifiedUpdateAt } = os;
+  const message = t('diagnosis.afterUpdate', {
+    osName: name,
+    timeAgo: formatTimeAgo(unverifiedUpdateAt, currentTimeMs),
+    context: rollbackAction ? (rollbackAction.unsupportedReason ?? 'rollback') : undefined,
+  });
+  return { title, message };
 }

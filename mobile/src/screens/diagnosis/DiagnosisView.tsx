@@ -2,14 +2,16 @@ import type { BoxAction } from '@armrest/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
-import type { ButtonVariant } from '../../components/Button';
+import { Button, type ButtonVariant } from '../../components/Button';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type {
   BoxSoundFix,
+  CheckFailure,
   CheckId,
   CheckResult,
   Fix,
@@ -54,6 +56,7 @@ export function DiagnosisView<Id extends CheckId>({
   onSoundFixIneffective,
 }: Props<Id>) {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const [selectedAction, setSelectedAction] = useState<BoxAction | null>(null);
   // With several failures, the user can select one other than the most likely.
   const [selectedCheckId, setSelectedCheckId] = useState<Id | null>(null);
@@ -82,11 +85,33 @@ export function DiagnosisView<Id extends CheckId>({
     );
   }
 
+  function renderFailure(failure: CheckFailure) {
+    const { cause, unit } = failure;
+    return (
+      <CauseCard failure={failure}>
+        {cause === 'no_signal' && (
+          <Button
+            label={t('diagnosis.openController')}
+            icon="gamepad"
+            variant="secondary"
+            onPress={() => navigation.popTo('BoxTabs', { screen: 'Controller' })}
+          />
+        )}
+        {renderFixButton(chooseFix(cause, fixOptions), 'primary')}
+        {unit !== undefined && (
+          <Button
+            label={t('diagnosis.showErrors')}
+            icon="file-text"
+            variant="secondary"
+            onPress={() => navigation.navigate('ErrorLines', { unit })}
+          />
+        )}
+      </CauseCard>
+    );
+  }
+
   function renderVerdict() {
-    if (shownVerdict.status === 'failed') {
-      const fix = chooseFix(shownVerdict.cause, fixOptions);
-      return <CauseCard failure={shownVerdict} fixButton={renderFixButton(fix, 'primary')} />;
-    }
+    if (shownVerdict.status === 'failed') return renderFailure(shownVerdict);
     if (!isBoxStatusKnown) return null;
     const fixButton = renderFixButton(fallbackFix, 'secondary');
     return <SummaryCard symptom={symptom} verdict={shownVerdict} fixButton={fixButton} />;

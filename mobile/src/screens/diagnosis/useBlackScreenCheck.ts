@@ -5,7 +5,7 @@ import { evaluateChecks } from '../../services/diagnosis/checks';
 import type { DisplayDetails } from '../../services/diagnosis/diagnosis.types';
 import { getVerdict, hasDisplayFault } from '../../services/diagnosis/verdict';
 import { useDiagnosis } from './useDiagnosis';
-import { useFixEvaluation } from './useFixEvaluation';
+import { useFixEvaluation } from './useFixOptions';
 
 async function fetchDisplayDetails(client: AgentClient): Promise<DisplayDetails> {
   return { display: await fetchDisplayStatus(client).catch(() => null) };

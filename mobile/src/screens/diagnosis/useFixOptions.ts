@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { useActions } from '../../hooks/useActions';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useOsStatus } from '../../hooks/useOsStatus';
-import type { FixOptions } from '../../services/diagnosis/fixes';
+import { useTelemetryStore } from '../../hooks/useStores';
+import { isUnderEvaluation, type FixOptions } from '../../services/diagnosis/fixes';
 
 const CLOCK_INTERVAL_MS = 3000;
 // An older action no longer counts as a fix that has been tried.
@@ -21,4 +23,19 @@ export function useFixOptions(): FixOptions {
     ({ sentAtMs }) => currentTimeMs - sentAtMs < MAX_ACTION_AGE_MS,
   );
   return { actions, recentActions, session, hasUnverifiedUpdate, canFreeSpace, currentTimeMs };
+}
+
+/** While `hasFault`, records that the actions that just ran on `boxId` have not fixed it. */
+export function useFixEvaluation(boxId: string, hasFault: boolean, currentTimeMs: number): void {
+  const updateLiveState = useTelemetryStore((state) => state.updateLiveState);
+
+  useEffect(() => {
+    if (!hasFault) return;
+    updateLiveState(boxId, (state) => ({
+      ...state,
+      recentActions: state.recentActions.map((action) =>
+        isUnderEvaluation(action, currentTimeMs) ? { ...action, isIneffective: true } : action,
+      ),
+    }));
+  }, [boxId, currentTimeMs, hasFault, updateLiveState]);
 }

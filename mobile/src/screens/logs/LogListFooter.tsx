@@ -4,9 +4,9 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { NoticeCard } from '../../components/NoticeCard';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import type { LogLinesQuery } from './useLogs';
+import { describeReadError } from '../../services/agent/describeError';
 import { spacing } from '../../theme';
-import { describeError } from '../../services/agent/describeError';
+import type { LogLinesQuery } from './useLogs';
 
 interface Props {
   query: LogLinesQuery;
@@ -30,7 +30,7 @@ export function LogListFooter({ query, matchCount }: Props) {
         <NoticeCard
           icon="alert-triangle"
           title={t('logs.loadOlderFailed')}
-          message={describeError(query.error)}
+          message={describeReadError(query.error)}
         />
       )}
       {query.hasNextPage && (

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { NoticeCard } from '../../components/NoticeCard';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import type { LogLinesQuery } from './useLogs';
+import { describeReadError } from '../../services/agent/describeError';
 import { spacing } from '../../theme';
-import { describeError } from '../../services/agent/describeError';
+import type { LogLinesQuery } from './useLogs';
 
 interface Props {
   query: LogLinesQuery;
@@ -24,7 +24,7 @@ export function LogListHeader({ query }: Props) {
         <NoticeCard
           icon="alert-triangle"
           title={t('logs.refreshFailed')}
-          message={describeError(query.error)}
+          message={describeReadError(query.error)}
         />
       )}
     </View>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoxHeader } from '../../components/box/BoxHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
@@ -14,7 +15,7 @@ export function LogsScreen({ navigation, route: { params } }: BoxTabScreenProps<
   const watchedUnits = useWatchedUnits();
   const toggleWatchedUnit = useToggleWatchedUnit();
   const unit = params?.unit ?? watchedUnits[0];
-  const showsErrorsOnly = params?.showsErrorsOnly ?? false;
+  const [showsErrorsOnly, setShowsErrorsOnly] = useState(false);
   const openEditor = () => navigation.navigate('WatchedServices');
 
   if (unit === undefined) {
@@ -41,9 +42,7 @@ export function LogsScreen({ navigation, route: { params } }: BoxTabScreenProps<
           key={unit}
           unit={unit}
           showsErrorsOnly={showsErrorsOnly}
-          onToggleErrorsOnly={() =>
-            navigation.setParams({ unit, showsErrorsOnly: !showsErrorsOnly })
-          }
+          onToggleErrorsOnly={() => setShowsErrorsOnly(!showsErrorsOnly)}
         />
       ) : (
         <WatchUnitPrompt

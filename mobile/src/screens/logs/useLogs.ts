@@ -9,15 +9,23 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useState } from 'react';
-import { fetchLogPage, WARNING_PRIORITY } from '../../services/agent/api/logs.api';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
+import { hasErrorCode, isConnectionError } from '../../services/agent/agentError';
+import { fetchLogPage, WARNING_PRIORITY } from '../../services/agent/api/logs.api';
+
+const RETRY_INTERVAL_MS = 2000;
 
 /** Its `data` is every loaded line, newest first. */
 export type LogLinesQuery = UseInfiniteQueryResult<LogLine[]>;
 
 function selectLines({ pages }: InfiniteData<LogPage>): LogLine[] {
   return pages.flatMap((page) => page.lines);
+}
+
+/** A restart of the agent or a switch to another app ends a read, and the box stays available. */
+function isInterruption(error: unknown): boolean {
+  return isConnectionError(error) || hasErrorCode(error, 'cancelled');
 }
 
 export function useLogs(unit: string, showsErrorsOnly: boolean) {
@@ -44,6 +52,7 @@ export function useLogs(unit: string, showsErrorsOnly: boolean) {
     staleTime: isScrolled ? Infinity : 0,
     // The lines must not move while the user looks up a copied one in another app.
     refetchOnWindowFocus: false,
+    refetchInterval: ({ state }) => !isScrolled && isInterruption(state.error) && RETRY_INTERVAL_MS,
   });
 
   const refresh = useMutation({

@@ -14,7 +14,7 @@ import { NoticeCard } from '../../components/NoticeCard';
 import { SkeletonText } from '../../components/Skeleton';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useToast } from '../../hooks/useToast';
-import { describeError } from '../../services/agent/describeError';
+import { describeReadError } from '../../services/agent/describeError';
 import { colors } from '../../theme';
 import { useReport } from './useReport';
 
@@ -41,7 +41,7 @@ export function ReportScreen() {
           <NoticeCard
             icon="alert-triangle"
             title={t('report.loadFailed')}
-            message={describeError(error)}
+            message={describeReadError(error)}
           >
             <Button
               label={t('common.retry')}

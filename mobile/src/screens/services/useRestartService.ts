@@ -5,6 +5,7 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useToast } from '../../hooks/useToast';
 import { hasErrorCode } from '../../services/agent/agentError';
 import { restartService } from '../../services/agent/api/services.api';
+import { useShowLogAction } from '../logs/useShowLogAction';
 
 /** `isRestarting` is also true for a restart of `unit` that another row or screen has sent. */
 export function useRestartService(unit: string, name: string) {
@@ -13,6 +14,7 @@ export function useRestartService(unit: string, name: string) {
   const client = useAgentClient();
   const { pollBox, queryClient } = useAppRuntime();
   const { showToast, showErrorToast } = useToast();
+  const showLogAction = useShowLogAction(unit);
   const mutationKey = [boxId, 'restartService', unit];
 
   const { mutate } = useMutation({
@@ -24,7 +26,7 @@ export function useRestartService(unit: string, name: string) {
     },
     onError(error) {
       if (hasErrorCode(error, 'command_failed')) {
-        showToast('error', t('services.restart.failure', { name }));
+        showToast('error', t('services.restart.failure', { name }), showLogAction);
       } else {
         showErrorToast(error);
       }

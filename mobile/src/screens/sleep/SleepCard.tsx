@@ -30,7 +30,7 @@ export function SleepCard() {
           aria-label={t('actions.suspend.title')}
           accessibilityHint={subtitle}
           leading={<IconTile icon="moon" color={colors.violet} />}
-          trailing={isPending ? <ActionProgress /> : undefined}
+          trailing={isPending ? <ActionProgress actionId="suspend" /> : undefined}
           isDisabled={isPending}
           onPress={() => setIsSheetOpen(true)}
         />

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { Skeleton, SkeletonGroup, SkeletonRows } from '../../components/Skeleton';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { radii, spacing } from '../../theme';
+import { hasErrorCode } from '../../services/agent/agentError';
+import { colors, radii, spacing } from '../../theme';
 import { DiskUsageCard } from './DiskUsageCard';
 import { ShaderCacheRow } from './ShaderCacheRow';
 import { StoredGameList } from './StoredGameList';
@@ -22,6 +24,17 @@ export function DiskContents({ mount }: { mount: string | undefined }) {
   function renderPlaceholder() {
     if (!isBoxAvailable) return null;
     if (!error) return <DiskContentsSkeleton />;
+    if (hasErrorCode(error, 'command_failed')) {
+      return (
+        <EmptyState
+          icon="hard-drive"
+          color={colors.caution}
+          title={t('storage.unresponsive.title')}
+          message={t('storage.unresponsive.message')}
+          action={{ label: t('common.checkAgain'), onPress: () => void refetch() }}
+        />
+      );
+    }
     return (
       <ErrorState title={t('storage.loadFailed')} error={error} onRetry={() => void refetch()} />
     );

@@ -36,12 +36,24 @@ export function useStorage(mount: string | undefined) {
     if (gameCount !== undefined) void measureCaches();
   }, [gameCount, measureCaches]);
 
+  async function clearCaches() {
+    const { disk: diskBefore } = await fetchStorageListing(client, mount);
+    const result = await clearShaderCaches(client, mount);
+    const { disk: diskAfter } = await fetchStorageListing(client, mount);
+    return { ...result, hasFreedSpace: diskAfter.usedGb < diskBefore.usedGb };
+  }
+
   const clearMutation = useMutation({
-    mutationFn: () => clearShaderCaches(client, mount),
-    onSuccess({ deletedBytes, skippedAppIds }) {
+    mutationFn: clearCaches,
+    onSuccess({ deletedBytes, skippedAppIds, hasFreedSpace }) {
       const size = formatBytes(deletedBytes);
-      if (skippedAppIds.length === 0) showToast('success', t('storage.shaders.cleared', { size }));
-      else showToast('info', t('storage.shaders.clearedExceptRunning', { size }));
+      if (deletedBytes > 0 && !hasFreedSpace) {
+        showToast('info', t('storage.shaders.clearedWithoutEffect', { size }));
+      } else if (skippedAppIds.length > 0) {
+        showToast('info', t('storage.shaders.clearedExceptRunning', { size }));
+      } else {
+        showToast('success', t('storage.shaders.cleared', { size }));
+      }
     },
     onError(error) {
       if (hasErrorCode(error, 'internal_error')) showToast('error', t('storage.shaders.failed'));

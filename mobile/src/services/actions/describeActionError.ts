@@ -21,6 +21,9 @@ export function describeActionError(error: unknown, actionId: ActionId, name: st
     });
   }
   if (hasErrorCode(error, 'command_failed')) return t(`actions.${actionId}.failure`, { name });
+  if (actionId === 'roll-back-os' && hasErrorCode(error, 'unsupported')) {
+    return t('actions.unsupported.update_staged');
+  }
   return t('actions.failure', {
     title: t(`actions.${actionId}.title`),
     cause: describeError(error),

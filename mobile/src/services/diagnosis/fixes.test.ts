@@ -3,6 +3,7 @@ import { chooseFallbackFix, chooseFix } from './fixes';
 
 const RESTART = 'restart-display-session';
 const CURRENT_TIME_MS = 1_000_000;
+const RETRY_AFTER_S = 60;
 const ACTION_IDS = ['reboot', 'switch-to-desktop', RESTART];
 
 function createOptions({
@@ -32,13 +33,18 @@ test.each([
 });
 
 test.each([
-  ['reboot', 'command_failed'],
-  [RESTART, 'unreachable'],
-])('offers %s after a restart failed with %s', (expectedId, errorCode) => {
-  const error = new AgentError(errorCode, 'Restart failed');
-  const options = createOptions({ recentActions: [{ id: RESTART, status: 'error', error }] });
+  ['reboot', 30, 'command_failed'],
+  ['reboot', 30, 'cancelled'],
+  ['reboot', 30, 'rate_limited'],
+  [RESTART, 60, 'rate_limited'],
+  [RESTART, 30, 'unreachable'],
+])('offers %s %i s after a restart failed with %s', (expectedId, ageS, errorCode) => {
+  const error = new AgentError(errorCode, 'Restart failed', RETRY_AFTER_S);
+  const restart = { id: RESTART, status: 'error', error, sentAtMs: CURRENT_TIME_MS - ageS * 1000 };
 
-  expect(chooseFix('no_signal', options).action.id).toBe(expectedId);
+  const fix = chooseFix('no_signal', createOptions({ recentActions: [restart] }));
+
+  expect(fix.action.id).toBe(expectedId);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import type { ActionId, AudioOutput, BoxAction, DisplaySession } from '@armrest/shared';
 import type { RecentAction } from '../../types/action.types';
 import { hasErrorCode } from '../agent/agentError';
+import { isResponseLost } from '../play/playErrors';
 import type { BoxSoundFix, CauseId, CheckResults, Fix } from './diagnosis.types';
 
 // Each list starts with its least disruptive action.
@@ -98,14 +99,25 @@ export function chooseFallbackFix(
   return box.status === 'passed' ? chooseAction(RESTART_ACTION_IDS, options) : null;
 }
 
-/** Whether a fault that is observed at `faultAtMs` shows that the successful `action` did not help. */
-export function isUnderEvaluation({ status, sentAtMs }: RecentAction, faultAtMs: number): boolean {
-  return status === 'success' && faultAtMs - sentAtMs < FIX_EVALUATION_MS;
+/** The box also completes an action whose response is lost, as when the phone is locked meanwhile. */
+export function hasActionRun({ status, error }: RecentAction): boolean {
+  return status === 'success' || isResponseLost(error);
+}
+
+/** Whether a fault that is observed at `faultAtMs` shows that `action` did not help. */
+export function isUnderEvaluation(action: RecentAction, faultAtMs: number): boolean {
+  return hasActionRun(action) && faultAtMs - action.sentAtMs < FIX_EVALUATION_MS;
+}
+
+/** The agent refuses a restart soon after another one, which an earlier run of the app can have sent. */
+function isRateLimited({ error, sentAtMs }: RecentAction, currentTimeMs: number): boolean {
+  if (!hasErrorCode(error, 'rate_limited')) return false;
+  return currentTimeMs - sentAtMs < (error.retryAfterS ?? 0) * 1000;
 }
 
 function hasFixFailed(action: RecentAction, currentTimeMs: number): boolean {
   if (action.isIneffective || hasErrorCode(action.error, 'command_failed')) return true;
-  return isUnderEvaluation(action, currentTimeMs);
+  return isUnderEvaluation(action, currentTimeMs) || isRateLimited(action, currentTimeMs);
 }
 
 /** The first supported action that has not just failed, else the last supported one. */

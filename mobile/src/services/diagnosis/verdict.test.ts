@@ -49,12 +49,14 @@ test.each([
 
 test.each([
   ['switch-to-desktop', 'pending', 1000, true, createOnlineBox(9000)],
+  ['suspend', 'pending', 1000, false, createOnlineBox(9000)],
   ['restart-display-session', 'success', 19_000, true, createOnlineBox(9000)],
   ['restart-display-session', 'success', 20_000, false, createOnlineBox(9000)],
   ['restart-display-session', 'error', 1000, false, createOnlineBox(9000)],
   ['reboot', 'success', 80_000, true, { status: 'unreachable' }],
   ['reboot', 'success', 90_000, false, { status: 'unreachable' }],
   ['reboot', 'success', 70_000, false, createOnlineBox(50)],
+  ['reboot', 'success', 70_000, false, createOnlineBox(72)],
 ])('after %s (%s, %i ms ago), isBoxRecovering is %s', (id, status, elapsedMs, expected, box) => {
   expect(isBoxRecovering(box, [{ id, status, sentAtMs: 0 }], elapsedMs)).toBe(expected);
 });

@@ -8,10 +8,13 @@ import type {
   DisplayDetails,
   Verdict,
 } from './diagnosis.types';
+import { hasActionRun } from './fixes';
 
 const SESSION_START_TIMEOUT_MS = 20_000;
 const REBOOT_TIMEOUT_MS = 90_000;
 const BOOT_DURATION_S = 45;
+// The uptime can be newer than `readAtMs`, which advances every 3 s.
+const UPTIME_TOLERANCE_MS = 5000;
 
 const SESSION_CAUSES: CauseId[] = [
   'display_manager_crash_loop',
@@ -28,6 +31,7 @@ const SESSION_CAUSES: CauseId[] = [
 // unplugged while some TVs are off.
 const CAUSE_ORDER: CauseId[] = [
   'tv_off',
+  'tv_screen_off',
   'wrong_input',
   ...SESSION_CAUSES,
   'tv_unreachable',
@@ -90,11 +94,16 @@ export function isBoxRecovering(
   const hasNoSession = box.status === 'online' && box.display?.session === 'unknown';
   if (hasNoSession && uptimeS < BOOT_DURATION_S) return true;
 
-  return recentActions.some(({ id, status, sentAtMs }) => {
-    if (status !== 'success') return status === 'pending';
+  return recentActions.some((action) => {
+    const { id, status, sentAtMs } = action;
+    if (id === 'suspend' || id === 'power-off') return false;
+    if (status === 'pending') return true;
     const elapsedMs = readAtMs - sentAtMs;
-    if (id === 'restart-display-session') return elapsedMs < SESSION_START_TIMEOUT_MS;
-    const hasRebooted = uptimeS * 1000 <= elapsedMs;
-    return getShutdownActionId(id) === 'reboot' && !hasRebooted && elapsedMs < REBOOT_TIMEOUT_MS;
+    if (id === 'restart-display-session') {
+      return hasActionRun(action) && elapsedMs < SESSION_START_TIMEOUT_MS;
+    }
+    if (status !== 'success' || getShutdownActionId(id) !== 'reboot') return false;
+    const hasRebooted = uptimeS * 1000 <= elapsedMs + UPTIME_TOLERANCE_MS;
+    return !hasRebooted && elapsedMs < REBOOT_TIMEOUT_MS;
   });
 }
