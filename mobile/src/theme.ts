@@ -46,6 +46,7 @@ export const sizes = {
 
 export const shadows = {
   card: '0 8px 20px rgba(0, 0, 0, 0.22)',
+  litEdge: 'inset 0 1px 0 rgba(255, 255, 255, 0.12)',
   floating: '0 10px 28px rgba(0, 0, 0, 0.5)',
 } as const;
 

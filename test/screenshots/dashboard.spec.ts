@@ -110,6 +110,6 @@ test('an unreadable GPU and a hung disk', async ({ page, home, openPairedApp, sa
   home.pc.hardware.setGpuDriver('outdated-nvidia');
   home.pc.hardware.setMountHung(true);
   await openPairedApp();
-  await page.getByText('Not responding').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await page.getByText('Not answering').evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await saveScreenshot('dashboard-unknown-readings');
 });

@@ -18,6 +18,6 @@ test('a lost launch response', async ({ page, home, openPairedApp, saveScreensho
 
   await home.pc.startAgent();
   await page.getByRole('dialog').getByRole('button', { name: 'Retry' }).click();
-  await expect(page.getByRole('button', { name: 'Start again' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Launch again' })).toBeInViewport();
   await saveScreenshot('play-launch-unconfirmed');
 });

@@ -1,7 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 import { colors, typography } from '../theme';
 
-const MAX_FONT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
 /** For a label whose width is a fixed part of the screen, where larger words would break. */
 export const MAX_TILE_FONT_SCALE = 1.25;
 // A title is large already, and shares its row with the header's buttons.

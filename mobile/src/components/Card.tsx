@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { applyOpacity, colors, radii, shadows, spacing } from '../theme';
 
+const SHEEN_COLORS = ['#dbe8ff12', '#ffffff00', '#ffd9c408'] as const;
 const HIGHLIGHT_COLORS = ['#ffffff00', '#ffffff59', '#ffffff00'] as const;
 
 interface Props extends ViewProps {
@@ -22,7 +23,14 @@ export function Card({ tintColor, style, children, ...viewProps }: Props) {
       ]}
       {...viewProps}
     >
-      {tintColor !== undefined && (
+      {tintColor === undefined ? (
+        <LinearGradient
+          colors={SHEEN_COLORS}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 1 }}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
         <View
           style={[StyleSheet.absoluteFill, { backgroundColor: applyOpacity(tintColor, 0.11) }]}
         />
@@ -43,7 +51,7 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
     overflow: 'hidden',

@@ -12,7 +12,7 @@ import { Skeleton, SkeletonGroup } from './Skeleton';
 
 const MIN_COLUMN_COUNT = 3;
 const PREFERRED_COLUMN_WIDTH = 150;
-const SKELETON_ROW_COUNT = 3;
+const SKELETON_ROW_COUNT = 4;
 
 interface Props {
   games: readonly TileGame[];
@@ -78,7 +78,10 @@ export function CoverGridSkeleton() {
       {Array.from({ length: SKELETON_ROW_COUNT }, (_row, rowIndex) => (
         <EqualColumns key={rowIndex}>
           {Array.from({ length: columnCount }, (_column, columnIndex) => (
-            <Skeleton key={columnIndex} style={COVER_SHAPE} />
+            <View key={columnIndex}>
+              <Skeleton style={COVER_SHAPE} />
+              <Skeleton style={styles.titleSkeleton} />
+            </View>
           ))}
         </EqualColumns>
       ))}
@@ -90,5 +93,6 @@ const styles = StyleSheet.create({
   // Each tile has half a gap on both sides.
   content: { paddingHorizontal: spacing.gutter - spacing.gap / 2 },
   header: { gap: spacing.gap, paddingHorizontal: spacing.gap / 2, paddingBottom: spacing.gap },
+  titleSkeleton: { width: '70%', height: 10, marginTop: 9, marginBottom: 3 },
   skeleton: { gap: spacing.gap },
 });

@@ -14,18 +14,19 @@ interface Props {
   color?: string;
   title: string;
   message: string;
+  isAlert?: boolean;
   action?: LabeledAction;
   /** Shown at full width between the message and the action. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, color, title, message, action, children }: Props) {
+export function EmptyState({ icon, color, title, message, isAlert, action, children }: Props) {
   const isInsideTabs = use(TabBarLayoutContext) !== undefined;
   const isTablet = useIsTablet();
   return (
     <View style={[styles.container, isTablet && isInsideTabs && styles.panel]}>
       <IconTile icon={icon} color={color} shape="large" />
-      <View style={styles.texts}>
+      <View accessible={isAlert} role={isAlert ? 'alert' : undefined} style={styles.texts}>
         <AppText role="heading" variant="heading" isCentered>
           {title}
         </AppText>

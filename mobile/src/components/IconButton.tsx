@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { applyOpacity, colors, radii, sizes } from '../theme';
+import { applyOpacity, colors, radii, shadows, sizes } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 
@@ -44,8 +44,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.divider,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.fill,
+    boxShadow: shadows.litEdge,
   },
   activeButton: { borderColor: colors.brand, backgroundColor: applyOpacity(colors.brand, 0.17) },
   disabledButton: { opacity: 0.4 },

@@ -22,6 +22,7 @@ export function IconTile({ icon, color = colors.brand, shape = 'row' }: Props) {
         styles.tile,
         { width: size, height: size, borderRadius },
         { backgroundColor: applyOpacity(color, 0.17), borderColor: applyOpacity(color, 0.28) },
+        shape !== 'row' && { boxShadow: `0 0 14px ${applyOpacity(color, 0.22)}` },
       ]}
     >
       <Icon name={icon} size={iconSize} color={color} />

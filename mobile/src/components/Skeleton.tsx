@@ -1,12 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
-import { colors, radii, spacing } from '../theme';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { colors, radii, spacing, typography } from '../theme';
+import { MAX_FONT_SCALE } from './AppText';
 import { Card } from './Card';
 import { ListGroup } from './ListGroup';
 
 /** A placeholder for content that is loading. `style` gives its size. */
 export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
   return <View style={[styles.block, style]} />;
+}
+
+interface LineProps {
+  variant: keyof typeof typography;
+  width: ViewStyle['width'];
+}
+
+/** As tall as one line of `AppText`, at any system text size. */
+function SkeletonLine({ variant, width }: LineProps) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const lineHeight = typography[variant].lineHeight * fontScale;
+  return <Skeleton style={{ width, height: lineHeight * 0.6, marginVertical: lineHeight * 0.2 }} />;
 }
 
 /** Presents its skeletons to a screen reader as one loading indicator. */
@@ -17,16 +37,23 @@ export function SkeletonGroup(viewProps: ViewProps) {
   );
 }
 
-/** The shape of a `ListGroup` whose rows have an icon tile. Place it in a `SkeletonGroup`. */
-export function SkeletonRows({ rowCount }: { rowCount: number }) {
+interface RowsProps {
+  rowCount: number;
+  /** What a row has beside its text. A row with a `value` has no subtitle. */
+  shape?: 'icon' | 'cover' | 'toggle' | 'value';
+}
+
+/** The shape of a `ListGroup`. Place it in a `SkeletonGroup`. */
+export function SkeletonRows({ rowCount, shape = 'icon' }: RowsProps) {
+  const isTrailing = shape === 'toggle' || shape === 'value';
   return (
     <ListGroup>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
-          <Skeleton style={styles.tile} />
+        <View key={index} style={[styles.row, isTrailing && styles.reversedRow]}>
+          <Skeleton style={styles[shape]} />
           <View style={styles.lines}>
-            <Skeleton style={styles.title} />
-            <Skeleton style={styles.subtitle} />
+            <SkeletonLine variant="row" width="45%" />
+            {shape !== 'value' && <SkeletonLine variant="secondary" width="70%" />}
           </View>
         </View>
       ))}
@@ -34,10 +61,10 @@ export function SkeletonRows({ rowCount }: { rowCount: number }) {
   );
 }
 
-export function SkeletonList({ rowCount }: { rowCount: number }) {
+export function SkeletonList(rowsProps: RowsProps) {
   return (
     <SkeletonGroup>
-      <SkeletonRows rowCount={rowCount} />
+      <SkeletonRows {...rowsProps} />
     </SkeletonGroup>
   );
 }
@@ -48,9 +75,9 @@ export function SkeletonText({ paragraphCount }: { paragraphCount: number }) {
     <SkeletonGroup>
       <Card style={styles.paragraphs}>
         {Array.from({ length: paragraphCount }, (_, index) => (
-          <View key={index} style={styles.paragraph}>
-            <Skeleton style={styles.title} />
-            <Skeleton style={styles.fullLine} />
+          <View key={index}>
+            <SkeletonLine variant="row" width="45%" />
+            <SkeletonLine variant="secondary" width="100%" />
           </View>
         ))}
       </Card>
@@ -60,12 +87,19 @@ export function SkeletonText({ paragraphCount }: { paragraphCount: number }) {
 
 const styles = StyleSheet.create({
   block: { borderRadius: 6, backgroundColor: colors.fill },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: spacing.gutter },
-  tile: { width: 38, height: 38, borderRadius: radii.tile },
-  lines: { flex: 1, gap: spacing.sm },
-  title: { width: '45%', height: 13 },
-  subtitle: { width: '70%', height: 10 },
-  paragraphs: { gap: spacing.xl },
-  paragraph: { gap: spacing.sm },
-  fullLine: { height: 10 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.gap,
+    minHeight: 48,
+  },
+  reversedRow: { flexDirection: 'row-reverse' },
+  icon: { width: 38, height: 38, borderRadius: radii.tile },
+  cover: { width: 32, height: 48 },
+  toggle: { width: 50, height: 30, borderRadius: radii.pill },
+  value: { width: 56, height: 12 },
+  lines: { flex: 1, gap: 1 },
+  paragraphs: { gap: spacing.gutter },
 });

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.borderStrong,
     backgroundColor: colors.raised,
-    boxShadow: shadows.floating,
+    boxShadow: `${shadows.floating}, ${shadows.litEdge}`,
   },
   tabs: { flex: 1, flexDirection: 'row' },
   indicator: {

@@ -4,7 +4,7 @@ import { renderPairedApp } from '../../support/app/renderApp';
 test('keeps the row of a hung disk', async () => {
   await renderPairedApp({ prepareHome: ({ pc }) => pc.hardware.setMountHung(true) });
 
-  expect(await screen.findByText('Not responding')).toBeOnTheScreen();
+  expect(await screen.findByText('Not answering')).toBeOnTheScreen();
   expect(screen.getByText('games')).toBeOnTheScreen();
 });
 

@@ -73,7 +73,7 @@ test('does not report success when deleting frees no space', async () => {
 test('names a hung disk as the cause of a failed listing', async () => {
   await renderPairedApp({ prepareHome: ({ pc }) => pc.hardware.setMountHung(true) });
 
-  await pressButton(/Not responding/);
+  await pressButton(/Not answering/);
 
   expect(await screen.findByText("This disk isn't responding")).toBeOnTheScreen();
 });

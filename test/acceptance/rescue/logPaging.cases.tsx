@@ -73,7 +73,7 @@ test('1,000 loaded lines stay virtualized', async () => {
 test('offers no Load older after the oldest line', async () => {
   await renderNumberedLog(200);
 
-  expect(screen.getByText(/^No older entries/)).toBeOnTheScreen();
+  expect(screen.getByText(/^No older lines/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Load older' })).toBeNull();
 });
 

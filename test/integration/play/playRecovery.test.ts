@@ -147,7 +147,7 @@ describe('while the launch request awaits its response', () => {
     expect(listLaunchRequests()).toHaveLength(1);
   });
 
-  test('a request that never arrived is repeated only by Start again', async () => {
+  test('a request that never arrived is repeated only by Launch again', async () => {
     const home = await startLaunching({ isDelivered: false });
     home.backgroundApp(ONE_HOUR_MS);
     home.playController.retrySequence();

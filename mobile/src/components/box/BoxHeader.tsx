@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { isShutdownStatus } from '../../services/polling/shutdown';
 import { colors, spacing } from '../../theme';
@@ -29,7 +30,7 @@ interface Props {
 /** The header of a box tab. A press on its title opens Fleet. */
 export function BoxHeader({ title, subtitle, indicatorColor, hasToastSlot, children }: Props) {
   const { t } = useTranslation();
-  const hasLargeText = useWindowDimensions().fontScale > 1;
+  const hasLargeText = useHasLargeText();
   const navigation = useRootNavigation();
   const box = useActiveBox();
   const status = useBoxStatus(box.id);

@@ -12,7 +12,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors, radii, sizes, spacing } from '../../theme';
 
 const TILES = [
-  { routeName: 'BlackScreenCheck', icon: 'tv', color: colors.violet },
+  { routeName: 'BlackScreenCheck', icon: 'help-circle', color: colors.violet },
   { routeName: 'SoundCheck', icon: 'volume-x', color: colors.orange },
   { routeName: 'BoxControllers', icon: 'gamepad', color: colors.positive },
   { routeName: 'Storage', icon: 'hard-drive', color: colors.brand },

@@ -4,15 +4,15 @@ import { colors } from '../../theme';
 
 export const ACTION_ICONS: Record<ActionId, IconName> = {
   'open-big-picture': 'airplay',
-  'close-big-picture': 'monitor',
-  'switch-to-game-mode': 'gamepad',
+  'close-big-picture': 'layout',
+  'switch-to-game-mode': 'play-circle',
   'restart-display-session': 'refresh-cw',
   'restart-audio': 'volume-2',
-  'switch-to-desktop': 'monitor',
+  'switch-to-desktop': 'layout',
   suspend: 'moon',
   reboot: 'rotate-cw',
   'power-off': 'power',
-  'roll-back-os': 'corner-up-left',
+  'roll-back-os': 'rotate-ccw',
 };
 
 export const DANGER_COLORS: Record<DangerLevel, string> = {

@@ -31,7 +31,7 @@ export function WatchTvRow({ tv, boxStatus }: Props) {
     <ListRow
       title={t('power.watchTv.title')}
       subtitle={t(`power.watchTv.${boxStatus}`, { name })}
-      leading={<IconTile icon="tv" color={colors.orange} />}
+      leading={<IconTile icon="tv" color={colors.violet} />}
       onPress={watchTv}
     />
   );

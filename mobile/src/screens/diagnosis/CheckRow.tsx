@@ -7,17 +7,17 @@ import type { CheckId, CheckResult } from '../../services/diagnosis/diagnosis.ty
 import { useResultValues } from './useResultValues';
 
 const CHECK_ICONS: Record<CheckId, IconName> = {
-  box: 'server',
+  box: 'monitor',
   tvPower: 'tv',
   tvInput: 'log-in',
   connector: 'link',
-  session: 'monitor',
-  steam: 'gamepad',
+  session: 'layout',
+  steam: 'airplay',
   disk: 'hard-drive',
-  audioService: 'sliders',
+  audioService: 'volume-2',
   audioOutput: 'speaker',
   boxVolume: 'volume-2',
-  tvVolume: 'tv',
+  tvVolume: 'volume-2',
 };
 const TV_SETUP_REASONS = ['no_tv', 'tv_unpaired', 'tv_inaccessible', 'no_linked_input'];
 

@@ -22,7 +22,7 @@ export function ScreenCheckCard() {
         <ListRow
           title={t('screenCapture.show')}
           subtitle={t('screenCapture.check.hint')}
-          leading={<IconTile icon="monitor" />}
+          leading={<IconTile icon="image" />}
           onPress={toggle.showScreen}
         />
       </ListGroup>

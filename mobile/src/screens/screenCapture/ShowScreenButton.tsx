@@ -19,7 +19,7 @@ export function ShowScreenButton({ onPress, hasLabel = true, style }: Props) {
       onPress={onPress}
       style={[styles.button, style]}
     >
-      <Icon name="monitor" size={18} color={colors.brand} />
+      <Icon name="image" size={18} color={colors.brand} />
       {hasLabel && (
         <AppText variant="label" color={colors.brand}>
           {t('screenCapture.show')}

@@ -14,7 +14,7 @@ const SHORTCUTS = [
   { name: 'closeWindow', icon: 'x-square', shortcut: { m: ['Alt'], k: 'F4' } },
   { name: 'appMenu', icon: 'grid', shortcut: { m: ['Super'] } },
   { name: 'copy', icon: 'copy', shortcut: { m: ['Ctrl'], k: 'c' } },
-  { name: 'paste', icon: 'file-plus', shortcut: { m: ['Ctrl'], k: 'v' } },
+  { name: 'paste', icon: 'clipboard', shortcut: { m: ['Ctrl'], k: 'v' } },
 ] as const satisfies { name: string; icon: IconName; shortcut: Shortcut }[];
 
 const KEY_ROWS: SpecialKey[][] = [
