@@ -5,7 +5,7 @@ import { fetchActions } from '../services/agent/api/actions.api';
 import { useActiveBox } from './useActiveBox';
 import { useAgentQuery, type AgentQuery } from './useAgentQuery';
 import { useLiveState } from './useLiveState';
-import { useOsStatus } from './useOsStatus';
+import { useOsStatus } from './useBootQuery';
 
 const RESOURCE_NAME = 'actions';
 

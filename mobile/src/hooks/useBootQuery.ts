@@ -1,4 +1,6 @@
+import type { OsStatus } from '@armrest/shared';
 import type { AgentClient } from '../services/agent/agentClient.types';
+import { fetchOsStatus } from '../services/agent/api/os.api';
 import { getLastTelemetry } from '../services/polling/liveState';
 import { useActiveBox } from './useActiveBox';
 import { useAgentQuery, type AgentQuery } from './useAgentQuery';
@@ -44,4 +46,9 @@ export function useBootNotice<T>(
   }
 
   return { notice: dismissedIds.includes(noticeId) ? null : data, dismissNotice };
+}
+
+/** Undefined until it has been read, and with an agent that cannot roll back. */
+export function useOsStatus(): OsStatus | undefined {
+  return useBootQuery('os-rollback', 'os', fetchOsStatus).lastData;
 }

@@ -2,7 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { GlobalNavigationButtons } from '../box/GlobalNavigationButtons';
-import { BackButton } from './BackButton';
+import { BackButton } from './StackHeader';
 
 /** The navigation buttons of a screen that opens with a `HeroHeading`. */
 export function NavigationHeader() {

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
 import { HeaderTitleArea } from '../toast/ToastSlot';
-import { BackButton } from './BackButton';
 
 interface Props {
   title: string;
@@ -36,3 +38,15 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.gap,
   },
 });
+
+export function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="chevron-left"
+      label={t('common.goBack')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}

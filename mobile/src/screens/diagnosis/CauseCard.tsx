@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { useOsStatus } from '../../hooks/useOsStatus';
+import { useOsStatus } from '../../hooks/useBootQuery';
 import type { CheckFailure } from '../../services/diagnosis/diagnosis.types';
 import { isSessionCause } from '../../services/diagnosis/verdict';
 import { colors } from '../../theme';

@@ -3,7 +3,7 @@ import { useActions } from '../../hooks/useActions';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useLiveState } from '../../hooks/useLiveState';
-import { useOsStatus } from '../../hooks/useOsStatus';
+import { useOsStatus } from '../../hooks/useBootQuery';
 import { useTelemetryStore } from '../../hooks/useStores';
 import { isUnderEvaluation, type FixOptions } from '../../services/diagnosis/fixes';
 

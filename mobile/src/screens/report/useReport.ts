@@ -1,9 +1,8 @@
 import { version as appVersion } from '../../../package.json';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useAgentQuery } from '../../hooks/useAgentQuery';
-import { useBootQuery } from '../../hooks/useBootQuery';
+import { useBootQuery, useOsStatus } from '../../hooks/useBootQuery';
 import { useHasCapability } from '../../hooks/useHasCapability';
-import { useOsStatus } from '../../hooks/useOsStatus';
 import { fetchSystemReport, fetchUncleanShutdown } from '../../services/agent/api/report.api';
 import { evaluateSoundChecks, fetchSoundDetails } from '../../services/diagnosis/soundChecks';
 import { formatReport } from '../../services/report/formatReport';
