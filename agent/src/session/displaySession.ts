@@ -33,7 +33,10 @@ export function findCompositor({ processScanner }: SessionContext): ProcessEntry
 }
 
 export function readDisplaySession(context: SessionContext): DisplaySession {
-  const compositor = findCompositor(context);
+  return getCompositorSession(findCompositor(context));
+}
+
+export function getCompositorSession(compositor: ProcessEntry | undefined): DisplaySession {
   if (!compositor) return 'unknown';
   return GAMESCOPE_PROCESS_NAMES.includes(compositor.name) ? 'game' : 'desktop';
 }

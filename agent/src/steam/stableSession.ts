@@ -1,6 +1,6 @@
 import type { DisplaySession } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
-import { findCompositor, readDisplaySession } from '../session/displaySession';
+import { findCompositor, getCompositorSession } from '../session/displaySession';
 import { readSteamStartTimeMs } from './steamClient';
 
 /** A compositor or a Steam that fails at startup exits within this time. */
@@ -20,13 +20,25 @@ export function readSteamAgeMs(context: AgentContext): number | null {
   return startTimeMs === null ? null : context.host.getTimeMs() - startTimeMs;
 }
 
-/** `unknown` until the compositor, and in Game Mode also Steam, has run for `minAgeMs`. */
+/** A session is stable once its compositor, and in Game Mode also Steam, has run for `minAgeMs`. */
+export function readSessionStability(
+  context: AgentContext,
+  minAgeMs: number,
+): { session: DisplaySession; isSessionStable: boolean } {
+  const compositor = findCompositor(context);
+  const session = getCompositorSession(compositor);
+  const isSessionStable =
+    compositor !== undefined &&
+    context.host.getTimeMs() - compositor.startedAtMs >= minAgeMs &&
+    (session !== 'game' || (readSteamAgeMs(context) ?? 0) >= minAgeMs);
+  return { session, isSessionStable };
+}
+
+/** Returns `unknown` until the session is stable. */
 export function readStableSession(
   context: AgentContext,
   minAgeMs = MIN_STABLE_AGE_MS,
 ): DisplaySession {
-  const session = readDisplaySession(context);
-  if ((readCompositorAgeMs(context) ?? 0) < minAgeMs) return 'unknown';
-  if (session === 'game' && (readSteamAgeMs(context) ?? 0) < minAgeMs) return 'unknown';
-  return session;
+  const { session, isSessionStable } = readSessionStability(context, minAgeMs);
+  return isSessionStable ? session : 'unknown';
 }

@@ -1,4 +1,5 @@
 import { createAgentContext, type AgentContext } from '../agentContext';
+import { listRunningPrograms } from '../launchers/runningPrograms';
 import { computeLauncherId } from '../steam/launcherId';
 import { buildProcessFiles } from '../testing/processFiles';
 import { encodeShortcuts } from '../testing/steamFiles';
@@ -9,12 +10,16 @@ import {
   createSteamHost,
   LIBRARY_CACHE,
 } from '../testing/steamFixtures';
-import { createRunningProgramsReader } from './nowPlaying';
+import { createProgramDescriber } from './nowPlaying';
 
 const LAUNCHER_ARGV = ['armrest-agent', 'run-launcher', computeLauncherId(['retroarch'])];
 
+function readRunningPrograms(context: AgentContext) {
+  return Promise.all(listRunningPrograms(context).map(createProgramDescriber(context)));
+}
+
 async function readNowPlaying(context: AgentContext) {
-  return (await createRunningProgramsReader(context)())[0] ?? null;
+  return (await readRunningPrograms(context))[0] ?? null;
 }
 
 function createContext(...processes: Parameters<typeof buildProcessFiles>) {
@@ -60,10 +65,7 @@ test('lists every running game, newest first', async () => {
     { ...buildReaperProcess(60, 77), startTicks: 100 },
   );
 
-  expect(await createRunningProgramsReader(context)()).toMatchObject([
-    { appId: 10 },
-    { appId: 77 },
-  ]);
+  expect(await readRunningPrograms(context)).toMatchObject([{ appId: 10 }, { appId: 77 }]);
 });
 
 test('lists a launcher that Steam started once, with the label from the allowlist', async () => {
@@ -76,7 +78,7 @@ test('lists a launcher that Steam started once, with the label from the allowlis
     { processId: 51, name: 'armrest-agent', argv: LAUNCHER_ARGV },
   );
 
-  expect(await createRunningProgramsReader(context)()).toMatchObject([
+  expect(await readRunningPrograms(context)).toMatchObject([
     { title: 'RetroArch', appId: 2147483650, launcherCommand: 'retroarch' },
   ]);
 });

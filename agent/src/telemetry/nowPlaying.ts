@@ -1,19 +1,18 @@
 import type { NowPlaying } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { describeLauncher } from '../launchers/launcherLabels';
-import { listRunningPrograms, type ProgramProcess } from '../launchers/runningPrograms';
+import type { ProgramProcess } from '../launchers/runningPrograms';
 import { createGuardedReader } from './guardedReader';
 
-/**
- * Returns a reader of the running games and launchers, newest first. /proc alone decides what runs,
- * so a slow or failed library scan delays only a game's title and cover.
- */
-export function createRunningProgramsReader(context: AgentContext): () => Promise<NowPlaying[]> {
+type ProgramDescriber = (program: ProgramProcess) => Promise<NowPlaying>;
+
+/** While the library scan is slow or fails, a game has a placeholder title and no cover. */
+export function createProgramDescriber(context: AgentContext): ProgramDescriber {
   const describeApp = createGuardedReader((appId: string) =>
     context.steamLibrary.describeRunningApp(Number(appId)),
   );
 
-  async function describeProgram({ appId, launcherId, startedAtMs }: ProgramProcess) {
+  return async ({ appId, launcherId, startedAtMs }) => {
     const launcher = launcherId === null ? null : describeLauncher(context.host, launcherId);
     const app = appId === null ? null : await describeApp(String(appId));
     return {
@@ -23,7 +22,5 @@ export function createRunningProgramsReader(context: AgentContext): () => Promis
       coverUrl: app?.coverUrl ?? null,
       startedAt: new Date(startedAtMs).toISOString(),
     };
-  }
-
-  return () => Promise.all(listRunningPrograms(context).map(describeProgram));
+  };
 }

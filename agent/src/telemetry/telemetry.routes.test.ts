@@ -1,8 +1,9 @@
-import { telemetrySchema } from '@armrest/shared';
+import { pollUntil, telemetrySchema } from '@armrest/shared';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { createRouteClient } from '../testing/createRouteClient';
 import { createTestHost, writeHostFiles } from '../testing/createTestHost';
 import { buildProcessFiles } from '../testing/processFiles';
+import { buildReaperProcess } from '../testing/steamFixtures';
 import { createTelemetryRoutes } from './telemetry.routes';
 
 const CPU_SENSOR_PATH = '/sys/class/hwmon/hwmon0/temp1_input';
@@ -76,6 +77,34 @@ test('reports a new session to a poll that follows another at once', async () =>
   writeHostFiles(host, buildProcessFiles({ processId: 10, name: 'gamescope' }));
 
   expect(await pollTelemetry()).toMatchObject({ session: 'game' });
+});
+
+test('concurrent polls share one reading', async () => {
+  let timeMs = 0;
+  const pollTelemetry = createPoller(createTestHost({}, { getTimeMs: () => timeMs++ }));
+
+  const [first, second] = await Promise.all([pollTelemetry(), pollTelemetry()]);
+
+  expect(second.at).toBe(first.at);
+});
+
+test('a poll that joins a slow reading reports a game that started after the reading began', async () => {
+  const readFilesystemUsage = jest.fn(() => new Promise<never>(() => undefined));
+  const files = {
+    '/proc/self/mountinfo': '1 0 8:1 / / rw - ext4 /dev/sda1 rw\n',
+    '/home/deck/a': '',
+  };
+  const host = createTestHost(files, { readFilesystemUsage });
+  const pollTelemetry = createPoller(host);
+  void pollTelemetry();
+  await pollUntil(() => readFilesystemUsage.mock.calls.length, { timeoutMs: 4000, intervalMs: 1 });
+
+  writeHostFiles(host, buildProcessFiles(buildReaperProcess(50, 10)));
+
+  expect(await pollTelemetry()).toMatchObject({
+    nowPlaying: { appId: 10 },
+    unresponsiveDisks: [{ mount: '/' }],
+  });
 });
 
 test('keeps the other readings when systemctl hangs', async () => {
