@@ -27,11 +27,8 @@ export async function measureShaderCaches(
   host: LinuxHost,
   libraryDirectories: string[],
 ): Promise<number> {
-  const caches = await listShaderCaches(host, libraryDirectories);
-  const sizes = await mapInBatches(caches, async (cache) =>
-    measurePaths(await listDeletablePaths(cache)),
-  );
-  return sizes.reduce((totalBytes, sizeBytes) => totalBytes + sizeBytes, 0);
+  const caches = await listCachesWithSizes(host, libraryDirectories);
+  return caches.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
 }
 
 /**
@@ -46,10 +43,9 @@ export async function clearShaderCaches(
   let runningAppIds: number[] = [];
   let scannedAtMs = -Infinity;
   let firstError: Error | undefined;
-  for (const cache of await listShaderCaches(host, libraryDirectories)) {
-    const { appId } = cache;
+  for (const cache of await listCachesWithSizes(host, libraryDirectories)) {
+    const { appId, sizeBytes } = cache;
     const paths = await listDeletablePaths(cache);
-    const sizeBytes = await measurePaths(paths);
     if (performance.now() - scannedAtMs >= PROCESS_SCAN_INTERVAL_MS) {
       runningAppIds = listRunningGames(processScanner).map((game) => game.appId);
       scannedAtMs = performance.now();
@@ -69,6 +65,13 @@ export async function clearShaderCaches(
   }
   if (firstError) throw firstError;
   return result;
+}
+
+async function listCachesWithSizes(host: LinuxHost, libraryDirectories: string[]) {
+  return mapInBatches(await listShaderCaches(host, libraryDirectories), async (cache) => ({
+    ...cache,
+    sizeBytes: await measurePaths(await listDeletablePaths(cache)),
+  }));
 }
 
 /** Omits a cache that contains a mount point, which `rm` would descend into. */
