@@ -1,4 +1,4 @@
-import { readHostFileSync } from '../host/hostFiles';
+import { listHostDirectorySync, readHostFileSync } from '../host/hostFiles';
 import {
   ACCESS_LISTS_PATH,
   createSetupHost,
@@ -42,6 +42,18 @@ test.each([INSTALLED_PATH, UNIT_PATH, BASHRC_PATH])(
     expect(readHostFileSync(host, temporaryPath)).toBeNull();
   },
 );
+
+test("removes only the agent's files from the runtime directory", async () => {
+  const host = createSetupHost({
+    '/run/user/1000/armrest-sleep-timer.json': '{}',
+    '/run/user/1000/armrest-launchers/0123456789abcdef.json': '{}',
+    '/run/user/1000/gamescope-environment': '',
+  });
+
+  await runCli(host, 'uninstall', '--yes');
+
+  expect(listHostDirectorySync(host, '/run/user/1000')).toEqual(['gamescope-environment']);
+});
 
 test('keeps the downloaded file', async () => {
   expect(readHostFileSync(await setUpAndUninstall(), DOWNLOAD_PATH)).toBe('new build');

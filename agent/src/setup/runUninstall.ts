@@ -2,6 +2,7 @@ import { rmSync } from 'node:fs';
 import { formatLauncherCommand } from '@armrest/shared';
 import { buildArgv } from '../commands/buildArgv';
 import { COMMAND_TABLE } from '../commands/commandTable';
+import { listHostDirectorySync, resolveHostPath } from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { resolveStatePath } from '../state/stateFile';
 import { findSudoError } from './account';
@@ -34,8 +35,20 @@ export async function runUninstall(
   await removeService(host);
   removePathLine(host);
   rmSync(resolveStatePath(host), { recursive: true, force: true });
+  removeRuntimeFiles(host);
   if (needsSudo) await revokePermissions(host, sudoCalls);
   console.log('armrest-agent is uninstalled.');
+}
+
+/** Removes the sleep timer and the launcher labels, which would otherwise remain until a reboot. */
+function removeRuntimeFiles(host: LinuxHost): void {
+  const entryNames = listHostDirectorySync(host, host.runtimeDirectory);
+  for (const entryName of entryNames.filter((name) => name.startsWith('armrest-'))) {
+    rmSync(resolveHostPath(host, host.runtimeDirectory, entryName), {
+      recursive: true,
+      force: true,
+    });
+  }
 }
 
 async function revokePermissions(host: LinuxHost, calls: SudoCall[]): Promise<void> {
