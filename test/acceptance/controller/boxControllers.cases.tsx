@@ -29,6 +29,16 @@ test('the tile in Actions opens the list while no pad is connected', async () =>
   expect(await screen.findByText('No controller is connected')).toBeOnTheScreen();
 });
 
+test('states a failure of both lists once', async () => {
+  const { simulatedBox } = await renderPairedApp({ initialScreen: 'BoxControllers' });
+  await screen.findByText('8BitDo Pro 2');
+
+  await simulatedBox.stopAgent();
+  await screen.findByText("Couldn't load the controllers");
+
+  expect(screen.queryByText(/^Bluetooth on the box didn't answer/)).toBeNull();
+});
+
 test('reports a pairing that stored no key as failed, and pairs at the next attempt', async () => {
   const controllers = await renderWithTwoPads('BoxControllers');
   controllers.pairingFault = 'no_key';
@@ -40,6 +50,15 @@ test('reports a pairing that stored no key as failed, and pairs at the next atte
 
   expect(await screen.findByText('Pro Controller is paired')).toBeOnTheScreen();
   expect(await screen.findByLabelText('Battery: OK')).toBeOnTheScreen();
+});
+
+test('reports a pairing that fails after the sheet was closed', async () => {
+  const controllers = await renderWithTwoPads('BoxControllers');
+  controllers.pairingFault = 'no_key';
+
+  await pressButtons(/^Pair a controller/, 'Pair Pro Controller', 'Close');
+
+  expect(await screen.findByText(/^Pro Controller didn't pair/)).toBeOnTheScreen();
 });
 
 test('closing the sheet stops the scan', async () => {
@@ -67,8 +86,8 @@ test('forgets a pad after a confirmation', async () => {
   const controllers = await renderWithTwoPads();
   await pressButton(/^2 controllers/);
 
-  await pressButtons('Edit', 'Forget Xbox Wireless Controller', 'Forget controller');
+  await pressButtons('Edit', 'Forget DualSense', 'Forget controller');
 
-  await waitFor(() => expect(screen.queryByText('Xbox Wireless Controller')).not.toBeOnTheScreen());
-  expect(controllers.getDevice('Xbox').isBonded).toBe(false);
+  await waitFor(() => expect(screen.queryByText('DualSense')).not.toBeOnTheScreen());
+  expect(controllers.getDevice('DualSense').isBonded).toBe(false);
 });

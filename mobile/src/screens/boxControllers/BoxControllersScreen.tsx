@@ -16,6 +16,7 @@ import { useAgentQuery } from '../../hooks/useAgentQuery';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useHasCapability } from '../../hooks/useHasCapability';
 import { fetchBluetoothState, fetchControllers } from '../../services/agent/api/controllers.api';
+import { listBondedPads } from '../../services/controllers/controllerRules';
 import { InviteRow } from '../phones/InviteRow';
 import { ControllerSections } from './ControllerSections';
 import { PairControllerRow } from './PairControllerRow';
@@ -31,25 +32,28 @@ export function BoxControllersScreen() {
   const controllers = useAgentQuery('controllers', fetchControllers, queryOptions);
   const bluetooth = useAgentQuery('bluetooth', fetchBluetoothState, queryOptions);
   const [isEditing, setIsEditing] = useState(false);
-  const bondedPads = bluetooth.data?.pads.filter(({ isBonded }) => isBonded) ?? [];
+  const bondedPads = listBondedPads(bluetooth.data?.pads ?? []);
 
   function renderControllers() {
-    if (controllers.data) {
+    if (controllers.isError) {
       return (
+        <ErrorState
+          title={t('controllers.loadFailed')}
+          error={controllers.error}
+          onRetry={() => void controllers.refetch()}
+        />
+      );
+    }
+    if (!controllers.data) return <SkeletonList rowCount={2} />;
+    return (
+      <>
         <ControllerSections
           controllers={controllers.data}
           bondedPads={bondedPads}
           isEditing={isEditing}
         />
-      );
-    }
-    if (!controllers.isError) return <SkeletonList rowCount={2} />;
-    return (
-      <ErrorState
-        title={t('controllers.loadFailed')}
-        error={controllers.error}
-        onRetry={() => void controllers.refetch()}
-      />
+        {bluetooth.isError && <CautionText message={t('controllers.bluetoothLoadFailed')} />}
+      </>
     );
   }
 
@@ -70,8 +74,12 @@ export function BoxControllersScreen() {
         )}
         {isAvailable && hasCapability && (
           <>
+            <SectionHeader title={t('controllers.connected')} />
             {renderControllers()}
-            {bluetooth.isError && <CautionText message={t('controllers.bluetoothLoadFailed')} />}
+          </>
+        )}
+        {hasCapability && (
+          <>
             <SectionHeader title={t('controllers.addPlayer')} />
             <ListGroup>
               <PairControllerRow bluetooth={bluetooth.data} />

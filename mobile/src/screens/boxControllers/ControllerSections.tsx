@@ -4,14 +4,10 @@ import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import {
-  formatControllerName,
-  listConnectedControllers,
-} from '../../services/controllers/controllerRules';
+import { listConnectedControllers } from '../../services/controllers/controllerRules';
 import { colors } from '../../theme';
 import { ConnectedControllerRow } from './ConnectedControllerRow';
-import { ConnectPadButton } from './ConnectPadButton';
-import { ForgetPadButton } from './ForgetPadButton';
+import { ConnectPadButton, ForgetPadButton } from './PadButtons';
 
 interface Props {
   controllers: ConnectedController[];
@@ -36,7 +32,6 @@ export function ControllerSections({ controllers, bondedPads, isEditing }: Props
 
   return (
     <>
-      <SectionHeader title={t('controllers.connected')} />
       <ListGroup>
         {connectedControllers.map((controller) => (
           <ConnectedControllerRow
@@ -60,7 +55,7 @@ export function ControllerSections({ controllers, bondedPads, isEditing }: Props
             {disconnectedPads.map((pad) => (
               <ListRow
                 key={pad.address}
-                title={formatControllerName(pad.name)}
+                title={pad.name}
                 subtitle={t('controllers.connect.hint')}
                 leading={inactiveIcon}
                 trailing={renderForgetButton(pad.address) ?? <ConnectPadButton pad={pad} />}

@@ -3,13 +3,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { colors } from '../../theme';
 import { PairControllerSheet } from './PairControllerSheet';
+import { usePadCommand } from './useBluetooth';
 
 export function PairControllerRow({ bluetooth }: { bluetooth: BluetoothState | undefined }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isAdapterMissing = bluetooth?.adapter === 'missing';
+  const isBoxAvailable = useIsBoxAvailable();
+  // The box cannot cancel a pairing, so its result must outlast the sheet.
+  const pairing = usePadCommand('pair', { isErrorVisible: isSheetOpen });
+
+  if (isSheetOpen && !isBoxAvailable) setIsSheetOpen(false);
+
+  function openSheet() {
+    if (pairing.isError) pairing.reset();
+    setIsSheetOpen(true);
+  }
+
   return (
     <>
       <ListRow
@@ -21,11 +34,15 @@ export function PairControllerRow({ bluetooth }: { bluetooth: BluetoothState | u
             color={isAdapterMissing ? colors.textSecondary : colors.brand}
           />
         }
-        isDisabled={isAdapterMissing}
-        onPress={() => setIsSheetOpen(true)}
+        isDisabled={isAdapterMissing || !isBoxAvailable}
+        onPress={openSheet}
       />
       {isSheetOpen && (
-        <PairControllerSheet bluetooth={bluetooth} onClose={() => setIsSheetOpen(false)} />
+        <PairControllerSheet
+          bluetooth={bluetooth}
+          pairing={pairing}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -1,5 +1,4 @@
-import type { BluetoothPad, BluetoothState } from '@armrest/shared';
-import { useState } from 'react';
+import type { BluetoothState } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -11,27 +10,22 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { SheetSummary } from '../../components/SheetSummary';
 import { colors, sizes, spacing } from '../../theme';
-import { useBluetoothScan, usePadCommand } from './useBluetooth';
+import { useBluetoothScan, type usePadCommand } from './useBluetooth';
 
 interface Props {
   bluetooth: BluetoothState | undefined;
+  pairing: ReturnType<typeof usePadCommand>;
   onClose: () => void;
 }
 
-export function PairControllerSheet({ bluetooth, onClose }: Props) {
+export function PairControllerSheet({ bluetooth, pairing, onClose }: Props) {
   const { t } = useTranslation();
   const scan = useBluetoothScan();
-  const [pairingError, setPairingError] = useState<string | null>(null);
-  const { mutate, isPending, variables } = usePadCommand('pair', setPairingError);
+  const { mutate, isPending, variables, errorMessage } = pairing;
   const isScanning = scan.isStarting || bluetooth?.isScanning === true;
   const discoveredPads = bluetooth?.pads.filter(({ isBonded }) => !isBonded) ?? [];
   // The pad that is being paired stays on screen even when the scan ends first.
   const pads = isPending ? [variables] : discoveredPads;
-
-  function pairPad(pad: BluetoothPad) {
-    setPairingError(null);
-    mutate(pad, { onSuccess: onClose });
-  }
 
   return (
     <Sheet onClose={onClose} ignoresBackdropPress={isPending}>
@@ -53,14 +47,14 @@ export function PairControllerSheet({ bluetooth, onClose }: Props) {
                   accessibilityLabel={t('controllers.pair.label', { name: pad.name })}
                   isCompact
                   isLoading={isPending}
-                  onPress={() => pairPad(pad)}
+                  onPress={() => mutate(pad, { onSuccess: onClose })}
                 />
               }
             />
           ))}
         </ListGroup>
       )}
-      <CautionText message={scan.errorMessage ?? pairingError} />
+      <CautionText message={scan.errorMessage ?? errorMessage} />
       {!isPending && scan.errorMessage === null && (
         <View style={styles.status}>
           {isScanning && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
@@ -70,12 +64,14 @@ export function PairControllerSheet({ bluetooth, onClose }: Props) {
         </View>
       )}
       {!isPending && !isScanning && (
-        <Button label={t('controllers.scan.restart')} onPress={scan.restartScan} />
+        <Button
+          label={t(scan.errorMessage ? 'common.retry' : 'controllers.scan.restart')}
+          onPress={scan.restartScan}
+        />
       )}
       <Button
-        label={t('common.cancel')}
+        label={t(isPending ? 'common.close' : 'common.cancel')}
         variant="secondary"
-        isDisabled={isPending}
         onPress={onClose}
       />
     </Sheet>

@@ -24,23 +24,28 @@ function useApplyBluetoothState() {
   };
 }
 
-/** A failure is shown as a toast, unless `onFailure` takes its message. */
-export function usePadCommand(command: PadCommand, onFailure?: (message: string) => void) {
+/** A failure is also shown as a toast, unless the caller currently displays `errorMessage`. */
+export function usePadCommand(command: PadCommand, { isErrorVisible = false } = {}) {
   const client = useAgentClient();
   const applyState = useApplyBluetoothState();
   const { showToast } = useToast();
-  return useMutation({
+  const describePadFailure = (error: Error, { name }: BluetoothPad) =>
+    describeFailure(error, t(`controllers.${command}.failed`, { name }));
+
+  const mutation = useMutation({
     mutationFn: ({ address }: BluetoothPad) => sendPadCommand(client, address, command),
     async onSuccess(state, { name }) {
       await applyState(state);
       showToast('success', t(`controllers.${command}.succeeded`, { name }));
     },
-    onError(error, { name }) {
-      const message = describeFailure(error, t(`controllers.${command}.failed`, { name }));
-      if (onFailure) onFailure(message);
-      else showToast('error', message);
+    onError(error, pad) {
+      if (!isErrorVisible) showToast('error', describePadFailure(error, pad));
     },
   });
+  return {
+    ...mutation,
+    errorMessage: mutation.isError ? describePadFailure(mutation.error, mutation.variables) : null,
+  };
 }
 
 /** Starts a scan on mount and stops it on unmount. The agent also ends it after a minute. */

@@ -20,6 +20,13 @@ export function formatControllerName(deviceName: string): string {
     .replace(/^(DualSense.*) Wireless Controller$/, '$1');
 }
 
+/** The pads whose key the box has stored, under the names that the list shows. */
+export function listBondedPads(pads: BluetoothPad[]): BluetoothPad[] {
+  return pads
+    .filter(({ isBonded }) => isBonded)
+    .map((pad) => ({ ...pad, name: formatControllerName(pad.name) }));
+}
+
 /** For a line that lists several controllers, such as "DualSense 80%". */
 export function summarizeController({ name, battery }: ConnectedController): string {
   const shortName = formatControllerName(name).replace(/ Wireless Controller$/, '');

@@ -6,6 +6,21 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { colors } from '../../theme';
 import { usePadCommand } from './useBluetooth';
 
+export function ConnectPadButton({ pad }: { pad: BluetoothPad }) {
+  const { t } = useTranslation();
+  const connectMutation = usePadCommand('connect');
+  return (
+    <Button
+      label={t('controllers.connect.button')}
+      accessibilityLabel={t('controllers.connect.label', { name: pad.name })}
+      variant="secondary"
+      isCompact
+      isLoading={connectMutation.isPending}
+      onPress={() => connectMutation.mutate(pad)}
+    />
+  );
+}
+
 export function ForgetPadButton({ pad }: { pad: BluetoothPad }) {
   const { t } = useTranslation();
   const forgetMutation = usePadCommand('forget');
