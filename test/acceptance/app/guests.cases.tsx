@@ -1,7 +1,7 @@
 import { addGuestPhone, expireGuests, showGuestCode } from '@armrest/dev/phone/otherPhones';
 import * as qrPayload from '@armrest/mobile/src/services/pairing/qrPayload';
 import { screen, waitFor } from '@testing-library/react-native';
-import { recordAgentRequests, stubAgentResponse } from '../../support/agent/agentRequests';
+import { recordAgentRequests, stubOlderAgent } from '../../support/agent/agentRequests';
 import { addDeviceToState } from '../../support/agent/seedPairedAgent';
 import { renderApp, renderPairedApp } from '../../support/app/renderApp';
 import { renderEndedTrial } from '../../support/app/renderEndedTrial';
@@ -123,6 +123,17 @@ test('offers a new code after the agent has restarted', async () => {
   expect(await screen.findByText(/^Code works for/)).toBeOnTheScreen();
 });
 
+test('withdraws the code when the box becomes unreachable', async () => {
+  const { simulatedBox } = await renderPairedApp();
+  await pressButtons('Settings', /^Phones and guests/, /^Invite a guest/);
+  await screen.findByText(/^Code works for/);
+
+  await simulatedBox.stopAgent();
+
+  await waitFor(() => expect(screen.queryByText(/^Code works for/)).not.toBeOnTheScreen());
+  expect(await screen.findByText('Living room is unreachable')).toBeOnTheScreen();
+});
+
 test('removes a phone after a confirmation', async () => {
   const { simulatedBox } = await renderPairedApp({
     prepareHome: ({ pc }) => addDeviceToState(pc, 'Lost phone', 'full'),
@@ -130,13 +141,12 @@ test('removes a phone after a confirmation', async () => {
 
   await pressButtons('Settings', /^Phones and guests/, 'Remove Lost phone', 'Remove');
 
-  await waitFor(() => expect(screen.queryByText('Lost phone')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Lost phone')).not.toBeOnTheScreen());
   expect(simulatedBox.agent.listDevices()).toHaveLength(1);
 });
 
 test('asks for an update in place of the phones of agent 1.1.0', async () => {
-  const info = { hostname: 'bazzite', serviceName: 'bazzite', macAddresses: [] };
-  stubAgentResponse('/v1/info', { ...info, agentVersion: '1.1.0', capabilities: [] });
+  stubOlderAgent();
   await renderPairedApp();
 
   await pressButtons('Settings', /^Phones and guests/);

@@ -19,6 +19,10 @@ export function InviteRow({ access }: { access: PhoneAccess }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isBoxAvailable = useIsBoxAvailable();
   const needsUnlock = useEntitlementStore(hasTrialEnded);
+
+  // An unavailable box accepts no code, and the banner behind the sheet states the cause.
+  if (isSheetOpen && !isBoxAvailable) setIsSheetOpen(false);
+
   return (
     <>
       <ListRow

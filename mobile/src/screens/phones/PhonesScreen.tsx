@@ -30,22 +30,23 @@ export function PhonesScreen() {
       <StackHeader title={t('phones.title')} />
       <ScreenScrollView>
         <BoxStatusBanner />
-        {hasCapability ? (
+        {isBoxAvailable && !hasCapability && (
+          <UpdateAgentNotice message={t('phones.needsUpdate')} />
+        )}
+        {isBoxAvailable && hasCapability && (
           <>
-            {isBoxAvailable && (
-              <>
-                <SectionHeader title={t('phones.summary', { name: box.name })} />
-                <PhoneList />
-              </>
-            )}
+            <SectionHeader title={t('phones.summary', { name: box.name })} />
+            <PhoneList />
+          </>
+        )}
+        {hasCapability && (
+          <>
             <SectionHeader title={t('phones.add')} />
             <ListGroup>
               <InviteRow access="guest" />
               <InviteRow access="full" />
             </ListGroup>
           </>
-        ) : (
-          <UpdateAgentNotice message={t('phones.needsUpdate')} />
         )}
       </ScreenScrollView>
     </ScreenFrame>
