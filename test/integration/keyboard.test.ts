@@ -1,54 +1,9 @@
-import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
-import { createKeyboardDraftStore } from '@armrest/mobile/src/services/input/keyboard/keyboardDraft';
-import { RemoteKeyboard } from '@armrest/mobile/src/services/input/keyboard/remoteKeyboard';
-import type { DisplaySession, Shortcut } from '@armrest/shared';
-import { createInMemoryBox, DEVICE_CREATION_MS } from '../support/agent/createInMemoryBox';
-import { InMemoryInputClient } from '../support/agent/inMemoryInputClient';
-import { registerCleanup } from '../support/cleanup';
+import type { Shortcut } from '@armrest/shared';
+import { connectKeyboard, finishTyping } from '../support/agent/connectKeyboard';
 
 const PRINTABLE_ASCII = String.fromCharCode(
   ...Array.from({ length: 95 }, (_, index) => 32 + index),
 );
-const LONG_TEXT = 'Ember Ridge 2, again. '.repeat(30).slice(0, 630);
-
-/** Covers a heartbeat timeout, a reconnect and the typing of `LONG_TEXT`. */
-const finishTyping = () => jest.advanceTimersByTimeAsync(15_000);
-
-async function connectKeyboard(session: DisplaySession = 'game') {
-  const box = createInMemoryBox();
-  box.systemd.setSession(session);
-  const registry = box.createRegistry();
-  registerCleanup(() => box.machine.removePath('/'));
-
-  async function connectPhone(deviceId: string) {
-    const client = new InMemoryInputClient(registry, deviceId);
-    const channel = new InputChannel(client);
-    const keyboard = new RemoteKeyboard(channel, createKeyboardDraftStore());
-    channel.openChannel();
-    await jest.advanceTimersByTimeAsync(DEVICE_CREATION_MS + 100);
-
-    function sendText(text: string) {
-      keyboard.changeText(text);
-      keyboard.sendDraft();
-    }
-
-    /** Also waits for a real file read, which no amount of fake time completes. */
-    async function waitForResult() {
-      while (keyboard.draftStore.getState().isSending) await jest.advanceTimersByTimeAsync(100);
-    }
-
-    return {
-      client,
-      channel,
-      keyboard,
-      sendText,
-      waitForResult,
-      getDraft: keyboard.draftStore.getState,
-    };
-  }
-
-  return { ...box, ...(await connectPhone('first')), connectPhone };
-}
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -153,67 +108,6 @@ test('what was queued behind a refused text returns to the draft with it', async
   expect(getDraft().text).toBe('Zoë\thunter2');
 });
 
-test('a text that is sent on a dead link stays in the draft', async () => {
-  const { client, sendText, getDraft, input } = await connectKeyboard();
-  client.makeLatestSocketHalfOpen();
-
-  sendText('ember');
-  await finishTyping();
-
-  expect(input.getTypedText()).toBe('');
-  expect(getDraft()).toMatchObject({ text: 'ember', failure: { errorCode: 'not_found' } });
-});
-
-test('a text whose result is lost leaves the draft after the reconnect', async () => {
-  const { client, sendText, getDraft, input } = await connectKeyboard();
-
-  sendText('ember');
-  client.makeLatestSocketHalfOpen();
-  await finishTyping();
-
-  expect(input.getTypedText()).toBe('ember');
-  expect(getDraft()).toMatchObject({ text: '', failure: null });
-});
-
-test('a text that an outage delays stays in the draft', async () => {
-  const { client, sendText, getDraft, input } = await connectKeyboard();
-  client.startOutage(1000);
-
-  sendText('ember');
-  await finishTyping();
-
-  expect(input.getTypedText()).toBe('');
-  expect(getDraft()).toMatchObject({ text: 'ember', failure: { errorCode: 'late_input' } });
-});
-
-test.each([1000, 60_000])(
-  'a long text is typed once when the channel closes for %d ms',
-  async (durationMs) => {
-    const { channel, sendText, getDraft, input } = await connectKeyboard();
-    sendText(LONG_TEXT);
-
-    channel.closeChannel();
-    await jest.advanceTimersByTimeAsync(durationMs);
-    channel.openChannel();
-    await finishTyping();
-
-    expect(input.getTypedText()).toBe(LONG_TEXT);
-    expect(getDraft().text).toBe('');
-  },
-);
-
-test('a session change returns exactly the untyped rest to the draft', async () => {
-  const { sendText, getDraft, input, systemd } = await connectKeyboard();
-  sendText(LONG_TEXT);
-  await jest.advanceTimersByTimeAsync(1000);
-
-  systemd.setSession('desktop');
-  await finishTyping();
-
-  expect(getDraft().failure?.errorCode).toBe('interrupted');
-  expect(input.getTypedText() + getDraft().text).toBe(LONG_TEXT);
-});
-
 test('the texts of two phones are typed one after the other, each with its Enter', async () => {
   const { keyboard, connectPhone, input } = await connectKeyboard();
   const { keyboard: secondKeyboard } = await connectPhone('second');
@@ -264,14 +158,4 @@ test('a text keeps its case while Caps Lock is on at the box', async () => {
   await finishTyping();
 
   expect(input.getTypedText()).toBe('Ember');
-});
-
-test('no modifier survives a disconnect', async () => {
-  const { client, keyboard, getDraft } = await connectKeyboard();
-  keyboard.toggleModifier('Alt');
-
-  client.resetLatestSocket();
-  await finishTyping();
-
-  expect(getDraft().modifiers).toEqual([]);
 });
