@@ -7,3 +7,12 @@ export const PAD_ICONS = {
   START: 'menu',
   quickMenu: 'more-horizontal',
 } as const satisfies Record<string, IconName>;
+
+export const DIRECTIONS = ['UP', 'DOWN', 'LEFT', 'RIGHT'] as const;
+
+export const DIRECTION_ICONS = {
+  UP: 'chevron-up',
+  DOWN: 'chevron-down',
+  LEFT: 'chevron-left',
+  RIGHT: 'chevron-right',
+} as const;

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 import { pollAfterChange } from '../runtime/boxPoller';
-import type { ChannelStatus } from '../services/input/channelStatus';
+import { getChannelFault, type ChannelStatus } from '../services/input/channelStatus';
 import type { InputChannel } from '../services/input/inputChannel';
 import { useActiveBox } from './useActiveBox';
 import { useAppRuntime } from './useAppRuntime';
+import { useBoxStatus, useIsBoxAvailable } from './useBoxStatus';
 import { useGuestStore } from './useGuestSession';
 import { useCanConnect } from './usePhoneMonitor';
 import { useBoxesStore } from './useStores';
@@ -30,17 +31,39 @@ export function useInputChannel(): InputChannel {
   const channel = useActiveChannel();
   const isFocused = useIsFocused();
   const canConnect = useCanConnect();
+  const activeBoxId = useBoxesStore((state) => state.activeBoxId);
+  const isBoxOnline = useBoxStatus(activeBoxId ?? '') === 'online';
 
   useEffect(() => {
     if (isFocused && canConnect) return inputChannels.retainChannel(channel);
   }, [canConnect, channel, inputChannels, isFocused]);
 
+  // Otherwise a box that has just woken would be shown as not responding until the next retry.
+  useLayoutEffect(() => {
+    if (isBoxOnline) channel.skipReconnectDelay();
+  }, [channel, isBoxOnline]);
+
   return channel;
+}
+
+/** Keeps the phone's pad plugged into the box while `isNeeded` is true and the screen is focused. */
+export function usePadLease(channel: InputChannel, isNeeded: boolean): void {
+  const { inputChannels } = useAppRuntime();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && isNeeded) return inputChannels.retainPad(channel);
+  }, [channel, inputChannels, isFocused, isNeeded]);
 }
 
 /** Selects from the status of the active box's channel, without opening it. */
 export function useChannelStatus<T>(selector: (status: ChannelStatus) => T): T {
   return useStore(useActiveChannel().statusStore, selector);
+}
+
+/** Whether `BoxStatusBanner` or `InputChannelNotice` has a cause to state for the active box. */
+export function useHasConnectionNotice(): boolean {
+  const isBoxAvailable = useIsBoxAvailable();
+  return useChannelStatus(getChannelFault) !== null || !isBoxAvailable;
 }
 
 /** Closes the box's sockets, resolves its address again, recreates the devices and polls it. */

@@ -7,10 +7,14 @@ const ONLY_INVISIBLE_CHARACTERS = /^[\p{Cc}\p{Cf}\p{M}\p{Z}\u115f\u1160\u3164\uf
 type NameValidation =
   { isValid: true; name: string } | { isValid: false; reason: 'empty' | 'tooLong' };
 
+export function isInvisibleText(text: string): boolean {
+  return ONLY_INVISIBLE_CHARACTERS.test(text);
+}
+
 /** Collapses white space and counts code points, so an emoji or an accented letter counts once. */
 export function validateName(text: string, maxLength = MAX_NAME_LENGTH): NameValidation {
   const name = text.normalize('NFC').replace(/\s+/g, ' ').trim();
-  if (ONLY_INVISIBLE_CHARACTERS.test(name)) return { isValid: false, reason: 'empty' };
+  if (isInvisibleText(name)) return { isValid: false, reason: 'empty' };
   if (Array.from(name).length > maxLength) return { isValid: false, reason: 'tooLong' };
   return { isValid: true, name };
 }

@@ -75,11 +75,17 @@ test("a game's rumble does not vibrate the phone when haptics are off", async ()
   expect(impactAsync).not.toHaveBeenCalled();
 });
 
-test('Trackpad mode and its Back key need no pad, and Swipe mode plugs one in', async () => {
+test('Trackpad mode and its Back key need no pad', async () => {
   const { input } = await renderWithPreferences({ controllerMode: 'trackpad' });
+
   await pressButton('Back');
+
   await waitFor(() => expect(input.getSpecialKeys()).toEqual(['Esc']));
   expect(input.getPadState()).toBeNull();
+});
+
+test('Swipe mode plugs in a pad', async () => {
+  const { input } = await renderWithPreferences({ controllerMode: 'trackpad' });
 
   await openTab('Swipe');
 
@@ -153,6 +159,28 @@ test('a lost connection shows a notice until the agent is back', async () => {
   await waitForController();
 
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a box that is back online shows no notice while the channel reconnects', async () => {
+  const { simulatedBox } = await renderController();
+  await simulatedBox.stopAgent();
+  await screen.findByText('Living room is unreachable');
+
+  await simulatedBox.startAgent();
+  await waitFor(() =>
+    expect(screen.queryByText('Living room is unreachable')).not.toBeOnTheScreen(),
+  );
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test("a notice replaces the trackpad's hint", async () => {
+  const { simulatedBox } = await renderWithPreferences({ controllerMode: 'trackpad' });
+
+  await simulatedBox.stopAgent();
+  await screen.findByText('The connection went quiet');
+
+  expect(screen.queryByText(/^Tap to click/)).toBeNull();
 });
 
 test.each(['The connection went quiet', 'Living room is unreachable'])(

@@ -1,8 +1,10 @@
+import * as channelStatus from '@armrest/mobile/src/services/input/channelStatus';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { renderController } from '../../support/app/renderController';
 import { touchSurface } from '../../support/app/touches';
 import { openTab, pressButton, pressButtons } from '../../support/app/userActions';
+import { registerCleanup } from '../../support/cleanup';
 import { seedPairedBox } from '../../support/phone/seedPhone';
 
 const FIELD_LABEL = 'Text to type on the box';
@@ -85,6 +87,24 @@ test('a hidden text is in a password field, and its warning quotes none of it', 
   });
 });
 
+test('the warning describes an untypable character that cannot be seen', async () => {
+  await renderKeyboard('ember\u200c');
+
+  await pressButton('Send');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/an invisible character/);
+});
+
+test('More keys asks once for an update of an old agent', async () => {
+  const featureSpy = jest.spyOn(channelStatus, 'hasFullKeyboard').mockReturnValue(false);
+  registerCleanup(() => featureSpy.mockRestore());
+  await renderKeyboard('');
+
+  await toggleSwitch('More keys');
+
+  expect(screen.getAllByText(/need a newer agent/)).toHaveLength(1);
+});
+
 test('a pasted link opens on the box', async () => {
   const { simulatedBox } = await renderKeyboard('https://example.com/guide\n');
 
@@ -115,7 +135,7 @@ test('Send is disabled while the box is disconnected', async () => {
   const { simulatedBox } = await renderKeyboard('ember');
 
   await simulatedBox.stopAgent();
-  await screen.findByText(/Your text is kept here/);
+  await screen.findByText('The connection went quiet');
 
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });

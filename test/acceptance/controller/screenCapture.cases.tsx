@@ -87,6 +87,17 @@ test('leaving the app in full screen stops the captures', async () => {
   expect(await countRequestsInFiveSeconds()).toBe(0);
 });
 
+test('full screen states once that the box is unreachable', async () => {
+  const { simulatedBox } = await renderRunningGame();
+  await showScreen();
+  await pressButton('Full screen');
+
+  await simulatedBox.stopAgent();
+  await screen.findByText('Living room is unreachable');
+
+  expect(screen.queryByText(/^Can't reach the box/)).toBeNull();
+});
+
 test('the black-screen check replaces the picture when the session ends', async () => {
   const { simulatedBox } = await renderPairedApp();
   await pressButton(/^Why is my TV black/);

@@ -7,7 +7,11 @@ import { Button } from '../Button';
 import { CopyableCommand } from '../CopyableCommand';
 import { NoticeCard } from '../NoticeCard';
 
-const FAULT_ICONS = { noAccess: 'lock', playerLimit: 'users', noResponse: 'wifi-off' } as const;
+export const CHANNEL_FAULT_ICONS = {
+  noAccess: 'lock',
+  playerLimit: 'users',
+  noResponse: 'wifi-off',
+} as const;
 
 /** States why an available box takes no input, with the next step. Renders nothing otherwise. */
 export function InputChannelNotice() {
@@ -19,7 +23,7 @@ export function InputChannelNotice() {
   if (!isBoxAvailable || fault === null) return null;
   return (
     <NoticeCard
-      icon={FAULT_ICONS[fault]}
+      icon={CHANNEL_FAULT_ICONS[fault]}
       title={t(`controller.faults.${fault}.title`)}
       message={t(`controller.faults.${fault}.message`)}
     >

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useChannelStatus } from '../../hooks/useInputChannel';
 import { DETAIL_SEPARATOR } from '../../utils/joinDetails';
 
@@ -13,12 +14,14 @@ export function ChannelSummary({ isAbbreviated = false }: Props) {
   const state = useChannelStatus((status) => status.state);
   const playerNumber = useChannelStatus((status) => status.playerNumber);
   const latencyMs = useChannelStatus((status) => status.latencyHistoryMs.at(-1));
+  const hasLargeText = useHasLargeText();
 
   if (state !== 'connected') return t(`controller.states.${state}`);
   const player = t(isAbbreviated ? 'controller.playerShort' : 'controller.player', {
     playerNumber,
   });
-  if (latencyMs === undefined) return player;
+  // With large text the latency would wrap the header as it changes, and so move the controls.
+  if (latencyMs === undefined || hasLargeText) return player;
   return (
     <>
       {player}

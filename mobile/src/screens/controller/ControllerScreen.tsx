@@ -18,11 +18,9 @@ import type { BoxTabScreenProps } from '../../types/navigation.types';
 import { DETAIL_SEPARATOR } from '../../utils/joinDetails';
 import { ChannelSummary } from './ChannelSummary';
 import { ControllerSurface } from './ControllerSurface';
-import { KeyboardButton } from './keyboard/KeyboardButton';
-import { KeyboardDock } from './keyboard/KeyboardDock';
+import { KeyboardButton, KeyboardDock } from './keyboard/KeyboardDock';
 import { useKeyboardDock } from './keyboard/useKeyboardDock';
 import { useBackGuard } from './useBackGuard';
-import { useVisibleMode } from './useVisibleMode';
 
 const MODES = ['gamepad', 'swipe', 'trackpad'] as const;
 
@@ -37,7 +35,7 @@ export function ControllerScreen({ navigation }: BoxTabScreenProps<'Controller'>
   const isNarrowWindow = useIsNarrowWindow();
   useBackGuard();
   const dock = useKeyboardDock();
-  const mode = useVisibleMode(dock.isOpen);
+  const mode = dock.surfaceMode;
   // The phone's keyboard covers the tab bar.
   const paddingBottom = dock.isPhoneKeyboardVisible ? spacing.sm : tabBarPadding;
 
@@ -91,7 +89,7 @@ export function ControllerScreen({ navigation }: BoxTabScreenProps<'Controller'>
           </View>
           {dock.isOpen && <KeyboardButton isOpen onChange={dock.setIsOpen} />}
         </View>
-        <ControllerSurface channel={channel} isKeyboardOpen={dock.isOpen} />
+        <ControllerSurface channel={channel} mode={mode} isKeyboardOpen={dock.isOpen} />
         {dock.isOpen && <KeyboardDock />}
       </View>
     </ScreenFrame>

@@ -3,20 +3,19 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { InputChannelNotice } from '../../components/box/InputChannelNotice';
-import { useChannelStatus } from '../../hooks/useInputChannel';
+import { useChannelStatus, usePadLease } from '../../hooks/useInputChannel';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useWakeLock } from '../../hooks/useWakeLock';
 import type { PadLayout, Size } from '../../services/input/gestures/gamepadLayout';
 import type { InputChannel } from '../../services/input/inputChannel';
 import { sizes, spacing } from '../../theme';
+import type { Preferences } from '../../types/preferences.types';
 import { useScreenToggle } from '../screenCapture/useScreenToggle';
 import { GamepadSurface } from './gamepad/GamepadSurface';
 import { MenuKeys } from './MenuKeys';
 import { SwipeSurface } from './SwipeSurface';
 import { TrackpadSurface } from './TrackpadSurface';
-import { usePadLease } from './usePadLease';
 import { useRumble } from './useRumble';
-import { useVisibleMode } from './useVisibleMode';
 
 const BOX_NOTICES = (
   <>
@@ -27,10 +26,9 @@ const BOX_NOTICES = (
 
 interface Props {
   channel: InputChannel;
-  isKeyboardOpen: boolean;
+  mode: Preferences['controllerMode'];
+  isKeyboardOpen?: boolean;
   padLayout?: PadLayout;
-  /** Ignores the selected mode, for a guest. */
-  isGamepadOnly?: boolean;
   /** Shown while the channel is not connected. The default needs an active box. */
   notices?: ReactNode;
 }
@@ -38,20 +36,18 @@ interface Props {
 /** The controls of the selected mode. A notice covers them, so that they never shift in a game. */
 export function ControllerSurface({
   channel,
-  isKeyboardOpen,
+  mode,
+  isKeyboardOpen = false,
   padLayout,
-  isGamepadOnly = false,
   notices = BOX_NOTICES,
 }: Props) {
-  const visibleMode = useVisibleMode(isKeyboardOpen);
-  const mode = isGamepadOnly ? 'gamepad' : visibleMode;
   const isConnected = useChannelStatus(({ state }) => state === 'connected');
   const isActive = useIsFocused() && isConnected;
   const screenToggle = useScreenToggle(mode === 'trackpad');
   const [size, setSize] = useState<Size | null>(null);
   // The selected mode counts, so that typing in a game does not unplug the pad.
-  const needsPad = usePreferencesStore((state) => state.controllerMode !== 'trackpad');
-  usePadLease(channel, needsPad || isGamepadOnly);
+  const isPadSelected = usePreferencesStore((state) => state.controllerMode !== 'trackpad');
+  usePadLease(channel, isPadSelected || mode !== 'trackpad');
   useRumble(channel, isActive);
   useWakeLock(isActive);
 
@@ -84,7 +80,9 @@ export function ControllerSurface({
             screenToggle={screenToggle}
           />
         )}
-        {mode !== 'gamepad' && !isKeyboardOpen && <MenuKeys channel={channel} />}
+        {mode !== 'gamepad' && !isKeyboardOpen && (
+          <MenuKeys channel={channel} hasPad={mode === 'swipe'} />
+        )}
       </View>
       {!isConnected && (
         <ScrollView alwaysBounceVertical={false} style={styles.notices}>

@@ -2,8 +2,9 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
+import { useHasConnectionNotice } from '../../hooks/useInputChannel';
 import { colors, radii, spacing } from '../../theme';
-import { GestureSurface, type GestureSurfaceProps } from './GestureSurface';
+import { GestureSurface, type GestureSurfaceProps } from './TouchSurface';
 
 const DOT_SPACING_PT = 22;
 
@@ -16,6 +17,8 @@ interface Props extends GestureSurfaceProps {
 /** The dotted surface of the Swipe and Trackpad modes. */
 export function GesturePanel({ title, hint, children, ...surfaceProps }: Props) {
   const patternId = useId();
+  // A notice covers the centre of the surface, and would cut through the texts.
+  const hasNotice = useHasConnectionNotice();
 
   return (
     <GestureSurface
@@ -40,16 +43,18 @@ export function GesturePanel({ title, hint, children, ...surfaceProps }: Props) 
           <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
         </Svg>
       </View>
-      <View style={styles.texts}>
-        <AppText variant={hint ? 'row' : 'secondary'} isCentered>
-          {title}
-        </AppText>
-        {hint && (
-          <AppText variant="secondary" isCentered>
-            {hint}
+      {!hasNotice && (
+        <View style={styles.texts}>
+          <AppText variant={hint ? 'row' : 'secondary'} isCentered>
+            {title}
           </AppText>
-        )}
-      </View>
+          {hint && (
+            <AppText variant="secondary" isCentered>
+              {hint}
+            </AppText>
+          )}
+        </View>
+      )}
       {children}
     </GestureSurface>
   );

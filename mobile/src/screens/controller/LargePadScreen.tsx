@@ -3,21 +3,19 @@ import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useInputChannel } from '../../hooks/useInputChannel';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
 import { spacing } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { ControllerSurface } from './ControllerSurface';
-import { KeyboardButton } from './keyboard/KeyboardButton';
-import { KeyboardDock } from './keyboard/KeyboardDock';
+import { KeyboardButton, KeyboardDock } from './keyboard/KeyboardDock';
 import { useKeyboardDock } from './keyboard/useKeyboardDock';
 import { largePadStyles, useLargePadFrame } from './largePadFrame';
 import { LargePadToolbar } from './LargePadToolbar';
 import { useBackGuard } from './useBackGuard';
 
-/**
- * The screen is open while the `largePad` preference is true, and closes by setting it to false.
- */
+/** The screen is open while the `largePad` preference is true, and closes by setting it to false. */
 export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
   const channel = useInputChannel();
   const isFocused = useIsFocused();
@@ -26,6 +24,7 @@ export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
   const padLayout = usePreferencesStore((state) => state.padLayout);
   const updatePreferences = useUpdatePreferences();
   const { isLandscape, padding } = useLargePadFrame();
+  const isTablet = useIsTablet();
 
   const exitLargePad = useCallback(
     () => updatePreferences({ largePad: false }),
@@ -38,8 +37,8 @@ export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
     if (!isLargePad) navigation.goBack();
   }, [isLargePad, navigation]);
 
-  // In landscape, the phone's keyboard leaves too little height to stack the trackpad and the dock.
-  const isSideBySide = dock.isOpen && isLandscape;
+  // In landscape, a phone's keyboard leaves too little height to stack the trackpad and the dock.
+  const isSideBySide = dock.isOpen && isLandscape && !isTablet;
 
   return (
     <KeyboardAvoidingView
@@ -63,7 +62,12 @@ export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
               onExit={exitLargePad}
             />
           )}
-          <ControllerSurface channel={channel} padLayout={padLayout} isKeyboardOpen={dock.isOpen} />
+          <ControllerSurface
+            channel={channel}
+            mode={dock.surfaceMode}
+            padLayout={padLayout}
+            isKeyboardOpen={dock.isOpen}
+          />
           {dock.isOpen && <KeyboardDock isBesideSurface={isSideBySide} />}
         </View>
       </View>

@@ -10,7 +10,7 @@ import { useChannelStatus } from '../../hooks/useInputChannel';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors, radii, spacing } from '../../theme';
 import { ChannelSummary } from './ChannelSummary';
-import { KeyboardButton } from './keyboard/KeyboardButton';
+import { KeyboardButton } from './keyboard/KeyboardDock';
 import { largePadStyles } from './largePadFrame';
 import { RetroLayoutSwitch } from './RetroLayoutSwitch';
 

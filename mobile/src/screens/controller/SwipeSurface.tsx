@@ -10,6 +10,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { Icon } from '../../components/Icon';
+import { DIRECTION_ICONS } from '../../components/padIcons';
 import { useHaptics } from '../../hooks/useHaptics';
 import {
   getSwipeButton,
@@ -21,7 +22,6 @@ import type { TouchUpdate } from '../../services/input/gestures/touchTracking';
 import type { InputChannel } from '../../services/input/inputChannel';
 import { applyOpacity, colors, motion, radii, sizes } from '../../theme';
 import { buildDirectionActions } from './accessibilityActions';
-import { DIRECTION_ICONS } from './directions';
 import { GesturePanel } from './GesturePanel';
 
 interface Props {

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector, type TouchData } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
+import { advanceSequence, type TouchSequence } from '../../services/input/gestures/touchSequence';
 import type { TouchUpdate } from '../../services/input/gestures/touchTracking';
 
 type TouchListener = (phase: TouchUpdate['phase'], touches: TouchData[], timeMs: number) => void;
@@ -56,4 +57,22 @@ export function TouchSurface({ onTouchUpdate, ...viewProps }: Props) {
       <View collapsable={false} {...viewProps} />
     </GestureDetector>
   );
+}
+
+export interface GestureSurfaceProps extends ViewProps {
+  testID: string;
+  /** `sequence` is the state before `update`. */
+  onGestureUpdate: (sequence: TouchSequence, update: TouchUpdate) => void;
+}
+
+/** Reports each touch update together with the other fingers of its gesture. */
+export function GestureSurface({ onGestureUpdate, ...viewProps }: GestureSurfaceProps) {
+  const sequenceRef = useRef<TouchSequence>([]);
+
+  function handleTouchUpdate(update: TouchUpdate) {
+    onGestureUpdate(sequenceRef.current, update);
+    sequenceRef.current = advanceSequence(sequenceRef.current, update);
+  }
+
+  return <TouchSurface onTouchUpdate={handleTouchUpdate} {...viewProps} />;
 }

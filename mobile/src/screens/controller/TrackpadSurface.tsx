@@ -13,8 +13,8 @@ import { ShowScreenButton } from '../screenCapture/ShowScreenButton';
 import type { ScreenToggle } from '../screenCapture/useScreenToggle';
 import { buildAccessibilityActions } from './accessibilityActions';
 import { GesturePanel } from './GesturePanel';
-import { GestureSurface } from './GestureSurface';
 import { MouseButtonKey } from './MouseButtonKey';
+import { GestureSurface } from './TouchSurface';
 
 /** Below this height the picture, which is a trackpad too, replaces the panel. */
 const MIN_SHARED_HEIGHT_PT = 200;

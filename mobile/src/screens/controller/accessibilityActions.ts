@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { AccessibilityProps } from 'react-native';
+import { DIRECTIONS } from '../../components/padIcons';
 import type { InputChannel } from '../../services/input/inputChannel';
-import { DIRECTIONS } from './directions';
 
 interface CustomAction {
   name: string;

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CHANNEL_FAULT_ICONS } from '../../components/box/InputChannelNotice';
 import { LocalNetworkDeniedNotice } from '../../components/box/LocalNetworkDeniedNotice';
 import { Button } from '../../components/Button';
 import { NoticeCard } from '../../components/NoticeCard';
@@ -11,12 +12,6 @@ import { usePhoneStore } from '../../hooks/useStores';
 import { getChannelFault } from '../../services/input/channelStatus';
 
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
-const FAULT_ICONS = {
-  offline: 'wifi-off',
-  noResponse: 'wifi-off',
-  noAccess: 'lock',
-  playerLimit: 'users',
-} as const;
 
 interface Props {
   onRetry: () => void;
@@ -41,7 +36,7 @@ export function GuestChannelNotice({ onRetry }: Props) {
   if (fault === 'noResponse' && isLocalNetworkDenied) return <LocalNetworkDeniedNotice />;
   return (
     <NoticeCard
-      icon={FAULT_ICONS[fault]}
+      icon={fault === 'offline' ? 'wifi-off' : CHANNEL_FAULT_ICONS[fault]}
       title={t(`guest.faults.${fault}.title`, { name: pass.boxName })}
       message={t(`guest.faults.${fault}.message`)}
     >

@@ -60,9 +60,8 @@ export function GuestPadScreen() {
         </View>
         <ControllerSurface
           channel={channel}
-          isKeyboardOpen={false}
+          mode="gamepad"
           padLayout={padLayout}
-          isGamepadOnly
           notices={<GuestChannelNotice onRetry={() => channel.performDeepReset()} />}
         />
       </View>

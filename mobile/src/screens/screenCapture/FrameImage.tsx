@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { SkeletonGroup } from '../../components/Skeleton';
+import { useHasConnectionNotice } from '../../hooks/useInputChannel';
 import { hasErrorCode } from '../../services/agent/agentError';
 import { describeError } from '../../services/agent/describeError';
 import { colors, sizes, spacing } from '../../theme';
@@ -13,7 +14,9 @@ const CAPTURE_ERROR_CODES = ['unsupported', 'not_found', 'command_failed'] as co
 /** Fills its parent with the frame, the reason that there is none, or a loading indicator. */
 export function FrameImage({ result }: { result: CaptureResult | undefined }) {
   const { t } = useTranslation();
+  const hasConnectionNotice = useHasConnectionNotice();
 
+  if (hasConnectionNotice && result?.kind !== 'frame') return null;
   if (!result) {
     return (
       <SkeletonGroup style={styles.placeholder}>

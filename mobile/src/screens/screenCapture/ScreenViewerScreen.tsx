@@ -7,6 +7,7 @@ import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { UpdateAgentNotice } from '../../components/box/UpdateAgentNotice';
 import { ToastSlot } from '../../components/toast/ToastSlot';
+import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useHasCapability } from '../../hooks/useHasCapability';
 import { usePhoneStore } from '../../hooks/useStores';
 import { colors, sizes, spacing } from '../../theme';
@@ -21,6 +22,7 @@ const MAX_ZOOM_SCALE = 5;
 export function ScreenViewerScreen({ navigation }: RootScreenProps<'ScreenViewer'>) {
   const { t } = useTranslation();
   const hasCapability = useHasCapability('screen');
+  const isBoxAvailable = useIsBoxAvailable();
   const result = useScreenFrame(hasCapability);
   const insets = useSafeAreaInsets();
   const pictureSize = fitContainer(16 / 9, useWindowDimensions());
@@ -47,7 +49,9 @@ export function ScreenViewerScreen({ navigation }: RootScreenProps<'ScreenViewer
         </FrameToolbar>
         <View style={styles.banner}>
           <BoxStatusBanner />
-          {!hasCapability && <UpdateAgentNotice message={t('screenCapture.needsNewerAgent')} />}
+          {isBoxAvailable && !hasCapability && (
+            <UpdateAgentNotice message={t('screenCapture.needsNewerAgent')} />
+          )}
         </View>
         <ToastSlot placement="screen" style={styles.toastSlot} />
       </View>
@@ -65,5 +69,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   toastSlot: { position: 'absolute', bottom: 0, width: '100%' },
-  banner: { width: '100%', maxWidth: sizes.formMaxWidth, gap: spacing.gap },
+  banner: { width: '100%', maxWidth: sizes.formMaxWidth },
 });

@@ -55,6 +55,11 @@ export class InputChannel {
     this.connection.closeConnection();
   }
 
+  /** Reconnects at once after a failure. Does nothing in any other state. */
+  skipReconnectDelay(): void {
+    this.connection.skipReconnectDelay();
+  }
+
   /**
    * Closes the box's sockets, resolves its address again and has the agent recreate the devices. A
    * closed channel stays closed, and requests the new devices when it opens.

@@ -66,6 +66,16 @@ test('retries after 0.5, 1 and 2 s, then every 4 s', async () => {
   expect(attemptTimesMs).toEqual([500, 1500, 3500, 7500, 11_500, 15_500]);
 });
 
+test('reconnects at once, without a fault, when the reconnect delay is skipped', async () => {
+  const { channel, socket, sockets, getStatus } = await connectTestChannel();
+  socket.listener?.onClose();
+
+  channel.skipReconnectDelay();
+
+  expect(sockets).toHaveLength(2);
+  expect(getChannelFault(getStatus())).toBeNull();
+});
+
 test('restarts the backoff after a recovery, and counts each reconnect', async () => {
   const { socket, acceptSocket, getStatus } = await connectTestChannel();
   socket.listener?.onClose();

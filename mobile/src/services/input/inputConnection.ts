@@ -50,6 +50,10 @@ export class InputConnection {
     });
   }
 
+  skipReconnectDelay(): void {
+    if (this.statusStore.getState().isRetrying) this.replaceSocket('reconnecting');
+  }
+
   performDeepReset(): void {
     this.client.resetConnections();
     this.mustRecreateDevices = true;

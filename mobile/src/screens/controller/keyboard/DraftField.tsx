@@ -4,6 +4,7 @@ import { FIELD_INPUT_PROPS, fieldStyles } from '../../../components/fieldStyles'
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { colors } from '../../../theme';
+import { KEY_MAX_FONT_SCALE } from './KeyCap';
 import { useKeyboardDraft, useRemoteKeyboard } from './useRemoteKeyboard';
 
 const SINGLE_ROW_MAX_LENGTH = 16;
@@ -54,6 +55,7 @@ export function DraftField({ onFocus }: Props) {
         onSubmitEditing={() => keyboard.sendDraft()}
         style={[fieldStyles.input, styles.input]}
         {...FIELD_INPUT_PROPS}
+        maxFontSizeMultiplier={KEY_MAX_FONT_SCALE}
         {...(isHidden ? PASSWORD_INPUT_PROPS : getVisibleInputProps(text))}
       />
       <PressableScale

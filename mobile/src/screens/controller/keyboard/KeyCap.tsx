@@ -5,7 +5,7 @@ import { PressableScale } from '../../../components/PressableScale';
 import { colors, radii, sizes } from '../../../theme';
 
 export const KEY_GAP_PT = 5;
-const MAX_FONT_SCALE = 1.3;
+export const KEY_MAX_FONT_SCALE = 1.3;
 
 interface Props extends Pick<
   PressableProps,
@@ -53,7 +53,7 @@ export function KeyCap({
           color={color}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={KEY_MAX_FONT_SCALE}
           style={styles.label}
         >
           {label}
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: 2,
     borderRadius: radii.tile,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
 import { ToastSlot } from '../../../components/toast/ToastSlot';
 import { sizes, spacing } from '../../../theme';
 import { DraftRow } from './DraftRow';
@@ -25,12 +27,28 @@ export function KeyboardDock({ isBesideSurface = false }: Props) {
   return (
     <View style={[styles.dock, isBesideSurface && styles.sideDock]}>
       <ToastSlot placement="keyboard" lineCount={2} />
-      <KeyboardNotice />
+      <KeyboardNotice isExpanded={isExpanded} />
       <OpenLinkButton />
       <KeyBar isExpanded={isExpanded} onToggleExpanded={toggleExpanded} />
       <DraftRow onFocus={() => setIsExpanded(false)} />
       {isExpanded && <MoreKeys />}
     </View>
+  );
+}
+
+interface ButtonProps {
+  isOpen: boolean;
+  onChange: (isOpen: boolean) => void;
+}
+
+export function KeyboardButton({ isOpen, onChange }: ButtonProps) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={isOpen ? 'x' : 'keyboard'}
+      label={t(isOpen ? 'controller.keyboard.close' : 'controller.keyboard.title')}
+      onPress={() => onChange(!isOpen)}
+    />
   );
 }
 

@@ -76,16 +76,18 @@ function buildFaceButtons(center: Point, clusterSize: number): GamepadControl[] 
   }));
 }
 
-/** The frames that both the drawing and the hit test use. Spare height stays at the top. */
+/** The frames that both the drawing and the hit test use. */
 export function buildGamepadLayout(surface: Size, layout: PadLayout): GamepadControl[] {
   const template = selectTemplate(surface, layout);
   const scale = getScale(template, surface);
   const spareWidth = surface.width - template.width * scale;
   const spareHeight = surface.height - template.height * scale;
+  // A phone is held at its bottom, and a tablet at the middle of its sides.
+  const offsetY = getFormFactor(surface) === 'tablet' ? spareHeight / 2 : spareHeight;
 
   function buildGroup(slots: GamepadTemplate['left'], offsetX: number): GamepadControl[] {
     return slots.flatMap(([id, centerX, centerY, width, height]) => {
-      const center = { x: offsetX + centerX * scale, y: spareHeight + centerY * scale };
+      const center = { x: offsetX + centerX * scale, y: offsetY + centerY * scale };
       if (id === 'face') return buildFaceButtons(center, width * scale);
       return { id, center, width: width * scale, height: height * scale };
     });

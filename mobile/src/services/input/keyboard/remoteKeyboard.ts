@@ -7,8 +7,8 @@ import {
   followsDraft,
   prependRequests,
   removeLastCharacter,
-} from './draftRules';
-import type { KeyboardDraftStore } from './keyboardDraft';
+  type KeyboardDraftStore,
+} from './keyboardDraft';
 import type { TextOutcome, TextRequest } from './textSender';
 
 interface QueuedRequest extends TextRequest {
