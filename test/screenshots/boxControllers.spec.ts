@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { pressButton } from '../support/browser/pageActions';
+import { openTab, pressButton } from '../support/browser/pageActions';
+import { openController } from '../support/browser/pageTouches';
 import { test } from './screenshotFixture';
 
 test('Controllers', async ({ page, home, openPairedApp, saveScreenshot }) => {
@@ -7,7 +8,9 @@ test('Controllers', async ({ page, home, openPairedApp, saveScreenshot }) => {
   controllers.setPadOn('DualSense', true);
   controllers.setPadOn('Xbox', true);
   await openPairedApp();
-  await page.getByRole('button', { name: /^2 controllers/ }).click();
+  await openController(page);
+  await openTab(page, 'Actions');
+  await pressButton(page, 'Controllers');
   await expect(page.getByText('8BitDo Pro 2')).toBeVisible();
   await saveScreenshot('controllers');
 
@@ -20,12 +23,18 @@ test('Controllers', async ({ page, home, openPairedApp, saveScreenshot }) => {
   await pressButton(page, 'Pair Pro Controller');
   await expect(page.getByText(/^Pro Controller didn't pair/)).toBeVisible();
   await saveScreenshot('controllers-pairing-failed');
-  await pressButton(page, 'Cancel');
+});
 
-  controllers.setPadOn('DualSense', false);
-  controllers.setPadOn('Xbox', false);
-  controllers.setBluezRunning(false);
+test('Controllers without Bluetooth', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.controllers.setBluezRunning(false);
+  await openPairedApp();
+  await openTab(page, 'Actions');
+  await pressButton(page, 'Controllers');
   await expect(page.getByText('No controller is connected')).toBeVisible();
   await expect(page.getByText('This box has no working Bluetooth')).toBeVisible();
   await saveScreenshot('controllers-empty');
+
+  await home.pc.stopAgent();
+  await expect(page.getByRole('alert').last()).toContainText('Living room is unreachable');
+  await saveScreenshot('controllers-unreachable');
 });

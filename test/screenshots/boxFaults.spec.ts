@@ -33,13 +33,15 @@ test('services that stop refreshing', async ({ page, home, openPairedApp, saveSc
   await saveScreenshot('services-refresh-failed');
 });
 
-test.describe('with an agent that lacks a capability', () => {
+test.describe('with an agent that lacks capabilities', () => {
+  const MISSING_NAMES = ['steam-health', 'controllers', 'screen'];
+
   test.beforeEach(() => {
-    CAPABILITY_NAMES.splice(CAPABILITY_NAMES.indexOf('steam-health'), 1);
+    for (const name of MISSING_NAMES) CAPABILITY_NAMES.splice(CAPABILITY_NAMES.indexOf(name), 1);
   });
 
   test.afterEach(() => {
-    CAPABILITY_NAMES.push('steam-health');
+    CAPABILITY_NAMES.push(...MISSING_NAMES);
   });
 
   test('Update the agent', async ({ page, openPairedApp, saveScreenshot }) => {
@@ -51,5 +53,18 @@ test.describe('with an agent that lacks a capability', () => {
     await pressButton(page, 'Show the steps');
     await expect(page.getByText('Open a terminal on the box')).toBeInViewport();
     await saveScreenshot('update-agent-steps');
+  });
+
+  test('Controllers and Show screen', async ({ page, openPairedApp, saveScreenshot }) => {
+    await openPairedApp();
+    await openTab(page, 'Actions');
+    await pressButton(page, 'Controllers');
+    await saveScreenshot('controllers-old-agent');
+    await pressButton(page, 'Go back');
+
+    await openTab(page, 'Controller');
+    await openTab(page, 'Trackpad');
+    await pressButton(page, 'Show screen');
+    await saveScreenshot('screen-old-agent');
   });
 });

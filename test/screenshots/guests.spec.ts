@@ -27,6 +27,20 @@ test('Phones and invitations', async ({ page, home, openPairedApp, saveScreensho
 
   await pressButton(page, 'Remove Pixel 9');
   await saveScreenshot('phones-remove');
+  await pressButton(page, 'Cancel');
+
+  await home.pc.stopAgent();
+  await expect(page.getByRole('alert').last()).toContainText('Living room is unreachable');
+  await saveScreenshot('phones-unreachable');
+});
+
+test("Show on TV during a guest's visit", async ({ page, home, openApp, saveScreenshot }) => {
+  await addGuestPhone(home);
+  await openApp();
+  await pressButton(page, 'Scan QR');
+  await page.getByRole('button', { name: /bazzite.*Show on TV/ }).click();
+  await expect(page.getByText(/^The box keeps its code off the TV/)).toBeVisible();
+  await saveScreenshot('pairing-guest-present');
 });
 
 test('Guest pad', async ({ page, home, openApp, saveScreenshot }) => {

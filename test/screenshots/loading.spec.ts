@@ -34,6 +34,15 @@ test.describe('with a box that was online', () => {
     await saveScreenshot('controller-connecting');
   });
 
+  test('Controllers while loading', async ({ page, saveScreenshot }) => {
+    await openTab(page, 'Actions');
+    await pressButton(page, 'Controllers');
+    await saveScreenshot('controllers-loading');
+
+    await page.getByRole('button', { name: /^Invite a guest/ }).click();
+    await saveScreenshot('phones-invite-loading');
+  });
+
   test('Remote while loading', async ({ page, saveScreenshot }) => {
     await openTab(page, 'Remote');
     await saveScreenshot('remote-loading');

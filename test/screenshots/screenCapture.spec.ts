@@ -40,6 +40,24 @@ test('Show screen', async ({ page, home, openPairedApp, saveScreenshot }) => {
   await saveScreenshot('screen-unsupported');
 });
 
+test('Show screen without a picture', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.screen.fault = 'no_file';
+  await openPairedApp();
+  await openTab(page, 'Controller');
+  await openTab(page, 'Trackpad');
+  await pressButton(page, 'Show screen');
+  await saveScreenshot('screen-loading');
+  await expect(page.getByText(/^The box didn't deliver a picture/)).toBeVisible();
+  await saveScreenshot('screen-failed');
+
+  await pressButton(page, 'Full screen');
+  await home.pc.stopAgent();
+  await expect(page.getByRole('alert').last()).toContainText('Living room is unreachable');
+  await saveScreenshot('screen-full-unreachable');
+  await pressButton(page, 'Close full screen');
+  await saveScreenshot('screen-trackpad-unreachable');
+});
+
 test('a pinch zooms the full screen', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.steam.startGame(getSimulatedAppId('Ember Ridge'));
   await openPairedApp();
