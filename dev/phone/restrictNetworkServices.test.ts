@@ -7,7 +7,8 @@ function createServices() {
   const conditions = createPhoneConditions();
   const write = jest.fn();
   const connectTls = jest.fn().mockResolvedValue({ socket: { write } });
-  const networkServices = { sockets: { connectTls }, openUdpSocket: jest.fn() };
+  const mdns = { browseServices: (_serviceType, onChange) => onChange([{ name: 'bazzite' }]) };
+  const networkServices = { sockets: { connectTls }, openUdpSocket: jest.fn(), mdns };
   return { conditions, write, ...restrictNetworkServices(networkServices, conditions) };
 }
 
@@ -20,6 +21,16 @@ describe.each(['isOffline', 'isLocalNetworkDenied'])('while %s', (conditionName)
     socket.write(Uint8Array.of(1));
 
     expect(write).not.toHaveBeenCalled();
+  });
+
+  test('mDNS lists no service', () => {
+    const { conditions, mdns } = createServices();
+    const onChange = jest.fn();
+    mdns.browseServices('armrest', onChange);
+
+    conditions.setState({ [conditionName]: true });
+
+    expect(onChange).toHaveBeenLastCalledWith([]);
   });
 
   test('no socket opens', async () => {

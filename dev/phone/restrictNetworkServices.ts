@@ -1,4 +1,8 @@
-import type { ByteSocket, UdpSocket } from '@armrest/mobile/src/platform/network.types';
+import type {
+  ByteSocket,
+  DiscoveredService,
+  UdpSocket,
+} from '@armrest/mobile/src/platform/network.types';
 import { WAKE_ON_LAN_PORT } from '@armrest/shared';
 import type { NetworkServices } from '../network/nodeNetworkServices';
 import type { PhoneConditionsStore } from './phoneConditions';
@@ -61,7 +65,21 @@ export function restrictNetworkServices(
       return restrictUdpSocket(await openUdpSocket(onDatagram));
     },
     mdns: {
-      ...mdns,
+      browseServices(serviceType, onChange) {
+        let advertisedServices: DiscoveredService[] = [];
+        const reportServices = () => onChange(isNetworkReachable() ? advertisedServices : []);
+        const unsubscribe = conditions.subscribe(reportServices);
+        const stopBrowsing = mdns.browseServices(serviceType, (services) => {
+          advertisedServices = services;
+          reportServices();
+        });
+        return () => {
+          unsubscribe();
+          stopBrowsing();
+        };
+      },
+      resolveService: (...query) =>
+        isNetworkReachable() ? mdns.resolveService(...query) : Promise.resolve(null),
       checkLocalNetworkAccess: () =>
         Promise.resolve(conditions.getState().isLocalNetworkDenied ? 'denied' : 'granted'),
     },
