@@ -15,7 +15,7 @@ test('a healthy connection shows mDNS, its latency and no error', async () => {
   expect(await screen.findByText('mDNS')).toBeOnTheScreen();
   expect(screen.getByText(/^\d+ ms$/)).toBeOnTheScreen();
   expect(screen.getByText('Connected')).toBeOnTheScreen();
-  expect(screen.getAllByText('None')).toHaveLength(2);
+  expect(screen.getByText('None')).toBeOnTheScreen();
 });
 
 test('the channel stays open between Controller, the large pad, Diagnostics and Remote', async () => {
@@ -28,7 +28,14 @@ test('the channel stays open between Controller, the large pad, Diagnostics and 
   await pressButton('Go back');
   await pressButton('Exit large pad');
   await openTab('Remote');
+
   expect(closeChannel).not.toHaveBeenCalled();
+});
+
+test('the channel closes on the Dashboard', async () => {
+  await renderController();
+  const closeChannel = jest.spyOn(InputChannel.prototype, 'closeChannel');
+
   await openTab('Dashboard');
 
   expect(closeChannel).toHaveBeenCalled();
@@ -56,16 +63,16 @@ test('a recovered outage leaves its error and one reconnect', async () => {
   await screen.findByText('Connected');
 
   expect(screen.getByLabelText('Reconnects')).toHaveAccessibilityValue({ text: '1' });
-  expect(screen.queryAllByText(/stopped answering|Can't reach the box/)).not.toHaveLength(0);
+  expect(screen.getByText(/stopped answering|Can't reach the box/)).toBeOnTheScreen();
 });
 
-test("shows the time of the input channel's last error", async () => {
+test('an unreachable box has one error with its time, and only a last known address', async () => {
   const { simulatedBox } = await renderDiagnostics();
 
   await simulatedBox.stopAgent();
 
-  // One time belongs to the failed poll, and one to the channel.
-  await waitFor(() => expect(screen.queryAllByText(/\d\d:\d\d:\d\d$/).length).toBe(2));
+  expect(await screen.findByText('Last known')).toBeOnTheScreen();
+  expect(screen.getByText(/\d\d:\d\d:\d\d$/)).toBeOnTheScreen();
 });
 
 test('after the trial ends Diagnostics connects and offers no input', async () => {

@@ -8,19 +8,19 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useActiveBox } from '../../hooks/useActiveBox';
-import { useBoxStatus } from '../../hooks/useBoxStatus';
+import { useBoxStatus, useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useChannelStatus, useDeepReset, useInputChannel } from '../../hooks/useInputChannel';
 import { useCanConnect } from '../../hooks/usePhoneMonitor';
 import { useToast } from '../../hooks/useToast';
 import { hasPadMode } from '../../services/input/channelStatus';
-import { BoxDiagnostics } from './BoxDiagnostics';
-import { ChannelDiagnostics } from './ChannelDiagnostics';
+import { ConnectionDetails } from './ConnectionDetails';
 import { LatencyCard } from './LatencyCard';
 
 export function DiagnosticsScreen() {
   const { t } = useTranslation();
   const box = useActiveBox();
   const isRevoked = useBoxStatus(box.id) === 'revoked';
+  const isBoxAvailable = useIsBoxAvailable();
   const canConnect = useCanConnect();
   const deepReset = useDeepReset();
   const { showToast } = useToast();
@@ -41,9 +41,8 @@ export function DiagnosticsScreen() {
       <ScreenScrollView>
         <BoxStatusBanner />
         <InputChannelNotice />
-        <LatencyCard boxId={box.id} />
-        <BoxDiagnostics box={box} />
-        <ChannelDiagnostics />
+        {isBoxAvailable && <LatencyCard boxId={box.id} />}
+        <ConnectionDetails box={box} />
         {needsNewerAgent && <UpdateAgentNotice message={t('diagnostics.padNeedsNewerAgent')} />}
         <Button
           label={t('diagnostics.deepReset')}
