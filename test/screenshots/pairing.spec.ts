@@ -1,7 +1,7 @@
 import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
 import { expect, type Page } from '@playwright/test';
 import { seedPinFailures } from '../support/agent/seedPinFailures';
-import { enterPin, pressButton } from '../support/browser/pageActions';
+import { enterPin, openTab, pressButton } from '../support/browser/pageActions';
 import { test } from './screenshotFixture';
 
 async function openPinEntry(page: Page) {
@@ -85,6 +85,10 @@ test('pairing by address', async ({ page, home, openApp, saveScreenshot }) => {
   home.conditions.setState({ isOffline: true });
   await expect(page.getByText('Connect to your home network')).toBeVisible();
   await saveScreenshot('pairing-offline');
+
+  await openTab(page, 'Scan QR');
+  await pressButton(page, 'Scan bazzite');
+  await saveScreenshot('pairing-qr-offline');
 });
 
 test('pairing by QR code', async ({ page, home, openApp, saveScreenshot }) => {
@@ -111,4 +115,7 @@ test('pairing without permissions', async ({ page, home, openApp, saveScreenshot
   await pressButton(page, 'Scan QR');
   await expect(page.getByText('Local network access is off')).toBeVisible();
   await saveScreenshot('pairing-permissions-denied');
+
+  await pressButton(page, 'Enter PIN instead');
+  await saveScreenshot('pairing-pin-access-denied');
 });

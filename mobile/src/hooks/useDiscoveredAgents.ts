@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { usePlatform } from './useAppRuntime';
 import { useCanConnect } from './usePhoneMonitor';
-import { useBoxesStore, useTelemetryStore } from './useStores';
+import { useBoxesStore, usePhoneStore, useTelemetryStore } from './useStores';
 import type { DiscoveredService } from '../platform/network.types';
 import { stripLocalSuffix } from '../services/boxes/createBox';
 
@@ -20,6 +20,7 @@ export interface DiscoveredAgent extends DiscoveredService {
 export function useDiscoveredAgents(): DiscoveredAgent[] {
   const { mdns } = usePlatform();
   const canConnect = useCanConnect();
+  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
   const isFocused = useIsFocused();
   const [services, setServices] = useState<DiscoveredService[]>([]);
   const boxes = useBoxesStore((state) => state.boxes);
@@ -31,6 +32,7 @@ export function useDiscoveredAgents(): DiscoveredAgent[] {
     if (canConnect && isFocused) return mdns.browseServices(AGENT_SERVICE_TYPE, setServices);
   }, [canConnect, isFocused, mdns]);
 
+  if (!isOnLocalNetwork) return [];
   return services.map((service) => {
     const box = boxes.find(({ certFingerprint }) => certFingerprint === service.txt.fp);
     return {

@@ -1,8 +1,9 @@
 import { SIMULATED_PIN } from '@armrest/dev/simulatedBox/boxProfiles';
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { seedPinFailures } from '../../support/agent/seedPinFailures';
+import { setAppState } from '../../support/app/appLifecycle';
 import { renderApp, renderPairedApp } from '../../support/app/renderApp';
 import {
   enterPin,
@@ -183,16 +184,30 @@ test('keeps the PIN for another try when the box is unreachable', async () => {
   expect(await screen.findByText('Box paired')).toBeOnTheScreen();
 });
 
-test('the offline notice replaces an earlier connection error', async () => {
+test.each([
+  ['isOffline', 'Connect to your home network'],
+  ['isLocalNetworkDenied', 'Local network access is off'],
+])('with %s, one notice replaces a connection error', async (conditionName, expectedTitle) => {
   const { user, home } = await renderPinEntry();
   await typeAddress(user, home.handheld.ip);
   await enterPin(SIMULATED_PIN);
   await screen.findByText(/Can't reach the box/);
 
-  home.conditions.setState({ isOffline: true });
+  setAppState('inactive');
+  act(() => home.conditions.setState({ [conditionName]: true }));
+  setAppState('active');
 
-  expect(await screen.findByText('Connect to your home network')).toBeOnTheScreen();
-  expect(screen.queryByText(/Can't reach the box/)).not.toBeOnTheScreen();
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  expect(screen.queryByText(/Can't reach the box|No box found yet/)).not.toBeOnTheScreen();
+});
+
+test('reports an invalid address when it is submitted, before any PIN', async () => {
+  const { user } = await renderPinEntry();
+  await typeAddress(user, '192.168.1');
+
+  fireEvent(screen.getByLabelText('Box name or IP address'), 'submitEditing');
+
+  expect(screen.getByText(/doesn't look like a name or an IP address/)).toBeOnTheScreen();
 });
 
 test('keeps the PIN for another try after the address is corrected', async () => {

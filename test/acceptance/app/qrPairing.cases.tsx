@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { setAppState } from '../../support/app/appLifecycle';
 import { renderApp } from '../../support/app/renderApp';
@@ -74,6 +74,34 @@ test('reports an outdated code, and submits it only once', async () => {
 
   expect(screen.getByText(/QR code is out of date/)).toBeOnTheScreen();
   expect(connectTls).toHaveBeenCalledTimes(1);
+});
+
+describe('a code that is scanned offline', () => {
+  async function scanOffline() {
+    const { home, phone } = await renderScanner({
+      prepareHome: ({ conditions }) => conditions.setState({ isOffline: true }),
+    });
+    const connectTls = jest.spyOn(phone.platform.sockets, 'connectTls');
+    await pressButton('Scan bazzite');
+    await waitFor(() => expect(connectTls).toHaveBeenCalled());
+    await screen.findByText(/^Point the camera/);
+    return home;
+  }
+
+  test('leaves the offline notice as the only one', async () => {
+    await scanOffline();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Connect to your home network/);
+  });
+
+  test('pairs when the camera still reports it after Wi-Fi has returned', async () => {
+    const { conditions } = await scanOffline();
+    act(() => conditions.setState({ isOffline: false }));
+
+    await pressButton('Scan bazzite');
+
+    expect(await screen.findByText('Box paired')).toBeOnTheScreen();
+  });
 });
 
 test('shows a message when the pairing cannot be saved', async () => {

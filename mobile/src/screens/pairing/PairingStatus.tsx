@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { NoticeCard } from '../../components/NoticeCard';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, spacing } from '../../theme';
 
 interface Props {
@@ -29,6 +31,15 @@ export function PairingStatus({ isPairing, errorMessage }: Props) {
         </>
       )}
     </View>
+  );
+}
+
+export function LastAttemptNotice() {
+  const { t } = useTranslation();
+  const message = t('pairing.lastAttempt.message');
+  useAnnouncement(message);
+  return (
+    <NoticeCard icon="alert-triangle" title={t('pairing.lastAttempt.title')} message={message} />
   );
 }
 

@@ -4,8 +4,9 @@ import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SelectionMark } from '../../components/SelectionMark';
 import { TextField } from '../../components/TextField';
-import { DiscoveredAgentRow } from './DiscoveredAgentRow';
 import type { DiscoveredAgent } from '../../hooks/useDiscoveredAgents';
+import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
+import { DiscoveredAgentRow } from './DiscoveredAgentRow';
 import type { PairingTargetState } from './usePairingTarget';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 export function PairingTargetPicker({ targetState, isDisabled, onChange }: Props) {
   const { t } = useTranslation();
   const { services, selectedService, address, addressError } = targetState;
+  const isSearching = usePhoneNetworkFault() === null && services.length === 0;
 
   function selectService(service: DiscoveredAgent) {
     targetState.selectService(service);
@@ -39,10 +41,11 @@ export function PairingTargetPicker({ targetState, isDisabled, onChange }: Props
         <TextField
           label={t('pairing.address.label')}
           placeholder={t('pairing.address.placeholder')}
-          hint={services.length === 0 ? t('pairing.address.searching') : undefined}
+          hint={isSearching ? t('pairing.address.searching') : undefined}
           errorMessage={addressError}
           value={address}
           onChangeText={changeAddress}
+          onSubmitEditing={targetState.validateTarget}
           readOnly={isDisabled}
           inputMode="url"
           enterKeyHint="done"

@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { usePhoneStore } from '../../hooks/useStores';
 import { useToast } from '../../hooks/useToast';
-import { hasErrorCode, isConnectionError } from '../../services/agent/agentError';
+import { hasErrorCode } from '../../services/agent/agentError';
 import { describePairingError } from '../../services/pairing/describePairingError';
 import { parsePastedPin } from '../../services/pairing/pastedPin';
-import { LastAttemptNotice } from './LastAttemptNotice';
 import { PairCommandSheet } from './PairCommandSheet';
-import { PairingStatus } from './PairingStatus';
+import { LastAttemptNotice, PairingStatus } from './PairingStatus';
 import { PairingTargetPicker } from './PairingTargetPicker';
 import { PinDigits } from './PinDigits';
 import { PinKeypad } from './PinKeypad';
@@ -30,23 +28,25 @@ export function PinPairingPanel({ pairing, boxId }: Props) {
   const { t } = useTranslation();
   const { showToast, showErrorToast } = useToast();
   const targetState = usePairingTarget(boxId);
-  const { startPairing, isPairing, clearError } = pairing;
+  const { startPairing, isPairing, hasNetworkFault, clearError } = pairing;
   const { lockMessage, isLastAttempt } = useAttemptLimit(targetState.target);
   const { requestDisplay, notShownMessage, clearResult } = usePinDisplay();
   const [pin, setPin] = useState('');
   const [rejectionCount, setRejectionCount] = useState(0);
-  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
-  // The screen's offline notice already states the cause.
-  const isOfflineError = !isOnLocalNetwork && isConnectionError(pairing.error);
-  const errorMessage = isOfflineError ? null : describePairingError(pairing.error, 'pin');
+  const errorMessage = describePairingError(pairing.error, 'pin');
   useAnnouncement(errorMessage);
 
   const { boxName, address, selectedService } = targetState;
   const needsSelection = address === null && !selectedService;
   const isInputDisabled = needsSelection || isPairing || lockMessage !== null;
+  const canRetry = pin.length === PIN_LENGTH && !isInputDisabled;
+  const canShowCode = !needsSelection && !isPairing && !hasNetworkFault;
+  const pinTitle = boxName
+    ? t('pairing.pin.titleWithBox', { name: boxName })
+    : t('pairing.pin.title');
 
   function handlePairingError(error: Error) {
-    // The PIN was not used, so it stays for "Try again".
+    // The PIN was not used, so it stays for Retry.
     if (hasErrorCode(error, 'unreachable') || hasErrorCode(error, 'cancelled')) return;
     setPin('');
     setRejectionCount((count) => count + 1);
@@ -76,25 +76,19 @@ export function PinPairingPanel({ pairing, boxId }: Props) {
   return (
     <>
       <PairingTargetPicker targetState={targetState} isDisabled={isPairing} onChange={clearError} />
-      {needsSelection ? (
-        <SectionHeader title={t('pairing.pin.chooseBox')} />
-      ) : (
-        <SectionHeader
-          title={
-            boxName ? t('pairing.pin.titleWithBox', { name: boxName }) : t('pairing.pin.title')
-          }
-          action={{ label: t('pairing.showCode.action'), onPress: showCodeOnTv }}
-        />
-      )}
+      <SectionHeader
+        title={needsSelection ? t('pairing.pin.chooseBox') : pinTitle}
+        action={
+          canShowCode ? { label: t('pairing.showCode.action'), onPress: showCodeOnTv } : undefined
+        }
+      />
       <PinDigits pin={pin} isDisabled={isInputDisabled} rejectionCount={rejectionCount} />
       <PairingStatus isPairing={isPairing} errorMessage={lockMessage ?? errorMessage} />
       {isLastAttempt && <LastAttemptNotice />}
-      {pin.length === PIN_LENGTH && !isInputDisabled && (
-        <Button label={t('common.retry')} isCompact onPress={() => changePin(pin)} />
-      )}
+      {canRetry && <Button label={t('common.retry')} isCompact onPress={() => changePin(pin)} />}
       <PinKeypad
         isDisabled={isInputDisabled}
-        isCompact={isLastAttempt}
+        isCompact={isLastAttempt || hasNetworkFault}
         onDigit={(digit) => changePin(pin.length < PIN_LENGTH ? pin + digit : digit)}
         onDelete={() => changePin(pin.slice(0, -1))}
         onPaste={() => void getStringAsync().then(handlePastedText, showErrorToast)}

@@ -1,5 +1,5 @@
 import { GUEST_QR_VERSION } from '@armrest/shared';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -13,8 +13,7 @@ import {
 import { parseQrPayload } from '../../services/pairing/qrPayload';
 import { colors } from '../../theme';
 import { CameraDeniedState } from './CameraDeniedState';
-import { LastAttemptNotice } from './LastAttemptNotice';
-import { PairingStatus } from './PairingStatus';
+import { LastAttemptNotice, PairingStatus } from './PairingStatus';
 import { QrViewfinder } from './QrViewfinder';
 import { ShowCodeList } from './ShowCodeList';
 import { useAttemptLimit } from './useAttemptLimit';
@@ -45,6 +44,11 @@ export function QrPairingPanel({ pairing, isGuestOnly = false, onEnterPin }: Pro
   const canScanAgain =
     (codeErrorMessage ?? pairing.error ?? pairing.guestError) !== null && lockMessage === null;
   useAnnouncement(scanErrorMessage);
+
+  // The code that failed without a network is scanned again as soon as there is one.
+  useEffect(() => {
+    if (!pairing.hasNetworkFault) handledTextRef.current = null;
+  }, [pairing.hasNetworkFault]);
 
   function resetScan() {
     handledTextRef.current = null;

@@ -1,13 +1,15 @@
 import type { GuestQrPayload } from '@armrest/shared';
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useToast } from '../../hooks/useToast';
 import { joinAsGuest } from '../../runtime/joinAsGuest';
 import { pairBox, type PairingRequest } from '../../runtime/pairBox';
+import { isConnectionError } from '../../services/agent/agentError';
 import type { Box } from '../../types/box.types';
 
 export interface SameBoxPrompt {
@@ -24,6 +26,7 @@ export function usePairing(expectedBoxId: string | undefined) {
   const runtime = useAppRuntime();
   const navigation = useRootNavigation();
   const { showToast } = useToast();
+  const hasNetworkFault = usePhoneNetworkFault() !== null;
   const abortControllerRef = useRef<AbortController>(null);
   const [sameBoxPrompt, setSameBoxPrompt] = useState<SameBoxPrompt | null>(null);
 
@@ -57,17 +60,27 @@ export function usePairing(expectedBoxId: string | undefined) {
     mutationFn: (payload: GuestQrPayload) => joinAsGuest(runtime, payload),
   });
 
+  // `PhoneNetworkNotice` states the cause of this error, which must not return when the notice goes.
+  const hasRedundantError = hasNetworkFault && isConnectionError(error ?? guestPairing.error);
+  const resetGuestPairing = guestPairing.reset;
+  useEffect(() => {
+    if (!hasRedundantError) return;
+    reset();
+    resetGuestPairing();
+  }, [hasRedundantError, reset, resetGuestPairing]);
+
   function clearError() {
     if (!isPending) reset();
-    if (!guestPairing.isPending) guestPairing.reset();
+    if (!guestPairing.isPending) resetGuestPairing();
   }
 
   return {
     startPairing: mutate,
     startGuestPairing: guestPairing.mutate,
     isPairing: isPending || guestPairing.isPending,
-    error,
-    guestError: guestPairing.error,
+    error: hasRedundantError ? null : error,
+    guestError: hasRedundantError ? null : guestPairing.error,
+    hasNetworkFault,
     lastTarget: variables?.target,
     sameBoxPrompt,
     clearError,
