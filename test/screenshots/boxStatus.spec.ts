@@ -21,11 +21,11 @@ test('an agent error and a changed key', async ({ page, home, saveScreenshot }) 
 
   home.pc.setTelemetryFailing(false);
   await home.pc.reinstallAgent();
-  await expect(page.getByText("This box's key has changed")).toBeVisible();
+  await expect(page.getByText("This box isn't recognized")).toBeVisible();
   await saveScreenshot('dashboard-key-changed');
 
   await pressButton(page, 'Fleet');
-  await expect(page.getByText('1 with errors')).toBeVisible();
+  await expect(page.getByText('1 agent error')).toBeVisible();
   await saveScreenshot('fleet-faults');
 });
 
@@ -35,6 +35,10 @@ test('a reinstall at another address', async ({ page, home, saveScreenshot }) =>
   await home.pc.openPairing();
   await expect(page.getByText('An unpaired box called bazzite')).toBeVisible();
   await saveScreenshot('dashboard-reinstall-hint');
+
+  await pressButton(page, 'Fleet');
+  await expect(page.getByText('1 online')).toBeVisible();
+  await saveScreenshot('fleet-reinstall-hint');
 
   await pressButton(page, 'Pair again');
   await enterPin(page, SIMULATED_PIN);
@@ -49,6 +53,9 @@ test('old readings', async ({ page, home, saveScreenshot }) => {
   home.conditions.setState({ clockOffsetMs: 10 * 60 * 60 * 1000 });
   await expect(page.getByText('Connecting')).toBeVisible();
   await saveScreenshot('dashboard-old-readings');
+
+  await pressButton(page, 'Fleet');
+  await saveScreenshot('fleet-connecting');
 });
 
 test('the failed play sheet', async ({ page, home, saveScreenshot }) => {

@@ -63,6 +63,17 @@ test('names denied local network access as the reason for unreachable boxes', as
   await Promise.all(home.boxes.map((box) => box.stopAgent()));
 
   expect(await screen.findByText('Local network access is off')).toBeOnTheScreen();
+  expect(screen.queryByText('Turn on')).not.toBeOnTheScreen();
+});
+
+test('offers Pair again for an agent that was reinstalled at another address', async () => {
+  const { simulatedBox } = await renderFleetOfTwo();
+  simulatedBox.ip = '127.0.1.77';
+
+  await simulatedBox.reinstallAgent();
+
+  expect(await screen.findByText(/^An unpaired box called bazzite/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pair again' })).toBeOnTheScreen();
 });
 
 test('one tap opens the Dashboard of a box, with nothing of the previous one', async () => {

@@ -6,7 +6,7 @@ import { Chip } from '../../components/Chip';
 import { GameCover } from '../../components/GameCover';
 import { Skeleton } from '../../components/Skeleton';
 import { useLiveState } from '../../hooks/useLiveState';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { formatElapsedTime } from '../../utils/formatTime';
 
 interface Props {
@@ -17,7 +17,14 @@ interface Props {
 export function BoxActivity({ boxId }: Props) {
   const { t } = useTranslation();
   const telemetry = useLiveState(boxId, (state) => state.telemetry);
-  if (!telemetry) return <Skeleton style={styles.skeleton} />;
+  if (!telemetry) {
+    return (
+      <View style={styles.skeletonRow}>
+        <Skeleton style={styles.titleSkeleton} />
+        <Skeleton style={styles.chipSkeleton} />
+      </View>
+    );
+  }
   const { nowPlaying, batteryPct, isCharging, cpuTempC, at } = telemetry;
 
   return (
@@ -57,5 +64,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   cover: { width: 28, marginRight: spacing.xs, borderRadius: 6 },
   texts: { flex: 1 },
-  skeleton: { width: '55%', height: 14, marginVertical: 7 },
+  skeletonRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  titleSkeleton: { width: '40%', height: 14 },
+  chipSkeleton: { width: 56, height: 28, borderRadius: radii.pill },
 });

@@ -11,16 +11,11 @@ import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useBoxesStore } from '../../hooks/useStores';
 import { getLastTelemetry } from '../../services/polling/liveState';
-import { isShutdownStatus } from '../../services/polling/shutdown';
+import { isBoxDown } from '../../services/polling/shutdown';
 import { applyOpacity, colors, spacing } from '../../theme';
 import type { Box } from '../../types/box.types';
 import { BoxActivity } from './BoxActivity';
-import {
-  OnlineBoxFooter,
-  PairAgainFooter,
-  ShutdownFooter,
-  UnreachableBoxFooter,
-} from './BoxCardFooters';
+import { DownBoxFooter, OnlineBoxFooter, PairAgainFooter } from './BoxCardFooters';
 
 interface Props {
   box: Box;
@@ -84,8 +79,7 @@ export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
         )}
       </PressableScale>
       {status === 'online' && <OnlineBoxFooter box={box} />}
-      {isShutdownStatus(status) && <ShutdownFooter box={box} status={status} />}
-      {status === 'unreachable' && <UnreachableBoxFooter box={box} />}
+      {isBoxDown(status) && <DownBoxFooter box={box} status={status} />}
       {(status === 'revoked' || status === 'key_changed') && (
         <PairAgainFooter box={box} status={status} />
       )}

@@ -1,14 +1,15 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PairAgainButton } from '../../components/box/PairAgainButton';
+import { ReinstallHint } from '../../components/box/ReinstallHint';
 import { BoxIdContext } from '../../hooks/useActiveBox';
-import { useLastSeenText } from '../../hooks/useLastSeenText';
+import { useDowntimeText } from '../../hooks/useDowntimeText';
 import { useLiveState } from '../../hooks/useLiveState';
-import { useShutdownText } from '../../hooks/useShutdownText';
-import { usePhoneStore } from '../../hooks/useStores';
+import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
 import { colors, spacing } from '../../theme';
-import type { Box, ShutdownStatus } from '../../types/box.types';
+import type { Box, BoxStatus } from '../../types/box.types';
 import { SleepTimerRow } from '../sleep/SleepTimerRow';
 import { SleepButton, TurnOnButton } from './PowerButtons';
 
@@ -23,10 +24,9 @@ export function OnlineBoxFooter({ box }: Props) {
   return (
     <BoxIdContext value={box.id}>
       <View style={styles.footer}>
-        <AppText variant="secondary" style={styles.message}>
-          {session !== 'unknown' && t(`box.session.${session}`)}
-        </AppText>
-        <SleepButton box={box} />
+        <FooterRow message={session === 'unknown' ? '' : t(`box.session.${session}`)}>
+          <SleepButton box={box} />
+        </FooterRow>
       </View>
       {timerState && (
         <View style={styles.timer}>
@@ -37,27 +37,13 @@ export function OnlineBoxFooter({ box }: Props) {
   );
 }
 
-export function ShutdownFooter({ box, status }: Props & { status: ShutdownStatus }) {
-  const shutdownText = useShutdownText(box.id);
+export function DownBoxFooter({ box, status }: Props & { status: BoxStatus }) {
+  const downtimeText = useDowntimeText(box.id);
+  const canTurnOn = usePhoneNetworkFault() === null && status !== 'restarting';
   return (
     <View style={styles.footer}>
-      <AppText variant="secondary" style={styles.message}>
-        {shutdownText}
-      </AppText>
-      {status !== 'restarting' && <TurnOnButton box={box} />}
-    </View>
-  );
-}
-
-export function UnreachableBoxFooter({ box }: Props) {
-  const lastSeenText = useLastSeenText(box.id);
-  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
-  return (
-    <View style={styles.footer}>
-      <AppText variant="secondary" style={styles.message}>
-        {lastSeenText}
-      </AppText>
-      {isOnLocalNetwork && <TurnOnButton box={box} />}
+      <FooterRow message={downtimeText}>{canTurnOn && <TurnOnButton box={box} />}</FooterRow>
+      {(status === 'unreachable' || status === 'off') && <ReinstallHint box={box} />}
     </View>
   );
 }
@@ -66,22 +52,27 @@ export function PairAgainFooter({ box, status }: Props & { status: 'revoked' | '
   const { t } = useTranslation();
   return (
     <View style={styles.footer}>
+      <FooterRow message={t(`box.${status}.title`)}>
+        <PairAgainButton boxId={box.id} variant="secondary" />
+      </FooterRow>
+    </View>
+  );
+}
+
+function FooterRow({ message, children }: { message: string; children: ReactNode }) {
+  return (
+    <View style={styles.row}>
       <AppText variant="secondary" style={styles.message}>
-        {t(`box.${status}.title`)}
+        {message}
       </AppText>
-      <PairAgainButton boxId={box.id} variant="secondary" />
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    padding: spacing.gutter,
-    paddingTop: 0,
-  },
+  footer: { gap: spacing.gap, padding: spacing.gutter, paddingTop: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   timer: { borderTopWidth: 1, borderTopColor: colors.divider },
   message: { flex: 1 },
 });

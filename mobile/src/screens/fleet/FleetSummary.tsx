@@ -30,7 +30,7 @@ export function FleetSummary() {
           <Chip
             key={status}
             color={BOX_STATUS_COLORS[status]}
-            label={t(`fleet.summary.${status}`, { boxCount })}
+            label={t(`fleet.summary.${status}`, { count: boxCount })}
           />
         );
       })}

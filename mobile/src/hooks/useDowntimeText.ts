@@ -1,17 +1,25 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { formatClockTime } from '../utils/formatTime';
+import { isShutdownStatus } from '../services/polling/shutdown';
+import { formatClockTime, formatTimeAgo } from '../utils/formatTime';
+import { useBoxStatus } from './useBoxStatus';
 import { useCurrentTimeMs } from './useCurrentTimeMs';
 import { useLiveState } from './useLiveState';
 
 const REFRESH_INTERVAL_MS = 5000;
 
-/** Such as "Since 23:40 yesterday". Empty unless the box is asleep, off or restarting. */
-export function useShutdownText(boxId: string): string {
+/** For a box that is down: "Since 23:40 yesterday" after a known shutdown, else when it was last seen. */
+export function useDowntimeText(boxId: string): string {
   const { t } = useTranslation();
+  const status = useBoxStatus(boxId);
   const shutdown = useLiveState(boxId, (state) => state.shutdown);
+  const lastSeenAt = useLiveState(boxId, (state) => state.lastSeenAt);
   const currentTimeMs = useCurrentTimeMs(REFRESH_INTERVAL_MS);
-  if (!shutdown) return '';
+
+  if (!shutdown || !isShutdownStatus(status)) {
+    if (lastSeenAt === null) return t('box.neverSeen');
+    return t('box.lastSeen', { timeAgo: formatTimeAgo(lastSeenAt, currentTimeMs) });
+  }
 
   const { actionId, startedAtMs, isStartUnknown } = shutdown;
   if (actionId === 'reboot') return t('power.reconnects');
