@@ -10,6 +10,7 @@ export function createFakeBilling(conditions: PhoneConditionsStore): Billing {
       return Promise.resolve({ outcome: 'store-unavailable' });
     if (outcome !== 'unlocked') return Promise.resolve({ outcome });
     hasReceipt = true;
+    conditions.setState({ hasPriorPurchase: true });
     return Promise.resolve({ outcome, purchaseToken: 'fake-purchase-token' });
   }
 

@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { EntitlementState, PurchaseRequest } from '../store/entitlementStore';
 import { runBestEffort } from '../utils/runBestEffort';
 import { useAppRuntime } from './useAppRuntime';
-import { useSaveMutation } from './useSaveMutation';
 import { usePhoneStore } from './useStores';
 import { useToast } from './useToast';
 
@@ -48,20 +47,19 @@ export function usePurchase() {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const requestPurchase = useEntitlementStore((state) => state.requestPurchase);
-  const { mutate, isPending, variables, data } = useSaveMutation(
-    async (request: PurchaseRequest) => {
+  const { mutate, isPending, variables, data } = useMutation({
+    async mutationFn(request: PurchaseRequest) {
       const outcome = await requestPurchase(request);
       if (outcome !== 'unlocked') return t(`purchase.outcome.${outcome}`);
       showToast('success', t('purchase.outcome.unlocked'));
       return null;
     },
-  );
+    onError: () => showToast('error', t('purchase.unlockNotSaved')),
+  });
   return {
     requestPurchase: mutate,
     pendingRequest: isPending ? variables : null,
-    /**
-     * Why the app is still locked. A toast would cover the Buy button without blocking its taps.
-     */
+    /** Why the app is still locked. */
     outcomeMessage: data ?? null,
   };
 }

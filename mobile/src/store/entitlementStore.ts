@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from 'zustand';
 import type { PurchaseResult } from '../platform/billing.types';
 import type { PlatformServices } from '../platform/platform.types';
 import {
+  countRemainingTrialDays,
   loadEntitlement,
   saveEntitlement,
   type Entitlement,
 } from '../services/entitlement/entitlement.service';
-import { countRemainingTrialDays } from '../services/entitlement/trial';
 import { runBestEffort } from '../utils/runBestEffort';
 
 export type PurchaseRequest = 'buyUnlock' | 'restorePurchase';

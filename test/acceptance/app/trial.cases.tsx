@@ -5,6 +5,7 @@ import { renderApp, renderPairedApp } from '../../support/app/renderApp';
 import { renderController } from '../../support/app/renderController';
 import { DAY_MS, renderEndedTrial } from '../../support/app/renderEndedTrial';
 import { touchControl } from '../../support/app/touches';
+import { findEnabledButton, pressButton, pressButtons } from '../../support/app/userActions';
 
 function installSourceBuild(_home, { platform }) {
   platform.billing = sourceBuildBilling;
@@ -52,6 +53,25 @@ test('a purchase still holds after a restart without the store', async () => {
   restartApp();
 
   expect(await screen.findByRole('heading', { name: 'Living room' })).toBeOnTheScreen();
+});
+
+test('a purchase that cannot be saved unlocks, and does not ask to buy again', async () => {
+  await renderEndedTrial({ isKeychainFailing: true });
+
+  await pressButton('Buy the unlock');
+
+  expect(await screen.findByText(/^Unlocked, but not saved/)).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Living room' })).toBeOnTheScreen();
+});
+
+test('Turn on in Diagnostics opens the Paywall after the trial', async () => {
+  const { simulatedBox } = await renderEndedTrial();
+  await pressButtons('Settings', 'Diagnostics');
+  await simulatedBox.stopAgent();
+
+  await pressButton('Turn on Living room');
+
+  expect(await findEnabledButton('Buy the unlock')).toBeOnTheScreen();
 });
 
 test('a purchase that was approved in the background unlocks on foreground', async () => {
@@ -104,18 +124,26 @@ test('a build from source is shown as unlocked', async () => {
   expect(screen.queryByRole('button', { name: 'Buy' })).not.toBeOnTheScreen();
 });
 
-test('without a box, the Paywall shows the price, and Welcome no trial after the purchase', async () => {
-  const { home, user } = await renderApp();
-  await screen.findByText(/^Free for 7 days/);
-  setAppState('background');
-  home.conditions.setState({ clockOffsetMs: 8 * DAY_MS });
-  setAppState('active');
+describe('without a box', () => {
+  async function renderPaywall() {
+    const { home } = await renderApp();
+    await screen.findByText(/^Free for 7 days/);
+    home.conditions.setState({ clockOffsetMs: 8 * DAY_MS });
+  }
 
-  expect(await screen.findByText('Pay $4.99 once. No subscription.')).toBeOnTheScreen();
-  expect(screen.getByText('Unlock Armrest once and keep it.')).toBeOnTheScreen();
+  test('the Paywall shows the price and mentions no box', async () => {
+    await renderPaywall();
 
-  await user.press(screen.getByRole('button', { name: 'Buy the unlock' }));
+    expect(await screen.findByText('Pay $4.99 once. No subscription.')).toBeOnTheScreen();
+    expect(screen.getByText('Unlock Armrest once and keep it.')).toBeOnTheScreen();
+  });
 
-  await screen.findByText('Set up your box');
-  expect(screen.queryByText(/days/)).not.toBeOnTheScreen();
+  test('Welcome mentions no trial after the purchase', async () => {
+    await renderPaywall();
+
+    await pressButton('Buy the unlock');
+
+    await screen.findByText('Set up your box');
+    expect(screen.queryByText(/days/)).not.toBeOnTheScreen();
+  });
 });

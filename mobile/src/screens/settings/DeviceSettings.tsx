@@ -94,15 +94,14 @@ function DiagnosticsRow({ boxId }: { boxId: string }) {
   const navigation = useRootNavigation();
   const status = useBoxStatus(boxId);
   const latencyMs = useLiveState(boxId, (state) => state.history.at(-1)?.latencyMs);
-  const connectedText = joinDetails([
-    t('settings.connected'),
-    t('common.milliseconds', { value: latencyMs }),
-  ]);
   return (
     <ListRow
       leading={<IconTile icon="wifi" color={colors.caution} />}
-      title={t('settings.diagnostics')}
-      subtitle={status === 'online' ? connectedText : t(`box.status.${status}`)}
+      title={t('diagnostics.title')}
+      subtitle={joinDetails([
+        t(`box.status.${status}`),
+        status === 'online' && t('common.milliseconds', { value: latencyMs }),
+      ])}
       onPress={() => navigation.navigate('Diagnostics')}
     />
   );

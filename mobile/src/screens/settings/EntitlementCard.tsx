@@ -10,7 +10,7 @@ import { PurchaseButton } from '../../components/PurchaseButton';
 import { UsageMeter } from '../../components/UsageMeter';
 import { usePlatform } from '../../hooks/useAppRuntime';
 import { useEntitlementStore, usePurchase, usePurchaseTerms } from '../../hooks/useEntitlement';
-import { TRIAL_DAY_COUNT } from '../../services/entitlement/trial';
+import { TRIAL_DAY_COUNT } from '../../services/entitlement/entitlement.service';
 import { applyOpacity, colors, spacing } from '../../theme';
 
 const GRADIENT_COLORS = [

@@ -1,19 +1,27 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CopyableCommand } from '../../components/CopyableCommand';
 import { EqualColumns } from '../../components/EqualColumns';
 import { HeroHeading } from '../../components/HeroHeading';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { NumberedStep } from '../../components/NumberedStep';
+import { SectionHeader } from '../../components/SectionHeader';
 import { useEntitlementStore } from '../../hooks/useEntitlement';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useSavedTvs } from '../../hooks/useTvs';
-import { TRIAL_DAY_COUNT } from '../../services/entitlement/trial';
+import { buildInstallCommand } from '../../services/boxes/agentCommands';
+import { TRIAL_DAY_COUNT } from '../../services/entitlement/entitlement.service';
+import { spacing } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
-import { SetupSteps } from './SetupSteps';
+
+const DOWNLOAD_URL = process.env.EXPO_PUBLIC_AGENT_DOWNLOAD_URL;
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation();
@@ -31,14 +39,28 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           title={t('common.appName')}
           message={t('welcome.tagline')}
         />
-        <Button
-          label={t('boxSetup.guide.open')}
-          icon="help-circle"
-          variant="secondary"
-          isCompact
-          onPress={() => navigation.navigate('SetupGuide')}
+        <SectionHeader
+          title={t('welcome.getStarted')}
+          action={{
+            label: t('boxSetup.guide.open'),
+            onPress: () => navigation.navigate('SetupGuide'),
+          }}
         />
-        <SetupSteps />
+        <Card style={styles.card}>
+          <NumberedStep
+            stepNumber={1}
+            title={t('welcome.setUp.title')}
+            message={t(
+              DOWNLOAD_URL ? 'welcome.setUp.withDownload' : 'welcome.setUp.withoutDownload',
+            )}
+          />
+          <CopyableCommand command={buildInstallCommand(DOWNLOAD_URL)} />
+          <NumberedStep
+            stepNumber={2}
+            title={t('welcome.pair.title')}
+            message={t('welcome.pair.message')}
+          />
+        </Card>
       </ScreenScrollView>
       <ScreenFooter>
         <Button
@@ -71,3 +93,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.gutter },
+});

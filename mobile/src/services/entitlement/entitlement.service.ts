@@ -2,8 +2,10 @@ import * as z from 'zod';
 import type { Keychain } from '../../platform/storage.types';
 import { readSecret } from '../keychain/readSecret';
 import { parseJsonText } from '../network/jsonText';
-import { TRIAL_DAY_COUNT } from './trial';
 
+export const TRIAL_DAY_COUNT = 7;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 const KEYCHAIN_KEY = 'entitlement';
 const FORMAT_VERSION = 1;
 
@@ -36,4 +38,10 @@ export async function loadEntitlement(
   });
   const storedText = await readSecret(keychain, KEYCHAIN_KEY);
   return schema.safeParse(parseJsonText(storedText ?? '')).data ?? schema.parse({});
+}
+
+/** The trial's remaining days, rounded up. It is 0 from exactly seven days after `firstLaunchAt`. */
+export function countRemainingTrialDays(firstLaunchAt: string, currentTimeMs: number): number {
+  const elapsedMs = Math.max(0, currentTimeMs - Date.parse(firstLaunchAt));
+  return Math.max(0, TRIAL_DAY_COUNT - Math.floor(elapsedMs / DAY_MS));
 }

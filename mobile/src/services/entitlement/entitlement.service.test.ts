@@ -1,4 +1,4 @@
-import { countRemainingTrialDays } from './trial';
+import { countRemainingTrialDays } from './entitlement.service';
 
 test.each([
   ['the first launch', '2027-03-25T20:00:00.000Z', 7],
