@@ -23,6 +23,6 @@ test('Setting up a new box', async ({ page, home, openApp, saveScreenshot }) => 
 
   await pressButton(page, "Yes, that's it");
   await expect(page.getByText(/^Wake-on-LAN is off/)).toBeVisible();
-  await expect(page.getByText(/^This phone works as a pad/)).toBeVisible();
+  await expect(page.getByText(/^This phone works as a controller/)).toBeVisible();
   await saveScreenshot('setup-readiness');
 });

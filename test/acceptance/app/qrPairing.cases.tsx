@@ -67,12 +67,12 @@ test('reports an outdated code, and submits it only once', async () => {
   });
   const connectTls = jest.spyOn(app.phone.platform.sockets, 'connectTls');
   await scanText(app, outdatedText);
-  await screen.findByText(/QR code is out of date/);
+  await screen.findByText(/QR code has expired/);
 
   await pressButton('Scan again');
   await scanText(app, outdatedText);
 
-  expect(screen.getByText(/QR code is out of date/)).toBeOnTheScreen();
+  expect(screen.getByText(/QR code has expired/)).toBeOnTheScreen();
   expect(connectTls).toHaveBeenCalledTimes(1);
 });
 

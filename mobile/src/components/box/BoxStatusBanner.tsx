@@ -15,15 +15,28 @@ import type { Box, ShutdownStatus } from '../../types/box.types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { EqualColumns } from '../EqualColumns';
-import { NoticeCard } from '../NoticeCard';
+import { IsSoleNoticeContext, NoticeCard } from '../NoticeCard';
 import { PairAgainButton } from './PairAgainButton';
 import { PhoneNetworkNotice } from './PhoneNetworkNotice';
 import { ReinstallHint } from './ReinstallHint';
 
 const SHUTDOWN_ICONS = { asleep: 'moon', off: 'power', restarting: 'rotate-cw' } as const;
 
+interface Props {
+  /** True when the screen has nothing to show below the banner, which then fills it. */
+  isAlone?: boolean;
+}
+
 /** States why the active box cannot be used, with the next step. Renders nothing otherwise. */
-export function BoxStatusBanner() {
+export function BoxStatusBanner({ isAlone = false }: Props) {
+  return (
+    <IsSoleNoticeContext value={isAlone}>
+      <BoxStatusNotice />
+    </IsSoleNoticeContext>
+  );
+}
+
+function BoxStatusNotice() {
   const box = useActiveBox();
   const status = useBoxStatus(box.id);
   const networkFault = usePhoneNetworkFault({ isEnabled: isBoxDown(status) });

@@ -28,12 +28,7 @@ export function InputChannelNotice() {
       message={t(`controller.faults.${fault}.message`)}
     >
       {fault === 'noAccess' && <CopyableCommand command={SETUP_COMMAND} />}
-      <Button
-        label={t('common.retry')}
-        icon="refresh-cw"
-        isCompact
-        onPress={() => deepReset.mutate()}
-      />
+      <Button label={t('common.retry')} isCompact onPress={() => deepReset.mutate()} />
     </NoticeCard>
   );
 }

@@ -42,7 +42,7 @@ export function ControllerReadinessRow() {
 export function WakeReadinessRow() {
   const { t } = useTranslation();
   const wakeSupport = useWakeSupport();
-  const rowProps = { icon: 'sunrise', title: t('boxSetup.readiness.wake.title') } as const;
+  const rowProps = { icon: 'power', title: t('boxSetup.readiness.wake.title') } as const;
 
   if (wakeSupport === undefined) return <UncheckedRow {...rowProps} />;
   if (wakeSupport === 'enabled')

@@ -55,7 +55,7 @@ export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
         <View style={styles.identity}>
           {!isNarrowWindow && (
             <IconTile
-              icon={isHandheld ? 'gamepad' : 'monitor'}
+              icon={isHandheld ? 'handheld' : 'monitor'}
               color={status === 'online' ? onlineColor : colors.textSecondary}
               shape="ring"
             />

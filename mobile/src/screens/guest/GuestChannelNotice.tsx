@@ -40,9 +40,7 @@ export function GuestChannelNotice({ onRetry }: Props) {
       title={t(`guest.faults.${fault}.title`, { name: pass.boxName })}
       message={t(`guest.faults.${fault}.message`)}
     >
-      {fault !== 'offline' && (
-        <Button label={t('common.retry')} icon="refresh-cw" isCompact onPress={onRetry} />
-      )}
+      {fault !== 'offline' && <Button label={t('common.retry')} isCompact onPress={onRetry} />}
     </NoticeCard>
   );
 }

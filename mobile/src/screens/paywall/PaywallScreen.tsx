@@ -18,9 +18,9 @@ import { colors } from '../../theme';
 
 const FEATURES = [
   { name: 'controller', icon: 'gamepad', color: colors.brand },
-  { name: 'library', icon: 'grid', color: colors.violet },
+  { name: 'library', icon: 'grid', color: colors.orange },
   { name: 'rescue', icon: 'activity', color: colors.positive },
-  { name: 'remote', icon: 'tv', color: colors.orange },
+  { name: 'remote', icon: 'tv', color: colors.violet },
 ] as const;
 
 export function PaywallScreen() {

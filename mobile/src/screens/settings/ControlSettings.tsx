@@ -18,7 +18,7 @@ export function ControlSettings() {
   return (
     <ListGroup>
       <ToggleRow
-        leading={<IconTile icon="smartphone" color={colors.violet} />}
+        leading={<IconTile icon="vibration" color={colors.violet} />}
         title={t('settings.haptics.title')}
         subtitle={t('settings.haptics.summary')}
         isOn={haptics}

@@ -54,7 +54,7 @@ function TvsRow() {
   const navigation = useRootNavigation();
   return (
     <ListRow
-      leading={<IconTile icon="tv" color={colors.orange} />}
+      leading={<IconTile icon="tv" color={colors.violet} />}
       title={t('settings.tvs')}
       subtitle={tvNames.length > 0 ? joinDetails(tvNames) : t('settings.noTvs')}
       onPress={() => navigation.navigate('TvList')}
