@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CHANNEL_FAULT_ICONS } from '../../components/box/InputChannelNotice';
-import { LocalNetworkDeniedNotice } from '../../components/box/LocalNetworkDeniedNotice';
+import { LocalNetworkDeniedNotice } from '../../components/box/PhoneNetworkNotice';
 import { Button } from '../../components/Button';
 import { NoticeCard } from '../../components/NoticeCard';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
