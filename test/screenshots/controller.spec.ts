@@ -120,14 +120,19 @@ test('Controller faults', async ({ page, home, openPairedApp, saveScreenshot }) 
 });
 
 test('Diagnostics', async ({ page, home, openPairedApp, saveScreenshot }) => {
-  await openPairedApp();
   home.network.setMdnsBlocked(true);
+  await openPairedApp();
   await openController(page);
   await pressButton(page, 'Diagnostics');
   await expect(page.getByText('Fallback IP')).toBeVisible();
   await expect(page.getByText('Controller latency')).toBeVisible();
   await saveScreenshot('diagnostics');
 
+  await home.pc.stopAgent();
+  await expect(page.getByText('Last known')).toBeVisible();
+  await saveScreenshot('diagnostics-unreachable');
+
+  await home.pc.startAgent();
   home.pc.revokeAllDevices();
   await expect(page.getByRole('alert')).toContainText('no longer paired');
   await saveScreenshot('diagnostics-revoked');

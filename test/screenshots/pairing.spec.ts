@@ -15,6 +15,7 @@ test('Welcome and pairing by PIN', async ({ page, openApp, saveScreenshot }) => 
   await saveScreenshot('welcome');
 
   await openPinEntry(page);
+  await expect(page.getByRole('button', { name: '0', exact: true })).toBeInViewport({ ratio: 1 });
   await enterPin(page, '705');
   await saveScreenshot('pairing-pin');
 

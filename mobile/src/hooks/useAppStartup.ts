@@ -1,8 +1,27 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { NewerDatabaseError } from '../database/migrateDatabase';
 import type { PlatformServices } from '../platform/platform.types';
 import { createAppRuntime, type AppRuntime } from '../runtime/appRuntime';
-import { StartupError } from '../runtime/startupError';
+import { KeychainUnavailableError } from '../services/keychain/readSecret';
+
+type StartupErrorReason = 'newerDatabase' | 'keychainUnavailable' | 'unreadableDatabase';
+
+function classifyCause(cause: unknown): StartupErrorReason {
+  if (cause instanceof NewerDatabaseError) return 'newerDatabase';
+  return cause instanceof KeychainUnavailableError ? 'keychainUnavailable' : 'unreadableDatabase';
+}
+
+/** The database or the keychain could not be read. */
+export class StartupError extends Error {
+  override readonly name = 'StartupError';
+  readonly reason: StartupErrorReason;
+
+  constructor(cause: unknown) {
+    super(`Stored data could not be opened: cause=${String(cause)}`, { cause });
+    this.reason = classifyCause(cause);
+  }
+}
 
 /** Returns null while stored data loads. A failure goes to the enclosing error boundary. */
 export function useAppStartup(platform: PlatformServices): AppRuntime | null {

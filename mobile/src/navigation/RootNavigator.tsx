@@ -18,7 +18,7 @@ import { ErrorLinesScreen } from '../screens/logs/ErrorLinesScreen';
 import { JoinAsGuestScreen } from '../screens/pairing/JoinAsGuestScreen';
 import { NameBoxScreen } from '../screens/pairing/NameBoxScreen';
 import { PairingScreen } from '../screens/pairing/PairingScreen';
-import { PaywallGate } from '../screens/paywall/PaywallGate';
+import { PaywallGate } from '../screens/paywall/PaywallScreen';
 import { PhonesScreen } from '../screens/phones/PhonesScreen';
 import { TvRemoteScreen } from '../screens/remote/TvRemoteScreen';
 import { RemotePlayHostScreen } from '../screens/remotePlay/RemotePlayHostScreen';

@@ -53,10 +53,12 @@ test('the polling interval persists across a restart', async () => {
   expect(screen.getByText('3 s')).toBeOnTheScreen();
 });
 
-test('the Fleet row counts the online boxes', async () => {
-  await renderSettings();
+test('the Fleet row counts the boxes by status, as Fleet does', async () => {
+  const { simulatedBox } = await renderSettings();
 
-  expect(screen.getByText('1 of 1 online')).toBeOnTheScreen();
+  simulatedBox.revokeAllDevices();
+
+  expect(await screen.findByText('1 revoked')).toBeOnTheScreen();
 });
 
 test('About shows the version and the source notice', async () => {

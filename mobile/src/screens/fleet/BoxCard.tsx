@@ -60,7 +60,7 @@ export function BoxCard({ box, onOpen, onRename, onDelete }: Props) {
               shape="ring"
             />
           )}
-          <View style={styles.names}>
+          <View style={isNarrowWindow ? styles.wrappingNames : styles.names}>
             {isActive && (
               <AppText variant="caption" color={colors.brand}>
                 {t('fleet.active')}
@@ -91,6 +91,8 @@ const styles = StyleSheet.create({
   card: { padding: 0 },
   activeCard: { borderColor: applyOpacity(colors.brand, 0.5) },
   body: { gap: spacing.gap, padding: spacing.gutter },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.gap },
   names: { flex: 1, gap: 1 },
+  // A long name takes the whole row, and the status moves below it.
+  wrappingNames: { flexGrow: 1, flexShrink: 1, gap: 1 },
 });

@@ -1,27 +1,30 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AddRow } from '../../components/AddRow';
 import { AppText } from '../../components/AppText';
+import { BOX_STATUS_COLORS } from '../../components/box/boxStatusColors';
 import { PhoneNetworkNotice } from '../../components/box/PhoneNetworkNotice';
+import { Chip } from '../../components/Chip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { RenameSheet } from '../../components/RenameSheet';
-import { useAllBoxStatuses } from '../../hooks/useBoxStatus';
 import { useSaveMutation } from '../../hooks/useSaveMutation';
 import { useBoxesStore } from '../../hooks/useStores';
 import { isBoxDown } from '../../services/polling/shutdown';
-import { colors } from '../../theme';
+import { colors, spacing } from '../../theme';
 import type { Box } from '../../types/box.types';
 import type { RootScreenProps } from '../../types/navigation.types';
-import { FleetSummary } from './FleetSummary';
 import { SwipeableBoxCard } from './SwipeableBoxCard';
+import { useFleetSummary } from './useFleetSummary';
 
 export function FleetScreen({ navigation }: RootScreenProps<'Fleet'>) {
   const { t } = useTranslation();
   const { boxes, activateBox, renameBox, deleteBox } = useBoxesStore((state) => state);
-  const isAnyBoxDown = useAllBoxStatuses().some(isBoxDown);
+  const summary = useFleetSummary();
+  const isAnyBoxDown = summary.some(({ status }) => isBoxDown(status));
   const deletion = useSaveMutation(deleteBox);
   const [boxToRename, setBoxToRename] = useState<Box | null>(null);
   const [boxToDelete, setBoxToDelete] = useState<Box | null>(null);
@@ -35,7 +38,11 @@ export function FleetScreen({ navigation }: RootScreenProps<'Fleet'>) {
     <ScreenFrame isNarrow>
       <StackHeader title={t('fleet.title')} />
       <ScreenScrollView>
-        <FleetSummary />
+        <View style={styles.summary}>
+          {summary.map(({ status, label }) => (
+            <Chip key={status} color={BOX_STATUS_COLORS[status]} label={label} />
+          ))}
+        </View>
         {isAnyBoxDown && <PhoneNetworkNotice />}
         {boxes.map((box) => (
           <SwipeableBoxCard
@@ -76,3 +83,7 @@ export function FleetScreen({ navigation }: RootScreenProps<'Fleet'>) {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -82,6 +82,6 @@ function SwipeAction({ icon, color, caption, label, onPress }: ActionProps) {
 const styles = StyleSheet.create({
   // The library's default would clip the card's shadow.
   container: { overflow: 'visible' },
-  actions: { flexDirection: 'row', paddingLeft: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm },
   action: { minWidth: 68, alignItems: 'center', justifyContent: 'center', gap: 6 },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
@@ -11,9 +12,11 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PurchaseButton } from '../../components/PurchaseButton';
-import { usePurchase, usePurchaseTerms } from '../../hooks/useEntitlement';
+import { useEntitlementStore, usePurchase, usePurchaseTerms } from '../../hooks/useEntitlement';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useBoxesStore } from '../../hooks/useStores';
+import { hasTrialEnded } from '../../store/entitlementStore';
 import { colors } from '../../theme';
 
 const FEATURES = [
@@ -23,9 +26,15 @@ const FEATURES = [
   { name: 'remote', icon: 'tv', color: colors.violet },
 ] as const;
 
-export function PaywallScreen() {
+/** Replaces its screen when the trial ends. Unmounting the controller releases held input. */
+export function PaywallGate({ children }: { children: ReactNode }) {
+  return useEntitlementStore(hasTrialEnded) ? <PaywallScreen /> : children;
+}
+
+function PaywallScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const purchase = usePurchase();
   const terms = usePurchaseTerms();
   const boxCount = useBoxesStore((state) => state.boxes.length);
@@ -35,7 +44,7 @@ export function PaywallScreen() {
       <NavigationHeader />
       <ScreenScrollView>
         <HeroHeading
-          graphic={<AppLogo size={84} />}
+          graphic={!isNarrowWindow && <AppLogo size={56} />}
           title={t('purchase.trialEnded')}
           message={t('purchase.paywallMessage', { count: boxCount })}
         />

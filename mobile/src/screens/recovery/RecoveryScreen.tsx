@@ -5,8 +5,8 @@ import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { SheetProvider } from '../../components/SheetProvider';
+import { StartupError } from '../../hooks/useAppStartup';
 import type { PlatformServices } from '../../platform/platform.types';
-import { StartupError } from '../../runtime/startupError';
 import { colors } from '../../theme';
 import { StartOverButton } from './StartOverButton';
 

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { ToggleRow } from '../../components/ToggleRow';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
-import { colors } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { MAX_POLL_SECONDS, MIN_POLL_SECONDS } from '../../types/preferences.types';
 
 export function ControlSettings() {
@@ -68,5 +68,5 @@ function PollIntervalStepper() {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 42 },
+  value: { minWidth: 42, paddingHorizontal: spacing.xs },
 });

@@ -3,13 +3,14 @@ import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useActiveBox } from '../../hooks/useActiveBox';
-import { useAllBoxStatuses, useBoxStatus } from '../../hooks/useBoxStatus';
+import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useBoxesStore } from '../../hooks/useStores';
 import { useSavedTvs } from '../../hooks/useTvs';
 import { colors } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
+import { useFleetSummary } from '../fleet/useFleetSummary';
 
 export function DeviceSettings() {
   const activeBoxId = useBoxesStore((state) => state.activeBoxId);
@@ -27,12 +28,11 @@ export function DeviceSettings() {
 function FleetRow() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const statuses = useAllBoxStatuses();
-  const boxCount = statuses.length;
-  const onlineCount = statuses.filter((status) => status === 'online').length;
+  const statusLabels = useFleetSummary().map(({ label }) => label);
+  const hasBoxes = statusLabels.length > 0;
 
   function openFleet() {
-    if (boxCount > 0) navigation.navigate('Fleet');
+    if (hasBoxes) navigation.navigate('Fleet');
     else navigation.navigate('Pairing', { method: 'pin' });
   }
 
@@ -40,9 +40,7 @@ function FleetRow() {
     <ListRow
       leading={<IconTile icon="server" />}
       title={t('fleet.title')}
-      subtitle={
-        boxCount > 0 ? t('settings.fleetSummary', { onlineCount, boxCount }) : t('settings.noBoxes')
-      }
+      subtitle={hasBoxes ? joinDetails(statusLabels) : t('settings.noBoxes')}
       onPress={openFleet}
     />
   );

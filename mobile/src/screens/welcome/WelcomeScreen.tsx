@@ -37,7 +37,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
         <HeroHeading
           graphic={<AppLogo size={isNarrowWindow ? 56 : 96} />}
           title={t('common.appName')}
-          message={t('welcome.tagline')}
+          message={t(isNarrowWindow ? 'welcome.shortTagline' : 'welcome.tagline')}
         />
         <SectionHeader
           title={t('welcome.getStarted')}
