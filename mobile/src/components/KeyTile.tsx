@@ -13,10 +13,19 @@ interface Props extends Pick<
   label: string;
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** Keeps the icons of a row level when one of its labels wraps. */
+  isTopAligned?: boolean;
 }
 
 /** A flat remote-control key with an icon above its label. */
-export function KeyTile({ icon, label, isSelected, isDisabled = false, ...pressableProps }: Props) {
+export function KeyTile({
+  icon,
+  label,
+  isSelected,
+  isDisabled = false,
+  isTopAligned,
+  ...pressableProps
+}: Props) {
   const isNarrowWindow = useIsNarrowWindow();
   const color = isSelected ? colors.brand : colors.text;
   return (
@@ -26,7 +35,12 @@ export function KeyTile({ icon, label, isSelected, isDisabled = false, ...pressa
       disabled={isDisabled}
       // A second tap on a key with a state, such as Mute, would undo the first.
       isRepeatable={isSelected === undefined}
-      style={[styles.key, isSelected && styles.selectedKey, isDisabled && styles.disabledKey]}
+      style={[
+        styles.key,
+        isTopAligned && styles.topAlignedKey,
+        isSelected && styles.selectedKey,
+        isDisabled && styles.disabledKey,
+      ]}
       {...pressableProps}
     >
       <Icon name={icon} size={19} color={color} />
@@ -55,6 +69,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.divider,
   },
+  topAlignedKey: { justifyContent: 'flex-start', paddingVertical: spacing.sm },
   selectedKey: {
     borderColor: applyOpacity(colors.brand, 0.4),
     backgroundColor: applyOpacity(colors.brand, 0.12),

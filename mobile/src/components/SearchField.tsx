@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { colors } from '../theme';
+import { MAX_TILE_FONT_SCALE } from './AppText';
 import { FIELD_INPUT_PROPS, fieldStyles } from './fieldStyles';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -27,6 +28,7 @@ export function SearchField({ placeholder, value, onChangeText }: Props) {
         enterKeyHint="search"
         style={fieldStyles.input}
         {...FIELD_INPUT_PROPS}
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
       />
       {value !== '' && (
         <PressableScale

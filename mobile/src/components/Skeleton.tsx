@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, radii, spacing, typography } from '../theme';
-import { MAX_FONT_SCALE } from './AppText';
+import { MAX_FONT_SCALE, type TextVariant } from './AppText';
 import { Card } from './Card';
 import { ListGroup } from './ListGroup';
 
@@ -18,7 +18,7 @@ export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
 }
 
 interface LineProps {
-  variant: keyof typeof typography;
+  variant: TextVariant;
   width: ViewStyle['width'];
 }
 

@@ -1,8 +1,10 @@
 import { StyleSheet, type TextInputProps } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme';
+import { MAX_FONT_SCALE } from './AppText';
 
 export const FIELD_INPUT_PROPS = {
   keyboardAppearance: 'dark',
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
   placeholderTextColor: colors.textSecondary,
   selectionColor: colors.brand,
 } satisfies TextInputProps;

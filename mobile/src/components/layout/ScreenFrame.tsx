@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { colors, sizes, spacing } from '../../theme';
@@ -22,7 +23,8 @@ interface Props {
 export function ScreenFrame({ isFlat = false, isNarrow = false, isTall = false, children }: Props) {
   const { top, left, right } = useSafeAreaInsets();
   const isTablet = useIsTablet();
-  const marginBottom = useBottomPadding();
+  const bottomPadding = useBottomPadding();
+  const marginBottom = useIsKeyboardVisible() ? spacing.sm : bottomPadding;
 
   if (isNarrow && isTablet) return <FormSheet isTall={isTall}>{children}</FormSheet>;
   return (

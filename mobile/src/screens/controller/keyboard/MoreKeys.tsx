@@ -42,6 +42,7 @@ export function MoreKeys() {
           <KeyTile
             key={name}
             icon={icon}
+            isTopAligned
             label={t(`controller.keyboard.shortcuts.${name}`)}
             isDisabled={availableKeys !== 'all'}
             onPress={() => keyboard.pressShortcut(shortcut)}

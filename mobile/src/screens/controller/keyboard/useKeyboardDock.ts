@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { useCallback, useState } from 'react';
+import { BackHandler } from 'react-native';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { usePreferencesStore } from '../../../hooks/useStores';
 
 /**
@@ -9,21 +10,10 @@ import { usePreferencesStore } from '../../../hooks/useStores';
  */
 export function useKeyboardDock() {
   const [isOpen, setIsOpen] = useState(false);
-  const [isPhoneKeyboardVisible, setIsPhoneKeyboardVisible] = useState(false);
+  const isPhoneKeyboardVisible = useIsKeyboardVisible();
   const selectedMode = usePreferencesStore((state) => state.controllerMode);
   // The gamepad does not fit beside the keyboard, so the trackpad replaces it.
   const surfaceMode = isOpen && selectedMode === 'gamepad' ? 'trackpad' : selectedMode;
-
-  useEffect(() => {
-    // iOS announces a change before its animation. Android sends only the events that follow it.
-    const subscriptions = [
-      Keyboard.addListener('keyboardWillShow', () => setIsPhoneKeyboardVisible(true)),
-      Keyboard.addListener('keyboardDidShow', () => setIsPhoneKeyboardVisible(true)),
-      Keyboard.addListener('keyboardWillHide', () => setIsPhoneKeyboardVisible(false)),
-      Keyboard.addListener('keyboardDidHide', () => setIsPhoneKeyboardVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
 
   useFocusEffect(
     useCallback(() => {
