@@ -23,6 +23,10 @@ export function buildCecSection({ cec, profile }: SimulatedBox): ControlSection 
         runControl: () => (tv.allowsPowerOn = !tv.allowsPowerOn),
       },
       {
+        label: tv.allowsPowerOff ? 'Ignore power-off' : 'Accept power-off',
+        runControl: () => (tv.allowsPowerOff = !tv.allowsPowerOff),
+      },
+      {
         label: tv.dropsHotplugInStandby ? 'Keep hotplug in standby' : 'Drop hotplug in standby',
         runControl: () => (tv.dropsHotplugInStandby = !tv.dropsHotplugInStandby),
       },

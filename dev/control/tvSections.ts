@@ -45,6 +45,10 @@ function buildTvSection(
         label: tv.wakesOnMagicPacket ? 'Disable Wake-on-LAN' : 'Enable Wake-on-LAN',
         runControl: () => (tv.wakesOnMagicPacket = !tv.wakesOnMagicPacket),
       },
+      {
+        label: tv.ignoresPowerOff ? 'Accept power-off' : 'Ignore power-off',
+        runControl: () => (tv.ignoresPowerOff = !tv.ignoresPowerOff),
+      },
       { label: 'Change IP address', runControl: () => tv.setIp(getOtherAddress(tv.ip)) },
       { label: 'Replace certificate', runControl: () => tv.replaceCertificate() },
       {

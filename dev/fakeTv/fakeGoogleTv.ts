@@ -1,3 +1,4 @@
+import net from 'node:net';
 import tls from 'node:tls';
 import type { SimulatedNetwork } from '../network/simulatedNetwork';
 import { FakeTv, type FakeTvProfile, type FakeTvState } from './fakeTv';
@@ -106,9 +107,14 @@ export class FakeGoogleTv extends FakeTv {
   }
 
   protected async bindServers(): Promise<void> {
-    const pairingServer = this.createTlsServer((options) =>
+    const pairingTlsServer = this.createTlsServer((options) =>
       createMutualTlsServer(options, (socket) => this.servePairing(socket)),
     );
+    // The kernel of a TV that hangs accepts the connection, but no TLS handshake follows.
+    const pairingServer = net.createServer((socket) => {
+      if (this.isUnresponsive) socket.on('error', () => socket.destroy()).resume();
+      else pairingTlsServer.emit('connection', socket);
+    });
     const remoteServer = createCertificateFilter(
       this.createTlsServer((options) =>
         createMutualTlsServer(options, (socket) => this.serveRemote(socket)),

@@ -39,6 +39,8 @@ export abstract class FakeTv {
   wakesOnMagicPacket = true;
   /** Whether a power-off command leads to `standby` instead of `off`. */
   hasNetworkStandby = false;
+  /** Accepts a power-off command and stays on. */
+  ignoresPowerOff = false;
   /** Keeps the connections open and sends nothing, as a half-open connection does. */
   isUnresponsive = false;
 
@@ -102,7 +104,10 @@ export abstract class FakeTv {
   togglePower(): void {
     if (this.state.power === 'standby') {
       this.setState({ power: 'on' });
-    } else if (this.hasNetworkStandby) {
+      return;
+    }
+    if (this.ignoresPowerOff) return;
+    if (this.hasNetworkStandby) {
       this.setState({ power: 'standby' });
     } else {
       this.setState({ power: 'shutting_down' });

@@ -74,7 +74,7 @@ export class CecSimulator {
       return `\tpwr-state: ${tv.powerState}\n${SEQUENCE_LINE}`;
     if (hasOption('give-system-audio-mode-status')) return `\tsys-aud-status: on\n${SEQUENCE_LINE}`;
     if (hasOption('image-view-on')) tv.receiveImageViewOn();
-    if (hasOption('standby')) tv.enterStandby();
+    if (hasOption('standby') && tv.allowsPowerOff) tv.enterStandby();
     const uiCommand = /ui-cmd=(\S+)/.exec(commandLine)?.[1];
     if (uiCommand && tv.powerState === 'on') tv.pressedKeys.push(`${receiver}:${uiCommand}`);
     return SEQUENCE_LINE;

@@ -6,6 +6,8 @@ export class SimulatedCecTv {
   isCecEnabled = true;
   /** While false, the TV acknowledges Image View On and stays in standby. */
   allowsPowerOn = true;
+  /** While false, the TV acknowledges Standby and stays on. */
+  allowsPowerOff = true;
   /** Many TVs do, so the adapter loses its physical address. */
   dropsHotplugInStandby = false;
   hasSoundbar = false;

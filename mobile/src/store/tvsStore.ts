@@ -10,8 +10,8 @@ import {
 import type { PlatformServices } from '../platform/platform.types';
 import type { SqlDatabase } from '../platform/storage.types';
 import { createTvLink } from '../services/tv/linkedInput';
-import { createSavedTvMatcher } from '../services/tv/savedTvMatcher';
 import {
+  createSavedTvMatcher,
   createTv,
   findSavedTv,
   getDefaultTvName,

@@ -125,6 +125,13 @@ test('rejects a key that the TV does not acknowledge', async () => {
   await expect(client.pressKey('ok')).rejects.toMatchObject({ errorCode: 'unreachable' });
 });
 
+test('reports a TV that acknowledges Standby and stays on', async () => {
+  const { client, tv } = await connectCecTv();
+  tv.allowsPowerOff = false;
+
+  expect(await readErrorMessage(client.setPower(false))).toMatch(/still on/);
+});
+
 test('the black-screen check does not blame the TV while its box is unreachable', () => {
   const { tvPower } = evaluateChecks({
     hasNetworkAccess: true,

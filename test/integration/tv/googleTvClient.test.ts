@@ -150,6 +150,16 @@ test('stays connected while keys every 600 ms suppress the pings', async () => {
   expect(onChange).not.toHaveBeenCalled();
 });
 
+test('reads a TV that hangs as unreachable while keys keep coming', async () => {
+  const client = await phone.connectTv(tv);
+  tv.isUnresponsive = true;
+
+  await pressKeyRepeatedly(client, 4, 2200);
+  await waitUntil(() => client.getState().connection !== 'connected');
+
+  expect(client.getState().connection).toBe('unreachable');
+});
+
 test('learns the network MAC address of a TV that was saved without one', async () => {
   const { endpoint } = await phone.pairTv(tv);
 

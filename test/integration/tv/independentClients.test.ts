@@ -6,7 +6,7 @@ import { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
 import { FakeTizenTv } from '@armrest/dev/fakeTv/fakeTizenTv';
 import { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
 import { SimulatedNetwork } from '@armrest/dev/network/simulatedNetwork';
-import { TIZEN_KEYS } from '@armrest/mobile/src/services/tv/tizen/tizenKeys';
+import { TV_KEY_CODES } from '@armrest/mobile/src/services/tv/tvKeyCodes';
 import { waitUntil } from '../../support/waitUntil';
 
 const EXPECTED_REPORT = { isOn: true, volume: 19, isMuted: true };
@@ -78,7 +78,9 @@ test('samsung-tv-control pairs with and controls the fake Samsung TV', async () 
   tizenTv.submitText();
 
   expect(appNames).toEqual(['Netflix', 'YouTube', 'Internet']);
-  expect(keyNames).toEqual(expect.arrayContaining(Object.values(TIZEN_KEYS)));
+  expect(keyNames).toEqual(
+    expect.arrayContaining(Object.values(TV_KEY_CODES).map(({ tizen }) => tizen)),
+  );
   expect(tizenTv.getState()).toMatchObject({ volume: 19, isMuted: true });
   expect(tizenTv.submittedTexts).toEqual(['Amélie']);
   expect(tizenTv.prompt.shownCount).toBe(1);

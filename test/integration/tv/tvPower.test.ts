@@ -1,8 +1,11 @@
 import { FakeGoogleTv } from '@armrest/dev/fakeTv/fakeGoogleTv';
+import { FakeTizenTv } from '@armrest/dev/fakeTv/fakeTizenTv';
 import { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
 import { createPhoneConditions } from '@armrest/dev/phone/phoneConditions';
 import { restrictNetworkServices } from '@armrest/dev/phone/restrictNetworkServices';
 import { POWER_ON_TIMEOUT_MS } from '@armrest/mobile/src/services/tv/tvTimeouts';
+import type { FakeNetworkTv } from '../../support/phone/seedTv';
+import { installVirtualClock } from '../../support/virtualClock';
 import { waitUntil } from '../../support/waitUntil';
 import { startTvAndPhone, type TvTestPhone } from './tvTestPhone';
 
@@ -125,6 +128,43 @@ describe.each([
       client.close();
 
       await expect(result).rejects.toMatchObject({ errorCode: 'cancelled' });
+    });
+  });
+});
+
+describe.each([
+  ['webos', FakeWebOsTv],
+  ['googletv', FakeGoogleTv],
+  ['tizen', FakeTizenTv],
+])('turning off a %s TV', (_kind, FakeTv) => {
+  async function connectTvThatStaysOn() {
+    const { tv, phone } = await startTvAndPhone<FakeNetworkTv>(FakeTv, installVirtualClock);
+    tv.ignoresPowerOff = true;
+    return { tv, client: await phone.connectTv(tv) };
+  }
+
+  test('fails when the TV accepts the command and stays on', async () => {
+    const { client } = await connectTvThatStaysOn();
+
+    await expect(client.setPower(false)).rejects.toMatchObject({ errorCode: 'power_off_failed' });
+  });
+
+  test.each([
+    ['standby', 'confirmed'],
+    ['off', 'sent'],
+  ] as const)('waits for a TV that is %s only after 5 s', async (power, expectedResult) => {
+    const { tv, client } = await connectTvThatStaysOn();
+    setTimeout(() => tv.setState({ power }), 5000);
+
+    await expect(client.setPower(false)).resolves.toBe(expectedResult);
+  });
+
+  test('names the operation when its signal cancels it', async () => {
+    const { client } = await connectTvThatStaysOn();
+
+    await expect(client.setPower(false, AbortSignal.abort())).rejects.toMatchObject({
+      errorCode: 'cancelled',
+      message: 'TV operation was cancelled: operationName=turnOffTv',
     });
   });
 });

@@ -38,11 +38,9 @@ export class TvTestPhone {
     return client;
   }
 
-  /** Pairs with the code that the TV shows. Pass `client` to pair it again. */
-  async pairTv(
-    tv: FakeNetworkTv,
-    client = this.createClient({ kind: tv.kind, ip: tv.ip }),
-  ): Promise<{ client: TvClient; endpoint: TvEndpoint }> {
+  /** Pairs with the code that the TV shows. */
+  async pairTv(tv: FakeNetworkTv): Promise<{ client: TvClient; endpoint: TvEndpoint }> {
+    const client = this.createClient({ kind: tv.kind, ip: tv.ip });
     if (tv.kind === 'googletv') await seedGoogleTvIdentity(this.platform.keychain);
     const onStep = (step: TvPairingStep) => submitShownCode(tv, step);
     return { client, endpoint: await client.pairTv({ onStep }) };

@@ -1,7 +1,7 @@
 import { FakeWebOsTv } from '@armrest/dev/fakeTv/fakeWebOsTv';
 import '@armrest/mobile/src/locales/i18n';
 import { describeTvError } from '@armrest/mobile/src/services/tv/describeTvError';
-import { PAIRING_TIMEOUT_MS } from '@armrest/mobile/src/services/tv/tvTimeouts';
+import { PAIRING_TIMEOUT_MS, REPLY_TIMEOUT_MS } from '@armrest/mobile/src/services/tv/tvTimeouts';
 import { waitUntil } from '../../support/waitUntil';
 import { startTvAndPhone, type TvTestPhone } from './tvTestPhone';
 
@@ -226,6 +226,17 @@ test('stays connected while the TV answers pings', async () => {
   jest.advanceTimersByTime(6000);
 
   expect(client.getState().connection).toBe('connected');
+});
+
+test('reads a TV as unreachable as soon as a command times out', async () => {
+  const client = await phone.connectTv(tv);
+  tv.isUnresponsive = true;
+
+  const result = client.setMute(true).catch((error: unknown) => error);
+  await jest.advanceTimersByTimeAsync(REPLY_TIMEOUT_MS);
+
+  await expect(result).resolves.toMatchObject({ errorCode: 'unreachable' });
+  expect(client.getState().connection).toBe('unreachable');
 });
 
 test('reports an input that the TV refuses', async () => {

@@ -5,11 +5,9 @@ import { PhoneNetworkNotice } from '../../components/box/PhoneNetworkNotice';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { useDiscoveredTvs } from './useDiscoveredTvs';
 import { useBoxesStore, usePhoneStore } from '../../hooks/useStores';
 import { useSavedTv } from '../../hooks/useTvs';
-import { useTvPairing } from './useTvPairing';
-import type { TypedTvAddress } from '../../services/tv/typedTvAddress';
+import type { TypedTvAddress } from '../../services/tv/tvAddresses';
 import { colors } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { CecTvOffer } from './CecTvOffer';
@@ -18,6 +16,8 @@ import { OtherTvWarning } from './OtherTvWarning';
 import { TvAddressForm } from './TvAddressForm';
 import { TvPairingErrorNotice } from './TvPairingErrorNotice';
 import { TvPairingProgress } from './TvPairingProgress';
+import { useDiscoveredTvs } from './useDiscoveredTvs';
+import { useTvPairing } from './useTvPairing';
 
 export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
   const { t } = useTranslation();

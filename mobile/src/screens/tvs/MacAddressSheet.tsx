@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
-import { parseTypedMacAddress } from '../../services/tv/macAddress';
+import { parseTypedMacAddress } from '../../services/tv/tvAddresses';
 
 interface Props {
   macAddress: string | undefined;

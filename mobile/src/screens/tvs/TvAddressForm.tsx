@@ -8,7 +8,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import type { DiscoveredTv } from '../../services/tv/discovery/tvDiscovery';
 import { NETWORK_TV_KINDS, type TvPairingTarget } from '../../services/tv/tv.types';
-import { resolveTypedTvAddress, type TypedTvAddress } from '../../services/tv/typedTvAddress';
+import { resolveTypedTvAddress, type TypedTvAddress } from '../../services/tv/tvAddresses';
 import { spacing } from '../../theme';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { TvError } from './tvError';
 
-export function createCancelledError(): TvError {
-  return new TvError('cancelled', 'TV operation was cancelled');
+export function createCancelledError(operationName: string): TvError {
+  return new TvError('cancelled', `TV operation was cancelled: operationName=${operationName}`);
 }
 
 /** Calls `onAbort` when `signal` aborts, or now if it has. Returns the function that unsubscribes. */
@@ -12,9 +12,13 @@ export function watchAbort(signal: AbortSignal | undefined, onAbort: () => void)
 }
 
 /** Settles as `promise` does, or rejects with `cancelled` when `signal` aborts. */
-export function raceWithAbort<T>(promise: Promise<T>, signal: AbortSignal | undefined): Promise<T> {
+export function raceWithAbort<T>(
+  promise: Promise<T>,
+  signal: AbortSignal | undefined,
+  operationName: string,
+): Promise<T> {
   return new Promise((resolve, reject) => {
-    const stopWatching = watchAbort(signal, () => reject(createCancelledError()));
+    const stopWatching = watchAbort(signal, () => reject(createCancelledError(operationName)));
     promise.finally(stopWatching).then(resolve, reject);
   });
 }

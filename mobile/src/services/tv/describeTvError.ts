@@ -7,6 +7,7 @@ import { RegistrationRefusedError, TvError, WrongTvKindError } from './tvError';
 /** The cause and the next step, with the names that a TV of `kind` uses in its own menus. */
 export function describeTvError(error: unknown, kind: TvKind): string {
   if (!(error instanceof TvError)) return t('errors.unexpected');
+  if (error.errorCode === 'power_off_failed') return t('tv.errors.power_off_failed');
   if (kind === 'cec') return describeCecError(error);
   if (error instanceof RegistrationRefusedError)
     return t('tv.errors.refused', { reason: error.reason });

@@ -202,7 +202,10 @@ export interface TvClient {
   connect: () => Promise<TvState>;
   /** `connect` can be called again afterwards. */
   close: () => void;
-  /** Turning on also connects and wakes the TV, and resolves only when the TV reports on. */
+  /**
+   * Turning on also connects and wakes the TV, and resolves only when the TV reports on. Turning off
+   * rejects when the TV keeps reporting on.
+   */
   setPower: (isOn: boolean, signal?: AbortSignal) => Promise<TvCommandResult>;
   /** Like a direction key, a step is dropped while three earlier ones are still being sent. */
   stepVolume: (direction: VolumeDirection) => Promise<TvCommandResult>;

@@ -10,14 +10,13 @@ import type {
   TvKey,
   TvState,
 } from './tv.types';
-import { turnOnTv } from './turnOnTv';
 import { TvConnection } from './tvConnection';
 import { createUnsupportedError, KeyRevokedError } from './tvError';
 import { runPairing } from './tvPairing';
+import { turnOnTv } from './tvPower';
 import { TV_PROTOCOLS } from './tvProtocols';
 
 const AUDIO_REPORT_TIMEOUT_MS = 1000;
-const POWER_OFF_REPORT_TIMEOUT_MS = 3000;
 const INPUT_REPORT_TIMEOUT_MS = 5000;
 // A held key repeats faster than HDMI-CEC or a stalled TV takes it, and must not act after release.
 const MAX_PENDING_REPEAT_COUNT = 3;
@@ -39,17 +38,15 @@ export function createTvClient(options: TvClientOptions): TvClient {
   const startOrJoinToggle = createCallDeduplicator<string, TvCommandResult>();
 
   const protocol = TV_PROTOCOLS[endpoint.kind];
-  const connection = new TvConnection({
-    async openSession(signal, listener) {
-      if (endpoint.isKeyRevoked) throw new KeyRevokedError(endpoint.ip);
-      const context = { platform, getAdapterBox, endpoint, signal };
-      const session = await protocol.openSession(context, listener);
-      updateEndpoint(session.endpointChanges);
-      learnWakeAddress({ ...context, endpoint }, (macAddress) =>
-        updateEndpoint({ macAddresses: [macAddress] }),
-      );
-      return session;
-    },
+  const connection = new TvConnection(async (signal, listener) => {
+    if (endpoint.isKeyRevoked) throw new KeyRevokedError(endpoint.ip);
+    const context = { platform, getAdapterBox, endpoint, signal };
+    const session = await protocol.openSession(context, listener);
+    updateEndpoint(session.endpointChanges);
+    learnWakeAddress({ ...context, endpoint }, (macAddress) =>
+      updateEndpoint({ macAddresses: [macAddress] }),
+    );
+    return session;
   });
 
   const setSearchActive = createMovedTvSearch({
@@ -102,22 +99,15 @@ export function createTvClient(options: TvClientOptions): TvClient {
     async pairTv(pairingOptions) {
       const changes = await runPairing(platform, endpoint, pairingOptions);
       endpoint = { ...endpoint, ...changes };
-      if (connection.getState().connection !== 'closed') {
-        connection.close();
-        await connection.connect();
-      }
       return endpoint;
     },
 
     setPower: (isOn, signal) =>
       startOrJoinToggle(`power=${String(isOn)}`, async () => {
-        if (isOn) {
-          const turnOn = endpoint.kind === 'cec' ? turnOnCecTv : turnOnTv;
-          await turnOn(connection, { ...options, endpoint, signal });
-          return 'confirmed';
-        }
-        await connection.getSession().setPower(false);
-        return waitForReport(({ power }) => power === 'off', POWER_OFF_REPORT_TIMEOUT_MS);
+        if (!isOn) return raceWithAbort(turnOffTv(connection), signal, 'turnOffTv');
+        const turnOn = endpoint.kind === 'cec' ? turnOnCecTv : turnOnTv;
+        await turnOn(connection, { ...options, endpoint, signal });
+        return 'confirmed';
       }),
 
     async stepVolume(direction) {

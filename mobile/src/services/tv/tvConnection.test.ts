@@ -7,7 +7,7 @@ const SESSION = {} as TvSession;
 function createConnection() {
   const openSession = jest.fn<Promise<TvSession>, [AbortSignal, TvSessionListener]>();
   openSession.mockResolvedValue(SESSION);
-  const connection = new TvConnection({ openSession });
+  const connection = new TvConnection(openSession);
   const getListener = (attemptIndex = -1) => openSession.mock.calls.at(attemptIndex)?.[1];
   return { connection, openSession, getListener };
 }

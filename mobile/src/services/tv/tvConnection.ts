@@ -32,9 +32,7 @@ export const CLOSED_TV_STATE: TvState = {
   accessError: null,
 };
 
-interface TvConnectionOptions {
-  openSession: (signal: AbortSignal, listener: TvSessionListener) => Promise<TvSession>;
-}
+type SessionOpener = (signal: AbortSignal, listener: TvSessionListener) => Promise<TvSession>;
 
 /** Keeps one session open between `connect` and `close`, and publishes its state. */
 export class TvConnection {
@@ -47,7 +45,7 @@ export class TvConnection {
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
 
-  constructor(private readonly options: TvConnectionOptions) {}
+  constructor(private readonly openSession: SessionOpener) {}
 
   async connect(): Promise<TvState> {
     const { connection } = this.getState();
@@ -113,7 +111,7 @@ export class TvConnection {
       },
     };
     try {
-      const opening = raceWithAbort(this.options.openSession(signal, listener), signal);
+      const opening = raceWithAbort(this.openSession(signal, listener), signal, 'openSession');
       const session = await raceWithTimeout(opening, SESSION_OPEN_TIMEOUT_MS, 'TV session');
       if (signal.aborted) return;
       this.session = session;

@@ -21,10 +21,11 @@ import type { NetworkTvKind, TvIdentity } from './tv.types';
  * - `wrong_kind`: a TV of another kind responds at the address.
  * - `unsupported_model`: the TV is older than its kind's protocol.
  *
- * Turning on:
+ * Power:
  * - `wake_unavailable`: the TV is unreachable and no MAC address is known.
  * - `broadcast_refused`: the TV stayed off, and Wake-on-LAN could be sent only by unicast.
  * - `power_on_failed`: the TV did not report on within `POWER_ON_TIMEOUT_MS`.
+ * - `power_off_failed`: the TV still reported on after `POWER_OFF_TIMEOUT_MS`.
  */
 type TvErrorCode =
   | 'unreachable'
@@ -45,7 +46,8 @@ type TvErrorCode =
   | 'unsupported_model'
   | 'wake_unavailable'
   | 'broadcast_refused'
-  | 'power_on_failed';
+  | 'power_on_failed'
+  | 'power_off_failed';
 
 /** Every failure of a call to a TV. The UI chooses its wording from `errorCode`. */
 export class TvError extends Error {

@@ -1,5 +1,7 @@
+import { readSecret } from '../keychain/readSecret';
 import type { TvEndpoint, TvIdentity } from './tv.types';
 import { ApprovalRequiredError, TvError } from './tvError';
+import type { TvContext } from './tvProtocol.types';
 
 type TvComparison = 'same' | 'different' | 'unknown';
 
@@ -52,4 +54,11 @@ export function verifyCertificate(expectedFingerprint: string | null, fingerprin
   if (expectedFingerprint !== null && fingerprint !== expectedFingerprint) {
     throw new ApprovalRequiredError('certificate_changed', { certFingerprint: fingerprint });
   }
+}
+
+export async function readClientKey({ platform, endpoint }: TvContext): Promise<string> {
+  const { clientKeyRef } = endpoint;
+  const clientKey = await readSecret(platform.keychain, clientKeyRef);
+  if (clientKey) return clientKey;
+  throw new TvError('pairing_required', `Keychain holds no key: clientKeyRef=${clientKeyRef}`);
 }

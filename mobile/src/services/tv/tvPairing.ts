@@ -65,19 +65,17 @@ export async function runPairing(
   endpoint: TvEndpoint,
   { onStep, confirmTv, signal }: TvPairingOptions,
 ): Promise<TvEndpointChanges> {
-  if (signal?.aborted) throw createCancelledError();
+  if (signal?.aborted) throw createCancelledError('runPairing');
   const abortController = new AbortController();
   const context = { platform, endpoint, signal: abortController.signal };
   try {
     onStep({ name: 'connecting' });
-    const identity = await raceWithAbort(identifyTv(context), signal);
+    const identity = await raceWithAbort(identifyTv(context), signal, 'identifyTv');
     await confirmTv?.({ ...endpoint, ...identity });
     let { macAddresses } = endpoint;
     learnWakeAddress(context, (macAddress) => (macAddresses = [macAddress]));
-    const changes = await raceWithAbort(
-      TV_PROTOCOLS[endpoint.kind].pairTv(context, onStep),
-      signal,
-    );
+    const pairing = TV_PROTOCOLS[endpoint.kind].pairTv(context, onStep);
+    const changes = await raceWithAbort(pairing, signal, 'pairTv');
     return { macAddresses, isKeyRevoked: false, ...changes };
   } finally {
     abortController.abort();

@@ -1,23 +1,20 @@
 import { CEC_AUDIO_KEYS, cecKeySchema } from '@armrest/shared';
 import { openCecSession, readCecTvPower } from './cec/cecSession';
 import { probeGoogleTv } from './googleTv/googleTvChannel';
-import { GOOGLE_TV_KEY_CODES } from './googleTv/googleTvKeyCodes';
 import { pairGoogleTv } from './googleTv/googleTvPairing';
 import { openGoogleTvSession } from './googleTv/googleTvSession';
-import { TIZEN_KEYS } from './tizen/tizenKeys';
 import { pairTizenTv, probeTizenTv } from './tizen/tizenPairing';
 import { openTizenSession } from './tizen/tizenSession';
 import type { TvKind } from './tv.types';
 import { createUnsupportedError } from './tvError';
-import { listMappedKeys } from './tvKeyMap';
+import { listSupportedKeys } from './tvKeyCodes';
 import type { TvProtocol } from './tvProtocol.types';
-import { WEBOS_BUTTONS } from './webOs/webOsButtons';
 import { pairWebOsTv, probeWebOsTv } from './webOs/webOsRegistration';
 import { openWebOsSession } from './webOs/webOsSession';
 
 export const TV_PROTOCOLS: Record<TvKind, TvProtocol> = {
   webos: {
-    features: { keys: listMappedKeys(WEBOS_BUTTONS), canSelectInput: true, canSendText: true },
+    features: { keys: listSupportedKeys('webos'), canSelectInput: true, canSendText: true },
     probeTv: probeWebOsTv,
     pairTv: pairWebOsTv,
     openSession: openWebOsSession,
@@ -25,7 +22,7 @@ export const TV_PROTOCOLS: Record<TvKind, TvProtocol> = {
   googletv: {
     // The protocol's text feature would replace the TV's own keyboard with a prompt.
     features: {
-      keys: listMappedKeys(GOOGLE_TV_KEY_CODES),
+      keys: listSupportedKeys('googletv'),
       canSelectInput: true,
       canSendText: false,
     },
@@ -35,7 +32,7 @@ export const TV_PROTOCOLS: Record<TvKind, TvProtocol> = {
   },
   tizen: {
     // The TVs ignore `KEY_HDMI1` to `KEY_HDMI4`, and `KEY_HDMI` cycles from an unknown input.
-    features: { keys: listMappedKeys(TIZEN_KEYS), canSelectInput: false, canSendText: true },
+    features: { keys: listSupportedKeys('tizen'), canSelectInput: false, canSendText: true },
     probeTv: probeTizenTv,
     pairTv: pairTizenTv,
     openSession: openTizenSession,

@@ -42,7 +42,7 @@ export async function openTvWebSocket(
   context: TvContext,
   target: TvSocketTarget,
 ): Promise<TvWebSocket> {
-  if (context.signal.aborted) throw createCancelledError();
+  if (context.signal.aborted) throw createCancelledError('openTvWebSocket');
   const { socket, certFingerprint } = await connectToTv(context, target);
   const host = `${context.endpoint.ip}:${target.port}`;
   try {

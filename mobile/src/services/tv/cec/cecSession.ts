@@ -1,6 +1,7 @@
 import type { CecKey } from '@armrest/shared';
 import { t } from 'i18next';
 import type { AgentClient } from '../../agent/agentClient.types';
+import { hasErrorCode } from '../../agent/agentError';
 import {
   announceCecActiveSource,
   fetchCecPower,
@@ -8,15 +9,31 @@ import {
   setCecPower,
 } from '../../agent/api/cec.api';
 import { watchAbort } from '../cancellation';
-import type { TvReadings } from '../tv.types';
+import type { TvAdapterBox, TvClientOptions, TvReadings } from '../tv.types';
 import { createUnsupportedError, TvError } from '../tvError';
 import type { TvContext, TvSession, TvSessionListener } from '../tvProtocol.types';
-import { callAdapterBox } from './callAdapterBox';
 
 const POWER_POLL_INTERVAL_MS = 2000;
 
 /** A source can select only its own input. */
 export const CEC_INPUT_ID = 'HDMI';
+
+export type AdapterBoxOptions = Pick<TvClientOptions, 'endpoint' | 'getAdapterBox'>;
+
+/** Rejects with a `TvError` whose cause is the box's own error. */
+export async function callAdapterBox<T>(
+  { endpoint: { adapterBoxId }, getAdapterBox }: AdapterBoxOptions,
+  startCall: (adapterBox: TvAdapterBox) => Promise<T>,
+): Promise<T> {
+  const details = `adapterBoxId=${String(adapterBoxId)}`;
+  if (adapterBoxId === null || !getAdapterBox) throw new Error(`TV has no adapter box: ${details}`);
+  try {
+    return await startCall(getAdapterBox(adapterBoxId));
+  } catch (error) {
+    const errorCode = hasErrorCode(error, 'cancelled') ? 'cancelled' : 'unreachable';
+    throw new TvError(errorCode, `Adapter box failed: ${details} cause=${String(error)}`, error);
+  }
+}
 
 export async function readCecTvPower(context: TvContext): Promise<TvReadings['power']> {
   const power = await callAdapterBox(context, ({ client }) => fetchCecPower(client));

@@ -4,7 +4,7 @@ import { createCancelledError, raceWithAbort } from '../cancellation';
 import type { TvConnection } from '../tvConnection';
 import { TvError } from '../tvError';
 import { POWER_ON_TIMEOUT_MS } from '../tvTimeouts';
-import { callAdapterBox, type AdapterBoxOptions } from './callAdapterBox';
+import { callAdapterBox, type AdapterBoxOptions } from './cecSession';
 
 const ATTEMPT_INTERVAL_MS = 3000;
 
@@ -26,14 +26,14 @@ export async function turnOnCecTv(
     if (signal.aborted) return false;
     void connection.connect();
     const state = await connection.waitForState(({ power }) => power === 'on', ATTEMPT_INTERVAL_MS);
-    if (state.connection === 'closed') throw createCancelledError();
+    if (state.connection === 'closed') throw createCancelledError('turnOnCecTv');
     return state.power === 'on';
   }
 
   const waking = callAdapterBox(options, ({ wakeBox }) => wakeBox(signal));
-  await raceWithAbort(waking, signal);
+  await raceWithAbort(waking, signal, 'wakeBox');
   const polling = pollUntil(attemptPowerOn, { timeoutMs: POWER_ON_TIMEOUT_MS, signal });
-  if (await raceWithAbort(polling, signal)) return;
+  if (await raceWithAbort(polling, signal, 'turnOnCecTv')) return;
   if (lastError instanceof TvError) throw lastError;
   throw new TvError('power_on_failed', `TV did not turn on: timeoutMs=${POWER_ON_TIMEOUT_MS}`);
 }

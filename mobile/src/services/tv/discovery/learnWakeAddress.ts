@@ -20,7 +20,8 @@ export async function queryWakeAddress({ platform, endpoint, signal }: TvContext
     runBestEffort(socket.sendDatagram(DIAL_SEARCH_REQUEST, address, SSDP_PORT));
   }
   try {
-    return await raceWithTimeout(raceWithAbort(response, signal), REPLY_TIMEOUT_MS, 'DIAL search');
+    const search = raceWithAbort(response, signal, 'queryWakeAddress');
+    return await raceWithTimeout(search, REPLY_TIMEOUT_MS, 'DIAL search');
   } finally {
     socket.close();
   }

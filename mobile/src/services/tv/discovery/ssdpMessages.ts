@@ -1,8 +1,8 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { decodeXML } from 'entities/decode';
 import { isValidPort } from '../../network/hostAddress';
-import { assignedMacAddressSchema } from '../macAddress';
 import type { NetworkTvKind } from '../tv.types';
+import { assignedMacAddressSchema } from '../tvAddresses';
 
 export const SSDP_ADDRESS = '239.255.255.250';
 export const SSDP_PORT = 1900;

@@ -1,8 +1,7 @@
 import type { DiscoveredService } from '../../../platform/network.types';
 import type { PlatformServices } from '../../../platform/platform.types';
-import type { HostAddress } from '../../network/hostAddress';
-import { assignedMacAddressSchema } from '../macAddress';
 import type { NetworkTvKind, TvPairingTarget } from '../tv.types';
+import { assignedMacAddressSchema } from '../tvAddresses';
 import { searchSsdpTvs } from './ssdpSearch';
 
 const GOOGLE_TV_SERVICE_TYPE = 'androidtvremote2';
@@ -71,11 +70,4 @@ export function discoverTvs(
     stopGoogleTvBrowse();
     stopAirPlayBrowse();
   };
-}
-
-/** Resolves a typed `.local` name to its IP address, or a typed IP address to its name. */
-export function findDiscoveredTv(tvs: DiscoveredTv[], address: HostAddress): DiscoveredTv | null {
-  const isMatch = (tv: DiscoveredTv) =>
-    address.kind === 'ip' ? tv.ip === address.ip : tv.hostname === address.hostname;
-  return tvs.find(isMatch) ?? null;
 }

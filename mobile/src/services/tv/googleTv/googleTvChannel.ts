@@ -24,7 +24,7 @@ export class GoogleTvChannel {
     readonly serverPublicKey: RsaPublicKey,
     { endpoint, signal }: TvContext,
   ) {
-    watchAbort(signal, () => this.close(createCancelledError()));
+    watchAbort(signal, () => this.close(createCancelledError('GoogleTvChannel')));
     socket.setListener({
       onData: (chunk) => this.handleChunk(chunk),
       onClose: (error) => this.close(wrapTransportError(error, endpoint.ip)),

@@ -9,7 +9,7 @@ import type {
 } from '../tv.types';
 import { hasTvErrorCode, TvError } from '../tvError';
 import { createOtherDeviceError } from '../tvIdentity';
-import { getKeyCode } from '../tvKeyMap';
+import { TV_KEY_CODES } from '../tvKeyCodes';
 import type { TvContext, TvSession, TvSessionListener } from '../tvProtocol.types';
 import { REPLY_TIMEOUT_MS } from '../tvTimeouts';
 import { loadClientIdentity } from './clientIdentity';
@@ -19,13 +19,6 @@ import {
   REMOTE_PORT,
   type GoogleTvChannel,
 } from './googleTvChannel';
-import {
-  GOOGLE_TV_KEY_CODES,
-  KEYCODE_POWER,
-  KEYCODE_TV_INPUT_HDMI_1,
-  KEYCODE_VOLUME_MUTE,
-  VOLUME_KEY_CODES,
-} from './googleTvKeyCodes';
 import {
   buildConfigureMessage,
   buildKeyMessage,
@@ -37,6 +30,14 @@ import {
 
 /** The TV pings an idle client every 5 s, so this is three missed pings. */
 const IDLE_TIMEOUT_MS = 16_000;
+/** Longer than the ping interval, so that the first key after a pause causes no probe. */
+const PROBE_INTERVAL_MS = 6000;
+
+// Values of android.view.KeyEvent. KEYCODE_MUTE (91) would mute the microphone, not the speakers.
+const KEYCODE_POWER = 26;
+const KEYCODE_VOLUME_MUTE = 164;
+const KEYCODE_TV_INPUT_HDMI_1 = 243;
+const VOLUME_KEY_CODES: Record<VolumeDirection, number> = { up: 24, down: 25 };
 
 /** TLS alert 46 as OpenSSL, BoringSSL and iOS (errSSLPeerCertUnknown) report it. */
 const UNKNOWN_CERTIFICATE_PATTERN = /certificate[ _]unknown|-9829/i;
@@ -46,9 +47,11 @@ const HDMI_INPUTS = [1, 2, 3, 4].map((port) => ({ id: `HDMI_${port}`, label: `HD
 class GoogleTvSession implements TvSession {
   private features = REQUESTED_FEATURES;
   private readings: Partial<TvReadings> = { inputs: HDMI_INPUTS };
+  private nextProbeAtMs = 0;
 
   constructor(
     private readonly channel: GoogleTvChannel,
+    private readonly context: TvContext,
     private readonly listener: TvSessionListener,
     readonly endpointChanges: TvEndpointChanges,
   ) {}
@@ -80,12 +83,24 @@ class GoogleTvSession implements TvSession {
   }
 
   pressKey(key: TvKey): Promise<void> {
-    return this.sendKeyCode(getKeyCode(GOOGLE_TV_KEY_CODES, key));
+    return this.sendKeyCode(TV_KEY_CODES[key].googletv);
   }
 
   private sendKeyCode(keyCode: number): Promise<void> {
     this.channel.writeMessage(buildKeyMessage(keyCode));
+    this.probeSilentTv();
     return Promise.resolve();
+  }
+
+  /** Keys get no reply and suppress the pings, so only a new connection shows that the TV responds. */
+  private probeSilentTv(): void {
+    if (performance.now() < this.nextProbeAtMs) return;
+    this.postponeProbe();
+    probeGoogleTv(this.context).catch(this.listener.onClose);
+  }
+
+  private postponeProbe(): void {
+    this.nextProbeAtMs = performance.now() + PROBE_INTERVAL_MS;
   }
 
   private async handleMessagesUntilClosed(): Promise<never> {
@@ -94,6 +109,7 @@ class GoogleTvSession implements TvSession {
 
   private async handleNextMessage(timeoutMs: number): Promise<void> {
     const event = parseRemoteMessage(await this.channel.readMessage(timeoutMs));
+    this.postponeProbe();
     switch (event.type) {
       case 'configure':
         this.features = REQUESTED_FEATURES & event.features;
@@ -135,7 +151,7 @@ export async function openGoogleTvSession(
     const channel = await openGoogleTvChannel(context, REMOTE_PORT, identity);
     const certFingerprint = computeFingerprint(channel.serverPublicKey);
     verifyGoogleTv(context.endpoint, { certFingerprint });
-    const session = new GoogleTvSession(channel, listener, { certFingerprint });
+    const session = new GoogleTvSession(channel, context, listener, { certFingerprint });
     await session.completeHandshake();
     return session;
   } catch (error) {

@@ -1,7 +1,7 @@
 import { raceWithTimeout } from '@armrest/shared';
 import type { TvContext } from '../tvProtocol.types';
 import { openTizenChannel } from './tizenChannel';
-import { buildArtStatusCommand } from './tizenCommands';
+import { buildArtStatusCommand } from './tizenMessages';
 
 const ART_STATUS_TIMEOUT_MS = 2000;
 

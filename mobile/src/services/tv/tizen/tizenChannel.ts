@@ -6,7 +6,7 @@ import { TvError, wrapTransportError } from '../tvError';
 import type { TvContext } from '../tvProtocol.types';
 import { openTvWebSocket, type TvWebSocket } from '../tvSockets';
 import { PLAINTEXT_PORT } from './tizenDeviceInfo';
-import { parseTizenEvent, type TizenEvent } from './tizenEvents';
+import { parseTizenEvent, type TizenEvent } from './tizenMessages';
 
 const TLS_PORT = 8002;
 /** The TV binds its permission to this name, so it is not the phone's, which can change. */
@@ -74,7 +74,7 @@ export async function openTizenChannel(
   });
   try {
     const newToken = await raceWithTimeout(
-      raceWithAbort(acceptance, context.signal),
+      raceWithAbort(acceptance, context.signal, 'openTizenChannel'),
       options.timeoutMs,
       'Tizen channel',
     );

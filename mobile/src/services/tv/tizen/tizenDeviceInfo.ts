@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { parseJsonText } from '../../network/jsonText';
-import { assignedMacAddressSchema } from '../macAddress';
+import { assignedMacAddressSchema } from '../tvAddresses';
 import { TvError } from '../tvError';
 import { normalizeDeviceId } from '../tvIdentity';
 import type { TvContext } from '../tvProtocol.types';

@@ -29,7 +29,7 @@ export async function pairTizenTv(
     { ...context, endpoint: { ...endpoint, requiresTls, certFingerprint: null } },
     { channelName: REMOTE_CHANNEL_NAME, token: NO_TOKEN, timeoutMs: PAIRING_TIMEOUT_MS },
   );
-  if (signal.aborted) throw createCancelledError();
+  if (signal.aborted) throw createCancelledError('pairTizenTv');
   await platform.keychain.setSecret(endpoint.clientKeyRef, newToken ?? NO_TOKEN);
   const changes = { deviceId, certFingerprint, requiresTls };
   return macAddress ? { ...changes, macAddresses: [macAddress] } : changes;

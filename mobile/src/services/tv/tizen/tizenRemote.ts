@@ -2,14 +2,15 @@ import type { WebSocketConnection } from '../../network/webSocket.types';
 import { createNoTextFieldError, hasTvErrorCode, KeyRevokedError, TvError } from '../tvError';
 import type { TvContext, TvSessionListener } from '../tvProtocol.types';
 import { openTizenChannel, REMOTE_CHANNEL_NAME } from './tizenChannel';
+import { fetchDeviceInfo } from './tizenDeviceInfo';
 import {
   APP_LIST_COMMAND,
   buildKeyCommand,
   buildLaunchCommand,
   buildTextCommands,
-} from './tizenCommands';
-import { fetchDeviceInfo } from './tizenDeviceInfo';
-import type { TizenApp, TizenEvent } from './tizenEvents';
+  type TizenApp,
+  type TizenEvent,
+} from './tizenMessages';
 
 /** A TV that is on and stays silent for this long is showing its prompt. */
 const ACCEPTANCE_TIMEOUT_MS = 10_000;

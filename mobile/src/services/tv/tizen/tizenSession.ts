@@ -1,12 +1,10 @@
 import { pollUntil, waitForDelay } from '@armrest/shared';
 import { watchAbort } from '../cancellation';
-import { readClientKey } from '../readClientKey';
-import { verifyDeviceId } from '../tvIdentity';
-import { getKeyCode } from '../tvKeyMap';
+import { readClientKey, verifyDeviceId } from '../tvIdentity';
+import { TV_KEY_CODES } from '../tvKeyCodes';
 import type { TvContext, TvSession, TvSessionListener } from '../tvProtocol.types';
 import { createArtModeReader } from './artMode';
 import { fetchDeviceInfo, type TizenDeviceInfo } from './tizenDeviceInfo';
-import { TIZEN_KEYS } from './tizenKeys';
 import { TizenRemote } from './tizenRemote';
 
 const POWER_POLL_INTERVAL_MS = 2000;
@@ -83,7 +81,7 @@ export async function openTizenSession(
     stepVolume: (direction) => remote.sendKey(direction === 'up' ? 'KEY_VOLUP' : 'KEY_VOLDOWN'),
     // The TV reports no mute state, so each call toggles it.
     setMute: () => remote.sendKey('KEY_MUTE'),
-    pressKey: (key) => remote.sendKey(getKeyCode(TIZEN_KEYS, key)),
+    pressKey: (key) => remote.sendKey(TV_KEY_CODES[key].tizen),
     launchApp: (appId) => remote.launchApp(appId),
     sendText: (text) => remote.sendText(text),
   };

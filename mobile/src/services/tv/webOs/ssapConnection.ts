@@ -3,10 +3,12 @@ import type { WebSocketConnection } from '../../network/webSocket.types';
 import { createCancelledError, watchAbort } from '../cancellation';
 import { TvError, wrapTransportError } from '../tvError';
 import type { TvContext } from '../tvProtocol.types';
+import { openTvWebSocket, type TvSocketTarget, type TvWebSocket } from '../tvSockets';
 import { REPLY_TIMEOUT_MS } from '../tvTimeouts';
-import { HELLO_ID, parseSsapReply, type SsapReply } from './ssapReply';
-import { openMainSocket } from './webOsSocket';
+import { HELLO_ID, parseSsapReply, type SsapReply } from './ssapMessages';
 
+const TLS_PORT = 3001;
+const PLAINTEXT_PORT = 3000;
 const PING_INTERVAL_MS = 10_000;
 const PONG_TIMEOUT_MS = 5000;
 
@@ -35,7 +37,7 @@ export class SsapConnection {
     readonly certFingerprint: string | null,
     readonly context: TvContext,
   ) {
-    watchAbort(context.signal, () => this.close(createCancelledError()));
+    watchAbort(context.signal, () => this.close(createCancelledError('SsapConnection')));
     socket.setListener({
       onText: (text) => {
         const reply = parseSsapReply(text);
@@ -126,4 +128,25 @@ export class SsapConnection {
 export async function openSsapConnection(context: TvContext): Promise<SsapConnection> {
   const { socket, certFingerprint } = await openMainSocket(context);
   return new SsapConnection(socket, certFingerprint, context);
+}
+
+export function openWebOsSocket(
+  context: TvContext,
+  target: Omit<TvSocketTarget, 'port'>,
+): Promise<TvWebSocket> {
+  return openTvWebSocket(context, { ...target, port: target.usesTls ? TLS_PORT : PLAINTEXT_PORT });
+}
+
+/**
+ * Models before 2018 have only the plaintext port, and firmware since 2023 only the TLS port. The
+ * caller checks the certificate, after it has read the identifier over this socket.
+ */
+async function openMainSocket(context: TvContext): Promise<TvWebSocket> {
+  const target = { path: '/', expectedFingerprint: null };
+  try {
+    return await openWebOsSocket(context, { ...target, usesTls: true });
+  } catch (error) {
+    if (context.endpoint.requiresTls) throw error;
+    return openWebOsSocket(context, { ...target, usesTls: false });
+  }
 }

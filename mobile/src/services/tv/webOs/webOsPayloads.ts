@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { assignedMacAddressSchema } from '../macAddress';
 import type { TvApp, TvInput, TvReadings } from '../tv.types';
+import { assignedMacAddressSchema } from '../tvAddresses';
 import { normalizeDeviceId } from '../tvIdentity';
 
 const EXTERNAL_SCENARIO_PATTERN = /^mastervolume_(ext_speaker_(arc|optical)|lineout)$/;

@@ -17,7 +17,7 @@ import {
 import type { TvContext } from '../tvProtocol.types';
 import { PAIRING_TIMEOUT_MS, REPLY_TIMEOUT_MS } from '../tvTimeouts';
 import { openSsapConnection, type SsapConnection } from './ssapConnection';
-import { SSAP_URI } from './ssapUris';
+import { SSAP_URI } from './ssapMessages';
 import { parseDeviceId, parseMacAddresses } from './webOsPayloads';
 
 /** Unsigned, because webOS 26 rejects the signed test manifest that older clients send. */
@@ -147,7 +147,7 @@ export async function pairWebOsTv(
     const registration = registerClient(connection, undefined, onPrompt);
     const clientKey = await raceWithTimeout(registration, PAIRING_TIMEOUT_MS, 'Pairing prompt');
     const changes = await readEndpointChanges(connection);
-    if (context.signal.aborted) throw createCancelledError();
+    if (context.signal.aborted) throw createCancelledError('pairWebOsTv');
     await context.platform.keychain.setSecret(context.endpoint.clientKeyRef, clientKey);
     return { ...identity, ...changes };
   } catch (error) {

@@ -1,15 +1,18 @@
 import { runBestEffort } from '../../../utils/runBestEffort';
 import type { WebSocketConnection } from '../../network/webSocket.types';
 import { watchAbort } from '../cancellation';
-import { readClientKey } from '../readClientKey';
 import type { TvEndpointChanges, TvKey, VolumeDirection } from '../tv.types';
-import { createNoTextFieldError, TvError } from '../tvError';
-import { compareTvs, createOtherDeviceError } from '../tvIdentity';
-import { getKeyCode } from '../tvKeyMap';
+import {
+  createNoTextFieldError,
+  createUnsupportedError,
+  hasTvErrorCode,
+  TvError,
+} from '../tvError';
+import { compareTvs, createOtherDeviceError, readClientKey } from '../tvIdentity';
+import { TV_KEY_CODES } from '../tvKeyCodes';
 import type { TvContext, TvSession, TvSessionListener } from '../tvProtocol.types';
-import { openSsapConnection, type SsapConnection } from './ssapConnection';
-import { SSAP_URI } from './ssapUris';
-import { WEBOS_BUTTONS } from './webOsButtons';
+import { openSsapConnection, openWebOsSocket, type SsapConnection } from './ssapConnection';
+import { SSAP_URI } from './ssapMessages';
 import {
   derivePowerState,
   deriveReadings,
@@ -30,7 +33,6 @@ import {
   registerStoredKey,
   verifyWebOsTv,
 } from './webOsRegistration';
-import { openWebOsSocket } from './webOsSocket';
 
 const SUBSCRIPTIONS = [
   { uri: SSAP_URI.getPowerState, parsePayload: parsePowerPayload },
@@ -73,7 +75,7 @@ class WebOsSession implements TvSession {
     // `turnOff` is a toggle: it turns on a TV that is in Active Standby.
     const powerState = await this.readPowerState();
     if (isOn && powerState === 'screen_off') {
-      await this.connection.sendRequest(SSAP_URI.turnOnScreen);
+      await this.sendCommand(SSAP_URI.turnOnScreen);
       return true;
     }
     const toggleStates: WebOsPowerState[] = isOn ? ['standby'] : ['on', 'screen_off'];
@@ -85,29 +87,30 @@ class WebOsSession implements TvSession {
 
   stepVolume(direction: VolumeDirection): Promise<unknown> {
     const uri = direction === 'up' ? SSAP_URI.volumeUp : SSAP_URI.volumeDown;
-    return this.connection.sendRequest(uri);
+    return this.sendCommand(uri);
   }
 
   setMute(isMuted: boolean): Promise<unknown> {
-    return this.connection.sendRequest(SSAP_URI.setMute, { mute: isMuted });
+    return this.sendCommand(SSAP_URI.setMute, { mute: isMuted });
   }
 
   setInput(inputId: string): Promise<unknown> {
-    return this.connection.sendRequest(SSAP_URI.switchInput, { inputId });
+    return this.sendCommand(SSAP_URI.switchInput, { inputId });
   }
 
   launchApp(appId: string): Promise<unknown> {
-    return this.connection.sendRequest(SSAP_URI.launchApp, { id: appId });
+    return this.sendCommand(SSAP_URI.launchApp, { id: appId });
   }
 
   async sendText(text: string): Promise<void> {
     if (this.hasTextFocus === false) throw createNoTextFieldError(this.context.endpoint.ip);
-    await this.connection.sendRequest(SSAP_URI.insertText, { text, replace: true });
-    await this.connection.sendRequest(SSAP_URI.sendEnterKey);
+    await this.sendCommand(SSAP_URI.insertText, { text, replace: true });
+    await this.sendCommand(SSAP_URI.sendEnterKey);
   }
 
   async pressKey(key: TvKey): Promise<void> {
-    const buttonName = getKeyCode(WEBOS_BUTTONS, key);
+    const buttonName = TV_KEY_CODES[key].webos;
+    if (buttonName === null) throw createUnsupportedError(`pressKey(${key})`);
     this.pointerSocket ??= this.openPointerSocket().catch((error: unknown) => {
       this.pointerSocket = null;
       throw error;
@@ -116,13 +119,23 @@ class WebOsSession implements TvSession {
     socket.sendText(`type:button\nname:${buttonName}\n\n`);
   }
 
+  /** A command without a reply ends the session, which the heartbeat would do up to 10 s later. */
+  private async sendCommand(uri: string, payload?: object): Promise<unknown> {
+    try {
+      return await this.connection.sendRequest(uri, payload);
+    } catch (error) {
+      if (hasTvErrorCode(error, 'unreachable')) this.connection.close(error);
+      throw error;
+    }
+  }
+
   /**
    * Requests the state again where the TV has a power service, because a subscription update can be
    * late.
    */
   private async readPowerState(): Promise<WebOsPowerState> {
     const status = this.status.powerState
-      ? parsePowerPayload(await this.connection.sendRequest(SSAP_URI.getPowerState))
+      ? parsePowerPayload(await this.sendCommand(SSAP_URI.getPowerState))
       : this.status;
     const powerState = derivePowerState(status);
     if (powerState) return powerState;
@@ -130,7 +143,7 @@ class WebOsSession implements TvSession {
   }
 
   private async openPointerSocket(): Promise<WebSocketConnection> {
-    const payload = await this.connection.sendRequest(SSAP_URI.getPointerSocket);
+    const payload = await this.sendCommand(SSAP_URI.getPointerSocket);
     const path = parsePointerSocketPath(payload);
     const { ip } = this.context.endpoint;
     if (!path)

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { parseSsapReply } from './ssapReply';
+import { parseSsapReply } from './ssapMessages';
 
 test.each([
   [{ type: 'response', payload: { returnValue: true } }, null],

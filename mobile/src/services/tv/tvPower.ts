@@ -1,10 +1,10 @@
 import type { WakeDelivery } from '../network/wakeOnLan';
 import { createCancelledError, raceWithAbort } from './cancellation';
-import type { TvClientOptions, TvState } from './tv.types';
+import type { TvClientOptions, TvCommandResult, TvState } from './tv.types';
 import type { TvConnection } from './tvConnection';
 import { TvError } from './tvError';
 import { needsUserAction } from './tvStatus';
-import { POWER_ON_TIMEOUT_MS } from './tvTimeouts';
+import { POWER_OFF_TIMEOUT_MS, POWER_ON_TIMEOUT_MS } from './tvTimeouts';
 
 const ATTEMPT_INTERVAL_MS = 1000;
 /** Without a MAC address, this is the time to find a TV that responds at a new IP address. */
@@ -20,7 +20,7 @@ function isOn(state: TvState): boolean {
 
 function assertCanTurnOn(state: TvState, { endpoint }: TurnOnOptions, elapsedMs: number): void {
   const { connection, accessError } = state;
-  if (connection === 'closed') throw createCancelledError();
+  if (connection === 'closed') throw createCancelledError('turnOnTv');
   if (accessError && needsUserAction(state)) throw accessError;
   if (
     connection !== 'connected' &&
@@ -36,7 +36,7 @@ function assertCanTurnOn(state: TvState, { endpoint }: TurnOnOptions, elapsedMs:
 
 /** Resolves when the TV reports on. Uses the power command where it applies, else Wake-on-LAN. */
 export async function turnOnTv(connection: TvConnection, options: TurnOnOptions): Promise<void> {
-  if (options.signal?.aborted) throw createCancelledError();
+  if (options.signal?.aborted) throw createCancelledError('turnOnTv');
   const { ip, macAddresses } = options.endpoint;
   const startedAtMs = performance.now();
   // The power command is a toggle on every network TV, so a second one would undo the first.
@@ -74,7 +74,24 @@ export async function turnOnTv(connection: TvConnection, options: TurnOnOptions)
         .then((delivery) => deliveries.add(delivery), recordError);
     }
     if (!isConnected) void connection.connect();
-    await raceWithAbort(connection.waitForState(isOn, ATTEMPT_INTERVAL_MS), options.signal);
+    await raceWithAbort(
+      connection.waitForState(isOn, ATTEMPT_INTERVAL_MS),
+      options.signal,
+      'turnOnTv',
+    );
     assertCanTurnOn(connection.getState(), options, performance.now() - startedAtMs);
   }
+}
+
+/** Resolves to `sent` when the connection ends before the TV has reported off. */
+export async function turnOffTv(connection: TvConnection): Promise<TvCommandResult> {
+  await connection.getSession().setPower(false);
+  const { power } = await connection.waitForState(
+    (state) => state.power !== 'on',
+    POWER_OFF_TIMEOUT_MS,
+  );
+  if (power === 'on') {
+    throw new TvError('power_off_failed', `TV did not turn off: timeoutMs=${POWER_OFF_TIMEOUT_MS}`);
+  }
+  return power === 'off' ? 'confirmed' : 'sent';
 }
