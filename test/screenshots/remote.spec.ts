@@ -47,6 +47,25 @@ test('a TV with no box', async ({ page, home, phone, openApp, saveScreenshot }) 
   await saveScreenshot('remote-no-box-unpaired');
 });
 
+test('a TV that the phone cannot access', async ({
+  page,
+  home,
+  phone,
+  openApp,
+  saveScreenshot,
+}) => {
+  await seedPairedTv(phone, home.webOsTv);
+  home.webOsTv.replaceCertificate();
+  await openApp();
+  await pressButton(page, 'TV remote');
+  await expect(page.getByRole('button', { name: 'Trust this TV' })).toBeVisible();
+  await saveScreenshot('remote-tv-approval');
+
+  home.conditions.setState({ isLocalNetworkDenied: true });
+  await expect(page.getByRole('alert')).toContainText('Local network access is off');
+  await saveScreenshot('remote-permission-denied');
+});
+
 test('an HDMI-CEC TV', async ({ page, home, openPairedApp, saveScreenshot }) => {
   const { cec } = home.pc;
   await openPairedApp();
@@ -69,6 +88,13 @@ test('an HDMI-CEC TV', async ({ page, home, openPairedApp, saveScreenshot }) => 
   await pressButton(page, 'Go back');
   await openTab(page, 'TV');
   await saveScreenshot('remote-cec');
+
+  cec.tv.allowsPowerOff = false;
+  await pressButton(page, 'Turn off TV');
+  await saveScreenshot('remote-turning-off');
+
+  await expect(page.getByRole('status')).toContainText('The TV stayed on', { timeout: 20_000 });
+  await saveScreenshot('remote-tv-stayed-on');
 });
 
 test('Remote without a TV', async ({ page, home, openPairedApp, saveScreenshot }) => {
@@ -115,6 +141,14 @@ test.describe('with two TVs', () => {
     await openTab(page, 'TV');
     await saveScreenshot('remote-tv');
     await openExtras(page, 'More keys', () => saveScreenshot('remote-tv-extras'));
+  });
+
+  test('Remote on a tablet in landscape', async ({ page, saveScreenshot }) => {
+    await page.setViewportSize({ width: 1194, height: 834 });
+    await saveScreenshot('remote-landscape');
+
+    await page.setViewportSize({ width: 960, height: 600 });
+    await saveScreenshot('remote-landscape-short');
   });
 
   test('apps, text and channels', async ({ page, saveScreenshot }) => {

@@ -84,6 +84,11 @@ test('managing saved TVs', async ({ page, home, phone, openPairedApp, saveScreen
   await saveScreenshot('tv-pair-again');
 
   await pressButton(page, 'Go back');
+  await pressButton(page, 'Rename');
+  await saveScreenshot('tv-rename');
+
+  await pressButton(page, 'Cancel');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await pressButton(page, 'Delete');
   await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
   await saveScreenshot('tv-delete');
@@ -149,7 +154,7 @@ test("a TV's identity", async ({ page, home, phone, openPairedApp, saveScreensho
   await expect(page.getByText('Not at its address')).toBeVisible({ timeout: 15_000 });
   await saveScreenshot('tv-identity-other-device');
 
-  await pressButton(page, 'Find and pair it');
+  await pressButton(page, 'Pair again');
   await pressRow(page, 'Kitchen TV');
   await expect(page.getByText('Keep both TVs')).toBeVisible();
   await saveScreenshot('tv-identity-warning');

@@ -1,16 +1,12 @@
-import { pollUntil } from '@armrest/shared';
 import { t } from 'i18next';
 import type { PlayTv } from '../services/play/play.types';
 import { raceWithAbort } from '../services/tv/cancellation';
 import { describeTvError } from '../services/tv/describeTvError';
 import { checkLinkedInput } from '../services/tv/linkedInput';
-import type { Tv, TvClient, TvState } from '../services/tv/tv.types';
+import type { Tv, TvState } from '../services/tv/tv.types';
 import { canControlTv, isShowingPicture } from '../services/tv/tvStatus';
 import type { DeviceRuntime } from './deviceRuntime';
 import { runWhileConnected } from './phoneConnectivity';
-
-// A TV can keep reporting that it is on for some seconds after `setPower` has stopped waiting.
-const LATE_POWER_REPORT_TIMEOUT_MS = 7000;
 
 type PowerOffResult =
   { status: 'completed' | 'interrupted' } | { status: 'failed'; errorMessage: string };
@@ -63,9 +59,9 @@ async function sendBeforeTvPowerOff(
   sendRequest: PowerRequest['sendRequest'],
 ): Promise<void> {
   const requestStatus = await runWhileConnected(runtime.phoneStore, (signal) =>
-    raceWithAbort(sendRequest(), signal),
+    raceWithAbort(sendRequest(), signal, 'sendRequest'),
   );
-  const result = await turnOffTv(runtime, tv);
+  const result = await turnOffLinkedTv(runtime, tv);
   // In the background the TV's reports do not arrive, so the result is unknown.
   if (requestStatus === 'completed') showTvFailure(runtime, result);
 }
@@ -79,7 +75,7 @@ async function sendAfterTvPowerOff(
   tv: PlayTv,
   sendRequest: PowerRequest['sendRequest'],
 ): Promise<void> {
-  const result = await turnOffTv(runtime, tv);
+  const result = await turnOffLinkedTv(runtime, tv);
   if (result.status === 'interrupted') {
     runtime.toastStore.getState().showToast('error', t('wake.tvOff.interrupted'));
     return;
@@ -93,27 +89,29 @@ function showTvFailure({ toastStore }: DeviceRuntime, result: PowerOffResult): v
   if (result.status === 'failed') toastStore.getState().showToast('error', result.errorMessage);
 }
 
-/** Never rejects. */
-async function turnOffTv({ phoneStore }: DeviceRuntime, tv: PlayTv): Promise<PowerOffResult> {
-  // The user can have selected another input while the box was shutting down.
+/** The user can have selected another input while the box was shutting down. */
+async function turnOffLinkedTv(runtime: DeviceRuntime, tv: PlayTv): Promise<PowerOffResult> {
   if (getTvPowerOffReason(tv, tv.client.getState()) === null) return { status: 'completed' };
+  return turnOffTv(runtime, tv);
+}
+
+/** Runs Remote's power key. The request outlasts its screen, and never rejects. */
+export async function requestTvPowerOff(runtime: DeviceRuntime, tv: PlayTv): Promise<void> {
+  const releaseClient = runtime.tvsStore.getState().retainClient(tv.client);
+  showTvFailure(runtime, await turnOffTv(runtime, tv));
+  releaseClient();
+}
+
+/** Never rejects. */
+async function turnOffTv(
+  { phoneStore }: DeviceRuntime,
+  { client, kind }: PlayTv,
+): Promise<PowerOffResult> {
   try {
-    const status = await runWhileConnected(phoneStore, (signal) => sendPowerOff(tv.client, signal));
-    if (status === 'interrupted' || !isReportedOn(tv.client)) return { status };
-    return { status: 'failed', errorMessage: t('wake.tvOff.stillOn') };
+    const status = await runWhileConnected(phoneStore, (signal) => client.setPower(false, signal));
+    return { status };
   } catch (error) {
-    const cause = describeTvError(error, tv.kind);
+    const cause = describeTvError(error, kind);
     return { status: 'failed', errorMessage: t('wake.tvOff.failed', { cause }) };
   }
-}
-
-async function sendPowerOff(client: TvClient, signal: AbortSignal): Promise<void> {
-  const result = await raceWithAbort(client.setPower(false), signal);
-  if (result !== 'sent') return;
-  await pollUntil(() => !isReportedOn(client), { timeoutMs: LATE_POWER_REPORT_TIMEOUT_MS, signal });
-}
-
-function isReportedOn(client: TvClient): boolean {
-  const { connection, power } = client.getState();
-  return connection === 'connected' && power === 'on';
 }

@@ -15,7 +15,7 @@ export type BoxTabRoutes = {
 
 export type RootRoutes = {
   Welcome: undefined;
-  TvRemote: undefined;
+  TvRemote: { tvId: string } | undefined;
   /** `boxId` preselects a saved box that is paired again. */
   Pairing: { method: 'qr' | 'pin'; boxId?: string };
   /** The naming step for the box that pairing has just made active. */

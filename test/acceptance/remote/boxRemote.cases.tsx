@@ -32,10 +32,10 @@ test('plugs in the pad for Guide, which gets that first press', async () => {
   await waitFor(() => expect(simulatedBox.input.getButtonEdges()).toEqual(listTapEdges('GUIDE')));
 });
 
-test('sends Menu as A while Guide is held', async () => {
+test('sends Quick menu as A while Guide is held', async () => {
   const { simulatedBox } = await renderRemote();
 
-  await pressButtons('Menu');
+  await pressButtons('Quick menu');
 
   const [guidePress, guideRelease] = listTapEdges('GUIDE');
   const expectedEdges = [guidePress, ...listTapEdges('A'), guideRelease];

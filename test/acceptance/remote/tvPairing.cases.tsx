@@ -1,5 +1,5 @@
 import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setAppState } from '../../support/app/appLifecycle';
 import { renderPairedApp } from '../../support/app/renderApp';
 import { pressButtons } from '../../support/app/userActions';
@@ -116,6 +116,26 @@ test.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByLabelText(ADDRESS_LABEL)).toHaveDisplayValue(address);
+});
+
+test("removes an earlier address's error when the next address is invalid", async () => {
+  const { user } = await renderAddTv();
+  await submitField(user, ADDRESS_LABEL, '127.0.1.99');
+  await screen.findByText(/^Can't reach the TV/);
+
+  await submitField(user, ADDRESS_LABEL, '127.0.1');
+
+  await waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent(/doesn't look like/));
+});
+
+test('does not blame the TV while the phone is offline', async () => {
+  const { user, home } = await renderAddTv();
+  await submitField(user, ADDRESS_LABEL, '127.0.1.99');
+  await screen.findByText(/^Can't reach the TV/);
+
+  act(() => home.conditions.setState({ isOffline: true }));
+
+  await waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent(/home network/));
 });
 
 test('reports a key that could not be saved', async () => {

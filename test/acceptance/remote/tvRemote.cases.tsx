@@ -1,22 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAppState } from '../../support/app/appLifecycle';
-import { renderApp, renderPairedApp } from '../../support/app/renderApp';
+import { renderApp } from '../../support/app/renderApp';
+import { renderAppWithTv, renderTvRemote } from '../../support/app/renderAppWithTv';
 import { findEnabledButton, openTab, pressButtons } from '../../support/app/userActions';
 import { seedPairedTv } from '../../support/phone/seedTv';
 import { waitUntil } from '../../support/waitUntil';
-
-async function renderTvRemote(tvName: 'webOsTv' | 'googleTv') {
-  const app = await renderPairedApp({
-    initialTab: 'Remote',
-    prepareHome: async (home, phone) => seedPairedTv(phone, await home[tvName].start(), 'HDMI_2'),
-  });
-  await screen.findByLabelText('TV volume 18');
-  return { ...app, tv: app.home[tvName] };
-}
-
-function findSelectedTarget(name: 'Box' | 'TV') {
-  return screen.findByRole('tab', { name, selected: true });
-}
 
 test.each([
   ['TV volume down', 'TV volume 17'],
@@ -70,10 +58,7 @@ test("marks a Google TV's input as unconfirmed and offers the D-pad", async () =
 });
 
 test("opens a Samsung TV's own input list, and says why", async () => {
-  const { home } = await renderPairedApp({
-    initialTab: 'Remote',
-    prepareHome: async ({ tizenTv }, phone) => seedPairedTv(phone, await tizenTv.start(), null),
-  });
+  const { home } = await renderAppWithTv('Remote', { tvName: 'tizenTv', linkedInputId: null });
 
   await pressButtons('Input');
   await screen.findByText(/can't switch directly/);
@@ -91,33 +76,6 @@ test('disables every key but Power on an unreachable TV', async () => {
   const keyQuery = { name: /^(TV volume .*|Mute|Input)$/, disabled: true };
   expect(screen.getAllByRole('button', keyQuery)).toHaveLength(4);
   expect(screen.getByRole('button', { name: 'Turn on TV' })).toBeEnabled();
-});
-
-test('wakes and controls the TV while the box is off', async () => {
-  const { tv, simulatedBox } = await renderTvRemote('webOsTv');
-  tv.setState({ power: 'off' });
-  await simulatedBox.power.shutDownTo('off');
-  await findSelectedTarget('TV');
-
-  await pressButtons('Turn on TV', 'TV volume up');
-
-  expect(await screen.findByLabelText('TV volume 19')).toBeOnTheScreen();
-});
-
-test("opens on the box's linked TV and switches to another", async () => {
-  const { user } = await renderPairedApp({
-    initialTab: 'Remote',
-    async prepareHome(home, phone) {
-      await seedPairedTv(phone, await home.googleTv.start());
-      await seedPairedTv(phone, await home.webOsTv.start(), 'HDMI_2');
-    },
-  });
-
-  await pressButtons('LG OLED');
-  await user.press(await screen.findByRole('radio', { name: 'Bedroom TV' }));
-
-  expect(await screen.findByText('On')).toBeOnTheScreen();
-  expect(await findSelectedTarget('TV')).toBeOnTheScreen();
 });
 
 test('disconnects from the TV in the background and reconnects afterwards', async () => {
@@ -139,51 +97,26 @@ test('repeats a held volume key', async () => {
   await waitFor(() => expect(tv.getState().volume).toBeGreaterThan(20));
 });
 
-test('opens on the TV when it no longer shows the box, regardless of the last target', async () => {
+test('asks about a changed certificate in place', async () => {
   const { tv } = await renderTvRemote('webOsTv');
-  await findSelectedTarget('Box');
-  await pressButtons('OK');
-  await openTab('Dashboard');
-  tv.setState({ inputId: null });
+  tv.replaceCertificate();
 
-  await openTab('Remote');
-
-  expect(await findSelectedTarget('TV')).toBeOnTheScreen();
-});
-
-test('keeps its target once a key has been pressed', async () => {
-  const { tv } = await renderTvRemote('webOsTv');
-  await pressButtons('OK');
-
-  tv.setState({ inputId: 'HDMI_3' });
-
-  await screen.findByText('On · HDMI 3');
-  expect(await findSelectedTarget('Box')).toBeOnTheScreen();
-});
-
-test('controls no TV under a box without one, and the TV that is then linked', async () => {
-  const { user, home } = await renderPairedApp({
-    initialTab: 'Remote',
-    prepareHome: async ({ webOsTv }, phone) => seedPairedTv(phone, await webOsTv.start()),
-  });
-  await screen.findByLabelText('Box volume 45');
-  expect(home.webOsTv.openSocketCount).toBe(0);
-
-  await pressButtons(/^Choose a TV/, 'Link a TV');
-  await user.press(await screen.findByRole('radio', { name: 'Living room' }));
-  await pressButtons('Go back');
+  await pressButtons('Trust this TV');
 
   expect(await screen.findByLabelText('TV volume 18')).toBeOnTheScreen();
 });
 
-test('adds and controls a TV with no box', async () => {
-  await renderApp({ prepareHome: ({ webOsTv }) => webOsTv.start() });
+test('names a denied permission as the reason why the TV is unreachable', async () => {
+  await renderApp({
+    async prepareHome({ webOsTv, conditions }, phone) {
+      await seedPairedTv(phone, await webOsTv.start());
+      conditions.setState({ isLocalNetworkDenied: true });
+    },
+  });
 
-  await pressButtons('Add TV', 'LG OLED');
-  await screen.findByText('Box on this TV');
-  await pressButtons('Go back', 'TV remote', 'TV volume up');
+  await pressButtons('TV remote');
 
-  expect(await screen.findByLabelText('TV volume 19')).toBeOnTheScreen();
+  expect(await screen.findByRole('alert')).toHaveTextContent(/local network/i);
 });
 
 describe('every key', () => {

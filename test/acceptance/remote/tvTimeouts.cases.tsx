@@ -2,6 +2,7 @@ import { seedGoogleTvIdentity } from '@armrest/dev/fakeTv/tlsIdentities';
 import * as tvTimeouts from '@armrest/mobile/src/services/tv/tvTimeouts';
 import { screen } from '@testing-library/react-native';
 import { renderPairedApp } from '../../support/app/renderApp';
+import { renderTvRemote } from '../../support/app/renderAppWithTv';
 import { findEnabledButton, pressButtons } from '../../support/app/userActions';
 import { seedPairedTv } from '../../support/phone/seedTv';
 
@@ -46,4 +47,30 @@ test('replaces the power-on failure with the keys once the TV is on', async () =
 
   expect(await findEnabledButton('Input')).toBeOnTheScreen();
   expect(screen.queryByText(/^The TV stayed off/)).not.toBeOnTheScreen();
+});
+
+test('leads to the wake address of a Google TV that has none', async () => {
+  shortenTimeout('POWER_ON_TIMEOUT_MS');
+  await renderPairedApp({
+    initialTab: 'Remote',
+    async prepareHome({ googleTv }, phone) {
+      googleTv.announcesMacAddress = false;
+      await seedPairedTv(phone, await googleTv.start(), null);
+      googleTv.setState({ power: 'off' });
+    },
+  });
+
+  await pressButtons('Turn on TV', 'Open its details');
+
+  expect(await screen.findByText('Wake address')).toBeOnTheScreen();
+});
+
+test('reports a TV that stays on after the power key', async () => {
+  shortenTimeout('POWER_OFF_TIMEOUT_MS');
+  const { tv } = await renderTvRemote('webOsTv');
+  tv.ignoresPowerOff = true;
+
+  await pressButtons('Turn off TV');
+
+  expect(await screen.findByText(/^The TV stayed on/)).toBeOnTheScreen();
 });

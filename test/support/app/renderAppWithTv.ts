@@ -1,5 +1,6 @@
 import type { SimulatedHome } from '@armrest/dev/simulatedHome';
 import type { BoxTabRoutes, RootRoutes } from '@armrest/mobile/src/types/navigation.types';
+import { screen } from '@testing-library/react-native';
 import type { TestPhone } from '../phone/seedPhone';
 import { seedPairedTv } from '../phone/seedTv';
 import { renderPairedApp } from './renderApp';
@@ -39,4 +40,11 @@ export function renderDiagnosis(
       await injectFault?.(home);
     },
   });
+}
+
+/** Resolves once Remote has connected to the TV. */
+export async function renderTvRemote(tvName: 'webOsTv' | 'googleTv') {
+  const app = await renderAppWithTv('Remote', { tvName });
+  await screen.findByLabelText('TV volume 18');
+  return { ...app, tv: app.home[tvName] };
 }

@@ -6,9 +6,8 @@ import { AppText } from '../../components/AppText';
 import { PressableScale } from '../../components/PressableScale';
 import { useHaptics } from '../../hooks/useHaptics';
 import { colors, shadows } from '../../theme';
-import { keyStyles } from './keyStyles';
 import type { RingDirection, RingKey } from './remote.types';
-import { RepeatingKey } from './RepeatingKey';
+import { keyStyles, RepeatingKey } from './RemoteKeys';
 
 const DIRECTIONS = ['up', 'down', 'left', 'right'] as const;
 const SWIPE_DISTANCE_PT = 30;

@@ -3,15 +3,13 @@ import { BoxHeader } from '../../components/box/BoxHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { useLinkedTv, useSavedTvs, useTvClient } from '../../hooks/useTvs';
 import { AudioOutputSheet } from './AudioOutputSheet';
-import { ExtrasSheet } from './ExtrasSheet';
-import { NoTvBar } from './NoTvBar';
 import { RemoteLayout } from './RemoteLayout';
+import { NoTvBar } from './TvBar';
 import { TvRemote } from './TvRemote';
 import { TvSwitchSheet } from './TvSwitchSheet';
-import { useAudio } from './useAudio';
 import { useBoxControls } from './useBoxControls';
-import { useRemoteSheets } from './useRemoteSheets';
-import { useVisitChoice } from './useVisitChoice';
+import { useAudio } from './useBoxSound';
+import { useChoiceUntilBlur, useRemoteSheets } from './useRemoteSelection';
 
 export function RemoteControlScreen() {
   const { t } = useTranslation();
@@ -21,7 +19,7 @@ export function RemoteControlScreen() {
   const boxControls = useBoxControls(audio, () => openSheet('output'));
   const linkedTv = useLinkedTv();
   // Any other TV can be in another room, so it is controlled only on request.
-  const [chosenTvId, chooseTv] = useVisitChoice<string>();
+  const [chosenTvId, chooseTv] = useChoiceUntilBlur<string>();
   const tv = useSavedTvs().find(({ id }) => id === chosenTvId) ?? linkedTv;
   const client = useTvClient(tv?.id);
 
@@ -31,16 +29,11 @@ export function RemoteControlScreen() {
       {tv && client ? (
         <TvRemote key={tv.id} tv={tv} client={client} box={boxControls} sheets={sheets} />
       ) : (
-        <>
-          <RemoteLayout
-            tvBar={<NoTvBar onChooseTv={() => openSheet('switchTv')} />}
-            controls={boxControls}
-            onOpenExtras={() => openSheet('extras')}
-          />
-          {openSheetName === 'extras' && (
-            <ExtrasSheet controls={boxControls} onClose={closeSheet} />
-          )}
-        </>
+        <RemoteLayout
+          tvBar={<NoTvBar onChooseTv={() => openSheet('switchTv')} />}
+          controls={boxControls}
+          sheets={sheets}
+        />
       )}
       {openSheetName === 'switchTv' && (
         <TvSwitchSheet selectedTvId={tv?.id} onSelect={chooseTv} onClose={closeSheet} />

@@ -1,23 +1,31 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme';
+import { FittedText } from '../../components/FittedText';
+import { Icon } from '../../components/Icon';
+import { colors, shadows, sizes, spacing } from '../../theme';
 import { DirectionRing } from './DirectionRing';
-import { fitRingDiameter, ROCKER_GAP_PER_DIAMETER, type Size } from './layoutRules';
+import {
+  fitRingDiameter,
+  ROCKER_GAP_PER_DIAMETER,
+  ROCKER_WIDTH_PER_DIAMETER,
+  type Size,
+} from './layoutRules';
 import { MeasuredArea } from './MeasuredArea';
 import type { Keypad, RingKey, VolumeControl } from './remote.types';
-import { RoundKey } from './RoundKey';
-import { VolumeRocker } from './VolumeRocker';
+import { keyStyles, RepeatingKey, RoundKey } from './RemoteKeys';
 
 interface Props {
   keypad: Keypad;
   volume: VolumeControl;
   hasKeyLabels: boolean;
+  header: ReactNode;
   /** Called for every key of `keypad`. */
   onUse?: () => void;
 }
 
 /** The ring, the rocker and the row of keys, at the bottom of the screen. */
-export function RemoteKeypad({ keypad, volume, hasKeyLabels, onUse }: Props) {
+export function RemoteKeypad({ keypad, volume, hasKeyLabels, header, onUse }: Props) {
   const { t } = useTranslation();
   const { isDisabled } = keypad;
 
@@ -40,6 +48,7 @@ export function RemoteKeypad({ keypad, volume, hasKeyLabels, onUse }: Props) {
 
   return (
     <View style={[styles.keypad, { minHeight: hasKeyLabels ? 88 : 60 }]}>
+      {header}
       <MeasuredArea style={styles.ringArea} renderContent={renderRing} />
       <View style={styles.keyRow}>
         {keypad.keys.map(({ icon, label, onPress }) => (
@@ -68,6 +77,62 @@ export function RemoteKeypad({ keypad, volume, hasKeyLabels, onUse }: Props) {
   );
 }
 
+interface VolumeRockerProps extends VolumeControl {
+  height: number;
+}
+
+function VolumeRocker({ height, device, level, isMuted, isDisabled, onStep }: VolumeRockerProps) {
+  const { t } = useTranslation();
+  const deviceName = t(`remote.target.${device}`);
+  const keyStyle = [styles.rockerKey, isDisabled && keyStyles.disabled];
+
+  function describeLevel(): string {
+    if (isMuted) return t('remote.volume.muted', { deviceName });
+    if (level === null) return t('remote.volume.title', { deviceName });
+    return t('remote.volume.level', { deviceName, level });
+  }
+
+  return (
+    <View
+      style={[
+        keyStyles.surface,
+        styles.rocker,
+        { height, width: height * ROCKER_WIDTH_PER_DIAMETER },
+      ]}
+    >
+      <RepeatingKey
+        icon="plus"
+        label={t('remote.volume.up', { deviceName })}
+        isDisabled={isDisabled}
+        style={keyStyle}
+        onPress={() => onStep('up')}
+      />
+      <View accessible aria-label={describeLevel()} style={keyStyles.centered}>
+        {isMuted || level === null ? (
+          <Icon
+            name={isMuted ? 'volume-x' : 'volume-2'}
+            color={isMuted ? colors.brand : colors.textSecondary}
+          />
+        ) : (
+          <FittedText variant="subheading" style={styles.level}>
+            {String(level)}
+          </FittedText>
+        )}
+        <FittedText variant="caption" color={colors.textSecondary}>
+          {deviceName}
+        </FittedText>
+      </View>
+      <RepeatingKey
+        icon="minus"
+        label={t('remote.volume.down', { deviceName })}
+        isDisabled={isDisabled}
+        style={keyStyle}
+        onPress={() => onStep('down')}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   keypad: { flex: 1, gap: spacing.gap },
   ringArea: { justifyContent: 'flex-end' },
@@ -78,4 +143,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     flexDirection: 'row',
   },
+  rocker: { minWidth: 52, boxShadow: shadows.card },
+  rockerKey: { flex: 1, minHeight: sizes.touchTarget },
+  level: { fontVariant: ['tabular-nums'] },
 });

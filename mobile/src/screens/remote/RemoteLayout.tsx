@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
 import { IconButton } from '../../components/IconButton';
+import { Sheet } from '../../components/Sheet';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { spacing } from '../../theme';
 import { planRemoteLayout, type Size } from './layoutRules';
 import { MeasuredArea } from './MeasuredArea';
 import type { DeviceControls } from './remote.types';
 import { RemoteKeypad } from './RemoteKeypad';
+import type { RemoteSheets } from './useRemoteSelection';
 
 interface Props {
   tvBar: ReactNode;
@@ -16,20 +20,39 @@ interface Props {
   controls: DeviceControls;
   /** Replaces `controls.extras` on a tablet. */
   tabletExtras?: ReactNode;
-  /** A second column of extras, for a tablet in portrait. */
-  tabletAside?: ReactNode;
-  onOpenExtras: () => void;
+  /** Shown in a sheet, and beside or below the extras on a tablet. */
+  channelPad?: ReactNode;
+  sheets: RemoteSheets;
   onKeypadUse?: () => void;
 }
 
 /** Fills the screen without scrolling. The ring takes the height that the other rows leave. */
 export function RemoteLayout(props: Props) {
+  const { controls, channelPad, sheets } = props;
+  const { t } = useTranslation();
   const marginBottom = useBottomPadding();
+
+  function renderSheet(title: string, content: ReactNode) {
+    return (
+      <Sheet onClose={sheets.closeSheet}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {content}
+      </Sheet>
+    );
+  }
+
   return (
-    <MeasuredArea
-      style={{ marginBottom }}
-      renderContent={(size) => <RemoteRows size={size} {...props} />}
-    />
+    <>
+      <MeasuredArea
+        style={{ marginBottom }}
+        renderContent={(size) => <RemoteRows size={size} {...props} />}
+      />
+      {sheets.openSheetName === 'extras' &&
+        renderSheet(controls.extrasLabel, controls.extras ?? controls.notice)}
+      {sheets.openSheetName === 'channels' && renderSheet(t('remote.channels.key'), channelPad)}
+    </>
   );
 }
 
@@ -39,28 +62,28 @@ function RemoteRows({
   targetSelector,
   controls: { keypad, volume, notice, extras, extrasLabel, extrasIcon },
   tabletExtras = extras,
-  tabletAside,
-  onOpenExtras,
+  channelPad,
+  sheets,
   onKeypadUse,
 }: Props & { size: Size }) {
   const { fontScale } = useWindowDimensions();
   const hasSelector = targetSelector !== undefined;
   const plan = planRemoteLayout(size, { hasSelector, fontScale });
-  const showsExtras = plan.hasInlineExtras && notice === null;
+  const fitsExtrasBelowNotice = plan.isTablet && !plan.isSideBySide && extras !== null;
+  const showsExtras = plan.hasInlineExtras && (notice === null || fitsExtrasBelowNotice);
   const hasExtrasButton = !showsExtras && extras !== null;
   const keys = plan.hasInlineExtras ? keypad.keys : (keypad.compactKeys ?? keypad.keys);
+  const openExtras = () => sheets.openSheet('extras');
   const selectorRow = hasSelector && (
     <View style={styles.selectorRow}>
       <View style={styles.fill}>{targetSelector}</View>
-      {hasExtrasButton && (
-        <IconButton icon={extrasIcon} label={extrasLabel} onPress={onOpenExtras} />
-      )}
+      {hasExtrasButton && <IconButton icon={extrasIcon} label={extrasLabel} onPress={openExtras} />}
     </View>
   );
 
   return (
     <View style={[styles.body, plan.isSideBySide && styles.sideBySideBody]}>
-      <View style={[styles.panels, plan.isSideBySide && styles.fill]}>
+      <View style={[styles.panels, plan.isSideBySide && styles.sidePanels]}>
         {tvBar}
         {!plan.isTablet && selectorRow}
         {!hasSelector && hasExtrasButton && (
@@ -69,7 +92,7 @@ function RemoteRows({
             icon={extrasIcon}
             variant="secondary"
             isCompact
-            onPress={onOpenExtras}
+            onPress={openExtras}
           />
         )}
         {/* A long message in large text can exceed a small screen. */}
@@ -81,16 +104,17 @@ function RemoteRows({
         {showsExtras && (
           <EqualColumns gap={spacing.xl}>
             <View style={styles.panels}>{plan.isTablet ? tabletExtras : extras}</View>
-            {plan.isTablet && !plan.isSideBySide && tabletAside}
+            {plan.hasChannelPad && !plan.isSideBySide && channelPad}
           </EqualColumns>
         )}
-        {/* A tablet shows the extras of both devices, so there the selector applies to the keypad alone. */}
-        {plan.isTablet && selectorRow}
+        {showsExtras && plan.hasChannelPad && plan.isSideBySide && channelPad}
       </View>
       <RemoteKeypad
         keypad={{ ...keypad, keys }}
         volume={volume}
         hasKeyLabels={plan.hasKeyLabels}
+        // A tablet shows the extras of both devices, so its selector applies to the keypad alone.
+        header={plan.isTablet && selectorRow}
         onUse={onKeypadUse}
       />
     </View>
@@ -101,6 +125,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.gap, paddingHorizontal: spacing.gutter },
   sideBySideBody: { flexDirection: 'row', gap: spacing.xl },
   panels: { flexShrink: 1, gap: spacing.gap },
+  sidePanels: { width: '42%' },
   fill: { flex: 1 },
   selectorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   notice: { flexGrow: 0 },

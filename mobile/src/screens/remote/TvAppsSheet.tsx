@@ -8,7 +8,7 @@ import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTvErrorToast, useTvState } from '../../hooks/useTvs';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { applyOpacity, colors, radii, spacing } from '../../theme';
-import { keyStyles } from './keyStyles';
+import { keyStyles } from './RemoteKeys';
 
 const MONOGRAM_COLORS = [
   colors.brand,

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -5,16 +6,22 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { PressableScale } from '../../components/PressableScale';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
-import { useBoxesStore, usePhoneStore } from '../../hooks/useStores';
-import { useTvErrorToast, useTvState } from '../../hooks/useTvs';
+import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useBoxesStore } from '../../hooks/useStores';
+import { useSavedTvs, useTvState } from '../../hooks/useTvs';
 import { useTvPowerOn } from '../../hooks/useWake';
+import { requestTvPowerOff } from '../../runtime/tvPowerOff';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { canControlTv, describeTvState, needsUserAction } from '../../services/tv/tvStatus';
 import { findBox } from '../../store/boxesStore';
 import { colors, spacing } from '../../theme';
-import { keyStyles } from './keyStyles';
+import { keyStyles } from './RemoteKeys';
 
 const POWER_KEY_SIZE_PT = 46;
 // Remote does not scroll, so a taller bar would take its height from the ring.
@@ -30,19 +37,23 @@ interface Props {
 
 export function TvBar({ tv, client, onSwitchTv, onChooseInput, onTurnOn }: Props) {
   const { t } = useTranslation();
-  const showErrorToast = useTvErrorToast(tv.kind);
+  const runtime = useAppRuntime();
   const isNarrowWindow = useIsNarrowWindow();
-  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
   const linkedBoxName = useBoxesStore((state) => findBox(state, tv.linkedBoxId)?.name);
   const tvState = useTvState(client, (state) => state);
+  const networkFault = usePhoneNetworkFault({ isEnabled: tvState.connection === 'unreachable' });
   const { turnOnTv, isTurningOn } = useTvPowerOn(tv, client);
-  const hasPowerKey = !needsUserAction(tvState) && isOnLocalNetwork;
+  const powerOff = useMutation({ mutationFn: () => requestTvPowerOff(runtime, { ...tv, client }) });
+  const isChangingPower = isTurningOn || powerOff.isPending;
+  const hasPowerKey = !needsUserAction(tvState) && networkFault === null;
   const isOn = canControlTv(tvState);
+  const powerColor = isOn ? colors.danger : colors.positive;
 
   /** Names the box instead of its input, and leaves the volume to the rocker. */
   function getStatusText(): string {
-    if (!isOnLocalNetwork) return t('tv.status.offline');
+    if (networkFault) return t(`tv.status.${networkFault}`);
     if (isTurningOn) return t('tv.status.turningOn');
+    if (powerOff.isPending) return t('tv.status.turningOff');
     const inputs = tvState.inputs.map((input) =>
       input.id === tv.linkedInputId ? { ...input, label: linkedBoxName ?? input.label } : input,
     );
@@ -51,7 +62,7 @@ export function TvBar({ tv, client, onSwitchTv, onChooseInput, onTurnOn }: Props
 
   function togglePower() {
     if (isOn) {
-      client.setPower(false).catch(showErrorToast);
+      powerOff.mutate();
       return;
     }
     turnOnTv();
@@ -99,19 +110,37 @@ export function TvBar({ tv, client, onSwitchTv, onChooseInput, onTurnOn }: Props
       {hasPowerKey && (
         <PressableScale
           aria-label={t(isOn ? 'remote.tv.turnOff' : 'remote.tv.turnOn')}
-          aria-busy={isTurningOn}
-          disabled={isTurningOn}
+          aria-busy={isChangingPower}
+          disabled={isChangingPower}
           onPress={togglePower}
           style={[styles.powerKey, keyStyles.centered]}
         >
-          {isTurningOn ? (
-            <ActivityIndicator aria-hidden color={colors.positive} />
+          {isChangingPower ? (
+            <ActivityIndicator aria-hidden color={powerColor} />
           ) : (
-            <IconTile icon="power" color={isOn ? colors.danger : colors.positive} shape="ring" />
+            <IconTile icon="power" color={powerColor} shape="ring" />
           )}
         </PressableScale>
       )}
     </Card>
+  );
+}
+
+/** Replaces `TvBar` under a box that has no linked TV. */
+export function NoTvBar({ onChooseTv }: { onChooseTv: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const hasTvs = useSavedTvs().length > 0;
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon="tv" color={colors.violet} />}
+        title={t(hasTvs ? 'remote.tv.choose' : 'tv.addTv')}
+        subtitle={t(hasTvs ? 'remote.tv.chooseHint' : 'remote.tv.addHint')}
+        subtitleLineLimit={1}
+        onPress={hasTvs ? onChooseTv : () => navigation.navigate('AddTv')}
+      />
+    </ListGroup>
   );
 }
 

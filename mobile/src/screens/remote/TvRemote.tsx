@@ -2,17 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useToast } from '../../hooks/useToast';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
-import { ChannelPad } from './ChannelPad';
-import { ExtrasSheet } from './ExtrasSheet';
 import type { BoxControls } from './remote.types';
 import { RemoteLayout } from './RemoteLayout';
 import { TvAppsSheet } from './TvAppsSheet';
 import { TvBar } from './TvBar';
-import { TvChannelsSheet } from './TvChannelsSheet';
 import { TvInputSheet } from './TvInputSheet';
+import { ChannelPad } from './TvKeys';
 import { TvTextSheet } from './TvTextSheet';
-import { useKeypadTarget } from './useKeypadTarget';
-import type { RemoteSheets } from './useRemoteSheets';
+import { useKeypadTarget, type RemoteSheets } from './useRemoteSelection';
 import { useTvControls } from './useTvControls';
 
 const KEYPAD_TARGETS = ['box', 'tv'] as const;
@@ -70,11 +67,10 @@ export function TvRemote({ tv, client, box, sheets }: Props) {
             {box?.extras}
           </>
         }
-        tabletAside={<ChannelPad {...keyProps} />}
-        onOpenExtras={() => openSheet('extras')}
+        channelPad={<ChannelPad {...keyProps} />}
+        sheets={sheets}
         onKeypadUse={() => chooseTarget(target)}
       />
-      {openSheetName === 'extras' && <ExtrasSheet controls={controls} onClose={closeSheet} />}
       {openSheetName === 'input' && (
         <TvInputSheet
           {...sheetProps}
@@ -86,7 +82,6 @@ export function TvRemote({ tv, client, box, sheets }: Props) {
         <TvAppsSheet {...sheetProps} onLaunched={() => chooseTarget('tv')} />
       )}
       {openSheetName === 'text' && <TvTextSheet {...sheetProps} />}
-      {openSheetName === 'channels' && <TvChannelsSheet {...keyProps} onClose={closeSheet} />}
     </>
   );
 }

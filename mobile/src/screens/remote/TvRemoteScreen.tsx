@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
@@ -8,15 +7,14 @@ import { colors } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { TvRemote } from './TvRemote';
 import { TvSwitchSheet } from './TvSwitchSheet';
-import { useRemoteSheets } from './useRemoteSheets';
+import { useRemoteSheets } from './useRemoteSelection';
 
 /** Remote for a phone that has a TV and no box. */
-export function TvRemoteScreen({ navigation }: RootScreenProps<'TvRemote'>) {
+export function TvRemoteScreen({ navigation, route }: RootScreenProps<'TvRemote'>) {
   const { t } = useTranslation();
   const sheets = useRemoteSheets();
   const tvs = useSavedTvs();
-  const [chosenTvId, setChosenTvId] = useState<string>();
-  const tv = tvs.find(({ id }) => id === chosenTvId) ?? tvs[0];
+  const tv = tvs.find(({ id }) => id === route.params?.tvId) ?? tvs[0];
   const client = useTvClient(tv?.id);
 
   return (
@@ -34,7 +32,11 @@ export function TvRemoteScreen({ navigation }: RootScreenProps<'TvRemote'>) {
         />
       )}
       {sheets.openSheetName === 'switchTv' && (
-        <TvSwitchSheet selectedTvId={tv?.id} onSelect={setChosenTvId} onClose={sheets.closeSheet} />
+        <TvSwitchSheet
+          selectedTvId={tv?.id}
+          onSelect={(tvId) => navigation.setParams({ tvId })}
+          onClose={sheets.closeSheet}
+        />
       )}
     </ScreenFrame>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import { colors, radii, sizes } from '../../theme';
-import { VOLUME_STEP_PCT } from './useAudio';
+import { VOLUME_STEP_PCT } from './useBoxSound';
 
 const THUMB_SIZE_PT = 22;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

@@ -8,7 +8,8 @@ test.each([
   ['a 390x844 phone', 390, 628, 1, { hasInlineExtras: true, hasKeyLabels: true }],
   ['a 360x740 phone with large text', 360, 540, 1.6, { hasInlineExtras: false }],
   ['a tablet in portrait', 834, 932, 1, { isTablet: true, isSideBySide: false }],
-  ['a tablet in landscape', 900, 654, 1, { hasInlineExtras: true, isSideBySide: true }],
+  ['a tablet in landscape', 900, 654, 1, { hasChannelPad: true, isSideBySide: true }],
+  ['a 960x600 tablet in landscape', 900, 400, 1, { hasInlineExtras: true, hasChannelPad: false }],
 ])('plans the layout of %s', (_, width, height, fontScale, expectedPlan) => {
   const plan = planRemoteLayout({ width, height }, { hasSelector: true, fontScale });
 

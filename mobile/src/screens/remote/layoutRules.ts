@@ -2,12 +2,14 @@ import { sizes } from '../../theme';
 
 /** Below this diameter, a direction key is smaller than a touch target. */
 const MIN_RING_DIAMETER_PT = 150;
-const MAX_RING_DIAMETER_PT = 420;
-const COMFORTABLE_RING_DIAMETER_PT = 185;
-// The heights of the rows around the ring, each with its gap.
-const TV_BAR_AND_KEYS_HEIGHT_PT = 140;
+const MAX_RING_DIAMETER_PT = 560;
+const PREFERRED_RING_DIAMETER_PT = 185;
+// The heights of the rows around the ring, with the gaps between them.
+const TV_BAR_HEIGHT_PT = 68;
+const KEY_ROW_HEIGHT_PT = 72;
 const SELECTOR_HEIGHT_PT = 58;
 const EXTRAS_HEIGHT_PT = 134;
+const CHANNEL_PAD_HEIGHT_PT = 260;
 const KEY_LABELS_HEIGHT_PT = 28;
 /** The sum of the lines of text in those rows, which grow with the system font. */
 const TEXT_HEIGHT_PT = 90;
@@ -29,17 +31,30 @@ export function planRemoteLayout(
   { hasSelector, fontScale }: { hasSelector: boolean; fontScale: number },
 ) {
   const textGrowth = TEXT_HEIGHT_PT * (Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE) - 1);
-  const spareHeight =
-    height - TV_BAR_AND_KEYS_HEIGHT_PT - COMFORTABLE_RING_DIAMETER_PT - textGrowth;
+  const heightBelowTvBar = height - TV_BAR_HEIGHT_PT - textGrowth;
+  const isTablet = width >= sizes.twoColumnMinWidth;
+
+  if (isTablet && width > height) {
+    // With a selector there are two devices, and a tablet shows the extras of both.
+    const extrasHeight = EXTRAS_HEIGHT_PT * (hasSelector ? 2 : 1);
+    return {
+      isTablet,
+      isSideBySide: true,
+      hasInlineExtras: heightBelowTvBar >= extrasHeight,
+      hasChannelPad: heightBelowTvBar >= extrasHeight + CHANNEL_PAD_HEIGHT_PT,
+      hasKeyLabels: true,
+    };
+  }
+  const spareHeight = heightBelowTvBar - KEY_ROW_HEIGHT_PT - PREFERRED_RING_DIAMETER_PT;
   const inlineHeight = EXTRAS_HEIGHT_PT + (hasSelector ? SELECTOR_HEIGHT_PT : 0);
   const hasInlineExtras = spareHeight >= inlineHeight;
   const usedHeight = hasInlineExtras ? inlineHeight : SELECTOR_HEIGHT_PT;
-  const isTablet = width >= sizes.twoColumnMinWidth;
   return {
-    hasInlineExtras,
-    hasKeyLabels: spareHeight - usedHeight >= KEY_LABELS_HEIGHT_PT,
     isTablet,
-    isSideBySide: isTablet && width > height,
+    isSideBySide: false,
+    hasInlineExtras,
+    hasChannelPad: isTablet,
+    hasKeyLabels: spareHeight - usedHeight >= KEY_LABELS_HEIGHT_PT,
   };
 }
 

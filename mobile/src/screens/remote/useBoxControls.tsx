@@ -9,8 +9,7 @@ import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';
 import { getChannelFault } from '../../services/input/channelStatus';
 import { BoxSoundCard } from './BoxSoundCard';
 import type { BoxControls, RingKey } from './remote.types';
-import type { useAudio } from './useAudio';
-import { useMedia } from './useMedia';
+import { useMedia, type BoxAudio } from './useBoxSound';
 
 // These are keyboard keys, because a pad would take a player slot from a real controller.
 const RING_KEYS: Record<RingKey, SpecialKey> = {
@@ -21,10 +20,7 @@ const RING_KEYS: Record<RingKey, SpecialKey> = {
   ok: 'Enter',
 };
 
-export function useBoxControls(
-  audio: ReturnType<typeof useAudio>,
-  onChooseOutput: () => void,
-): BoxControls {
+export function useBoxControls(audio: BoxAudio, onChooseOutput: () => void): BoxControls {
   const { t } = useTranslation();
   const { id } = useActiveBox();
   const channel = useInputChannel();
@@ -53,7 +49,7 @@ export function useBoxControls(
         },
         {
           icon: PAD_ICONS.quickMenu,
-          label: t('remote.keys.menu'),
+          label: t('remote.keys.quickMenu'),
           onPress: () => channel.openQuickAccess(),
         },
       ],

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { PhoneNetworkNotice } from '../../components/box/PhoneNetworkNotice';
+import { Button } from '../../components/Button';
+import { NoticeCard } from '../../components/NoticeCard';
+import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useTvErrorToast, useTvState } from '../../hooks/useTvs';
 import { useTvPowerOn } from '../../hooks/useWake';
-import { describeTvError } from '../../services/tv/describeTvError';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { canControlTv } from '../../services/tv/tvStatus';
+import { TvAccessNotice } from '../tvs/TvAccessNotice';
 import type { DeviceControls, TvKeyProps } from './remote.types';
-import { TvExtras } from './TvExtras';
-import { buildTvKeys } from './tvKeys';
-import { TvNotice } from './TvNotice';
-import type { RemoteSheets } from './useRemoteSheets';
+import { buildTvKeys, TvExtras } from './TvKeys';
+import type { RemoteSheets } from './useRemoteSelection';
 
 export function useTvControls(
   tv: Tv,
@@ -17,10 +19,10 @@ export function useTvControls(
   openSheet: RemoteSheets['openSheet'],
 ): DeviceControls & { keyProps: TvKeyProps } {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const showErrorToast = useTvErrorToast(tv.kind);
   const state = useTvState(client, (tvState) => tvState);
   const { errorMessage } = useTvPowerOn(tv, client);
+  const networkFault = usePhoneNetworkFault({ isEnabled: state.connection === 'unreachable' });
   const isDisabled = !canControlTv(state);
   const isMuted = state.isMuted === true;
   const keyProps: TvKeyProps = {
@@ -30,20 +32,9 @@ export function useTvControls(
   };
 
   function renderNotice() {
-    const openPairing = () => navigation.navigate('AddTv', { tvId: tv.id });
-    const openDetails = () => navigation.navigate('TvDetails', { tvId: tv.id });
-    const { accessError } = state;
-    if (accessError) {
-      const action =
-        accessError.errorCode === 'pairing_required'
-          ? { label: t('tv.pairAgain'), onPress: openPairing }
-          : { label: t('tv.details.review'), onPress: openDetails };
-      return <TvNotice message={describeTvError(accessError, tv.kind)} action={action} />;
-    }
-    if (errorMessage === null) return null;
-    // A TV that is not found at a new IP address is unreachable, like one that is off.
-    const pairAgain = { label: t('remote.tv.alreadyOn'), onPress: openPairing };
-    return <TvNotice message={errorMessage} action={tv.kind === 'cec' ? undefined : pairAgain} />;
+    if (networkFault === 'accessDenied') return <PhoneNetworkNotice />;
+    if (state.accessError) return <TvAccessNotice tv={tv} error={state.accessError} />;
+    return errorMessage === null ? null : <PowerOnFailureNotice tv={tv} message={errorMessage} />;
   }
 
   const notice = renderNotice();
@@ -75,4 +66,29 @@ export function useTvControls(
     extrasLabel: t('remote.extras.tv'),
     extrasIcon: 'more-horizontal',
   };
+}
+
+function PowerOnFailureNotice({ tv, message }: { tv: Tv; message: string }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const params = { tvId: tv.id };
+
+  function getAction() {
+    if (tv.kind === 'cec') return null;
+    if (tv.kind === 'googletv' && tv.macAddresses.length === 0) {
+      return {
+        label: t('remote.tv.openDetails'),
+        onPress: () => navigation.navigate('TvDetails', params),
+      };
+    }
+    // A TV that is not found at a new IP address is unreachable, like one that is off.
+    return { label: t('remote.tv.alreadyOn'), onPress: () => navigation.navigate('AddTv', params) };
+  }
+
+  const action = getAction();
+  return (
+    <NoticeCard icon="alert-triangle" title={t('remote.tv.turnOnFailed')} message={message}>
+      {action && <Button {...action} variant="secondary" isCompact />}
+    </NoticeCard>
+  );
 }

@@ -5,14 +5,14 @@ import { PhoneNetworkNotice } from '../../components/box/PhoneNetworkNotice';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { useBoxesStore, usePhoneStore } from '../../hooks/useStores';
+import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
+import { useBoxesStore } from '../../hooks/useStores';
 import { useSavedTv } from '../../hooks/useTvs';
 import type { TypedTvAddress } from '../../services/tv/tvAddresses';
 import { colors } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { CecTvOffer } from './CecTvOffer';
 import { DiscoveredTvList } from './DiscoveredTvList';
-import { OtherTvWarning } from './OtherTvWarning';
 import { TvAddressForm } from './TvAddressForm';
 import { TvPairingErrorNotice } from './TvPairingErrorNotice';
 import { TvPairingProgress } from './TvPairingProgress';
@@ -23,7 +23,7 @@ export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
   const { t } = useTranslation();
   const savedTv = useSavedTv(route.params?.tvId);
   const discoveredTvs = useDiscoveredTvs();
-  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
+  const hasNetworkAccess = usePhoneNetworkFault() === null;
   const hasBox = useBoxesStore((state) => state.activeBoxId !== null);
   const { target, step, error, startPairing, cancelPairing } = useTvPairing(savedTv?.id);
   // The form unmounts during a pairing, and must keep its text when that fails.
@@ -37,16 +37,12 @@ export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
       <StackHeader title={t(savedTv ? 'tv.pairAgain' : 'tv.addTv')} />
       {target && step ? (
         <ScreenScrollView key="progress">
-          {step.name === 'confirming_other_tv' ? (
-            <OtherTvWarning target={target} step={step} onCancel={cancelPairing} />
-          ) : (
-            <TvPairingProgress target={target} step={step} onCancel={cancelPairing} />
-          )}
+          <TvPairingProgress target={target} step={step} onCancel={cancelPairing} />
         </ScreenScrollView>
       ) : (
         <ScreenScrollView key="selection">
           <PhoneNetworkNotice />
-          {target && error && (
+          {hasNetworkAccess && target && error && (
             <TvPairingErrorNotice error={error} target={target} onRetry={startPairing} />
           )}
           {savedTv && (
@@ -57,7 +53,7 @@ export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
           {savedTv?.kind === 'tizen' && (
             <AppText variant="secondary">{t('tv.pairing.tizenHint')}</AppText>
           )}
-          {isOnLocalNetwork && (
+          {hasNetworkAccess && (
             <DiscoveredTvList
               tvs={discoveredTvs.filter(({ kind }) => !savedTv || kind === savedTv.kind)}
               onSelect={startPairing}
@@ -69,8 +65,9 @@ export function AddTvScreen({ route }: RootScreenProps<'AddTv'>) {
             discoveredTvs={discoveredTvs}
             onChange={setAddress}
             onSubmit={startPairing}
+            onInvalidAddress={cancelPairing}
           />
-          {hasBox && !savedTv && <CecTvOffer />}
+          {hasNetworkAccess && hasBox && !savedTv && <CecTvOffer />}
         </ScreenScrollView>
       )}
     </ScreenFrame>

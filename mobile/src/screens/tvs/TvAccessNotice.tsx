@@ -47,7 +47,7 @@ export function TvAccessNotice({ tv, error }: Props) {
     >
       {error.errorCode !== 'refused' && (
         <Button
-          label={t('tv.details.findAndPair')}
+          label={t('tv.pairAgain')}
           isCompact
           onPress={() => navigation.navigate('AddTv', { tvId: tv.id })}
         />

@@ -17,10 +17,11 @@ interface Props {
   discoveredTvs: DiscoveredTv[];
   onChange: (address: TypedTvAddress) => void;
   onSubmit: (target: TvPairingTarget) => void;
+  onInvalidAddress: () => void;
 }
 
 export function TvAddressForm(props: Props) {
-  const { address, canChangeKind, discoveredTvs, onChange, onSubmit } = props;
+  const { address, canChangeKind, discoveredTvs, onChange, onSubmit, onInvalidAddress } = props;
   const { t } = useTranslation();
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -31,8 +32,12 @@ export function TvAddressForm(props: Props) {
 
   function submitAddress() {
     const result = resolveTypedTvAddress(address, discoveredTvs);
-    if (result.isValid) onSubmit(result.target);
-    else setErrorMessage(t(`tv.address.${result.reason}`));
+    if (result.isValid) {
+      onSubmit(result.target);
+      return;
+    }
+    setErrorMessage(t(`tv.address.${result.reason}`));
+    onInvalidAddress();
   }
 
   return (

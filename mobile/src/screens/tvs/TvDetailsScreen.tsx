@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { PhoneNetworkNotice } from '../../components/box/PhoneNetworkNotice';
 import { IconTile } from '../../components/IconTile';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
 import { useSaveMutation } from '../../hooks/useSaveMutation';
-import { usePhoneStore } from '../../hooks/useStores';
 import { useSavedTv, useTvClient, useTvsStore, useTvState } from '../../hooks/useTvs';
 import { createTvLink } from '../../services/tv/linkedInput';
 import type { TvLink } from '../../services/tv/tv.types';
@@ -25,7 +26,7 @@ export function TvDetailsScreen({ navigation, route }: RootScreenProps<'TvDetail
   const { tvId } = route.params;
   const tv = useSavedTv(tvId);
   const tvState = useTvState(useTvClient(tvId), (state) => state);
-  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
+  const networkFault = usePhoneNetworkFault({ isEnabled: tvState.connection === 'unreachable' });
   const { linkTv, deleteTv } = useTvsStore((state) => state);
   const { mutate: saveLink } = useSaveMutation((link: TvLink) => linkTv(tvId, link));
   const deletion = useSaveMutation(deleteTv);
@@ -45,10 +46,11 @@ export function TvDetailsScreen({ navigation, route }: RootScreenProps<'TvDetail
         <ListGroup>
           <ListRow
             leading={<IconTile icon="tv" color={iconColor} />}
-            title={isOnLocalNetwork ? describeTvState(tvState) : t('tv.status.offline')}
+            title={networkFault ? t(`tv.status.${networkFault}`) : describeTvState(tvState)}
             subtitle={joinDetails([t(`tv.kind.${tv.kind}`), tv.ip])}
           />
         </ListGroup>
+        {networkFault === 'accessDenied' && <PhoneNetworkNotice />}
         {tvState.accessError && <TvAccessNotice tv={tv} error={tvState.accessError} />}
         {tv.kind === 'cec' && <AppText variant="secondary">{t('tv.cec.limits')}</AppText>}
         <TvBoxPicker tv={tv} onSelect={linkBox} />

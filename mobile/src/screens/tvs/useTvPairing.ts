@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Tv, TvPairingStep, TvPairingTarget } from '../../services/tv/tv.types';
 import { useCanConnect } from '../../hooks/usePhoneMonitor';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useBoxesStore } from '../../hooks/useStores';
 import { useToast } from '../../hooks/useToast';
 import { useTvsStore } from '../../hooks/useTvs';
+import type { Tv, TvPairingStep, TvPairingTarget } from '../../services/tv/tv.types';
 
 /**
  * Pairs and saves a TV, then calls `onPaired` or else leaves the screen. `tvId` names a saved TV that
@@ -17,6 +18,7 @@ export function useTvPairing(tvId: string | undefined, onPaired?: (tv: Tv) => vo
   const canConnect = useCanConnect();
   const { showToast } = useToast();
   const pairTv = useTvsStore((state) => state.pairTv);
+  const hasBox = useBoxesStore((state) => state.activeBoxId !== null);
   const [step, setStep] = useState<TvPairingStep>({ name: 'connecting' });
   const abortControllerRef = useRef<AbortController>(null);
 
@@ -41,8 +43,9 @@ export function useTvPairing(tvId: string | undefined, onPaired?: (tv: Tv) => vo
           }
           const messageKey = isNewTv ? 'tv.pairing.added' : 'pairing.pairedAgain';
           showToast('success', t(messageKey, { name: tv.name }));
-          if (isNewTv) navigation.replace('TvDetails', { tvId: tv.id });
-          else navigation.goBack();
+          if (!isNewTv) navigation.goBack();
+          else if (hasBox) navigation.replace('TvDetails', { tvId: tv.id });
+          else navigation.popTo('TvRemote', { tvId: tv.id });
         },
       },
     );

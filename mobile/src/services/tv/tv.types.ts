@@ -72,6 +72,7 @@ export interface TvApp {
 export interface TvFeatures {
   keys: readonly TvKey[];
   canSelectInput: boolean;
+  reportsInput: boolean;
   canSendText: boolean;
 }
 
@@ -113,6 +114,8 @@ export interface TvState extends TvReadings {
 /** `confirmed`: the TV reported the requested state. `sent`: the effect is unknown. */
 export type TvCommandResult = 'confirmed' | 'sent';
 
+export type TvDigit = 0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9;
+
 export type TvKey =
   | 'up'
   | 'down'
@@ -127,7 +130,7 @@ export type TvKey =
   | 'fastForward'
   | 'channelUp'
   | 'channelDown'
-  | `digit${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}`
+  | `digit${TvDigit}`
   | 'info'
   | 'settings'
   /** Opens the TV's own list of inputs. */

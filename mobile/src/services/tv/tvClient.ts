@@ -1,4 +1,5 @@
 import { createCallDeduplicator } from '@armrest/shared';
+import { raceWithAbort } from './cancellation';
 import { turnOnCecTv } from './cec/turnOnCecTv';
 import { learnWakeAddress } from './discovery/learnWakeAddress';
 import { createMovedTvSearch } from './discovery/movedTvSearch';
@@ -13,7 +14,7 @@ import type {
 import { TvConnection } from './tvConnection';
 import { createUnsupportedError, KeyRevokedError } from './tvError';
 import { runPairing } from './tvPairing';
-import { turnOnTv } from './tvPower';
+import { turnOffTv, turnOnTv } from './tvPower';
 import { TV_PROTOCOLS } from './tvProtocols';
 
 const AUDIO_REPORT_TIMEOUT_MS = 1000;

@@ -14,7 +14,12 @@ import { openWebOsSession } from './webOs/webOsSession';
 
 export const TV_PROTOCOLS: Record<TvKind, TvProtocol> = {
   webos: {
-    features: { keys: listSupportedKeys('webos'), canSelectInput: true, canSendText: true },
+    features: {
+      keys: listSupportedKeys('webos'),
+      canSelectInput: true,
+      reportsInput: true,
+      canSendText: true,
+    },
     probeTv: probeWebOsTv,
     pairTv: pairWebOsTv,
     openSession: openWebOsSession,
@@ -24,6 +29,7 @@ export const TV_PROTOCOLS: Record<TvKind, TvProtocol> = {
     features: {
       keys: listSupportedKeys('googletv'),
       canSelectInput: true,
+      reportsInput: false,
       canSendText: false,
     },
     probeTv: probeGoogleTv,
@@ -32,7 +38,12 @@ export const TV_PROTOCOLS: Record<TvKind, TvProtocol> = {
   },
   tizen: {
     // The TVs ignore `KEY_HDMI1` to `KEY_HDMI4`, and `KEY_HDMI` cycles from an unknown input.
-    features: { keys: listSupportedKeys('tizen'), canSelectInput: false, canSendText: true },
+    features: {
+      keys: listSupportedKeys('tizen'),
+      canSelectInput: false,
+      reportsInput: false,
+      canSendText: true,
+    },
     probeTv: probeTizenTv,
     pairTv: pairTizenTv,
     openSession: openTizenSession,
@@ -41,6 +52,7 @@ export const TV_PROTOCOLS: Record<TvKind, TvProtocol> = {
     features: {
       keys: cecKeySchema.exclude(CEC_AUDIO_KEYS).options,
       canSelectInput: true,
+      reportsInput: false,
       canSendText: false,
     },
     async probeTv(context) {

@@ -1,0 +1,62 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useCanConnect } from '../../hooks/usePhoneMonitor';
+import { useTvState } from '../../hooks/useTvs';
+import { checkLinkedInput } from '../../services/tv/linkedInput';
+import type { Tv, TvClient } from '../../services/tv/tv.types';
+import { canControlTv } from '../../services/tv/tvStatus';
+import type { BoxControls } from './remote.types';
+
+type SheetName = 'extras' | 'output' | 'switchTv' | 'input' | 'apps' | 'text' | 'channels';
+
+export interface RemoteSheets {
+  openSheetName: SheetName | null;
+  openSheet: (sheetName: SheetName) => void;
+  closeSheet: () => void;
+}
+
+/** One sheet is open at a time, so a key in the extras sheet replaces that sheet with its own. */
+export function useRemoteSheets(): RemoteSheets {
+  const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
+  return { openSheetName, openSheet: setOpenSheetName, closeSheet: () => setOpenSheetName(null) };
+}
+
+/** A choice that overrides a default until the screen loses focus. A locked phone keeps it. */
+export function useChoiceUntilBlur<T>() {
+  const [choice, setChoice] = useState<T | null>(null);
+  useFocusEffect(useCallback(() => () => setChoice(null), []));
+  return [choice, setChoice] as const;
+}
+
+interface Options {
+  tv: Tv;
+  client: TvClient;
+  box: BoxControls | undefined;
+  hasTvNotice: boolean;
+}
+
+/**
+ * The device that the keypad controls. It follows what is on screen until `chooseTarget` is called,
+ * which a key press also does, so that the target never changes in the middle of a navigation.
+ */
+export function useKeypadTarget({ tv, client, box, hasTvNotice }: Options) {
+  const [chosenTarget, chooseTarget] = useChoiceUntilBlur<'box' | 'tv'>();
+  const canConnect = useCanConnect();
+  // Without a reported input, the user's choice is the only sign that the TV shows another source.
+  const canDetectSource = client.features.reportsInput && tv.linkedInputId !== null;
+  const resetsInBackground = chosenTarget === 'box' || (chosenTarget === 'tv' && canDetectSource);
+  if (!canConnect && resetsInBackground) chooseTarget(null);
+
+  const showsOtherSource = useTvState(
+    client,
+    (state) => canControlTv(state) && checkLinkedInput(tv, state) === 'not_showing',
+  );
+  const canShowBox = box?.isAvailable === true && tv.linkedBoxId === box.id;
+  const defaultTarget = canShowBox && !showsOtherSource && !hasTvNotice ? 'box' : 'tv';
+
+  return {
+    target: chosenTarget ?? defaultTarget,
+    chooseTarget,
+    resetTarget: () => chooseTarget(null),
+  };
+}
