@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { StateIndicator } from '../../components/StateIndicator';
 import { ToastSlot } from '../../components/toast/ToastSlot';
 import { useGuestSession, useGuestStore } from '../../hooks/useGuestSession';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { colors } from '../../theme';
@@ -28,6 +29,7 @@ export function GuestPadScreen() {
   const [isConfirming, setIsConfirming] = useState(false);
   const padLayout = usePreferencesStore((state) => state.padLayout);
   const { isLandscape, padding } = useLargePadFrame();
+  const hasLargeText = useHasLargeText();
   useBackGuard();
 
   return (
@@ -44,7 +46,7 @@ export function GuestPadScreen() {
           <StateIndicator color={CHANNEL_STATE_COLORS[channelState]} />
           <View accessible style={styles.status}>
             <AppText variant="label" numberOfLines={1}>
-              {t('guest.status', { name })}
+              {hasLargeText ? name : t('guest.status', { name })}
             </AppText>
             <AppText variant="secondary" numberOfLines={1}>
               <ChannelSummary />

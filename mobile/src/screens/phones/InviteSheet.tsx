@@ -36,18 +36,20 @@ export function InviteSheet({ access, onClose }: Props) {
         {t(`phones.${access}.title`)}
       </AppText>
       <InvitationCode access={access} state={state} onRenew={renewInvitation} />
-      <ListGroup>
-        <ListRow
-          leading={<IconTile {...SCOPE_TILES[access]} />}
-          title={t(`phones.${access}.scope.title`)}
-          subtitle={t(`phones.${access}.scope.summary`)}
-        />
-        <ListRow
-          leading={<IconTile icon="clock" />}
-          title={t(`phones.${access}.duration.title`)}
-          subtitle={t(`phones.${access}.duration.summary`, { hours: GUEST_ACCESS_HOURS })}
-        />
-      </ListGroup>
+      {state.status !== 'closed' && state.status !== 'failed' && (
+        <ListGroup>
+          <ListRow
+            leading={<IconTile {...SCOPE_TILES[access]} />}
+            title={t(`phones.${access}.scope.title`)}
+            subtitle={t(`phones.${access}.scope.summary`)}
+          />
+          <ListRow
+            leading={<IconTile icon="clock" />}
+            title={t(`phones.${access}.duration.title`)}
+            subtitle={t(`phones.${access}.duration.summary`, { hours: GUEST_ACCESS_HOURS })}
+          />
+        </ListGroup>
+      )}
       <Button label={t('common.done')} variant="secondary" onPress={onClose} />
     </Sheet>
   );
