@@ -29,6 +29,13 @@ const nowPlayingSchema = z.object({
 });
 export type NowPlaying = z.infer<typeof nowPlayingSchema>;
 
+const launcherFailureSchema = z.object({
+  title: z.string(),
+  exitCode: z.int(),
+  at: z.iso.datetime(),
+});
+export type LauncherFailure = z.infer<typeof launcherFailureSchema>;
+
 /** A field is null when its source is missing or did not respond before its timeout. */
 export const telemetrySchema = z.object({
   cpuTempC: z.number().nullable(),
@@ -52,6 +59,8 @@ export const telemetrySchema = z.object({
   nowPlaying: nowPlayingSchema.nullable(),
   /** Every running game and launcher, newest first. Agents before 1.2.0 omit it. */
   runningPrograms: z.array(nowPlayingSchema).optional(),
+  /** The launcher that has exited with an error within 2 minutes. Older agents omit it. */
+  launcherFailure: launcherFailureSchema.nullish(),
   session: displaySessionSchema,
   /**
    * The compositor, and in Game Mode also Steam, has run for a minute, so no crash loop is under

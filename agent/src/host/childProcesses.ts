@@ -1,9 +1,11 @@
 import { execFile, spawn } from 'node:child_process';
+import { constants } from 'node:os';
 import { createInterface } from 'node:readline';
 import { raceWithTimeout } from '@armrest/shared';
 import type { ProgramRequest, ProgramResult, StreamRequest } from './linuxHost.types';
 
-const SIGNAL_EXIT_CODE = 1;
+// As in a shell, a program that a signal ends has this exit code plus the signal's number.
+const SIGNAL_EXIT_CODE_BASE = 128;
 const IGNORED_SIGNAL_ERROR_CODES = ['ESRCH', 'EPERM'];
 
 export function runProgram(
@@ -55,7 +57,9 @@ export function runForegroundProgram(
   return new Promise((resolve, reject) => {
     spawn(program, programArguments, { env: environment, stdio: 'inherit' })
       .once('error', reject)
-      .once('exit', (exitCode) => resolve(exitCode ?? SIGNAL_EXIT_CODE));
+      .once('exit', (exitCode, signal) =>
+        resolve(signal ? SIGNAL_EXIT_CODE_BASE + constants.signals[signal] : Number(exitCode)),
+      );
   });
 }
 

@@ -66,8 +66,11 @@ test.each([
   await expect(host.runProgram({ ...LIMITS, ...request })).rejects.toThrow(expectedMessage);
 });
 
-test('resolves to the exit code of a foreground program', async () => {
-  expect(await host.runForegroundProgram(buildNodeArgv('process.exitCode = 7'))).toBe(7);
+test.each([
+  ['process.exitCode = 7', 7],
+  ['process.kill(process.pid, "SIGKILL")', 137],
+])('the foreground program `%s` has the exit code %i', async (script, expectedExitCode) => {
+  expect(await host.runForegroundProgram(buildNodeArgv(script))).toBe(expectedExitCode);
 });
 
 test('ignores a signal to a process that has exited', () => {

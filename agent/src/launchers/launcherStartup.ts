@@ -1,23 +1,12 @@
-import { rmSync } from 'node:fs';
 import { pollUntil } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
-import { readHostFileSync, resolveHostPath, writeHostFileSync } from '../host/hostFiles';
-import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
+import { deleteLauncherExit, isFailedExit, readLauncherExit } from './launcherExit';
 import { listRunningPrograms } from './runningPrograms';
 
 /** A program that lacks a library or rejects its arguments exits within this time. */
 export const LAUNCHER_STARTUP_MS = 3000;
 const STARTUP_TIMEOUT_MS = 6000;
-
-/** Steam or systemd is the parent of `run-launcher`, so the agent reads its result from a file. */
-export function saveExitCode(host: LinuxHost, launcherId: string, exitCode: number): void {
-  writeHostFileSync(host, getExitCodePath(host, launcherId), String(exitCode));
-}
-
-export function deleteExitCode(host: LinuxHost, launcherId: string): void {
-  rmSync(resolveHostPath(host, getExitCodePath(host, launcherId)), { force: true });
-}
 
 /**
  * Rejects when the launcher exits with an error during its startup. A timeout is not a failure,
@@ -25,7 +14,6 @@ export function deleteExitCode(host: LinuxHost, launcherId: string): void {
  */
 export async function waitForStartup(context: AgentContext, launcherId: string): Promise<void> {
   const { host } = context;
-  const readExitCode = () => readHostFileSync(host, getExitCodePath(host, launcherId));
   const hasStarted = () =>
     listRunningPrograms(context).some(
       (program) =>
@@ -33,15 +21,18 @@ export async function waitForStartup(context: AgentContext, launcherId: string):
         host.getTimeMs() - program.startedAtMs >= LAUNCHER_STARTUP_MS,
     );
 
-  await pollUntil(() => hasStarted() || readExitCode(), { timeoutMs: STARTUP_TIMEOUT_MS });
-  const exitCode = readExitCode();
-  if (!exitCode || exitCode === '0') return;
+  function readExit() {
+    const lastExit = readLauncherExit(host);
+    return lastExit?.launcherId === launcherId ? lastExit : null;
+  }
+
+  await pollUntil(() => hasStarted() || readExit(), { timeoutMs: STARTUP_TIMEOUT_MS });
+  const exit = readExit();
+  if (!exit || !isFailedExit(exit)) return;
+  // The response reports this failure, so telemetry must not repeat it.
+  deleteLauncherExit(host);
   throw new ApiError(
     'command_failed',
-    `Launcher exited during its startup: id=${launcherId} exitCode=${exitCode}`,
+    `Launcher exited during its startup: id=${launcherId} exitCode=${exit.exitCode}`,
   );
-}
-
-function getExitCodePath({ runtimeDirectory }: LinuxHost, launcherId: string): string {
-  return `${runtimeDirectory}/armrest-launchers/${launcherId}.exit-code`;
 }

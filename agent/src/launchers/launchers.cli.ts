@@ -4,8 +4,8 @@ import type { LinuxHost } from '../host/linuxHost.types';
 import { logError, logEvent } from '../host/logEvent';
 import { findAllowedLauncher, setCommandAllowed } from './launcherAllowlist';
 import { parseLauncherCommand } from './launcherCommand';
+import { deleteLauncherExit, saveLauncherExit } from './launcherExit';
 import { isLauncherInstalled } from './launcherProgram';
-import { saveExitCode } from './launcherStartup';
 
 // A shell uses this code for a program that it cannot execute.
 const NOT_EXECUTABLE_EXIT_CODE = 126;
@@ -62,10 +62,11 @@ async function runLauncher(host: LinuxHost, launcherId: string): Promise<number>
   if (!launcher) throw new Error(`Launcher is not on the allowlist: id=${launcherId}`);
 
   logEvent(host, 'Running launcher', { argv: launcher.argv });
+  deleteLauncherExit(host);
   const exitCode = await host.runForegroundProgram(launcher.argv).catch((error: unknown) => {
     logError(host, 'Launcher did not start', { argv: launcher.argv, cause: String(error) });
     return NOT_EXECUTABLE_EXIT_CODE;
   });
-  saveExitCode(host, launcherId, exitCode);
+  saveLauncherExit(host, launcherId, exitCode);
   return exitCode;
 }

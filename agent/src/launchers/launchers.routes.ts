@@ -16,14 +16,15 @@ import { parseRequestBody } from '../http/parseRequest';
 import { terminateProcessTrees } from '../processes/terminateProcessTrees';
 import { readDisplaySession } from '../session/displaySession';
 import { launchInDisplaySession } from '../session/launchInDisplaySession';
+import { computeLauncherId } from '../steam/launcherId';
 import type { AllowedLauncher } from './defaultLaunchers';
 import { findAllowedLauncher, listAllowedLaunchers } from './launcherAllowlist';
 import { parseLauncherCommand } from './launcherCommand';
-import { computeLauncherId } from '../steam/launcherId';
+import { deleteLauncherExit, saveLauncherExit } from './launcherExit';
 import { saveLauncherLabel } from './launcherLabels';
 import { isLauncherInstalled } from './launcherProgram';
 import { launchThroughSteam } from './launcherShortcut';
-import { deleteExitCode, waitForStartup } from './launcherStartup';
+import { waitForStartup } from './launcherStartup';
 import { listLauncherProcessIds } from './runningPrograms';
 
 export function createLaunchersRoutes(context: AgentContext): Hono<RouteEnvironment> {
@@ -85,7 +86,7 @@ async function startLauncher(
   if (listLauncherProcessIds(context, launcherId).length > 0) return;
 
   logRequest(host, requester, 'Starting launcher', { argv });
-  deleteExitCode(host, launcherId);
+  deleteLauncherExit(host);
   if (readDisplaySession(context) === 'game') {
     await launchThroughSteam(context, launcher, requester);
   } else {
@@ -105,6 +106,8 @@ async function quitLauncher(
 
   const launcherId = computeLauncherId(argv);
   const listRootIds = () => listLauncherProcessIds(context, launcherId);
+  // Some programs handle SIGTERM by exiting with 1, which is not a failure.
+  saveLauncherExit(context.host, launcherId, 0);
   if (await terminateProcessTrees(context, listRootIds)) return;
   throw new ApiError('command_failed', `Launcher is still running after SIGKILL: id=${launcherId}`);
 }

@@ -4,7 +4,11 @@ import type { StoreApi } from 'zustand';
 import { listRunningPrograms, quitProgram } from '../services/games/runningPrograms';
 import type { PlayRequest, QuitChoice, StartingLaunch } from '../services/play/play.types';
 import { isTargetPlaying } from '../services/play/playRules';
-import { hasLastPollSucceeded } from '../services/polling/liveState';
+import {
+  getLastTelemetry,
+  hasLastPollSucceeded,
+  type BoxLiveState,
+} from '../services/polling/liveState';
 import type { PlayState } from '../store/playStore';
 import type { LaunchTarget } from '../types/game.types';
 import { getPairedBox } from './boxLookup';
@@ -14,7 +18,10 @@ import type { DeviceRuntime } from './deviceRuntime';
 // timeout is shorter because a script can finish between two polls.
 const START_TIMEOUTS_MS = { game: 20_000, stream: 20_000, launcher: 5000 };
 
-/** Prevents a second launch of one program, and asks before a launch beside another. */
+/**
+ * Prevents a second launch of one program, asks before a launch beside another, and reports a
+ * launch that fails after the box has accepted it.
+ */
 export class LaunchGuard {
   /** The targets for which the user has answered the prompt, so that Retry does not repeat it. */
   private readonly approvedTargets = new WeakSet<LaunchTarget>();
@@ -24,10 +31,12 @@ export class LaunchGuard {
     private readonly runtime: DeviceRuntime,
     private readonly store: StoreApi<PlayState>,
   ) {
-    runtime.telemetryStore.subscribe((_state, previousState) => {
-      for (const launch of store.getState().startingLaunches) {
-        const previousTelemetry = previousState.liveStates[launch.boxId]?.telemetry;
-        if (this.getTelemetry(launch.boxId) !== previousTelemetry) this.checkLaunch(launch);
+    runtime.telemetryStore.subscribe(({ liveStates }, previous) => {
+      for (const [boxId, liveState] of Object.entries(liveStates)) {
+        const previousState = previous.liveStates[boxId];
+        if (!previousState || previousState.telemetry === liveState.telemetry) continue;
+        this.checkStartingLaunch(boxId);
+        this.reportLauncherFailure(liveState, previousState);
       }
     });
   }
@@ -107,8 +116,10 @@ export class LaunchGuard {
     }));
   }
 
-  private checkLaunch(launch: StartingLaunch): void {
-    const { boxId, target, deadlineMs } = launch;
+  private checkStartingLaunch(boxId: string): void {
+    const launch = this.findStartingLaunch(boxId);
+    if (!launch) return;
+    const { target, deadlineMs } = launch;
     const telemetry = this.getTelemetry(boxId);
     if (!telemetry || isTargetPlaying(target, telemetry)) {
       this.removeLaunch(launch);
@@ -119,6 +130,12 @@ export class LaunchGuard {
       if (target.kind === 'game')
         showToast('error', t('games.launch.notRunning', { name: target.name }));
     }
+  }
+
+  private reportLauncherFailure({ telemetry }: BoxLiveState, previousState: BoxLiveState): void {
+    const failure = telemetry?.launcherFailure;
+    if (!failure || failure.at === getLastTelemetry(previousState)?.launcherFailure?.at) return;
+    this.runtime.toastStore.getState().showToast('error', t('games.launch.stopped', failure));
   }
 
   private findStartingLaunch(boxId: string): StartingLaunch | undefined {

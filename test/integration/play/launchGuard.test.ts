@@ -1,12 +1,17 @@
+import { saveLauncherExit } from '@armrest/agent/src/launchers/launcherExit';
+import { computeLauncherId } from '@armrest/agent/src/steam/launcherId';
+import { createSimulatedHost } from '@armrest/dev/simulatedBox/simulatedHost';
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
 import { recordAgentRequests } from '../../support/agent/agentRequests';
 import { GAME, startPlayRuntime } from '../../support/phone/startPlayRuntime';
 import { waitUntil } from '../../support/waitUntil';
 
+const LAUNCHER = { kind: 'launcher', name: 'Emulator', command: 'retroarch' };
+
 test('another target is not launched while a launch awaits its response', async () => {
   const { toastStore, playTarget } = await startPlayRuntime();
   const launchToast = new Promise((resolve) => toastStore.subscribe(resolve));
-  const firstResult = playTarget({ kind: 'launcher', name: 'Emulator', command: 'retroarch' });
+  const firstResult = playTarget(LAUNCHER);
   await launchToast;
 
   expect(await playTarget()).toBe('cancelled');
@@ -115,5 +120,30 @@ describe('after a launch', () => {
     await pollBox();
 
     expect(getToast().message).toBe('Launching Tidewalker…');
+  });
+});
+
+describe('a launcher that fails after its startup', () => {
+  async function failLauncher() {
+    const home = await startPlayRuntime();
+    await home.playTarget(LAUNCHER);
+    saveLauncherExit(createSimulatedHost(home.pc), computeLauncherId([LAUNCHER.command]), 139);
+    await home.pollBox();
+    return home;
+  }
+
+  test('is reported under its label', async () => {
+    const { getToast } = await failLauncher();
+
+    expect(getToast().message).toBe('Emulator stopped with an error (exit code 139).');
+  });
+
+  test('is not reported again by the next poll', async () => {
+    const { toastStore, pollBox, getToast } = await failLauncher();
+    toastStore.getState().hideToast();
+
+    await pollBox();
+
+    expect(getToast()).toBeNull();
   });
 });

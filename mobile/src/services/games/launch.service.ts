@@ -22,6 +22,9 @@ export function describeLaunchError(error: unknown, target: LaunchTarget): strin
   if (hasErrorCode(error, 'not_found')) {
     return t(`games.launch.notFound.${target.kind}`, { name: target.name });
   }
+  if (target.kind === 'launcher' && hasErrorCode(error, 'command_failed')) {
+    return t('games.launch.startFailed', { name: target.name });
+  }
   if (!hasErrorCode(error, 'unsupported')) return describeError(error);
   if (target.kind === 'stream') return t('games.launch.hostOffline', { name: target.hostName });
   return t('games.launch.steamMissing');
