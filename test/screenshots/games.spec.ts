@@ -10,6 +10,11 @@ function waitForCover(page: Page, name: string) {
   return expect(page.getByRole('button', { name }).locator('img')).toBeVisible();
 }
 
+/** A tablet shows the other sections beside its library, without tabs. */
+async function openSection(page: Page, name: string) {
+  if (test.info().project.name !== 'tablet') await openTab(page, name);
+}
+
 async function addLauncher(page: Page, label: string, command: string) {
   await pressButton(page, 'Add launcher');
   await page.getByLabel('Name', { exact: true }).fill(label);
@@ -46,37 +51,68 @@ test('searching and sorting', async ({ page, openPairedApp, saveScreenshot }) =>
   await saveScreenshot('games-no-matches');
 });
 
-test('an unavailable library', async ({ page, home, phone, openApp, saveScreenshot }) => {
-  // The Dashboard caches the library, so the agent stops before the app opens.
-  await seedPairedBox(phone, home.pc, 'Living room');
-  await home.pc.stopAgent();
-  await openApp();
+test.describe('with a stopped agent', () => {
+  test.beforeEach(async ({ page, home, phone, openApp }) => {
+    // The Dashboard caches the library, so the agent stops before the app opens.
+    await seedPairedBox(phone, home.pc, 'Living room');
+    await home.pc.stopAgent();
+    await openApp();
+    await openTab(page, 'Games');
+  });
+
+  test('the library', async ({ page, home, saveScreenshot }) => {
+    await expect(page.getByText("Couldn't load your games")).toBeVisible();
+    await saveScreenshot('games-error');
+
+    await expect(page.getByRole('alert')).toContainText('is unreachable');
+    await saveScreenshot('games-not-cached');
+
+    await openTab(page, 'Launchers');
+    await saveScreenshot('launchers-unreachable');
+
+    await openTab(page, 'Remote Play');
+    await saveScreenshot('remote-play-unreachable');
+
+    await openTab(page, 'Library');
+    await home.pc.startAgent();
+    await waitForCover(page, 'Dune Courier');
+    home.conditions.setState({ isOffline: true });
+    await expect(page.getByText('Low Orbit')).toBeHidden();
+    await saveScreenshot('games-offline');
+
+    home.pc.revokeAllDevices();
+    home.conditions.setState({ isOffline: false });
+    await expect(page.getByRole('alert')).toContainText('no longer paired');
+    await saveScreenshot('games-revoked');
+  });
+
+  test('Remote Play', async ({ page, saveScreenshot }) => {
+    await openTab(page, 'Remote Play');
+    await expect(page.getByText("Couldn't load Remote Play")).toBeVisible();
+    await saveScreenshot('remote-play-error');
+  });
+});
+
+test('a damaged allowlist', async ({ page, home, openPairedApp, saveScreenshot }) => {
+  home.pc.machine.writeFile(`${home.pc.profile.homeDirectory}/.config/armrest/launchers.json`, '{');
+  await openPairedApp();
   await openTab(page, 'Games');
-  await expect(page.getByText("Couldn't load your games")).toBeVisible();
-  await saveScreenshot('games-error');
-
-  await expect(page.getByRole('alert')).toContainText('is unreachable');
-  await saveScreenshot('games-not-cached');
-
-  await home.pc.startAgent();
-  await waitForCover(page, 'Dune Courier');
-  home.conditions.setState({ isOffline: true });
-  await expect(page.getByText('Low Orbit')).toBeHidden();
-  await saveScreenshot('games-offline');
-
-  home.pc.revokeAllDevices();
-  home.conditions.setState({ isOffline: false });
-  await expect(page.getByRole('alert')).toContainText('no longer paired');
-  await saveScreenshot('games-revoked');
+  await openSection(page, 'Launchers');
+  await expect(page.getByText("Can't list the box's programs")).toBeVisible();
+  await saveScreenshot('launchers-unknown');
 });
 
 test('a box without Steam', async ({ page, home, openPairedApp, saveScreenshot }) => {
-  home.pc.machine.removeProgram('steam');
+  for (const program of ['steam', 'retroarch', 'flatpak']) home.pc.machine.removeProgram(program);
   home.pc.machine.removePath(`${home.pc.profile.homeDirectory}/.local/share/Steam`);
   await openPairedApp();
   await openTab(page, 'Games');
   await expect(page.getByText("Steam isn't installed")).toBeVisible();
   await saveScreenshot('games-no-steam');
+
+  await pressButton(page, 'Open Launchers');
+  await expect(page.getByText('No launchers yet')).toBeVisible();
+  await saveScreenshot('launchers-empty');
 
   await openTab(page, 'Remote Play');
   await expect(page.getByText('No computers found')).toBeVisible();
@@ -113,7 +149,7 @@ test('several running programs', async ({ page, home, openPairedApp, saveScreens
 
   await pressButton(page, 'Keep both');
   await expect(page.getByRole('button', { name: 'Ember Ridge · Playing' })).toBeVisible();
-  await openTab(page, 'Launchers');
+  await openSection(page, 'Launchers');
   await addLauncher(page, 'Emulator', './start.sh');
   await saveScreenshot('launcher-editor-relative-path');
 
@@ -134,8 +170,8 @@ test('several running programs', async ({ page, home, openPairedApp, saveScreens
 test('custom launchers', async ({ page, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
   await openTab(page, 'Games');
-  await openTab(page, 'Launchers');
-  await saveScreenshot('launchers-empty');
+  await openSection(page, 'Launchers');
+  await saveScreenshot('launchers-ready');
 
   await pressButton(page, 'Add launcher');
   await pressButton(page, 'Save');
@@ -161,7 +197,7 @@ test('custom launchers', async ({ page, openPairedApp, saveScreenshot }) => {
 test('leaving the launcher editor', async ({ page, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
   await openTab(page, 'Games');
-  await openTab(page, 'Launchers');
+  await openSection(page, 'Launchers');
   await addLauncher(page, 'Emulator', 'retroarch');
   await pressButton(page, 'Edit Emulator');
   await page.getByLabel('Command').fill('retroarch --fullscreen');
@@ -180,7 +216,7 @@ test('Remote Play', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.steam.installGame({ appId: getSimulatedAppId('Apex Sunset'), name: 'Apex Sunset' });
   await openPairedApp();
   await openTab(page, 'Games');
-  await openTab(page, 'Remote Play');
+  await openSection(page, 'Remote Play');
   await expect(page.getByText('study-pc')).toBeVisible();
   await saveScreenshot('remote-play');
 
@@ -195,18 +231,6 @@ test('Remote Play', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.steam.setRemoteHostOnline('study-pc', false);
   await expect(page.getByText('This computer is offline')).toBeVisible();
   await saveScreenshot('remote-play-host-offline');
-});
-
-test('unavailable Remote Play', async ({ page, home, openPairedApp, saveScreenshot }) => {
-  await openPairedApp();
-  await openTab(page, 'Games');
-  await home.pc.stopAgent();
-  await openTab(page, 'Remote Play');
-  await expect(page.getByText("Couldn't load Remote Play")).toBeVisible();
-  await saveScreenshot('remote-play-error');
-
-  await expect(page.getByRole('alert')).toContainText('is unreachable');
-  await saveScreenshot('remote-play-unreachable');
 });
 
 test('details, downloads and ready launchers', async ({
@@ -228,16 +252,21 @@ test('details, downloads and ready launchers', async ({
   await saveScreenshot('games-download-queue');
 
   await pressButton(page, 'Done');
-  await openTab(page, 'Launchers');
+  await openSection(page, 'Launchers');
   await pressButton(page, 'Add Kodi');
-  await saveScreenshot('launchers-ready');
+  await saveScreenshot('launchers-added');
 
   await page.getByRole('searchbox').fill('moon');
   await waitForCover(page, 'Moonlit Caravan');
   await saveScreenshot('games-search-with-launcher');
 
-  await openTab(page, 'Library');
+  await pressButton(page, 'Clear search');
+  await openSection(page, 'Library');
   await page.getByRole('button', { name: 'Ember Ridge' }).click({ delay: 900 });
   await expect(page.getByText('Play time')).toBeInViewport();
   await saveScreenshot('game-details');
+
+  await home.pc.power.shutDownTo('asleep');
+  await expect(page.getByText(/^Play time and size appear/)).toBeVisible();
+  await saveScreenshot('game-details-unreachable');
 });

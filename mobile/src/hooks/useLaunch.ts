@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { AgentError, hasErrorCode } from '../services/agent/agentError';
+import { hasErrorCode } from '../services/agent/agentError';
 import { describeLaunchError } from '../services/games/launch.service';
 import { findPairingError } from '../services/polling/liveState';
 import { isBoxDown } from '../services/polling/shutdown';
@@ -29,6 +30,7 @@ function getLockKey(target: LaunchTarget): string {
 
 /** Returns a stable function that starts a game, a launcher or a stream on the active box. */
 export function useLaunch({ onNotAllowed }: LaunchOptions = {}): (target: LaunchTarget) => void {
+  const { t } = useTranslation();
   const { playController } = useAppRuntime();
   const box = useActiveBox();
   const status = useBoxStatus(box.id);
@@ -54,8 +56,9 @@ export function useLaunch({ onNotAllowed }: LaunchOptions = {}): (target: Launch
     async mutationFn(target: LaunchTarget) {
       const pairingError = findPairingError(status);
       if (pairingError) throw pairingError;
-      if (!canConnect) throw new AgentError('unreachable', `Launch was not sent: status=${status}`);
-      return playController.playTarget({ boxId: box.id, target });
+      if (canConnect) return playController.playTarget({ boxId: box.id, target });
+      showToast('error', t(isAccessDenied ? 'box.accessDenied.title' : 'box.offline.title'));
+      return 'cancelled';
     },
     onError: reportFailure,
     onSettled(result, _error, target) {

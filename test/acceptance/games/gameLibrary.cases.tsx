@@ -33,11 +33,6 @@ async function renderLibrary(options = {}) {
   return app;
 }
 
-async function restartOnGames({ restartApp, user }) {
-  restartApp();
-  await user.press(await screen.findByRole('tab', { name: 'Games' }));
-}
-
 test('lists the most recently played games first', async () => {
   await renderLibrary();
 
@@ -47,9 +42,10 @@ test('lists the most recently played games first', async () => {
 
 test('keeps the order by name after a restart', async () => {
   const app = await renderLibrary();
-  await app.user.press(await findButton('A–Z'));
+  await pressButton('A–Z');
 
-  await restartOnGames(app);
+  app.restartApp();
+  await openTab('Games');
 
   await findButton('Café Étoile');
   expect(getTileNames().slice(0, 3)).toEqual(['Amber Outpost', 'Ashen Pines', 'Café Étoile']);
@@ -59,7 +55,7 @@ test('a search without matches offers the whole library again', async () => {
   const { user } = await renderLibrary();
   await user.paste(screen.getByLabelText('Search games and launchers'), 'zzz');
 
-  await user.press(await findButton('Show all'));
+  await pressButton('Show all');
 
   expect(await findButton('Ember Ridge')).toBeOnTheScreen();
 });
@@ -99,19 +95,19 @@ test('a tap while another game runs offers to quit that game first', async () =>
   expect(await findButton('Tidewalker')).toBeOnTheScreen();
 });
 
-test('a tap while offline reports that the box is unreachable', async () => {
-  const { home, user } = await renderLibrary();
+test('a tap while offline names the network as the cause, not the box', async () => {
+  const { home } = await renderLibrary();
   home.conditions.setState({ isOffline: true });
   await screen.findByText('Connect to your home network');
 
-  await user.press(await findButton('Tidewalker'));
+  await pressButton('Tidewalker');
 
-  expect(await screen.findByText(/^Can't reach the box/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getAllByText('Connect to your home network')).toHaveLength(2));
 });
 
 test('shows the progress of a download, then its game', async () => {
-  const { simulatedBox, user } = await renderLibrary();
-  await user.press(await findButton('A–Z'));
+  const { simulatedBox } = await renderLibrary();
+  await pressButton('A–Z');
   expect(await screen.findByText('12.4 of 31 GB')).toBeOnTheScreen();
 
   simulatedBox.steam.installGame(DOWNLOADING_GAME);
@@ -127,17 +123,17 @@ test('an unchanged library is not transferred again after a restart', async () =
   registerCleanup(() => spy.mockRestore());
   const findCallIndex = () => spy.mock.calls.findIndex(([{ path }]) => path === '/v1/games');
 
-  await app.user.press(await screen.findByRole('tab', { name: 'Games' }));
+  await openTab('Games');
 
   await waitFor(() => expect(findCallIndex()).not.toBe(-1));
   expect(await spy.mock.results[findCallIndex()].value).toMatchObject({ statusCode: 304 });
 });
 
 test("shows the box's library when the cache cannot be read or written", async () => {
-  const { home, user } = await renderPairedApp();
+  const { home } = await renderPairedApp();
   home.conditions.setState({ isDatabaseFailing: true });
 
-  await user.press(screen.getByRole('tab', { name: 'Games' }));
+  await openTab('Games');
 
   expect(await findButton('Ember Ridge')).toBeOnTheScreen();
 });
@@ -186,7 +182,7 @@ test('500 games stay virtualized, and a tile below the viewport fetches no cover
   expect(coverCount).toBeLessThan(tileNames.length * 0.75);
 });
 
-test('a long press shows the details without launching, and Play launches', async () => {
+test('a long press shows the details without launching', async () => {
   const { simulatedBox, user } = await renderLibrary();
 
   await user.longPress(await findButton('Ember Ridge'));
@@ -195,7 +191,14 @@ test('a long press shows the details without launching, and Play launches', asyn
   expect(screen.getByText('74 GB')).toBeOnTheScreen();
   expect(screen.getByText('Home')).toBeOnTheScreen();
   expect(simulatedBox.steam.getRunningAppId()).toBeNull();
+});
+
+test("Play in a game's details launches it", async () => {
+  const { simulatedBox, user } = await renderLibrary();
+  await user.longPress(await findButton('Ember Ridge'));
+
   await pressButton('Play');
+
   await waitFor(() =>
     expect(simulatedBox.steam.getRunningAppId()).toBe(getSimulatedAppId('Ember Ridge')),
   );
@@ -224,13 +227,13 @@ test("opens the whole download queue, with the active download's speed and time 
   expect(screen.getByText(/^12 MB\/s · about 2\d min left$/)).toBeOnTheScreen();
 });
 
-test('"Pick a game" opens the library while Launchers shows a search', async () => {
+test('"All games" opens the library while Launchers shows a search', async () => {
   const { user } = await renderLibrary();
   await openTab('Launchers');
   await user.paste(screen.getByLabelText('Search games and launchers'), 'kodi');
   await openTab('Dashboard');
 
-  await pressButton(/Pick a game|All games/);
+  await pressButton('All games');
 
   expect(await screen.findByText('Recently played')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { recordAgentRequests } from '../../support/agent/agentRequests';
+import { recordAgentRequests, stubAgentResponse } from '../../support/agent/agentRequests';
 import { renderPairedApp } from '../../support/app/renderApp';
 import { openTab, pressButton } from '../../support/app/userActions';
 
@@ -141,14 +141,22 @@ test('one tap adds a program that the box already has', async () => {
   expect(screen.queryByRole('button', { name: 'Add Kodi' })).not.toBeOnTheScreen();
 });
 
-test('the programs of an unavailable box are shown as unknown', async () => {
+test('programs that cannot be listed are shown as unknown, not as none', async () => {
+  stubAgentResponse('/v1/launchers', { launchers: 'none' });
+
+  await renderLaunchers();
+
+  expect(await screen.findByText("Can't list the box's programs")).toBeOnTheScreen();
+});
+
+test('an unavailable box has only its banner above Add launcher', async () => {
   const { home } = await renderLaunchers();
-  await screen.findByText('Ready to add');
 
   home.conditions.setState({ isOffline: true });
 
-  expect(await screen.findByText("Can't list the box's programs")).toBeOnTheScreen();
-  expect(screen.queryByText('No launchers yet')).not.toBeOnTheScreen();
+  await screen.findByText('Connect to your home network');
+  expect(screen.queryByText("Can't list the box's programs")).not.toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Add launcher' })).toBeOnTheScreen();
 });
 
 test('one search finds a game, a saved launcher and a program to add', async () => {

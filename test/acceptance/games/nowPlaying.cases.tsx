@@ -2,6 +2,7 @@ import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGame
 import { screen, waitFor } from '@testing-library/react-native';
 import { recordAgentRequests } from '../../support/agent/agentRequests';
 import { renderPairedApp } from '../../support/app/renderApp';
+import { pressButton } from '../../support/app/userActions';
 
 const APP_ID = getSimulatedAppId('Ember Ridge');
 const PLAY_TIME_MS = (42 * 60 + 5) * 1000;
@@ -20,39 +21,39 @@ test('shows the running game with its start and duration', async () => {
 });
 
 test('the Controller button opens the controller', async () => {
-  const { user } = await renderRunningGame();
+  await renderRunningGame();
 
-  await user.press(await screen.findByRole('button', { name: 'Controller' }));
+  await pressButton('Controller');
 
   expect(screen.getByRole('tab', { name: 'Controller' })).toBeSelected();
 });
 
 test('a confirmed Quit ends the game', async () => {
-  const { simulatedBox, user } = await renderRunningGame();
+  const { simulatedBox } = await renderRunningGame();
 
-  await user.press(await screen.findByRole('button', { name: 'Quit' }));
-  await user.press(await screen.findByRole('button', { name: 'Quit game' }));
+  await pressButton('Quit');
+  await pressButton('Quit game');
 
   expect(await screen.findByText('Continue playing')).toBeOnTheScreen();
   expect(simulatedBox.steam.getRunningAppId()).toBeNull();
 });
 
 test('a cancelled Quit sends no request', async () => {
-  const { user } = await renderRunningGame();
+  await renderRunningGame();
   const getQuitRequests = recordAgentRequests(`/v1/games/${APP_ID}/quit`);
 
-  await user.press(await screen.findByRole('button', { name: 'Quit' }));
-  await user.press(await screen.findByRole('button', { name: 'Cancel' }));
+  await pressButton('Quit');
+  await pressButton('Cancel');
 
   expect(getQuitRequests()).toEqual([]);
 });
 
 test('a game that runs beside the newest one can be quit', async () => {
-  const { simulatedBox, user } = await renderRunningGame();
+  const { simulatedBox } = await renderRunningGame();
   simulatedBox.steam.startGame(getSimulatedAppId('Tidewalker'));
 
-  await user.press(await screen.findByRole('button', { name: 'Quit Ember Ridge' }));
-  await user.press(await screen.findByRole('button', { name: 'Quit game' }));
+  await pressButton('Quit Ember Ridge');
+  await pressButton('Quit game');
 
   await waitFor(() => expect(screen.queryByText('Ember Ridge')).not.toBeOnTheScreen());
   expect(screen.getByText('Tidewalker')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGame
 import { screen, waitFor } from '@testing-library/react-native';
 import { setAppState } from '../../support/app/appLifecycle';
 import { renderAppWithTv } from '../../support/app/renderAppWithTv';
-import { pressButton } from '../../support/app/userActions';
+import { openTab, pressButton } from '../../support/app/userActions';
 
 const GAME_NAME = 'Tidewalker';
 const APP_ID = getSimulatedAppId(GAME_NAME);
@@ -14,13 +14,13 @@ async function renderGames(tvOptions = {}) {
 }
 
 test('a tap while the box is going to sleep waits, wakes it and starts the game', async () => {
-  const { home, user } = await renderGames({ tvName: null });
+  const { home } = await renderGames({ tvName: null });
   // The box accepts the suspend request, but keeps responding until the test suspends it.
   home.pc.machine.removeAllListeners('powerRequested');
-  await user.press(screen.getByRole('tab', { name: 'Actions' }));
+  await openTab('Actions');
   await pressButton('Sleep');
   await pressButton('Put to sleep');
-  await user.press(screen.getByRole('tab', { name: 'Games' }));
+  await openTab('Games');
 
   await pressButton(GAME_NAME);
   await screen.findByText('Waking Living room…');

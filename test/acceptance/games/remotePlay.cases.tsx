@@ -2,19 +2,19 @@ import { getSimulatedAppId, REMOTE_HOSTS } from '@armrest/dev/simulatedBox/steam
 import { screen, waitFor } from '@testing-library/react-native';
 import { recordAgentRequests, stubAgentResponse } from '../../support/agent/agentRequests';
 import { renderPairedApp } from '../../support/app/renderApp';
-import { pressButton } from '../../support/app/userActions';
+import { openTab, pressButton } from '../../support/app/userActions';
 
 const APP_ID = getSimulatedAppId('Iron Monsoon');
 
 async function renderHostList(prepareHome) {
   const app = await renderPairedApp({ initialTab: 'Games', prepareHome });
-  await app.user.press(screen.getByRole('tab', { name: 'Remote Play' }));
+  await openTab('Remote Play');
   return app;
 }
 
 async function renderOnlineHost(prepareHome) {
   const app = await renderHostList(prepareHome);
-  await app.user.press(await screen.findByRole('button', { name: /study-pc/ }));
+  await pressButton(/study-pc/);
   await screen.findByText('Stream to Living room');
   return app;
 }
@@ -29,10 +29,10 @@ test('an offline host is disabled', async () => {
 });
 
 test("a tap on an online host's game starts the stream", async () => {
-  const { simulatedBox, user } = await renderOnlineHost();
+  const { simulatedBox } = await renderOnlineHost();
   const getStreamRequests = recordAgentRequests('/v1/remote-play/hosts/');
 
-  await user.press(await screen.findByRole('button', { name: 'Iron Monsoon' }));
+  await pressButton('Iron Monsoon');
 
   await waitFor(() => expect(simulatedBox.steam.getRunningAppId()).toBe(APP_ID));
   expect(getStreamRequests()).toEqual([`/v1/remote-play/hosts/${REMOTE_HOSTS[0].id}/stream`]);

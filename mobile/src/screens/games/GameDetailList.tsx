@@ -1,9 +1,10 @@
 import type { GameDetails } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { SkeletonList } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import type { AgentQuery } from '../../hooks/useAgentQuery';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { describeError } from '../../services/agent/describeError';
@@ -20,25 +21,35 @@ export function GameDetailList({ query }: { query: AgentQuery<GameDetails> }) {
   if (!isBoxAvailable)
     return <AppText variant="secondary">{t('games.details.unavailable')}</AppText>;
   if (query.error) return <AppText variant="secondary">{describeError(query.error)}</AppText>;
-  if (!query.data) return <SkeletonList rowCount={3} />;
 
-  const { playTimeS, sizeBytes, disk } = query.data;
+  const { playTimeS, sizeBytes, disk } = query.data ?? {};
+  const isLoading = query.data === undefined;
   const rows = [
     { title: t('games.details.playTime'), value: playTimeS && formatPlayTime(playTimeS) },
     { title: t('games.details.size'), value: sizeBytes && formatBytes(sizeBytes) },
     { title: t('games.details.disk'), value: disk && formatDiskName(disk) },
-  ].filter(({ value }) => value);
+  ].filter(({ value }) => isLoading || value);
   if (rows.length === 0) return <AppText variant="secondary">{t('games.details.unknown')}</AppText>;
-  return (
+
+  const list = (
     <ListGroup>
       {rows.map(({ title, value }) => (
         <ListRow
           key={title}
           accessible
           title={title}
-          trailing={<AppText color={colors.textSecondary}>{value}</AppText>}
+          trailing={
+            isLoading ? (
+              <Skeleton style={styles.value} />
+            ) : (
+              <AppText color={colors.textSecondary}>{value}</AppText>
+            )
+          }
         />
       ))}
     </ListGroup>
   );
+  return isLoading ? <SkeletonGroup>{list}</SkeletonGroup> : list;
 }
+
+const styles = StyleSheet.create({ value: { width: 56, height: 13 } });

@@ -5,8 +5,11 @@ import { BoxHeader } from '../../components/box/BoxHeader';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { SplitView } from '../../components/layout/SplitView';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { isConnectionError } from '../../services/agent/agentError';
 import { spacing } from '../../theme';
 import type { BoxTabScreenProps, GamesSection } from '../../types/navigation.types';
 import { LauncherList } from '../launchers/LauncherList';
@@ -26,44 +29,50 @@ export function GamesScreen({ navigation, route: { params } }: BoxTabScreenProps
   const setSearchText = (text: string) => setSearch({ params, text });
 
   const { games = [] } = library;
-  const section = params?.section ?? 'library';
-  const searchScope = section === 'remotePlay' ? 'remotePlay' : 'gamesAndLaunchers';
-  const isSearchingGames = searchScope === 'gamesAndLaunchers' && searchText.trim() !== '';
-  const hasGrid = isSearchingGames || (section === 'library' && games.length > 0);
-  const searchProps = { searchText, onClearSearch: () => setSearchText('') };
+  const hasSidebar = useIsTablet() && (games.length > 0 || library.isReadingCache);
+  const section = hasSidebar ? 'library' : (params?.section ?? 'library');
+  const hasGrid = searchText.trim() !== '' || (section === 'library' && games.length > 0);
   const selectSection = (nextSection: GamesSection) =>
     navigation.setParams({ section: nextSection });
+
+  const content = hasGrid ? (
+    <LibraryGrid games={games} searchText={searchText} onClearSearch={() => setSearchText('')} />
+  ) : (
+    <ScreenScrollView key={section}>
+      <BoxStatusBanner />
+      {section === 'library' && (
+        <LibraryPlaceholder library={library} onOpenLaunchers={() => selectSection('launchers')} />
+      )}
+      {section === 'launchers' && <LauncherList />}
+      {section === 'remotePlay' && <RemotePlayHostList />}
+    </ScreenScrollView>
+  );
+  const sidebar = (
+    <>
+      <LauncherList />
+      {/* When the box stops responding, both lists would report it. */}
+      {!isConnectionError(library.error) && <RemotePlayHostList />}
+    </>
+  );
 
   return (
     <ScreenFrame>
       <BoxHeader title={t('tabs.Games')} />
       <View style={styles.controls}>
         <SearchField
-          placeholder={t(`games.search.${searchScope}`)}
+          placeholder={t('games.search.gamesAndLaunchers')}
           value={searchText}
           onChangeText={setSearchText}
         />
-        <SegmentedControl
-          segments={SECTIONS.map((value) => ({ value, label: t(`games.sections.${value}`) }))}
-          selectedValue={section}
-          onSelect={selectSection}
-        />
+        {!hasSidebar && (
+          <SegmentedControl
+            segments={SECTIONS.map((value) => ({ value, label: t(`games.sections.${value}`) }))}
+            selectedValue={section}
+            onSelect={selectSection}
+          />
+        )}
       </View>
-      {hasGrid ? (
-        <LibraryGrid games={games} {...searchProps} />
-      ) : (
-        <ScreenScrollView key={section}>
-          <BoxStatusBanner />
-          {section === 'library' && (
-            <LibraryPlaceholder
-              library={library}
-              onOpenLaunchers={() => selectSection('launchers')}
-            />
-          )}
-          {section === 'launchers' && <LauncherList />}
-          {section === 'remotePlay' && <RemotePlayHostList {...searchProps} />}
-        </ScreenScrollView>
-      )}
+      {hasSidebar ? <SplitView sidebar={sidebar}>{content}</SplitView> : content}
     </ScreenFrame>
   );
 }

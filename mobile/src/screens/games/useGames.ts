@@ -6,6 +6,7 @@ import {
   fetchGameLibrary,
   fetchSteamStatus,
 } from '../../services/agent/api/games.api';
+import { fetchRemotePlayHosts } from '../../services/agent/api/remotePlay.api';
 import { runBestEffort } from '../../utils/runBestEffort';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useAgentQuery } from '../../hooks/useAgentQuery';
@@ -50,4 +51,8 @@ export function useDownloads() {
 
 export function useSteamStatus() {
   return useAgentQuery('steam', fetchSteamStatus);
+}
+
+export function useRemotePlayHosts() {
+  return useAgentQuery('remotePlayHosts', fetchRemotePlayHosts, { refetchIntervalMs: 10_000 });
 }

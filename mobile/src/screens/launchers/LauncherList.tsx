@@ -3,6 +3,7 @@ import { AddRow } from '../../components/AddRow';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { SkeletonList } from '../../components/Skeleton';
+import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors } from '../../theme';
 import { ReadyLauncherGroup } from './ReadyLauncherGroup';
@@ -13,6 +14,7 @@ export function LauncherList() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { data: savedLaunchers, error, refetch } = useCustomLaunchers();
+  const isBoxAvailable = useIsBoxAvailable();
   const readyLaunchers = useReadyLaunchers();
   const addAction = {
     label: t('launchers.add'),
@@ -27,7 +29,8 @@ export function LauncherList() {
   if (!savedLaunchers || (savedLaunchers.length === 0 && readyLaunchers === undefined)) {
     return <SkeletonList rowCount={2} />;
   }
-  if (savedLaunchers.length === 0 && !readyLaunchers?.length) {
+  // The banner of an unavailable box already states why its programs are missing.
+  if (isBoxAvailable && savedLaunchers.length === 0 && !readyLaunchers?.length) {
     const textKey = readyLaunchers ? 'empty' : 'unknown';
     return (
       <EmptyState

@@ -5,7 +5,7 @@ import {
   upsertCustomLauncher,
 } from '../../database/customLaunchers.repository';
 import { fetchAllowedLaunchers } from '../../services/agent/api/launchers.api';
-import { listReadyLaunchers } from '../../services/launchers/readyLaunchers';
+import { listReadyLaunchers } from '../../services/launchers/commandText';
 import type { CustomLauncher } from '../../types/game.types';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useAgentQuery } from '../../hooks/useAgentQuery';
@@ -39,7 +39,7 @@ export function useLauncherMutations() {
 }
 
 export function useAllowedLaunchers() {
-  return useAgentQuery('allowedLaunchers', fetchAllowedLaunchers);
+  return useAgentQuery('allowedLaunchers', fetchAllowedLaunchers, { refetchIntervalMs: 10_000 });
 }
 
 /** The box's programs that are not saved yet. Undefined while loading, and null when unknown. */

@@ -1,16 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import type { IconName } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
+import { StepRow } from '../../components/StepRow';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useTvState } from '../../hooks/useTvs';
-import type { PlaySequence } from '../../services/play/play.types';
+import type { PlaySequence, PlayStepId, PlayStepStatus } from '../../services/play/play.types';
 import { getStepStatus } from '../../services/play/playRules';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { getInputLabel } from '../../services/tv/tvStatus';
-import { PlayStepRow } from './PlayStepRow';
 
 // In a shorter window, five steps and a failure message would push the buttons out of view.
 const MIN_FULL_LIST_HEIGHT = 740;
+const STEP_ICONS: Record<PlayStepId, IconName> = {
+  tvPower: 'tv',
+  tvInput: 'log-in',
+  box: 'sunrise',
+  steam: 'gamepad',
+  launch: 'play',
+};
 
 interface Props {
   sequence: PlaySequence;
@@ -44,4 +52,33 @@ export function PlayStepList({ sequence, tv, tvClient }: Props) {
       ))}
     </ListGroup>
   );
+}
+
+interface RowProps {
+  stepId: PlayStepId;
+  status: PlayStepStatus;
+  names: { box: string; target: string; tv?: string; input?: string };
+  /** Shown while the step runs, or after it has failed. */
+  note?: string;
+}
+
+function PlayStepRow({ stepId, status, names, note }: RowProps) {
+  const { t } = useTranslation();
+  const titleKey = status === 'running' || status === 'done' ? status : 'pending';
+  const rowProps = {
+    icon: STEP_ICONS[stepId],
+    title: t(`play.steps.${stepId}.${titleKey}`, names),
+  };
+
+  switch (status) {
+    case 'pending':
+      return <StepRow {...rowProps} status={status} />;
+    case 'done':
+      return <StepRow {...rowProps} status="passed" />;
+    case 'running':
+    case 'failed':
+      return <StepRow {...rowProps} status={status} subtitle={note} />;
+    default:
+      return <StepRow {...rowProps} status="unknown" subtitle={t(`play.notes.${status}`)} />;
+  }
 }

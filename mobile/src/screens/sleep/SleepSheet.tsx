@@ -17,8 +17,8 @@ import { colors, spacing } from '../../theme';
 import { useWakeSupport } from '../actions/useWakeSupport';
 import { WakeSupportNotice } from '../actions/WakeSupportNotice';
 import { SleepChoiceList } from './SleepChoiceList';
-import { formatSleepDelay, SLEEP_DELAYS_S } from './sleepDelays';
 import { useSleepForm } from './useSleepForm';
+import { formatSleepDelay, SLEEP_DELAYS_S } from './useSleepTimer';
 
 // In a shorter window, a second row of buttons would be out of view.
 const MIN_STACKED_BUTTONS_HEIGHT = 700;

@@ -9,8 +9,7 @@ import { useLiveState } from '../../hooks/useLiveState';
 import { describeActionError } from '../../services/actions/describeActionError';
 import { BoxStillOnError } from '../../services/actions/powerAction';
 import { colors } from '../../theme';
-import { formatSleepDelay } from './sleepDelays';
-import { useCancelSleepTimer } from './useSleepTimer';
+import { formatSleepDelay, useCancelSleepTimer } from './useSleepTimer';
 
 interface Props {
   state: SleepTimer['state'];

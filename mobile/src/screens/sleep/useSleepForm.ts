@@ -9,8 +9,7 @@ import { useRunAction } from '../actions/useRunAction';
 import { useTvPowerOffOffer } from '../actions/useTvPowerOffOffer';
 import { useDownloads } from '../games/useGames';
 import type { SleepChoice } from './SleepChoiceList';
-import { DEFAULT_SLEEP_DELAY_S } from './sleepDelays';
-import { useStartSleepTimer } from './useSleepTimer';
+import { DEFAULT_SLEEP_DELAY_S, useStartSleepTimer } from './useSleepTimer';
 
 // Applies until the box's actions have loaded. The agent checks support again for each request.
 const DEFAULT_ACTION: BoxAction = {

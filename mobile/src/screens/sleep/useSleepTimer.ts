@@ -1,6 +1,6 @@
 import type { SleepTimerRequest } from '@armrest/shared';
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useToast } from '../../hooks/useToast';
@@ -8,10 +8,21 @@ import { pollAfterChange } from '../../runtime/boxPoller';
 import { describeActionError } from '../../services/actions/describeActionError';
 import { cancelSleepTimer, startSleepTimer } from '../../services/agent/api/power.api';
 import { describeError } from '../../services/agent/describeError';
-import { formatSleepDelay } from './sleepDelays';
+import { formatElapsedTime } from '../../utils/formatTime';
+
+const HOUR_S = 3600;
+
+export const SLEEP_DELAYS_S = [HOUR_S / 4, HOUR_S / 2, HOUR_S, 2 * HOUR_S];
+export const DEFAULT_SLEEP_DELAY_S = HOUR_S / 2;
+
+/** `30 min`, `1h 12m` or `2 h`. It rounds up, so the last minute does not read as 0. */
+export function formatSleepDelay(delayS: number): string {
+  const roundedS = Math.max(1, Math.ceil(delayS / 60)) * 60;
+  if (roundedS % HOUR_S !== 0) return formatElapsedTime(roundedS);
+  return t('power.sleep.hours', { hours: roundedS / HOUR_S });
+}
 
 export function useStartSleepTimer() {
-  const { t } = useTranslation();
   const { pollBox } = useAppRuntime();
   const { showToast } = useToast();
   const { id: boxId, name } = useActiveBox();
@@ -29,7 +40,6 @@ export function useStartSleepTimer() {
 }
 
 export function useCancelSleepTimer() {
-  const { t } = useTranslation();
   const { pollBox } = useAppRuntime();
   const { showToast } = useToast();
   const { id: boxId, name } = useActiveBox();

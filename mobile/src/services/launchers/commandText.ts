@@ -1,4 +1,4 @@
-import { formatLauncherCommand, splitLauncherCommand } from '@armrest/shared';
+import { formatLauncherCommand, splitLauncherCommand, type Launcher } from '@armrest/shared';
 import { quote } from 'shell-quote';
 
 /** Quotes a valid `command` explicitly, which is the only form that a 1.1.0 agent accepts. */
@@ -10,4 +10,15 @@ export function canonicalizeCommand(command: string): string {
 /** The line to paste into the box's shell, which passes `command` on as one literal argument. */
 export function buildAllowCommand(command: string): string {
   return quote(['armrest-agent', 'allow', canonicalizeCommand(command)]);
+}
+
+/** The installed launchers whose command is not saved yet, under any label or quoting. */
+export function listReadyLaunchers(
+  installedLaunchers: readonly Launcher[],
+  savedLaunchers: readonly Launcher[],
+): Launcher[] {
+  const savedCommands = savedLaunchers.map(({ command }) => canonicalizeCommand(command));
+  return installedLaunchers.filter(
+    ({ command }) => !savedCommands.includes(canonicalizeCommand(command)),
+  );
 }

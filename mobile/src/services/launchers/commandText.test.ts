@@ -1,4 +1,4 @@
-import { listReadyLaunchers } from './readyLaunchers';
+import { listReadyLaunchers } from './commandText';
 
 const KODI = { label: 'Kodi', command: 'flatpak run tv.kodi.Kodi' };
 const RETROARCH = { label: 'RetroArch', command: 'retroarch' };
