@@ -1,6 +1,7 @@
 import { createCallDeduplicator, type Telemetry } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { listRunningPrograms, type ProgramProcess } from '../launchers/runningPrograms';
+import { readLauncherFailure } from '../launchers/launcherExit';
 import { readUnitStates } from '../services/unitStates';
 import { readSessionStability, SHORT_SESSION_DURATION_MS } from '../steam/stableSession';
 import { readBootId } from './currentBoot';
@@ -43,6 +44,7 @@ export function createTelemetryReader(context: AgentContext): TelemetryReader {
       programProcesses: listRunningPrograms(context),
       bootId,
       sleepTimer: readSleepTimer(host),
+      launcherFailure: readLauncherFailure(host),
       at: new Date(host.getTimeMs()).toISOString(),
     };
   }
