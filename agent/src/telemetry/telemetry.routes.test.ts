@@ -39,6 +39,7 @@ test('gives null for every source that is missing', async () => {
     isSessionStable: false,
     bootId: null,
     sleepTimer: null,
+    launcherFailure: null,
     services: [],
     nowPlaying: null,
     runningPrograms: [],
