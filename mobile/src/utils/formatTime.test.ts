@@ -4,7 +4,7 @@ import { formatClockTime, formatDaysAgo, formatElapsedTime, formatTimeAgo } from
 test.each([
   [59, '0 min'],
   [42 * 60, '42 min'],
-  [125 * 60, '2h 5m'],
+  [125 * 60, '2 h 5 min'],
   [76 * 3600, '3 d 4 h'],
   [400 * 86_400, '400 d 0 h'],
 ])('%i elapsed seconds read "%s"', (seconds, expectedText) => {

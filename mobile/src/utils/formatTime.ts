@@ -10,7 +10,7 @@ function splitDuration(totalSeconds: number) {
   };
 }
 
-/** The two largest units: `3 d 4 h`, `2h 5m` or `42 min`. */
+/** The two largest units: `3 d 4 h`, `2 h 5 min` or `42 min`. */
 export function formatElapsedTime(totalSeconds: number): string {
   const { days, hours, minutes } = splitDuration(totalSeconds);
   if (days > 0) return t('common.duration.days', { days, hours });
@@ -53,7 +53,7 @@ export function formatDaysAgo(time: string | number, currentTimeMs: number): str
   return t(dayCount === 1 ? 'common.daysAgo.yesterday' : 'common.daysAgo.today');
 }
 
-/** `42 min`, `2h 5m`, and from 10 hours on `41 h`: players count hours, not days. */
+/** `42 min`, `2 h 5 min`, and from 10 hours on `41 h`: players count hours, not days. */
 export function formatPlayTime(totalSeconds: number): string {
   const hours = Math.floor(totalSeconds / 3600);
   return hours < 10 ? formatElapsedTime(totalSeconds) : t('games.details.playTimeHours', { hours });

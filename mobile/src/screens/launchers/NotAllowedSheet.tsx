@@ -37,7 +37,7 @@ export function NotAllowedSheet({ target, onRetry, onEdit, onClose }: Props) {
   return (
     <Sheet onClose={onClose}>
       <SheetSummary
-        icon="shield"
+        icon="lock"
         color={colors.caution}
         title={t('launchers.notAllowed.title', { name: target.name })}
         message={t('launchers.notAllowed.message')}

@@ -26,7 +26,7 @@ export function TvAccessNotice({ tv, error }: Props) {
     const cause = error.errorCode === 'unverified' ? 'unverified' : 'certificateChanged';
     return (
       <NoticeCard
-        icon="shield"
+        icon="key"
         title={t('tv.approval.title', { name: tv.name })}
         message={t(`tv.approval.${cause}`)}
       >

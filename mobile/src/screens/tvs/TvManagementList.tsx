@@ -44,7 +44,7 @@ export function TvManagementList({ tv, onDelete }: Props) {
         )}
         {tv.kind !== 'cec' && (
           <ListRow
-            leading={<IconTile icon="refresh-cw" color={colors.caution} />}
+            leading={<IconTile icon="key" color={colors.caution} />}
             title={t('tv.pairAgain')}
             subtitle={t('tv.details.pairAgainHint')}
             onPress={() => navigation.navigate('AddTv', { tvId: tv.id })}
