@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 
@@ -9,12 +10,13 @@ interface Props {
   message: string;
 }
 
-/** The centred heading of a screen that has no title bar. */
+/** The centred heading of a screen that has no title bar. A narrow window omits `graphic`. */
 export function HeroHeading({ graphic, title, message }: Props) {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <View style={styles.container}>
-      {graphic}
-      <AppText role="heading" variant="display" isCentered style={styles.title}>
+      {!isNarrowWindow && <View style={styles.graphic}>{graphic}</View>}
+      <AppText role="heading" variant={isNarrowWindow ? 'title' : 'display'} isCentered>
         {title}
       </AppText>
       <AppText color={colors.textSecondary} isCentered>
@@ -30,5 +32,5 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     paddingVertical: spacing.gutter,
   },
-  title: { marginTop: spacing.gap },
+  graphic: { marginBottom: spacing.gap },
 });

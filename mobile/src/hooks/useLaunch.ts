@@ -10,8 +10,7 @@ import type { LauncherTarget, LaunchTarget } from '../types/game.types';
 import { useActiveBox } from './useActiveBox';
 import { useAppRuntime } from './useAppRuntime';
 import { useBoxStatus } from './useBoxStatus';
-import { useIsLocalNetworkDenied } from './useIsLocalNetworkDenied';
-import { useCanConnect } from './usePhoneMonitor';
+import { usePhoneNetworkFault } from './usePhoneNetworkFault';
 import { useToastStore } from './useStores';
 import { useToast } from './useToast';
 import { useLinkedTv, useTvClient } from './useTvs';
@@ -34,9 +33,7 @@ export function useLaunch({ onNotAllowed }: LaunchOptions = {}): (target: Launch
   const { playController } = useAppRuntime();
   const box = useActiveBox();
   const status = useBoxStatus(box.id);
-  const isDown = isBoxDown(status);
-  const isAccessDenied = useIsLocalNetworkDenied({ isEnabled: isDown }) && isDown;
-  const canConnect = useCanConnect() && !isAccessDenied;
+  const networkFault = usePhoneNetworkFault({ isEnabled: isBoxDown(status) });
   const { showToast } = useToast();
   const hideToast = useToastStore((state) => state.hideToast);
   const lockDeadlinesRef = useRef(new Map<string, number>());
@@ -56,8 +53,8 @@ export function useLaunch({ onNotAllowed }: LaunchOptions = {}): (target: Launch
     async mutationFn(target: LaunchTarget) {
       const pairingError = findPairingError(status);
       if (pairingError) throw pairingError;
-      if (canConnect) return playController.playTarget({ boxId: box.id, target });
-      showToast('error', t(isAccessDenied ? 'box.accessDenied.title' : 'box.offline.title'));
+      if (!networkFault) return playController.playTarget({ boxId: box.id, target });
+      showToast('error', t(`box.${networkFault}.title`));
       return 'cancelled';
     },
     onError: reportFailure,

@@ -15,7 +15,7 @@ import type { PlatformServices } from '../platform/platform.types';
 import type { SqlDatabase } from '../platform/storage.types';
 import { createAgentClient } from '../services/agent/agentClient';
 import type { AgentClient } from '../services/agent/agentClient.types';
-import { revokePairing } from '../services/agent/api/pairing.api';
+import { revokePairing } from '../services/agent/api/phones.api';
 import { createBox, createTokenRef } from '../services/boxes/createBox';
 import { readSecret } from '../services/keychain/readSecret';
 import { ReplacedTokens, revokeToken } from '../services/pairing/tokenRevocation';

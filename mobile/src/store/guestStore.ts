@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { PlatformServices } from '../platform/platform.types';
 import { createAgentClient } from '../services/agent/agentClient';
 import type { AgentClient } from '../services/agent/agentClient.types';
-import { revokePairing } from '../services/agent/api/pairing.api';
+import { revokePairing } from '../services/agent/api/phones.api';
 import {
   deleteGuestPass,
   loadGuestPass,

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fetchAgentInfo } from '@armrest/mobile/src/services/agent/api/info.api';
-import { revokePairing } from '@armrest/mobile/src/services/agent/api/pairing.api';
+import { revokePairing } from '@armrest/mobile/src/services/agent/api/phones.api';
 import { DEFAULT_AGENT_PORT } from '@armrest/shared';
 import { pairClient } from '../../support/agent/pairClient';
 import { startPairedClient } from '../../support/agent/startPairedClient';

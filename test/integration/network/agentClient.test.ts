@@ -1,5 +1,5 @@
 import { fetchAgentInfo } from '@armrest/mobile/src/services/agent/api/info.api';
-import { revokePairing } from '@armrest/mobile/src/services/agent/api/pairing.api';
+import { revokePairing } from '@armrest/mobile/src/services/agent/api/phones.api';
 import { fetchTelemetry } from '@armrest/mobile/src/services/agent/api/telemetry.api';
 import { MAX_CONNECTION_COUNT } from '@armrest/mobile/src/services/agent/connectionPool';
 import { MAX_RESPONSE_BYTES } from '@armrest/mobile/src/services/network/httpResponseParser';

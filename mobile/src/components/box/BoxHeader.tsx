@@ -13,7 +13,7 @@ import { Icon } from '../Icon';
 import { PressableScale } from '../PressableScale';
 import { StateIndicator } from '../StateIndicator';
 import { HeaderTitleArea } from '../toast/ToastSlot';
-import { BOX_STATUS_COLORS } from './boxStatusColors';
+import { BOX_STATUS_COLORS } from './statusColors';
 import { GlobalNavigationButtons } from './GlobalNavigationButtons';
 
 interface Props {

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BoxHeader } from '../../components/box/BoxHeader';
-import { CHANNEL_STATE_COLORS } from '../../components/box/channelStateColors';
+import { CHANNEL_STATE_COLORS } from '../../components/box/statusColors';
 import { IconButton } from '../../components/IconButton';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SegmentedControl } from '../../components/SegmentedControl';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { CHANNEL_STATE_COLORS } from '../../components/box/channelStateColors';
+import { CHANNEL_STATE_COLORS } from '../../components/box/statusColors';
 import { IconButton } from '../../components/IconButton';
 import { PressableScale } from '../../components/PressableScale';
 import { StateIndicator } from '../../components/StateIndicator';

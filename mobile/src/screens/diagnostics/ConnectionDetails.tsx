@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { BOX_STATUS_COLORS } from '../../components/box/boxStatusColors';
-import { CHANNEL_STATE_COLORS } from '../../components/box/channelStateColors';
+import { BOX_STATUS_COLORS, CHANNEL_STATE_COLORS } from '../../components/box/statusColors';
 import { Chip } from '../../components/Chip';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { AppText, MAX_TILE_FONT_SCALE } from '../../components/AppText';
-import { BOX_STATUS_COLORS } from '../../components/box/boxStatusColors';
+import { BOX_STATUS_COLORS } from '../../components/box/statusColors';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { IconTile } from '../../components/IconTile';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AddRow } from '../../components/AddRow';
 import { AppText } from '../../components/AppText';
-import { BOX_STATUS_COLORS } from '../../components/box/boxStatusColors';
+import { BOX_STATUS_COLORS } from '../../components/box/statusColors';
 import { PhoneNetworkNotice } from '../../components/box/PhoneNetworkNotice';
 import { Chip } from '../../components/Chip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';

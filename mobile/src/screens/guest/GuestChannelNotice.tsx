@@ -1,14 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CHANNEL_FAULT_ICONS } from '../../components/box/InputChannelNotice';
-import { LocalNetworkDeniedNotice } from '../../components/box/PhoneNetworkNotice';
+import { PhoneNetworkNotice } from '../../components/box/PhoneNetworkNotice';
 import { Button } from '../../components/Button';
 import { NoticeCard } from '../../components/NoticeCard';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useGuestSession, useGuestStore } from '../../hooks/useGuestSession';
 import { useChannelStatus } from '../../hooks/useInputChannel';
-import { useIsLocalNetworkDenied } from '../../hooks/useIsLocalNetworkDenied';
-import { usePhoneStore } from '../../hooks/useStores';
+import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
 import { getChannelFault } from '../../services/input/channelStatus';
 
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
@@ -23,8 +22,8 @@ export function GuestChannelNotice({ onRetry }: Props) {
   const { pass } = useGuestSession();
   const markEnded = useGuestStore((state) => state.markEnded);
   const channelFault = useChannelStatus(getChannelFault);
-  const fault = usePhoneStore((state) => state.isOnLocalNetwork) ? channelFault : 'offline';
-  const isLocalNetworkDenied = useIsLocalNetworkDenied({ isEnabled: fault === 'noResponse' });
+  const networkFault = usePhoneNetworkFault({ isEnabled: channelFault === 'noResponse' });
+  const fault = networkFault === 'offline' ? networkFault : channelFault;
   const isExpired = useCurrentTimeMs(EXPIRY_CHECK_INTERVAL_MS) >= pass.expiresAtMs;
 
   // An unreachable agent cannot report the expiry, as after the guest has gone home.
@@ -33,7 +32,7 @@ export function GuestChannelNotice({ onRetry }: Props) {
   }, [fault, isExpired, markEnded]);
 
   if (fault === null) return null;
-  if (fault === 'noResponse' && isLocalNetworkDenied) return <LocalNetworkDeniedNotice />;
+  if (networkFault === 'accessDenied') return <PhoneNetworkNotice />;
   return (
     <NoticeCard
       icon={fault === 'offline' ? 'wifi-off' : CHANNEL_FAULT_ICONS[fault]}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { CHANNEL_STATE_COLORS } from '../../components/box/channelStateColors';
+import { CHANNEL_STATE_COLORS } from '../../components/box/statusColors';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { StateIndicator } from '../../components/StateIndicator';

@@ -13,7 +13,6 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PurchaseButton } from '../../components/PurchaseButton';
 import { useEntitlementStore, usePurchase, usePurchaseTerms } from '../../hooks/useEntitlement';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useBoxesStore } from '../../hooks/useStores';
 import { hasTrialEnded } from '../../store/entitlementStore';
@@ -34,7 +33,6 @@ export function PaywallGate({ children }: { children: ReactNode }) {
 function PaywallScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const isNarrowWindow = useIsNarrowWindow();
   const purchase = usePurchase();
   const terms = usePurchaseTerms();
   const boxCount = useBoxesStore((state) => state.boxes.length);
@@ -44,7 +42,7 @@ function PaywallScreen() {
       <NavigationHeader />
       <ScreenScrollView>
         <HeroHeading
-          graphic={!isNarrowWindow && <AppLogo size={56} />}
+          graphic={<AppLogo size={56} />}
           title={t('purchase.trialEnded')}
           message={t('purchase.paywallMessage', { count: boxCount })}
         />

@@ -35,7 +35,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       <NavigationHeader />
       <ScreenScrollView>
         <HeroHeading
-          graphic={<AppLogo size={isNarrowWindow ? 56 : 96} />}
+          graphic={<AppLogo size={96} />}
           title={t('common.appName')}
           message={t(isNarrowWindow ? 'welcome.shortTagline' : 'welcome.tagline')}
         />

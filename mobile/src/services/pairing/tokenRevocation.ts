@@ -3,7 +3,7 @@ import type { PlatformServices } from '../../platform/platform.types';
 import type { AgentProfile } from '../../types/box.types';
 import { createAgentClient } from '../agent/agentClient';
 import { hasErrorCode } from '../agent/agentError';
-import { revokePairing } from '../agent/api/pairing.api';
+import { revokePairing } from '../agent/api/phones.api';
 
 type Platform = Pick<PlatformServices, 'sockets' | 'mdns' | 'keychain'>;
 

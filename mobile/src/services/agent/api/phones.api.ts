@@ -29,3 +29,8 @@ export function createInvitation(client: AgentClient, access: PhoneAccess): Prom
 export function fetchInvitationStatus(client: AgentClient): Promise<InvitationStatus> {
   return client.requestJson({ method: 'GET', path: '/v1/invitation' }, invitationStatusSchema);
 }
+
+/** Revokes this phone's token on the agent. */
+export async function revokePairing(client: AgentClient): Promise<void> {
+  await client.sendRequest({ method: 'DELETE', path: '/v1/pairing' });
+}

@@ -1,3 +1,4 @@
+import type { ChannelStatus } from '../../services/input/channelStatus';
 import { colors } from '../../theme';
 import type { BoxStatus } from '../../types/box.types';
 
@@ -11,4 +12,12 @@ export const BOX_STATUS_COLORS: Record<BoxStatus, string> = {
   unreachable: colors.caution,
   key_changed: colors.danger,
   revoked: colors.danger,
+};
+
+export const CHANNEL_STATE_COLORS: Record<ChannelStatus['state'], string> = {
+  closed: colors.textSecondary,
+  connecting: colors.textSecondary,
+  connected: colors.positive,
+  reconnecting: colors.caution,
+  unavailable: colors.caution,
 };
