@@ -29,13 +29,13 @@ test('Logs', async ({ page, saveScreenshot }) => {
 
   await selectUnit(page, 'gamescope-session');
   await page.getByRole('switch', { name: 'Warnings and errors only' }).click();
-  await expect(page.getByPlaceholder('Filter 105 lines')).toBeVisible();
+  await expect(page.getByPlaceholder('105 lines')).toBeVisible();
   await saveScreenshot('logs-errors-only');
 });
 
 test('filtering a log', async ({ page, saveScreenshot }) => {
   await selectUnit(page, 'gamescope-session');
-  await page.getByPlaceholder('Filter 200 lines').fill('flip');
+  await page.getByPlaceholder('200 lines').fill('flip');
   await pressButton(page, 'Load older');
   await expect(page.getByText('of 400 loaded lines')).toBeVisible();
   await saveScreenshot('logs-filtered');
@@ -70,11 +70,16 @@ test('the log of an unreachable box', async ({ page, home, saveScreenshot }) => 
   await saveScreenshot('logs-unreachable');
 });
 
+test('a log that cannot refresh', async ({ page, home, saveScreenshot }) => {
+  home.pc.machine.installProgram('journalctl', () => ({ exitCode: 1 }));
+  await pressButton(page, 'Refresh');
+  await expect(page.getByText("Couldn't refresh the log")).toBeVisible();
+  await saveScreenshot('logs-refresh-failed');
+});
+
 test('a log that cannot load', async ({ page, home, saveScreenshot }) => {
   home.pc.systemd.setProgramHung('journalctl', true);
   await selectUnit(page, 'sddm');
-  await saveScreenshot('logs-loading');
-
   await expect(page.getByText("Couldn't load the log")).toBeVisible();
   await saveScreenshot('logs-error');
 

@@ -68,3 +68,43 @@ test('recoveries that fail', async ({ page, home, openApp, saveScreenshot }) => 
   await page.getByRole('alert').getByText("Going back didn't work").scrollIntoViewIfNeeded();
   await saveScreenshot('rollback-reverted');
 });
+
+test('a rollback that is blocked', async ({ page, home, openApp, saveScreenshot }) => {
+  home.pc.systemd.logind.inhibitor = { name: 'Backup', reason: 'Copying saves' };
+  for (const image of home.pc.os.images.bootOrder.slice(1)) image.hasSetupFiles = false;
+  await openApp();
+  await openTab(page, 'Actions');
+  await pressButton(page, ROLLBACK);
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeVisible();
+  await saveScreenshot('rollback-before-setup');
+
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Yes, go back');
+  await page.getByText('starts at the next reboot').scrollIntoViewIfNeeded();
+  await saveScreenshot('rollback-blocked');
+});
+
+test('a bad update with a newer one staged', async ({ page, home, openApp, saveScreenshot }) => {
+  await home.pc.os.installBrokenUpdate();
+  home.pc.os.images.stageUpdate('working');
+  await openApp();
+  await expect(page.getByText('A newer update is waiting')).toBeVisible();
+  await saveScreenshot('rollback-staged-update');
+});
+
+test('a box that is unreachable from the start', async ({
+  page,
+  home,
+  openApp,
+  saveScreenshot,
+}) => {
+  await home.pc.stopAgent();
+  await openApp();
+  await expect(page.getByRole('alert')).toContainText('is unreachable');
+  await saveScreenshot('dashboard-no-readings');
+
+  await openTab(page, 'Actions');
+  await pressButton(page, 'Share a report');
+  await expect(page.getByText('Armrest report')).toBeVisible();
+  await saveScreenshot('report-unreachable');
+});

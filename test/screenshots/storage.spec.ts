@@ -41,7 +41,7 @@ test('Free space without a readable disk', async ({
   await openPairedApp();
   await page.getByRole('button', { name: '640 GB free' }).click();
   home.pc.hardware.setMountHung(true);
-  await expect(page.getByText("Couldn't read this disk")).toBeVisible();
+  await expect(page.getByText("This disk isn't answering")).toBeVisible();
   await saveScreenshot('storage-error');
 
   await home.pc.stopAgent();

@@ -1,19 +1,20 @@
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { View } from 'react-native';
 import { buildSparklinePath, SPARKLINE_HEIGHT, SPARKLINE_WIDTH } from '../utils/sparklinePath';
+import Svg, { Path } from 'react-native-svg';
 
 interface Props {
   /** Oldest first. */
   values: readonly number[];
   /** The smallest value range that fills the height, so noise does not look like a spike. */
   minRange: number;
+  height?: number;
   color: string;
 }
 
-export function Sparkline({ values, minRange, color }: Props) {
+export function Sparkline({ values, minRange, height = SPARKLINE_HEIGHT, color }: Props) {
   const linePath = buildSparklinePath(values, minRange);
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={{ height }}>
       {values.length > 0 && (
         <Svg
           width="100%"
@@ -35,7 +36,3 @@ export function Sparkline({ values, minRange, color }: Props) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { height: SPARKLINE_HEIGHT },
-});

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { StoreApi } from 'zustand';
-import { hasErrorCode } from '../services/agent/agentError';
+import { hasErrorCode, isResponseLost } from '../services/agent/agentError';
 import { requestLaunch } from '../services/games/launch.service';
 import type {
   PlayRequest,
@@ -8,7 +8,7 @@ import type {
   PlayStepId,
   PlayStepOutcome,
 } from '../services/play/play.types';
-import { createPlayFailure, isResponseLost } from '../services/play/playErrors';
+import { createPlayFailure } from '../services/play/playErrors';
 import { listPlayStepIds } from '../services/play/playRules';
 import { hasLastPollSucceeded } from '../services/polling/liveState';
 import { canResumeWake, WakeError } from '../services/wake/wake.service';

@@ -31,6 +31,29 @@ test('shows "No reading" for a box without sensors', async () => {
   expect(await screen.findByText('No reading')).toBeOnTheScreen();
 });
 
+test('keeps the row of a hung disk', async () => {
+  await renderPairedApp({ prepareHome: ({ pc }) => pc.hardware.setMountHung(true) });
+
+  expect(await screen.findByText('Not answering')).toBeOnTheScreen();
+  expect(screen.getByText('games')).toBeOnTheScreen();
+});
+
+test('keeps the tile of a GPU that cannot be read', async () => {
+  await renderPairedApp({ prepareHome: ({ pc }) => pc.hardware.setGpuDriver('outdated-nvidia') });
+
+  expect(await screen.findByText('No reading')).toBeOnTheScreen();
+  expect(screen.getByText('GPU')).toBeOnTheScreen();
+});
+
+test('shows empty tiles for a box that has not responded since the app started', async () => {
+  const { home, restartApp } = await renderPairedApp();
+  home.conditions.setState({ isOffline: true });
+
+  restartApp();
+
+  expect(await screen.findAllByText('No reading')).toHaveLength(4);
+});
+
 test('shows the network banner and keeps the last readings while offline', async () => {
   const { home } = await renderPairedApp();
 

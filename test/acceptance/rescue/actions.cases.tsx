@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { recordAgentRequests, stubAgentResponse } from '../../support/agent/agentRequests';
 import { setAppState } from '../../support/app/appLifecycle';
 import { renderPairedApp } from '../../support/app/renderApp';
-import { findEnabledButton, pressButton } from '../../support/app/userActions';
+import { findEnabledButton, openTab, pressButton } from '../../support/app/userActions';
 
 async function renderActions(prepareHome = undefined) {
   const listActionRequests = recordAgentRequests('/v1/actions/');
@@ -158,6 +158,16 @@ test('disables the actions of a revoked box', async () => {
 
   expect(await screen.findByRole('button', { name: 'Pair again' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Reboot' })).toBeDisabled();
+});
+
+test('shows the usual actions disabled when the tab first opens offline', async () => {
+  const { home } = await renderPairedApp();
+  home.conditions.setState({ isOffline: true });
+  await screen.findByText('Connect to your home network');
+
+  await openTab('Actions');
+
+  expect(await screen.findByRole('button', { name: 'Reboot' })).toBeDisabled();
 });
 
 test('loads the actions again after a failure', async () => {

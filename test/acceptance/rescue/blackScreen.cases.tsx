@@ -4,6 +4,7 @@ import {
 } from '@armrest/dev/simulatedBox/systemd/unitCatalog';
 import { screen, waitFor } from '@testing-library/react-native';
 import { stubOlderAgent } from '../../support/agent/agentRequests';
+import { renderPairedApp } from '../../support/app/renderApp';
 import { renderAppWithTv, renderDiagnosis } from '../../support/app/renderAppWithTv';
 import { pressButton, pressButtons } from '../../support/app/userActions';
 
@@ -23,6 +24,16 @@ test('opens from the Dashboard, and every check passes once the box is woken', a
   await pressButton('Turn on Living room');
 
   expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
+});
+
+test('names sleep as the cause when the app has put the box to sleep', async () => {
+  await renderPairedApp({ initialTab: 'Actions' });
+  await pressButtons('Sleep', 'Put to sleep');
+  await screen.findByText('Living room is asleep');
+
+  await pressButton('Black TV');
+
+  expect(await screen.findByText('The box is asleep')).toBeOnTheScreen();
 });
 
 test.each([

@@ -75,7 +75,7 @@ test('names a hung disk as the cause of a failed listing', async () => {
 
   await pressButton(/Not answering/);
 
-  expect(await screen.findByText("This disk isn't responding")).toBeOnTheScreen();
+  expect(await screen.findByText("This disk isn't answering")).toBeOnTheScreen();
 });
 
 test('asks for an update of an older agent', async () => {

@@ -101,6 +101,10 @@ test('lists the first line of each distinct message, oldest first', async () => 
   expect(await readMessages(['second\n#0 frame', 'second', 'first'])).toEqual(['first', 'second']);
 });
 
+test('lists only the newest of the messages that differ in a number', async () => {
+  expect(await readMessages(['flip error at 20', 'flip error at 9'])).toEqual(['flip error at 20']);
+});
+
 test('leaves no part of an address at the end of a truncated line', async () => {
   const [message] = await readMessages([`${'x'.repeat(290)} 192.168.178.20 ${'y'.repeat(50)}`]);
 

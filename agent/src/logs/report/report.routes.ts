@@ -55,12 +55,17 @@ async function readRedactedErrors(host: LinuxHost): Promise<ErrorLine[]> {
     }));
 }
 
-/** Omits stack traces, and keeps the newest of equal messages so that a loop hides no other error. */
+/**
+ * Omits stack traces, and keeps the newest of the messages that differ only in their numbers, so
+ * that a loop hides no other error.
+ */
 function selectDistinctLines(newestFirstLines: ErrorLine[]): ErrorLine[] {
-  const linesByMessage = new Map<string, ErrorLine>();
+  const linesByTemplate = new Map<string, ErrorLine>();
   for (const line of newestFirstLines) {
     const [message = ''] = line.message.trim().split('\n', 1);
-    if (message && !linesByMessage.has(message)) linesByMessage.set(message, { ...line, message });
+    const template = message.replace(/\d+/g, '0');
+    if (message && !linesByTemplate.has(template))
+      linesByTemplate.set(template, { ...line, message });
   }
-  return [...linesByMessage.values()].slice(0, MAX_ERROR_LINE_COUNT);
+  return [...linesByTemplate.values()].slice(0, MAX_ERROR_LINE_COUNT);
 }

@@ -6,9 +6,9 @@ import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonGroup, SkeletonRows } from '../../components/Skeleton';
 import {
-  DANGER_LEVELS,
   findReturnToDesktopAction,
   groupActionsByDanger,
+  PLACEHOLDER_ACTIONS,
 } from '../../services/actions/actionRules';
 import { spacing } from '../../theme';
 import { ActionRow } from './ActionRow';
@@ -47,10 +47,10 @@ export function ActionGroupsSkeleton() {
   const { t } = useTranslation();
   return (
     <SkeletonGroup style={styles.skeleton}>
-      {DANGER_LEVELS.map((danger) => (
+      {groupActionsByDanger(PLACEHOLDER_ACTIONS).map(({ danger, actions }) => (
         <Fragment key={danger}>
           <SectionHeader title={t(`actions.danger.${danger}`)} />
-          <SkeletonRows rowCount={2} />
+          <SkeletonRows rowCount={actions.length} />
         </Fragment>
       ))}
     </SkeletonGroup>

@@ -10,6 +10,7 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { useActions } from '../../hooks/useActions';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useHasCapability } from '../../hooks/useHasCapability';
+import { PLACEHOLDER_ACTIONS } from '../../services/actions/actionRules';
 import { ReportLink } from '../report/ReportLink';
 import { SleepSheet } from '../sleep/SleepSheet';
 import { ActionGroups, ActionGroupsSkeleton } from './ActionGroups';
@@ -36,8 +37,9 @@ export function ActionsScreen() {
   }
 
   function renderActions() {
-    if (actions) return <ActionGroups actions={actions} onSelect={setSelectedAction} />;
-    if (!isAvailable) return null;
+    if (actions || !isAvailable) {
+      return <ActionGroups actions={actions ?? PLACEHOLDER_ACTIONS} onSelect={setSelectedAction} />;
+    }
     if (!error) return <ActionGroupsSkeleton />;
     return (
       <ErrorState title={t('actions.loadFailed')} error={error} onRetry={() => void refetch()} />

@@ -69,21 +69,23 @@ function DiskRow({ disk, isStale }: { disk: Disk | DiskUsage; isStale: boolean }
     >
       <View style={styles.summary}>
         <Icon name="hard-drive" size={16} color={colors.textSecondary} />
-        <AppText variant="row" numberOfLines={1} style={styles.name}>
-          {name}
-        </AppText>
-        {usage ? (
-          <AppText variant="secondary">
-            {t('dashboard.disks.free', {
-              free: formatGigabytes(usage.totalGb - usage.usedGb),
-              total: formatGigabytes(usage.totalGb),
-            })}
+        <View style={styles.texts}>
+          <AppText variant="row" numberOfLines={1} style={styles.name}>
+            {name}
           </AppText>
-        ) : (
-          <AppText variant="secondary" color={color}>
-            {t('dashboard.disks.unresponsive')}
-          </AppText>
-        )}
+          {usage ? (
+            <AppText variant="secondary">
+              {t('dashboard.disks.free', {
+                free: formatGigabytes(usage.totalGb - usage.usedGb),
+                total: formatGigabytes(usage.totalGb),
+              })}
+            </AppText>
+          ) : (
+            <AppText variant="secondary" color={color}>
+              {t('dashboard.disks.unresponsive')}
+            </AppText>
+          )}
+        </View>
         <Icon name="chevron-right" size={16} color={colors.textSecondary} />
       </View>
       {usage && <UsageMeter fraction={fraction} label={name} color={color} />}
@@ -111,9 +113,16 @@ function DiskListSkeleton() {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: 14 },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // With large text, the free space wraps below the name instead of truncating it.
-  name: { flexGrow: 1, maxWidth: '85%' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, maxWidth: '100%' },
   summarySkeleton: {
     height: 20,
     flexDirection: 'row',

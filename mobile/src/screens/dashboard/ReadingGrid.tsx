@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonGroup } from '../../components/Skeleton';
 import { getLastTelemetry } from '../../services/polling/liveState';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { ReadingTile, ReadingTileSkeleton } from './ReadingTile';
-import { buildReadingTiles } from './readingTiles';
+import { buildEmptyTiles, buildReadingTiles } from './readingTiles';
 import { useFocusedLiveState } from './useFocusedLiveState';
 
 const SKELETON_TILE_COUNT = 4;
@@ -19,26 +19,23 @@ export function ReadingGrid({ boxId, isStale }: Props) {
   const { t } = useTranslation();
   const telemetry = useFocusedLiveState(boxId, getLastTelemetry);
   const history = useFocusedLiveState(boxId, (state) => state.history);
-  const columnCount = useWindowDimensions().width >= sizes.twoColumnMinWidth ? 4 : 2;
-  const tileStyle = columnCount === 4 ? styles.quarterTile : styles.halfTile;
 
-  if (telemetry === null && isStale) return null;
-  if (telemetry === null) {
+  if (telemetry === null && !isStale) {
     return (
       <SkeletonGroup style={styles.grid}>
         {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
-          <ReadingTileSkeleton key={index} style={tileStyle} />
+          <ReadingTileSkeleton key={index} />
         ))}
       </SkeletonGroup>
     );
   }
 
   const samples = history.map((poll) => poll.telemetry);
-  const tiles = buildReadingTiles(telemetry, samples);
-  const spanningTile = tiles.length % columnCount === 1 ? tiles.at(-1) : undefined;
+  const tiles = telemetry ? buildReadingTiles(telemetry, samples) : buildEmptyTiles();
+  const spanningTile = tiles.length % 2 === 1 ? tiles.at(-1) : undefined;
   return (
     <>
-      {isStale && <SectionHeader title={t('dashboard.lastReadings')} />}
+      {isStale && telemetry && <SectionHeader title={t('dashboard.lastReadings')} />}
       <View style={styles.grid}>
         {tiles.map((tile) => (
           <ReadingTile
@@ -46,7 +43,6 @@ export function ReadingGrid({ boxId, isStale }: Props) {
             tile={tile}
             isStale={isStale}
             isInline={tile === spanningTile}
-            style={tileStyle}
           />
         ))}
       </View>
@@ -56,6 +52,4 @@ export function ReadingGrid({ boxId, isStale }: Props) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  halfTile: { flexBasis: '40%', flexGrow: 1 },
-  quarterTile: { flexBasis: '22%', flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FittedText } from '../../components/FittedText';
@@ -7,24 +7,28 @@ import { Icon } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
 import { Sparkline } from '../../components/Sparkline';
 import { UsageMeter } from '../../components/UsageMeter';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { colors, radii, spacing } from '../../theme';
+import { SPARKLINE_HEIGHT } from '../../utils/sparklinePath';
 import type { ReadingTileModel } from './readingTiles';
+
+const TABLET_SPARKLINE_HEIGHT = 84;
 
 interface Props {
   tile: ReadingTileModel;
   isStale: boolean;
   /** Puts the value beside the title, for a tile that spans the grid. */
   isInline: boolean;
-  style: StyleProp<ViewStyle>;
 }
 
-export function ReadingTile({ tile, isStale, isInline, style }: Props) {
+export function ReadingTile({ tile, isStale, isInline }: Props) {
   const { t } = useTranslation();
   const { title, icon, value, unit, detail, sparkline, meterFraction } = tile;
+  const sparklineHeight = useSparklineHeight();
   const color = isStale || value === undefined ? colors.textSecondary : tile.color;
 
   return (
-    <Card accessible style={[styles.tile, isInline && styles.inlineTile, style]}>
+    <Card accessible style={[styles.tile, isInline && styles.inlineTile]}>
       <View style={styles.titleLine}>
         <Icon name={icon} size={16} color={color} />
         <FittedText variant="secondary">{title}</FittedText>
@@ -53,7 +57,7 @@ export function ReadingTile({ tile, isStale, isInline, style }: Props) {
       )}
       {(sparkline ?? meterFraction) !== undefined && (
         <View style={styles.chart}>
-          {sparkline && <Sparkline {...sparkline} color={color} />}
+          {sparkline && <Sparkline {...sparkline} height={sparklineHeight} color={color} />}
           {meterFraction !== undefined && (
             <UsageMeter fraction={meterFraction} label={title} color={color} />
           )}
@@ -63,18 +67,23 @@ export function ReadingTile({ tile, isStale, isInline, style }: Props) {
   );
 }
 
-export function ReadingTileSkeleton({ style }: Pick<Props, 'style'>) {
+export function ReadingTileSkeleton() {
+  const height = useSparklineHeight();
   return (
-    <Card style={[styles.tile, style]}>
+    <Card style={styles.tile}>
       <Skeleton style={styles.titleSkeleton} />
       <Skeleton style={styles.valueSkeleton} />
-      <Skeleton style={styles.chartSkeleton} />
+      <Skeleton style={{ height }} />
     </Card>
   );
 }
 
+function useSparklineHeight(): number {
+  return useIsTablet() ? TABLET_SPARKLINE_HEIGHT : SPARKLINE_HEIGHT;
+}
+
 const styles = StyleSheet.create({
-  tile: { gap: 6, paddingVertical: 14, paddingHorizontal: 14 },
+  tile: { flexBasis: '40%', flexGrow: 1, gap: 6, paddingVertical: 14, paddingHorizontal: 14 },
   inlineTile: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -95,5 +104,4 @@ const styles = StyleSheet.create({
   chart: { marginTop: 'auto' },
   titleSkeleton: { width: '45%', height: 14 },
   valueSkeleton: { width: '65%', height: 30, marginTop: spacing.xs },
-  chartSkeleton: { height: 6, marginTop: spacing.gutter },
 });

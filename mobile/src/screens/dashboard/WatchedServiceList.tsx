@@ -44,7 +44,7 @@ function WatchedServiceRow({ unit, name }: { unit: string; name: string }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const unitState = useUnitState(unit);
-  const status = unitState ? getUnitStatus(unitState) : 'unknown';
+  const status = getUnitStatus(unitState);
 
   return (
     <ListRow

@@ -35,7 +35,10 @@ function keepTileIfUnknown(tile: ReadingTileModel, telemetry: Telemetry, reading
   return telemetry.unknownReadings.includes(readingName) ? tile : null;
 }
 
-function buildCpuTile({ cpuTempC }: Telemetry, history: History): ReadingTileModel {
+function buildCpuTile(
+  { cpuTempC }: Pick<Telemetry, 'cpuTempC'>,
+  history: History,
+): ReadingTileModel {
   const tile = { title: t('dashboard.cpu'), icon: 'thermometer', color: colors.orange } as const;
   if (cpuTempC === null) return tile;
   return {
@@ -50,7 +53,7 @@ function buildCpuTile({ cpuTempC }: Telemetry, history: History): ReadingTileMod
   };
 }
 
-function buildLoadTile({ load }: Telemetry, history: History): ReadingTileModel {
+function buildLoadTile({ load }: Pick<Telemetry, 'load'>, history: History): ReadingTileModel {
   const tile = { title: t('dashboard.load'), icon: 'activity', color: colors.brand } as const;
   if (load === null) return tile;
   const [oneMinuteLoad, ...longerLoads] = load.map((average) => average.toFixed(2));
@@ -62,7 +65,10 @@ function buildLoadTile({ load }: Telemetry, history: History): ReadingTileModel 
   };
 }
 
-function buildMemoryTile({ memUsedMb, memTotalMb }: Telemetry): ReadingTileModel {
+function buildMemoryTile({
+  memUsedMb,
+  memTotalMb,
+}: Pick<Telemetry, 'memUsedMb' | 'memTotalMb'>): ReadingTileModel {
   const tile = { title: t('dashboard.memory'), icon: 'layers', color: colors.violet } as const;
   if (memUsedMb === null || memTotalMb === null) return tile;
   return {
@@ -100,7 +106,7 @@ function buildBatteryTile(telemetry: Telemetry): ReadingTileModel | null {
   };
 }
 
-function buildUptimeTile({ uptimeS }: Telemetry): ReadingTileModel {
+function buildUptimeTile({ uptimeS }: Pick<Telemetry, 'uptimeS'>): ReadingTileModel {
   const tile = { title: t('dashboard.uptime'), icon: 'clock', color: colors.positive } as const;
   return uptimeS === null ? tile : { ...tile, value: formatElapsedTime(uptimeS) };
 }
@@ -129,4 +135,15 @@ export function buildReadingTiles(telemetry: Telemetry, history: History): Readi
     buildUptimeTile(telemetry),
     buildPowerProfileTile(telemetry),
   ].filter((tile) => tile !== null);
+}
+
+/** The tiles of a box that has sent no telemetry since the app started, at their usual size. */
+export function buildEmptyTiles(): ReadingTileModel[] {
+  const sparkline = { values: [], minRange: 1 };
+  return [
+    { ...buildCpuTile({ cpuTempC: null }, []), sparkline },
+    { ...buildLoadTile({ load: null }, []), sparkline },
+    buildMemoryTile({ memUsedMb: null, memTotalMb: null }),
+    buildUptimeTile({ uptimeS: null }),
+  ];
 }

@@ -13,8 +13,8 @@ import { useTvPowerOn } from '../../hooks/useWake';
 import type { BoxSoundFix, Fix } from '../../services/diagnosis/diagnosis.types';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { getInputLabel } from '../../services/tv/tvStatus';
-import { BoxSoundButton, TvSoundButton } from './SoundFixButtons';
 import { InputListButton } from './InputListButton';
+import { BoxSoundButton, TvSoundButton } from './SoundFixButtons';
 
 interface Props {
   fix: Fix;
@@ -40,7 +40,7 @@ export function FixButton({
     return <ActionButton action={fix.action} variant={variant} onSelectAction={onSelectAction} />;
   }
   if (fix.kind === 'free_space') return <FreeSpaceButton variant={variant} />;
-  if (fix.kind === 'wake_box') return <TurnOnBoxButton />;
+  if (fix.kind === 'turn_on_box') return <TurnOnBoxButton />;
   if (fix.kind === 'change_box_sound') {
     return <BoxSoundButton fix={fix} variant={variant} onIneffective={onSoundFixIneffective} />;
   }
@@ -134,7 +134,7 @@ function InputButton({ tv, client, inputId, variant, onSettled }: InputButtonPro
   const { mutate, isPending } = useMutation({
     mutationFn: () => client.setInput(inputId),
     onSuccess(result) {
-      if (result === 'sent') showToast('info', t('diagnosis.inputSent'));
+      if (result === 'sent') showToast('info', t('diagnosis.tvCommandUnconfirmed'));
     },
     onError: useTvErrorToast(tv.kind),
     onSettled,

@@ -53,7 +53,7 @@ export function TvSoundButton({ fix, tv, client }: TvButtonProps) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => applyTvSoundFix(client, fix),
     onSuccess(result) {
-      if (result === 'sent') showToast('info', t('diagnosis.inputSent'));
+      if (result === 'sent') showToast('info', t('diagnosis.tvCommandUnconfirmed'));
     },
     onError: useTvErrorToast(tv.kind),
   });

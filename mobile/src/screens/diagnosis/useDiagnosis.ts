@@ -1,9 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { AgentClient } from '../../services/agent/agentClient.types';
-import type { BoxReading, Readings, Symptom } from '../../services/diagnosis/diagnosis.types';
-import { isBoxRecovering } from '../../services/diagnosis/verdict';
-import { findPairingError, hasAgentResponded } from '../../services/polling/liveState';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
@@ -12,6 +8,11 @@ import { useLiveState } from '../../hooks/useLiveState';
 import { useCanConnect } from '../../hooks/usePhoneMonitor';
 import { usePhoneStore } from '../../hooks/useStores';
 import { useLinkedTv, useTvClient, useTvState } from '../../hooks/useTvs';
+import type { AgentClient } from '../../services/agent/agentClient.types';
+import type { BoxReading, Readings, Symptom } from '../../services/diagnosis/diagnosis.types';
+import { isBoxRecovering } from '../../services/diagnosis/verdict';
+import { findPairingError, hasAgentResponded } from '../../services/polling/liveState';
+import { SHUTDOWN_STATUSES } from '../../services/polling/shutdown';
 import { useFixOptions } from './useFixOptions';
 
 const REFETCH_INTERVAL_MS = 3000;
@@ -41,7 +42,10 @@ function useBoxReading<Details>(
     const liveState = await pollBox(boxId);
     const latencyMs = Math.ceil(performance.now() - startedAtMs);
     if (findPairingError(liveState?.status)) return { status: 'revoked' };
-    if (!hasAgentResponded(liveState)) return { status: 'unreachable' };
+    if (!hasAgentResponded(liveState)) {
+      const actionId = liveState?.shutdown?.actionId;
+      return { status: 'unreachable', shutdownStatus: actionId && SHUTDOWN_STATUSES[actionId] };
+    }
     const uptimeS = liveState?.telemetry?.uptimeS ?? null;
     return { status: 'online', latencyMs, uptimeS, ...(await fetchDetails(client)) };
   }

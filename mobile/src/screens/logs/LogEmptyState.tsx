@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CopyableCommand } from '../../components/CopyableCommand';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { SkeletonText } from '../../components/Skeleton';
-import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import type { LogLinesQuery } from './useLogs';
+import { ListGroupCell } from '../../components/ListGroupCell';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { hasErrorCode } from '../../services/agent/agentError';
 import { SETUP_COMMAND } from '../../services/boxes/agentCommands';
-import { colors } from '../../theme';
+import { colors, spacing } from '../../theme';
+import type { LogLinesQuery } from './useLogs';
 
+const SKELETON_LINE_COUNT = 12;
 const CAUSE_ICONS = {
   noMatches: { icon: 'search', color: colors.brand },
   noErrors: { icon: 'check', color: colors.positive },
@@ -20,16 +22,14 @@ interface Props {
   showsErrorsOnly: boolean;
 }
 
-/** States why the list shows no line, unless `BoxStatusBanner` does. */
+/** States why the list shows no line. */
 export function LogEmptyState({ query, showsErrorsOnly }: Props) {
   const { t } = useTranslation();
-  const isAvailable = useIsBoxAvailable();
 
-  if (isAvailable && query.isPending) return <SkeletonText paragraphCount={8} />;
-  if (isAvailable && query.isLoadingError) {
+  if (query.isPending) return <LogSkeleton />;
+  if (query.isLoadingError) {
     return <LogErrorState error={query.error} onRetry={() => void query.refetch()} />;
   }
-  if (!query.data) return null;
 
   const emptyLogCause = showsErrorsOnly ? 'noErrors' : 'noEntries';
   const cause = query.data.length > 0 ? 'noMatches' : emptyLogCause;
@@ -59,3 +59,21 @@ function LogErrorState({ error, onRetry }: { error: unknown; onRetry: () => void
     </EmptyState>
   );
 }
+
+function LogSkeleton() {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: SKELETON_LINE_COUNT }, (_, index) => (
+        <ListGroupCell key={index} index={index} rowCount={SKELETON_LINE_COUNT} isFlat>
+          <Skeleton style={styles.timeSkeleton} />
+          <Skeleton style={styles.messageSkeleton} />
+        </ListGroupCell>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeSkeleton: { width: 64, height: 10, marginTop: spacing.gap, marginLeft: spacing.gutter },
+  messageSkeleton: { width: '70%', height: 10, marginVertical: 10, marginLeft: spacing.gutter },
+});

@@ -2,6 +2,7 @@ import type { LogLine } from '@armrest/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { RefreshControl } from 'react-native';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { ListGroupCell } from '../../components/ListGroupCell';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
@@ -32,7 +33,29 @@ export function LogLineList({
 }: Props) {
   const paddingBottom = useBottomPadding();
   const copyText = useCopyText();
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      tintColor={colors.brand}
+      colors={[colors.brand]}
+      progressBackgroundColor={colors.raised}
+    />
+  );
 
+  // FlashList's own empty component cannot fill the height.
+  if (lines.length === 0) {
+    return (
+      <ScreenScrollView
+        refreshControl={refreshControl}
+        onContentSizeChange={() => onScrolledChange(false)}
+      >
+        {header}
+        {emptyState}
+        {footer}
+      </ScreenScrollView>
+    );
+  }
   return (
     <FlashList
       ref={ref}
@@ -44,17 +67,8 @@ export function LogLineList({
         </ListGroupCell>
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
       ListFooterComponent={footer}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={onRefresh}
-          tintColor={colors.brand}
-          colors={[colors.brand]}
-          progressBackgroundColor={colors.raised}
-        />
-      }
+      refreshControl={refreshControl}
       // By default the lines that a refresh adds would stay hidden above the visible ones.
       maintainVisibleContentPosition={{ disabled: true }}
       onLoad={() => onScrolledChange(false)}

@@ -19,6 +19,7 @@ export function LogListFooter({ query, matchCount }: Props) {
   const isAvailable = useIsBoxAvailable();
   const lineCount = query.data?.length ?? 0;
 
+  if (lineCount === 0) return null;
   return (
     <View style={styles.footer}>
       {matchCount < lineCount && (

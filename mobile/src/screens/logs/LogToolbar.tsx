@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme';
 
 interface Props {
@@ -23,12 +24,13 @@ export function LogToolbar({
   onRefresh,
 }: Props) {
   const { t } = useTranslation();
+  const placeholderKey = useHasLargeText() ? 'logs.shortFilter' : 'logs.filter';
   return (
     <View style={styles.toolbar}>
       <View style={styles.controls}>
         <View style={styles.filter}>
           <SearchField
-            placeholder={t('logs.filter', { count: lineCount })}
+            placeholder={t(placeholderKey, { count: lineCount })}
             value={filterText}
             onChangeText={onChangeFilterText}
           />

@@ -1,7 +1,12 @@
 import type { LogLine } from '@armrest/shared';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
-import { useLogs } from './useLogs';
+import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { useWatchedUnits } from '../../hooks/useActiveBox';
+import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
+import { useToggleWatchedUnit } from '../../hooks/useToggleWatchedUnit';
+import { formatUnitName } from '../../utils/formatUnitName';
 import { LogEmptyState } from './LogEmptyState';
 import { LogLineList } from './LogLineList';
 import { filterLogLines } from './logLineText';
@@ -9,6 +14,8 @@ import { LogListFooter } from './LogListFooter';
 import { LogListHeader } from './LogListHeader';
 import { LogToolbar } from './LogToolbar';
 import { UnitStatusBar } from './UnitStatusBar';
+import { useLogs } from './useLogs';
+import { WatchUnitPrompt } from './WatchUnitPrompt';
 
 interface Props {
   unit: string;
@@ -16,8 +23,19 @@ interface Props {
   onToggleErrorsOnly: () => void;
 }
 
-export function UnitLog({ unit, showsErrorsOnly, onToggleErrorsOnly }: Props) {
+export function UnitLog(props: Props) {
+  const { unit } = props;
+  const watchedUnits = useWatchedUnits();
+  const toggleWatchedUnit = useToggleWatchedUnit();
+
+  if (watchedUnits.includes(unit)) return <WatchedUnitLog {...props} />;
+  const name = formatUnitName(unit, watchedUnits);
+  return <WatchUnitPrompt cause="notWatched" name={name} onPress={() => toggleWatchedUnit(unit)} />;
+}
+
+function WatchedUnitLog({ unit, showsErrorsOnly, onToggleErrorsOnly }: Props) {
   const { query, isRefreshing, refreshLines, setIsScrolled } = useLogs(unit, showsErrorsOnly);
+  const isBoxAvailable = useIsBoxAvailable();
   const [filterText, setFilterText] = useState('');
   const lines = useMemo(
     () => filterLogLines(query.data ?? [], filterText),
@@ -35,6 +53,13 @@ export function UnitLog({ unit, showsErrorsOnly, onToggleErrorsOnly }: Props) {
     refreshLines();
   }
 
+  if (!isBoxAvailable && !query.data?.length) {
+    return (
+      <ScreenScrollView>
+        <BoxStatusBanner isAlone />
+      </ScreenScrollView>
+    );
+  }
   return (
     <>
       <UnitStatusBar unit={unit} />

@@ -10,14 +10,14 @@ import { formatUnitName } from '../../utils/formatUnitName';
 // Keeps part of the previous option visible, which shows that the row scrolls.
 const SELECTED_OPTION_INSET = 56;
 
-interface Props {
+export interface UnitPickerProps {
   units: string[];
   selectedUnit: string;
   onSelect: (unit: string) => void;
   onEdit: () => void;
 }
 
-export function UnitPicker({ units, selectedUnit, onSelect, onEdit }: Props) {
+export function UnitPicker({ units, selectedUnit, onSelect, onEdit }: UnitPickerProps) {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByUnit, setOffsetsByUnit] = useState<Record<string, number>>({});

@@ -44,7 +44,7 @@ export function WatchedServicesScreen() {
         />
       );
     }
-    if (!error) return <SkeletonList rowCount={8} />;
+    if (!error) return <SkeletonList rowCount={8} shape="toggle" />;
     return (
       <ErrorState title={t('services.loadFailed')} error={error} onRetry={() => void refetch()} />
     );

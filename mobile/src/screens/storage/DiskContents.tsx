@@ -43,7 +43,7 @@ export function DiskContents({ mount }: { mount: string | undefined }) {
   if (!listing) {
     return (
       <ScreenScrollView>
-        <BoxStatusBanner />
+        <BoxStatusBanner isAlone />
         {renderPlaceholder()}
       </ScreenScrollView>
     );
@@ -70,7 +70,7 @@ function DiskContentsSkeleton() {
         <Skeleton style={styles.legend} />
       </Card>
       <SkeletonRows rowCount={1} />
-      <SkeletonRows rowCount={5} />
+      <SkeletonRows rowCount={6} shape="cover" />
     </SkeletonGroup>
   );
 }

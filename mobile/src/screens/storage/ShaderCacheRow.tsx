@@ -5,6 +5,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../theme';
 import { formatBytes } from '../../utils/formatSize';
 import { joinDetails } from '../../utils/joinDetails';
@@ -19,6 +20,7 @@ interface Props {
 
 export function ShaderCacheRow({ sizeBytes, hasMeasurementFailed, isClearing, onClear }: Props) {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function getSubtitle(): string {
@@ -36,7 +38,7 @@ export function ShaderCacheRow({ sizeBytes, hasMeasurementFailed, isClearing, on
             sizeBytes ? formatBytes(sizeBytes) : null,
           ])}
           subtitle={getSubtitle()}
-          leading={<IconTile icon="trash-2" color={colors.orange} />}
+          leading={!isNarrowWindow && <IconTile icon="trash-2" color={colors.orange} />}
           trailing={
             <Button
               label={t('storage.shaders.clear')}

@@ -6,6 +6,7 @@ import { GameCover } from '../../components/GameCover';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useActiveBox } from '../../hooks/useActiveBox';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLastPlayedText } from '../../hooks/useLastPlayedText';
 import { colors } from '../../theme';
 import { formatBytes } from '../../utils/formatSize';
@@ -21,11 +22,12 @@ export const StoredGameRow = memo(function StoredGameRow({ game, isVisible, onPr
   const { appId, name, coverUrl, lastPlayedAt, sizeBytes } = game;
   const boxId = useActiveBox().id;
   const lastPlayedText = useLastPlayedText(lastPlayedAt);
+  const hasLargeText = useHasLargeText();
   const sizeText = formatBytes(sizeBytes);
   return (
     <ListRow
       title={name}
-      subtitle={lastPlayedText}
+      subtitle={joinDetails([hasLargeText && sizeText, lastPlayedText])}
       aria-label={joinDetails([name, sizeText, lastPlayedText])}
       leading={
         <GameCover
@@ -40,7 +42,7 @@ export const StoredGameRow = memo(function StoredGameRow({ game, isVisible, onPr
       }
       trailing={
         <>
-          <AppText variant="label">{sizeText}</AppText>
+          {!hasLargeText && <AppText variant="label">{sizeText}</AppText>}
           <Icon name="chevron-right" color={colors.textSecondary} />
         </>
       }

@@ -1,6 +1,22 @@
 import type { ActionId, BoxAction, DangerLevel, DisplaySession } from '@armrest/shared';
 
-export const DANGER_LEVELS: DangerLevel[] = ['safe', 'disruptive', 'destructive'];
+const DANGER_LEVELS: DangerLevel[] = ['safe', 'disruptive', 'destructive'];
+
+const USUAL_ACTION_IDS: Record<DangerLevel, ActionId[]> = {
+  safe: ['open-big-picture', 'switch-to-game-mode'],
+  disruptive: ['restart-display-session', 'restart-audio', 'switch-to-desktop', 'suspend'],
+  destructive: ['reboot', 'power-off'],
+};
+
+/** The disabled rows and the skeleton of a box that has not listed its actions. */
+export const PLACEHOLDER_ACTIONS: BoxAction[] = DANGER_LEVELS.flatMap((danger) =>
+  USUAL_ACTION_IDS[danger].map((id) => ({
+    id,
+    danger,
+    isSupported: true,
+    unsupportedReason: null,
+  })),
+);
 
 const TARGET_SESSIONS: Partial<Record<ActionId, DisplaySession>> = {
   'switch-to-game-mode': 'game',

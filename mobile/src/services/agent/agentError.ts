@@ -11,6 +11,8 @@ type TransportErrorCode =
 
 export type AgentErrorCode = ErrorCode | TransportErrorCode;
 
+const LOST_RESPONSE_CODES: AgentErrorCode[] = ['no_response', 'cancelled', 'invalid_response'];
+
 /** Every failure of a request to an agent. The UI chooses its wording from `errorCode`. */
 export class AgentError extends Error {
   readonly occurredAtMs = Date.now();
@@ -32,4 +34,9 @@ export function hasErrorCode(error: unknown, errorCode: AgentErrorCode): error i
 /** True when the box did not respond, whether or not the request was sent. */
 export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'unreachable') || hasErrorCode(error, 'no_response');
+}
+
+/** True when the agent can have run the request that failed with `error`. */
+export function isResponseLost(error: unknown): boolean {
+  return LOST_RESPONSE_CODES.some((errorCode) => hasErrorCode(error, errorCode));
 }

@@ -27,7 +27,11 @@ export function checkBox({ hasNetworkAccess, box }: Readings<unknown>): CheckRes
     case 'revoked':
       return { status: 'unknown', reason: 'revoked' };
     case 'unreachable':
-      return { status: 'failed', cause: 'box_unreachable' };
+      return {
+        status: 'failed',
+        cause: 'box_unreachable',
+        values: { context: box.shutdownStatus },
+      };
     case 'online':
       return { status: 'passed', values: { latencyMs: box.latencyMs } };
   }

@@ -1,4 +1,5 @@
 import type { AudioOutput, BoxAction, DisplayStatus } from '@armrest/shared';
+import type { ShutdownStatus } from '../../types/box.types';
 import type { Tv, TvState } from '../tv/tv.types';
 
 /** The problem that the user reports. Each has its own list of checks. */
@@ -84,7 +85,8 @@ export interface DisplayDetails {
 
 /** `Details` is what one symptom's checks read from the box. */
 export type BoxReading<Details = DisplayDetails> =
-  | { status: 'pending' | 'unreachable' | 'revoked' }
+  | { status: 'pending' | 'revoked' }
+  | { status: 'unreachable'; shutdownStatus?: ShutdownStatus }
   | ({ status: 'online'; latencyMs: number; uptimeS: number | null } & Details);
 
 export interface Readings<Details = DisplayDetails> {
@@ -112,5 +114,5 @@ export interface TvSoundFix {
 export type Fix =
   | BoxSoundFix
   | TvSoundFix
-  | { kind: 'wake_box' | 'turn_on_tv' | 'select_input' | 'free_space' }
+  | { kind: 'turn_on_box' | 'turn_on_tv' | 'select_input' | 'free_space' }
   | { kind: 'run_action'; action: BoxAction };

@@ -1,7 +1,6 @@
 import type { ActionId, AudioOutput, BoxAction, DisplaySession } from '@armrest/shared';
 import type { RecentAction } from '../../types/action.types';
-import { hasErrorCode } from '../agent/agentError';
-import { isResponseLost } from '../play/playErrors';
+import { hasErrorCode, isResponseLost } from '../agent/agentError';
 import type { BoxSoundFix, CauseId, CheckResults, Fix } from './diagnosis.types';
 
 // Each list starts with its least disruptive action.
@@ -30,7 +29,7 @@ export interface FixOptions {
 export function chooseFix(cause: CauseId, options: FixOptions): Fix | null {
   switch (cause) {
     case 'box_unreachable':
-      return { kind: 'wake_box' };
+      return { kind: 'turn_on_box' };
     case 'tv_off':
     case 'tv_screen_off':
     case 'tv_unreachable':

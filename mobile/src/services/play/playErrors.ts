@@ -1,6 +1,5 @@
 import { TimeoutError } from '@armrest/shared';
 import { t } from 'i18next';
-import { hasErrorCode, type AgentErrorCode } from '../agent/agentError';
 import { describeError } from '../agent/describeError';
 import type { CauseId } from '../diagnosis/diagnosis.types';
 import { describeLaunchError } from '../games/launch.service';
@@ -8,8 +7,6 @@ import { describeTvError } from '../tv/describeTvError';
 import type { Tv } from '../tv/tv.types';
 import { describeWakeError } from '../wake/wake.service';
 import type { PlayFailure, PlaySequence } from './play.types';
-
-const LOST_RESPONSE_CODES: AgentErrorCode[] = ['no_response', 'cancelled', 'invalid_response'];
 
 /** Steam cannot start, because the box has no display session. */
 export class DisplayFaultError extends Error {
@@ -23,11 +20,6 @@ export class DisplayFaultError extends Error {
 /** A launch request got no response, and the box does not report its program as running. */
 export class UnconfirmedLaunchError extends Error {
   override readonly name = 'UnconfirmedLaunchError';
-}
-
-/** True when the agent can have run the request that failed with `error`. */
-export function isResponseLost(error: unknown): boolean {
-  return LOST_RESPONSE_CODES.some((errorCode) => hasErrorCode(error, errorCode));
 }
 
 /** Describes the `error` of the current step of `sequence`. */

@@ -43,7 +43,7 @@ function listCheckLines({ results }: ReportContent): string[] {
 function formatResult(result: CheckResult): string {
   switch (result.status) {
     case 'failed':
-      return t(`diagnosis.causes.${result.cause}.title`);
+      return t(`diagnosis.causes.${result.cause}.title`, { ...result.values });
     case 'unknown':
       return t(`diagnosis.unknown.${result.reason}`, { ...result.values });
     case 'running':

@@ -12,7 +12,9 @@ export type UnitStatus =
   | 'unknown';
 
 /** Reduces systemd's active state and sub-state to the one status that is shown. */
-export function getUnitStatus({ activeState, subState }: UnitState): UnitStatus {
+export function getUnitStatus(unitState: UnitState | undefined): UnitStatus {
+  if (!unitState) return 'unknown';
+  const { activeState, subState } = unitState;
   if (subState === 'not-found') return 'notInstalled';
   switch (activeState) {
     case 'active':
