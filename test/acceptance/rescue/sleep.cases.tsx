@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { recordAgentRequests } from '../../support/agent/agentRequests';
+import { setAppState } from '../../support/app/appLifecycle';
 import { renderPairedApp } from '../../support/app/renderApp';
 import { renderAppWithTv } from '../../support/app/renderAppWithTv';
-import { pressButton } from '../../support/app/userActions';
+import { findEnabledButton, pressButton } from '../../support/app/userActions';
 import { waitUntil } from '../../support/waitUntil';
 
 const TV_OFFER = { name: /^Turn off / };
@@ -44,6 +46,20 @@ test('Sleep also turns off the TV that shows the box', async () => {
 
   await waitFor(() => expect(home.webOsTv.getState().power).toBe('off'));
   expect(home.pc.power.state).toBe('asleep');
+});
+
+test('locking the phone after the box has accepted Sleep shows no error', async () => {
+  const { home, getRuntime } = await renderPairedApp({ initialTab: 'Actions' });
+  const listProbeRequests = recordAgentRequests('/v1/power');
+  home.pc.systemd.logind.powerFault = 'no_effect';
+  await pressButton('Sleep');
+  await pressButton('Put to sleep');
+  await waitUntil(() => listProbeRequests().includes('/v1/power'));
+
+  setAppState('background');
+  await findEnabledButton('Sleep');
+
+  expect((await getRuntime()).toastStore.getState().toast).toBeNull();
 });
 
 test('Power off also turns off the TV that shows the box', async () => {

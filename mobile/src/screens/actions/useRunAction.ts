@@ -6,6 +6,7 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useToast } from '../../hooks/useToast';
 import { runBoxAction } from '../../runtime/runBoxAction';
 import { describeActionError } from '../../services/actions/describeActionError';
+import { UnconfirmedShutdownError } from '../../services/actions/powerAction';
 import { hasErrorCode } from '../../services/agent/agentError';
 import { useShowLogAction } from '../logs/useShowLogAction';
 
@@ -29,6 +30,8 @@ export function useRunAction({ id: actionId, versionChange }: BoxAction, onSettl
       if (outcome === 'completed') void runtime.pollBox(boxId);
     },
     onError(error) {
+      // Locking the phone is not a failure, and the box's status shows the result.
+      if (error instanceof UnconfirmedShutdownError) return;
       const logAction = hasErrorCode(error, 'command_failed') ? showLogAction : undefined;
       showToast('error', describeActionError(error, actionId, name), logAction);
       // A failed rollback has met a new update, or has left its version selected.

@@ -26,6 +26,13 @@ export class BoxStillOnError extends AgentError {
   }
 }
 
+/** The box accepted the request, and the phone disconnected before the box went down. */
+export class UnconfirmedShutdownError extends AgentError {
+  constructor(actionId: ActionId) {
+    super('cancelled', `Shutdown was not confirmed: actionId=${actionId}`);
+  }
+}
+
 /**
  * Sends a power action, and resolves once the box has stopped responding. `signal` must abort when
  * the phone can no longer connect, because a missing response then does not show the box's state.
@@ -52,9 +59,7 @@ export async function runPowerAction(
     timeoutMs: SHUTDOWN_TIMEOUT_MS,
     intervalMs: PROBE_INTERVAL_MS,
   });
-  if (signal.aborted) {
-    throw new AgentError('cancelled', `Shutdown was not confirmed: actionId=${actionId}`);
-  }
+  if (signal.aborted) throw new UnconfirmedShutdownError(actionId);
   if (!isConfirmed) throw new BoxStillOnError(actionId);
   return outcome;
 }
@@ -88,6 +93,7 @@ async function probeAgent(
   } catch (error) {
     // Agent 1.1.0 lacks the route, and its error response still shows that it runs.
     if (hasErrorCode(error, 'not_found')) return 'running';
+    if (hasErrorCode(error, 'cancelled')) throw new UnconfirmedShutdownError(actionId);
     if (isConnectionError(error)) return 'unreachable';
     throw error;
   }
