@@ -50,6 +50,16 @@ test('a sleeping box', async ({ page, saveScreenshot }) => {
   await saveScreenshot('turn-on');
 });
 
+test('a TV that stays on', async ({ page, home, saveScreenshot }) => {
+  home.webOsTv.ignoresPowerOff = true;
+  await pressButton(page, 'Sleep');
+  await expect(page.getByRole('switch')).toBeChecked();
+  await pressButton(page, 'Put to sleep');
+
+  await expect(page.getByText(/^The TV stayed on/)).toBeVisible({ timeout: 30_000 });
+  await saveScreenshot('asleep-tv-still-on');
+});
+
 test('a reboot from Steam', async ({ page, home, saveScreenshot }) => {
   home.pc.systemd.logind.requestPower('reboot');
 

@@ -54,6 +54,7 @@ test('the Sleep sheet', async ({ page, home, saveScreenshot }) => {
   home.pc.hardware.setWakeOnLanEnabled(false);
   await pressButton(page, 'Sleep');
   await expect(page.getByText("You'll need its power button")).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Put to sleep' })).toBeInViewport({ ratio: 1 });
   await saveScreenshot('sleep-without-wake');
 });
 
@@ -96,6 +97,7 @@ test('one-tap play', async ({ page, home, saveScreenshot }) => {
   await home.pc.power.shutDownTo('asleep');
   await pressButton(page, 'Tidewalker');
   await expect(page.getByText('Waking Living room…')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({ ratio: 1 });
   await saveScreenshot('play-steps');
 
   await pressButton(page, 'Cancel');
@@ -104,4 +106,23 @@ test('one-tap play', async ({ page, home, saveScreenshot }) => {
   await pressButton(page, 'Tidewalker');
   await expect(page.getByText(/^The TV has forgotten this phone/)).toBeVisible();
   await saveScreenshot('play-step-failed');
+});
+
+test('a lost launch response', { tag: '@withoutTv' }, async ({ page, home, saveScreenshot }) => {
+  home.pc.steam.stopSteam();
+  home.pc.machine.installProgram('steam', () => {
+    void home.pc.stopAgent();
+    return {};
+  });
+  await openTab(page, 'Games');
+  await pressButton(page, 'Tidewalker');
+  await expect(page.getByText('Waiting for Steam…')).toBeVisible();
+  home.pc.steam.startSteam();
+  await expect(page.getByRole('button', { name: 'Close' })).toBeInViewport();
+  await saveScreenshot('play-launch-sent');
+
+  await home.pc.startAgent();
+  await page.getByRole('dialog').getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('button', { name: 'Launch again' })).toBeInViewport();
+  await saveScreenshot('play-launch-unconfirmed');
 });

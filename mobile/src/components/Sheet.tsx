@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, type ComponentProps, type ReactNode } from 'react';
+import { use, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
@@ -34,6 +34,8 @@ interface Props {
   onClose: () => void;
   /** For a sheet with running work or typed text, which a stray tap must not discard. */
   ignoresBackdropPress?: boolean;
+  /** Buttons that stay in view while tall content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -41,7 +43,7 @@ interface Props {
  * An inset sheet that is open while it is rendered. Its children mount outside the screen.
  * `BottomSheetModal` is not used: when it unmounts during an animation, its content can stay open.
  */
-export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props) {
+export function Sheet({ onClose, ignoresBackdropPress = false, footer, children }: Props) {
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
   const marginHorizontal = Math.max(10, (width - sizes.formMaxWidth) / 2);
@@ -50,6 +52,8 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
   const toastTop = Math.max(insets.top, spacing.xs);
   const toastBottom = toastTop + getCompactToastHeight(toastLineCount, fontScale);
   const registerSheet = use(RegisterSheetContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = footer ? footerHeight : spacing.lg;
 
   useEffect(() => {
     // The sheet avoids the keyboard only for its own fields, so any other keyboard would cover it.
@@ -92,8 +96,16 @@ export function Sheet({ onClose, ignoresBackdropPress = false, children }: Props
             onClose={onClose}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={styles.content}>{children}</View>
+              <View style={[styles.content, { paddingBottom }]}>{children}</View>
             </BottomSheetScrollView>
+            {footer && (
+              <View
+                style={styles.footer}
+                onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              >
+                {footer}
+              </View>
+            )}
           </BottomSheet>
         </Animated.View>
         <ToastSlot
@@ -168,5 +180,19 @@ const styles = StyleSheet.create({
     backgroundColor: colors.borderStrong,
   },
   toastSlot: { position: 'absolute', left: 0, right: 0 },
+  // The footer covers the bottom of the background, so it repeats that border.
+  footer: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    padding: spacing.lg - 1,
+    paddingTop: spacing.gap,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.panel,
+  },
   content: { gap: spacing.gap, padding: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,10 +1,9 @@
 import type { GameDetails } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { SkeletonList } from '../../components/Skeleton';
 import type { AgentQuery } from '../../hooks/useAgentQuery';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { describeError } from '../../services/agent/describeError';
@@ -21,35 +20,25 @@ export function GameDetailList({ query }: { query: AgentQuery<GameDetails> }) {
   if (!isBoxAvailable)
     return <AppText variant="secondary">{t('games.details.unavailable')}</AppText>;
   if (query.error) return <AppText variant="secondary">{describeError(query.error)}</AppText>;
+  if (!query.data) return <SkeletonList rowCount={3} shape="value" />;
 
-  const { playTimeS, sizeBytes, disk } = query.data ?? {};
-  const isLoading = query.data === undefined;
+  const { playTimeS, sizeBytes, disk } = query.data;
   const rows = [
     { title: t('games.details.playTime'), value: playTimeS && formatPlayTime(playTimeS) },
     { title: t('games.details.size'), value: sizeBytes && formatBytes(sizeBytes) },
     { title: t('games.details.disk'), value: disk && formatDiskName(disk) },
-  ].filter(({ value }) => isLoading || value);
+  ].filter(({ value }) => value);
   if (rows.length === 0) return <AppText variant="secondary">{t('games.details.unknown')}</AppText>;
-
-  const list = (
+  return (
     <ListGroup>
       {rows.map(({ title, value }) => (
         <ListRow
           key={title}
           accessible
           title={title}
-          trailing={
-            isLoading ? (
-              <Skeleton style={styles.value} />
-            ) : (
-              <AppText color={colors.textSecondary}>{value}</AppText>
-            )
-          }
+          trailing={<AppText color={colors.textSecondary}>{value}</AppText>}
         />
       ))}
     </ListGroup>
   );
-  return isLoading ? <SkeletonGroup>{list}</SkeletonGroup> : list;
 }
-
-const styles = StyleSheet.create({ value: { width: 56, height: 13 } });

@@ -20,7 +20,7 @@ export function LauncherSuggestions({ currentCommand, onSelect }: Props) {
   const isBoxAvailable = useIsBoxAvailable();
   const { data: launchers, isError } = useAllowedLaunchers();
 
-  if (!launchers && isBoxAvailable && !isError) return <SkeletonList rowCount={2} />;
+  if (!launchers && isBoxAvailable && !isError) return <SkeletonList rowCount={2} shape="toggle" />;
   if (!launchers?.length) {
     return (
       <Card>

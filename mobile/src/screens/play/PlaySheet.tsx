@@ -63,35 +63,38 @@ function SequenceSheet({ sequence, onClose }: SequenceSheetProps) {
     },
   };
 
-  return (
-    <Sheet ignoresBackdropPress onClose={onClose}>
-      <PlayHeading boxId={boxId} target={target} />
-      <PlayStepList sequence={sequence} tv={tv} tvClient={tvClient} />
-      <View style={styles.buttons}>
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        label={t(isLaunchSent ? 'play.close' : 'common.cancel')}
+        variant="secondary"
+        onPress={onClose}
+        style={styles.button}
+      />
+      {/* While the steps run, a disabled Skip keeps Cancel from moving under a finger. */}
+      {(canSkip || !failure) && (
         <Button
-          label={t(isLaunchSent ? 'play.close' : 'common.cancel')}
+          label={t('play.skip')}
           variant="secondary"
-          onPress={onClose}
+          isDisabled={!canSkip}
+          onPress={() => playController.skipStep(outcomes.length)}
           style={styles.button}
         />
-        {/* While the steps run, a disabled Skip keeps Cancel from moving under a finger. */}
-        {(canSkip || !failure) && (
-          <Button
-            label={t('play.skip')}
-            variant="secondary"
-            isDisabled={!canSkip}
-            onPress={() => playController.skipStep(outcomes.length)}
-            style={styles.button}
-          />
-        )}
-        {failure && (
-          <Button
-            label={t(`play.recovery.${failure.recovery}`)}
-            onPress={recoveryHandlers[failure.recovery]}
-            style={styles.button}
-          />
-        )}
-      </View>
+      )}
+      {failure && (
+        <Button
+          label={t(`play.recovery.${failure.recovery}`)}
+          onPress={recoveryHandlers[failure.recovery]}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Sheet ignoresBackdropPress footer={buttons} onClose={onClose}>
+      <PlayHeading boxId={boxId} target={target} />
+      <PlayStepList sequence={sequence} tv={tv} tvClient={tvClient} />
     </Sheet>
   );
 }

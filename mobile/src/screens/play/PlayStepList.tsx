@@ -10,7 +10,7 @@ import { getStepStatus } from '../../services/play/playRules';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { getInputLabel } from '../../services/tv/tvStatus';
 
-// In a shorter window, five steps and a failure message would push the buttons out of view.
+// A shorter window omits the steps that are done, or all but the one that has failed.
 const MIN_FULL_LIST_HEIGHT = 740;
 const STEP_ICONS: Record<PlayStepId, IconName> = {
   tvPower: 'tv',
@@ -35,8 +35,10 @@ export function PlayStepList({ sequence, tv, tvClient }: Props) {
   );
   const { stepIds, target, failure, isLaunchSent } = sequence;
   const steps = stepIds.map((id, index) => ({ id, status: getStepStatus(sequence, index) }));
-  const showsOnlyFailure = failure !== null && height / fontScale < MIN_FULL_LIST_HEIGHT;
-  const visibleSteps = steps.filter(({ status }) => !showsOnlyFailure || status === 'failed');
+  const isShortWindow = height / fontScale < MIN_FULL_LIST_HEIGHT;
+  const visibleSteps = isShortWindow
+    ? steps.filter(({ status }) => (failure ? status === 'failed' : status !== 'done'))
+    : steps;
   const launchNote = isLaunchSent ? t('play.notes.launchSent') : undefined;
 
   return (

@@ -20,7 +20,7 @@ import { SleepChoiceList } from './SleepChoiceList';
 import { useSleepForm } from './useSleepForm';
 import { formatSleepDelay, SLEEP_DELAYS_S } from './useSleepTimer';
 
-// In a shorter window, a second row of buttons would be out of view.
+// In a shorter window, a second row of buttons would cover the choices.
 const MIN_STACKED_BUTTONS_HEIGHT = 700;
 
 interface Props {
@@ -46,8 +46,26 @@ export function SleepSheet({ onClose }: Props) {
     form.submitForm();
   }
 
+  const buttons = (
+    <View style={[styles.buttons, isShortWindow && styles.buttonRow]}>
+      <Button
+        label={t(`power.sleep.confirm.${choice}`, { duration: formatSleepDelay(delayS) })}
+        isCompact={isShortWindow}
+        isDisabled={!action.isSupported}
+        onPress={confirmSleep}
+        style={isShortWindow && styles.wideButton}
+      />
+      <Button
+        label={t('common.cancel')}
+        variant="secondary"
+        isCompact={isShortWindow}
+        onPress={onClose}
+      />
+    </View>
+  );
+
   return (
-    <Sheet onClose={onClose}>
+    <Sheet footer={buttons} onClose={onClose}>
       <View style={styles.heading}>
         {!isNarrowWindow && <IconTile icon="moon" color={colors.violet} />}
         <AppText role="heading" variant="heading" style={styles.title}>
@@ -80,21 +98,6 @@ export function SleepSheet({ onClose }: Props) {
       {!action.isSupported && (
         <CautionText message={t(`actions.unsupported.${action.unsupportedReason ?? 'unknown'}`)} />
       )}
-      <View style={[styles.buttons, isShortWindow && styles.buttonRow]}>
-        <Button
-          label={t(`power.sleep.confirm.${choice}`, { duration: formatSleepDelay(delayS) })}
-          isCompact={isShortWindow}
-          isDisabled={!action.isSupported}
-          onPress={confirmSleep}
-          style={isShortWindow && styles.wideButton}
-        />
-        <Button
-          label={t('common.cancel')}
-          variant="secondary"
-          isCompact={isShortWindow}
-          onPress={onClose}
-        />
-      </View>
     </Sheet>
   );
 }

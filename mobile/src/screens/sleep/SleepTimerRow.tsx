@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useActiveBox } from '../../hooks/useActiveBox';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useLiveState } from '../../hooks/useLiveState';
 import { describeActionError } from '../../services/actions/describeActionError';
@@ -18,6 +19,8 @@ interface Props {
 export function SleepTimerRow({ state }: Props) {
   const { t } = useTranslation();
   const isNarrowWindow = useIsNarrowWindow();
+  // With large text the button has its own line, which leaves room for the icon.
+  const hasIcon = useHasLargeText() || !isNarrowWindow;
   const { id: boxId, name } = useActiveBox();
   const inhibitors = useLiveState(boxId, ({ telemetry }) => telemetry?.sleepTimer?.inhibitors);
   const duration = useLiveState(boxId, ({ telemetry }) =>
@@ -41,9 +44,7 @@ export function SleepTimerRow({ state }: Props) {
     <ListRow
       title={getTitle()}
       subtitle={subtitle}
-      leading={
-        !isNarrowWindow && <IconTile icon={hasFailed ? 'alert-triangle' : 'clock'} color={color} />
-      }
+      leading={hasIcon && <IconTile icon={hasFailed ? 'alert-triangle' : 'clock'} color={color} />}
       trailing={
         <Button
           label={t(hasFailed ? 'common.dismiss' : 'common.cancel')}
