@@ -21,6 +21,14 @@ test('adds the TV with no pairing, and the rocker controls it', async () => {
   await waitFor(() => expect(tv.pressedKeys).toEqual(['tv:volume-up']));
 });
 
+test("shows the box's fault as the reason why the TV cannot be controlled", async () => {
+  const { simulatedBox } = await renderWithCecTv();
+
+  simulatedBox.revokeAllDevices();
+
+  expect(await screen.findByRole('button', { name: 'Pair again' })).toBeOnTheScreen();
+});
+
 test('Sleep turns the TV off while the box can still reach it', async () => {
   const { tv, simulatedBox } = await renderWithCecTv();
   await openTab('Actions');

@@ -62,6 +62,17 @@ test('keeps its target once a key has been pressed', async () => {
   expect(await findSelectedTarget('Box')).toBeOnTheScreen();
 });
 
+test('returns to the box when its input is sent to a TV that cannot confirm it', async () => {
+  await renderTvRemote('googleTv');
+  await openTab('TV');
+
+  await pressButtons('Input', 'HDMI 2');
+  await screen.findByText(/^Sent/);
+  await pressButtons('Dismiss');
+
+  expect(await findSelectedTarget('Box')).toBeOnTheScreen();
+});
+
 test('controls no TV under a box without one, and the TV that is then linked', async () => {
   const { user, home } = await renderPairedApp({
     initialTab: 'Remote',

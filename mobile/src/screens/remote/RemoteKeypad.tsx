@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FittedText } from '../../components/FittedText';
@@ -19,13 +18,12 @@ interface Props {
   keypad: Keypad;
   volume: VolumeControl;
   hasKeyLabels: boolean;
-  header: ReactNode;
   /** Called for every key of `keypad`. */
   onUse?: () => void;
 }
 
 /** The ring, the rocker and the row of keys, at the bottom of the screen. */
-export function RemoteKeypad({ keypad, volume, hasKeyLabels, header, onUse }: Props) {
+export function RemoteKeypad({ keypad, volume, hasKeyLabels, onUse }: Props) {
   const { t } = useTranslation();
   const { isDisabled } = keypad;
 
@@ -36,8 +34,6 @@ export function RemoteKeypad({ keypad, volume, hasKeyLabels, header, onUse }: Pr
 
   function renderRing(size: Size) {
     const diameter = fitRingDiameter(size);
-    // The height is insufficient only while a notice is shown, and the ring is disabled then.
-    if (diameter === null) return null;
     return (
       <View style={[styles.ringRow, { gap: diameter * ROCKER_GAP_PER_DIAMETER }]}>
         <DirectionRing diameter={diameter} isDisabled={isDisabled} onKeyPress={pressRingKey} />
@@ -47,8 +43,7 @@ export function RemoteKeypad({ keypad, volume, hasKeyLabels, header, onUse }: Pr
   }
 
   return (
-    <View style={[styles.keypad, { minHeight: hasKeyLabels ? 88 : 60 }]}>
-      {header}
+    <View style={styles.keypad}>
       <MeasuredArea style={styles.ringArea} renderContent={renderRing} />
       <View style={styles.keyRow}>
         {keypad.keys.map(({ icon, label, onPress }) => (

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { spacing } from '../../theme';
-import { planRemoteLayout, type Size } from './layoutRules';
+import { MIN_KEYPAD_HEIGHT_PT, planRemoteLayout, type Size } from './layoutRules';
 import { MeasuredArea } from './MeasuredArea';
 import type { DeviceControls } from './remote.types';
 import { RemoteKeypad } from './RemoteKeypad';
@@ -81,6 +81,19 @@ function RemoteRows({
     </View>
   );
 
+  function renderKeypad({ height }: Size) {
+    // The keypad is disabled below a notice, so the notice can take its labels and all its space.
+    if (notice !== null && height < MIN_KEYPAD_HEIGHT_PT) return null;
+    return (
+      <RemoteKeypad
+        keypad={{ ...keypad, keys }}
+        volume={volume}
+        hasKeyLabels={plan.hasKeyLabels && (notice === null || plan.isTablet)}
+        onUse={onKeypadUse}
+      />
+    );
+  }
+
   return (
     <View style={[styles.body, plan.isSideBySide && styles.sideBySideBody]}>
       <View style={[styles.panels, plan.isSideBySide && styles.sidePanels]}>
@@ -109,14 +122,11 @@ function RemoteRows({
         )}
         {showsExtras && plan.hasChannelPad && plan.isSideBySide && channelPad}
       </View>
-      <RemoteKeypad
-        keypad={{ ...keypad, keys }}
-        volume={volume}
-        hasKeyLabels={plan.hasKeyLabels}
-        // A tablet shows the extras of both devices, so its selector applies to the keypad alone.
-        header={plan.isTablet && selectorRow}
-        onUse={onKeypadUse}
-      />
+      <View style={styles.keypadColumn}>
+        {/* A tablet shows the extras of both devices, so its selector applies to the keypad alone. */}
+        {plan.isTablet && selectorRow}
+        <MeasuredArea renderContent={renderKeypad} />
+      </View>
     </View>
   );
 }
@@ -126,6 +136,7 @@ const styles = StyleSheet.create({
   sideBySideBody: { flexDirection: 'row', gap: spacing.xl },
   panels: { flexShrink: 1, gap: spacing.gap },
   sidePanels: { width: '42%' },
+  keypadColumn: { flex: 1, gap: spacing.gap },
   fill: { flex: 1 },
   selectorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   notice: { flexGrow: 0 },

@@ -32,9 +32,8 @@ export function TvInputSheet({ tv, client, onSwitched, onUseDirectionKeys, onClo
   function switchInput(inputId: string) {
     inputSwitch.mutate(inputId, {
       onSuccess(result) {
-        if (result !== 'confirmed') return;
-        onSwitched();
-        onClose();
+        if (result === 'confirmed' || inputId === tv.linkedInputId) onSwitched();
+        if (result === 'confirmed') onClose();
       },
     });
   }

@@ -1,7 +1,7 @@
 import { sizes } from '../../theme';
 
-/** Below this diameter, a direction key is smaller than a touch target. */
-const MIN_RING_DIAMETER_PT = 150;
+/** Below this height, the ring's direction keys are smaller than a touch target. */
+export const MIN_KEYPAD_HEIGHT_PT = 210;
 const MAX_RING_DIAMETER_PT = 560;
 const PREFERRED_RING_DIAMETER_PT = 185;
 // The heights of the rows around the ring, with the gaps between them.
@@ -58,8 +58,8 @@ export function planRemoteLayout(
   };
 }
 
-/** The largest ring that fits into `size` beside the rocker, or null when none is usable. */
-export function fitRingDiameter({ width, height }: Size): number | null {
+/** The largest ring that fits into `size` beside the rocker. */
+export function fitRingDiameter({ width, height }: Size): number {
   const diameter = Math.min(width / KEYPAD_WIDTH_PER_DIAMETER, height, MAX_RING_DIAMETER_PT);
-  return diameter < MIN_RING_DIAMETER_PT ? null : Math.floor(diameter);
+  return Math.floor(diameter);
 }

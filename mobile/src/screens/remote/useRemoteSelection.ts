@@ -28,7 +28,9 @@ export function useChoiceUntilBlur<T>() {
   return [choice, setChoice] as const;
 }
 
-interface Options {
+type KeypadTarget = 'box' | 'tv';
+
+interface KeypadTargetOptions {
   tv: Tv;
   client: TvClient;
   box: BoxControls | undefined;
@@ -39,8 +41,8 @@ interface Options {
  * The device that the keypad controls. It follows what is on screen until `chooseTarget` is called,
  * which a key press also does, so that the target never changes in the middle of a navigation.
  */
-export function useKeypadTarget({ tv, client, box, hasTvNotice }: Options) {
-  const [chosenTarget, chooseTarget] = useChoiceUntilBlur<'box' | 'tv'>();
+export function useKeypadTarget({ tv, client, box, hasTvNotice }: KeypadTargetOptions) {
+  const [chosenTarget, chooseTarget] = useChoiceUntilBlur<KeypadTarget>();
   const canConnect = useCanConnect();
   // Without a reported input, the user's choice is the only sign that the TV shows another source.
   const canDetectSource = client.features.reportsInput && tv.linkedInputId !== null;
@@ -51,11 +53,16 @@ export function useKeypadTarget({ tv, client, box, hasTvNotice }: Options) {
     client,
     (state) => canControlTv(state) && checkLinkedInput(tv, state) === 'not_showing',
   );
-  const canShowBox = box?.isAvailable === true && tv.linkedBoxId === box.id;
-  const defaultTarget = canShowBox && !showsOtherSource && !hasTvNotice ? 'box' : 'tv';
+
+  function getDefaultTarget(): KeypadTarget {
+    if (!box || hasTvNotice) return 'tv';
+    // A TV behind the box's adapter fails with the box, whose notice has the cause and the fix.
+    if (!box.isAvailable) return tv.adapterBoxId === box.id ? 'box' : 'tv';
+    return tv.linkedBoxId === box.id && !showsOtherSource ? 'box' : 'tv';
+  }
 
   return {
-    target: chosenTarget ?? defaultTarget,
+    target: chosenTarget ?? getDefaultTarget(),
     chooseTarget,
     resetTarget: () => chooseTarget(null),
   };
