@@ -1,7 +1,7 @@
 import { fetchWakeOnLanStatus } from '../services/agent/api/wakeOnLan.api';
 import { canSendBroadcast } from '../services/network/wakeOnLan';
 import { hasLastPollSucceeded } from '../services/polling/liveState';
-import { getWakeSupport, type WakeSupport } from '../services/wake/wakeRules';
+import { getWakeSupport, type WakeSupport } from '../services/wake/wake.service';
 import { getPairedBox } from './boxLookup';
 import type { CoreRuntime } from './coreRuntime';
 

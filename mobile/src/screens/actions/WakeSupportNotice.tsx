@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { CopyableCommand } from '../../components/CopyableCommand';
 import { NoticeCard } from '../../components/NoticeCard';
 import { SETUP_COMMAND, STATUS_COMMAND } from '../../services/boxes/agentCommands';
-import type { WakeSupport } from '../../services/wake/wakeRules';
+import type { WakeSupport } from '../../services/wake/wake.service';
 
 export const WAKE_FIX_COMMANDS: Partial<Record<WakeSupport, string>> = {
   disabled_wired: SETUP_COMMAND,

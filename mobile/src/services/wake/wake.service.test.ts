@@ -1,4 +1,4 @@
-import { getWakeSupport } from './wakeRules';
+import { getWakeSupport } from './wake.service';
 
 const MAC_ADDRESSES = ['02:00:00:00:00:01'];
 
