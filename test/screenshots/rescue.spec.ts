@@ -23,7 +23,7 @@ test('a bad update', async ({ page, home, openApp, saveScreenshot }) => {
   await expect(page.getByRole('button', { name: ROLLBACK })).toBeVisible();
   await saveScreenshot('dashboard-needs-attention');
 
-  await page.getByText('Restarted unexpectedly').click();
+  await page.getByText('Rebooted unexpectedly').click();
   await expect(page.getByText('That is the likely cause')).toBeInViewport();
   await saveScreenshot('unclean-shutdown');
 

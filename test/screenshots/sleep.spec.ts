@@ -63,7 +63,7 @@ test('a TV that stays on', async ({ page, home, saveScreenshot }) => {
 test('a reboot from Steam', async ({ page, home, saveScreenshot }) => {
   home.pc.systemd.logind.requestPower('reboot');
 
-  await expect(page.getByText('Living room is restarting')).toBeVisible();
+  await expect(page.getByText('Living room is rebooting')).toBeVisible();
   await saveScreenshot('restarting');
 });
 

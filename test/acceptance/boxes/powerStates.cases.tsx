@@ -67,7 +67,7 @@ test('a reboot that the agent announces offers no way to wake the box', async ()
 
   simulatedBox.systemd.logind.requestPower('reboot');
 
-  await screen.findByText('Living room is restarting');
+  await screen.findByText('Living room is rebooting');
   expect(screen.queryByRole('button', { name: /^Turn on/ })).not.toBeOnTheScreen();
   await pressButton('Why is my TV black?');
   await screen.findByText('Waiting for the picture…');

@@ -16,7 +16,7 @@ function findButton(name) {
 
 function getTileNames() {
   return screen
-    .getAllByHintText('Starts it on the TV')
+    .getAllByHintText('Launches it on the TV')
     .map(({ props }) => props.accessibilityLabel);
 }
 

@@ -101,13 +101,13 @@ test('a dismissed unclean shutdown stays dismissed, and the next one is shown', 
     prepareHome: ({ pc }) => pc.os.restartBox('gpu_hang'),
   });
   await pressButtons(/The graphics driver hung/, 'Dismiss this notice');
-  await waitFor(() => expect(screen.queryAllByText('Restarted unexpectedly').length).toBe(0));
+  await waitFor(() => expect(screen.queryAllByText('Rebooted unexpectedly').length).toBe(0));
 
   restartApp();
   await screen.findAllByText('Running');
   await openTab('Actions');
   await openTab('Dashboard');
-  expect(screen.queryByText('Restarted unexpectedly')).toBeNull();
+  expect(screen.queryByText('Rebooted unexpectedly')).toBeNull();
   await simulatedBox.os.restartBox('power_cut');
 
   expect(await screen.findByText(/No cause recorded/)).toBeOnTheScreen();

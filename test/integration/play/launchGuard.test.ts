@@ -84,7 +84,7 @@ describe('after a launch', () => {
 
   test.each([
     ['Tidewalker is already playing', true],
-    ['Tidewalker is still starting', false],
+    ['Tidewalker is still launching', false],
   ])('a second tap sends no launch and shows "%s"', async (message, isStarted) => {
     const { getToast, playTarget, listLaunchRequests } = await launchOnce({ isStarted });
 

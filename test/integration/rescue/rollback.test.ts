@@ -114,7 +114,7 @@ describe.each([
     const { box, readRollbackError } = await startWithBrokenUpdate(profile);
     box.os.images.rollbackFault = 'command_fails';
 
-    expect(await readRollbackError()).toBe("Den didn't restart into the previous version.");
+    expect(await readRollbackError()).toBe("Den didn't reboot into the previous version.");
   });
 
   test('a staged update blocks the rollback', async () => {

@@ -54,7 +54,7 @@ function buildCpuTile(
 }
 
 function buildLoadTile({ load }: Pick<Telemetry, 'load'>, history: History): ReadingTileModel {
-  const tile = { title: t('dashboard.load'), icon: 'activity', color: colors.brand } as const;
+  const tile = { title: t('dashboard.load'), icon: 'bar-chart-2', color: colors.brand } as const;
   if (load === null) return tile;
   const [oneMinuteLoad, ...longerLoads] = load.map((average) => average.toFixed(2));
   return {
@@ -115,7 +115,7 @@ function buildPowerProfileTile(telemetry: Telemetry): ReadingTileModel | null {
   const { powerProfile } = telemetry;
   const tile = {
     title: t('dashboard.powerProfile'),
-    icon: 'sliders',
+    icon: 'trending-up',
     color: colors.brand,
   } as const;
   if (powerProfile === null) return keepTileIfUnknown(tile, telemetry, 'powerProfile');

@@ -89,7 +89,7 @@ export function SleepSheet({ onClose }: Props) {
         <ListGroup>
           <ToggleRow
             title={t('power.sleep.tvOff', { tv: tvName })}
-            leading={!isNarrowWindow && <IconTile icon="tv" color={colors.orange} />}
+            leading={!isNarrowWindow && <IconTile icon="tv" color={colors.violet} />}
             isOn={tvOffer.isAccepted}
             onToggle={tvOffer.setIsAccepted}
           />
