@@ -6,4 +6,5 @@ describe('pinPairing', () => void require('./app/pinPairing.cases'));
 describe('qrPairing', () => void require('./app/qrPairing.cases'));
 describe('recovery', () => void require('./app/recovery.cases'));
 describe('settings', () => void require('./app/settings.cases'));
+describe('showCode', () => void require('./app/showCode.cases'));
 describe('trial', () => void require('./app/trial.cases'));

@@ -1,4 +1,5 @@
-import { useIsLocalNetworkDenied } from './useIsLocalNetworkDenied';
+import { useQuery } from '@tanstack/react-query';
+import { usePlatform } from './useAppRuntime';
 import { usePhoneStore } from './useStores';
 
 /**
@@ -6,8 +7,15 @@ import { usePhoneStore } from './useStores';
  * `isEnabled: false` while a device responds.
  */
 export function usePhoneNetworkFault({ isEnabled = true } = {}): 'offline' | 'accessDenied' | null {
+  const { mdns } = usePlatform();
   const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
-  const isAccessDenied = useIsLocalNetworkDenied({ isEnabled });
+  // The query repeats when the app regains focus, because iOS reports `denied` during its prompt.
+  const { data: access } = useQuery({
+    queryKey: ['localNetworkAccess'],
+    queryFn: () => mdns.checkLocalNetworkAccess(),
+    enabled: isEnabled,
+  });
+
   if (!isOnLocalNetwork) return 'offline';
-  return isEnabled && isAccessDenied ? 'accessDenied' : null;
+  return isEnabled && access === 'denied' ? 'accessDenied' : null;
 }

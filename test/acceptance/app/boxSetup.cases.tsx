@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, renderPairedApp } from '../../support/app/renderApp';
 import { pressButton, pressButtons } from '../../support/app/userActions';
 import { seedPairedTv } from '../../support/phone/seedTv';
@@ -41,6 +41,18 @@ test('offers a saved TV, and switches it to the input that the user tries', asyn
   await user.press(await screen.findByRole('radio', { name: /^HDMI 3/ }));
 
   await waitFor(() => expect(home.webOsTv.getState().inputId).toBe('HDMI_3'));
+});
+
+test('the offline notice replaces the error of a TV that could not be reached', async () => {
+  const { home } = await renderTvOffer();
+  await screen.findByText('LG OLED');
+  await home.webOsTv.stop();
+  await pressButton(/^LG OLED/);
+  await screen.findByRole('button', { name: 'Retry' });
+
+  act(() => home.conditions.setState({ isOffline: true }));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Connect to your home network/);
 });
 
 test('skips the TV offer with one tap', async () => {

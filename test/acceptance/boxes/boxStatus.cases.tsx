@@ -72,3 +72,11 @@ test('an agent whose telemetry fails is reported as on, and keeps its actions', 
 
   expect(await findEnabledButton('Reboot')).toBeOnTheScreen();
 });
+
+test("a tab's header names a fault beside its colour", async () => {
+  const { simulatedBox } = await renderPairedApp({ initialTab: 'Logs' });
+
+  simulatedBox.revokeAllDevices();
+
+  expect(await screen.findByText('Living room · Revoked')).toBeOnTheScreen();
+});

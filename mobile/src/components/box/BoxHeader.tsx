@@ -5,7 +5,6 @@ import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { isShutdownStatus } from '../../services/polling/shutdown';
 import { colors, spacing } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../AppText';
@@ -34,6 +33,7 @@ export function BoxHeader({ title, subtitle, indicatorColor, hasToastSlot, child
   const navigation = useRootNavigation();
   const box = useActiveBox();
   const status = useBoxStatus(box.id);
+  const showsStatus = status !== 'online' && status !== 'connecting';
 
   return (
     <View style={styles.header}>
@@ -52,8 +52,7 @@ export function BoxHeader({ title, subtitle, indicatorColor, hasToastSlot, child
               numberOfLines={hasLargeText ? 2 : 1}
               style={styles.subtitle}
             >
-              {subtitle ??
-                joinDetails([box.name, isShutdownStatus(status) && t(`box.status.${status}`)])}
+              {subtitle ?? joinDetails([box.name, showsStatus && t(`box.status.${status}`)])}
             </AppText>
             {subtitle === undefined && (
               <Icon name="chevron-down" size={15} color={colors.textSecondary} />

@@ -10,6 +10,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { TvRow } from '../../components/TvRow';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
 import { useSaveMutation } from '../../hooks/useSaveMutation';
 import type { Tv } from '../../services/tv/tv.types';
 import { colors } from '../../theme';
@@ -25,6 +26,7 @@ export function TvOfferScreen({ navigation }: RootScreenProps<'TvOffer'>) {
   const box = useActiveBox();
   const { tvsStore } = useAppRuntime();
   const { unlinkedTvs, unpairedTvs } = useTvOffers();
+  const hasNetworkAccess = usePhoneNetworkFault() === null;
 
   const { mutate: linkToBox } = useSaveMutation(async ({ id: tvId }: Tv) => {
     const { linkTv, tvClients } = tvsStore.getState();
@@ -34,8 +36,7 @@ export function TvOfferScreen({ navigation }: RootScreenProps<'TvOffer'>) {
   });
   const { target, step, error, startPairing, cancelPairing } = useTvPairing(undefined, linkToBox);
 
-  // `confirming_other_tv` occurs only when a saved TV is paired again.
-  if (target && step && step.name !== 'confirming_other_tv') {
+  if (target && step) {
     return (
       <ScreenFrame isNarrow>
         <ScreenScrollView>
@@ -53,7 +54,7 @@ export function TvOfferScreen({ navigation }: RootScreenProps<'TvOffer'>) {
           message={t('boxSetup.offer.message', { name: box.name })}
         />
         <PhoneNetworkNotice />
-        {target && error && (
+        {hasNetworkAccess && target && error && (
           <TvPairingErrorNotice error={error} target={target} onRetry={startPairing} />
         )}
         {unlinkedTvs.length > 0 && (
@@ -63,7 +64,7 @@ export function TvOfferScreen({ navigation }: RootScreenProps<'TvOffer'>) {
             ))}
           </ListGroup>
         )}
-        <DiscoveredTvList tvs={unpairedTvs} onSelect={startPairing} />
+        {hasNetworkAccess && <DiscoveredTvList tvs={unpairedTvs} onSelect={startPairing} />}
       </ScreenScrollView>
       <ScreenFooter>
         <Button

@@ -3,10 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
-import { useIsLocalNetworkDenied } from '../../hooks/useIsLocalNetworkDenied';
+import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useCanConnect } from '../../hooks/usePhoneMonitor';
-import { usePhoneStore } from '../../hooks/useStores';
 import { useLinkedTv, useTvClient, useTvState } from '../../hooks/useTvs';
 import type { AgentClient } from '../../services/agent/agentClient.types';
 import type { BoxReading, Readings, Symptom } from '../../services/diagnosis/diagnosis.types';
@@ -70,14 +69,12 @@ export function useDiagnosis<Details>(symptom: Symptom, fetchDetails: DetailsFet
   const tv = useLinkedTv();
   const tvClient = useTvClient(tv?.id);
   const tvState = useTvState(tvClient, (state) => state);
-  const isOnLocalNetwork = usePhoneStore((state) => state.isOnLocalNetwork);
   const isUnreachable = box.status === 'unreachable';
-  const isAccessDenied = useIsLocalNetworkDenied({ isEnabled: isUnreachable }) && isUnreachable;
+  const hasNetworkAccess = usePhoneNetworkFault({ isEnabled: isUnreachable }) === null;
   const isRestarting = useBoxStatus(boxId) === 'restarting';
   const fixOptions = useFixOptions();
   const { recentActions, currentTimeMs } = fixOptions;
 
-  const hasNetworkAccess = isOnLocalNetwork && !isAccessDenied;
   const readings: Readings<Details> = { hasNetworkAccess, box, tv, tvState };
   const isRecovering = isRestarting || isBoxRecovering(box, recentActions, currentTimeMs);
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { CautionText } from '../../components/CautionText';
 import { Icon } from '../../components/Icon';
-import { NoticeCard } from '../../components/NoticeCard';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, spacing } from '../../theme';
 
 interface Props {
@@ -36,11 +35,7 @@ export function PairingStatus({ isPairing, errorMessage }: Props) {
 
 export function LastAttemptNotice() {
   const { t } = useTranslation();
-  const message = t('pairing.lastAttempt.message');
-  useAnnouncement(message);
-  return (
-    <NoticeCard icon="alert-triangle" title={t('pairing.lastAttempt.title')} message={message} />
-  );
+  return <CautionText message={t('pairing.lastAttempt')} />;
 }
 
 const styles = StyleSheet.create({
