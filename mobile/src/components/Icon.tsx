@@ -1,7 +1,8 @@
 import Feather from '@expo/vector-icons/Feather';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { colors } from '../theme';
+
+import Svg, { Path } from 'react-native-svg';
 
 // Glyphs that Feather lacks, drawn on its 24-unit grid.
 const DRAWN_GLYPH_PATHS = {
@@ -50,3 +51,20 @@ export function Icon({ name, size = 20, color = colors.text }: Props) {
     </View>
   );
 }
+
+/** One icon for each of the pad's system keys, on every screen. `home` is the keyboard's Home key. */
+export const PAD_ICONS = {
+  BACK: 'copy',
+  GUIDE: 'gamepad',
+  START: 'menu',
+  quickMenu: 'more-horizontal',
+} as const satisfies Record<string, IconName>;
+
+export const DIRECTIONS = ['UP', 'DOWN', 'LEFT', 'RIGHT'] as const;
+
+export const DIRECTION_ICONS = {
+  UP: 'chevron-up',
+  DOWN: 'chevron-down',
+  LEFT: 'chevron-left',
+  RIGHT: 'chevron-right',
+} as const;

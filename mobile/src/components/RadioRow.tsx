@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
+import { colors } from '../theme';
+import { Icon } from './Icon';
 import { ListRow } from './ListRow';
-import { SelectionMark } from './SelectionMark';
 
 interface Props extends ComponentProps<typeof ListRow> {
   isSelected: boolean;
@@ -16,4 +17,10 @@ export function RadioRow({ isSelected, ...rowProps }: Props) {
       {...rowProps}
     />
   );
+}
+
+/** The trailing mark of a row with the `radio` role. */
+export function SelectionMark({ isSelected }: Pick<Props, 'isSelected'>) {
+  if (isSelected) return <Icon name="check-circle" color={colors.brand} />;
+  return <Icon name="circle" color={colors.textSecondary} />;
 }

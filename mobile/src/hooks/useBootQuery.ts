@@ -6,7 +6,7 @@ import { useActiveBox } from './useActiveBox';
 import { useAgentQuery, type AgentQuery } from './useAgentQuery';
 import { useLiveState } from './useLiveState';
 import { usePreferencesStore } from './useStores';
-import { useUpdatePreferences } from './useUpdatePreferences';
+import { useUpdatePreferences } from './useSaveMutation';
 
 const MAX_DISMISSED_NOTICE_COUNT = 100;
 

@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import type { Preferences } from '../types/preferences.types';
+import { usePreferencesStore } from './useStores';
 import { useToast } from './useToast';
 
 /** Runs a write to the phone's database or keychain, and tells the user when it fails. */
@@ -10,4 +12,8 @@ export function useSaveMutation<Input, Result>(saveChange: (input: Input) => Pro
     mutationFn: (input: Input) => saveChange(input),
     onError: () => showToast('error', t('errors.saveFailed')),
   });
+}
+
+export function useUpdatePreferences(): (changes: Partial<Preferences>) => void {
+  return useSaveMutation(usePreferencesStore((state) => state.updatePreferences)).mutate;
 }

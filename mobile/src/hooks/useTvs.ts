@@ -5,6 +5,7 @@ import { describeTvError } from '../services/tv/describeTvError';
 import type { Tv, TvClient, TvKind, TvState } from '../services/tv/tv.types';
 import { CLOSED_TV_STATE } from '../services/tv/tvConnection';
 import { hasTvErrorCode } from '../services/tv/tvError';
+import { isShowingPicture, needsUserAction } from '../services/tv/tvStatus';
 import { findLinkedTv, findTv, type TvsState } from '../store/tvsStore';
 import { useActiveBoxId } from './useActiveBox';
 import { useAppRuntime } from './useAppRuntime';
@@ -59,5 +60,26 @@ export function useTvErrorToast(kind: TvKind): (error: unknown) => void {
   return (error) => {
     // Leaving the screen cancels a pending command, which needs no message.
     if (!hasTvErrorCode(error, 'cancelled')) showToast('error', describeTvError(error, kind));
+  };
+}
+
+/** A failure names a setting to look for on the TV, so its message stays until the TV is on. */
+export function useTvPowerOn(tv: Tv, client: TvClient) {
+  const { wakeController, wakeStore } = useAppRuntime();
+  const attempt = useStore(wakeStore, (state) => state.attempts[tv.id]);
+  const errorMessage = attempt?.status === 'failed' ? attempt.errorMessage : null;
+  const isTvAwake = useTvState(
+    client,
+    (state) => isShowingPicture(state) || needsUserAction(state),
+  );
+
+  useEffect(() => {
+    if (isTvAwake && errorMessage !== null) wakeStore.getState().clearFailure(tv.id);
+  }, [errorMessage, isTvAwake, tv.id, wakeStore]);
+
+  return {
+    turnOnTv: () => void wakeController.startTvWake(tv, client),
+    isTurningOn: attempt?.status === 'waking',
+    errorMessage,
   };
 }

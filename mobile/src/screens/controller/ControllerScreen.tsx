@@ -12,7 +12,7 @@ import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
-import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
+import { useUpdatePreferences } from '../../hooks/useSaveMutation';
 import { spacing } from '../../theme';
 import type { BoxTabScreenProps } from '../../types/navigation.types';
 import { DETAIL_SEPARATOR } from '../../utils/joinDetails';

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useInputChannel } from '../../hooks/useInputChannel';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { usePreferencesStore } from '../../hooks/useStores';
-import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
+import { useUpdatePreferences } from '../../hooks/useSaveMutation';
 import { spacing } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { ControllerSurface } from './ControllerSurface';

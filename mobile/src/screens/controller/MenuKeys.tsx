@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EqualColumns } from '../../components/EqualColumns';
 import { KeyTile } from '../../components/KeyTile';
-import { PAD_ICONS } from '../../components/padIcons';
+import { PAD_ICONS } from '../../components/Icon';
 import type { InputChannel } from '../../services/input/inputChannel';
 
 interface Props {

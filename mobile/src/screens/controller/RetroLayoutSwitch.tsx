@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePreferencesStore } from '../../hooks/useStores';
-import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
+import { useUpdatePreferences } from '../../hooks/useSaveMutation';
 import { KeyCap } from './keyboard/KeyCap';
 
 export function RetroLayoutSwitch() {

@@ -9,8 +9,7 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { Icon } from '../../components/Icon';
-import { DIRECTION_ICONS } from '../../components/padIcons';
+import { Icon, DIRECTION_ICONS } from '../../components/Icon';
 import { useHaptics } from '../../hooks/useHaptics';
 import {
   getSwipeButton,

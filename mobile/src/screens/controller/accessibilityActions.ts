@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { AccessibilityProps } from 'react-native';
-import { DIRECTIONS } from '../../components/padIcons';
+import { DIRECTIONS } from '../../components/Icon';
 import type { InputChannel } from '../../services/input/inputChannel';
 
 interface CustomAction {

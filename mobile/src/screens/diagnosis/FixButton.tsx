@@ -8,8 +8,13 @@ import { useActiveBox } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useToast } from '../../hooks/useToast';
-import { useLinkedTv, useTvClient, useTvErrorToast, useTvState } from '../../hooks/useTvs';
-import { useTvPowerOn } from '../../hooks/useWake';
+import {
+  useLinkedTv,
+  useTvClient,
+  useTvErrorToast,
+  useTvState,
+  useTvPowerOn,
+} from '../../hooks/useTvs';
 import type { BoxSoundFix, Fix } from '../../services/diagnosis/diagnosis.types';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { getInputLabel } from '../../services/tv/tvStatus';

@@ -11,7 +11,7 @@ import { useLaunch } from '../../hooks/useLaunch';
 import { useNameSearch } from '../../hooks/useNameSearch';
 import { useProgramBadge } from '../../hooks/useRunningPrograms';
 import { usePreferencesStore } from '../../hooks/useStores';
-import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
+import { useUpdatePreferences } from '../../hooks/useSaveMutation';
 import { sortByName } from '../../services/games/gameOrder';
 import { LauncherSearchResults } from '../launchers/LauncherSearchResults';
 import { DownloadList } from './DownloadList';

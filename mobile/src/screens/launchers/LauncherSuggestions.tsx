@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionMark } from '../../components/RadioRow';
 import { SkeletonList } from '../../components/Skeleton';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useAllowedLaunchers } from './useLaunchers';

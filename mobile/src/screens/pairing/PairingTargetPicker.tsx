@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionMark } from '../../components/RadioRow';
 import { TextField } from '../../components/TextField';
 import type { DiscoveredAgent } from '../../hooks/useDiscoveredAgents';
 import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';

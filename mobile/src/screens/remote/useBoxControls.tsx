@@ -2,7 +2,7 @@ import type { SpecialKey } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
 import { InputChannelNotice } from '../../components/box/InputChannelNotice';
-import { PAD_ICONS } from '../../components/padIcons';
+import { PAD_ICONS } from '../../components/Icon';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';

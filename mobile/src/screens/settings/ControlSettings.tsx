@@ -7,7 +7,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ToggleRow } from '../../components/ToggleRow';
 import { usePreferencesStore } from '../../hooks/useStores';
-import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
+import { useUpdatePreferences } from '../../hooks/useSaveMutation';
 import { colors, spacing } from '../../theme';
 import { MAX_POLL_SECONDS, MIN_POLL_SECONDS } from '../../types/preferences.types';
 

@@ -1,8 +1,7 @@
 import type { Download } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
-import { RadioRow } from '../../components/RadioRow';
-import { SelectionMark } from '../../components/SelectionMark';
+import { RadioRow, SelectionMark } from '../../components/RadioRow';
 import { describeDownload, describeRemainingTime } from '../../services/games/downloads';
 import { joinDetails } from '../../utils/joinDetails';
 

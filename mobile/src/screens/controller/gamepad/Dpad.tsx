@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { Icon } from '../../../components/Icon';
-import { DIRECTION_ICONS, DIRECTIONS } from '../../../components/padIcons';
+import { Icon, DIRECTION_ICONS, DIRECTIONS } from '../../../components/Icon';
 import { colors, radii } from '../../../theme';
 import { keyStyles } from '../keyStyles';
 import { PressHighlight, type HighlightId } from './PressHighlight';

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
-import { Icon, type IconName } from '../../../components/Icon';
-import { PAD_ICONS } from '../../../components/padIcons';
+import { Icon, type IconName, PAD_ICONS } from '../../../components/Icon';
 import { colors } from '../../../theme';
 import { keyStyles } from '../keyStyles';
 import { PressHighlight, type HighlightId } from './PressHighlight';
