@@ -28,17 +28,6 @@ export function StackHeader({ title, hasToastSlot, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.gap,
-  },
-});
-
 export function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -50,3 +39,14 @@ export function BackButton() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.gap,
+  },
+});

@@ -9,7 +9,7 @@ import { GameCover } from '../../components/GameCover';
 import { Sheet } from '../../components/Sheet';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useHasCapability } from '../../hooks/useHasCapability';
-import { useLastPlayedText } from '../../hooks/useTimeText';
+import { useLastPlayedText } from '../../hooks/useLastPlayedText';
 import { useLaunch } from '../../hooks/useLaunch';
 import { useRunningPrograms } from '../../hooks/useRunningPrograms';
 import { colors, spacing } from '../../theme';

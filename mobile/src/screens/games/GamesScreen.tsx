@@ -39,7 +39,9 @@ export function GamesScreen({ navigation, route: { params } }: BoxTabScreenProps
     <LibraryGrid games={games} searchText={searchText} onClearSearch={() => setSearchText('')} />
   ) : (
     <ScreenScrollView key={section}>
-      <BoxStatusBanner />
+      <BoxStatusBanner
+        isAlone={section === 'library' && !library.games && !library.isReadingCache}
+      />
       {section === 'library' && (
         <LibraryPlaceholder library={library} onOpenLaunchers={() => selectSection('launchers')} />
       )}

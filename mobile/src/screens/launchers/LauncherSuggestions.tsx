@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { SelectionMark } from '../../components/RadioRow';
+import { RadioRow } from '../../components/RadioRow';
 import { SkeletonList } from '../../components/Skeleton';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useAllowedLaunchers } from './useLaunchers';
@@ -32,22 +31,17 @@ export function LauncherSuggestions({ currentCommand, onSelect }: Props) {
   }
   return (
     <ListGroup>
-      {launchers.map((launcher) => {
-        const isSelected = launcher.command === currentCommand.trim();
-        return (
-          <ListRow
-            key={launcher.command}
-            role="radio"
-            aria-checked={isSelected}
-            title={launcher.label}
-            subtitle={launcher.command}
-            subtitleVariant="mono"
-            subtitleLineLimit={2}
-            trailing={<SelectionMark isSelected={isSelected} />}
-            onPress={() => onSelect(launcher)}
-          />
-        );
-      })}
+      {launchers.map((launcher) => (
+        <RadioRow
+          key={launcher.command}
+          isSelected={launcher.command === currentCommand.trim()}
+          title={launcher.label}
+          subtitle={launcher.command}
+          subtitleVariant="mono"
+          subtitleLineLimit={2}
+          onPress={() => onSelect(launcher)}
+        />
+      ))}
     </ListGroup>
   );
 }

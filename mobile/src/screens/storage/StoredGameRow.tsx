@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { useLastPlayedText } from '../../hooks/useTimeText';
+import { useLastPlayedText } from '../../hooks/useLastPlayedText';
 import { colors } from '../../theme';
 import { formatBytes } from '../../utils/formatSize';
 import { joinDetails } from '../../utils/joinDetails';
