@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAppState } from '../../support/app/appLifecycle';
 import { renderApp, renderPairedApp } from '../../support/app/renderApp';
 import { renderTvRemote } from '../../support/app/renderAppWithTv';
@@ -67,8 +67,7 @@ test('returns to the box when its input is sent to a TV that cannot confirm it',
   await openTab('TV');
 
   await pressButtons('Input', 'HDMI 2');
-  await screen.findByText(/^Sent/);
-  await pressButtons('Dismiss');
+  fireEvent(await screen.findByText(/^Sent/), 'accessibilityEscape');
 
   expect(await findSelectedTarget('Box')).toBeOnTheScreen();
 });
