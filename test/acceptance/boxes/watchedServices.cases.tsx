@@ -24,10 +24,10 @@ test('a Dashboard row shows that its unit has failed', async () => {
   expect(screen.getByRole('button', { name: 'sddm' })).toHaveTextContent(/Failed/);
 });
 
-test('lists a failed unit first, and keeps it watched after a restart', async () => {
+test('keeps a unit watched after a restart', async () => {
   const { user, restartApp } = await renderEditor();
 
-  await user.press((await screen.findAllByRole('switch'))[0]);
+  await user.press(await findServiceSwitch('sunshine'));
   await screen.findByText(/^2 of 20 watched/);
   restartApp();
 

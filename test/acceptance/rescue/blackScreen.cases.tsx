@@ -92,12 +92,14 @@ test('reports a full disk as the cause of a crash loop, and opens the desktop on
   expect(await screen.findByText(ALL_PASSED)).toBeOnTheScreen();
 });
 
-test("links to the failing unit's error lines", async () => {
+test("opens the failing unit's error lines above the diagnosis", async () => {
   await renderCheck(({ pc }) => pc.systemd.setUnitState(DISPLAY_MANAGER_UNIT, 'failed'));
 
   await pressButton('Show the error lines');
+  await screen.findByText(/sddm.service: Failed with result/);
+  await pressButton('Go back');
 
-  expect(await screen.findByText(/sddm.service: Failed with result/)).toBeOnTheScreen();
+  expect(await screen.findByText('What we checked')).toBeOnTheScreen();
 });
 
 test('a tap on another failed check shows that cause', async () => {

@@ -1,4 +1,5 @@
 import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGames';
+import { FlashList } from '@shopify/flash-list';
 import { screen, waitFor } from '@testing-library/react-native';
 import { stubOlderAgent } from '../../support/agent/agentRequests';
 import { renderPairedApp } from '../../support/app/renderApp';
@@ -6,8 +7,9 @@ import { pressButton, pressButtons } from '../../support/app/userActions';
 
 const CLEAR_BUTTONS = ['Clear shader caches', 'Clear caches'];
 
-function listGameLabels() {
-  return screen.getAllByLabelText(/ GB · /).map(({ props }) => props.accessibilityLabel);
+/** Reads the list's props, because its recycled rows are not in display order. */
+function getFirstGameName() {
+  return screen.UNSAFE_getByType(FlashList).props.data[0].name;
 }
 
 test('the full-disk diagnosis leads to clearing the caches, which works with Steam down', async () => {
@@ -36,15 +38,21 @@ test("says that a running game's cache was kept", async () => {
   expect(await screen.findByText('Shader caches · 9 GB')).toBeOnTheScreen();
 });
 
-test('a disk on the Dashboard opens its games, by size or by last play', async () => {
+test('a disk on the Dashboard opens its games, largest first', async () => {
   await renderPairedApp();
 
   await pressButton(/640 GB free/);
   await screen.findByText('Largest games');
-  expect(listGameLabels()[0]).toMatch(/^Saffron Road · 88 GB · Played/);
+  expect(getFirstGameName()).toBe('Saffron Road');
+});
 
-  await pressButton('Least played');
-  expect(await screen.findByText('Least recently played')).toBeOnTheScreen();
+test('Least played lists the game with the oldest play first', async () => {
+  await renderPairedApp({ initialTab: 'Actions' });
+
+  await pressButtons('Free space', 'Least played');
+
+  await screen.findByText('Least recently played');
+  expect(getFirstGameName()).toBe('Frostline');
 });
 
 test('a game stays listed until its uninstall is confirmed on the TV', async () => {

@@ -1,7 +1,7 @@
 import { DISPLAY_MANAGER_UNIT } from '@armrest/dev/simulatedBox/systemd/unitCatalog';
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { stubAgentResponse } from '../../support/agent/agentRequests';
+import { stubOlderAgent } from '../../support/agent/agentRequests';
 import { renderPairedApp } from '../../support/app/renderApp';
 import { pressButton, pressButtons } from '../../support/app/userActions';
 
@@ -32,8 +32,7 @@ test('shares the text that it shows: versions, checks and redacted errors', asyn
 });
 
 test('with agent 1.1.0, the report holds the checks and asks for an update', async () => {
-  const info = { hostname: 'bazzite', serviceName: 'bazzite', macAddresses: [] };
-  stubAgentResponse('/v1/info', { ...info, agentVersion: '1.1.0', capabilities: ['display'] });
+  stubOlderAgent();
   await renderPairedApp({ initialTab: 'Actions' });
   await screen.findByText(/^A newer agent can undo a bad update/);
 
@@ -41,14 +40,4 @@ test('with agent 1.1.0, the report holds the checks and asks for an update', asy
 
   expect(await screen.findByText(/Agent: 1\.1\.0.*Display session: OK/s)).toBeOnTheScreen();
   expect(screen.getByText('Update the agent')).toBeOnTheScreen();
-});
-
-test('Back leads from the error lines to the diagnosis', async () => {
-  await renderPairedApp({ prepareHome: failDisplayManager });
-  await pressButtons('See all checks', 'Show the error lines');
-  await screen.findByText(/sddm.service: Failed with result/);
-
-  await pressButton('Go back');
-
-  expect(await screen.findByText('What we checked')).toBeOnTheScreen();
 });

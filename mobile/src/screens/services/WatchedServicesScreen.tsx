@@ -62,7 +62,6 @@ export function WatchedServicesScreen() {
         <AppText
           variant="secondary"
           color={watchedCount >= MAX_WATCHED_UNITS ? colors.caution : undefined}
-          style={styles.count}
         >
           {t('services.watchedCount', { watchedCount, maxCount: MAX_WATCHED_UNITS })}
         </AppText>
@@ -78,6 +77,5 @@ export function WatchedServicesScreen() {
 }
 
 const styles = StyleSheet.create({
-  count: { paddingHorizontal: spacing.xs },
   search: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });
