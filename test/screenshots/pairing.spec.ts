@@ -81,6 +81,7 @@ test('pairing by address', async ({ page, home, openApp, saveScreenshot }) => {
   await page.getByRole('textbox').fill('127.0.1.99');
   await enterPin(page, SIMULATED_PIN);
   await expect(page.getByText(/Can't reach the box/)).toBeVisible();
+  await expect(page.getByText(/No box found yet/)).toBeHidden();
   await saveScreenshot('pairing-unreachable');
 
   home.conditions.setState({ isOffline: true });

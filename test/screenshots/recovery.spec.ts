@@ -20,4 +20,9 @@ test('the recovery screen', async ({ page, home, openApp, saveScreenshot }) => {
   await pressButton(page, 'Yes, start over');
   await expect(page.getByText(/couldn't start over/)).toBeVisible();
   await saveScreenshot('recovery-start-over-failed');
+
+  home.conditions.setState({ isDatabaseFailing: false, isKeychainFailing: true });
+  await pressButton(page, 'Retry');
+  await expect(page.getByText(/Unlock your phone/)).toBeVisible();
+  await saveScreenshot('recovery-keychain');
 });

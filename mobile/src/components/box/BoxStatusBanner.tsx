@@ -64,7 +64,7 @@ function PairAgainNotice({ box, status }: { box: Box; status: 'revoked' | 'key_c
   );
 }
 
-/** A screen without a paywall also shows the banner, so the result opens it after the trial. */
+/** After the trial, Turn on opens the paywall, because Diagnostics still shows this banner. */
 function useTurnOnBox(boxId: string): () => void {
   const { playController } = useAppRuntime();
   const navigation = useRootNavigation();

@@ -41,7 +41,7 @@ export function PairingTargetPicker({ targetState, isDisabled, onChange }: Props
         <TextField
           label={t('pairing.address.label')}
           placeholder={t('pairing.address.placeholder')}
-          hint={isSearching ? t('pairing.address.searching') : undefined}
+          hint={isSearching && address === '' ? t('pairing.address.searching') : undefined}
           errorMessage={addressError}
           value={address}
           onChangeText={changeAddress}
