@@ -28,7 +28,17 @@ export function PairControllerSheet({ bluetooth, pairing, onClose }: Props) {
   const pads = isPending ? [variables] : discoveredPads;
 
   return (
-    <Sheet onClose={onClose} ignoresBackdropPress={isPending}>
+    <Sheet
+      onClose={onClose}
+      ignoresBackdropPress={isPending}
+      footer={
+        <Button
+          label={t(isPending ? 'common.close' : 'common.cancel')}
+          variant="secondary"
+          onPress={onClose}
+        />
+      }
+    >
       <SheetSummary
         icon="bluetooth"
         title={t('controllers.pair.title')}
@@ -69,11 +79,6 @@ export function PairControllerSheet({ bluetooth, pairing, onClose }: Props) {
           onPress={scan.restartScan}
         />
       )}
-      <Button
-        label={t(isPending ? 'common.close' : 'common.cancel')}
-        variant="secondary"
-        onPress={onClose}
-      />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useChannelStatus } from '../../hooks/useInputChannel';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { DETAIL_SEPARATOR } from '../../utils/joinDetails';
 
 interface Props {
@@ -15,13 +16,14 @@ export function ChannelSummary({ isAbbreviated = false }: Props) {
   const playerNumber = useChannelStatus((status) => status.playerNumber);
   const latencyMs = useChannelStatus((status) => status.latencyHistoryMs.at(-1));
   const hasLargeText = useHasLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
 
   if (state !== 'connected') return t(`controller.states.${state}`);
   const player = t(isAbbreviated ? 'controller.playerShort' : 'controller.player', {
     playerNumber,
   });
-  // With large text the latency would wrap the header as it changes, and so move the controls.
-  if (latencyMs === undefined || hasLargeText) return player;
+  // Without enough room, the latency would cut off the box's name or wrap the header.
+  if (latencyMs === undefined || hasLargeText || isNarrowWindow) return player;
   return (
     <>
       {player}

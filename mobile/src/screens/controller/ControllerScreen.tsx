@@ -33,6 +33,7 @@ export function ControllerScreen({ navigation }: BoxTabScreenProps<'Controller'>
   const updatePreferences = useUpdatePreferences();
   const tabBarPadding = useBottomPadding();
   const isNarrowWindow = useIsNarrowWindow();
+  const hasRoomForName = !isNarrowWindow || channelState === 'connected';
   useBackGuard();
   const dock = useKeyboardDock();
   const mode = dock.surfaceMode;
@@ -60,8 +61,7 @@ export function ControllerScreen({ navigation }: BoxTabScreenProps<'Controller'>
           subtitle={
             <>
               <ChannelSummary isAbbreviated={isNarrowWindow} />
-              {DETAIL_SEPARATOR}
-              {box.name}
+              {hasRoomForName && DETAIL_SEPARATOR + box.name}
             </>
           }
         >

@@ -31,7 +31,10 @@ export function InviteSheet({ access, onClose }: Props) {
   );
 
   return (
-    <Sheet onClose={onClose}>
+    <Sheet
+      onClose={onClose}
+      footer={<Button label={t('common.done')} variant="secondary" onPress={onClose} />}
+    >
       <AppText role="heading" variant="heading" isCentered>
         {t(`phones.${access}.title`)}
       </AppText>
@@ -50,7 +53,6 @@ export function InviteSheet({ access, onClose }: Props) {
           />
         </ListGroup>
       )}
-      <Button label={t('common.done')} variant="secondary" onPress={onClose} />
     </Sheet>
   );
 }

@@ -77,6 +77,15 @@ test.each(combineWithLayouts(TABLETS))(
   },
 );
 
+test('a tablet has as much free height above the pad as below it', () => {
+  const controls = buildGamepadLayout({ width: 802, height: 870 }, 'standard');
+
+  const topGap = Math.min(...controls.map(({ center, height }) => center.y - height / 2));
+  const bottomGap = 870 - Math.max(...controls.map(({ center, height }) => center.y + height / 2));
+
+  expect(Math.abs(topGap - bottomGap)).toBeLessThan(10);
+});
+
 test.each(combineWithLayouts(SURFACES.filter(({ width, height }) => width > height)))(
   '$layout on $device has Quick menu',
   ({ layout, ...surface }) => {
