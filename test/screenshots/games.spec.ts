@@ -2,17 +2,12 @@ import { getSimulatedAppId } from '@armrest/dev/simulatedBox/steam/simulatedGame
 import { expect, type Page } from '@playwright/test';
 import { openTab, pressButton } from '../support/browser/pageActions';
 import { seedPairedBox } from '../support/phone/seedPhone';
-import { test } from './screenshotFixture';
+import { openGamesSection, test } from './screenshotFixture';
 
 const LONG_TITLE = 'Tiny Foundry: The Extremely Complete Edition';
 
 function waitForCover(page: Page, name: string) {
   return expect(page.getByRole('button', { name }).locator('img')).toBeVisible();
-}
-
-/** A tablet shows the other sections beside its library, without tabs. */
-async function openSection(page: Page, name: string) {
-  if (test.info().project.name !== 'tablet') await openTab(page, name);
 }
 
 async function addLauncher(page: Page, label: string, command: string) {
@@ -97,7 +92,7 @@ test('a damaged allowlist', async ({ page, home, openPairedApp, saveScreenshot }
   home.pc.machine.writeFile(`${home.pc.profile.homeDirectory}/.config/armrest/launchers.json`, '{');
   await openPairedApp();
   await openTab(page, 'Games');
-  await openSection(page, 'Launchers');
+  await openGamesSection(page, 'Launchers');
   await expect(page.getByText("Can't list the box's programs")).toBeVisible();
   await saveScreenshot('launchers-unknown');
 });
@@ -149,7 +144,7 @@ test('several running programs', async ({ page, home, openPairedApp, saveScreens
 
   await pressButton(page, 'Keep both');
   await expect(page.getByRole('button', { name: 'Ember Ridge · Playing' })).toBeVisible();
-  await openSection(page, 'Launchers');
+  await openGamesSection(page, 'Launchers');
   await addLauncher(page, 'Emulator', './start.sh');
   await saveScreenshot('launcher-editor-relative-path');
 
@@ -170,7 +165,7 @@ test('several running programs', async ({ page, home, openPairedApp, saveScreens
 test('custom launchers', async ({ page, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
   await openTab(page, 'Games');
-  await openSection(page, 'Launchers');
+  await openGamesSection(page, 'Launchers');
   await saveScreenshot('launchers-ready');
 
   await pressButton(page, 'Add launcher');
@@ -197,7 +192,7 @@ test('custom launchers', async ({ page, openPairedApp, saveScreenshot }) => {
 test('leaving the launcher editor', async ({ page, openPairedApp, saveScreenshot }) => {
   await openPairedApp();
   await openTab(page, 'Games');
-  await openSection(page, 'Launchers');
+  await openGamesSection(page, 'Launchers');
   await addLauncher(page, 'Emulator', 'retroarch');
   await pressButton(page, 'Edit Emulator');
   await page.getByLabel('Command').fill('retroarch --fullscreen');
@@ -216,7 +211,7 @@ test('Remote Play', async ({ page, home, openPairedApp, saveScreenshot }) => {
   home.pc.steam.installGame({ appId: getSimulatedAppId('Apex Sunset'), name: 'Apex Sunset' });
   await openPairedApp();
   await openTab(page, 'Games');
-  await openSection(page, 'Remote Play');
+  await openGamesSection(page, 'Remote Play');
   await expect(page.getByText('study-pc')).toBeVisible();
   await saveScreenshot('remote-play');
 
@@ -252,7 +247,7 @@ test('details, downloads and ready launchers', async ({
   await saveScreenshot('games-download-queue');
 
   await pressButton(page, 'Done');
-  await openSection(page, 'Launchers');
+  await openGamesSection(page, 'Launchers');
   await pressButton(page, 'Add Kodi');
   await saveScreenshot('launchers-added');
 
@@ -261,7 +256,7 @@ test('details, downloads and ready launchers', async ({
   await saveScreenshot('games-search-with-launcher');
 
   await pressButton(page, 'Clear search');
-  await openSection(page, 'Library');
+  await openGamesSection(page, 'Library');
   await page.getByRole('button', { name: 'Ember Ridge' }).click({ delay: 900 });
   await expect(page.getByText('Play time')).toBeInViewport();
   await saveScreenshot('game-details');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { openTab, pressButton } from '../support/browser/pageActions';
 import { seedPairedBox } from '../support/phone/seedPhone';
-import { test } from './screenshotFixture';
+import { openGamesSection, test } from './screenshotFixture';
 
 /** Runs in the page. Its sockets are WebSockets, so every request stays pending until its timeout. */
 function dropOutgoingData(): void {
@@ -16,10 +16,10 @@ test('Games while loading', async ({ page, home, phone, openApp, saveScreenshot 
   await openTab(page, 'Games');
   await page.evaluate(dropOutgoingData);
   home.conditions.setState({ isOffline: false });
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
   await saveScreenshot('games-loading');
 
-  await openTab(page, 'Remote Play');
+  await openGamesSection(page, 'Remote Play');
   await saveScreenshot('remote-play-loading');
 });
 

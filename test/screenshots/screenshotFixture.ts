@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import { LARGE_FONT_SCALE } from '@armrest/dev/phone/phoneConditions';
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { PROJECT_DIRECTORY } from '../support/browser/browserConfig';
+import { openTab } from '../support/browser/pageActions';
 import { test as previewTest } from '../support/browser/previewFixture';
 import { findAccessibilityProblems } from './accessibilityAudit';
 
@@ -51,3 +52,8 @@ export const test = previewTest.extend<ScreenshotFixtures>({
     });
   },
 });
+
+/** A tablet shows the other sections beside its library, without tabs. */
+export async function openGamesSection(page: Page, name: string) {
+  if (test.info().project.name !== 'tablet') await openTab(page, name);
+}

@@ -64,9 +64,10 @@ export function CoverGrid({
         />
       )}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      ListHeaderComponentStyle={games.length === 0 && styles.fill}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[styles.content, games.length === 0 && styles.fill, { paddingBottom }]}
     />
   );
 }
@@ -92,7 +93,14 @@ export function CoverGridSkeleton() {
 const styles = StyleSheet.create({
   // Each tile has half a gap on both sides.
   content: { paddingHorizontal: spacing.gutter - spacing.gap / 2 },
-  header: { gap: spacing.gap, paddingHorizontal: spacing.gap / 2, paddingBottom: spacing.gap },
+  // Without games, the header's empty state takes the grid's place.
+  fill: { flexGrow: 1 },
+  header: {
+    flexGrow: 1,
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gap / 2,
+    paddingBottom: spacing.gap,
+  },
   titleSkeleton: { width: '70%', height: 10, marginTop: 9, marginBottom: 3 },
   skeleton: { gap: spacing.gap },
 });

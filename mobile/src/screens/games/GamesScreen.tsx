@@ -8,6 +8,7 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { SplitView } from '../../components/layout/SplitView';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { isConnectionError } from '../../services/agent/agentError';
 import { spacing } from '../../theme';
@@ -29,7 +30,9 @@ export function GamesScreen({ navigation, route: { params } }: BoxTabScreenProps
   const setSearchText = (text: string) => setSearch({ params, text });
 
   const { games = [] } = library;
-  const hasSidebar = useIsTablet() && (games.length > 0 || library.isReadingCache);
+  const isBoxAvailable = useIsBoxAvailable();
+  const isLoading = library.isReadingCache || (isBoxAvailable && !library.games && !library.error);
+  const hasSidebar = useIsTablet() && (games.length > 0 || isLoading);
   const section = hasSidebar ? 'library' : (params?.section ?? 'library');
   const hasGrid = searchText.trim() !== '' || (section === 'library' && games.length > 0);
   const selectSection = (nextSection: GamesSection) =>
@@ -40,7 +43,9 @@ export function GamesScreen({ navigation, route: { params } }: BoxTabScreenProps
   ) : (
     <ScreenScrollView key={section}>
       <BoxStatusBanner
-        isAlone={section === 'library' && !library.games && !library.isReadingCache}
+        isAlone={
+          section === 'remotePlay' || (section === 'library' && !library.games && !isLoading)
+        }
       />
       {section === 'library' && (
         <LibraryPlaceholder library={library} onOpenLaunchers={() => selectSection('launchers')} />
