@@ -38,7 +38,7 @@ describe('before setup', () => {
   test.each([
     ['--version', AGENT_VERSION],
     ['--help', 'install or upgrade the agent'],
-  ])('%s works', async (option, expectedText) => {
+  ])('%s prints "%s"', async (option, expectedText) => {
     expect(await runCheckedInGuest('deck', `${DOWNLOAD_PATH} ${option}`)).toContain(expectedText);
   });
 

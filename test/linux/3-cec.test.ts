@@ -15,7 +15,7 @@ import {
   type GuestProcess,
 } from './guest/guestShell';
 import { retryOnTimeout, waitForSuccess } from './guest/retry';
-import { BOX_CEC_DEVICE, loadVividAdapters, TV_CEC_DEVICE } from './guest/vividAdapters';
+import { BOX_CEC_DEVICE, loadVividAdapters, TV_CEC_DEVICE } from './guest/guestDevices';
 
 let client: AgentClient;
 let tvFollower: GuestProcess;
@@ -32,6 +32,10 @@ function expectPower(expectedPower: CecPower): Promise<void> {
   return waitForSuccess(async () => expect(await fetchCecPower(client)).toBe(expectedPower));
 }
 
+async function pressAllKeys(): Promise<void> {
+  for (const key of cecKeySchema.options) await retryOnTimeout(() => pressCecKey(client, key));
+}
+
 beforeAll(async () => {
   await ensureSetup();
   await loadVividAdapters();
@@ -42,6 +46,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
+  client.closeConnections();
   await tvFollower.stopProcess();
   await waitForSuccess(() => runAsRoot('modprobe --remove vivid'));
 });
@@ -57,7 +62,7 @@ test('configures an unconfigured adapter at the first message', async () => {
 });
 
 test('the TV receives a different UI command for each key', async () => {
-  for (const key of cecKeySchema.options) await retryOnTimeout(() => pressCecKey(client, key));
+  await pressAllKeys();
   await tvFollower.waitForOutput('ui-cmd: mute');
 
   const uiCommands = new Set(tvFollower.output.match(/ui-cmd: \S+/g));

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
 import {
   fetchBluetoothState,
@@ -9,17 +7,17 @@ import {
 } from '@armrest/mobile/src/services/agent/api/controllers.api';
 import { registerCleanup } from '../support/cleanup';
 import { ensureSetup, pairPhone } from './guest/guestAgent';
-import { runCheckedInGuest, runInGuest, startOnTerminal } from './guest/guestShell';
+import {
+  runCheckedInGuest,
+  runInGuest,
+  startPythonScript,
+  type GuestProcess,
+} from './guest/guestShell';
 import { retryOnTimeout, waitForSuccess } from './guest/retry';
 
 const BOX_ADAPTER = 'org.bluez /org/bluez/hci0 org.bluez.Adapter1';
 
 let client: AgentClient;
-
-function startPythonScript(fileName: string) {
-  const script = readFileSync(join(__dirname, 'guest', fileName), 'base64');
-  return startOnTerminal('root', `python3 -c "$(echo ${script} | base64 --decode)"`);
-}
 
 /**
  * The agent scans on the first powered adapter, hci0. One adapter sometimes stays down, and then
@@ -76,7 +74,7 @@ test('lists a USB pad with the battery that the kernel reports', async () => {
 
 // These tests are consecutive steps with one pad.
 describe('with BlueZ, an LE pad and an LE mouse', () => {
-  let peripherals: ReturnType<typeof startPythonScript>;
+  let peripherals: GuestProcess;
   let address: string;
 
   beforeAll(async () => {

@@ -5,7 +5,7 @@ import type { InputChannel } from '@armrest/mobile/src/services/input/inputChann
 import { waitUntil } from '../support/waitUntil';
 import { ensureSetup, openInputChannel, pairPhone, restartAgent } from './guest/guestAgent';
 import { GUEST_TIMEOUT_MS } from './guest/guestShell';
-import { startEvtest, startSdlObserver } from './guest/inputObservers';
+import { startEvtest, startSdlObserver } from './guest/guestDevices';
 import { waitForSuccess } from './guest/retry';
 
 const SDL_CONTROLLER_TYPE_XBOX360 = 1;

@@ -3,7 +3,7 @@ import type { InputChannel } from '@armrest/mobile/src/services/input/inputChann
 import { FUNCTION_KEYS, type Shortcut } from '@armrest/shared';
 import { ensureSetup, openInputChannel, pairPhone, restartAgent } from './guest/guestAgent';
 import { runCheckedInGuest } from './guest/guestShell';
-import { startKeyDecoder } from './guest/inputObservers';
+import { startKeyDecoder } from './guest/guestDevices';
 import { waitForSuccess } from './guest/retry';
 
 const ASCII_TEXT = 'azerty m1 QWZ 09 !"#$%&\'()*+,-./:;<=>?@[\\]^_`{|}~';

@@ -3,7 +3,7 @@ import type { PadMode, Rumble } from '@armrest/shared';
 import { registerCleanup } from '../support/cleanup';
 import { ensureSetup, openInputChannel, pairPhone, restartAgent } from './guest/guestAgent';
 import { runInGuest } from './guest/guestShell';
-import { startSdlObserver } from './guest/inputObservers';
+import { startSdlObserver } from './guest/guestDevices';
 import { waitForSuccess } from './guest/retry';
 import { MAX_MAGNITUDE, startSdlGame } from './guest/sdlGame';
 
@@ -82,11 +82,11 @@ describe('SDL_GameControllerRumble', () => {
   });
 
   test('stops when the game is killed', async () => {
-    const { game, rumbles } = await startRumblingGame();
+    const { game, waitForRumble } = await startRumblingGame();
 
     await game.stopGame();
 
-    await waitForSuccess(() => expect(rumbles.at(-1)).toMatchObject(NO_RUMBLE));
+    await waitForRumble(NO_RUMBLE);
   });
 
   test('succeeds while the phone is disconnected', async () => {
@@ -97,7 +97,7 @@ describe('SDL_GameControllerRumble', () => {
     expect(await game.setRumble(0, MAX_MAGNITUDE)).toMatchObject({ returnValue: 0 });
   });
 
-  test('does not keep the old pad alive after a deep reset', async () => {
+  test('does not prevent a deep reset from destroying the old pad', async () => {
     const { channel } = await startRumblingGame();
 
     channel.performDeepReset();

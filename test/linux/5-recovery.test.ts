@@ -113,18 +113,35 @@ describe('on a full disk', () => {
     await expect(pairPhone()).rejects.toMatchObject({ errorCode: 'disk_full' });
   });
 
-  test('revoke-device takes effect at once, and is saved once space is free', async () => {
-    const lastDevice = await runCheckedInGuest('deck', `${INSTALLED_AGENT} list-devices | tail -1`);
-    const [deviceId] = lastDevice.split(' ');
+  describe('revoke-device', () => {
+    let deviceId: string;
+    let output: string;
 
-    const output = await runCheckedInGuest('deck', `${INSTALLED_AGENT} revoke-device ${deviceId}`);
-
-    expect(output).toContain('not saved yet');
-    await expect(fetchTelemetry(secondClient, [])).rejects.toMatchObject({
-      errorCode: 'unauthorized',
+    beforeAll(async () => {
+      const lastRow = await runCheckedInGuest('deck', `${INSTALLED_AGENT} list-devices | tail -1`);
+      [deviceId] = lastRow.split(' ');
+      output = await runCheckedInGuest('deck', `${INSTALLED_AGENT} revoke-device ${deviceId}`);
     });
-    await runCheckedInGuest('root', 'rm /filler');
-    await waitForSuccess(() => runCheckedInGuest('deck', `! grep ${deviceId} ${STATE_PATH}`));
+
+    test('warns that the change is not saved', () => {
+      expect(output).toContain('not saved yet');
+    });
+
+    test('takes effect at once', async () => {
+      await expect(fetchTelemetry(secondClient, [])).rejects.toMatchObject({
+        errorCode: 'unauthorized',
+      });
+    });
+
+    test('is saved once space is free', async () => {
+      await runCheckedInGuest('root', 'rm /filler');
+
+      await waitForSuccess(async () => {
+        const matchCount = (await runInGuest('deck', `grep --count ${deviceId} ${STATE_PATH}`))
+          .output;
+        expect(matchCount).toBe('0');
+      });
+    });
   });
 });
 

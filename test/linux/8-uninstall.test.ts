@@ -1,12 +1,18 @@
-import { ensureSetup, runWithPassword } from './guest/guestAgent';
+import { startSleepTimer } from '@armrest/mobile/src/services/agent/api/power.api';
+import { ensureSetup, pairPhone, runWithPassword } from './guest/guestAgent';
 import { INSTALLED_AGENT, runCheckedInGuest, runInGuest } from './guest/guestShell';
-import { loadVividAdapters } from './guest/vividAdapters';
+import { loadVividAdapters } from './guest/guestDevices';
+import { retryOnTimeout } from './guest/retry';
 
 let result: Awaited<ReturnType<typeof runWithPassword>>;
 
 beforeAll(async () => {
   await ensureSetup();
   await loadVividAdapters();
+  // A timer is a file in the runtime directory.
+  const client = await pairPhone();
+  await retryOnTimeout(() => startSleepTimer(client, { trigger: 'delay', delayS: 3600 }));
+  client.closeConnections();
   result = await runWithPassword(`${INSTALLED_AGENT} uninstall --yes`);
 });
 

@@ -1,8 +1,15 @@
 import { SimulatedNetwork } from '@armrest/dev/network/simulatedNetwork';
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
 import { fetchAgentInfo } from '@armrest/mobile/src/services/agent/api/info.api';
+import { waitForShutdownNotice } from '@armrest/mobile/src/services/agent/api/power.api';
 import { InputChannel } from '@armrest/mobile/src/services/input/inputChannel';
-import { qrPayloadSchema, type AgentInfo, type PadMode, type QrPayload } from '@armrest/shared';
+import {
+  pollUntil,
+  qrPayloadSchema,
+  type AgentInfo,
+  type PadMode,
+  type QrPayload,
+} from '@armrest/shared';
 import { pairClient } from '../../support/agent/pairClient';
 import { waitUntil } from '../../support/waitUntil';
 import {
@@ -85,4 +92,12 @@ export async function readInputState(client: AgentClient): Promise<string> {
   const { state } = channel.statusStore.getState();
   channel.closeChannel();
   return state;
+}
+
+/** Resolves once the agent monitors logind. `notice` resolves to the action that logind announces. */
+export async function listenForShutdownNotice(client: AgentClient) {
+  await waitForAgent(client);
+  const notice = pollUntil(() => waitForShutdownNotice(client), { timeoutMs: GUEST_TIMEOUT_MS });
+  await waitForSuccess(() => runCheckedInGuest('root', 'busctl list | grep dbus-monitor'));
+  return { notice };
 }

@@ -89,16 +89,22 @@ test('restarts its own service after the response', async () => {
   await waitForAgent(client);
 });
 
-test('the report holds a failed service and a redacted error', async () => {
-  await runCheckedInGuest('deck', 'logger -p err -t probe "deck on guest lost 10.0.2.15"');
+describe('the report', () => {
+  function expectErrorLine(expectedLine: { source?: string; message: string }): Promise<void> {
+    return waitForSuccess(async () => {
+      const { errorLines } = await fetchSystemReport(client);
+      expect(errorLines).toContainEqual(expect.objectContaining(expectedLine));
+    });
+  }
 
-  await waitForSuccess(async () => {
-    expect((await fetchSystemReport(client)).errorLines).toEqual(
-      expect.arrayContaining([
-        expect.objectContaining({ message: "crashing.service: Failed with result 'exit-code'." }),
-        expect.objectContaining({ source: 'probe', message: '[user] on [host] lost [address]' }),
-      ]),
-    );
+  test('includes a failed service', async () => {
+    await expectErrorLine({ message: "crashing.service: Failed with result 'exit-code'." });
+  });
+
+  test('redacts the user, the hostname and the address in an error', async () => {
+    await runCheckedInGuest('deck', 'logger -p err -t probe "deck on guest lost 10.0.2.15"');
+
+    await expectErrorLine({ source: 'probe', message: '[user] on [host] lost [address]' });
   });
 });
 

@@ -1,6 +1,9 @@
 import { registerCleanup } from '../../support/cleanup';
 import { runCheckedInGuest, startOnTerminal, startPythonScript } from './guestShell';
 
+export const TV_CEC_DEVICE = '/dev/cec0';
+export const BOX_CEC_DEVICE = '/dev/cec1';
+
 const EVTEST_EVENT_PATTERN = /\(EV_(?:KEY|REL)\), code \d+ \((\w+)\), value (-?\d+)\n/g;
 
 /** A line of the guest's print-sdl-gamepads holds one of these for each pad. */
@@ -42,8 +45,14 @@ export async function startKeyDecoder(layoutName: string): Promise<() => string>
   const decoder = startPythonScript('decodeKeyEvents.py', layoutName, devicePath);
   registerCleanup(() => decoder.stopProcess());
   await decoder.waitForOutput('Decoding\n');
-  return () =>
-    Array.from(decoder.output.matchAll(/^".*"\n/gm), ([line]) => JSON.parse(line) as string).join(
-      '',
-    );
+  return () => {
+    const lines = decoder.output.match(/^".*"\n/gm) ?? [];
+    return lines.map((line) => JSON.parse(line) as string).join('');
+  };
+}
+
+/** Loads the kernel's test driver with one HDMI input and one HDMI output on the same CEC bus. */
+export async function loadVividAdapters(): Promise<void> {
+  const options = 'num_inputs=1 input_types=3 num_outputs=1 output_types=1 node_types=0x101';
+  await runCheckedInGuest('root', `modprobe vivid ${options} && udevadm settle`);
 }

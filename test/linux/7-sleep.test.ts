@@ -1,10 +1,9 @@
 import type { AgentClient } from '@armrest/mobile/src/services/agent/agentClient.types';
 import { startSleepTimer } from '@armrest/mobile/src/services/agent/api/power.api';
 import { fetchTelemetry } from '@armrest/mobile/src/services/agent/api/telemetry.api';
-import { ensureSetup, pairPhone, restartAgent } from './guest/guestAgent';
+import { ensureSetup, listenForShutdownNotice, pairPhone, restartAgent } from './guest/guestAgent';
 import { runCheckedInGuest } from './guest/guestShell';
 import { retryOnTimeout, waitForSuccess } from './guest/retry';
-import { listenForShutdownNotice } from './guest/shutdownNotice';
 
 // With this setting the kernel freezes every process, and resumes by itself after 5 s.
 const ENABLE_TEST_SUSPEND = 'echo freezer > /sys/power/pm_test';
