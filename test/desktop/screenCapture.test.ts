@@ -1,9 +1,8 @@
 import { readdirSync } from 'node:fs';
-import { SimulatedNetwork } from '@armrest/dev/network/simulatedNetwork';
 import { describeJpeg } from '@armrest/dev/simulatedBox/screen/imageEncoding';
 import { fetchScreenFrame } from '@armrest/mobile/src/services/agent/api/screen.api';
 import { RELEASE_PATH, spawnAgent } from '../support/agent/compiledAgent';
-import { pairClient } from '../support/agent/pairClient';
+import { createLoopbackNetwork, pairClient } from '../support/agent/pairClient';
 import { registerCleanup } from '../support/cleanup';
 import { startKdeSession } from './kdeSession';
 
@@ -12,9 +11,7 @@ async function startDesktopBox() {
   session.showWallpaper('#c82828');
   const agent = await spawnAgent(RELEASE_PATH, session.homeDirectory);
   registerCleanup(agent.stopAgent);
-  const network = new SimulatedNetwork();
-  network.registerTcpPort('127.0.0.1', agent.port, agent.port);
-  const { client } = await pairClient(network, await agent.openPairing());
+  const { client } = await pairClient(createLoopbackNetwork(agent.port), await agent.openPairing());
   registerCleanup(client.closeConnections);
   return { ...session, client };
 }

@@ -4,11 +4,19 @@ import { fetchAgentInfo } from '@armrest/mobile/src/services/agent/api/info.api'
 import { AGENT_SERVICE_TYPE, pollUntil } from '@armrest/shared';
 import { waitUntil } from '../support/waitUntil';
 import { startAvahi } from './harness/avahi';
-import { BOX_IP, type HomeNetwork } from './harness/homeNetwork';
-import { recordAddressRecords } from './harness/mdnsRecorder';
+import {
+  BOX_IP,
+  listInterfaceCommands,
+  VPN_COMMANDS,
+  type HomeNetwork,
+} from './harness/homeNetwork';
 import { startPhoneServices } from './harness/phoneServices';
-import { createTestNetwork, pairPhone, startAgentOnHost } from './harness/testNetwork';
-import { listInterfaceCommands, VPN_COMMANDS } from './harness/virtualInterfaces';
+import {
+  captureAddressRecords,
+  createTestNetwork,
+  pairPhone,
+  startAgentOnHost,
+} from './harness/testNetwork';
 
 const OTHER_IP = '192.168.77.21';
 const ANNOUNCEMENT_COUNT = 2;
@@ -19,9 +27,9 @@ beforeEach(() => {
   network = createTestNetwork();
 });
 
-/** Resolves to the address records that the agent sends unasked after `changeBox`. */
+/** Resolves to the unsolicited address records that the agent sends after `changeBox`. */
 async function recordAnnouncements(changeBox: () => unknown) {
-  const addressRecords = await recordAddressRecords();
+  const addressRecords = await captureAddressRecords();
   await changeBox();
   await waitUntil(() => addressRecords.length >= ANNOUNCEMENT_COUNT);
   return addressRecords;
@@ -128,7 +136,7 @@ describe('the announcement', () => {
     expect(addressRecords).toMatchObject(buildExpectedRecords(BOX_IP));
   });
 
-  test('of a new address leads a paired phone that cached the old one back to the box', async () => {
+  test('of a new address reconnects a paired phone that cached the old one', async () => {
     const box = network.addHost(BOX_IP);
     const agent = await startAgentOnHost(box);
     const { client } = await pairPhone(await startPhoneServices(network), agent);

@@ -1,10 +1,9 @@
 import { requestWakePacket } from '@armrest/mobile/src/services/agent/api/wakeOnLan.api';
 import { sendWakePackets } from '@armrest/mobile/src/services/network/wakeOnLan';
 import { waitUntil } from '../support/waitUntil';
-import { BOX_IP, PHONE_IP, type HomeNetwork } from './harness/homeNetwork';
+import { BOX_IP, PHONE_IP, VPN_COMMANDS, type HomeNetwork } from './harness/homeNetwork';
 import { startPhoneServices } from './harness/phoneServices';
 import { createTestNetwork, pairPhone, startAgentOnHost } from './harness/testNetwork';
-import { VPN_COMMANDS } from './harness/virtualInterfaces';
 
 const SLEEPING_IP = '192.168.77.30';
 const SLEEPING_MAC_ADDRESS = '02:00:00:00:77:30';

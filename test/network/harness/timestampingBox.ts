@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { NetworkServices } from '@armrest/dev/network/nodeNetworkServices';
-import { readDeviceWrites, type DeviceWrite } from '../../benchmarks/fixtures/deviceWrites';
+import { readDeviceWrites, type DeviceWrite } from '../../benchmarks/fixtures/homeFiles';
 import { TIMESTAMPING_AGENT_PATH } from '../../benchmarks/fixtures/executables';
 import { spawnAgent } from '../../support/agent/compiledAgent';
 import { pairThroughServices } from '../../support/agent/pairClient';
