@@ -1,7 +1,7 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsTablet } from '../hooks/useIsTablet';
+import { useIsTablet } from '../hooks/useWindowSize';
 import { colors, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';

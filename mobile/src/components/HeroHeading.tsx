@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../hooks/useWindowSize';
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, type PressableProps } from 'react-native';
-import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../hooks/useWindowSize';
 import { applyOpacity, colors, radii, spacing } from '../theme';
 import { FittedText } from './FittedText';
 import { Icon, type IconName } from './Icon';

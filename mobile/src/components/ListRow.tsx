@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useHasLargeText } from '../hooks/useWindowSize';
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useHasLargeText } from '../../hooks/useWindowSize';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors, spacing } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsTablet } from '../../hooks/useWindowSize';
 import { spacing } from '../../theme';
 
 interface Props {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsTablet } from '../../hooks/useWindowSize';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { colors, sizes, spacing } from '../../theme';
 import { ToastSlot } from '../toast/ToastSlot';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { useToastStore } from '../../hooks/useStores';
 import type { Toast } from '../../store/toastStore';
 import { applyOpacity, colors, radii, sizes, spacing, typography } from '../../theme';

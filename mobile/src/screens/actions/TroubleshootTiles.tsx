@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { PressableScale } from '../../components/PressableScale';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors, radii, sizes, spacing } from '../../theme';
 

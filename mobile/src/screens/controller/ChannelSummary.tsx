@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useHasLargeText, useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { useChannelStatus } from '../../hooks/useInputChannel';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { DETAIL_SEPARATOR } from '../../utils/joinDetails';
 
 interface Props {

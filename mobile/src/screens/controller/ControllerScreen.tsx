@@ -9,7 +9,7 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { useUpdatePreferences } from '../../hooks/useSaveMutation';

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useInputChannel } from '../../hooks/useInputChannel';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsTablet } from '../../hooks/useWindowSize';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { useUpdatePreferences } from '../../hooks/useSaveMutation';
 import { spacing } from '../../theme';

@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { BoxHeader } from '../../components/box/BoxHeader';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { colors } from '../../theme';
 import { DETAIL_SEPARATOR, joinDetails } from '../../utils/joinDetails';
 import { useBoxHealth } from './useBoxHealth';

@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { useWatchedUnits } from '../../hooks/useActiveBox';
 import { useAgentQuery } from '../../hooks/useAgentQuery';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { fetchLogPage, WARNING_PRIORITY } from '../../services/agent/api/logs.api';
 import { findUnitFailure } from '../../services/units/unitFailure';

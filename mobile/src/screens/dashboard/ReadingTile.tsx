@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
 import { Sparkline } from '../../components/Sparkline';
 import { UsageMeter } from '../../components/UsageMeter';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsTablet } from '../../hooks/useWindowSize';
 import { colors, radii, spacing } from '../../theme';
 import { SPARKLINE_HEIGHT } from '../../utils/sparklinePath';
 import type { ReadingTileModel } from './readingTiles';

@@ -7,7 +7,7 @@ import { Chip } from '../../components/Chip';
 import { IconTile } from '../../components/IconTile';
 import { PressableScale } from '../../components/PressableScale';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useBoxesStore } from '../../hooks/useStores';
 import { getLastTelemetry } from '../../services/polling/liveState';

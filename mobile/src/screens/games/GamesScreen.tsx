@@ -9,7 +9,7 @@ import { SplitView } from '../../components/layout/SplitView';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsTablet } from '../../hooks/useWindowSize';
 import { isConnectionError } from '../../services/agent/agentError';
 import { spacing } from '../../theme';
 import type { BoxTabScreenProps, GamesSection } from '../../types/navigation.types';

@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { StateIndicator } from '../../components/StateIndicator';
 import { ToastSlot } from '../../components/toast/ToastSlot';
 import { useGuestSession, useGuestStore } from '../../hooks/useGuestSession';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useHasLargeText } from '../../hooks/useWindowSize';
 import { useChannelStatus, useInputChannel } from '../../hooks/useInputChannel';
 import { usePreferencesStore } from '../../hooks/useStores';
 import { colors } from '../../theme';

@@ -6,7 +6,7 @@ import { BoxHeader } from '../../components/box/BoxHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SplitView } from '../../components/layout/SplitView';
 import { useWatchedUnits } from '../../hooks/useActiveBox';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsTablet } from '../../hooks/useWindowSize';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { colors, radii, spacing } from '../../theme';
 import type { BoxTabScreenProps } from '../../types/navigation.types';

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PressableScale } from '../../components/PressableScale';
 import { Sheet } from '../../components/Sheet';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { useTvErrorToast, useTvState } from '../../hooks/useTvs';
 import type { Tv, TvClient } from '../../services/tv/tv.types';
 import { applyOpacity, colors, radii, spacing } from '../../theme';

@@ -10,7 +10,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PressableScale } from '../../components/PressableScale';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useBoxesStore } from '../../hooks/useStores';

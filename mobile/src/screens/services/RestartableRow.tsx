@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useHasLargeText } from '../../hooks/useWindowSize';
 import { spacing } from '../../theme';
 import { RestartServiceButton } from './RestartServiceButton';
 

@@ -11,7 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useActiveBox } from '../../hooks/useActiveBox';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { useLinkedTv } from '../../hooks/useTvs';
 import { colors, spacing } from '../../theme';
 import { useWakeSupport } from '../actions/useWakeSupport';

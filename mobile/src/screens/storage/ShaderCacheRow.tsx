@@ -5,7 +5,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { colors } from '../../theme';
 import { formatBytes } from '../../utils/formatSize';
 import { joinDetails } from '../../utils/joinDetails';

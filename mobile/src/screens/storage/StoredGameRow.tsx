@@ -6,7 +6,7 @@ import { GameCover } from '../../components/GameCover';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useActiveBox } from '../../hooks/useActiveBox';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useHasLargeText } from '../../hooks/useWindowSize';
 import { useLastPlayedText } from '../../hooks/useLastPlayedText';
 import { colors } from '../../theme';
 import { formatBytes } from '../../utils/formatSize';

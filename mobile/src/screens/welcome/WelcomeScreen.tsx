@@ -14,7 +14,7 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { NumberedStep } from '../../components/NumberedStep';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useEntitlementStore } from '../../hooks/useEntitlement';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { useSavedTvs } from '../../hooks/useTvs';
 import { buildInstallCommand } from '../../services/boxes/agentCommands';
 import { TRIAL_DAY_COUNT } from '../../services/entitlement/entitlement.service';
