@@ -52,7 +52,7 @@ test('adding a Google TV without a box', async ({ page, home, openApp, saveScree
   await codeField.fill(home.googleTv.pairingCode);
   await pressButton(page, 'Pair');
   await expect(page.getByLabel('TV volume 18')).toBeVisible();
-  await pressRow(page, 'Bedroom TV');
+  await pressButton(page, 'Bedroom TV On');
   await pressButton(page, 'Manage');
   await expect(page.getByText('On · Volume 18')).toBeVisible();
   await saveScreenshot('tv-details-no-box');
