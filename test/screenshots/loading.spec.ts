@@ -8,19 +8,36 @@ function dropOutgoingData(): void {
   WebSocket.prototype.send = () => undefined;
 }
 
-test('Games while loading', async ({ page, home, phone, openApp, saveScreenshot }) => {
-  // The Dashboard caches the library, so the app starts offline.
-  await seedPairedBox(phone, home.pc, 'Living room');
-  home.conditions.setState({ isOffline: true });
-  await openApp();
-  await openTab(page, 'Games');
-  await page.evaluate(dropOutgoingData);
-  home.conditions.setState({ isOffline: false });
-  await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
-  await saveScreenshot('games-loading');
+// The Dashboard caches the library and the controllers, so the app starts offline.
+test.describe('with a box that was never read', () => {
+  test.beforeEach(async ({ home, phone, openApp }) => {
+    await seedPairedBox(phone, home.pc, 'Living room');
+    home.conditions.setState({ isOffline: true });
+    await openApp();
+  });
 
-  await openGamesSection(page, 'Remote Play');
-  await saveScreenshot('remote-play-loading');
+  test('Games while loading', async ({ page, home, saveScreenshot }) => {
+    await openTab(page, 'Games');
+    await page.evaluate(dropOutgoingData);
+    home.conditions.setState({ isOffline: false });
+    await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+    await saveScreenshot('games-loading');
+
+    await openGamesSection(page, 'Remote Play');
+    await saveScreenshot('remote-play-loading');
+  });
+
+  test('Controllers while loading', async ({ page, home, saveScreenshot }) => {
+    await openTab(page, 'Actions');
+    await pressButton(page, 'Controllers');
+    await page.evaluate(dropOutgoingData);
+    home.conditions.setState({ isOffline: false });
+    await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+    await saveScreenshot('controllers-loading');
+
+    await page.getByRole('button', { name: /^Invite a guest/ }).click();
+    await saveScreenshot('phones-invite-loading');
+  });
 });
 
 test.describe('with a box that was online', () => {
@@ -32,15 +49,6 @@ test.describe('with a box that was online', () => {
   test('Controller while connecting', async ({ page, saveScreenshot }) => {
     await openTab(page, 'Controller');
     await saveScreenshot('controller-connecting');
-  });
-
-  test('Controllers while loading', async ({ page, saveScreenshot }) => {
-    await openTab(page, 'Actions');
-    await pressButton(page, 'Controllers');
-    await saveScreenshot('controllers-loading');
-
-    await page.getByRole('button', { name: /^Invite a guest/ }).click();
-    await saveScreenshot('phones-invite-loading');
   });
 
   test('Remote while loading', async ({ page, saveScreenshot }) => {
