@@ -82,11 +82,11 @@ describe('SDL_GameControllerRumble', () => {
   });
 
   test('stops when the game is killed', async () => {
-    const { game, waitForRumble } = await startRumblingGame();
+    const { game, rumbles } = await startRumblingGame();
 
     await game.stopGame();
 
-    await waitForRumble(NO_RUMBLE);
+    await waitForSuccess(() => expect(rumbles.at(-1)).toMatchObject(NO_RUMBLE));
   });
 
   test('succeeds while the phone is disconnected', async () => {
