@@ -87,7 +87,7 @@ test('marks a game that two online hosts have, because Steam selects the host', 
   await renderOnlineHost(({ pc }) => pc.steam.setRemoteHostOnline('work-laptop', true));
 
   expect(
-    await screen.findByRole('button', { name: 'Highland Drift · Steam picks' }),
+    await screen.findByRole('button', { name: 'Highland Drift · Either PC' }),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Iron Monsoon' })).toBeOnTheScreen();
   expect(screen.getByText(/Steam picks which one streams/)).toBeOnTheScreen();
