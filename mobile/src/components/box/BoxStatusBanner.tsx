@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
@@ -102,6 +103,7 @@ function UnreachableNotice({ box }: { box: Box }) {
   const downtimeText = useDowntimeText(box.id);
   const turnOnBox = useTurnOnBox(box.id);
   const retry = useDeepReset();
+  const isSoleNotice = use(IsSoleNoticeContext);
 
   return (
     <NoticeCard
@@ -109,7 +111,9 @@ function UnreachableNotice({ box }: { box: Box }) {
       title={t('box.unreachable', { name: box.name })}
       message={downtimeText}
     >
-      <AppText variant="secondary">{t('power.mayBeAsleep')}</AppText>
+      <AppText variant="secondary" isCentered={isSoleNotice}>
+        {t('power.mayBeAsleep')}
+      </AppText>
       <EqualColumns>
         <Button
           label={t('power.turnOn')}
