@@ -15,6 +15,7 @@ export const colors = {
   raised: '#33363e',
   overlay: applyOpacity('#0e1013', 0.8),
   backdrop: applyOpacity('#000000', 0.5),
+  sheen: applyOpacity('#dbe8ff', 0.07),
   fill: applyOpacity('#ffffff', 0.09),
   border: applyOpacity('#ffffff', 0.09),
   borderStrong: applyOpacity('#ffffff', 0.16),

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { applyOpacity, colors, radii, shadows, spacing } from '../theme';
 
-const SHEEN_COLORS = ['#dbe8ff12', '#ffffff00', '#ffd9c408'] as const;
+const SHEEN_COLORS = [colors.sheen, '#ffffff00', '#ffd9c408'] as const;
 const HIGHLIGHT_COLORS = ['#ffffff00', '#ffffff59', '#ffffff00'] as const;
 
 interface Props extends ViewProps {

@@ -124,7 +124,7 @@ function UnreachableNotice({ box }: { box: Box }) {
         />
         <Button
           label={t('common.retry')}
-          icon="refresh-cw"
+
           variant="secondary"
           isCompact
           isLoading={retry.isPending}

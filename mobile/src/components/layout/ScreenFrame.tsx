@@ -52,5 +52,11 @@ const styles = StyleSheet.create({
   safeArea: { flex: 1, alignItems: 'center' },
   content: { flex: 1, width: '100%', maxWidth: sizes.contentMaxWidth },
   narrowContent: { maxWidth: sizes.formMaxWidth },
-  toastSlot: { marginTop: spacing.sm, marginHorizontal: spacing.gutter },
+  // The border marks where the scrolling content ends.
+  toastSlot: {
+    paddingTop: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.borderStrong,
+  },
 });

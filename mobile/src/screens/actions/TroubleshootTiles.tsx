@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_TILE_FONT_SCALE } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FittedText } from '../../components/FittedText';
@@ -7,9 +7,9 @@ import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { PressableScale } from '../../components/PressableScale';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useIsNarrowWindow } from '../../hooks/useWindowSize';
+import { useIsNarrowWindow, useIsTablet } from '../../hooks/useWindowSize';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 
 const TILES = [
   { routeName: 'BlackScreenCheck', icon: 'help-circle', color: colors.violet },
@@ -21,7 +21,7 @@ const TILES = [
 export function TroubleshootTiles() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const isWide = useWindowDimensions().width >= sizes.twoColumnMinWidth;
+  const isWide = useIsTablet();
   const isNarrow = useIsNarrowWindow();
   return (
     <>

@@ -1,6 +1,6 @@
 import type { Game } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, MAX_TILE_FONT_SCALE } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { GameCover } from '../../components/GameCover';
@@ -9,7 +9,8 @@ import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { isShutdownStatus } from '../../services/polling/shutdown';
-import { colors, sizes, spacing } from '../../theme';
+import { useIsTablet } from '../../hooks/useWindowSize';
+import { colors, spacing } from '../../theme';
 import { formatDaysAgo } from '../../utils/formatTime';
 import { joinDetails } from '../../utils/joinDetails';
 
@@ -31,8 +32,8 @@ export function RecentGameTile({ game, badge, onPress, onShowDetails }: Props) {
   const { t } = useTranslation();
   const boxId = useActiveBox().id;
   const status = useBoxStatus(boxId);
-  const isWideWindow = useWindowDimensions().width >= sizes.twoColumnMinWidth;
-  const isCard = isWideWindow && !isShutdownStatus(status);
+  const isTablet = useIsTablet();
+  const isCard = isTablet && !isShutdownStatus(status);
   const currentTimeMs = useCurrentTimeMs(REFRESH_INTERVAL_MS);
   const { appId, name, coverUrl, lastPlayedAt } = game;
   const day = formatDaysAgo(lastPlayedAt ?? currentTimeMs, currentTimeMs);

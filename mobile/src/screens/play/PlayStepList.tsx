@@ -15,8 +15,8 @@ const MIN_FULL_LIST_HEIGHT = 740;
 const STEP_ICONS: Record<PlayStepId, IconName> = {
   tvPower: 'tv',
   tvInput: 'log-in',
-  box: 'sunrise',
-  steam: 'gamepad',
+  box: 'monitor',
+  steam: 'airplay',
   launch: 'play',
 };
 
