@@ -31,7 +31,7 @@ test('acceptance 2: the correct PIN leads to a Dashboard with telemetry', async 
   await enterPin(SIMULATED_PIN);
   await pressButton('Open Dashboard');
 
-  expect(await screen.findByText('3 d 4 h')).toBeOnTheScreen();
+  expect(await screen.findByText('3d 4h')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'bazzite' })).toBeOnTheScreen();
 });
 

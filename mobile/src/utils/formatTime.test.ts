@@ -5,8 +5,8 @@ test.each([
   [59, '0 min'],
   [42 * 60, '42 min'],
   [125 * 60, '2 h 5 min'],
-  [76 * 3600, '3 d 4 h'],
-  [400 * 86_400, '400 d 0 h'],
+  [76 * 3600, '3d 4h'],
+  [400 * 86_400, '400d 0h'],
 ])('%i elapsed seconds read "%s"', (seconds, expectedText) => {
   expect(formatElapsedTime(seconds)).toBe(expectedText);
 });

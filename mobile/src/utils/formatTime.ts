@@ -10,7 +10,7 @@ function splitDuration(totalSeconds: number) {
   };
 }
 
-/** The two largest units: `3 d 4 h`, `2 h 5 min` or `42 min`. */
+/** The two largest units: `3d 4h`, `2 h 5 min` or `42 min`. */
 export function formatElapsedTime(totalSeconds: number): string {
   const { days, hours, minutes } = splitDuration(totalSeconds);
   if (days > 0) return t('common.duration.days', { days, hours });

@@ -60,7 +60,7 @@ test('skips the TV offer with one tap', async () => {
 
   await pressButton('Skip');
 
-  expect(await screen.findByText('3 d 4 h')).toBeOnTheScreen();
+  expect(await screen.findByText('3d 4h')).toBeOnTheScreen();
 });
 
 test('opens the Dashboard when no TV was found, and offers the list from there', async () => {
