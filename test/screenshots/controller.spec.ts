@@ -129,7 +129,7 @@ test('Diagnostics', async ({ page, home, openPairedApp, saveScreenshot }) => {
   await saveScreenshot('diagnostics');
 
   await home.pc.stopAgent();
-  await expect(page.getByText('Last known')).toBeVisible();
+  await expect(page.getByText('Last known', { exact: true })).toBeVisible();
   await saveScreenshot('diagnostics-unreachable');
 
   await home.pc.startAgent();
