@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useHasLargeText } from '../../hooks/useWindowSize';
 import { spacing } from '../../theme';
 
 interface Props {
@@ -24,13 +23,12 @@ export function LogToolbar({
   onRefresh,
 }: Props) {
   const { t } = useTranslation();
-  const placeholderKey = useHasLargeText() ? 'logs.shortFilter' : 'logs.filter';
   return (
     <View style={styles.toolbar}>
       <View style={styles.controls}>
         <View style={styles.filter}>
           <SearchField
-            placeholder={t(placeholderKey, { count: lineCount })}
+            placeholder={t('logs.filter', { count: lineCount })}
             value={filterText}
             onChangeText={onChangeFilterText}
           />
