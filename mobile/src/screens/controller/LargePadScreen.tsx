@@ -20,7 +20,6 @@ export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
   const channel = useInputChannel();
   const isFocused = useIsFocused();
   const isLargePad = usePreferencesStore((state) => state.largePad);
-  const isGamepad = usePreferencesStore((state) => state.controllerMode === 'gamepad');
   const padLayout = usePreferencesStore((state) => state.padLayout);
   const updatePreferences = useUpdatePreferences();
   const { isLandscape, padding } = useLargePadFrame();
@@ -32,6 +31,7 @@ export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
   );
   useBackGuard(exitLargePad);
   const dock = useKeyboardDock();
+  const isGamepad = dock.surfaceMode === 'gamepad';
 
   useEffect(() => {
     if (!isLargePad) navigation.goBack();
@@ -56,7 +56,7 @@ export function LargePadScreen({ navigation }: RootScreenProps<'LargePad'>) {
           ) : (
             <LargePadToolbar
               isOverlay={isGamepad && isLandscape}
-              hasLayoutSwitch={isGamepad && !dock.isOpen}
+              hasLayoutSwitch={isGamepad}
               isKeyboardOpen={dock.isOpen}
               onKeyboardChange={dock.setIsOpen}
               onExit={exitLargePad}
