@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { AgentClient } from '../services/agent/agentClient.types';
 import { hasErrorCode } from '../services/agent/agentError';
 import { useActiveBox, useAgentClient } from './useActiveBox';
@@ -20,8 +20,8 @@ export interface AgentQuery<T> {
   data: T | undefined;
   /** The last result of any age, for content that stays on screen disabled or in grey. */
   lastData: T | undefined;
+  /** It lasts while the next read is pending, unless the query was inactive in between. */
   error: Error | null;
-  /** Unlike `error`, this also lasts while the next read is pending. */
   isError: boolean;
   refetch: () => Promise<unknown>;
 }
@@ -53,14 +53,19 @@ export function useAgentQuery<T>(
     if (isActive) void refetch({ cancelRefetch: false });
   }, [isActive, refetch]);
 
+  // TanStack Query clears the error of a query without data as soon as the next read starts.
+  const [previousError, setPreviousError] = useState<Error | null>(null);
+  const latestError = error ?? (isFetched && data === undefined ? previousError : null);
+  const retainedError = isActive ? latestError : null;
+  if (retainedError !== previousError) setPreviousError(retainedError);
+
   // Leaving the app cancels a read, which is not a failure of the box.
-  const isCancelled = hasErrorCode(error, 'cancelled');
-  const isError = !isCancelled && (error !== null || (isFetched && data === undefined));
+  const isError = latestError !== null && !hasErrorCode(latestError, 'cancelled');
   const isCurrent = isBoxAvailable && !isError && !(isPolled && isStale);
   return {
     data: isCurrent ? data : undefined,
     lastData: data,
-    error: isError ? error : null,
+    error: isError ? latestError : null,
     isError,
     refetch,
   };

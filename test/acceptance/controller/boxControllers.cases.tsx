@@ -1,7 +1,10 @@
+import { AgentError } from '@armrest/mobile/src/services/agent/agentError';
+import * as controllersApi from '@armrest/mobile/src/services/agent/api/controllers.api';
 import { colors } from '@armrest/mobile/src/theme';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderPairedApp } from '../../support/app/renderApp';
 import { pressButton, pressButtons } from '../../support/app/userActions';
+import { registerCleanup } from '../../support/cleanup';
 
 async function renderWithTwoPads(initialScreen = undefined) {
   const { simulatedBox } = await renderPairedApp({
@@ -27,6 +30,37 @@ test('the tile in Actions opens the list while no pad is connected', async () =>
   await pressButton('Controllers');
 
   expect(await screen.findByText('No controller is connected')).toBeOnTheScreen();
+});
+
+describe('while the read after a failed first read is pending', () => {
+  async function renderPendingRead() {
+    const fetchSpy = jest
+      .spyOn(controllersApi, 'fetchControllers')
+      .mockRejectedValueOnce(new AgentError('unreachable', 'Connection refused'))
+      .mockReturnValue(new Promise(() => undefined));
+    registerCleanup(() => fetchSpy.mockRestore());
+    const app = await renderPairedApp({ initialScreen: 'BoxControllers' });
+    await waitFor(() => expect(fetchSpy).toHaveBeenCalledTimes(2));
+    return app;
+  }
+
+  test('the cause stays on screen', async () => {
+    await renderPendingRead();
+
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(screen.getByText(/^Can't reach the box/)).toBeOnTheScreen();
+  });
+
+  test('a failure from before an outage gives way to the skeleton', async () => {
+    const { home } = await renderPendingRead();
+    home.conditions.setState({ isOffline: true });
+    await screen.findByText('Connect to your home network');
+
+    home.conditions.setState({ isOffline: false });
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
 });
 
 test('states a failure of both lists once', async () => {
