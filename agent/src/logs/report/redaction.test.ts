@@ -23,6 +23,8 @@ test.each([
   ['no route to nas.attic.lan or berg.duckdns.org.', 'no route to [host] or [host].'],
   ['certificate of cloud.berg.se has expired', 'certificate of [host] has expired'],
   ['smb://kim:secret@10.0.0.2/roms', 'smb://[user]@[address]/roms'],
+  ['smb://kim:se@cret@10.0.0.2/roms', 'smb://[user]@[address]/roms'],
+  ['GET http://10.0.0.2/items?api_key=f00d failed', 'GET http://[address]/items?[query] failed'],
   ['mnt-sam\\x2dpc.mount failed', 'mnt-[host].mount failed'],
   ['%2Fhome%2Fsam%2F, backup\\x2dsam.service', '%2Fhome%2F[user]%2F, backup\\x2d[user].service'],
   ['cannot resolve attic-nas.local', 'cannot resolve [host]'],

@@ -22,8 +22,10 @@ const COUNTRY_SUFFIX = '(?!cc|db|go|gz|js|ko|py|rs|sh|so|xz)[a-z]{2}';
 const PUBLIC_SUFFIXES = `com|net|org|edu|info|biz|dev|app|xyz|cloud|online|site|home|${COUNTRY_SUFFIX}`;
 
 const FORMAT_REPLACEMENTS: Replacement[] = [
-  // A URL's credentials.
-  [/(?<=:\/\/)[^\s/@]{1,256}(?=@)/g, '[user]'],
+  // A URL's credentials. The password can contain `@`.
+  [/(?<=:\/\/)[^\s/]{1,256}(?=@)/g, '[user]'],
+  // A URL's query can hold an access token.
+  [/(:\/\/[^\s?]{1,512}\?)[^\s'"]+/g, '$1[query]'],
   // An instance of a systemd template, such as `user@1000.service`, is not an email address.
   [/\b[\w.+-]{1,64}@(?:[\w-]+\.)+(?!service|socket|target|scope|slice)[a-z]{2,}\b/gi, '[email]'],
   // PipeWire joins a network speaker's host name, address and port with dots.
@@ -44,8 +46,10 @@ const FORMAT_REPLACEMENTS: Replacement[] = [
 
 /** Returns a function that replaces names, addresses and Steam ids with placeholders. */
 export function createRedactor(names: PrivateNames): (text: string) => string {
+  const qualifiedDomains = names.domainNames.filter((name) => name.includes('.'));
+  const hostNames = new Set([...names.hostNames, ...qualifiedDomains]);
   const namedValues = [
-    ...[...new Set(names.hostNames)].map((name) => ({ name, placeholder: '[host]' })),
+    ...[...hostNames].map((name) => ({ name, placeholder: '[host]' })),
     ...names.userNames.map((name) => ({ name, placeholder: '[user]' })),
     ...names.steamAccountIds.map((name) => ({ name, placeholder: '[steam-id]' })),
   ];
@@ -70,7 +74,7 @@ export function createRedactor(names: PrivateNames): (text: string) => string {
 function createWordPattern(name: string): RegExp {
   // A mount unit's name escapes each hyphen of its path.
   const nameSource = escapePattern(name).replaceAll('-', String.raw`(?:-|\\x2d)`);
-  const placeholderText = String.raw`(?<=\[)(?:user|host|name|email|address|steam-id)\]`;
+  const placeholderText = String.raw`(?<=\[)(?:user|host|name|email|address|steam-id|query)\]`;
   return new RegExp(`${WORD_START}(?!${placeholderText})${nameSource}(?![a-z])`, 'giu');
 }
 

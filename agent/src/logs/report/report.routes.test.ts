@@ -60,6 +60,7 @@ test.each([
   ['a mounted share', 'garage'],
   ['an entry of the hosts file', 'printer'],
   ['a host in the search domain', 'camera.bergs.example'],
+  ['the search domain', 'bergs.example'],
 ])('removes the name of %s', async (_, hostName) => {
   expect(await readMessages([`${hostName} timed out`])).toEqual(['[host] timed out']);
 });
@@ -93,8 +94,19 @@ test.each([
   'tracker failed 10 times on http://localhost:47990',
   'cannot open steam://open/bigpicture in qrc:/Main.qml',
   'page fault (src_id:0 ring:24 vmid:5) from pid 812',
+  'pcieport 0000:00:01.1: AER: Corrected error received from 0000:03:00.0',
+  'systemd-backlight@backlight:amdgpu_bl0.service: Failed',
+  'Failed to restart gamescope-session-plus@steam',
+  "Couldn't resolve host name",
+  'Failed to resolve hostname: Temporary failure in name resolution',
 ])('keeps %s', async (message) => {
   expect(await readMessages([message])).toEqual([message]);
+});
+
+test('does not treat the first byte of a MAC address as a host name', async () => {
+  const [message] = await readMessages(['connect to DC:17:D8:3A:11:0B failed', 'DC link is down']);
+
+  expect(message).toBe('DC link is down');
 });
 
 test('lists the first line of each distinct message, oldest first', async () => {
