@@ -1,8 +1,12 @@
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { rmSync } from 'node:fs';
 import type { LauncherFailure } from '@armrest/shared';
 import * as z from 'zod';
-import { readHostFileSync, resolveHostPath } from '../host/hostFiles';
+import {
+  listHostDirectorySync,
+  readHostFileSync,
+  resolveHostPath,
+  writeHostFileSync,
+} from '../host/hostFiles';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { describeLauncher } from './launcherLabels';
 
@@ -17,9 +21,9 @@ const launcherExitSchema = z.object({
 });
 type LauncherExit = z.infer<typeof launcherExitSchema>;
 
-/** Steam or systemd is the parent of `run-launcher`, so the agent reads the newest exit from a file. */
-export function readLauncherExit(host: LinuxHost): LauncherExit | null {
-  const json = readHostFileSync(host, getExitPath(host));
+/** Steam or systemd is the parent of `run-launcher`, so the agent reads its result from a file. */
+export function readLauncherExit(host: LinuxHost, launcherId: string): LauncherExit | null {
+  const json = readHostFileSync(host, `${getExitDirectory(host)}/${launcherId}`);
   try {
     return json ? launcherExitSchema.parse(JSON.parse(json)) : null;
   } catch {
@@ -29,24 +33,22 @@ export function readLauncherExit(host: LinuxHost): LauncherExit | null {
 
 /** Keeps the first exit that is saved for a run, so that a quit can record itself in advance. */
 export function saveLauncherExit(host: LinuxHost, launcherId: string, exitCode: number): void {
-  if (readLauncherExit(host)?.launcherId === launcherId) return;
-  const path = resolveHostPath(host, getExitPath(host));
-  mkdirSync(dirname(path), { recursive: true });
-  writeFileSync(path, JSON.stringify({ launcherId, exitCode, exitedAtMs: host.getTimeMs() }));
+  if (readLauncherExit(host, launcherId)) return;
+  const json = JSON.stringify({ launcherId, exitCode, exitedAtMs: host.getTimeMs() });
+  writeHostFileSync(host, `${getExitDirectory(host)}/${launcherId}`, json);
 }
 
-export function deleteLauncherExit(host: LinuxHost): void {
-  rmSync(resolveHostPath(host, getExitPath(host)), { force: true });
+export function deleteLauncherExit(host: LinuxHost, launcherId: string): void {
+  rmSync(resolveHostPath(host, getExitDirectory(host), launcherId), { force: true });
 }
 
-export function isFailedExit({ exitCode }: LauncherExit): boolean {
-  return !NORMAL_EXIT_CODES.includes(exitCode);
-}
-
+/** The newest failure within `MAX_FAILURE_AGE_MS`. */
 export function readLauncherFailure(host: LinuxHost): LauncherFailure | null {
-  const exit = readLauncherExit(host);
-  if (!exit || !isFailedExit(exit)) return null;
-  if (Math.abs(host.getTimeMs() - exit.exitedAtMs) > MAX_FAILURE_AGE_MS) return null;
+  const [exit] = listHostDirectorySync(host, getExitDirectory(host))
+    .flatMap((launcherId) => readLauncherExit(host, launcherId) ?? [])
+    .filter(({ exitCode }) => !NORMAL_EXIT_CODES.includes(exitCode))
+    .sort((first, second) => second.exitedAtMs - first.exitedAtMs);
+  if (!exit || Math.abs(host.getTimeMs() - exit.exitedAtMs) > MAX_FAILURE_AGE_MS) return null;
   return {
     title: describeLauncher(host, exit.launcherId)?.label ?? 'Launcher',
     exitCode: exit.exitCode,
@@ -54,6 +56,6 @@ export function readLauncherFailure(host: LinuxHost): LauncherFailure | null {
   };
 }
 
-function getExitPath({ runtimeDirectory }: LinuxHost): string {
-  return `${runtimeDirectory}/armrest-launchers/last-exit.json`;
+function getExitDirectory({ runtimeDirectory }: LinuxHost): string {
+  return `${runtimeDirectory}/armrest-launchers/exits`;
 }

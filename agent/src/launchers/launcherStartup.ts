@@ -1,7 +1,7 @@
 import { pollUntil } from '@armrest/shared';
 import type { AgentContext } from '../agentContext';
 import { ApiError } from '../http/apiError';
-import { deleteLauncherExit, isFailedExit, readLauncherExit } from './launcherExit';
+import { deleteLauncherExit, readLauncherExit } from './launcherExit';
 import { listRunningPrograms } from './runningPrograms';
 
 /** A program that lacks a library or rejects its arguments exits within this time. */
@@ -9,8 +9,8 @@ export const LAUNCHER_STARTUP_MS = 3000;
 const STARTUP_TIMEOUT_MS = 6000;
 
 /**
- * Rejects when the launcher exits with an error during its startup. A timeout is not a failure,
- * because Steam can delay a start behind a dialog.
+ * Rejects when an error or a signal ends the launcher during its startup. A timeout is not a
+ * failure, because Steam can delay a start behind a dialog.
  */
 export async function waitForStartup(context: AgentContext, launcherId: string): Promise<void> {
   const { host } = context;
@@ -20,17 +20,13 @@ export async function waitForStartup(context: AgentContext, launcherId: string):
         program.launcherId === launcherId &&
         host.getTimeMs() - program.startedAtMs >= LAUNCHER_STARTUP_MS,
     );
-
-  function readExit() {
-    const lastExit = readLauncherExit(host);
-    return lastExit?.launcherId === launcherId ? lastExit : null;
-  }
+  const readExit = () => readLauncherExit(host, launcherId);
 
   await pollUntil(() => hasStarted() || readExit(), { timeoutMs: STARTUP_TIMEOUT_MS });
   const exit = readExit();
-  if (!exit || !isFailedExit(exit)) return;
+  if (!exit || exit.exitCode === 0) return;
   // The response reports this failure, so telemetry must not repeat it.
-  deleteLauncherExit(host);
+  deleteLauncherExit(host, launcherId);
   throw new ApiError(
     'command_failed',
     `Launcher exited during its startup: id=${launcherId} exitCode=${exit.exitCode}`,

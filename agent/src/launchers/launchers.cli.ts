@@ -62,7 +62,7 @@ async function runLauncher(host: LinuxHost, launcherId: string): Promise<number>
   if (!launcher) throw new Error(`Launcher is not on the allowlist: id=${launcherId}`);
 
   logEvent(host, 'Running launcher', { argv: launcher.argv });
-  deleteLauncherExit(host);
+  deleteLauncherExit(host, launcherId);
   const exitCode = await host.runForegroundProgram(launcher.argv).catch((error: unknown) => {
     logError(host, 'Launcher did not start', { argv: launcher.argv, cause: String(error) });
     return NOT_EXECUTABLE_EXIT_CODE;

@@ -86,7 +86,7 @@ async function startLauncher(
   if (listLauncherProcessIds(context, launcherId).length > 0) return;
 
   logRequest(host, requester, 'Starting launcher', { argv });
-  deleteLauncherExit(host);
+  deleteLauncherExit(host, launcherId);
   if (readDisplaySession(context) === 'game') {
     await launchThroughSteam(context, launcher, requester);
   } else {
