@@ -45,6 +45,7 @@ test.each([INSTALLED_PATH, UNIT_PATH, BASHRC_PATH])(
 
 test("removes only the agent's files from the runtime directory", async () => {
   const host = createSetupHost({
+    '/run/user/1000/armrest.sock': '',
     '/run/user/1000/armrest-sleep-timer.json': '{}',
     '/run/user/1000/armrest-launchers/0123456789abcdef.json': '{}',
     '/run/user/1000/gamescope-environment': '',

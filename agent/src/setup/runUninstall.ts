@@ -40,10 +40,10 @@ export async function runUninstall(
   console.log('armrest-agent is uninstalled.');
 }
 
-/** Removes the sleep timer and the launcher labels, which would otherwise remain until a reboot. */
+/** The sleep timer, launcher files and a killed agent's socket would remain until a reboot. */
 function removeRuntimeFiles(host: LinuxHost): void {
   const entryNames = listHostDirectorySync(host, host.runtimeDirectory);
-  for (const entryName of entryNames.filter((name) => name.startsWith('armrest-'))) {
+  for (const entryName of entryNames.filter((name) => name.startsWith('armrest'))) {
     rmSync(resolveHostPath(host, host.runtimeDirectory, entryName), {
       recursive: true,
       force: true,
