@@ -60,7 +60,9 @@ test.each([
 
     await pressButton('Diagnostics');
 
-    const nativeScreens = screen.UNSAFE_root.findAll(({ type }) => type === 'RNSScreen');
+    const nativeScreens = screen.UNSAFE_root.findAll(({ type }) =>
+      ['RNSScreen', 'RNSModalScreen'].includes(type),
+    );
     const orientations = nativeScreens.flatMap(({ props }) => props.screenOrientation ?? []);
     expect(orientations).toEqual([defaultOrientation, 'landscape', defaultOrientation]);
   },
