@@ -19,6 +19,14 @@ function setUpAudio(replies = {}) {
   return { host, client: createRouteClient(createAudioRoutes, host) };
 }
 
+/** Skips the time for which the agent waits for the change to take effect. */
+async function postChange(client, route: string, request: object) {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  const response = client.post(`/audio/${route}`, request);
+  await jest.advanceTimersByTimeAsync(2000);
+  return response;
+}
+
 test.each([
   ['Volume: 0.57\n', { volumePct: 57, isMuted: false }],
   ['Volume: 0.00 [MUTED]\n', { volumePct: 0, isMuted: true }],
@@ -40,7 +48,7 @@ test.each([
 ])('POST /audio/%s with %j runs wpctl %j', async (route, request, expectedArguments) => {
   const { host, client } = setUpAudio();
 
-  await client.post(`/audio/${route}`, request);
+  await postChange(client, route, request);
 
   expect(listExecutedCommands(host)).toContainEqual(['wpctl', ...expectedArguments]);
 });
@@ -55,9 +63,15 @@ test.each([
   [5, true],
   [-5, false],
 ])('a step of %d while muted unmutes: %s', async (stepPct, isUnmuted) => {
-  const { host, client } = setUpAudio({ 'get-volume': 'Volume: 0.45 [MUTED]\n' });
+  const { host, client } = setUpAudio({
+    'get-volume': 'Volume: 0.45 [MUTED]\n',
+    'set-volume': async () => {
+      stubPrograms(host, { 'get-volume': `Volume: 0.${45 + stepPct} [MUTED]\n` });
+      return {};
+    },
+  });
 
-  await client.post('/audio/volume', { stepPct });
+  await postChange(client, 'volume', { stepPct });
 
   expect(listExecutedCommands(host).flat().includes('set-mute')).toBe(isUnmuted);
 });
@@ -90,12 +104,29 @@ test('responds with unsupported on a box without wpctl', async () => {
   expect(body).toMatchObject({ errorCode: 'unsupported' });
 });
 
-test('fails when set-default exits with 0 and the output stays inactive', async () => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-  const { client } = setUpAudio({ 'pw-dump': JSON.stringify([HDMI_NODE]) });
-  const response = client.post('/audio/output', { outputId: 'hdmi' });
+test.each([
+  ['volume', { volumePct: 30 }],
+  ['volume', { stepPct: 5 }],
+  ['mute', { isMuted: true }],
+  ['output', { outputId: 'hdmi' }],
+])(
+  'POST /audio/%s with %j fails when wpctl exits with 0 and changes nothing',
+  async (route, request) => {
+    const { client } = setUpAudio({ 'pw-dump': JSON.stringify([HDMI_NODE]) });
 
-  await jest.advanceTimersByTimeAsync(2000);
+    const { body } = await postChange(client, route, request);
 
-  expect((await response).body).toMatchObject({ errorCode: 'command_failed' });
+    expect(body).toMatchObject({ errorCode: 'command_failed' });
+  },
+);
+
+test.each([
+  [5, '1.00', 100],
+  [-5, '0.00', 0],
+])('a step of %d at the limit %s succeeds', async (stepPct, level, volumePct) => {
+  const { client } = setUpAudio({ 'get-volume': `Volume: ${level}\n` });
+
+  const { body } = await client.post('/audio/volume', { stepPct });
+
+  expect(body).toEqual({ volumePct, isMuted: false });
 });

@@ -1,9 +1,13 @@
-import type { BoxVolume, VolumeRequest } from '@armrest/shared';
+import { pollUntil, type BoxVolume, type VolumeRequest } from '@armrest/shared';
 import { runCheckedCommand, runCommand } from '../commands/runCommand';
 import type { LinuxHost } from '../host/linuxHost.types';
 import { ApiError } from '../http/apiError';
 import type { Requester } from '../http/http.types';
 import { findRelativeSinkName, sendVolumeMessage } from './relativeVolume';
+
+const CHANGE_TIMEOUT_MS = 500;
+// A Bluetooth device with 16 levels rounds a request by up to half of one level.
+const MAX_ROUNDING_PCT = 3;
 
 /** Resolves to null while no output is active. */
 export async function readVolume(host: LinuxHost): Promise<BoxVolume | null> {
@@ -26,12 +30,19 @@ export async function changeVolume(
     return { ...previousVolume, isRelative: true };
   }
   // wpctl clamps the result to the limit, which would lower a volume that is already above 100%.
-  const limit = (Math.max(100, previousVolume.volumePct) / 100).toFixed(2);
-  const values = { limit, volume: formatVolumeArgument(request) };
+  const limitPct = Math.max(100, previousVolume.volumePct);
+  const values = { limit: (limitPct / 100).toFixed(2), volume: formatVolumeArgument(request) };
   await runCheckedCommand(host, 'setVolume', { values, requester });
+  const expectedPct = Math.min(limitPct, computeRequestedPct(previousVolume, request));
+  const volume = await waitForVolume(
+    host,
+    `expectedPct=${expectedPct}`,
+    ({ volumePct }) =>
+      volumePct !== previousVolume.volumePct ||
+      Math.abs(volumePct - expectedPct) <= MAX_ROUNDING_PCT,
+  );
   const isStepUp = 'stepPct' in request && request.stepPct > 0;
-  if (previousVolume.isMuted && isStepUp) return setMute(host, false, requester);
-  return readActiveVolume(host);
+  return volume.isMuted && isStepUp ? setMute(host, false, requester) : volume;
 }
 
 /** A relative output has only a mute key, so it toggles for either value of `isMuted`. */
@@ -46,7 +57,27 @@ export async function setMute(
     return { ...(await readActiveVolume(host)), isRelative: true };
   }
   await runCheckedCommand(host, 'setMute', { values: { isMuted: isMuted ? '1' : '0' }, requester });
-  return readActiveVolume(host);
+  return waitForVolume(host, `isMuted=${isMuted}`, (volume) => volume.isMuted === isMuted);
+}
+
+/** Waits for `hasEffect`, because wpctl also exits with 0 when the output ignores a change. */
+async function waitForVolume(
+  host: LinuxHost,
+  changeDescription: string,
+  hasEffect: (volume: BoxVolume) => boolean,
+): Promise<BoxVolume> {
+  async function readChangedVolume() {
+    const volume = await readActiveVolume(host);
+    return hasEffect(volume) ? volume : null;
+  }
+
+  const changedVolume = await pollUntil(readChangedVolume, { timeoutMs: CHANGE_TIMEOUT_MS });
+  if (changedVolume) return changedVolume;
+  throw new ApiError('command_failed', `Audio output ignored wpctl: ${changeDescription}`);
+}
+
+function computeRequestedPct({ volumePct }: BoxVolume, request: VolumeRequest): number {
+  return 'volumePct' in request ? request.volumePct : Math.max(0, volumePct + request.stepPct);
 }
 
 /** Sends one key press for a step of any size: the TV or receiver defines the increment. */

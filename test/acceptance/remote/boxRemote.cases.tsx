@@ -56,6 +56,14 @@ test.each([
   expect(simulatedBox.audio.getVolume()).toEqual(expectedVolume);
 });
 
+test('reports a mute that the box ignores', async () => {
+  await renderRemote(({ pc }) => (pc.audio.ignoresChanges = true));
+
+  await pressButtons('Mute');
+
+  expect(await screen.findByText(/^The box tried, but it didn't work/)).toBeOnTheScreen();
+});
+
 test('sends one key for a swipe on the ring', async () => {
   const { simulatedBox } = await renderRemote();
   await findEnabledButton('OK');
