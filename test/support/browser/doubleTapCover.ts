@@ -1,5 +1,14 @@
 import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS } from '@armrest/mobile/src/utils/doubleTap';
+import { waitForDelay } from '@armrest/shared';
 import type { Locator, Page } from '@playwright/test';
+
+const DOUBLE_TAP_EVENT_TYPES = [
+  'mousePressed',
+  'mouseReleased',
+  'mousePressed',
+  'mouseReleased',
+] as const;
+const EVENT_INTERVAL_MS = 75;
 
 /**
  * Playwright clicks so quickly that the app takes two clicks at one position for a double tap. This
@@ -24,10 +33,28 @@ export async function installDoubleTapCover(page: Page): Promise<void> {
   );
 }
 
-/** Lets both clicks reach the app, 150 ms apart. */
+/**
+ * Lets both clicks reach the app, with timestamps 150 ms apart. `dblclick` waits for the page between
+ * its clicks, so on a loaded machine they are two separate taps.
+ */
 export async function doubleTapControl(control: Locator): Promise<void> {
   await control.click({ trial: true });
-  const style = await control.page().addStyleTag({ content: 'double-tap-cover { display: none }' });
-  await control.dblclick({ delay: 75 });
+  const page = control.page();
+  const style = await page.addStyleTag({ content: 'double-tap-cover { display: none }' });
+  const center = await control.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
+  const session = await page.context().newCDPSession(page);
+  const startedAtMs = Date.now();
+  for (const [eventIndex, type] of DOUBLE_TAP_EVENT_TYPES.entries()) {
+    const timestamp = (startedAtMs + eventIndex * EVENT_INTERVAL_MS) / 1000;
+    const event = { type, timestamp, ...center, button: 'left', clickCount: 1 } as const;
+    await session.send('Input.dispatchMouseEvent', event);
+    await waitForDelay(EVENT_INTERVAL_MS);
+  }
+  await session.detach();
+  // The caller's next click must not count as part of this double tap.
+  await waitForDelay(DOUBLE_TAP_INTERVAL_MS);
   await style.evaluate((element: Element) => element.remove());
 }
