@@ -1,23 +1,28 @@
 import type { Billing, PurchaseResult } from '@armrest/mobile/src/platform/billing.types';
-import type { PhoneConditionsStore } from './phoneConditions';
+import { runAfterHang, type PhoneConditionsStore } from './phoneConditions';
 
 /** An app store whose responses depend on `conditions`. A prior purchase counts once it is restored. */
 export function createFakeBilling(conditions: PhoneConditionsStore): Billing {
   let hasReceipt = false;
 
   function completeRequest(outcome: PurchaseResult['outcome']): Promise<PurchaseResult> {
-    if (conditions.getState().isStoreUnavailable)
-      return Promise.resolve({ outcome: 'store-unavailable' });
-    if (outcome !== 'unlocked') return Promise.resolve({ outcome });
-    hasReceipt = true;
-    conditions.setState({ hasPriorPurchase: true });
-    return Promise.resolve({ outcome, purchaseToken: 'fake-purchase-token' });
+    return runAfterHang(conditions, 'isStoreHung', (): PurchaseResult => {
+      const { isStoreUnavailable, isReceiptDropped } = conditions.getState();
+      if (isStoreUnavailable) return { outcome: 'store-unavailable' };
+      if (outcome !== 'unlocked') return { outcome };
+      if (!isReceiptDropped) {
+        hasReceipt = true;
+        conditions.setState({ hasPriorPurchase: true });
+      }
+      return { outcome, purchaseToken: 'fake-purchase-token' };
+    });
   }
 
   function completeQuery<T>(result: T): Promise<T> {
-    return conditions.getState().isStoreUnavailable
-      ? Promise.reject(new Error('Store cannot be reached: isStoreUnavailable=true'))
-      : Promise.resolve(result);
+    return runAfterHang(conditions, 'isStoreHung', () => {
+      if (!conditions.getState().isStoreUnavailable) return result;
+      throw new Error('Store cannot be reached: isStoreUnavailable=true');
+    });
   }
 
   return {

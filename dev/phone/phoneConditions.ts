@@ -12,6 +12,8 @@ export interface PhoneConditions {
   isBroadcastRefused: boolean;
   isDatabaseFailing: boolean;
   isKeychainFailing: boolean;
+  isDatabaseHung: boolean;
+  isKeychainHung: boolean;
   /** Reading one of these items fails, as when Android's Keystore cannot decrypt it. */
   unreadableKeychainKeys: string[];
   clockOffsetMs: number;
@@ -21,6 +23,9 @@ export interface PhoneConditions {
   /** The scanner shows one button per code; a press scans it. */
   visibleQrCodes: { label: string; text: string }[];
   isStoreUnavailable: boolean;
+  isStoreHung: boolean;
+  /** Buy and Restore report a purchase, and the store keeps no receipt for it. */
+  isReceiptDropped: boolean;
   hasPriorPurchase: boolean;
   nextPurchaseOutcome: 'unlocked' | 'cancelled' | 'pending';
 }
@@ -35,13 +40,34 @@ export function createPhoneConditions(): PhoneConditionsStore {
     isBroadcastRefused: false,
     isDatabaseFailing: false,
     isKeychainFailing: false,
+    isDatabaseHung: false,
+    isKeychainHung: false,
     unreadableKeychainKeys: [],
     clockOffsetMs: 0,
     fontScale: 1,
     installedAtMs: 0,
     visibleQrCodes: [],
     isStoreUnavailable: false,
+    isStoreHung: false,
+    isReceiptDropped: false,
     hasPriorPurchase: false,
     nextPurchaseOutcome: 'unlocked',
   }));
+}
+
+/** Runs `operation` at once, or as soon as `conditionName` is cleared. */
+export async function runAfterHang<T>(
+  conditions: PhoneConditionsStore,
+  conditionName: 'isDatabaseHung' | 'isKeychainHung' | 'isStoreHung',
+  operation: () => T,
+): Promise<T> {
+  if (!conditions.getState()[conditionName]) return operation();
+  await new Promise<void>((resolve) => {
+    const unsubscribe = conditions.subscribe((state) => {
+      if (state[conditionName]) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+  return operation();
 }

@@ -2,7 +2,7 @@ import type { SqlDatabase, SqlValue } from '@armrest/mobile/src/platform/storage
 import { Buffer } from 'buffer';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import type { PhoneConditionsStore } from './phoneConditions';
-import { runUnlessFailing, type PhoneStorage } from './simulatedStorage';
+import { runStorageOperation, type PhoneStorage } from './simulatedStorage';
 
 const STORAGE_KEY = 'database';
 const ENABLE_FOREIGN_KEYS = 'PRAGMA foreign_keys = ON';
@@ -11,7 +11,7 @@ export function archiveSimulatedDatabase(
   storage: PhoneStorage,
   conditions: PhoneConditionsStore,
 ): Promise<void> {
-  return runUnlessFailing(conditions, 'isDatabaseFailing', () => {
+  return runStorageOperation(conditions, 'Database', () => {
     storage.setItem(`${STORAGE_KEY}-damaged-${Date.now()}`, storage.getItem(STORAGE_KEY) ?? '');
     storage.removeItem(STORAGE_KEY);
   });
@@ -29,7 +29,7 @@ export async function openSimulatedDatabase(
   database.run(ENABLE_FOREIGN_KEYS);
 
   function writeInTransaction(applyChanges: () => void): Promise<void> {
-    return runUnlessFailing(conditions, 'isDatabaseFailing', () => {
+    return runStorageOperation(conditions, 'Database', () => {
       database.run('BEGIN');
       try {
         applyChanges();
@@ -61,6 +61,6 @@ export async function openSimulatedDatabase(
         for (const { sql, parameters } of statements) database.run(sql, parameters);
       }),
     selectRows: (sql, parameters) =>
-      runUnlessFailing(conditions, 'isDatabaseFailing', () => readRows(sql, parameters)),
+      runStorageOperation(conditions, 'Database', () => readRows(sql, parameters)),
   };
 }

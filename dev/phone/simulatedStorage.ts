@@ -1,6 +1,6 @@
 import type { CachedFile, FileCache, Keychain } from '@armrest/mobile/src/platform/storage.types';
 import { Buffer } from 'buffer';
-import type { PhoneConditionsStore } from './phoneConditions';
+import { runAfterHang, type PhoneConditionsStore } from './phoneConditions';
 
 /** The phone's flash memory: `localStorage` in the preview, a map in tests. */
 export type PhoneStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
@@ -13,15 +13,18 @@ export function createMapStorage(entries = new Map<string, string>()): PhoneStor
   };
 }
 
-/** Runs `operation` as an asynchronous call that rejects while `conditionName` is set. */
-export async function runUnlessFailing<T>(
+/** Runs `operation` as an asynchronous call that hangs or rejects as `conditions` specify. */
+export function runStorageOperation<T>(
   conditions: PhoneConditionsStore,
-  conditionName: 'isDatabaseFailing' | 'isKeychainFailing',
+  storageName: 'Database' | 'Keychain',
   operation: () => T,
 ): Promise<T> {
-  if (conditions.getState()[conditionName])
-    throw new Error(`Storage failed: ${conditionName}=true`);
-  return Promise.resolve(operation());
+  return runAfterHang(conditions, `is${storageName}Hung`, () => {
+    if (conditions.getState()[`is${storageName}Failing`]) {
+      throw new Error(`Storage failed: is${storageName}Failing=true`);
+    }
+    return operation();
+  });
 }
 
 export function createSimulatedKeychain(
@@ -29,7 +32,7 @@ export function createSimulatedKeychain(
   conditions: PhoneConditionsStore,
 ): Keychain {
   const runOperation = <T>(operation: () => T) =>
-    runUnlessFailing(conditions, 'isKeychainFailing', operation);
+    runStorageOperation(conditions, 'Keychain', operation);
 
   function readItem(key: string): string | null {
     if (conditions.getState().unreadableKeychainKeys.includes(key)) {

@@ -2,6 +2,7 @@ import { createEntitlementStore } from '@armrest/mobile/src/store/entitlementSto
 import { createFakeBilling } from '@armrest/dev/phone/fakeBilling';
 import { createPhoneConditions } from '@armrest/dev/phone/phoneConditions';
 import { createMapStorage, createSimulatedKeychain } from '@armrest/dev/phone/simulatedStorage';
+import { installFakeTimers } from '../support/skippableTimers';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const FIRST_LAUNCH_AT = '2027-03-25T20:00:00.000Z';
@@ -23,6 +24,7 @@ function createPhone(storedText?: string) {
   };
   return {
     conditions,
+    billing: platform.billing,
     keychain: platform.keychain,
     startStore: (firstPairedAt?: string) => createEntitlementStore(platform, firstPairedAt),
     setElapsedDays: (dayCount: number) => conditions.setState({ clockOffsetMs: dayCount * DAY_MS }),
@@ -114,4 +116,47 @@ test('an entitlement of a newer format is left unchanged', async () => {
   await startStore();
 
   expect(await keychain.getSecret('entitlement')).toBe(storedText);
+});
+
+describe.each(['buyUnlock', 'restorePurchase'])('%s', (request) => {
+  async function requestFromHungStore() {
+    installFakeTimers({ advanceTimers: false });
+    const { startStore, conditions } = createPhone();
+    conditions.setState({ hasPriorPurchase: true, isStoreHung: true });
+    const store = await startStore();
+    const pendingOutcome = store.getState().requestPurchase(request);
+    await jest.advanceTimersByTimeAsync(30_000);
+    return { store, conditions, outcome: await pendingOutcome };
+  }
+
+  test('is unconfirmed after 30 s without a response', async () => {
+    expect((await requestFromHungStore()).outcome).toBe('unconfirmed');
+  });
+
+  test('unlocks when the store responds after the timeout', async () => {
+    const { store, conditions } = await requestFromHungStore();
+
+    conditions.setState({ isStoreHung: false });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(store.getState().isUnlocked).toBe(true);
+  });
+
+  test('does not unlock when the store holds no receipt for the purchase', async () => {
+    const { startStore, conditions } = createPhone();
+    conditions.setState({ hasPriorPurchase: true, isReceiptDropped: true });
+    const store = await startStore();
+
+    expect(await store.getState().requestPurchase(request)).toBe('unconfirmed');
+    expect(store.getState().isUnlocked).toBe(false);
+  });
+
+  test('unlocks when the store becomes unreachable after it reported the purchase', async () => {
+    const { startStore, conditions, billing } = createPhone();
+    conditions.setState({ hasPriorPurchase: true });
+    jest.spyOn(billing, 'isUnlocked').mockRejectedValue(new Error('Store cannot be reached'));
+    const store = await startStore();
+
+    expect(await store.getState().requestPurchase(request)).toBe('unlocked');
+  });
 });

@@ -25,4 +25,9 @@ test('the recovery screen', async ({ page, home, openApp, saveScreenshot }) => {
   await pressButton(page, 'Retry');
   await expect(page.getByText(/Unlock your phone/)).toBeVisible();
   await saveScreenshot('recovery-keychain');
+
+  home.conditions.setState({ isKeychainHung: true });
+  await pressButton(page, 'Retry');
+  await expect(page.getByText(/storage isn't answering/)).toBeVisible({ timeout: 30_000 });
+  await saveScreenshot('recovery-timeout');
 });

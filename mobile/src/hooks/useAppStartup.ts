@@ -1,3 +1,4 @@
+import { createCallDeduplicator, raceWithTimeout, TimeoutError } from '@armrest/shared';
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { NewerDatabaseError } from '../database/migrateDatabase';
@@ -5,9 +6,16 @@ import type { PlatformServices } from '../platform/platform.types';
 import { createAppRuntime, type AppRuntime } from '../runtime/appRuntime';
 import { KeychainUnavailableError } from '../services/keychain/readSecret';
 
-type StartupErrorReason = 'newerDatabase' | 'keychainUnavailable' | 'unreadableDatabase';
+const STARTUP_TIMEOUT_MS = 8000;
+
+// Retry joins a startup that timed out, because two of them could migrate the database at once.
+const startOrJoinStartup = createCallDeduplicator<PlatformServices, AppRuntime>();
+
+type StartupErrorReason =
+  'storageTimeout' | 'newerDatabase' | 'keychainUnavailable' | 'unreadableDatabase';
 
 function classifyCause(cause: unknown): StartupErrorReason {
+  if (cause instanceof TimeoutError) return 'storageTimeout';
   if (cause instanceof NewerDatabaseError) return 'newerDatabase';
   return cause instanceof KeychainUnavailableError ? 'keychainUnavailable' : 'unreadableDatabase';
 }
@@ -29,7 +37,8 @@ export function useAppStartup(platform: PlatformServices): AppRuntime | null {
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    createAppRuntime(platform).then(setRuntime, (cause: unknown) => {
+    const startup = startOrJoinStartup(platform, () => createAppRuntime(platform));
+    raceWithTimeout(startup, STARTUP_TIMEOUT_MS, 'Startup').then(setRuntime, (cause: unknown) => {
       showBoundary(new StartupError(cause));
     });
   }, [platform, showBoundary]);

@@ -1,3 +1,4 @@
+import { raceWithTimeout, TimeoutError } from '@armrest/shared';
 import { createStore, type StoreApi } from 'zustand';
 import type { PurchaseResult } from '../platform/billing.types';
 import type { PlatformServices } from '../platform/platform.types';
@@ -11,6 +12,9 @@ import { runBestEffort } from '../utils/runBestEffort';
 
 export type PurchaseRequest = 'buyUnlock' | 'restorePurchase';
 
+/** `unconfirmed`: the store did not respond, or does not hold the purchase that it reported. */
+type PurchaseOutcome = PurchaseResult['outcome'] | 'unconfirmed';
+
 export interface EntitlementState {
   isUnlocked: boolean;
   /** Never increases, even when the clock is set back. */
@@ -21,9 +25,11 @@ export interface EntitlementState {
    */
   syncWithStore: () => Promise<void>;
   /** Rejects when an unlock, which then holds until the app closes, could not be saved. */
-  requestPurchase: (request: PurchaseRequest) => Promise<PurchaseResult['outcome']>;
+  requestPurchase: (request: PurchaseRequest) => Promise<PurchaseOutcome>;
 }
 
+// This only enables Buy and Restore again. A purchase that completes later still unlocks.
+const STORE_TIMEOUT_MS = 30_000;
 const STORE_UNAVAILABLE: PurchaseResult = { outcome: 'store-unavailable' };
 
 /**
@@ -56,6 +62,16 @@ export async function createEntitlementStore(
       return updateEntitlement({ unlocked: true, purchaseToken });
     }
 
+    async function completePurchase(request: PurchaseRequest): Promise<PurchaseOutcome> {
+      const result = await billing[request]().catch(() => STORE_UNAVAILABLE);
+      if (result.outcome !== 'unlocked') return result.outcome;
+      // A buyer must not stay locked out because the store became unreachable after the payment.
+      const isConfirmed = await billing.isUnlocked().catch(() => true);
+      if (!isConfirmed) return 'unconfirmed';
+      await recordUnlock(result.purchaseToken);
+      return 'unlocked';
+    }
+
     return {
       isUnlocked: entitlement.unlocked || billing.distribution === 'source',
       remainingTrialDays: entitlement.remainingTrialDays,
@@ -72,9 +88,12 @@ export async function createEntitlementStore(
       },
 
       async requestPurchase(request) {
-        const result = await billing[request]().catch(() => STORE_UNAVAILABLE);
-        if (result.outcome === 'unlocked') await recordUnlock(result.purchaseToken);
-        return result.outcome;
+        try {
+          return await raceWithTimeout(completePurchase(request), STORE_TIMEOUT_MS, request);
+        } catch (error) {
+          if (error instanceof TimeoutError) return 'unconfirmed';
+          throw error;
+        }
       },
     };
   });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderApp, renderPairedApp } from '../../support/app/renderApp';
 import { pressButton } from '../../support/app/userActions';
 
@@ -14,6 +14,32 @@ describe.each(['isDatabaseFailing', 'isKeychainFailing'])('with %s at startup', 
     home.conditions.setState({ [conditionName]: false });
 
     await user.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
+  });
+});
+
+describe.each(['isDatabaseHung', 'isKeychainHung'])('with %s at startup', (conditionName) => {
+  async function renderStartupTimeout() {
+    const { home, restartApp } = await renderPairedApp();
+    home.conditions.setState({ [conditionName]: true });
+    restartApp();
+    await act(() => jest.advanceTimersByTimeAsync(8000));
+    await screen.findByText(/storage isn't answering/);
+    return home;
+  }
+
+  test('the recovery screen does not offer "Start over"', async () => {
+    await renderStartupTimeout();
+
+    expect(screen.queryByRole('button', { name: 'Start over' })).not.toBeOnTheScreen();
+  });
+
+  test('the box is intact when the storage responds after "Retry"', async () => {
+    const { conditions } = await renderStartupTimeout();
+    await pressButton('Retry');
+
+    conditions.setState({ [conditionName]: false });
 
     expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
   });
