@@ -6,9 +6,6 @@ import { useActiveBox } from './useActiveBox';
 import { useAgentQuery, type AgentQuery } from './useAgentQuery';
 import { useLiveState } from './useLiveState';
 import { usePreferencesStore } from './useStores';
-import { useUpdatePreferences } from './useSaveMutation';
-
-const MAX_DISMISSED_NOTICE_COUNT = 100;
 
 /** `resourceName` with the id of the active box's current boot. */
 function useBootResourceName(resourceName: string): string {
@@ -37,15 +34,9 @@ export function useBootNotice<T>(
 ): { notice: T | null; dismissNotice: () => void } {
   const { data = null } = useBootQuery(capability, resourceName, fetchNotice);
   const noticeId = useBootResourceName(resourceName);
-  const dismissedIds = usePreferencesStore((state) => state.dismissedNoticeIds);
-  const updatePreferences = useUpdatePreferences();
-
-  function dismissNotice(): void {
-    const dismissedNoticeIds = [...dismissedIds, noticeId].slice(-MAX_DISMISSED_NOTICE_COUNT);
-    updatePreferences({ dismissedNoticeIds });
-  }
-
-  return { notice: dismissedIds.includes(noticeId) ? null : data, dismissNotice };
+  const isDismissed = usePreferencesStore((state) => state.dismissedNoticeIds.includes(noticeId));
+  const dismissNotice = usePreferencesStore((state) => state.dismissNotice);
+  return { notice: isDismissed ? null : data, dismissNotice: () => dismissNotice(noticeId) };
 }
 
 /** Undefined until it has been read, and with an agent that cannot roll back. */

@@ -4,11 +4,7 @@ import type { StoreApi } from 'zustand';
 import { listRunningPrograms, quitProgram } from '../services/games/runningPrograms';
 import type { PlayRequest, QuitChoice, StartingLaunch } from '../services/play/play.types';
 import { isTargetPlaying } from '../services/play/playRules';
-import {
-  getLastTelemetry,
-  hasLastPollSucceeded,
-  type BoxLiveState,
-} from '../services/polling/liveState';
+import { hasLastPollSucceeded, type BoxLiveState } from '../services/polling/liveState';
 import type { PlayState } from '../store/playStore';
 import type { LaunchTarget } from '../types/game.types';
 import { getPairedBox } from './boxLookup';
@@ -34,9 +30,10 @@ export class LaunchGuard {
     runtime.telemetryStore.subscribe(({ liveStates }, previous) => {
       for (const [boxId, liveState] of Object.entries(liveStates)) {
         const previousState = previous.liveStates[boxId];
-        if (!previousState || previousState.telemetry === liveState.telemetry) continue;
-        this.checkStartingLaunch(boxId);
-        this.reportLauncherFailure(liveState, previousState);
+        const isSamePoll = previousState?.polledAtMs === liveState.polledAtMs;
+        if (isSamePoll && previousState.telemetry === liveState.telemetry) continue;
+        this.checkStartingLaunch(boxId, liveState);
+        this.reportLauncherFailure(liveState);
       }
     });
   }
@@ -116,14 +113,13 @@ export class LaunchGuard {
     }));
   }
 
-  private checkStartingLaunch(boxId: string): void {
+  private checkStartingLaunch(boxId: string, liveState: BoxLiveState): void {
     const launch = this.findStartingLaunch(boxId);
     if (!launch) return;
     const { target, deadlineMs } = launch;
-    const telemetry = this.getTelemetry(boxId);
-    if (!telemetry || isTargetPlaying(target, telemetry)) {
+    if (!liveState.telemetry || isTargetPlaying(target, liveState.telemetry)) {
       this.removeLaunch(launch);
-    } else if (performance.now() >= deadlineMs) {
+    } else if (performance.now() >= deadlineMs && hasLastPollSucceeded(liveState)) {
       this.removeLaunch(launch);
       // Steam accepts a launch also when it first updates the game or opens a dialog.
       const { showToast } = this.runtime.toastStore.getState();
@@ -132,9 +128,14 @@ export class LaunchGuard {
     }
   }
 
-  private reportLauncherFailure({ telemetry }: BoxLiveState, previousState: BoxLiveState): void {
+  /** The agent repeats a failure for 2 minutes, which can outlast this run of the app. */
+  private reportLauncherFailure({ telemetry }: BoxLiveState): void {
     const failure = telemetry?.launcherFailure;
-    if (!failure || failure.at === getLastTelemetry(previousState)?.launcherFailure?.at) return;
+    if (!failure) return;
+    const { dismissedNoticeIds, dismissNotice } = this.runtime.preferencesStore.getState();
+    const noticeId = `launcher-failure/${failure.at}`;
+    if (dismissedNoticeIds.includes(noticeId)) return;
+    dismissNotice(noticeId);
     this.runtime.toastStore.getState().showToast('error', t('games.launch.stopped', failure));
   }
 

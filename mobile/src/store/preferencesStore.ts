@@ -13,17 +13,19 @@ const VIEW_PREFERENCE_NAMES = [
   'gameOrder',
   'dismissedNoticeIds',
 ];
+const MAX_DISMISSED_NOTICE_COUNT = 100;
 
 export interface PreferencesState extends Preferences {
   /** Rejects, and applies nothing, when a setting in `changes` cannot be saved. */
   updatePreferences: (changes: Partial<Preferences>) => Promise<void>;
+  dismissNotice: (noticeId: string) => void;
 }
 
 export async function createPreferencesStore(
   database: SqlDatabase,
 ): Promise<StoreApi<PreferencesState>> {
   const preferences = await selectPreferences(database);
-  return createStore<PreferencesState>((set) => ({
+  return createStore<PreferencesState>((set, get) => ({
     ...preferences,
     async updatePreferences(changes) {
       const isViewChange = Object.keys(changes).every((name) =>
@@ -32,6 +34,10 @@ export async function createPreferencesStore(
       if (isViewChange) runBestEffort(upsertPreferences(database, changes));
       else await upsertPreferences(database, changes);
       set(changes);
+    },
+    dismissNotice(noticeId) {
+      const noticeIds = [...get().dismissedNoticeIds, noticeId].slice(-MAX_DISMISSED_NOTICE_COUNT);
+      void get().updatePreferences({ dismissedNoticeIds: noticeIds });
     },
   }));
 }

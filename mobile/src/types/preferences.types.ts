@@ -12,7 +12,7 @@ export const preferencesSchema = z.object({
   /** The arrangement of the large pad. */
   padLayout: z.enum(['standard', 'retro']).default('standard'),
   gameOrder: z.enum(['recent', 'name']).default('recent'),
-  /** Oldest first. Each names a kind of notice and a boot id. */
+  /** Oldest first. Each names a kind of notice, and its boot id or time. */
   dismissedNoticeIds: z.array(z.string()).default([]),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -18,6 +18,19 @@ test('another target is not launched while a launch awaits its response', async 
   expect(await firstResult).toBe('launched');
 });
 
+test('a launch stops counting as starting on a box whose telemetry fails', async () => {
+  const { pc, playStore, playTarget, pollBox } = await startPlayRuntime();
+  pc.setTelemetryFailing(true);
+  jest.advanceTimersByTime(20_000);
+  await pollBox();
+  await playTarget();
+
+  jest.advanceTimersByTime(20_000);
+  await pollBox();
+
+  expect(playStore.getState().startingLaunches).toEqual([]);
+});
+
 describe('while another game runs', () => {
   async function openQuitPrompt({ isAsleep = false } = {}) {
     const home = await startPlayRuntime();
@@ -145,5 +158,13 @@ describe('a launcher that fails after its startup', () => {
     await pollBox();
 
     expect(getToast()).toBeNull();
+  });
+
+  test('is not reported again after a restart of the app', async () => {
+    const { restartApp } = await failLauncher();
+
+    const { toastStore } = await restartApp();
+
+    expect(toastStore.getState().toast).toBeNull();
   });
 });

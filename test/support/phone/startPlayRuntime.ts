@@ -47,6 +47,14 @@ export async function startPlayRuntime({ tvName, linkedInputId = 'HDMI_2' }: Opt
     return playController.playTarget({ boxId, target });
   }
 
+  /** A second runtime on the same stored data, after its first poll. */
+  async function restartApp() {
+    const nextRuntime = await createAppRuntime(phone.platform);
+    registerCleanup(getPairedBox(nextRuntime, boxId).client.closeConnections);
+    await nextRuntime.pollBox(boxId);
+    return nextRuntime;
+  }
+
   function backgroundApp(durationMs: number): void {
     phoneStore.setState({ isInForeground: false });
     home.conditions.setState({ clockOffsetMs: durationMs });
@@ -57,11 +65,13 @@ export async function startPlayRuntime({ tvName, linkedInputId = 'HDMI_2' }: Opt
   playStore.subscribe(({ sequence }) => (lastSequence = sequence ?? lastSequence));
   return {
     ...runtime,
+    boxId,
     pc: home.pc,
     tv,
     tvClient,
     client,
     playTarget,
+    restartApp,
     backgroundApp,
     pollBox: () => runtime.pollBox(boxId),
     getLastSequence: () => lastSequence,
