@@ -83,6 +83,18 @@ describe('power', () => {
     expect(tv.getState().power).toBe('standby');
   });
 
+  test('does not wake a Frame that has turned off before the release of the power key', async () => {
+    tv.setModel('frame');
+    tv.wakesOnWebSocket = true;
+    const client = await phone.connectTv(tv);
+    setTimeout(() => tv.setState({ power: 'off' }), 500);
+    setTimeout(() => tv.setState({ power: 'standby' }), 1000);
+
+    await client.setPower(false);
+
+    expect(tv.getState().power).toBe('standby');
+  });
+
   test('sends no key to turn off a TV that entered standby after the last poll', async () => {
     const client = await phone.connectTv(tv);
     tv.setState({ power: 'standby' });

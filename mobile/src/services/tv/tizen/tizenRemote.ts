@@ -1,3 +1,4 @@
+import { waitForDelay } from '@armrest/shared';
 import type { WebSocketConnection } from '../../network/webSocket.types';
 import { createNoTextFieldError, hasTvErrorCode, KeyRevokedError, TvError } from '../tvError';
 import type { TvContext, TvSessionListener } from '../tvProtocol.types';
@@ -36,8 +37,19 @@ export class TizenRemote {
     return this.socket;
   }
 
-  async sendKey(keyName: string, action: 'Click' | 'Press' | 'Release' = 'Click'): Promise<void> {
-    (await this.ensureSocket()).sendText(buildKeyCommand(keyName, action));
+  async sendKey(keyName: string): Promise<void> {
+    (await this.ensureSocket()).sendText(buildKeyCommand(keyName, 'Click'));
+  }
+
+  /**
+   * The release never opens a new socket, which can wake the TV. Timers stop in the background, so
+   * that could happen hours later.
+   */
+  async holdKey(keyName: string, durationMs: number): Promise<void> {
+    const socket = await this.ensureSocket();
+    socket.sendText(buildKeyCommand(keyName, 'Press'));
+    await waitForDelay(durationMs);
+    socket.sendText(buildKeyCommand(keyName, 'Release'));
   }
 
   async launchApp(appId: string): Promise<void> {

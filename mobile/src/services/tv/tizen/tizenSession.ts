@@ -1,4 +1,4 @@
-import { pollUntil, waitForDelay } from '@armrest/shared';
+import { pollUntil } from '@armrest/shared';
 import { watchAbort } from '../cancellation';
 import { readClientKey, verifyDeviceId } from '../tvIdentity';
 import { TV_KEY_CODES } from '../tvKeyCodes';
@@ -57,11 +57,8 @@ export async function openTizenSession(
   }
 
   async function turnOff({ isFrame }: TizenDeviceInfo): Promise<void> {
-    if (isFrame) {
-      await remote.sendKey('KEY_POWER', 'Press');
-      await waitForDelay(FRAME_POWER_HOLD_MS);
-    }
-    await remote.sendKey('KEY_POWER', isFrame ? 'Release' : 'Click');
+    if (isFrame) await remote.holdKey('KEY_POWER', FRAME_POWER_HOLD_MS);
+    else await remote.sendKey('KEY_POWER');
     shutdownEndMs = performance.now() + SHUTDOWN_DURATION_MS;
   }
 
