@@ -7,10 +7,13 @@ import type {
   PlaySequence,
   PlayStepId,
   PlayStepOutcome,
+  PreparationStepId,
 } from '../services/play/play.types';
 import { createPlayFailure } from '../services/play/playErrors';
 import { listPlayStepIds } from '../services/play/playRules';
+import { isShowingBox, readTvState } from '../services/play/tvSteps';
 import { hasLastPollSucceeded } from '../services/polling/liveState';
+import { isShowingPicture } from '../services/tv/tvStatus';
 import { canResumeWake, WakeError } from '../services/wake/wake.service';
 import { canPhoneConnect } from '../store/phoneStore';
 import type { PlayState } from '../store/playStore';
@@ -23,7 +26,7 @@ import { confirmLaunch, findPlayTv, runPreparationStep } from './playSteps';
 
 type PlayResult = 'launched' | 'cancelled';
 
-/** Runs the steps of one-tap play in order, and stops at a failed one until the user decides. */
+/** Runs the steps of one-tap play in order, and stops at one that fails. */
 export class PlayController {
   private abortController = new AbortController();
   private settleSequence: ((result: PlayResult | Promise<PlayResult>) => void) | null = null;
@@ -31,6 +34,7 @@ export class PlayController {
   private pendingLaunch: Promise<void> | null = null;
   /** Set when the current step failed because the phone or the box was not connected. */
   private outage: { device: 'phone' | 'box'; failedAtMs: number } | null = null;
+  private skippedStepIds: PlayStepId[] = [];
 
   constructor(
     private readonly runtime: DeviceRuntime,
@@ -60,13 +64,15 @@ export class PlayController {
   }
 
   /** Opens a sequence that turns on the TV and the box, and launches nothing. */
-  turnOnBox(boxId: string): void {
-    if (!this.sequence) void this.openSequence({ boxId, target: null });
+  turnOnBox(boxId: string, { keepsTvInput = false } = {}): void {
+    if (!this.sequence) void this.openSequence({ boxId, target: null, keepsTvInput });
   }
 
   /** Starts again at the first step, because a device can have turned off since its step ended. */
   retrySequence(): void {
-    if (this.sequence?.failure) void this.runSteps([]);
+    if (!this.sequence?.failure) return;
+    this.skippedStepIds = [];
+    void this.runSteps([]);
   }
 
   /** As `retrySequence`, and repeats a launch request whose response was lost. */
@@ -78,9 +84,11 @@ export class PlayController {
   /** Does nothing unless `stepIndex` is the current step, which can finish during the tap. */
   skipStep(stepIndex: number): void {
     if (this.sequence?.outcomes.length !== stepIndex) return;
+    const { stepIds } = this.sequence;
     const outcomes: PlayStepOutcome[] = [...this.sequence.outcomes, 'skipped'];
     // A TV that is not on cannot change its input.
-    if (this.sequence.stepIds[stepIndex + 1] === 'tvInput') outcomes.push('skipped');
+    if (stepIds[stepIndex + 1] === 'tvInput') outcomes.push('skipped');
+    this.skippedStepIds = stepIds.filter((_stepId, index) => outcomes[index] === 'skipped');
     void this.runSteps(outcomes);
   }
 
@@ -106,7 +114,9 @@ export class PlayController {
     return this.openSequence(request);
   }
 
-  private openSequence(request: Pick<PlaySequence, 'boxId' | 'target'>): Promise<PlayResult> {
+  private openSequence(
+    request: Pick<PlaySequence, 'boxId' | 'target' | 'keepsTvInput'>,
+  ): Promise<PlayResult> {
     this.closeSequence();
     this.runtime.toastStore.getState().hideToast();
     const stepIds = listPlayStepIds(findPlayTv(this.runtime, request.boxId)).filter(
@@ -138,7 +148,11 @@ export class PlayController {
 
     try {
       for (const stepId of sequence.stepIds.slice(outcomes.length)) {
-        outcomes = [...outcomes, await this.runStep(sequence, stepId, signal)];
+        const isSkipped = this.skippedStepIds.includes(stepId);
+        outcomes = [
+          ...outcomes,
+          isSkipped ? 'skipped' : await this.runStep(sequence, stepId, signal),
+        ];
         if (signal.aborted) return;
         this.updateSequence({ outcomes });
       }
@@ -156,11 +170,26 @@ export class PlayController {
   ): Promise<PlayStepOutcome> {
     const { runtime } = this;
     const { boxId, target, isLaunchSent } = sequence;
-    if (stepId !== 'launch') return runPreparationStep(runtime, boxId, stepId, signal);
+    if (stepId !== 'launch') return this.prepareDevice(boxId, stepId, signal);
     if (!target) return 'unnecessary';
     if (isLaunchSent) await confirmLaunch(runtime, { boxId, target }, signal);
     else await this.launchIfApproved({ boxId, target }, signal);
     return 'done';
+  }
+
+  private async prepareDevice(
+    boxId: string,
+    stepId: PreparationStepId,
+    signal: AbortSignal,
+  ): Promise<PlayStepOutcome> {
+    const tv = findPlayTv(this.runtime, boxId);
+    if (tv && this.sequence?.keepsTvInput) {
+      if (stepId === 'tvInput') return isShowingBox(tv) ? 'done' : 'tvInUse';
+      if (stepId === 'tvPower' && !isShowingPicture(await readTvState(tv, signal))) {
+        this.updateSequence({ keepsTvInput: false });
+      }
+    }
+    return runPreparationStep(this.runtime, boxId, stepId, signal);
   }
 
   private async launchIfApproved(
@@ -212,10 +241,11 @@ export class PlayController {
     this.outage = { device, failedAtMs: this.runtime.platform.getTimeMs() };
   }
 
+  /** As `retrySequence`, but the user has not asked for it, so a skipped step stays skipped. */
   private resumeAfterOutage(device: 'phone' | 'box'): void {
     const { outage, runtime } = this;
     if (outage?.device !== device) return;
-    if (canResumeWake(outage.failedAtMs, runtime.platform.getTimeMs())) this.retrySequence();
+    if (canResumeWake(outage.failedAtMs, runtime.platform.getTimeMs())) void this.runSteps([]);
   }
 
   private updateSequence(changes: Partial<PlaySequence>): void {
@@ -227,6 +257,7 @@ export class PlayController {
     this.settleSequence?.(result);
     this.settleSequence = null;
     this.pendingLaunch = null;
+    this.skippedStepIds = [];
     this.store.setState({ sequence: null });
   }
 

@@ -35,6 +35,15 @@ test('an unknown key names both of its causes, which the phone cannot tell apart
   expect(screen.getByText(/reinstalled the agent.*another box has its address/)).toBeOnTheScreen();
 });
 
+test('a box whose key has changed offers no Turn on', async () => {
+  const { simulatedBox } = await renderPairedApp();
+
+  await simulatedBox.reinstallAgent();
+
+  await screen.findByText("This box isn't recognized");
+  expect(screen.queryByRole('button', { name: /^Turn on/ })).not.toBeOnTheScreen();
+});
+
 test('Pair again restores a box whose agent was reinstalled', async () => {
   const { simulatedBox } = await renderPairedApp();
   await simulatedBox.reinstallAgent();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderPairedApp } from '../../support/app/renderApp';
+import { renderAppWithTv } from '../../support/app/renderAppWithTv';
 import { pressButton } from '../../support/app/userActions';
 import { seedPairedBox } from '../../support/phone/seedPhone';
 
@@ -37,4 +38,16 @@ test('Turn on in Fleet goes through another box when the phone cannot send', asy
   await pressButton('Turn on Living room');
 
   expect(await screen.findByText('Living room is on')).toBeOnTheScreen();
+});
+
+test('Turn on in Fleet keeps the input of a TV that is on', async () => {
+  const { home } = await renderAppWithTv('Dashboard');
+  home.webOsTv.setState({ inputId: 'HDMI_1' });
+  await pressButton('Fleet');
+  await home.pc.power.shutDownTo('asleep');
+
+  await pressButton('Turn on Living room');
+
+  await screen.findByText('Living room is on');
+  expect(home.webOsTv.getState().inputId).toBe('HDMI_1');
 });

@@ -1,8 +1,41 @@
+import { canSkipStep } from '@armrest/mobile/src/services/play/playRules';
 import { recordAgentRequests } from '../../support/agent/agentRequests';
 import { GAME, startPlayRuntime } from '../../support/phone/startPlayRuntime';
 import { waitUntil } from '../../support/waitUntil';
 
 const ONE_HOUR_MS = 60 * 60_000;
+
+test('a box that ignores Wake-on-LAN fails its step with advice', async () => {
+  const { pc, playTarget, getLastSequence } = await startPlayRuntime();
+  pc.hardware.setWakeOnLanEnabled(false);
+  await pc.power.shutDownTo('asleep');
+  void playTarget();
+  await waitUntil(getLastSequence);
+
+  jest.advanceTimersByTime(60_000);
+
+  await waitUntil(() => getLastSequence().failure);
+  expect(getLastSequence().failure.message).toMatch(/^No answer after a minute/);
+});
+
+test('a sequence that resumes does not turn on a TV that the user has skipped', async () => {
+  const home = await startPlayRuntime({ tvName: 'webOsTv' });
+  const { pc, tv } = home;
+  tv.wakesOnMagicPacket = false;
+  tv.setState({ power: 'off' });
+  pc.steam.stopSteam();
+  const result = home.playTarget();
+  await waitUntil(home.getLastSequence);
+  home.playController.skipStep(0);
+  await waitUntil(() => home.getLastSequence().outcomes.includes('done'));
+  const setPower = jest.spyOn(home.tvClient, 'setPower');
+
+  home.backgroundApp(1000);
+  pc.steam.startSteam();
+  await result;
+
+  expect(setPower).not.toHaveBeenCalled();
+});
 
 describe('after waking has failed', () => {
   async function failWake() {
@@ -24,6 +57,22 @@ describe('after waking has failed', () => {
     const { getLastSequence } = await failWake();
 
     expect(getLastSequence().failure.message).toMatch(/^This phone couldn't send the wake signal/);
+  });
+
+  test('the step cannot be skipped', async () => {
+    const { getLastSequence } = await failWake();
+
+    expect(canSkipStep(getLastSequence())).toBe(false);
+  });
+
+  test("the box's power button launches nothing after Cancel", async () => {
+    const { pc, playController, pressPowerButton } = await failWake();
+    playController.closeSequence();
+
+    await pressPowerButton();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(pc.steam.getRunningAppId()).toBeNull();
   });
 
   test("the box's power button resumes the sequence", async () => {

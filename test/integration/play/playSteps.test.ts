@@ -3,6 +3,7 @@ import {
   GAME_MODE_UNIT,
 } from '@armrest/dev/simulatedBox/systemd/unitCatalog';
 import { recordAgentRequests } from '../../support/agent/agentRequests';
+import { registerCleanup } from '../../support/cleanup';
 import { GAME, startPlayRuntime } from '../../support/phone/startPlayRuntime';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -135,4 +136,21 @@ test.each([
     recovery: 'checkScreen',
   });
   expect(listDisplayRequests()).toHaveLength(1);
+});
+
+test.each([
+  ['webOsTv', 'on', 'HDMI_1'],
+  ['webOsTv', 'off', 'HDMI_2'],
+  ['googleTv', 'on', 'HDMI_1'],
+  ['googleTv', 'standby', 'HDMI_2'],
+])('with keepsTvInput, a %s that was %s ends on %s', async (tvName, power, expectedInputId) => {
+  const { boxId, pc, tv, tvClient, playController, playStore } = await startPlayRuntime({ tvName });
+  registerCleanup(tvClient.close);
+  tv.setState({ power, inputId: 'HDMI_1' });
+  await pc.power.shutDownTo('asleep');
+
+  playController.turnOnBox(boxId, { keepsTvInput: true });
+  await waitUntil(() => playStore.getState().sequence === null);
+
+  expect(tv.getState()).toMatchObject({ power: 'on', inputId: expectedInputId });
 });

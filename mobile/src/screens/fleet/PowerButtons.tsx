@@ -46,7 +46,8 @@ export function TurnOnButton({ box }: Props) {
   function turnOnBox(): void {
     boxesStore.getState().activateBox(box.id);
     navigation.popTo('BoxTabs', { screen: 'Dashboard' });
-    if (!isLocked) playController.turnOnBox(box.id);
+    // The box can be in another room, where someone is watching its TV.
+    if (!isLocked) playController.turnOnBox(box.id, { keepsTvInput: true });
   }
 
   return (

@@ -9,9 +9,10 @@ export type PlayStepId = PreparationStepId | 'launch';
 
 /**
  * `unconfirmed`: sent to a TV that reports no input. `manual`: the TV has no input selection.
- * `skipped`: the user chose Skip.
+ * `skipped`: the user chose Skip. `tvInUse`: see `PlaySequence.keepsTvInput`.
  */
-export type PlayStepOutcome = 'done' | 'unconfirmed' | 'manual' | 'unnecessary' | 'skipped';
+export type PlayStepOutcome =
+  'done' | 'unconfirmed' | 'manual' | 'unnecessary' | 'skipped' | 'tvInUse';
 
 export type PlayStepStatus = PlayStepOutcome | 'pending' | 'running' | 'failed';
 
@@ -45,6 +46,8 @@ export interface PlaySequence {
   boxId: string;
   /** Null for Turn on, which has no launch step. */
   target: LaunchTarget | null;
+  /** Prevents the input switch. Cleared when the TV is found off, because nobody is watching it. */
+  keepsTvInput?: boolean;
   stepIds: PlayStepId[];
   /** One per finished step, so its length is the index of the current step. */
   outcomes: PlayStepOutcome[];
