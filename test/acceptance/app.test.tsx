@@ -7,4 +7,5 @@ describe('qrPairing', () => void require('./app/qrPairing.cases'));
 describe('recovery', () => void require('./app/recovery.cases'));
 describe('settings', () => void require('./app/settings.cases'));
 describe('showCode', () => void require('./app/showCode.cases'));
+describe('tablet', () => void require('./app/tablet.cases'));
 describe('trial', () => void require('./app/trial.cases'));

@@ -19,7 +19,10 @@ export function isAboveTabs({ routes }: NavigationState, route: { key: string })
   return firstRoute?.name === 'BoxTabs' && laterRoutes.some(({ key }) => key === route.key);
 }
 
-/** Keeps the tabs visible behind a tablet's `FormSheet`. */
+/**
+ * Keeps the tabs visible behind a tablet's form sheet. iOS pushes a `card` below every modal, so a
+ * screen that opens from a form sheet needs these options too.
+ */
 export const OVERLAY_SCREEN_OPTIONS = {
   presentation: 'transparentModal',
   animation: 'fade',

@@ -10,7 +10,8 @@ export function ScreenScrollView(scrollViewProps: ScrollViewProps) {
   const toastStore = use(AppRuntimeContext)?.toastStore;
   const [minHeight, setMinHeight] = useState(0);
 
-  // The content keeps its height while a toast shortens the viewport, so centred content stays put.
+  // The content keeps its height while a toast shortens the viewport, so centred content does not
+  // move. In a form sheet, `minHeight` also keeps the sheet from shrinking with its content.
   function updateMinHeight({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (!toastStore?.getState().toast) setMinHeight(Math.floor(layout.height));
   }

@@ -36,7 +36,11 @@ function RegisteredSlot({ placement, lineCount, style, children }: Props) {
 
   return (
     <>
-      {children && <View style={toast && styles.invisible}>{children}</View>}
+      {children && (
+        <View collapsable={false} style={toast && styles.invisible}>
+          {children}
+        </View>
+      )}
       {toast && (
         <Animated.View
           key={toast.message}
