@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { applyOpacity, colors, radii, shadows, spacing } from '../theme';
 
-const SHEEN_COLORS = [colors.sheen, '#ffffff00', '#ffd9c408'] as const;
+const SHEEN_COLORS = [colors.sheen, '#ffffff00'] as const;
 const HIGHLIGHT_COLORS = ['#ffffff00', '#ffffff59', '#ffffff00'] as const;
 
 interface Props extends ViewProps {
@@ -24,12 +24,7 @@ export function Card({ tintColor, style, children, ...viewProps }: Props) {
       {...viewProps}
     >
       {tintColor === undefined ? (
-        <LinearGradient
-          colors={SHEEN_COLORS}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={StyleSheet.absoluteFill}
-        />
+        <LinearGradient colors={SHEEN_COLORS} style={styles.sheen} />
       ) : (
         <View
           style={[StyleSheet.absoluteFill, { backgroundColor: applyOpacity(tintColor, 0.11) }]}
@@ -56,6 +51,8 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
     overflow: 'hidden',
   },
+  // The height is fixed, because iOS redraws a gradient into a bitmap at each change of its size.
+  sheen: { position: 'absolute', top: 0, left: 0, right: 0, height: 64 },
   highlight: {
     position: 'absolute',
     top: 0,
