@@ -55,7 +55,10 @@ export function SwipeableBoxCard(cardProps: ComponentProps<typeof BoxCard>) {
       containerStyle={styles.container}
       renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
     >
-      <BoxCard {...cardProps} onOpen={openUnlessSwiped} />
+      {/* In an iOS modal, a swipe does not cancel the press on the button where it started. */}
+      <View onMoveShouldSetResponderCapture={() => isSwiped}>
+        <BoxCard {...cardProps} onOpen={openUnlessSwiped} />
+      </View>
     </Swipeable>
   );
 }
