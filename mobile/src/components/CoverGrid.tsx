@@ -93,7 +93,7 @@ export function CoverGridSkeleton() {
 const styles = StyleSheet.create({
   // Each tile has half a gap on both sides.
   content: { paddingHorizontal: spacing.gutter - spacing.gap / 2 },
-  // Without games, the header's empty state takes the grid's place.
+  // Without games, the header's empty state fills the list's height.
   fill: { flexGrow: 1 },
   header: {
     flexGrow: 1,

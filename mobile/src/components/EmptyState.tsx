@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xxl,
   },
-  // On a tablet, the state takes the place and the outline of the content that it stands for.
+  // On a tablet, the state has the size and the outline of the content that it replaces.
   panel: {
     borderRadius: radii.list,
     borderWidth: 1,

@@ -1,8 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 import { View } from 'react-native';
-import { colors } from '../theme';
-
 import Svg, { Path } from 'react-native-svg';
+import { colors } from '../theme';
 
 // Glyphs that Feather lacks, drawn on its 24-unit grid.
 const DRAWN_GLYPH_PATHS = {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { buildSparklinePath, SPARKLINE_HEIGHT, SPARKLINE_WIDTH } from '../utils/sparklinePath';
 import Svg, { Path } from 'react-native-svg';
+import { buildSparklinePath, SPARKLINE_HEIGHT, SPARKLINE_WIDTH } from '../utils/sparklinePath';
 
 interface Props {
   /** Oldest first. */

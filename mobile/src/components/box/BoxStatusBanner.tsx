@@ -124,7 +124,6 @@ function UnreachableNotice({ box }: { box: Box }) {
         />
         <Button
           label={t('common.retry')}
-
           variant="secondary"
           isCompact
           isLoading={retry.isPending}

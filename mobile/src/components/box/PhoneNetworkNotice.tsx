@@ -28,21 +28,3 @@ export function PhoneNetworkNotice() {
     </NoticeCard>
   );
 }
-
-export function LocalNetworkDeniedNotice() {
-  const { t } = useTranslation();
-  const { openSystemSettings } = usePlatform();
-  return (
-    <NoticeCard
-      icon="lock"
-      title={t('box.accessDenied.title')}
-      message={t('box.accessDenied.message')}
-    >
-      <Button
-        label={t('common.openSystemSettings')}
-        isCompact
-        onPress={() => runBestEffort(openSystemSettings())}
-      />
-    </NoticeCard>
-  );
-}

@@ -35,6 +35,7 @@ export function GamesScreen({ navigation, route: { params } }: BoxTabScreenProps
   const hasSidebar = useIsTablet() && (games.length > 0 || isLoading);
   const section = hasSidebar ? 'library' : (params?.section ?? 'library');
   const hasGrid = searchText.trim() !== '' || (section === 'library' && games.length > 0);
+  const isLibraryMissing = section === 'library' && !library.games && !isLoading;
   const selectSection = (nextSection: GamesSection) =>
     navigation.setParams({ section: nextSection });
 
@@ -42,11 +43,7 @@ export function GamesScreen({ navigation, route: { params } }: BoxTabScreenProps
     <LibraryGrid games={games} searchText={searchText} onClearSearch={() => setSearchText('')} />
   ) : (
     <ScreenScrollView key={section}>
-      <BoxStatusBanner
-        isAlone={
-          section === 'remotePlay' || (section === 'library' && !library.games && !isLoading)
-        }
-      />
+      <BoxStatusBanner isAlone={section === 'remotePlay' || isLibraryMissing} />
       {section === 'library' && (
         <LibraryPlaceholder library={library} onOpenLaunchers={() => selectSection('launchers')} />
       )}

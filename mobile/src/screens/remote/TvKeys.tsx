@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { EqualColumns } from '../../components/EqualColumns';
@@ -48,7 +47,6 @@ interface TvExtrasProps extends TvKeyProps {
 }
 
 export function TvExtras({ hasApps, canSendText, onOpenSheet, ...keyProps }: TvExtrasProps) {
-  const { t } = useTranslation();
   const { supportedKeys, isDisabled } = keyProps;
   const sheetTiles = [
     { sheetName: 'apps', icon: 'grid', isSupported: hasApps },
