@@ -66,7 +66,7 @@ function SequenceSheet({ sequence, onClose }: SequenceSheetProps) {
   const buttons = (
     <View style={styles.buttons}>
       <Button
-        label={t(isLaunchSent ? 'play.close' : 'common.cancel')}
+        label={t(isLaunchSent ? 'common.close' : 'common.cancel')}
         variant="secondary"
         onPress={onClose}
         style={styles.button}
