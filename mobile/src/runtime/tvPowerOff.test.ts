@@ -2,6 +2,7 @@ import '../locales/i18n';
 import { createStore } from 'zustand';
 import { TvError } from '../services/tv/tvError';
 import { createPhoneStore } from '../store/phoneStore';
+import { createPlayStore } from '../store/playStore';
 import { createToastStore } from '../store/toastStore';
 import { getTvPowerOffReason, sendWithTvPowerOff } from './tvPowerOff';
 
@@ -14,6 +15,7 @@ function createFixture(tv) {
   const calls: string[] = [];
   const runtime = {
     phoneStore: createPhoneStore(),
+    playStore: createPlayStore(),
     toastStore: createToastStore(),
     tvsStore: createStore(() => ({ retainClient: () => jest.fn() })),
   };
@@ -21,7 +23,7 @@ function createFixture(tv) {
   const sendRequest = jest.fn(async () => calls.push('box'));
   const client = { getState: () => ON_STATE, setPower };
   const sendSleep = (isDeferred = false) =>
-    sendWithTvPowerOff(runtime, { ...tv, client }, { sendRequest, isDeferred });
+    sendWithTvPowerOff(runtime, { ...tv, linkedBoxId: 'box', client }, { sendRequest, isDeferred });
   return { ...runtime, calls, client, setPower, sendRequest, sendSleep };
 }
 
@@ -58,6 +60,16 @@ test('locking the phone before the box has gone down turns off a network TV', as
   await result;
 
   expect(setPower).toHaveBeenCalledTimes(1);
+});
+
+test('a game that is tapped while the box goes to sleep keeps the TV on', async () => {
+  const { playStore, setPower, sendSleep } = createFixture(SAMSUNG_TV);
+  const result = sendSleep();
+
+  playStore.setState({ sequence: { boxId: 'box' } });
+  await result;
+
+  expect(setPower).not.toHaveBeenCalled();
 });
 
 test('a failure of an HDMI-CEC TV does not prevent the sleep', async () => {

@@ -5,7 +5,7 @@ import { describeTvError } from '../services/tv/describeTvError';
 import { checkLinkedInput } from '../services/tv/linkedInput';
 import type { Tv, TvState } from '../services/tv/tv.types';
 import { canControlTv, isShowingPicture } from '../services/tv/tvStatus';
-import type { DeviceRuntime } from './deviceRuntime';
+import type { AppRuntime } from './appRuntime';
 import { runWhileConnected } from './phoneConnectivity';
 
 type PowerOffResult =
@@ -34,7 +34,7 @@ export function getTvPowerOffReason(
 
 /** Rejects with the error of `sendRequest`, and then leaves the TV on unless it was turned off first. */
 export async function sendWithTvPowerOff(
-  runtime: DeviceRuntime,
+  runtime: AppRuntime,
   tv: PlayTv,
   { sendRequest, isDeferred = false }: PowerRequest,
 ): Promise<void> {
@@ -54,13 +54,15 @@ export async function sendWithTvPowerOff(
 
 /** Leaving the app turns off the TV at once, because nothing can wait for the box after that. */
 async function sendBeforeTvPowerOff(
-  runtime: DeviceRuntime,
+  runtime: AppRuntime,
   tv: PlayTv,
   sendRequest: PowerRequest['sendRequest'],
 ): Promise<void> {
   const requestStatus = await runWhileConnected(runtime.phoneStore, (signal) =>
     raceWithAbort(sendRequest(), signal, 'sendRequest'),
   );
+  // The user has tapped a game during the shutdown, and that sequence has already checked the TV.
+  if (runtime.playStore.getState().sequence?.boxId === tv.linkedBoxId) return;
   const result = await turnOffLinkedTv(runtime, tv);
   // In the background the TV's reports do not arrive, so the result is unknown.
   if (requestStatus === 'completed') showTvFailure(runtime, result);
@@ -71,7 +73,7 @@ async function sendBeforeTvPowerOff(
  * request would otherwise be sent when the app is next opened, which can be hours later.
  */
 async function sendAfterTvPowerOff(
-  runtime: DeviceRuntime,
+  runtime: AppRuntime,
   tv: PlayTv,
   sendRequest: PowerRequest['sendRequest'],
 ): Promise<void> {
@@ -85,18 +87,18 @@ async function sendAfterTvPowerOff(
   showTvFailure(runtime, result);
 }
 
-function showTvFailure({ toastStore }: DeviceRuntime, result: PowerOffResult): void {
+function showTvFailure({ toastStore }: AppRuntime, result: PowerOffResult): void {
   if (result.status === 'failed') toastStore.getState().showToast('error', result.errorMessage);
 }
 
 /** The user can have selected another input while the box was shutting down. */
-async function turnOffLinkedTv(runtime: DeviceRuntime, tv: PlayTv): Promise<PowerOffResult> {
+async function turnOffLinkedTv(runtime: AppRuntime, tv: PlayTv): Promise<PowerOffResult> {
   if (getTvPowerOffReason(tv, tv.client.getState()) === null) return { status: 'completed' };
   return turnOffTv(runtime, tv);
 }
 
 /** Runs Remote's power key. The request outlasts its screen, and never rejects. */
-export async function requestTvPowerOff(runtime: DeviceRuntime, tv: PlayTv): Promise<void> {
+export async function requestTvPowerOff(runtime: AppRuntime, tv: PlayTv): Promise<void> {
   const releaseClient = runtime.tvsStore.getState().retainClient(tv.client);
   showTvFailure(runtime, await turnOffTv(runtime, tv));
   releaseClient();
@@ -104,7 +106,7 @@ export async function requestTvPowerOff(runtime: DeviceRuntime, tv: PlayTv): Pro
 
 /** Never rejects. */
 async function turnOffTv(
-  { phoneStore }: DeviceRuntime,
+  { phoneStore }: AppRuntime,
   { client, kind }: PlayTv,
 ): Promise<PowerOffResult> {
   try {

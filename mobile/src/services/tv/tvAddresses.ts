@@ -4,7 +4,7 @@ import { parseHostAddress, type HostAddressErrorReason } from '../network/hostAd
 import type { DiscoveredTv } from './discovery/tvDiscovery';
 import type { TvKind, TvPairingTarget } from './tv.types';
 
-/** A TV reports zeros for an unused interface, and Android hides an address behind the second. */
+/** A TV reports all zeros for an unused interface, and Android `02:00:…` for a hidden address. */
 const PLACEHOLDER_ADDRESSES = ['00:00:00:00:00:00', '02:00:00:00:00:00'];
 
 export const assignedMacAddressSchema = macAddressSchema.refine(
