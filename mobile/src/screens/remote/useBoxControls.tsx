@@ -27,7 +27,10 @@ export function useBoxControls(audio: BoxAudio, onChooseOutput: () => void): Box
   const media = useMedia();
   const isAvailable = useIsBoxAvailable();
   const isConnected = useChannelStatus(({ state }) => state === 'connected');
-  const channelNotice = useChannelStatus(getChannelFault) === null ? null : <InputChannelNotice />;
+  const channelFault = useChannelStatus(getChannelFault);
+  const channelNotice = channelFault === null ? null : <InputChannelNotice />;
+  // The channel's notice already states why the volume cannot be read.
+  const hasSoundCard = isAvailable && !(channelFault === 'noResponse' && audio.hasLoadFailed);
 
   return {
     id,
@@ -63,7 +66,7 @@ export function useBoxControls(audio: BoxAudio, onChooseOutput: () => void): Box
       onToggleMute: audio.toggleMute,
     },
     notice: isAvailable ? channelNotice : <BoxStatusBanner />,
-    extras: isAvailable ? (
+    extras: hasSoundCard ? (
       <BoxSoundCard audio={audio} media={media} onChooseOutput={onChooseOutput} />
     ) : null,
     extrasLabel: t('remote.extras.box'),
