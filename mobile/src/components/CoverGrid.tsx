@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCoverList } from '../hooks/useCoverList';
+import { useListHeightProps } from '../hooks/useFormSheet';
 import { useBottomPadding } from '../hooks/useTabBarLayout';
 import { spacing } from '../theme';
 import { CoverTile, type TileGame } from './CoverTile';
@@ -11,6 +12,7 @@ import { usePaneWidth } from './layout/SplitView';
 import { Skeleton, SkeletonGroup } from './Skeleton';
 
 const MIN_COLUMN_COUNT = 3;
+const MAX_SHORT_LIST_LENGTH = 6;
 const PREFERRED_COLUMN_WIDTH = 150;
 const SKELETON_ROW_COUNT = 4;
 
@@ -40,8 +42,11 @@ export function CoverGrid({
   children,
 }: Props) {
   const listRef = useRef<FlashListRef<TileGame>>(null);
-  const columnCount = useColumnCount();
+  const maxColumnCount = useColumnCount();
+  // A short list has larger covers, so that it leaves less of a tablet empty.
+  const columnCount = games.length <= MAX_SHORT_LIST_LENGTH ? MIN_COLUMN_COUNT : maxColumnCount;
   const paddingBottom = useBottomPadding();
+  const heightProps = useListHeightProps();
   const { listProps, isIndexVisible } = useCoverList();
 
   useEffect(() => {
@@ -51,6 +56,7 @@ export function CoverGrid({
   return (
     <FlashList
       {...listProps}
+      {...heightProps}
       ref={listRef}
       data={games}
       numColumns={columnCount}

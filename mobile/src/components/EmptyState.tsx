@@ -2,11 +2,12 @@ import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsTablet } from '../hooks/useWindowSize';
-import { colors, radii, sizes, spacing } from '../theme';
+import { colors, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { panelStyles } from './layout/Panel';
 import type { LabeledAction } from './TextButton';
 
 interface Props {
@@ -22,9 +23,10 @@ interface Props {
 
 export function EmptyState({ icon, color, title, message, isAlert, action, children }: Props) {
   const isInsideTabs = use(TabBarLayoutContext) !== undefined;
-  const isTablet = useIsTablet();
+  // On a tablet, the state has the size and the outline of the content that it replaces.
+  const isPanel = useIsTablet() && isInsideTabs;
   return (
-    <View style={[styles.container, isTablet && isInsideTabs && styles.panel]}>
+    <View style={[styles.container, isPanel && panelStyles.surface]}>
       <IconTile icon={icon} color={color} shape="large" />
       <View accessible={isAlert} role={isAlert ? 'alert' : undefined} style={styles.texts}>
         <AppText role="heading" variant="heading" isCentered>
@@ -49,13 +51,6 @@ const styles = StyleSheet.create({
     gap: spacing.gutter,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xxl,
-  },
-  // On a tablet, the state has the size and the outline of the content that it replaces.
-  panel: {
-    borderRadius: radii.list,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.panel,
   },
   texts: { width: '100%', maxWidth: sizes.formMaxWidth, gap: spacing.sm },
   button: { paddingHorizontal: spacing.xl },

@@ -1,17 +1,18 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii } from '../theme';
 import { Card } from './Card';
 
 interface Props {
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A card of rows with a divider between them. */
-export function ListGroup({ children }: Props) {
+export function ListGroup({ style, children }: Props) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card style={styles.group}>
+    <Card style={[styles.group, style]}>
       {rows.map((row, index) => (
         <View key={row.key} style={index > 0 && styles.dividedRow}>
           {row}

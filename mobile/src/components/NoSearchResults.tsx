@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { colors } from '../theme';
 import { EmptyState } from './EmptyState';
 
 export interface SearchProps {
@@ -12,7 +11,6 @@ export function NoSearchResults({ searchText, onClearSearch }: SearchProps) {
   return (
     <EmptyState
       icon="search"
-      color={colors.textSecondary}
       title={t('games.search.noResultsTitle')}
       message={t('games.search.noResultsMessage', { query: searchText.trim() })}
       action={{ label: t('games.search.showAll'), onPress: onClearSearch }}

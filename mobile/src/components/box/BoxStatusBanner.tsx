@@ -5,6 +5,7 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useDowntimeText } from '../../hooks/useDowntimeText';
 import { useEntitlementStore } from '../../hooks/useEntitlement';
+import { useIsBehindFormSheet } from '../../hooks/useFormSheet';
 import { useDeepReset } from '../../hooks/useInputChannel';
 import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -24,12 +25,13 @@ import { ReinstallHint } from './ReinstallHint';
 const SHUTDOWN_ICONS = { asleep: 'moon', off: 'power', restarting: 'rotate-cw' } as const;
 
 interface Props {
-  /** True when the screen has nothing to show below the banner, which then fills it. */
+  /** True when the screen has little or nothing below the banner, which then fills it. */
   isAlone?: boolean;
 }
 
 /** States why the active box cannot be used, with the next step. Renders nothing otherwise. */
 export function BoxStatusBanner({ isAlone = false }: Props) {
+  if (useIsBehindFormSheet()) return null;
   return (
     <IsSoleNoticeContext value={isAlone}>
       <BoxStatusNotice />

@@ -4,13 +4,15 @@ import { useIsTablet } from '../../hooks/useWindowSize';
 import { spacing } from '../../theme';
 
 interface Props {
+  /** Keeps one column on a tablet, for cells of very different heights. */
+  isStacked: boolean;
   /** Each child is one cell; a fragment keeps its elements together. */
   children: ReactNode;
 }
 
 /** One column on a phone and two on a tablet, where an unpaired last cell spans both. */
-export function ResponsiveColumns({ children }: Props) {
-  const hasTwoColumns = useIsTablet();
+export function ResponsiveColumns({ isStacked, children }: Props) {
+  const hasTwoColumns = useIsTablet() && !isStacked;
   const cellStyle = [styles.cell, hasTwoColumns && styles.halfCell];
   return (
     <View style={styles.grid}>

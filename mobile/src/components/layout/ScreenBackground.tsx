@@ -1,8 +1,9 @@
-import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isAboveTabs } from '../../navigation/screenOptions';
+import { useIsAboveTabs } from '../../hooks/useFormSheet';
 import { colors } from '../../theme';
+import { CoverPattern } from './CoverPattern';
 import { ScreenGlow } from './ScreenGlow';
 
 interface Props {
@@ -13,11 +14,13 @@ interface Props {
 
 /** Draws `variant`, except behind a form sheet above the tabs, where it dims the tabs. */
 export function ScreenBackground(props: Props) {
-  // The recovery screen has no navigator.
-  const navigation = use(NavigationContext);
-  const route = use(NavigationRouteContext);
-  const hasTabsBehind = navigation && route && isAboveTabs(navigation.getState(), route);
-  return hasTabsBehind ? <BackgroundAboveTabs {...props} /> : <Background {...props} />;
+  if (useIsAboveTabs()) return <BackgroundAboveTabs {...props} />;
+  return (
+    <Background variant={props.variant}>
+      {props.isFormSheet && <CoverPattern />}
+      {props.children}
+    </Background>
+  );
 }
 
 function BackgroundAboveTabs({ variant, isFormSheet, children }: Props) {

@@ -1,24 +1,22 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsFormSheetContext, useIsAboveTabs } from '../../hooks/useFormSheet';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsTablet } from '../../hooks/useWindowSize';
-import { useBottomPadding } from '../../hooks/useTabBarLayout';
+import { useBottomPadding, useTabBarOffset } from '../../hooks/useTabBarLayout';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { ToastSlot } from '../toast/ToastSlot';
 import { ScreenBackground } from './ScreenBackground';
 import { PaneWidthContext } from './SplitView';
 
 const FORM_SHEET_WIDTH_PT = 620;
-const FORM_SHEET_MAX_HEIGHT_PT = 940;
 
 interface Props {
   /** The opaque panel colour without glows, for the controller. */
   isFlat?: boolean;
-  /** For a screen of one column, which a tablet shows as a form sheet: a centred card. */
+  /** For a screen of one column, which a tablet shows as a form sheet: a card that fits it. */
   isNarrow?: boolean;
-  /** Gives that sheet its maximum height, for a virtualized list, which has none of its own. */
-  isTall?: boolean;
   children: ReactNode;
 }
 
@@ -26,14 +24,17 @@ interface Props {
  * The root of every screen: background, top and side safe areas, width limit, keyboard, toasts.
  * Both layouts use one element tree, so `children` keep their state when the window is resized.
  */
-export function ScreenFrame({ isFlat = false, isNarrow = false, isTall = false, children }: Props) {
-  const { top, bottom, left, right } = useSafeAreaInsets();
+export function ScreenFrame({ isFlat = false, isNarrow = false, children }: Props) {
+  const { top, left, right } = useSafeAreaInsets();
   const isFormSheet = useIsTablet() && isNarrow;
+  // Above the tabs a form sheet is top-aligned, so a change of height does not move its header.
+  const isCentered = !useIsAboveTabs();
+  const tabBarOffset = useTabBarOffset();
   const bottomPadding = useBottomPadding();
   const marginBottom = useIsKeyboardVisible() ? spacing.sm : bottomPadding;
   const paddingTop = isFormSheet ? top : Math.max(top, spacing.gap);
   const contentStyle = isFormSheet
-    ? [formSheetStyles.card, isTall && formSheetStyles.tallCard]
+    ? formSheetStyles.card
     : [styles.content, isNarrow && styles.narrowContent];
 
   return (
@@ -43,19 +44,17 @@ export function ScreenFrame({ isFlat = false, isNarrow = false, isTall = false, 
         style={[styles.safeArea, { paddingTop, paddingLeft: left, paddingRight: right }]}
       >
         {isFormSheet && (
-          <View style={formSheetStyles.toastArea}>
+          <View style={[formSheetStyles.toastArea, isCentered && formSheetStyles.spacer]}>
             <ToastSlot placement="formSheet" style={formSheetStyles.toastSlot} />
           </View>
         )}
         <View style={contentStyle}>
           <PaneWidthContext value={isFormSheet ? FORM_SHEET_WIDTH_PT : null}>
-            {children}
+            <IsFormSheetContext value={isFormSheet}>{children}</IsFormSheetContext>
           </PaneWidthContext>
           <ToastSlot placement="screen" style={[styles.toastSlot, { marginBottom }]} />
         </View>
-        {isFormSheet && (
-          <View style={[formSheetStyles.spacer, { minHeight: bottom + spacing.gap }]} />
-        )}
+        {isFormSheet && <View style={[formSheetStyles.spacer, { minHeight: tabBarOffset }]} />}
       </KeyboardAvoidingView>
     </ScreenBackground>
   );
@@ -78,7 +77,6 @@ const formSheetStyles = StyleSheet.create({
   card: {
     flexShrink: 1,
     width: FORM_SHEET_WIDTH_PT,
-    maxHeight: FORM_SHEET_MAX_HEIGHT_PT,
     paddingHorizontal: spacing.gap,
     paddingTop: spacing.lg,
     borderRadius: radii.sheet,
@@ -88,8 +86,7 @@ const formSheetStyles = StyleSheet.create({
     boxShadow: shadows.floating,
     overflow: 'hidden',
   },
-  tallCard: { height: FORM_SHEET_MAX_HEIGHT_PT },
-  toastArea: { flex: 1, width: FORM_SHEET_WIDTH_PT, minHeight: 68 },
+  toastArea: { width: FORM_SHEET_WIDTH_PT, minHeight: 68 },
   toastSlot: { position: 'absolute', bottom: spacing.sm, width: '100%' },
   spacer: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { use, useState } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import { AppRuntimeContext } from '../../hooks/useAppRuntime';
+import { IsFormSheetContext } from '../../hooks/useFormSheet';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { spacing } from '../../theme';
 
@@ -8,12 +9,13 @@ import { spacing } from '../../theme';
 export function ScreenScrollView(scrollViewProps: ScrollViewProps) {
   const paddingBottom = useBottomPadding();
   const toastStore = use(AppRuntimeContext)?.toastStore;
-  const [minHeight, setMinHeight] = useState(0);
-
+  const [viewportHeight, setViewportHeight] = useState(0);
   // The content keeps its height while a toast shortens the viewport, so centred content does not
-  // move. In a form sheet, `minHeight` also keeps the sheet from shrinking with its content.
-  function updateMinHeight({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (!toastStore?.getState().toast) setMinHeight(Math.floor(layout.height));
+  // move. A form sheet has its toast outside, and shrinks with its content.
+  const minHeight = use(IsFormSheetContext) ? 0 : viewportHeight;
+
+  function updateViewportHeight({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (!toastStore?.getState().toast) setViewportHeight(Math.floor(layout.height));
   }
 
   return (
@@ -21,7 +23,7 @@ export function ScreenScrollView(scrollViewProps: ScrollViewProps) {
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.content, { minHeight, paddingBottom }]}
-      onLayout={updateMinHeight}
+      onLayout={updateViewportHeight}
       {...scrollViewProps}
     />
   );

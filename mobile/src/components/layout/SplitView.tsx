@@ -14,7 +14,7 @@ export function usePaneWidth(): number {
 }
 
 interface Props {
-  /** Scrolls independently of `children`. */
+  /** Scrolls independently of `children`, which keep their state when it becomes null. */
   sidebar: ReactNode;
   /** Has its own gutters, as on a phone. */
   children: ReactNode;
@@ -22,14 +22,16 @@ interface Props {
 
 /** For a tablet: short lists beside the screen's main content. */
 export function SplitView({ sidebar, children }: Props) {
-  const mainWidth = usePaneWidth() - SIDEBAR_WIDTH_PT + spacing.gutter;
+  const mainWidth = usePaneWidth() - (sidebar ? SIDEBAR_WIDTH_PT - spacing.gutter : 0);
   return (
     <View style={styles.row}>
-      <View style={styles.sidebar}>
-        <PaneWidthContext value={SIDEBAR_WIDTH_PT}>
-          <ScreenScrollView>{sidebar}</ScreenScrollView>
-        </PaneWidthContext>
-      </View>
+      {sidebar && (
+        <View style={styles.sidebar}>
+          <PaneWidthContext value={SIDEBAR_WIDTH_PT}>
+            <ScreenScrollView>{sidebar}</ScreenScrollView>
+          </PaneWidthContext>
+        </View>
+      )}
       <View style={styles.main}>
         <PaneWidthContext value={mainWidth}>{children}</PaneWidthContext>
       </View>

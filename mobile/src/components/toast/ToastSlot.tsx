@@ -59,6 +59,12 @@ function RegisteredSlot({ placement, lineCount, style, children }: Props) {
   );
 }
 
+/** True while a toast is below the screen's content, which then ends above the tab bar. */
+export function useHasScreenToast(): boolean {
+  const priority = PLACEMENTS.indexOf('screen');
+  return useToastStore(({ toast, slots }) => toast !== null && slots.at(-1)?.priority === priority);
+}
+
 interface TitleProps {
   /** For a screen whose keys fill it and must not move: a toast replaces the title. */
   hasToastSlot?: boolean;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBootNotice } from '../../hooks/useBootQuery';
+import { useIsBehindFormSheet } from '../../hooks/useFormSheet';
 import { useLiveState } from '../../hooks/useLiveState';
 import { fetchUncleanShutdown } from '../../services/agent/api/report.api';
 import { isSessionCause } from '../../services/diagnosis/verdict';
@@ -27,6 +28,7 @@ export function AttentionCards({ children }: Props) {
   const { id: boxId, name } = useActiveBox();
   const isPlaying = useLiveState(boxId, ({ telemetry }) => Boolean(telemetry?.nowPlaying));
   const { verdict, failedUnits } = useBoxHealth();
+  const showsVerdict = !useIsBehindFormSheet();
   const shutdown = useBootNotice('last-shutdown', 'shutdown', fetchUncleanShutdown);
   // The sheet is rendered here, so that it stays open when a crash loop changes the verdict.
   const [selectedAction, setSelectedAction] = useState<BoxAction | null>(null);
@@ -36,10 +38,10 @@ export function AttentionCards({ children }: Props) {
   return (
     <>
       <RollbackNotice />
-      {verdict.status === 'failed' && (
+      {showsVerdict && verdict.status === 'failed' && (
         <FaultCard failure={verdict} onSelectAction={setSelectedAction} />
       )}
-      {verdict.status === 'recovering' && (
+      {showsVerdict && verdict.status === 'recovering' && (
         <VerdictCard
           color={colors.brand}
           title={t('dashboard.recovering.title')}

@@ -8,8 +8,6 @@ import { ReadingTile, ReadingTileSkeleton } from './ReadingTile';
 import { buildEmptyTiles, buildReadingTiles } from './readingTiles';
 import { useFocusedLiveState } from './useFocusedLiveState';
 
-const SKELETON_TILE_COUNT = 4;
-
 interface Props {
   boxId: string;
   isStale: boolean;
@@ -23,8 +21,8 @@ export function ReadingGrid({ boxId, isStale }: Props) {
   if (telemetry === null && !isStale) {
     return (
       <SkeletonGroup style={styles.grid}>
-        {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
-          <ReadingTileSkeleton key={index} />
+        {buildEmptyTiles().map(({ title, sparkline }) => (
+          <ReadingTileSkeleton key={title} hasSparkline={sparkline !== undefined} />
         ))}
       </SkeletonGroup>
     );

@@ -67,13 +67,13 @@ export function ReadingTile({ tile, isStale, isInline }: Props) {
   );
 }
 
-export function ReadingTileSkeleton() {
+export function ReadingTileSkeleton({ hasSparkline }: { hasSparkline: boolean }) {
   const height = useSparklineHeight();
   return (
     <Card style={styles.tile}>
       <Skeleton style={styles.titleSkeleton} />
       <Skeleton style={styles.valueSkeleton} />
-      <Skeleton style={{ height }} />
+      <Skeleton style={hasSparkline ? { height } : styles.meterSkeleton} />
     </Card>
   );
 }
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
   detail: { fontWeight: '500', fontVariant: ['tabular-nums'] },
   chart: { marginTop: 'auto' },
   titleSkeleton: { width: '45%', height: 14 },
+  meterSkeleton: { height: 6 },
   valueSkeleton: { width: '65%', height: 30, marginTop: spacing.xs },
 });

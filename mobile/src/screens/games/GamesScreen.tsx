@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BoxHeader } from '../../components/box/BoxHeader';
 import { BoxStatusBanner } from '../../components/box/BoxStatusBanner';
+import { Panel } from '../../components/layout/Panel';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { SplitView } from '../../components/layout/SplitView';
@@ -32,10 +33,16 @@ export function GamesScreen({ navigation, route: { params } }: BoxTabScreenProps
   const { games = [] } = library;
   const isBoxAvailable = useIsBoxAvailable();
   const isLoading = library.isReadingCache || (isBoxAvailable && !library.games && !library.error);
-  const hasSidebar = useIsTablet() && (games.length > 0 || isLoading);
+  const isTablet = useIsTablet();
+  const isSearching = searchText.trim() !== '';
+  // Search results include the launchers, and an unavailable box lists no programs or hosts.
+  const hasSidebar = isTablet && isBoxAvailable && !isSearching && (games.length > 0 || isLoading);
+  const hasResultPanel = isTablet && isSearching;
   const section = hasSidebar ? 'library' : (params?.section ?? 'library');
-  const hasGrid = searchText.trim() !== '' || (section === 'library' && games.length > 0);
+  const hasGrid = isSearching || (section === 'library' && games.length > 0);
   const isLibraryMissing = section === 'library' && !library.games && !isLoading;
+  const isBannerAlone =
+    section === 'remotePlay' || isLibraryMissing || (isTablet && section === 'launchers');
   const selectSection = (nextSection: GamesSection) =>
     navigation.setParams({ section: nextSection });
 
@@ -43,7 +50,7 @@ export function GamesScreen({ navigation, route: { params } }: BoxTabScreenProps
     <LibraryGrid games={games} searchText={searchText} onClearSearch={() => setSearchText('')} />
   ) : (
     <ScreenScrollView key={section}>
-      <BoxStatusBanner isAlone={section === 'remotePlay' || isLibraryMissing} />
+      <BoxStatusBanner isAlone={isBannerAlone} />
       {section === 'library' && (
         <LibraryPlaceholder library={library} onOpenLaunchers={() => selectSection('launchers')} />
       )}
@@ -68,7 +75,7 @@ export function GamesScreen({ navigation, route: { params } }: BoxTabScreenProps
           value={searchText}
           onChangeText={setSearchText}
         />
-        {!hasSidebar && (
+        {!hasSidebar && !hasResultPanel && (
           <SegmentedControl
             segments={SECTIONS.map((value) => ({ value, label: t(`games.sections.${value}`) }))}
             selectedValue={section}
@@ -76,7 +83,9 @@ export function GamesScreen({ navigation, route: { params } }: BoxTabScreenProps
           />
         )}
       </View>
-      {hasSidebar ? <SplitView sidebar={sidebar}>{content}</SplitView> : content}
+      <SplitView sidebar={hasSidebar ? sidebar : null}>
+        {hasResultPanel ? <Panel>{content}</Panel> : content}
+      </SplitView>
     </ScreenFrame>
   );
 }

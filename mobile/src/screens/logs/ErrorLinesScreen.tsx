@@ -13,7 +13,7 @@ export function ErrorLinesScreen({ route }: RootScreenProps<'ErrorLines'>) {
   const [showsErrorsOnly, setShowsErrorsOnly] = useState(true);
 
   return (
-    <ScreenFrame isNarrow isTall>
+    <ScreenFrame isNarrow>
       <StackHeader title={name} />
       <UnitLog
         key={unit}

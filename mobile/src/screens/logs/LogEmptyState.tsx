@@ -10,7 +10,7 @@ import { SETUP_COMMAND } from '../../services/boxes/agentCommands';
 import { colors, spacing } from '../../theme';
 import type { LogLinesQuery } from './useLogs';
 
-const SKELETON_LINE_COUNT = 12;
+const SKELETON_LINE_COUNT = 15;
 const CAUSE_ICONS = {
   noMatches: { icon: 'search', color: colors.brand },
   noErrors: { icon: 'check', color: colors.positive },

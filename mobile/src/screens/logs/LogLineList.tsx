@@ -5,6 +5,7 @@ import { RefreshControl } from 'react-native';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { ListGroupCell } from '../../components/ListGroupCell';
 import { useCopyText } from '../../hooks/useCopyText';
+import { useListHeightProps } from '../../hooks/useFormSheet';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { colors, spacing } from '../../theme';
 import { LogLineRow } from './LogLineRow';
@@ -32,6 +33,7 @@ export function LogLineList({
   onScrolledChange,
 }: Props) {
   const paddingBottom = useBottomPadding();
+  const heightProps = useListHeightProps();
   const copyText = useCopyText();
   const refreshControl = (
     <RefreshControl
@@ -58,6 +60,7 @@ export function LogLineList({
   }
   return (
     <FlashList
+      {...heightProps}
       ref={ref}
       data={lines}
       keyExtractor={(line) => line.cursor}

@@ -1,14 +1,11 @@
-import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { BoxHeader } from '../../components/box/BoxHeader';
+import { Panel } from '../../components/layout/Panel';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SplitView } from '../../components/layout/SplitView';
 import { useWatchedUnits } from '../../hooks/useActiveBox';
 import { useIsTablet } from '../../hooks/useWindowSize';
-import { useBottomPadding } from '../../hooks/useTabBarLayout';
-import { colors, radii, spacing } from '../../theme';
 import type { BoxTabScreenProps } from '../../types/navigation.types';
 import { UnitLog } from './UnitLog';
 import { UnitPicker, type UnitPickerProps } from './UnitPicker';
@@ -18,7 +15,6 @@ import { WatchUnitPrompt } from './WatchUnitPrompt';
 export function LogsScreen({ navigation, route: { params } }: BoxTabScreenProps<'Logs'>) {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
-  const marginBottom = useBottomPadding();
   const watchedUnits = useWatchedUnits();
   const [showsErrorsOnly, setShowsErrorsOnly] = useState(false);
   const unit = params?.unit ?? watchedUnits[0];
@@ -52,10 +48,7 @@ export function LogsScreen({ navigation, route: { params } }: BoxTabScreenProps<
       <BoxHeader title={t('tabs.Logs')} />
       {isTablet ? (
         <SplitView sidebar={<UnitSidebar {...pickerProps} />}>
-          <View style={[styles.panel, { marginBottom }]}>
-            {/* The panel ends above the tab bar, so its content needs no padding for it. */}
-            <TabBarLayoutContext value={undefined}>{log}</TabBarLayoutContext>
-          </View>
+          <Panel>{log}</Panel>
         </SplitView>
       ) : (
         <>
@@ -66,16 +59,3 @@ export function LogsScreen({ navigation, route: { params } }: BoxTabScreenProps<
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {
-    flex: 1,
-    marginHorizontal: spacing.gutter,
-    paddingTop: spacing.gutter,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-    overflow: 'hidden',
-  },
-});

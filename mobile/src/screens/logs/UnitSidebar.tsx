@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { RadioRow } from '../../components/RadioRow';
 import { StateIndicator } from '../../components/StateIndicator';
 import { getUnitStatus } from '../../services/units/unitStatus';
+import { spacing } from '../../theme';
 import { formatUnitName } from '../../utils/formatUnitName';
 import { UNIT_STATUS_COLORS } from '../services/unitStatusColors';
 import { useUnitState } from '../services/useServices';
@@ -14,28 +15,28 @@ import type { UnitPickerProps } from './UnitPicker';
 export function UnitSidebar({ units, selectedUnit, onSelect, onEdit }: UnitPickerProps) {
   const { t } = useTranslation();
   return (
-    <>
+    <ListGroup style={styles.fill}>
       <View role="radiogroup" aria-label={t('logs.picker')}>
-        <ListGroup>
-          {units.map((unit) => (
-            <UnitRow
-              key={unit}
-              unit={unit}
-              name={formatUnitName(unit, units)}
-              isSelected={unit === selectedUnit}
-              onPress={() => onSelect(unit)}
-            />
-          ))}
-        </ListGroup>
+        {units.map((unit) => (
+          <UnitRow
+            key={unit}
+            unit={unit}
+            name={formatUnitName(unit, units)}
+            isSelected={unit === selectedUnit}
+            onPress={() => onSelect(unit)}
+          />
+        ))}
       </View>
-      <Button
-        label={t('logs.editServices')}
-        icon="edit-2"
-        variant="secondary"
-        isCompact
-        onPress={onEdit}
-      />
-    </>
+      <View style={styles.footer}>
+        <Button
+          label={t('logs.editServices')}
+          icon="edit-2"
+          variant="secondary"
+          isCompact
+          onPress={onEdit}
+        />
+      </View>
+    </ListGroup>
   );
 }
 
@@ -59,3 +60,8 @@ function UnitRow({ unit, name, isSelected, onPress }: RowProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  footer: { padding: spacing.gutter },
+});

@@ -37,7 +37,7 @@ export function RemotePlayHostScreen({ route }: RootScreenProps<'RemotePlayHost'
   }
 
   return (
-    <ScreenFrame isNarrow isTall={hasGames}>
+    <ScreenFrame isNarrow>
       <StackHeader title={host?.name ?? t('games.sections.remotePlay')} />
       {hasGames ? (
         <HostGameGrid host={host} otherHosts={hosts?.filter((other) => other !== host) ?? []} />

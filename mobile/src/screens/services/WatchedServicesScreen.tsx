@@ -51,7 +51,7 @@ export function WatchedServicesScreen() {
   }
 
   return (
-    <ScreenFrame isNarrow isTall>
+    <ScreenFrame isNarrow>
       <StackHeader title={t('services.title')} />
       <View style={styles.search}>
         <SearchField

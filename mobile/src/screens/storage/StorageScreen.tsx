@@ -39,7 +39,7 @@ export function StorageScreen({ navigation, route }: RootScreenProps<'Storage'>)
   const hasDiskPicker =
     hasStorageCapability && disks.length > 1 && disks.length <= MAX_SEGMENT_COUNT;
   return (
-    <ScreenFrame isNarrow isTall>
+    <ScreenFrame isNarrow>
       <StackHeader title={getTitle()} />
       {hasDiskPicker && selectedDisk && (
         <View style={styles.diskPicker}>

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListGroupCell } from '../../components/ListGroupCell';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useCoverList } from '../../hooks/useCoverList';
+import { useListHeightProps } from '../../hooks/useFormSheet';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { sortByLeastRecent } from '../../services/games/gameOrder';
 import { colors, spacing } from '../../theme';
@@ -23,6 +24,7 @@ interface Props {
 export function StoredGameList({ games, children }: Props) {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
+  const heightProps = useListHeightProps();
   const { listProps, isIndexVisible } = useCoverList();
   const [order, setOrder] = useState<'size' | 'lastPlayed'>('size');
   const [selectedGame, setSelectedGame] = useState<StoredGame | null>(null);
@@ -58,6 +60,7 @@ export function StoredGameList({ games, children }: Props) {
     <>
       <FlashList
         {...listProps}
+        {...heightProps}
         data={sortedGames}
         renderItem={({ item, index }) => (
           <ListGroupCell index={index} rowCount={games.length}>
