@@ -29,3 +29,23 @@ test('presents a screen that opens from a form sheet as a modal too', async () =
     'transparentModal',
   ]);
 });
+
+test('omits the banner of the tab behind a form sheet', async () => {
+  const { home } = await renderPairedApp();
+  await pressButtons('Fleet');
+
+  act(() => home.conditions.setState({ isOffline: true }));
+
+  expect(
+    await screen.findAllByText('Connect to your home network', { includeHiddenElements: true }),
+  ).toHaveLength(1);
+});
+
+test('lists a launcher once in a search', async () => {
+  const { user } = await renderPairedApp({ initialTab: 'Games' });
+  await screen.findByText('Moonlight');
+
+  await user.paste(screen.getByPlaceholderText('Search games and launchers'), 'moonlight');
+
+  expect(await screen.findAllByText('Moonlight')).toHaveLength(1);
+});
