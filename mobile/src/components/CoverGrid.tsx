@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCoverList } from '../hooks/useCoverList';
-import { useListHeightProps } from '../hooks/useFormSheet';
+import { useListHeightProps } from './layout/useFormSheet';
 import { useBottomPadding } from '../hooks/useTabBarLayout';
 import { spacing } from '../theme';
 import { CoverTile, type TileGame } from './CoverTile';

@@ -5,7 +5,7 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useDowntimeText } from '../../hooks/useDowntimeText';
 import { useEntitlementStore } from '../../hooks/useEntitlement';
-import { useIsBehindFormSheet } from '../../hooks/useFormSheet';
+import { useIsBehindFormSheet } from '../layout/useFormSheet';
 import { useDeepReset } from '../../hooks/useInputChannel';
 import { usePhoneNetworkFault } from '../../hooks/usePhoneNetworkFault';
 import { useRootNavigation } from '../../hooks/useRootNavigation';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsAboveTabs } from '../../hooks/useFormSheet';
+import { useIsAboveTabs } from './useFormSheet';
 import { colors } from '../../theme';
 import { CoverPattern } from './CoverPattern';
 import { ScreenGlow } from './ScreenGlow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IsFormSheetContext, useIsAboveTabs } from '../../hooks/useFormSheet';
+import { IsFormSheetContext, useIsAboveTabs } from './useFormSheet';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsTablet } from '../../hooks/useWindowSize';
 import { useBottomPadding, useTabBarOffset } from '../../hooks/useTabBarLayout';

@@ -1,7 +1,7 @@
 import { use, useState } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import { AppRuntimeContext } from '../../hooks/useAppRuntime';
-import { IsFormSheetContext } from '../../hooks/useFormSheet';
+import { IsFormSheetContext } from './useFormSheet';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { spacing } from '../../theme';
 

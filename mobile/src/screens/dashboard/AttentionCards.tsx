@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBootNotice } from '../../hooks/useBootQuery';
-import { useIsBehindFormSheet } from '../../hooks/useFormSheet';
+import { useIsBehindFormSheet } from '../../components/layout/useFormSheet';
 import { useLiveState } from '../../hooks/useLiveState';
 import { fetchUncleanShutdown } from '../../services/agent/api/report.api';
 import { isSessionCause } from '../../services/diagnosis/verdict';

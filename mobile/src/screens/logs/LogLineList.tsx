@@ -5,7 +5,7 @@ import { RefreshControl } from 'react-native';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { ListGroupCell } from '../../components/ListGroupCell';
 import { useCopyText } from '../../hooks/useCopyText';
-import { useListHeightProps } from '../../hooks/useFormSheet';
+import { useListHeightProps } from '../../components/layout/useFormSheet';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { colors, spacing } from '../../theme';
 import { LogLineRow } from './LogLineRow';

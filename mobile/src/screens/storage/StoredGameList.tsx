@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListGroupCell } from '../../components/ListGroupCell';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useCoverList } from '../../hooks/useCoverList';
-import { useListHeightProps } from '../../hooks/useFormSheet';
+import { useListHeightProps } from '../../components/layout/useFormSheet';
 import { useBottomPadding } from '../../hooks/useTabBarLayout';
 import { sortByLeastRecent } from '../../services/games/gameOrder';
 import { colors, spacing } from '../../theme';

@@ -1,8 +1,8 @@
 import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
 import { createContext, use, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { isAboveTabs } from '../navigation/screenOptions';
-import { useIsTablet } from './useWindowSize';
+import { isAboveTabs } from '../../navigation/screenOptions';
+import { useIsTablet } from '../../hooks/useWindowSize';
 
 /** True inside a form sheet: the card in which a tablet shows a screen of one column. */
 export const IsFormSheetContext = createContext(false);
