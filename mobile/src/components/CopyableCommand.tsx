@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCopyText } from '../hooks/useCopyText';
+import { useHasLargeText } from '../hooks/useWindowSize';
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 import { fieldStyles } from './fieldStyles';
@@ -14,15 +15,21 @@ interface Props {
 export function CopyableCommand({ command }: Props) {
   const { t } = useTranslation();
   const copyText = useCopyText();
+  const hasLargeText = useHasLargeText();
   return (
     <PressableScale
       aria-label={t('common.copyCommand', { command })}
       onPress={() => copyText(command)}
       style={fieldStyles.frame}
     >
-      <AppText variant="mono" color={colors.text} style={styles.command}>
-        {command}
-      </AppText>
+      {/* A single Text would also wrap at a hyphen, which splits `--exec` into `-` and `-exec`. */}
+      <View style={[styles.words, { columnGap: hasLargeText ? spacing.gap : spacing.sm }]}>
+        {command.split(' ').map((word, index) => (
+          <AppText key={index} variant="mono" color={colors.text} style={styles.word}>
+            {word}
+          </AppText>
+        ))}
+      </View>
       <View style={fieldStyles.accessory}>
         <Icon name="copy" size={18} color={colors.brand} />
       </View>
@@ -31,5 +38,6 @@ export function CopyableCommand({ command }: Props) {
 }
 
 const styles = StyleSheet.create({
-  command: { flex: 1, minWidth: 0, paddingVertical: spacing.gap },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.gap },
+  word: { maxWidth: '100%' },
 });

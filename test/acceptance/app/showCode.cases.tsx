@@ -35,5 +35,5 @@ test('shows the pair command when a running game blocks Show on TV', async () =>
   await pressButtons('Enter PIN', 'Show on TV');
 
   expect(await screen.findByText(/quit the game/)).toBeOnTheScreen();
-  expect(screen.getByText('armrest-agent pair')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Copy armrest-agent pair' })).toBeOnTheScreen();
 });

@@ -174,7 +174,7 @@ describe('with an agent that lacks the Steam check', () => {
     await pressButton('Show the steps');
 
     expect(await screen.findByText(/runs agent 1\.1\.0/)).toBeOnTheScreen();
-    expect(screen.getByText(/armrest-agent setup$/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Copy .*armrest-agent setup$/ })).toBeOnTheScreen();
   });
 
   test('removes the notice after an upgrade during which no poll failed', async () => {

@@ -69,7 +69,7 @@ test('reports missing journal permission with its fix, until it is granted', asy
     systemd.setJournalAccessDenied(true),
   );
   await screen.findByText('No permission to read this log');
-  expect(screen.getByText('armrest-agent setup')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Copy armrest-agent setup' })).toBeOnTheScreen();
 
   simulatedBox.systemd.setJournalAccessDenied(false);
   await user.press(screen.getByRole('button', { name: 'Retry' }));

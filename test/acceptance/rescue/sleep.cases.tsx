@@ -23,7 +23,7 @@ test('reports that Wake-on-LAN is off, with the command that turns it on', async
   await user.press(await screen.findByText("This phone can't wake it yet"));
 
   expect(await screen.findByText("You'll need its power button")).toBeOnTheScreen();
-  expect(screen.getByText('armrest-agent setup')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Copy armrest-agent setup' })).toBeOnTheScreen();
 });
 
 test('warns before Sleep when the phone cannot broadcast', async () => {
