@@ -6,7 +6,7 @@ export function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
-/** `1.8 TB`, `412 GB`, `1.4 GB` or `50 MB`. */
+/** `1.8 TB`, `412 GB`, `1.4 GB` or `50 MB`, with a no-break space before the unit. */
 export function formatGigabytes(gigabytes: number): string {
   const megabytes = Math.round(gigabytes * 1000);
   if (megabytes < 1000) return t('common.megabytes', { value: megabytes });

@@ -4,6 +4,7 @@ import { formatClockTime, formatDaysAgo, formatElapsedTime, formatTimeAgo } from
 test.each([
   [59, '0 min'],
   [42 * 60, '42 min'],
+  [120 * 60, '2 h'],
   [125 * 60, '2 h 5 min'],
   [76 * 3600, '3d 4h'],
   [400 * 86_400, '400d 0h'],

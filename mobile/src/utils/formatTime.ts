@@ -10,12 +10,13 @@ function splitDuration(totalSeconds: number) {
   };
 }
 
-/** The two largest units: `3d 4h`, `2 h 5 min` or `42 min`. */
+/** The two largest units: `3d 4h`, `2 h 5 min`, `2 h` or `42 min`. */
 export function formatElapsedTime(totalSeconds: number): string {
   const { days, hours, minutes } = splitDuration(totalSeconds);
   if (days > 0) return t('common.duration.days', { days, hours });
-  if (hours > 0) return t('common.duration.hours', { hours, minutes });
-  return t('common.duration.minutes', { minutes });
+  if (hours === 0) return t('common.duration.minutes', { minutes });
+  if (minutes === 0) return t('common.duration.hours', { hours });
+  return t('common.duration.hoursAndMinutes', { hours, minutes });
 }
 
 /** `time` is an ISO 8601 string or milliseconds. A time in the future reads as "just now". */
@@ -56,5 +57,5 @@ export function formatDaysAgo(time: string | number, currentTimeMs: number): str
 /** `42 min`, `2 h 5 min`, and from 10 hours on `41 h`: players count hours, not days. */
 export function formatPlayTime(totalSeconds: number): string {
   const hours = Math.floor(totalSeconds / 3600);
-  return hours < 10 ? formatElapsedTime(totalSeconds) : t('games.details.playTimeHours', { hours });
+  return hours < 10 ? formatElapsedTime(totalSeconds) : t('common.duration.hours', { hours });
 }

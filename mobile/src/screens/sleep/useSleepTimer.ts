@@ -17,9 +17,7 @@ export const DEFAULT_SLEEP_DELAY_S = HOUR_S / 2;
 
 /** `30 min`, `1 h 12 min` or `2 h`. It rounds up, so the last minute does not read as 0. */
 export function formatSleepDelay(delayS: number): string {
-  const roundedS = Math.max(1, Math.ceil(delayS / 60)) * 60;
-  if (roundedS % HOUR_S !== 0) return formatElapsedTime(roundedS);
-  return t('power.sleep.hours', { hours: roundedS / HOUR_S });
+  return formatElapsedTime(Math.max(1, Math.ceil(delayS / 60)) * 60);
 }
 
 export function useStartSleepTimer() {

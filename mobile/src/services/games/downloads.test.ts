@@ -8,7 +8,7 @@ import {
 
 test.each([
   ['downloading', 12.4e9, 31e9, '12.4 of 31 GB'],
-  ['downloading', 40e6, 31e9, '40 MB of 31 GB'],
+  ['downloading', 40e6, 31e9, '40\u00a0MB of 31 GB'],
   ['downloading', 12e6, 48.2e6, '12 of 49 MB'],
   ['downloading', 0, 2000, '0 of 1 MB'],
   ['downloading', 0, 0, 'Starting'],
