@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, colors, radii, spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, MAX_TILE_FONT_SCALE } from './AppText';
 
 interface Props {
   stepNumber: number;
@@ -12,7 +12,7 @@ export function NumberedStep({ stepNumber, title, message }: Props) {
   return (
     <View accessible style={styles.step}>
       <View style={styles.badge}>
-        <AppText variant="label" color={colors.brand}>
+        <AppText variant="label" color={colors.brand} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
           {stepNumber}
         </AppText>
       </View>

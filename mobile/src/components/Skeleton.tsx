@@ -23,7 +23,7 @@ interface LineProps {
 }
 
 /** As tall as one line of `AppText`, at any system text size. */
-function SkeletonLine({ variant, width }: LineProps) {
+export function SkeletonLine({ variant, width }: LineProps) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const lineHeight = typography[variant].lineHeight * fontScale;
   return <Skeleton style={{ width, height: lineHeight * 0.6, marginVertical: lineHeight * 0.2 }} />;

@@ -20,3 +20,9 @@ export function useIsNarrowWindow(): boolean {
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
 }
+
+/** Whether a row with a button also fits an icon. With large text, the button has its own line. */
+export function useCanFitRowIcon(): boolean {
+  const isNarrowWindow = useIsNarrowWindow();
+  return useHasLargeText() || !isNarrowWindow;
+}

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
-import { useHasLargeText } from '../../hooks/useWindowSize';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors, spacing } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
-import { AppText } from '../AppText';
+import { AppText, MAX_TILE_FONT_SCALE } from '../AppText';
 import { Icon } from '../Icon';
 import { PressableScale } from '../PressableScale';
 import { StateIndicator } from '../StateIndicator';
@@ -29,7 +28,6 @@ interface Props {
 /** The header of a box tab. A press on its title opens Fleet. */
 export function BoxHeader({ title, subtitle, indicatorColor, hasToastSlot, children }: Props) {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
   const navigation = useRootNavigation();
   const box = useActiveBox();
   const status = useBoxStatus(box.id);
@@ -47,9 +45,11 @@ export function BoxHeader({ title, subtitle, indicatorColor, hasToastSlot, child
           </AppText>
           <View style={styles.statusLine}>
             <StateIndicator color={indicatorColor ?? BOX_STATUS_COLORS[status]} />
+            {/* A second line would move the keys below the header whenever the status changes. */}
             <AppText
               variant="secondary"
-              numberOfLines={hasLargeText ? 2 : 1}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
               style={styles.subtitle}
             >
               {subtitle ?? joinDetails([box.name, showsStatus && t(`box.status.${status}`)])}

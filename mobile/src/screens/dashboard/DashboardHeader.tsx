@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { BoxHeader } from '../../components/box/BoxHeader';
 import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
-import { useIsNarrowWindow } from '../../hooks/useWindowSize';
+import { useHasLargeText, useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { colors } from '../../theme';
 import { DETAIL_SEPARATOR, joinDetails } from '../../utils/joinDetails';
 import { useBoxHealth } from './useBoxHealth';
@@ -26,9 +26,10 @@ export function DashboardHeader() {
   );
 }
 
-/** Inline text such as "Online · Game Mode · 4 ms". A narrow window omits the latency. */
+/** Inline text such as "Online · Game Mode · 4 ms". The latency is omitted if it cannot fit. */
 function ConnectionSummary({ boxId }: { boxId: string }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const isNarrowWindow = useIsNarrowWindow();
   const status = useBoxStatus(boxId);
   const session = useFocusedLiveState(boxId, (state) => state.telemetry?.session ?? 'unknown');
@@ -39,7 +40,7 @@ function ConnectionSummary({ boxId }: { boxId: string }) {
     t('box.status.online'),
     session !== 'unknown' && t(`box.session.${session}`),
   ]);
-  if (isNarrowWindow) return statusText;
+  if (hasLargeText || isNarrowWindow) return statusText;
   return (
     <>
       {statusText}

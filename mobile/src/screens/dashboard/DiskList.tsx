@@ -7,9 +7,10 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PressableScale } from '../../components/PressableScale';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup, SkeletonLine } from '../../components/Skeleton';
 import { UsageMeter } from '../../components/UsageMeter';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useHasLargeText } from '../../hooks/useWindowSize';
 import { getLastTelemetry } from '../../services/polling/liveState';
 import { colors, spacing } from '../../theme';
 import { compareDisks, formatDiskName } from '../../utils/disks';
@@ -55,6 +56,7 @@ export function DiskList({ boxId, isStale }: Props) {
 function DiskRow({ disk, isStale }: { disk: Disk | DiskUsage; isStale: boolean }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const hasLargeText = useHasLargeText();
   const name = formatDiskName(disk);
   const usage = 'totalGb' in disk ? disk : null;
   const fraction = usage?.totalGb ? usage.usedGb / usage.totalGb : 0;
@@ -69,8 +71,8 @@ function DiskRow({ disk, isStale }: { disk: Disk | DiskUsage; isStale: boolean }
     >
       <View style={styles.summary}>
         <Icon name="hard-drive" size={16} color={colors.textSecondary} />
-        <View style={styles.texts}>
-          <AppText variant="row" numberOfLines={1} style={styles.name}>
+        <View style={[styles.texts, !hasLargeText && styles.inlineTexts]}>
+          <AppText variant="row" numberOfLines={2} style={styles.name}>
             {name}
           </AppText>
           {usage ? (
@@ -94,14 +96,15 @@ function DiskRow({ disk, isStale }: { disk: Disk | DiskUsage; isStale: boolean }
 }
 
 function DiskListSkeleton() {
+  const hasLargeText = useHasLargeText();
   return (
     <SkeletonGroup>
       <ListGroup>
         {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
           <View key={index} style={styles.row}>
-            <View style={styles.summarySkeleton}>
-              <Skeleton style={styles.nameSkeleton} />
-              <Skeleton style={styles.freeSpaceSkeleton} />
+            <View style={!hasLargeText && styles.inlineTexts}>
+              <SkeletonLine variant="row" width="25%" />
+              <SkeletonLine variant="secondary" width="40%" />
             </View>
             <Skeleton style={styles.meterSkeleton} />
           </View>
@@ -114,22 +117,15 @@ function DiskListSkeleton() {
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: 14 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  // With large text, the free space wraps below the name instead of truncating it.
-  texts: {
-    flex: 1,
+  texts: { flex: 1 },
+  // The free space wraps below a long name instead of truncating it.
+  inlineTexts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  name: { flexGrow: 1, maxWidth: '100%' },
-  summarySkeleton: {
-    height: 20,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  nameSkeleton: { width: '25%', height: 13 },
-  freeSpaceSkeleton: { width: '40%', height: 10 },
+  name: { maxWidth: '100%' },
   meterSkeleton: { height: 6 },
 });

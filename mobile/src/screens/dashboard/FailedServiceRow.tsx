@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { useWatchedUnits } from '../../hooks/useActiveBox';
 import { useAgentQuery } from '../../hooks/useAgentQuery';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { useIsNarrowWindow } from '../../hooks/useWindowSize';
+import { useCanFitRowIcon } from '../../hooks/useWindowSize';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { fetchLogPage, WARNING_PRIORITY } from '../../services/agent/api/logs.api';
 import { findUnitFailure } from '../../services/units/unitFailure';
@@ -20,7 +20,7 @@ const CLOCK_INTERVAL_MS = 30_000;
 export function FailedServiceRow({ unit }: { unit: string }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const isNarrowWindow = useIsNarrowWindow();
+  const hasIcon = useCanFitRowIcon();
   const name = formatUnitName(unit, useWatchedUnits());
   const currentTimeMs = useCurrentTimeMs(CLOCK_INTERVAL_MS);
   const { data: failure } = useAgentQuery(`failure/${unit}`, async (client) => {
@@ -39,7 +39,7 @@ export function FailedServiceRow({ unit }: { unit: string }) {
         }
         subtitleLineLimit={2}
         accessibilityHint={t('services.opensLogHint')}
-        leading={!isNarrowWindow && <IconTile icon="x-circle" color={colors.danger} />}
+        leading={hasIcon && <IconTile icon="x-circle" color={colors.danger} />}
         trailing={isRestartAllowed(unit) ? null : undefined}
         onPress={() => navigation.navigate('ErrorLines', { unit })}
       />

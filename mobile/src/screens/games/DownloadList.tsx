@@ -9,6 +9,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { UsageMeter } from '../../components/UsageMeter';
+import { useHasLargeText } from '../../hooks/useWindowSize';
 import {
   describeDownload,
   describeDownloadSpeed,
@@ -61,6 +62,7 @@ export function DownloadList() {
 
 function DownloadRow({ download }: { download: Download }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { name, state, downloadedBytes, totalBytes } = download;
   const color = state === 'downloading' ? colors.brand : colors.textSecondary;
   const estimate = joinDetails([describeDownloadSpeed(download), describeRemainingTime(download)]);
@@ -68,8 +70,8 @@ function DownloadRow({ download }: { download: Download }) {
     <View accessible style={styles.row}>
       <IconTile icon={STATE_ICONS[state]} color={color} />
       <View style={styles.progress}>
-        <View style={styles.summary}>
-          <AppText variant="row" numberOfLines={1} style={styles.name}>
+        <View style={!hasLargeText && styles.inlineTexts}>
+          <AppText variant="row" numberOfLines={2} style={styles.name}>
             {name}
           </AppText>
           <AppText variant="secondary" style={styles.size}>
@@ -100,7 +102,12 @@ const styles = StyleSheet.create({
     paddingRight: spacing.gutter,
   },
   progress: { flex: 1, gap: 6 },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  inlineTexts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   name: { flexGrow: 1, maxWidth: '100%' },
   size: { fontVariant: ['tabular-nums'] },
 });

@@ -1,7 +1,7 @@
 import type { MediaCommand, MediaPlayer } from '@armrest/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, MAX_TILE_FONT_SCALE } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Skeleton } from '../../components/Skeleton';
 import { TextButton } from '../../components/TextButton';
@@ -36,11 +36,15 @@ function MediaRow({ player, onCommand }: MediaRowProps) {
   return (
     <View style={styles.mediaRow}>
       <View accessible style={styles.texts}>
-        <AppText variant="row" numberOfLines={1}>
+        <AppText variant="row" numberOfLines={1} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
           {player.title ?? t('remote.media.untitled')}
         </AppText>
         {player.artist !== null && (
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText
+            variant="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+          >
             {player.artist}
           </AppText>
         )}

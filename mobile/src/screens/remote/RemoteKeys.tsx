@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { MAX_TILE_FONT_SCALE } from '../../components/AppText';
 import { FittedText } from '../../components/FittedText';
 import { Icon, type IconName } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
@@ -63,7 +64,12 @@ export function RoundKey({
             <Icon name={icon} size={21} color={isSelected ? colors.brand : colors.text} />
           </View>
           {showsLabel && (
-            <FittedText variant="secondary" isCentered style={styles.label}>
+            <FittedText
+              variant="secondary"
+              isCentered
+              maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+              style={styles.label}
+            >
               {label}
             </FittedText>
           )}

@@ -68,5 +68,5 @@ function PollIntervalStepper() {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 42, paddingHorizontal: spacing.xs },
+  value: { minWidth: 42, paddingHorizontal: spacing.sm },
 });

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useActiveBox } from '../../hooks/useActiveBox';
-import { useHasLargeText, useIsNarrowWindow } from '../../hooks/useWindowSize';
+import { useCanFitRowIcon } from '../../hooks/useWindowSize';
 import { useLiveState } from '../../hooks/useLiveState';
 import { describeActionError } from '../../services/actions/describeActionError';
 import { BoxStillOnError } from '../../services/actions/powerAction';
@@ -17,9 +17,7 @@ interface Props {
 
 export function SleepTimerRow({ state }: Props) {
   const { t } = useTranslation();
-  const isNarrowWindow = useIsNarrowWindow();
-  // With large text the button has its own line, which leaves room for the icon.
-  const hasIcon = useHasLargeText() || !isNarrowWindow;
+  const hasIcon = useCanFitRowIcon();
   const { id: boxId, name } = useActiveBox();
   const inhibitors = useLiveState(boxId, ({ telemetry }) => telemetry?.sleepTimer?.inhibitors);
   const duration = useLiveState(boxId, ({ telemetry }) =>

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
-import { Skeleton, SkeletonGroup, SkeletonRows } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup, SkeletonLine, SkeletonRows } from '../../components/Skeleton';
 import { useIsBoxAvailable } from '../../hooks/useBoxStatus';
 import { hasErrorCode } from '../../services/agent/agentError';
 import { colors, radii, spacing } from '../../theme';
@@ -65,9 +65,9 @@ function DiskContentsSkeleton() {
   return (
     <SkeletonGroup style={styles.stack}>
       <Card style={styles.stack}>
-        <Skeleton style={styles.freeSpace} />
+        <SkeletonLine variant="reading" width="45%" />
         <Skeleton style={styles.meter} />
-        <Skeleton style={styles.legend} />
+        <SkeletonLine variant="secondary" width="80%" />
       </Card>
       <SkeletonRows rowCount={1} />
       <SkeletonRows rowCount={6} shape="cover" />
@@ -77,7 +77,5 @@ function DiskContentsSkeleton() {
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.gap },
-  freeSpace: { width: '45%', height: 30 },
   meter: { height: 12, borderRadius: radii.pill },
-  legend: { width: '80%', height: 13 },
 });
