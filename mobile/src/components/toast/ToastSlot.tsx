@@ -1,11 +1,19 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { use, useCallback, useId, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppRuntimeContext } from '../../hooks/useAppRuntime';
 import { useToastStore } from '../../hooks/useStores';
-import { CompactToast, FullToast } from './ToastView';
+import { spacing } from '../../theme';
+import { CompactToast, FullToast, getCompactToastHeight } from './ToastView';
 
+const HEADER_LINE_COUNT = 3;
 // In ascending order of priority.
 const PLACEMENTS = ['screen', 'footer', 'header', 'keyboard', 'formSheet', 'sheet'] as const;
 
@@ -73,10 +81,13 @@ interface TitleProps {
 
 /** The part of a header row that its buttons leave. */
 export function HeaderTitleArea({ hasToastSlot = false, children }: TitleProps) {
+  const { fontScale } = useWindowDimensions();
+  // The tallest toast extends into the header's padding, and must not reach the control below it.
+  const minHeight = getCompactToastHeight(HEADER_LINE_COUNT, fontScale) - 2 * spacing.sm;
   return (
-    <View style={styles.titleArea}>
+    <View style={[styles.titleArea, hasToastSlot && { minHeight }]}>
       {hasToastSlot ? (
-        <ToastSlot placement="header" lineCount={3} style={styles.titleSlot}>
+        <ToastSlot placement="header" lineCount={HEADER_LINE_COUNT} style={styles.titleSlot}>
           {children}
         </ToastSlot>
       ) : (

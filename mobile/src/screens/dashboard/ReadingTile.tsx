@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FittedText } from '../../components/FittedText';
 import { Icon } from '../../components/Icon';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton, SkeletonLine } from '../../components/Skeleton';
 import { Sparkline } from '../../components/Sparkline';
 import { UsageMeter } from '../../components/UsageMeter';
 import { useIsTablet } from '../../hooks/useWindowSize';
@@ -71,8 +71,8 @@ export function ReadingTileSkeleton({ hasSparkline }: { hasSparkline: boolean })
   const height = useSparklineHeight();
   return (
     <Card style={styles.tile}>
-      <Skeleton style={styles.titleSkeleton} />
-      <Skeleton style={styles.valueSkeleton} />
+      <SkeletonLine variant="secondary" width="45%" />
+      <SkeletonLine variant="reading" width="65%" />
       <Skeleton style={hasSparkline ? { height } : styles.meterSkeleton} />
     </Card>
   );
@@ -102,7 +102,5 @@ const styles = StyleSheet.create({
   unit: { fontWeight: '500', marginRight: spacing.xs },
   detail: { fontWeight: '500', fontVariant: ['tabular-nums'] },
   chart: { marginTop: 'auto' },
-  titleSkeleton: { width: '45%', height: 14 },
   meterSkeleton: { height: 6 },
-  valueSkeleton: { width: '65%', height: 30, marginTop: spacing.xs },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { GameCover } from '../../components/GameCover';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton, SkeletonLine } from '../../components/Skeleton';
 import { useLiveState } from '../../hooks/useLiveState';
 import { radii, spacing } from '../../theme';
 import { formatElapsedTime } from '../../utils/formatTime';
@@ -20,7 +20,7 @@ export function BoxActivity({ boxId }: Props) {
   if (!telemetry) {
     return (
       <View style={styles.skeletonRow}>
-        <Skeleton style={styles.titleSkeleton} />
+        <SkeletonLine variant="secondary" width="40%" />
         <Skeleton style={styles.chipSkeleton} />
       </View>
     );
@@ -65,6 +65,5 @@ const styles = StyleSheet.create({
   cover: { width: 28, marginRight: spacing.xs, borderRadius: 6 },
   texts: { flex: 1 },
   skeletonRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  titleSkeleton: { width: '40%', height: 14 },
   chipSkeleton: { width: 56, height: 28, borderRadius: radii.pill },
 });

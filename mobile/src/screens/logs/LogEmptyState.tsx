@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CopyableCommand } from '../../components/CopyableCommand';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ListGroupCell } from '../../components/ListGroupCell';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { SkeletonGroup, SkeletonLine } from '../../components/Skeleton';
 import { hasErrorCode } from '../../services/agent/agentError';
 import { SETUP_COMMAND } from '../../services/boxes/agentCommands';
 import { colors, spacing } from '../../theme';
@@ -65,8 +65,10 @@ function LogSkeleton() {
     <SkeletonGroup>
       {Array.from({ length: SKELETON_LINE_COUNT }, (_, index) => (
         <ListGroupCell key={index} index={index} rowCount={SKELETON_LINE_COUNT} isFlat>
-          <Skeleton style={styles.timeSkeleton} />
-          <Skeleton style={styles.messageSkeleton} />
+          <View style={styles.skeletonRow}>
+            <SkeletonLine variant="mono" width={80} />
+            <SkeletonLine variant="mono" width="70%" />
+          </View>
         </ListGroupCell>
       ))}
     </SkeletonGroup>
@@ -74,6 +76,5 @@ function LogSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  timeSkeleton: { width: 64, height: 10, marginTop: spacing.gap, marginLeft: spacing.gutter },
-  messageSkeleton: { width: '70%', height: 10, marginVertical: 10, marginLeft: spacing.gutter },
+  skeletonRow: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });
