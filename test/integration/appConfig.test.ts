@@ -68,6 +68,13 @@ function listMergedPermissions(): string[] {
   return [...permissions].sort();
 }
 
+function readLibraryFile(libraryName: string, filePath: string): string {
+  const manifestPath = require.resolve(`${libraryName}/package.json`, {
+    paths: [MOBILE_DIRECTORY],
+  });
+  return readFileSync(path.join(path.dirname(manifestPath), filePath), 'utf8');
+}
+
 const config = runExpoTool('cli', ['config', '--type', 'introspect']);
 const { ios, android } = config._internal.modResults;
 const [androidApplication] = android.manifest.manifest.application;
@@ -109,12 +116,15 @@ describe('both platforms', () => {
   });
 
   test('use at least Reanimated 4.5.5, before which an open sheet can vanish', () => {
-    const manifestPath = require.resolve('react-native-reanimated/package.json', {
-      paths: [MOBILE_DIRECTORY],
-    });
-    const { version } = JSON.parse(readFileSync(manifestPath, 'utf8'));
+    const { version } = JSON.parse(readLibraryFile('react-native-reanimated', 'package.json'));
 
     expect(version.localeCompare('4.5.5', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+  });
+
+  test.each(['ios', 'android'])('build for a connected phone with npm run %s', (platform) => {
+    const { scripts } = jest.requireActual(path.join(MOBILE_DIRECTORY, 'package.json'));
+
+    expect(scripts[platform]).toContain('--device');
   });
 
   test.each(['ios', 'android'])("link every adapter's library on %s", (platform) => {
@@ -168,6 +178,16 @@ describe('iOS', () => {
     expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
       UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
     });
+  });
+
+  // Objective-C cannot be compiled on Linux, so this checks only that the patch is applied.
+  test.each([
+    ['react-native-tcp-socket', 'ios/TcpSockets.m'],
+    ['react-native-udp', 'ios/UdpSockets.m'],
+  ])("runs the methods of %s on its sockets' delegate queue", (libraryName, filePath) => {
+    expect(readLibraryFile(libraryName, filePath)).toMatch(
+      /methodQueue \{\s+return dispatch_get_main_queue\(\);/,
+    );
   });
 
   test('starts dark, with light status bar text', () => {
