@@ -52,6 +52,10 @@ export async function doubleTapControl(control: Locator): Promise<void> {
     const event = { type, timestamp, ...center, button: 'left', clickCount: 1 } as const;
     await session.send('Input.dispatchMouseEvent', event);
     await waitForDelay(EVENT_INTERVAL_MS);
+    // Until its effects have run, a new react-native-web control gets `onPress` without `onPressIn`.
+    await page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
+    );
   }
   await session.detach();
   // The caller's next click must not count as part of this double tap.
