@@ -7,9 +7,9 @@ import { pressButton } from '../../support/app/userActions';
 const APP_ID = getSimulatedAppId('Ember Ridge');
 const PLAY_TIME_MS = (42 * 60 + 5) * 1000;
 
-function renderRunningGame() {
+function renderRunningGame(playTimeMs = PLAY_TIME_MS) {
   return renderPairedApp({
-    prepareHome: ({ pc }) => pc.steam.startGame(APP_ID, Date.now() - PLAY_TIME_MS),
+    prepareHome: ({ pc }) => pc.steam.startGame(APP_ID, Date.now() - playTimeMs),
   });
 }
 
@@ -18,6 +18,12 @@ test('shows the running game with its start and duration', async () => {
 
   expect(await screen.findByText('Ember Ridge')).toBeOnTheScreen();
   expect(screen.getByText(/^Since \d\d:\d\d · 42 min$/)).toBeOnTheScreen();
+});
+
+test('shows the date of a game that started two days ago', async () => {
+  await renderRunningGame(48 * 60 * 60 * 1000);
+
+  expect(await screen.findByText(/^Since [A-Z][a-z]{2} \d+ /)).toBeOnTheScreen();
 });
 
 test('the Controller button opens the controller', async () => {

@@ -50,6 +50,19 @@ test('a bad update is rolled back after two confirmations, and the version is co
   expect(screen.getByText(/^Automatic updates can bring 44.20270105 back/)).toBeOnTheScreen();
 });
 
+test('after a rollback fails, the card no longer suggests going back', async () => {
+  const { simulatedBox } = await renderPairedApp({
+    prepareHome: ({ pc }) => pc.os.installBrokenUpdate(),
+  });
+  simulatedBox.os.images.rollbackFault = 'command_fails';
+  await screen.findByText(/If you go back/);
+
+  await pressButtons(ROLLBACK, 'Continue', 'Yes, go back');
+
+  await screen.findByRole('button', { name: 'Restart display session' });
+  expect(screen.getByText(/^It began after Bazzite updated/)).not.toHaveTextContent(/go back/);
+});
+
 test('the rollback confirmation warns of a version that predates setup', async () => {
   await renderPairedApp({
     initialTab: 'Actions',

@@ -26,7 +26,7 @@ export function FaultCard({ failure, onSelectAction }: Props) {
   useFixEvaluation(useActiveBox().id, useIsFocused() && hasSessionFailed, fixOptions.currentTimeMs);
 
   return (
-    <CauseCard failure={failure}>
+    <CauseCard failure={failure} fix={fix}>
       {fix && <FixButton fix={fix} variant="primary" onSelectAction={onSelectAction} />}
       {hasSessionFailed && (
         <Button

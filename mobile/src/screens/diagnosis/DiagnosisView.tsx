@@ -87,8 +87,9 @@ export function DiagnosisView<Id extends CheckId>({
 
   function renderFailure(failure: CheckFailure) {
     const { cause, unit } = failure;
+    const fix = chooseFix(cause, fixOptions);
     return (
-      <CauseCard failure={failure}>
+      <CauseCard failure={failure} fix={fix}>
         {cause === 'no_signal' && (
           <Button
             label={t('diagnosis.openController')}
@@ -97,7 +98,7 @@ export function DiagnosisView<Id extends CheckId>({
             onPress={() => navigation.popTo('BoxTabs', { screen: 'Controller' })}
           />
         )}
-        {renderFixButton(chooseFix(cause, fixOptions), 'primary')}
+        {renderFixButton(fix, 'primary')}
         {unit !== undefined && (
           <Button
             label={t('diagnosis.showErrors')}
