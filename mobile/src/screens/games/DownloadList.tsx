@@ -48,12 +48,14 @@ export function DownloadList() {
         )}
       </ListGroup>
       {isSheetOpen && (
-        <Sheet onClose={closeSheet}>
+        <Sheet
+          footer={<Button label={t('common.done')} variant="secondary" onPress={closeSheet} />}
+          onClose={closeSheet}
+        >
           <AppText role="heading" variant="heading">
             {t('games.downloads.title')}
           </AppText>
           <ListGroup>{rows}</ListGroup>
-          <Button label={t('common.done')} variant="secondary" onPress={closeSheet} />
         </Sheet>
       )}
     </>
