@@ -26,7 +26,7 @@ test('powers the box off after both confirmations', async () => {
   await pressButton('Continue');
   await pressButton('Yes, power off');
 
-  expect(await screen.findByText('Living room is powering off')).toBeOnTheScreen();
+  expect(await screen.findByText('Living room has powered off')).toBeOnTheScreen();
   await waitFor(() => expect(simulatedBox.power.state).toBe('off'));
 });
 

@@ -26,6 +26,11 @@ export function useRunAction({ id: actionId, versionChange }: BoxAction, onSettl
         showToast('info', t('actions.unchanged', { name, context: actionId }));
         return;
       }
+      // The banner of a sleeping box and the rollback's notice already state these results.
+      if (actionId === 'suspend' || actionId === 'roll-back-os') {
+        void runtime.pollBox(boxId);
+        return;
+      }
       showToast('success', t(`actions.${actionId}.success`, { name }));
       if (outcome === 'completed') void runtime.pollBox(boxId);
     },

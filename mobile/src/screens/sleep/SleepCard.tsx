@@ -18,7 +18,7 @@ export function SleepCard() {
   const timerState = useLiveState(boxId, ({ telemetry }) => telemetry?.sleepTimer?.state);
   const isPending = useIsActionPending('suspend');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const subtitle = isPending ? t('actions.suspend.success', { name }) : t('power.sleep.summary');
+  const subtitle = isPending ? t('actions.suspend.pending', { name }) : t('power.sleep.summary');
 
   return (
     <>
