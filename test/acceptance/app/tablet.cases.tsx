@@ -1,6 +1,8 @@
+import { AGENT_UNIT } from '@armrest/shared';
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { renderPairedApp } from '../../support/app/renderApp';
+import { renderLogs } from '../../support/app/renderLogs';
 import { pressButtons } from '../../support/app/userActions';
 
 const PHONE_SIZE = Dimensions.get('screen');
@@ -16,6 +18,15 @@ test('keeps typed text when Split View makes the window too narrow for a form sh
   act(() => Dimensions.set({ screen: TABLET_SIZE, window: { ...TABLET_SIZE, width: 375 } }));
 
   expect(screen.getByLabelText('Command')).toHaveDisplayValue('retroarch');
+});
+
+test("keeps a log's filter when the window becomes too narrow for the sidebar", async () => {
+  const { user } = await renderLogs([AGENT_UNIT]);
+  await user.paste(await screen.findByPlaceholderText(/^Filter/), 'encoder');
+
+  act(() => Dimensions.set({ screen: TABLET_SIZE, window: { ...TABLET_SIZE, width: 375 } }));
+
+  expect(screen.getByPlaceholderText(/^Filter/)).toHaveDisplayValue('encoder');
 });
 
 test('presents a screen that opens from a form sheet as a modal too', async () => {

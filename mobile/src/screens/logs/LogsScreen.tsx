@@ -35,27 +35,20 @@ export function LogsScreen({ navigation, route: { params } }: BoxTabScreenProps<
     onSelect: (selectedUnit) => navigation.setParams({ unit: selectedUnit }),
     onEdit: openEditor,
   };
-  const log = (
-    <UnitLog
-      key={unit}
-      unit={unit}
-      showsErrorsOnly={showsErrorsOnly}
-      onToggleErrorsOnly={() => setShowsErrorsOnly(!showsErrorsOnly)}
-    />
-  );
   return (
     <ScreenFrame>
       <BoxHeader title={t('tabs.Logs')} />
-      {isTablet ? (
-        <SplitView sidebar={<UnitSidebar {...pickerProps} />}>
-          <Panel>{log}</Panel>
-        </SplitView>
-      ) : (
-        <>
-          <UnitPicker {...pickerProps} />
-          {log}
-        </>
-      )}
+      {!isTablet && <UnitPicker {...pickerProps} />}
+      <SplitView sidebar={isTablet ? <UnitSidebar {...pickerProps} /> : null}>
+        <Panel>
+          <UnitLog
+            key={unit}
+            unit={unit}
+            showsErrorsOnly={showsErrorsOnly}
+            onToggleErrorsOnly={() => setShowsErrorsOnly(!showsErrorsOnly)}
+          />
+        </Panel>
+      </SplitView>
     </ScreenFrame>
   );
 }
