@@ -161,7 +161,10 @@ test.describe('with two TVs', () => {
     await saveScreenshot('remote-text');
 
     await pressButton(page, 'Send');
-    await pressExtraKey(page, 'Channels');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    // A tablet shows the channel pad without a sheet.
+    const hasChannelPad = await page.getByRole('button', { name: 'Channel up' }).isVisible();
+    if (!hasChannelPad) await pressExtraKey(page, 'Channels');
     await saveScreenshot('remote-channels');
   });
 

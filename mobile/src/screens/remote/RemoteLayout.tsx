@@ -12,6 +12,7 @@ import { MIN_KEYPAD_HEIGHT_PT, planRemoteLayout, type Size } from './layoutRules
 import { MeasuredArea } from './MeasuredArea';
 import type { DeviceControls } from './remote.types';
 import { RemoteKeypad } from './RemoteKeypad';
+import { HasInlineChannelPadContext } from './TvKeys';
 import type { RemoteSheets } from './useRemoteSelection';
 
 interface Props {
@@ -116,7 +117,11 @@ function RemoteRows({
         )}
         {showsExtras && (
           <EqualColumns gap={spacing.xl}>
-            <View style={styles.panels}>{plan.isTablet ? tabletExtras : extras}</View>
+            <View style={styles.panels}>
+              <HasInlineChannelPadContext value={plan.hasChannelPad}>
+                {plan.isTablet ? tabletExtras : extras}
+              </HasInlineChannelPadContext>
+            </View>
             {plan.hasChannelPad && !plan.isSideBySide && channelPad}
           </EqualColumns>
         )}

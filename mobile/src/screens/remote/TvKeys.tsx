@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { EqualColumns } from '../../components/EqualColumns';
@@ -40,6 +41,9 @@ export function buildTvKeys(
     }));
 }
 
+/** True where the layout shows the `ChannelPad` itself, so `TvExtras` needs no key to open it. */
+export const HasInlineChannelPadContext = createContext(false);
+
 interface TvExtrasProps extends TvKeyProps {
   hasApps: boolean;
   canSendText: boolean;
@@ -48,17 +52,19 @@ interface TvExtrasProps extends TvKeyProps {
 
 export function TvExtras({ hasApps, canSendText, onOpenSheet, ...keyProps }: TvExtrasProps) {
   const { supportedKeys, isDisabled } = keyProps;
+  const hasInlineChannelPad = use(HasInlineChannelPadContext);
+  const hasChannelsKey = supportedKeys.includes('digit0') && !hasInlineChannelPad;
   const sheetTiles = [
-    { sheetName: 'apps', icon: 'grid', isSupported: hasApps },
-    { sheetName: 'text', icon: 'type', isSupported: canSendText },
-    { sheetName: 'channels', icon: 'hash', isSupported: supportedKeys.includes('digit0') },
+    { sheetName: 'apps', icon: 'grid', isVisible: hasApps },
+    { sheetName: 'text', icon: 'type', isVisible: canSendText },
+    { sheetName: 'channels', icon: 'hash', isVisible: hasChannelsKey },
   ] as const;
 
   return (
     <>
       <EqualColumns gap={spacing.sm}>
         {sheetTiles
-          .filter(({ isSupported }) => isSupported)
+          .filter(({ isVisible }) => isVisible)
           .map(({ sheetName, icon }) => (
             <KeyTile
               key={sheetName}
