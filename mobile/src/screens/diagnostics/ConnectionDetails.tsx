@@ -11,6 +11,7 @@ import { useChannelStatus } from '../../hooks/useInputChannel';
 import { useLiveState } from '../../hooks/useLiveState';
 import { hasErrorCode } from '../../services/agent/agentError';
 import { describeError } from '../../services/agent/describeError';
+import { findPairingError } from '../../services/polling/liveState';
 import { colors } from '../../theme';
 import type { Box } from '../../types/box.types';
 import { formatClockTime } from '../../utils/formatTime';
@@ -26,7 +27,10 @@ export function ConnectionDetails({ box }: Props) {
   const addressSource = useLiveState(box.id, ({ address }) =>
     address && isBoxAvailable ? address.source : 'unconfirmed',
   );
-  const { state, playerNumber, reconnectCount } = useChannelStatus((channel) => channel);
+  const channelStatus = useChannelStatus((channel) => channel);
+  const { playerNumber, reconnectCount } = channelStatus;
+  // The channel cannot reconnect to a box that must be paired again.
+  const state = findPairingError(status) ? 'closed' : channelStatus.state;
 
   return (
     <>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useActiveBox, useAgentClient } from '../../hooks/useActiveBox';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useToast } from '../../hooks/useToast';
+import { pollAfterChange } from '../../runtime/boxPoller';
 import { hasErrorCode } from '../../services/agent/agentError';
 import { restartService } from '../../services/agent/api/services.api';
 import { useShowLogAction } from '../logs/useShowLogAction';
@@ -24,8 +25,10 @@ export function useRestartService(unit: string, name: string) {
       if (outcome === 'completed') showToast('success', t('services.restart.success', { name }));
       else showToast('info', t('services.restart.accepted', { name }));
     },
-    onError(error) {
+    async onError(error) {
       if (hasErrorCode(error, 'command_failed')) {
+        // A poll during the restart can have read `unit` as running, which contradicts the toast.
+        await pollAfterChange(pollBox, boxId);
         showToast('error', t('services.restart.failure', { name }), showLogAction);
       } else {
         showErrorToast(error);
