@@ -66,6 +66,6 @@ test('Guest pad', async ({ page, home, openApp, saveScreenshot }) => {
   await saveScreenshot('guest-pad');
 
   await home.pc.stopAgent();
-  await expect(page.getByText("Can't reach Living room")).toBeVisible();
+  await expect(page.getByText('Living room is unreachable')).toBeVisible();
   await saveScreenshot('guest-unreachable');
 });

@@ -43,6 +43,8 @@ test.describe('with a box that was never read', () => {
 test.describe('with a box that was online', () => {
   test.beforeEach(async ({ page, openPairedApp }) => {
     await openPairedApp();
+    // Logs has nothing to load until the first poll has chosen the watched services.
+    await expect(page.getByText('armrest-agent')).toBeAttached();
     await page.evaluate(dropOutgoingData);
   });
 

@@ -9,7 +9,7 @@ import { CoverTile, type TileGame } from './CoverTile';
 import { EqualColumns } from './EqualColumns';
 import { COVER_SHAPE } from './GameCover';
 import { usePaneWidth } from './layout/SplitView';
-import { Skeleton, SkeletonGroup } from './Skeleton';
+import { Skeleton, SkeletonGroup, SkeletonLine } from './Skeleton';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_SHORT_LIST_LENGTH = 6;
@@ -82,6 +82,7 @@ export function CoverGridSkeleton() {
   const columnCount = useColumnCount();
   return (
     <SkeletonGroup style={styles.skeleton}>
+      <SkeletonLine variant="label" width="30%" />
       {Array.from({ length: SKELETON_ROW_COUNT }, (_row, rowIndex) => (
         <EqualColumns key={rowIndex}>
           {Array.from({ length: columnCount }, (_column, columnIndex) => (

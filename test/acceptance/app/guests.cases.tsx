@@ -70,7 +70,7 @@ test('tells a guest that access has ended, and accepts a new code', async () => 
 test("ends a guest's session by the phone's clock when the box is unreachable", async () => {
   const { home } = await renderGuestPad();
   await home.pc.stopAgent();
-  await screen.findByText("Can't reach Living room");
+  await screen.findByText('Living room is unreachable');
 
   home.conditions.setState({ clockOffsetMs: GUEST_ACCESS_MS });
 

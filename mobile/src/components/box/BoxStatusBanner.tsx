@@ -57,7 +57,7 @@ function PairAgainNotice({ box, status }: { box: Box; status: 'revoked' | 'key_c
   const { t } = useTranslation();
   return (
     <NoticeCard
-      icon={status === 'revoked' ? 'shield-off' : 'key'}
+      icon="key"
       color={colors.danger}
       title={t(`box.${status}.title`)}
       message={t(`box.${status}.message`, { name: box.name })}

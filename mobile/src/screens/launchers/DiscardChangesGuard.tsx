@@ -20,7 +20,7 @@ export function DiscardChangesGuard({ hasUnsavedChanges }: Props) {
   return (
     <ConfirmSheet
       icon="edit-2"
-      color={colors.caution}
+      color={colors.danger}
       title={t('launchers.discard.title')}
       message={t('launchers.discard.message')}
       confirmLabel={t('launchers.discard.confirm')}

@@ -19,7 +19,7 @@ const SECTIONS = [
     sectionName: 'privacy',
     color: colors.positive,
     notices: [
-      { name: 'noAccount', icon: 'user-x' },
+      { name: 'noAccount', icon: 'at-sign' },
       { name: 'noTracking', icon: 'eye-off' },
       { name: 'noCloud', icon: 'cloud-off' },
     ],

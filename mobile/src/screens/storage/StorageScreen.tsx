@@ -33,7 +33,8 @@ export function StorageScreen({ navigation, route }: RootScreenProps<'Storage'>)
 
   function getTitle(): string {
     if (!selectedDisk) return t('storage.title');
-    return selectedDisk.role === 'home' ? t('storage.homeTitle') : formatDiskName(selectedDisk);
+    const name = formatDiskName(selectedDisk);
+    return selectedDisk.role === 'sd-card' ? name : t('storage.diskTitle', { name });
   }
 
   const hasDiskPicker =

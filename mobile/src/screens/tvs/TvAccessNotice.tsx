@@ -39,13 +39,14 @@ export function TvAccessNotice({ tv, error }: Props) {
       </NoticeCard>
     );
   }
+  const needsPairing = error.errorCode !== 'refused';
   return (
     <NoticeCard
-      icon="alert-triangle"
+      icon={needsPairing ? 'key' : 'alert-triangle'}
       title={t('tv.details.noAccess')}
       message={describeTvError(error, tv.kind)}
     >
-      {error.errorCode !== 'refused' && (
+      {needsPairing && (
         <Button
           label={t('tv.pairAgain')}
           isCompact
