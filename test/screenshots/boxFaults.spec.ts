@@ -16,6 +16,10 @@ test('box volume without a level', async ({ page, home, openPairedApp, saveScree
   home.pc.audio.hasCecVolume = true;
   await openPairedApp();
   await openTab(page, 'Remote');
+  // A small screen has the box's volume in a sheet.
+  const sheetButton = page.getByRole('button', { name: 'Sound and media' });
+  await expect(page.getByRole('button', { name: 'Guide' })).toBeEnabled();
+  if (await sheetButton.isVisible()) await sheetButton.click();
   await page.getByText('Level is on the TV').waitFor();
   await saveScreenshot('remote-cec-volume');
 
