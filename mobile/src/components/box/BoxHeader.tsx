@@ -5,7 +5,6 @@ import { useActiveBox } from '../../hooks/useActiveBox';
 import { useBoxStatus } from '../../hooks/useBoxStatus';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { colors, spacing } from '../../theme';
-import { joinDetails } from '../../utils/joinDetails';
 import { AppText, MAX_TILE_FONT_SCALE } from '../AppText';
 import { Icon } from '../Icon';
 import { PressableScale } from '../PressableScale';
@@ -13,6 +12,13 @@ import { StateIndicator } from '../StateIndicator';
 import { HeaderTitleArea } from '../toast/ToastSlot';
 import { BOX_STATUS_COLORS } from './statusColors';
 import { GlobalNavigationButtons } from './GlobalNavigationButtons';
+
+// A second line would move the keys below the header whenever the status changes.
+const SUBTITLE_TEXT_PROPS = {
+  variant: 'secondary',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_TILE_FONT_SCALE,
+} as const;
 
 interface Props {
   title: string;
@@ -31,7 +37,7 @@ export function BoxHeader({ title, subtitle, indicatorColor, hasToastSlot, child
   const navigation = useRootNavigation();
   const box = useActiveBox();
   const status = useBoxStatus(box.id);
-  const showsStatus = status !== 'online' && status !== 'connecting';
+  const showsStatus = subtitle === undefined && status !== 'online' && status !== 'connecting';
 
   return (
     <View style={styles.header}>
@@ -45,16 +51,17 @@ export function BoxHeader({ title, subtitle, indicatorColor, hasToastSlot, child
           </AppText>
           <View style={styles.statusLine}>
             <StateIndicator color={indicatorColor ?? BOX_STATUS_COLORS[status]} />
-            {/* A second line would move the keys below the header whenever the status changes. */}
-            <AppText
-              variant="secondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
-              style={styles.subtitle}
-            >
-              {subtitle ?? joinDetails([box.name, showsStatus && t(`box.status.${status}`)])}
-            </AppText>
-            {subtitle === undefined && (
+            <View style={styles.subtitle}>
+              <AppText {...SUBTITLE_TEXT_PROPS} style={styles.name}>
+                {subtitle ?? box.name}
+              </AppText>
+              {showsStatus && (
+                <AppText {...SUBTITLE_TEXT_PROPS} style={styles.status}>
+                  &nbsp;· {t(`box.status.${status}`)}
+                </AppText>
+              )}
+            </View>
+            {subtitle === undefined && !showsStatus && (
               <Icon name="chevron-down" size={15} color={colors.textSecondary} />
             )}
           </View>
@@ -74,5 +81,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.gap,
   },
   statusLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  subtitle: { flexShrink: 1 },
+  subtitle: { flexShrink: 1, flexDirection: 'row' },
+  // A long name is truncated, so that the status stays whole.
+  name: { flexShrink: 1 },
+  status: { flexShrink: 0 },
 });
