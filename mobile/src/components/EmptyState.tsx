@@ -1,7 +1,7 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsTablet } from '../hooks/useWindowSize';
+import { useIsNarrowWindow, useIsTablet } from '../hooks/useWindowSize';
 import { colors, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -25,9 +25,18 @@ export function EmptyState({ icon, color, title, message, isAlert, action, child
   const isInsideTabs = use(TabBarLayoutContext) !== undefined;
   // On a tablet, the state has the size and the outline of the content that it replaces.
   const isPanel = useIsTablet() && isInsideTabs;
+  const isNarrowWindow = useIsNarrowWindow();
+  // In a narrow window the text has more lines, and the icon would push `action` out of view.
+  const hasIcon = !isNarrowWindow || action === undefined;
   return (
-    <View style={[styles.container, isPanel && panelStyles.surface]}>
-      <IconTile icon={icon} color={color} shape="large" />
+    <View
+      style={[
+        styles.container,
+        isNarrowWindow && styles.narrowContainer,
+        isPanel && panelStyles.surface,
+      ]}
+    >
+      {hasIcon && <IconTile icon={icon} color={color} shape="large" />}
       <View accessible={isAlert} role={isAlert ? 'alert' : undefined} style={styles.texts}>
         <AppText role="heading" variant="heading" isCentered>
           {title}
@@ -52,6 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xxl,
   },
+  narrowContainer: { paddingVertical: spacing.sm },
   texts: { width: '100%', maxWidth: sizes.formMaxWidth, gap: spacing.sm },
   button: { paddingHorizontal: spacing.xl },
 });
