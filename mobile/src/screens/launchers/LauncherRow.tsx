@@ -25,7 +25,7 @@ export function LauncherRow({ label, command, badge, onLaunch, onEdit }: Props) 
           title={label}
           subtitle={command}
           subtitleVariant="mono"
-          subtitleLineLimit={2}
+          subtitleLineLimit={1}
           leading={<IconTile icon="play" color={colors.positive} />}
           trailing={
             badge !== undefined && (
