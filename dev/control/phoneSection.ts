@@ -51,7 +51,6 @@ export function buildPhoneSection(home: SimulatedHome): ControlSection {
       buildControl('Reset clock', { clockOffsetMs: 0 }),
       buildToggle('isStoreUnavailable', 'Make store unavailable', 'Make store available'),
       buildToggle('isStoreHung', 'Hang store', 'Resume store'),
-      buildToggle('isReceiptDropped', 'Store drops receipts', 'Store keeps receipts'),
       buildToggle('hasPriorPurchase', 'Add prior purchase', 'Remove prior purchase'),
       buildControl('Next purchase succeeds', { nextPurchaseOutcome: 'unlocked' }),
       buildControl('Next purchase is cancelled', { nextPurchaseOutcome: 'cancelled' }),

@@ -7,13 +7,10 @@ export function createFakeBilling(conditions: PhoneConditionsStore): Billing {
 
   function completeRequest(outcome: PurchaseResult['outcome']): Promise<PurchaseResult> {
     return runAfterHang(conditions, 'isStoreHung', (): PurchaseResult => {
-      const { isStoreUnavailable, isReceiptDropped } = conditions.getState();
-      if (isStoreUnavailable) return { outcome: 'store-unavailable' };
+      if (conditions.getState().isStoreUnavailable) return { outcome: 'store-unavailable' };
       if (outcome !== 'unlocked') return { outcome };
-      if (!isReceiptDropped) {
-        hasReceipt = true;
-        conditions.setState({ hasPriorPurchase: true });
-      }
+      hasReceipt = true;
+      conditions.setState({ hasPriorPurchase: true });
       return { outcome, purchaseToken: 'fake-purchase-token' };
     });
   }

@@ -24,8 +24,6 @@ export interface PhoneConditions {
   visibleQrCodes: { label: string; text: string }[];
   isStoreUnavailable: boolean;
   isStoreHung: boolean;
-  /** Buy and Restore report a purchase, and the store keeps no receipt for it. */
-  isReceiptDropped: boolean;
   hasPriorPurchase: boolean;
   nextPurchaseOutcome: 'unlocked' | 'cancelled' | 'pending';
 }
@@ -49,7 +47,6 @@ export function createPhoneConditions(): PhoneConditionsStore {
     visibleQrCodes: [],
     isStoreUnavailable: false,
     isStoreHung: false,
-    isReceiptDropped: false,
     hasPriorPurchase: false,
     nextPurchaseOutcome: 'unlocked',
   }));

@@ -10,6 +10,6 @@ export interface Billing {
   fetchUnlockPrice: () => Promise<string | null>;
   buyUnlock: () => Promise<PurchaseResult>;
   restorePurchase: () => Promise<PurchaseResult>;
-  /** Confirms a purchase, without a prompt. Rejects when the store cannot be reached. */
+  /** Resolves without a prompt. Rejects when the store cannot be reached. */
   isUnlocked: () => Promise<boolean>;
 }

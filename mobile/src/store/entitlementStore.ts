@@ -12,7 +12,7 @@ import { runBestEffort } from '../utils/runBestEffort';
 
 export type PurchaseRequest = 'buyUnlock' | 'restorePurchase';
 
-/** `unconfirmed`: the store did not respond, or does not hold the purchase that it reported. */
+/** `unconfirmed`: the store did not respond within `STORE_TIMEOUT_MS`. */
 type PurchaseOutcome = PurchaseResult['outcome'] | 'unconfirmed';
 
 export interface EntitlementState {
@@ -64,12 +64,9 @@ export async function createEntitlementStore(
 
     async function completePurchase(request: PurchaseRequest): Promise<PurchaseOutcome> {
       const result = await billing[request]().catch(() => STORE_UNAVAILABLE);
-      if (result.outcome !== 'unlocked') return result.outcome;
-      // A buyer must not stay locked out because the store became unreachable after the payment.
-      const isConfirmed = await billing.isUnlocked().catch(() => true);
-      if (!isConfirmed) return 'unconfirmed';
-      await recordUnlock(result.purchaseToken);
-      return 'unlocked';
+      // The token is the proof, because `billing.isUnlocked` can be stale just after a payment.
+      if (result.outcome === 'unlocked') await recordUnlock(result.purchaseToken);
+      return result.outcome;
     }
 
     return {

@@ -34,12 +34,6 @@ test.each([
     /once the purchase is approved/,
   ],
   ['an unavailable store', { isStoreUnavailable: true }, 'Buy the unlock', /store isn't available/],
-  [
-    'a purchase without a receipt',
-    { isReceiptDropped: true },
-    'Buy the unlock',
-    /hasn't confirmed/,
-  ],
   ['nothing to restore', {}, 'Restore purchase', /No purchase was found/],
 ])('reports %s and stays locked', async (_outcome, conditions, buttonName, expectedMessage) => {
   const { user } = await renderEndedTrial(conditions);
