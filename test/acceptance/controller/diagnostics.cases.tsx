@@ -75,6 +75,19 @@ test('an unreachable box has one error with its time, and only a last known addr
   expect(screen.getByText(/\d\d:\d\d:\d\d$/)).toBeOnTheScreen();
 });
 
+test("a revoked box's channel reads Not connected while its agent is down", async () => {
+  const { simulatedBox } = await renderController();
+  await openTab('Dashboard');
+  simulatedBox.revokeAllDevices();
+  await screen.findByText('Revoked');
+  await simulatedBox.stopAgent();
+
+  await pressButton('Settings');
+  await pressButton('Diagnostics');
+
+  expect(screen.getByText('Not connected')).toBeOnTheScreen();
+});
+
 test('after the trial ends Diagnostics connects and offers no input', async () => {
   const { home, input } = await renderController();
   home.conditions.setState({ clockOffsetMs: 8 * 24 * 60 * 60 * 1000 });

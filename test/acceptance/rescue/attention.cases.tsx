@@ -50,6 +50,19 @@ test('a bad update is rolled back after two confirmations, and the version is co
   expect(screen.getByText(/^Automatic updates can bring 44.20270105 back/)).toBeOnTheScreen();
 });
 
+test('a rollback that succeeds shows no toast beside its notice', async () => {
+  const { getRuntime } = await renderPairedApp({
+    prepareHome: ({ pc }) => pc.os.installBrokenUpdate(),
+  });
+  const onToast = jest.fn();
+  (await getRuntime()).toastStore.subscribe(({ toast }) => toast && onToast(toast));
+
+  await pressButtons(ROLLBACK, 'Continue', 'Yes, go back');
+  await screen.findByText('Back on Bazzite 44.20261228');
+
+  expect(onToast).not.toHaveBeenCalled();
+});
+
 test('after a rollback fails, the card no longer suggests going back', async () => {
   const { simulatedBox } = await renderPairedApp({
     prepareHome: ({ pc }) => pc.os.installBrokenUpdate(),
@@ -135,6 +148,27 @@ test('a failed service shows its cause, and restarts from its row', async () => 
 
   await screen.findByText('sunshine restarted');
   expect(screen.queryByText('sunshine failed')).toBeNull();
+});
+
+test('a service that did not stay running reads Failed before its toast appears', async () => {
+  const { simulatedBox, getRuntime } = await renderWithFailedService();
+  const { boxesStore, telemetryStore, toastStore, pollBox } = await getRuntime();
+  const boxId = boxesStore.getState().activeBoxId;
+  simulatedBox.systemd.failsRestartedServices = true;
+  simulatedBox.machine.on('serviceRestarted', () => void pollBox(boxId));
+  const readServices = jest.fn(
+    () => telemetryStore.getState().liveStates[boxId].telemetry.services,
+  );
+  toastStore.subscribe(({ toast }) => toast && readServices());
+  await openTab('Logs');
+
+  await pressButtons('Restart sunshine', 'Restart service');
+  await screen.findByText("sunshine didn't stay running.");
+
+  expect(readServices).toHaveNthReturnedWith(1, [
+    expect.objectContaining({ activeState: 'failed' }),
+  ]);
+  expect(screen.getByText('Failed')).toBeOnTheScreen();
 });
 
 test('a service that fails again after its restart is reported with a link to its errors', async () => {

@@ -48,6 +48,18 @@ test('Sleep also turns off the TV that shows the box', async () => {
   expect(home.pc.power.state).toBe('asleep');
 });
 
+test('a box that has gone to sleep has its banner and no toast', async () => {
+  const { getRuntime } = await renderPairedApp({ initialTab: 'Actions' });
+  const { queryClient, toastStore } = await getRuntime();
+  await pressButton('Sleep');
+
+  await pressButton('Put to sleep');
+  await screen.findByText('Living room is asleep');
+  await waitUntil(() => queryClient.isMutating() === 0);
+
+  expect(toastStore.getState().toast).toBeNull();
+});
+
 test('locking the phone after the box has accepted Sleep shows no error', async () => {
   const { home, getRuntime } = await renderPairedApp({ initialTab: 'Actions' });
   const listProbeRequests = recordAgentRequests('/v1/power');
