@@ -51,6 +51,29 @@ test('a failed step names its cause, and Skip continues without it', async () =>
   await waitFor(() => expect(home.pc.steam.getRunningAppId()).toBe(APP_ID));
 });
 
+test('a TV that has forgotten the phone leads to its details', async () => {
+  const { home } = await renderGames();
+  home.webOsTv.clearPairings();
+  await pressButton(GAME_NAME);
+
+  await pressButton('Fix it');
+
+  expect(await screen.findByRole('heading', { name: 'LG OLED' })).toBeOnTheScreen();
+});
+
+test('a box that revokes the phone during the sequence leads to pairing', async () => {
+  const { home } = await renderGames({ tvName: null });
+  home.pc.steam.stopSteam();
+  await pressButton(GAME_NAME);
+  await screen.findByText('Waiting for Steam…');
+  home.pc.revokeAllDevices();
+  await screen.findByText(/^This phone is no longer paired with the box/);
+
+  await pressButton('Pair again');
+
+  expect(await screen.findByRole('tab', { name: 'Enter PIN' })).toBeSelected();
+});
+
 test('the sequence resumes after a moment in the background', async () => {
   const { home } = await renderGames();
   home.pc.steam.stopSteam();

@@ -61,6 +61,14 @@ function SequenceSheet({ sequence, onClose }: SequenceSheetProps) {
       onClose();
       navigation.navigate('BlackScreenCheck');
     },
+    reviewTv() {
+      onClose();
+      if (tv) navigation.navigate('TvDetails', { tvId: tv.id });
+    },
+    pairBox() {
+      onClose();
+      navigation.navigate('Pairing', { method: 'pin', boxId });
+    },
   };
 
   const buttons = (

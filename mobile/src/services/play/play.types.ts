@@ -39,7 +39,7 @@ export interface PlayFailure {
   /** In the user's words. */
   message: string;
   /** What the sheet's primary button does. */
-  recovery: 'retry' | 'launchAgain' | 'checkScreen';
+  recovery: 'retry' | 'launchAgain' | 'checkScreen' | 'reviewTv' | 'pairBox';
 }
 
 export interface PlaySequence {

@@ -1,12 +1,14 @@
 import { TimeoutError } from '@armrest/shared';
 import { t } from 'i18next';
+import { hasErrorCode } from '../agent/agentError';
 import { describeError } from '../agent/describeError';
 import type { CauseId } from '../diagnosis/diagnosis.types';
 import { describeLaunchError } from '../games/launch.service';
 import { describeTvError } from '../tv/describeTvError';
-import type { Tv } from '../tv/tv.types';
+import { TvError } from '../tv/tvError';
+import { needsUserAction } from '../tv/tvStatus';
 import { describeWakeError } from '../wake/wake.service';
-import type { PlayFailure, PlaySequence } from './play.types';
+import type { PlayFailure, PlaySequence, PlayTv } from './play.types';
 
 /** Steam cannot start, because the box has no display session. */
 export class DisplayFaultError extends Error {
@@ -26,7 +28,7 @@ export class UnconfirmedLaunchError extends Error {
 export function createPlayFailure(
   error: unknown,
   sequence: PlaySequence,
-  tv: Tv | undefined,
+  tv: PlayTv | undefined,
 ): PlayFailure {
   if (error instanceof DisplayFaultError) {
     const cause = t(`diagnosis.causes.${error.causeId}.title`);
@@ -35,13 +37,22 @@ export function createPlayFailure(
   if (error instanceof UnconfirmedLaunchError) {
     return { message: t('play.errors.launchUnconfirmed'), recovery: 'launchAgain' };
   }
-  return { message: describeStepError(error, sequence, tv), recovery: 'retry' };
+  return { message: describeStepError(error, sequence, tv), recovery: selectRecovery(error, tv) };
+}
+
+/** A retry cannot succeed while the box or the TV rejects this phone. */
+function selectRecovery(error: unknown, tv: PlayTv | undefined): PlayFailure['recovery'] {
+  if (hasErrorCode(error, 'unauthorized') || hasErrorCode(error, 'fingerprint_mismatch')) {
+    return 'pairBox';
+  }
+  if (error instanceof TvError && tv && needsUserAction(tv.client.getState())) return 'reviewTv';
+  return 'retry';
 }
 
 function describeStepError(
   error: unknown,
   { stepIds, outcomes, target }: PlaySequence,
-  tv: Tv | undefined,
+  tv: PlayTv | undefined,
 ): string {
   const stepId = stepIds[outcomes.length];
   if (stepId === 'tvPower' && tv) return describeTvError(error, tv.kind);
