@@ -55,7 +55,7 @@ test('old readings', async ({ page, home, saveScreenshot }) => {
   await saveScreenshot('dashboard-old-readings');
 
   await pressButton(page, 'Fleet');
-  await saveScreenshot('fleet-connecting');
+  await saveScreenshot('fleet-old-readings');
 });
 
 test('the failed play sheet', async ({ page, home, saveScreenshot }) => {

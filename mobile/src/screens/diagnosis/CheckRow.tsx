@@ -12,7 +12,7 @@ const CHECK_ICONS: Record<CheckId, IconName> = {
   tvInput: 'log-in',
   connector: 'link',
   session: 'layout',
-  steam: 'airplay',
+  steam: 'disc',
   disk: 'hard-drive',
   audioService: 'volume-2',
   audioOutput: 'speaker',

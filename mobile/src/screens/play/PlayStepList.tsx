@@ -16,7 +16,7 @@ const STEP_ICONS: Record<PlayStepId, IconName> = {
   tvPower: 'tv',
   tvInput: 'log-in',
   box: 'monitor',
-  steam: 'airplay',
+  steam: 'disc',
   launch: 'play',
 };
 

@@ -9,7 +9,7 @@ const HOSTNAME_LABEL_PATTERN = /^\w[\w-]{0,62}$/;
 const PERIOD_VARIANTS = /[,\u066b\u3002]/g;
 
 /** `port` is null when the text names none. */
-export type HostAddress =
+type HostAddress =
   | { kind: 'ip'; ip: string; port: number | null }
   | { kind: 'hostname'; hostname: string; port: number | null };
 
